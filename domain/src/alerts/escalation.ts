@@ -1,0 +1,61 @@
+import { DAY, HOUR } from '../common/time';
+import { type Directory, holdersOf, presentMember } from '../organisations/directory';
+
+export const DEFAULT_AFTER_HOURS = 4;
+
+/** One step of the chain as it stands now. */
+export interface Rung {
+  userIds: string[];
+  afterHours: number;
+}
+export type Ladder = readonly [Rung, ...Rung[]];
+
+/** The admins stand in for a missing chain, and for a step whose person has left. */
+export function rungsOf(directory: Directory, now: number): Ladder {
+  const admins = (): string[] => holdersOf(directory, 'admin', now).map(({ userId }) => userId);
+  const [first, ...rest] = directory.chain.map(({ userId, afterHours }) => ({
+    userIds: presentMember(directory, userId, now) ? [userId] : admins(),
+    afterHours,
+  }));
+  return [first ?? { userIds: admins(), afterHours: DEFAULT_AFTER_HOURS }, ...rest];
+}
+
+/** How far something has climbed, and why it may climb further. */
+export interface Neglect {
+  level: number;
+  /** When the chain was last told. */
+  escalatedAt: number | null;
+  /** Since when nobody has taken it on: an unassigned hazard, an unacknowledged alarm. */
+  waitingSince: number | null;
+  /** The end of its deadline, while it is open. */
+  overdueFrom: number | null;
+}
+
+export interface Escalation {
+  at: number;
+  /** The same as before for a reminder. */
+  level: number;
+  isReminder: boolean;
+  rung: Rung;
+}
+
+/** Level L is heard by step L+1, or by the last step of a shorter chain. */
+function rungAt(ladder: Ladder, level: number): Rung {
+  return ladder[Math.min(level, ladder.length - 1)] ?? ladder[0];
+}
+
+/** What happens next if nobody acts, for hazards and alarms alike. Null when nothing will. */
+export function nextEscalation(neglect: Neglect, ladder: Ladder): Escalation | null {
+  const { level, escalatedAt, waitingSince, overdueFrom } = neglect;
+  const isReminder = level >= Math.max(1, ladder.length - 1);
+  const pause = isReminder ? DAY : rungAt(ladder, level).afterHours * HOUR;
+  const times: number[] = [];
+  if (waitingSince !== null) times.push((escalatedAt ?? waitingSince) + pause);
+  if (overdueFrom !== null) {
+    const toldSince = escalatedAt !== null && escalatedAt >= overdueFrom;
+    times.push(toldSince ? escalatedAt + pause : overdueFrom);
+  }
+  if (times.length === 0) return null;
+  const next = isReminder ? level : level + 1;
+  return { at: Math.min(...times), level: next, isReminder, rung: rungAt(ladder, next) };
+}

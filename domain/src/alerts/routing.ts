@@ -1,0 +1,133 @@
+import type { Bilingual, Language } from '../common/language';
+import {
+  answerableFor,
+  type Directory,
+  holdersOf,
+  type Member,
+  presentMember,
+} from '../organisations/directory';
+import { rungsOf } from './escalation';
+import { type Channel, CHANNELS } from './notifier';
+
+/** People whom only the alert's subject can name. */
+type Party = 'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain';
+type Audience = Party | 'head' | 'safetyOfficers' | 'firstStep';
+
+interface Routing {
+  headline: Bilingual;
+  tell: Partial<Record<Audience, readonly Channel[]>>;
+}
+
+const ALL = CHANNELS;
+const PUSH = ['push'] as const;
+
+/** Who is told of what, and how. WeChat reaches only those who have bound it. */
+const ROUTING = {
+  hazard_reported: {
+    headline: { zh: '新隐患', en: 'New hazard' },
+    tell: { head: ALL, safetyOfficers: PUSH },
+  },
+  major_hazard_reported: {
+    headline: { zh: '新隐患', en: 'New hazard' },
+    tell: { head: ALL, firstStep: ALL, safetyOfficers: PUSH },
+  },
+  hazard_upgraded: {
+    headline: { zh: '已调整为重大隐患', en: 'Regraded to major' },
+    tell: { head: ALL, firstStep: ALL, rectifier: ALL, safetyOfficers: PUSH },
+  },
+  hazard_assigned: {
+    headline: { zh: '请您整改', en: 'Yours to rectify' },
+    tell: { rectifier: ALL },
+  },
+  hazard_due_tomorrow: {
+    headline: { zh: '明天到期', en: 'Due tomorrow' },
+    tell: { rectifier: ALL },
+  },
+  hazard_rectified: {
+    headline: { zh: '待您验收', en: 'Ready to accept' },
+    tell: { assigner: ALL },
+  },
+  hazard_rejected: {
+    headline: { zh: '整改被驳回', en: 'Rectification rejected' },
+    tell: { rectifier: ALL },
+  },
+  hazard_closed: { headline: { zh: '已闭环', en: 'Closed' }, tell: { reporter: PUSH } },
+  hazard_dismissed: {
+    headline: { zh: '已撤销', en: 'Dismissed' },
+    tell: { reporter: PUSH, rectifier: PUSH },
+  },
+  escalated: { headline: { zh: '未处理，逐级上报', en: 'Escalated to you' }, tell: { chain: ALL } },
+  reminder: { headline: { zh: '仍未处理', en: 'Still not handled' }, tell: { chain: ALL } },
+  round_overdue: {
+    headline: { zh: '巡检已逾期', en: 'Round overdue' },
+    tell: { inspector: ALL, head: ALL },
+  },
+  device_alarm: {
+    headline: { zh: '设备报警', en: 'Device alarm' },
+    tell: { head: ALL, safetyOfficers: PUSH },
+  },
+  device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
+} satisfies Record<string, Routing>;
+
+export type AlertEvent = keyof typeof ROUTING;
+
+/** Something that happened, as the feature that it happened in describes it. */
+export interface Occurrence {
+  event: AlertEvent;
+  /** `path` is the app's screen for it, such as `/hazards/<id>`. */
+  subject: { kind: 'hazard' | 'task' | 'alarm'; id: string; path: string };
+  departmentId: string | null;
+  /** Goes ahead of other alerts. */
+  urgent: boolean;
+  level: Bilingual | null;
+  number: string | null;
+  place: string;
+  title: Bilingual;
+  parties?: Partial<Record<Party, readonly (string | null)[]>>;
+  /** Whoever caused it needs no telling, unless they answer for the department. */
+  causedBy?: string;
+}
+
+function membersOf(
+  audience: Audience,
+  directory: Directory,
+  { departmentId, parties }: Occurrence,
+  now: number,
+): Member[] {
+  if (audience === 'head') return answerableFor(directory, departmentId, now);
+  if (audience === 'safetyOfficers') return holdersOf(directory, 'safety_officer', now);
+  const userIds =
+    audience === 'firstStep' ? rungsOf(directory, now)[0].userIds : parties?.[audience];
+  return (userIds ?? []).flatMap((userId) => presentMember(directory, userId, now) ?? []);
+}
+
+/** Each person once, with every channel that any of their capacities calls for. */
+export function recipientsOf(
+  directory: Directory,
+  occurrence: Occurrence,
+  now: number,
+): Map<Member, Set<Channel>> {
+  const recipients = new Map<Member, Set<Channel>>();
+  const tell = Object.entries(ROUTING[occurrence.event].tell) as [Audience, readonly Channel[]][];
+  for (const [audience, channels] of tell) {
+    for (const member of membersOf(audience, directory, occurrence, now)) {
+      if (member.userId === occurrence.causedBy && audience !== 'head') continue;
+      recipients.set(member, new Set([...(recipients.get(member) ?? []), ...channels]));
+    }
+  }
+  return recipients;
+}
+
+/** Leads with level, number and place, which is all that a lock screen shows. */
+export function messageFor(
+  occurrence: Occurrence,
+  language: Language,
+): { title: string; body: string } {
+  const { level, number, place, event } = occurrence;
+  return {
+    title: [level && `[${level[language]}]`, number, place].filter(Boolean).join(' '),
+    body: [ROUTING[event].headline[language], occurrence.title[language]].join(
+      language === 'zh' ? '：' : ': ',
+    ),
+  };
+}

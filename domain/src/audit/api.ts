@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { id, instant, pageOf, pageQuery, text } from '../common/fields';
+
+export const auditEvent = z.object({
+  id: z.number(),
+  entity: z.string(),
+  entityId: id,
+  action: z.string(),
+  /** Null for the server's own jobs. */
+  actorId: id.nullable(),
+  /** The actor and the subject, by the names that they had then. */
+  actorName: z.string().nullable(),
+  subject: z.string(),
+  departmentId: id.nullable(),
+  at: instant,
+  /** Notes and reasons, and for a change its values `before` and `after`. */
+  detail: z.record(z.string(), z.unknown()),
+});
+export type AuditEvent = z.output<typeof auditEvent>;
+
+export const auditApi = {
+  search: endpoint({
+    method: 'GET',
+    path: '/audit',
+    summary: "Search the audit record within the caller's scope, newest first",
+    access: 'records.read',
+    query: pageQuery.extend({ q: text(100).optional(), entityId: id.optional() }),
+    response: pageOf(auditEvent),
+  }),
+};

@@ -1,0 +1,22 @@
+import type { Bilingual, Language } from '../common/language';
+
+/** The words between an event's actor and its subject. `alone` phrases take no subject. */
+export interface Phrase extends Bilingual {
+  alone?: boolean;
+}
+
+/** How each action on one kind of thing reads. */
+export type EventWording<Action extends string = string> = Record<Action, Phrase>;
+
+export const SYSTEM_NAME: Bilingual = { zh: '系统', en: 'The system' };
+
+export function sentenceOf(
+  actorName: string | null,
+  phrase: Phrase,
+  subject: string,
+  language: Language,
+): string {
+  const opening = `${actorName ?? SYSTEM_NAME[language]} ${phrase[language]}`;
+  if (phrase.alone) return opening;
+  return opening.endsWith('：') ? opening + subject : `${opening} ${subject}`;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { id, instant, text } from '../common/fields';
+import { saying } from '../common/validation';
+
+export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_PHOTOS = 9;
+
+export const MEDIA_KINDS = ['photo', 'video', 'signature'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+/** What `POST /media` answers with. It works only for its author, in that organisation. */
+export const mediaKey = z.string().min(1).max(4000);
+
+/** One to nine photos, or one video. */
+export const mediaKeys = z.array(mediaKey).min(1).max(MAX_PHOTOS);
+
+export const evidence = z.object({
+  id,
+  kind: z.enum(MEDIA_KINDS),
+  /** Under `/api`. It needs the bearer token, and takes `?size=thumbnail`. */
+  url: z.string(),
+  sha256: z.string(),
+  bytes: z.number(),
+  takenAt: instant,
+  receivedAt: instant,
+  /** What the phone's own clock read at capture, when it said. */
+  deviceTime: instant.nullable(),
+  clockFlagged: z.boolean(),
+  watermarkText: z.string().nullable(),
+  watermarked: z.boolean(),
+});
+export type Evidence = z.output<typeof evidence>;
+
+const capture = z
+  .object({
+    kind: z.enum(MEDIA_KINDS),
+    sha256: z.hash('sha256').toLowerCase(),
+    /** By the server's clock, as well as the phone knows it. */
+    takenAt: instant,
+    deviceTime: instant.optional(),
+    watermarkText: text(500).optional(),
+  })
+  .refine(
+    ({ kind, watermarkText }) => kind === 'signature' || Boolean(watermarkText),
+    saying({ zh: '照片和视频必须带水印文字', en: 'A photo or video needs it' }, ['watermarkText']),
+  );
+export type CaptureFacts = z.output<typeof capture>;
+
+export const evidenceApi = {
+  upload: endpoint({
+    method: 'POST',
+    path: '/media',
+    summary: 'Upload a photo, video or signature of up to 50 MB. Safe to repeat',
+    access: 'hazard.report',
+    upload: capture,
+    response: z.object({ key: mediaKey }),
+    creates: true,
+    unaudited: 'A file enters the record with the report or attempt that uses it',
+  }),
+};

@@ -1,0 +1,170 @@
+import { z } from 'zod';
+
+import { type Endpoint, endpoint } from '../common/endpoint';
+import {
+  day,
+  flag,
+  id,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  requiredText,
+  text,
+  yuan,
+} from '../common/fields';
+import { saying } from '../common/validation';
+import { mediaKey, mediaKeys } from '../evidence/api';
+import { HAZARD_LEVELS, HAZARD_STATES } from './model';
+import { PLAN_PARTS } from './plan';
+import { hazard, hazardDetail } from './views';
+
+const reason = requiredText(1000);
+
+/** Everything in a report but its media, which a form holds as files and not yet as keys. */
+export const reportFields = z
+  .object({
+    title: requiredText(100),
+    description: text(2000).default(''),
+    level: z.enum(HAZARD_LEVELS),
+    category: requiredText(40),
+    areaId: id.nullish(),
+    /** A place in words, when it is none of the listed areas. */
+    area: text(100).nullish(),
+    /** Used only with a place in words, by a reporter who has no department. */
+    departmentId: id.nullish(),
+    lat: latitude.nullish(),
+    lng: longitude.nullish(),
+  })
+  .refine(
+    ({ areaId, area }) => Boolean(areaId || area),
+    saying({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
+  );
+
+export const newHazard = reportFields.safeExtend({ id: id.optional(), media: mediaKeys });
+export type NewHazard = z.output<typeof newHazard>;
+
+export const attemptFields = z.object({ note: text(2000).default(''), costYuan: yuan.default(0) });
+
+export const hazardFilter = z.object({
+  state: z.enum([...HAZARD_STATES, 'open']).optional(),
+  level: z.enum(HAZARD_LEVELS).optional(),
+  /** That department alone, without those beneath it. */
+  departmentId: id.optional(),
+  areaId: id.optional(),
+  /** Reported by, or assigned to, the caller. */
+  mine: flag.optional(),
+  /** The caller has the next move. */
+  waiting: flag.optional(),
+  overdue: flag.optional(),
+  /** The first and last day of reporting. */
+  from: day.optional(),
+  to: day.optional(),
+  q: text(100).optional(),
+});
+export type HazardFilter = z.output<typeof hazardFilter>;
+
+const seen = z.object({ version: z.number().int().optional() });
+
+interface MoveEndpoint<Name extends string, Body extends z.ZodType> extends Endpoint {
+  method: 'POST';
+  path: `/hazards/:id/${Name}`;
+  access: 'member';
+  body: Body;
+  response: typeof hazard;
+}
+
+/** Any member may ask; the hazard's own rules then decide. */
+function move<Name extends string, Body extends z.ZodType>(
+  name: Name,
+  summary: string,
+  body: Body,
+): MoveEndpoint<Name, Body> {
+  const path = `/hazards/:id/${name}` as const;
+  return { method: 'POST', path, summary, access: 'member', body, response: hazard };
+}
+
+export const hazardApi = {
+  report: endpoint({
+    method: 'POST',
+    path: '/hazards',
+    summary: 'Report a hazard',
+    access: 'hazard.report',
+    body: newHazard,
+    response: hazard,
+    creates: true,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/hazards',
+    summary: 'List the hazards that the caller may see, newest first',
+    access: 'member',
+    query: pageQuery.extend(hazardFilter.shape),
+    response: pageOf(hazard),
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/hazards/counts',
+    summary: 'Open hazards that the caller may see by state, and those waiting on them',
+    access: 'member',
+    response: z.object({
+      reported: z.number(),
+      assigned: z.number(),
+      rectifying: z.number(),
+      awaiting_acceptance: z.number(),
+      open: z.number(),
+      major: z.number(),
+      overdue: z.number(),
+      waiting: z.number(),
+    }),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/hazards/:id',
+    summary: 'One hazard with its evidence, attempts and timeline',
+    access: 'member',
+    response: hazardDetail,
+  }),
+  file: endpoint({
+    method: 'GET',
+    path: '/hazards/:id/media/:evidenceId',
+    summary: 'A photo, video or signature of this hazard',
+    access: 'member',
+    query: z.object({ size: z.enum(['thumbnail', 'full', 'original']).default('full') }),
+    produces: 'application/octet-stream',
+  }),
+  assign: move(
+    'assign',
+    'Name the rectifier, and optionally change the deadline',
+    seen.extend({ assigneeId: id, deadline: day.optional(), note: text(1000).optional() }),
+  ),
+  start: move('start', 'The assignee has opened it. Safe to repeat', seen),
+  rectify: move(
+    'rectifications',
+    'Submit a rectification for acceptance',
+    seen.extend({ ...attemptFields.shape, id: id.optional(), media: mediaKeys }),
+  ),
+  reject: move('reject', 'Send it back to the rectifier', seen.extend({ reason })),
+  accept: move(
+    'accept',
+    'Sign off the rectification and close the hazard',
+    seen.extend({ signatureKey: mediaKey, opinion: text(1000).optional() }),
+  ),
+  reassign: move('reassign', 'Name another rectifier', seen.extend({ assigneeId: id, reason })),
+  extend: move('extend', 'Move the deadline later', seen.extend({ deadline: day, reason })),
+  regrade: move(
+    'regrade',
+    'Change the level',
+    seen.extend({ level: z.enum(HAZARD_LEVELS), reason }),
+  ),
+  dismiss: move(
+    'dismiss',
+    'End it as a false report or, with duplicateOfId, as a duplicate',
+    seen.extend({ reason, duplicateOfId: id.nullish() }),
+  ),
+  plan: move(
+    'plan',
+    "Record the cause, the measures and a major hazard's plan. Parts left out stay as they are",
+    seen.extend({ plan: z.partialRecord(z.enum(PLAN_PARTS), text(2000)) }),
+  ),
+};

@@ -1,0 +1,61 @@
+import type { Bilingual } from '../common/language';
+import { type Day, shiftDay } from '../common/time';
+
+export const HAZARD_LEVELS = ['general', 'major'] as const;
+export type HazardLevel = (typeof HAZARD_LEVELS)[number];
+
+export const LEVEL_NAMES: Record<HazardLevel, Bilingual> = {
+  general: { zh: '一般', en: 'General' },
+  major: { zh: '重大', en: 'Major' },
+};
+
+export const OPEN_STATES = ['reported', 'assigned', 'rectifying', 'awaiting_acceptance'] as const;
+export const HAZARD_STATES = [...OPEN_STATES, 'closed', 'dismissed'] as const;
+export type HazardState = (typeof HAZARD_STATES)[number];
+
+export const STATE_NAMES: Record<HazardState, Bilingual> = {
+  reported: { zh: '待指派', en: 'Reported' },
+  assigned: { zh: '已指派', en: 'Assigned' },
+  rectifying: { zh: '整改中', en: 'Rectifying' },
+  awaiting_acceptance: { zh: '待验收', en: 'Awaiting acceptance' },
+  closed: { zh: '已闭环', en: 'Closed' },
+  dismissed: { zh: '已撤销', en: 'Dismissed' },
+};
+
+export const HAZARD_SOURCES = ['report', 'inspection', 'alarm', 'grid'] as const;
+export type HazardSource = (typeof HAZARD_SOURCES)[number];
+
+export const SOURCE_NAMES: Record<HazardSource, Bilingual> = {
+  report: { zh: '员工上报', en: 'Staff report' },
+  inspection: { zh: '巡检发现', en: 'Inspection' },
+  alarm: { zh: '设备报警', en: 'Device alarm' },
+  grid: { zh: '网格员检查', en: 'Grid officer' },
+};
+
+export const VERDICTS = ['pending', 'passed', 'failed'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const VERDICT_NAMES: Record<Verdict, Bilingual> = {
+  pending: { zh: '待验收', en: 'Awaiting acceptance' },
+  passed: { zh: '验收通过', en: 'Accepted' },
+  failed: { zh: '已驳回', en: 'Rejected' },
+};
+
+export function isOpen(state: HazardState): boolean {
+  return state !== 'closed' && state !== 'dismissed';
+}
+
+const DAYS_TO_RECTIFY: Record<HazardLevel, number> = { general: 7, major: 3 };
+
+export function defaultDeadline(level: HazardLevel, today: Day): Day {
+  return shiftDay(today, DAYS_TO_RECTIFY[level]);
+}
+
+/** A deadline ends with its day. */
+export function isOverdue(hazard: { state: HazardState; deadline: Day }, today: Day): boolean {
+  return isOpen(hazard.state) && hazard.deadline < today;
+}
+
+export function hazardNumber(year: number, count: number): string {
+  return `H-${year}-${String(count).padStart(4, '0')}`;
+}

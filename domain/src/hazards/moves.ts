@@ -1,0 +1,106 @@
+import { type Actor, can, oversees } from '../accounts/access';
+import type { Refusal } from '../common/refusal';
+import { type HazardLevel, type HazardSource, type HazardState, OPEN_STATES } from './model';
+import * as refuse from './refusals';
+
+export const HAZARD_MOVES = [
+  'assign',
+  'start',
+  'rectify',
+  'reject',
+  'accept',
+  'reassign',
+  'extend',
+  'regrade',
+  'dismiss',
+  'plan',
+] as const;
+export type HazardMove = (typeof HAZARD_MOVES)[number];
+
+/** What the rules need to know of a hazard. */
+export interface HazardFacts {
+  state: HazardState;
+  level: HazardLevel;
+  source: HazardSource;
+  departmentId: string | null;
+  assigneeId: string | null;
+  /** Everyone who has submitted an attempt. */
+  rectifierIds: readonly string[];
+}
+
+type Guard = (hazard: HazardFacts, actor: Actor) => Refusal | null;
+
+const manager: Guard = (hazard, actor) =>
+  oversees(actor, hazard.departmentId) ? null : refuse.notAManager();
+
+const assignee: Guard = (hazard, actor) =>
+  hazard.assigneeId === actor.userId ? null : refuse.notTheAssignee();
+
+const managerOrAssignee: Guard = (hazard, actor) =>
+  hazard.assigneeId === actor.userId ? null : manager(hazard, actor);
+
+const notTheAssignee: Guard = (hazard, actor) =>
+  hazard.assigneeId === actor.userId ? refuse.ownAssignment() : null;
+
+export function workedOn(hazard: HazardFacts, userId: string): boolean {
+  return hazard.assigneeId === userId || hazard.rectifierIds.includes(userId);
+}
+
+const independent: Guard = (hazard, actor) =>
+  workedOn(hazard, actor.userId) ? refuse.ownWork() : null;
+
+const mayLower: Guard = (hazard, actor) => {
+  if (hazard.source === 'grid') return refuse.raisedByGrid();
+  return hazard.level === 'major' && !can(actor, 'hazard.overrule') ? refuse.leaderNeeded() : null;
+};
+
+// With two levels, regrading a major hazard is a downgrade and anything else is an upgrade.
+const mayRegrade: Guard = (hazard, actor) =>
+  hazard.level === 'major' ? mayLower(hazard, actor) : null;
+
+interface MoveRule {
+  from: readonly HazardState[];
+  to?: HazardState;
+  guards: Guard[];
+}
+
+const RULES: Record<HazardMove, MoveRule> = {
+  assign: { from: ['reported'], to: 'assigned', guards: [manager] },
+  start: { from: ['assigned'], to: 'rectifying', guards: [assignee] },
+  rectify: { from: ['rectifying'], to: 'awaiting_acceptance', guards: [assignee] },
+  reject: { from: ['awaiting_acceptance'], to: 'rectifying', guards: [independent, manager] },
+  accept: { from: ['awaiting_acceptance'], to: 'closed', guards: [independent, manager] },
+  reassign: { from: ['assigned', 'rectifying'], to: 'assigned', guards: [manager] },
+  extend: {
+    from: ['assigned', 'rectifying', 'awaiting_acceptance'],
+    guards: [manager, notTheAssignee],
+  },
+  regrade: { from: OPEN_STATES, guards: [manager, notTheAssignee, mayRegrade] },
+  dismiss: {
+    from: OPEN_STATES,
+    to: 'dismissed',
+    guards: [manager, notTheAssignee, independent, mayLower],
+  },
+  plan: { from: OPEN_STATES, guards: [managerOrAssignee] },
+};
+
+/** Why this person may not make the move, whatever state the hazard is in. */
+export function objectionTo(move: HazardMove, hazard: HazardFacts, actor: Actor): Refusal | null {
+  for (const guard of RULES[move].guards) {
+    const refusal = guard(hazard, actor);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+/** The state after the move, or null when it cannot be made from this one. */
+export function stateAfter(move: HazardMove, state: HazardState): HazardState | null {
+  const { from, to = state } = RULES[move];
+  return from.includes(state) ? to : null;
+}
+
+export function movesOpenTo(hazard: HazardFacts, actor: Actor): HazardMove[] {
+  return HAZARD_MOVES.filter(
+    (move) => stateAfter(move, hazard.state) !== null && !objectionTo(move, hazard, actor),
+  );
+}

@@ -1,0 +1,109 @@
+import { sentenceOf } from '../audit/wording';
+import { Refusal } from '../common/refusal';
+import { hazardEvents } from './events';
+import { type HazardState, STATE_NAMES } from './model';
+
+export const notAManager = (): Refusal =>
+  new Refusal(403, 'not_a_manager', {
+    zh: '只有安全员、领导、管理员或该部门负责人可以执行此操作。',
+    en: "Only a safety officer, leader, admin or this department's head can do this.",
+  });
+
+export const notTheAssignee = (): Refusal =>
+  new Refusal(403, 'not_the_assignee', {
+    zh: '只有整改责任人可以执行此操作。',
+    en: 'Only the person assigned to this hazard can do this.',
+  });
+
+export const ownWork = (): Refusal =>
+  new Refusal(403, 'own_work', {
+    zh: '整改人不能验收自己的整改，请由他人处理。',
+    en: 'You cannot sign off your own rectification. Someone else has to.',
+  });
+
+export const ownAssignment = (): Refusal =>
+  new Refusal(403, 'own_assignment', {
+    zh: '整改责任人不能执行此操作，请联系其他管理人员。',
+    en: 'The assignee cannot do this. Ask another manager.',
+  });
+
+export const leaderNeeded = (): Refusal =>
+  new Refusal(403, 'leader_needed', {
+    zh: '只有领导或管理员可以降级或撤销重大隐患。',
+    en: 'Only a leader or admin can downgrade or dismiss a major hazard.',
+  });
+
+export const raisedByGrid = (): Refusal =>
+  new Refusal(403, 'raised_by_grid', {
+    zh: '网格员提出的隐患，只能由该网格的网格员降级或撤销。',
+    en: "A grid officer raised this hazard. Only that cell's officers can downgrade or dismiss it.",
+  });
+
+export interface LastMove {
+  number: string;
+  state: HazardState;
+  lastAction: keyof typeof hazardEvents;
+  lastActorName: string;
+}
+
+/** Says who got there first and what they did. */
+export function overtaken(hazard: LastMove): Refusal {
+  const wording = hazardEvents[hazard.lastAction];
+  const state = STATE_NAMES[hazard.state];
+  const { lastActorName, number } = hazard;
+  return new Refusal(409, 'conflict', {
+    zh: `${sentenceOf(lastActorName, wording, number, 'zh')}，当前状态为“${state.zh}”。您的操作未保存。`,
+    en: `${sentenceOf(lastActorName, wording, number, 'en')}. Its state is “${state.en}”, so your change was not saved.`,
+  });
+}
+
+export const nobodyLeftToAccept = (name: string): Refusal =>
+  new Refusal(
+    409,
+    'nobody_left_to_accept',
+    {
+      zh: `指派给${name}后将无人可以验收。请改派他人，或先添加一名安全员、领导或部门负责人。`,
+      en: `If ${name} rectifies this, nobody is left who can accept it. Pick someone else, or add a safety officer, leader or head first.`,
+    },
+    'assigneeId',
+  );
+
+export const sameAssignee = (name: string): Refusal =>
+  new Refusal(
+    400,
+    'same_assignee',
+    { zh: `${name}已是整改责任人。`, en: `It is already assigned to ${name}.` },
+    'assigneeId',
+  );
+
+export const deadlineInThePast = (): Refusal =>
+  new Refusal(
+    400,
+    'deadline_in_past',
+    { zh: '整改期限不能早于今天。', en: 'The deadline cannot be in the past.' },
+    'deadline',
+  );
+
+export const deadlineNotLater = (current: string): Refusal =>
+  new Refusal(
+    400,
+    'deadline_not_later',
+    { zh: `新期限必须晚于 ${current}。`, en: `The new deadline must be after ${current}.` },
+    'deadline',
+  );
+
+export const departmentNeeded = (): Refusal =>
+  new Refusal(
+    400,
+    'department_needed',
+    { zh: '请选择区域或责任部门。', en: 'Pick an area, or the department responsible.' },
+    'departmentId',
+  );
+
+export const badDuplicate = (): Refusal =>
+  new Refusal(
+    400,
+    'bad_duplicate',
+    { zh: '请选择另一条未撤销的隐患。', en: 'Name another hazard that has not been dismissed.' },
+    'duplicateOfId',
+  );

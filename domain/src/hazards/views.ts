@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { auditEvent } from '../audit/api';
+import { day, id, instant } from '../common/fields';
+import { evidence } from '../evidence/api';
+import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES, VERDICTS } from './model';
+import { HAZARD_MOVES } from './moves';
+import { PLAN_PARTS } from './plan';
+
+export const hazard = z.object({
+  id,
+  number: z.string(),
+  title: z.string(),
+  description: z.string(),
+  level: z.enum(HAZARD_LEVELS),
+  category: z.string(),
+  state: z.enum(HAZARD_STATES),
+  source: z.enum(HAZARD_SOURCES),
+  /** The task instance, alarm or grid cell that it came from. */
+  sourceId: id.nullable(),
+  departmentId: id.nullable(),
+  departmentName: z.string().nullable(),
+  areaId: id.nullable(),
+  area: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  reporterId: id,
+  reporterName: z.string(),
+  assigneeId: id.nullable(),
+  assigneeName: z.string().nullable(),
+  deadline: day,
+  /** Differs from `deadline` once that has been moved. */
+  originalDeadline: day,
+  overdue: z.boolean(),
+  escalationLevel: z.number(),
+  costYuan: z.number(),
+  createdAt: instant,
+  closedAt: instant.nullable(),
+  thumbnailUrl: z.string(),
+  /** Send it back with a move, to be refused if someone else acted in between. */
+  version: z.number(),
+});
+export type Hazard = z.output<typeof hazard>;
+
+const rectification = z.object({
+  id,
+  byId: id,
+  byName: z.string(),
+  note: z.string(),
+  costYuan: z.number(),
+  media: z.array(evidence),
+  submittedAt: instant,
+  verdict: z.enum(VERDICTS),
+  verdictById: id.nullable(),
+  verdictByName: z.string().nullable(),
+  verdictAt: instant.nullable(),
+  /** Why it was rejected, or the acceptor's opinion. */
+  reason: z.string().nullable(),
+  signature: evidence.nullable(),
+});
+export type Rectification = z.output<typeof rectification>;
+
+export const hazardDetail = hazard.extend({
+  media: z.array(evidence),
+  /** Oldest first. */
+  rectifications: z.array(rectification),
+  plan: z.partialRecord(z.enum(PLAN_PARTS), z.string()),
+  duplicateOf: z.object({ id, number: z.string() }).nullable(),
+  /** Oldest first. */
+  timeline: z.array(auditEvent),
+  /** What the caller can do with it now. */
+  moves: z.array(z.enum(HAZARD_MOVES)),
+});
+export type HazardDetail = z.output<typeof hazardDetail>;

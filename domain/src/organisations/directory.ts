@@ -1,0 +1,156 @@
+import { type Actor, can, oversees } from '../accounts/access';
+import type { OrganisationType, Role } from '../accounts/roles';
+import type { Language } from '../common/language';
+
+export interface Organisation {
+  id: string;
+  name: string;
+  type: OrganisationType;
+  timeZone: string;
+  categories: string[];
+}
+
+export interface Member {
+  userId: string;
+  name: string;
+  /** Where this organisation's alerts go, in E.164. */
+  phone: string | null;
+  email: string | null;
+  language: Language;
+  roles: Role[];
+  departmentId: string | null;
+  jobTypeIds: string[];
+  joinedAt: number | null;
+  deactivatedAt: number | null;
+  /** An agency's invitation ends by itself. */
+  endsAt: number | null;
+  agencyName: string | null;
+}
+
+export interface Named {
+  id: string;
+  name: string;
+  archived: boolean;
+}
+
+export interface Department extends Named {
+  parentId: string | null;
+  headUserId: string | null;
+}
+
+export interface Area extends Named {
+  departmentId: string;
+}
+
+export interface ChainStep {
+  userId: string;
+  afterHours: number;
+}
+
+/** One organisation's people and structure at one moment: what most rules are decided on. */
+export interface Directory {
+  organisation: Organisation;
+  members: ReadonlyMap<string, Member>;
+  departments: ReadonlyMap<string, Department>;
+  areas: ReadonlyMap<string, Area>;
+  jobTypes: ReadonlyMap<string, Named>;
+  chain: readonly ChainStep[];
+}
+
+export const MEMBER_STATUSES = ['invited', 'active', 'deactivated'] as const;
+export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+
+export function statusOf(
+  member: Pick<Member, 'joinedAt' | 'deactivatedAt' | 'endsAt'>,
+  now: number,
+): MemberStatus {
+  if (member.deactivatedAt !== null || (member.endsAt ?? Infinity) <= now) return 'deactivated';
+  return member.joinedAt === null ? 'invited' : 'active';
+}
+
+/** Someone who can be given work or alerted: invited people count, those who left do not. */
+export function presentMember(
+  directory: Directory,
+  userId: string | null | undefined,
+  now: number,
+): Member | undefined {
+  const member = userId ? directory.members.get(userId) : undefined;
+  return member && statusOf(member, now) !== 'deactivated' ? member : undefined;
+}
+
+export function memberName(directory: Directory, userId: string | null): string | null {
+  return (userId && directory.members.get(userId)?.name) || null;
+}
+
+export function departmentName(directory: Directory, departmentId: string | null): string | null {
+  return (departmentId && directory.departments.get(departmentId)?.name) || null;
+}
+
+/** The department, then each one above it. */
+export function lineageOf(
+  departments: ReadonlyMap<string, Department>,
+  departmentId: string | null,
+): Department[] {
+  const department = departmentId ? departments.get(departmentId) : undefined;
+  return department ? [department, ...lineageOf(departments, department.parentId)] : [];
+}
+
+/** The department and all beneath it. */
+export function branchOf(directory: Directory, departmentId: string): string[] {
+  return [...directory.departments.keys()].filter((id) =>
+    lineageOf(directory.departments, id).some((above) => above.id === departmentId),
+  );
+}
+
+export function actorOf(directory: Directory, member: Member): Actor {
+  const headed = [...directory.departments.values()].filter(
+    ({ headUserId, archived }) => headUserId === member.userId && !archived,
+  );
+  return {
+    userId: member.userId,
+    roles: member.roles,
+    departmentId: member.departmentId,
+    headOf: [...new Set(headed.flatMap(({ id }) => branchOf(directory, id)))],
+  };
+}
+
+export function holdersOf(directory: Directory, role: Role, now: number): Member[] {
+  const holders: Member[] = [];
+  for (const member of directory.members.values()) {
+    if (member.roles.includes(role) && statusOf(member, now) !== 'deactivated') {
+      holders.push(member);
+    }
+  }
+  return holders;
+}
+
+function headsAbove(directory: Directory, departmentId: string | null, now: number): Member[] {
+  return lineageOf(directory.departments, departmentId).flatMap(
+    ({ headUserId }) => presentMember(directory, headUserId, now) ?? [],
+  );
+}
+
+/** Who answers for a department: its head, else the nearest head above, else the admins. */
+export function answerableFor(
+  directory: Directory,
+  departmentId: string | null,
+  now: number,
+): Member[] {
+  const [nearest] = headsAbove(directory, departmentId, now);
+  return nearest ? [nearest] : holdersOf(directory, 'admin', now);
+}
+
+/** Everyone who could assign, accept or reject a hazard of that department right now. */
+export function managersOf(
+  directory: Directory,
+  departmentId: string | null,
+  now: number,
+): Member[] {
+  const heads = headsAbove(directory, departmentId, now);
+  return [...directory.members.values()].filter(
+    (member) =>
+      statusOf(member, now) === 'active' &&
+      (can({ roles: member.roles, headOf: [] }, 'scope.all') ||
+        (heads.includes(member) && oversees(actorOf(directory, member), departmentId))),
+  );
+}

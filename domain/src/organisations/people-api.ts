@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { ROLES } from '../accounts/roles';
+import { endpoint } from '../common/endpoint';
+import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { MEMBER_STATUSES } from './directory';
+
+const person = z.object({
+  id,
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  roles: z.array(z.enum(ROLES)),
+  departmentId: id.nullable(),
+  departmentName: z.string().nullable(),
+  jobTypeIds: z.array(id),
+  status: z.enum(MEMBER_STATUSES),
+  agencyName: z.string().nullable(),
+  endsAt: instant.nullable(),
+});
+export type Person = z.output<typeof person>;
+
+const personFields = z.object({
+  name: requiredText(50),
+  phone: text(40).nullish(),
+  email: text(254).nullish(),
+  roles: z.array(z.enum(ROLES)).min(1).max(ROLES.length),
+  departmentId: id.nullish(),
+  jobTypeIds: z.array(id).max(50).optional(),
+});
+export type PersonFields = z.output<typeof personFields>;
+
+const issuedCode = z.object({ inviteCode: z.string(), expiresAt: instant });
+
+export const peopleApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/users',
+    summary: 'List people by name',
+    access: 'people.read',
+    query: pageQuery.extend({
+      /** Part of a name, phone number or e-mail address. */
+      q: text(100).optional(),
+      departmentId: id.optional(),
+      includeDeactivated: flag.optional(),
+    }),
+    response: pageOf(person),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/users/:id',
+    summary: 'One person',
+    access: 'people.read',
+    response: person,
+  }),
+  invite: endpoint({
+    method: 'POST',
+    path: '/users',
+    summary: 'Add a person. Their invite code is shown only in this answer',
+    access: 'organisation.manage',
+    body: personFields,
+    response: person.extend(issuedCode.shape),
+    creates: true,
+    secret: true,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: 'Change their name, contacts, roles, department or job types',
+    access: 'organisation.manage',
+    body: personFields.partial(),
+    response: person,
+  }),
+  issueCode: endpoint({
+    method: 'POST',
+    path: '/users/:id/code',
+    summary: 'A fresh invite code or, once they have joined, a password reset code',
+    access: 'organisation.manage',
+    response: issuedCode,
+    secret: true,
+  }),
+};
