@@ -1,0 +1,57 @@
+import { accountApi } from '@safety/domain/accounts/api';
+import { MINUTE } from '@safety/domain/common/time';
+import { focusManager, onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { call } from '@/api/client';
+import { useLanguage } from '@/lib/i18n';
+import { watchNetwork } from '@/lib/network';
+import { vault } from '@/lib/vault';
+import { applyLanguage } from '@/stores/preferences';
+import { persistQueries, queryClient } from '@/stores/query-cache';
+import { refreshMe, restoreSession, selectScope, useSession } from '@/stores/session';
+
+/** Keeps roles and memberships fresh, and has alerts written in the language on screen. */
+function AccountSync(): null {
+  const scope = useSession(selectScope);
+  const language = useLanguage();
+  useQuery({
+    queryKey: [scope, 'account', language],
+    queryFn: async () => {
+      const me = await refreshMe();
+      if (me.language !== language) await call(accountApi.setLanguage, { body: { language } });
+      return null;
+    },
+    refetchInterval: 5 * MINUTE,
+    meta: { stored: false },
+  });
+  return null;
+}
+
+export function DataProvider({ children }: { children: ReactNode }): ReactNode {
+  const signedIn = useSession((session) => session.status === 'signed-in');
+
+  useEffect(() => {
+    onlineManager.setEventListener(watchNetwork);
+    const foreground = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      applyLanguage();
+    });
+    const stopPersisting = persistQueries();
+    const stopWatching = vault.watch(() => void restoreSession());
+    void restoreSession();
+    return () => {
+      foreground.remove();
+      stopPersisting();
+      stopWatching();
+    };
+  }, []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {signedIn ? <AccountSync /> : null}
+      {children}
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import { serverNow } from '@/lib/clock';
+import { formatAgo, formatInstant, type Instant } from '@/lib/format';
+import { useLanguage } from '@/lib/i18n';
+
+import { useMembership } from './use-membership';
+
+interface Formats {
+  /** `2027-01-06 09:30`, or a date-fns pattern of your own. */
+  dateTime: (at: Instant, pattern?: string) => string;
+  ago: (at: Instant) => string;
+}
+
+/** Shows instants in the organisation's time zone, whatever the device's. */
+export function useFormat(): Formats {
+  const { timeZone } = useMembership();
+  const language = useLanguage();
+  return {
+    dateTime: (at, pattern) => formatInstant(at, timeZone, pattern),
+    ago: (at) => formatAgo(at, serverNow(), timeZone, language),
+  };
+}

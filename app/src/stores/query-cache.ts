@@ -1,0 +1,105 @@
+import { SECOND } from '@safety/domain/common/time';
+import {
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  type InfiniteData,
+  type Query,
+  QueryClient,
+} from '@tanstack/react-query';
+import Constants from 'expo-constants';
+
+import { isTransient } from '@/api/errors';
+import { log } from '@/lib/logging';
+import { readJson, storage, writeJson } from '@/lib/storage';
+
+import { selectScope, useSession } from './session';
+
+const PREFIX = 'queries|';
+// A browser gives about five million characters, which the Outbox needs more than the cache does.
+const STORED_CHARACTERS = 1_000_000;
+const KEPT_QUERIES = 200;
+
+/** Every key begins with the scope that it was fetched in. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The client retries by itself, and failing offline says more than waiting for ever.
+    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+interface Snapshot extends DehydratedState {
+  /** Another release of the app may expect other shapes. */
+  release: string | undefined;
+}
+
+type StoredQuery = DehydratedState['queries'][number];
+
+function isWorthStoring({ state, meta }: Query): boolean {
+  const stillAllowed = state.error === null || isTransient(state.error);
+  return state.data !== undefined && stillAllowed && meta?.stored !== false;
+}
+
+/** The last good answer, and of a list only its first page. */
+function trimmed({ state, ...query }: StoredQuery): StoredQuery {
+  const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
+  const data = pageParams ? { pages: pages?.slice(0, 1), pageParams: [pageParams[0]] } : state.data;
+  const settled = { error: null, fetchFailureReason: null, fetchMeta: null };
+  return { ...query, state: { ...state, ...settled, data, status: 'success' } };
+}
+
+function save(scope: string): void {
+  const cache = queryClient.getQueryCache();
+  cache
+    .findAll({ predicate: (query) => query.getObserversCount() === 0 })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(KEPT_QUERIES)
+    .forEach((query) => cache.remove(query));
+
+  let room = STORED_CHARACTERS;
+  const queries = dehydrate(queryClient, { shouldDehydrateQuery: isWorthStoring })
+    .queries.filter(({ queryKey }) => queryKey[0] === scope)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map(trimmed)
+    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+  try {
+    writeJson(PREFIX + scope, { release: Constants.expoConfig?.version, mutations: [], queries });
+  } catch {
+    log.warn('No room to keep the cache for offline use');
+  }
+}
+
+/** Drops, from memory and disk, everything that belongs to any other scope. */
+function enter(scope: string): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== scope });
+  for (const key of storage.getAllKeys()) {
+    if (key.startsWith(PREFIX) && key !== PREFIX + scope) storage.remove(key);
+  }
+  const snapshot = readJson<Snapshot>(PREFIX + scope);
+  if (snapshot && snapshot.release === Constants.expoConfig?.version)
+    hydrate(queryClient, snapshot);
+}
+
+/** Keeps the cache on disk, and in step with who is signed in. Returns a function that stops. */
+export function persistQueries(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated') return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      const session = useSession.getState();
+      if (session.orgId) save(selectScope(session));
+    }, SECOND / 2);
+  });
+  const stopFollowing = useSession.subscribe((now, before) => {
+    if (selectScope(now) !== selectScope(before) || now.status !== before.status) {
+      enter(selectScope(now));
+    }
+  });
+  return () => {
+    clearTimeout(timer);
+    stopSaving();
+    stopFollowing();
+  };
+}
