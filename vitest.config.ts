@@ -1,0 +1,37 @@
+import { defineConfig } from 'vitest/config';
+
+const SERVER_TESTS = ['server/src/**/__tests__/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    // A busy two-core machine must not turn a slow test into a failing one.
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['domain/src/**/__tests__/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'tooling', include: ['{scripts,testing}/**/__tests__/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'sqlite',
+          include: SERVER_TESTS,
+          exclude: ['**/*.postgres.test.ts'],
+          env: { TEST_POSTGRES_URL: '' },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: SERVER_TESTS,
+          exclude: ['**/*.sqlite.test.ts'],
+          globalSetup: 'testing/postgres-global-setup.ts',
+          setupFiles: 'testing/postgres-worker-setup.ts',
+        },
+      },
+    ],
+  },
+});
