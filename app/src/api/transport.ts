@@ -4,7 +4,6 @@ import { type AxiosResponse, create, isAxiosError } from 'axios';
 
 import { noteServerTime } from '@/lib/clock';
 import { currentLanguage, i18n } from '@/lib/i18n';
-import { log } from '@/lib/logging';
 
 import { ApiError, isTransient } from './errors';
 
@@ -80,7 +79,6 @@ export async function exchange(server: string, request: HttpRequest): Promise<Ax
     return response;
   } catch (error) {
     if (signal?.aborted || !isAxiosError(error)) throw error;
-    log.debug(`${method} ${path}: ${error.code}`);
     throw new ApiError(0, 'offline', i18n.t('errors:offline'));
   } finally {
     signal?.removeEventListener('abort', cut);
