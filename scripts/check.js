@@ -1,0 +1,45 @@
+// The static checks, side by side. With --bundles, the iOS and Android exports too.
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+
+import { installDependencies } from './lib/dependencies.js';
+import { fail, ROOT, run, step } from './lib/run.js';
+
+/** @typedef {{ title: string, command: string[], cwd?: string }} Check */
+
+/** @type {Check} */
+const BUNDLES = {
+  title: 'iOS and Android bundles',
+  cwd: join(ROOT, 'app'),
+  command: [
+    ...['expo', 'export', '--platform=ios', '--platform=android', '--output-dir=.expo/bundles'],
+    // Hermes has no compiler for Linux on Arm.
+    ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
+  ],
+};
+
+/** @type {Check[]} Slowest first. */
+const queue = [
+  ...(process.argv.includes('--bundles') ? [BUNDLES] : []),
+  { title: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },
+  ...['app', 'server', 'domain'].map((name) => ({
+    title: `Types of ${name}`,
+    command: ['tsc', '--project', name, '--noEmit'],
+  })),
+  { title: 'Unused code', command: ['knip', '--no-progress'] },
+  { title: 'Import direction', command: ['depcruise', 'domain/src', 'server/src', 'app/src'] },
+  { title: 'Prettier', command: ['prettier', '--check', '.'] },
+];
+
+/** @returns {Promise<void>} */
+async function work() {
+  for (let check = queue.shift(); check; check = queue.shift()) {
+    const { title, command, cwd } = check;
+    await step(title, () => run(command, { cwd, capture: true })).catch(fail);
+  }
+}
+
+await installDependencies().then(
+  () => Promise.all(Array.from({ length: availableParallelism() }, work)),
+  fail,
+);
