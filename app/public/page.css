@@ -1,0 +1,28 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--page);
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+/* A field shows focus on its frame, and a dialog takes focus only to start the tab order. */
+input:focus-visible,
+textarea:focus-visible,
+[role='dialog']:focus-visible {
+  outline: none;
+}

@@ -1,0 +1,37 @@
+import { Stack, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { keepWantedLink, ToEntrance, useAdmitted } from '@/components/navigation/gate';
+import { Sidebar } from '@/components/navigation/sidebar';
+import { StackSurroundings } from '@/components/navigation/stack-surroundings';
+import { useWide } from '@/hooks/use-wide';
+import { selectScope, useSession } from '@/stores/session';
+
+// A screen opened by a link still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactNode {
+  const wide = useWide();
+  const admitted = useAdmitted();
+  const scope = useSession(selectScope);
+  const href = useUnstableGlobalHref();
+  // Only a link that arrived from outside is kept: the next person on a shared phone starts at home.
+  const [turnedAway] = useState(admitted ? null : href);
+  useEffect(() => keepWantedLink(turnedAway), [turnedAway]);
+
+  if (!admitted) return <ToEntrance />;
+  return (
+    <View key={scope} style={{ flex: 1, flexDirection: 'row' }}>
+      {wide ? <Sidebar /> : null}
+      <View style={{ flex: 1 }}>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <StackSurroundings routeName={route.name}>{children}</StackSurroundings>
+          )}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, type ButtonVariant } from '@/components/ui/button';
+import { SheetCloser } from '@/components/ui/sheet';
+
+import { goBack } from './screen';
+
+interface FormFooterProps {
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  onSubmit: () => unknown;
+  /** Defaults to closing the surrounding sheet, or else going back. */
+  onCancel?: () => void;
+  variant?: ButtonVariant;
+  loading?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function FormFooter({
+  submitLabel,
+  onSubmit,
+  onCancel,
+  testID = 'form-submit',
+  ...submit
+}: FormFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const closeSheet = use(SheetCloser);
+  const cancel = onCancel ?? closeSheet ?? goBack;
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        testID="form-cancel"
+        variant="outline"
+        className="flex-1"
+        label={t('common:cancel')}
+        disabled={submit.loading}
+        onPress={() => cancel()}
+      />
+      <Button
+        {...submit}
+        testID={testID}
+        className="flex-2"
+        label={submitLabel ?? t('common:save')}
+        onPress={() => onSubmit()}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Verb } from '@safety/domain/accounts/access';
+import { hazardApi } from '@safety/domain/hazards/api';
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { useApi } from '@/hooks/use-api';
+import { useMembership } from '@/hooks/use-membership';
+
+export interface Destination {
+  /** The route is `/name`, and the label is this key of the `navigation` translations. */
+  name: ParseKeys<'navigation'>;
+  icon: LucideIcon;
+  /** Who is shown it. */
+  verb: Verb;
+  /** A `tab` has its route in `(tabs)`. The `action` is the round button in the middle of the bar. */
+  place: 'tab' | 'action' | 'drawer';
+  /** How many things there are waiting on this person. */
+  useWaiting?: () => number | undefined;
+}
+
+export const DESTINATIONS: readonly Destination[] = [
+  { name: 'tasks', icon: ClipboardCheck, verb: 'member', place: 'tab' },
+  {
+    name: 'hazards',
+    icon: TriangleAlert,
+    verb: 'member',
+    place: 'tab',
+    useWaiting: () => useApi(hazardApi.counts).data?.waiting,
+  },
+  { name: 'report', icon: Plus, verb: 'hazard.report', place: 'action' },
+  { name: 'audit', icon: ScrollText, verb: 'records.read', place: 'drawer' },
+  { name: 'admin', icon: Building, verb: 'organisation.manage', place: 'drawer' },
+  { name: 'settings', icon: Settings, verb: 'member', place: 'drawer' },
+];
+
+export function useDestinations(place: Destination['place']): Destination[] {
+  const { verbs } = useMembership();
+  return DESTINATIONS.filter((row) => row.place === place && verbs.includes(row.verb));
+}
+
+/** The destination that a path or a route's name lies within. */
+export function destinationOf(path: string): Destination | undefined {
+  const first = path.split('/').find(Boolean);
+  return DESTINATIONS.find(({ name }) => name === first);
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenSurroundings } from '@/components/common/screen';
+import { EmptyState } from '@/components/common/states';
+import { useMembership } from '@/hooks/use-membership';
+import { useWide } from '@/hooks/use-wide';
+
+import { destinationOf } from './destinations';
+
+/** Wraps each stacked screen: turns away a link that the person may not follow. */
+export function StackSurroundings({
+  routeName,
+  children,
+}: {
+  routeName: string;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { verbs } = useMembership();
+  const wide = useWide();
+  const destination = destinationOf(routeName);
+  // Beside the sidebar, its own destinations need no way back.
+  const topLevel =
+    destination?.place === 'drawer' && routeName.replace(/\/index$/, '') === destination.name;
+
+  return (
+    <ScreenSurroundings value={wide && topLevel ? { leading: null } : {}}>
+      {!destination || verbs.includes(destination.verb) ? (
+        children
+      ) : (
+        <Screen title={t(destination.name, { ns: 'navigation' })}>
+          <EmptyState
+            icon={Lock}
+            title={t('navigation:forbidden.title')}
+            message={t('navigation:forbidden.message')}
+            action={{ label: t('navigation:home'), onPress: () => router.replace('/') }}
+          />
+        </Screen>
+      )}
+    </ScreenSurroundings>
+  );
+}

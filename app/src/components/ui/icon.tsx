@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useColors } from '@/hooks/use-colors';
+import type { ColorToken } from '@/lib/theme/colors';
+
+interface IconProps {
+  as: LucideIcon;
+  color?: ColorToken;
+  size?: number;
+  strokeWidth?: number;
+}
+
+export function Icon({ as: Drawing, color = 'body', size = 20, ...props }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Drawing {...props} size={size} color={colors[color]} />
+    </View>
+  );
+}
+
+interface SpinnerProps {
+  color?: ColorToken;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({ color = 'neutral', size }: SpinnerProps): ReactNode {
+  return <ActivityIndicator size={size} color={useColors()[color]} />;
+}

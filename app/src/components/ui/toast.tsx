@@ -1,0 +1,74 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TONE_ICONS } from './banner';
+import { Icon } from './icon';
+import { Text } from './text';
+import { TONES } from './tones';
+
+const TONE_OF_TYPE = {
+  none: 'neutral',
+  default: 'neutral',
+  info: 'info',
+  success: 'success',
+  warning: 'warning',
+  danger: 'error',
+} as const;
+
+interface Extras {
+  description?: string;
+  onPress?: () => void;
+}
+
+function showAs(type: keyof typeof TONE_OF_TYPE, duration: number) {
+  return (message: string, extras?: Extras): void => {
+    showMessage({ ...extras, message, type, duration });
+    AccessibilityInfo.announceForAccessibility(message);
+  };
+}
+
+export const toast = {
+  success: showAs('success', 2500),
+  info: showAs('info', 5000),
+  error: showAs('danger', 6000),
+};
+
+function Toast({ message }: MessageComponentProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const tone = TONE_OF_TYPE[message.type ?? 'default'];
+  return (
+    <View
+      testID="toast"
+      role="alert"
+      className={cn('min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-3', TONES[tone].solid)}
+      style={{ marginTop: top + 4 }}
+    >
+      <Icon as={TONE_ICONS[tone]} color="on-solid" />
+      <View className="shrink">
+        <Text className="font-medium text-on-solid">{message.message}</Text>
+        {message.description ? (
+          <Text variant="secondary" className="text-on-solid">
+            {message.description}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** Narrower than the header, so that a toast never covers the buttons at its ends. */
+export function ToastHost(): ReactNode {
+  return (
+    <View
+      className="absolute left-14 right-14 top-0 items-center"
+      style={{ pointerEvents: 'box-none' }}
+    >
+      <View className="w-full max-w-dialog">
+        <FlashMessage position="top" duration={6000} MessageComponent={Toast} />
+      </View>
+    </View>
+  );
+}
