@@ -1,29 +1,28 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import FlashMessage, {
+  type MessageComponentProps,
+  type MessageType,
+  showMessage,
+} from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Tone } from '@/lib/theme/colors';
 
 import { TONE_ICONS } from './banner';
 import { Icon } from './icon';
 import { Text } from './text';
 import { TONES } from './tones';
 
-const TONE_OF_TYPE = {
-  none: 'neutral',
-  default: 'neutral',
-  info: 'info',
-  success: 'success',
-  warning: 'warning',
-  danger: 'error',
-} as const;
+const TONE_OF_TYPE: Record<string, Tone> = { info: 'info', success: 'success', danger: 'error' };
 
 interface Extras {
   description?: string;
   onPress?: () => void;
 }
 
-function showAs(type: keyof typeof TONE_OF_TYPE, duration: number) {
+function showAs(type: MessageType, duration: number) {
   return (message: string, extras?: Extras): void => {
     showMessage({ ...extras, message, type, duration });
     AccessibilityInfo.announceForAccessibility(message);
@@ -38,7 +37,7 @@ export const toast = {
 
 function Toast({ message }: MessageComponentProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const tone = TONE_OF_TYPE[message.type ?? 'default'];
+  const tone = TONE_OF_TYPE[message.type ?? 'info'] ?? 'neutral';
   return (
     <View
       testID="toast"
