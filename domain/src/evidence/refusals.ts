@@ -48,3 +48,9 @@ export const evidenceReused = (): Refusal =>
     zh: '此文件已用作证据，请重新拍摄或签名。',
     en: 'This file is already in the record. Capture a new one.',
   });
+
+export const unreadablePicture = (): Refusal =>
+  new Refusal(422, 'unreadable_picture', {
+    zh: '此图片已损坏，无法显示。',
+    en: 'This picture is damaged and cannot be shown.',
+  });

@@ -1,0 +1,19 @@
+import { randomBytes, randomInt } from 'node:crypto';
+
+import sharp from 'sharp';
+
+/** A small JPEG that no other test has used. */
+export function photoBytes(side = 32) {
+  const raw = { width: side, height: side, channels: 3 } as const;
+  return sharp(randomBytes(side * side * 3), { raw })
+    .jpeg()
+    .toBuffer();
+}
+
+export function signatureBytes() {
+  const points = Array.from({ length: 8 }, (_, i) => `${20 + i * 35},${randomInt(20, 100)}`);
+  const line = `<polyline points="${points.join(' ')}" fill="none" stroke="#111" stroke-width="3"/>`;
+  return sharp(Buffer.from(`<svg width="300" height="120">${line}</svg>`))
+    .png()
+    .toBuffer();
+}

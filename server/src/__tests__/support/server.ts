@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import pg from 'pg';
+
+import { launchServer } from '../../app';
+import { apiClient } from '../../client/api-client';
+
+/** 09:00 on a Wednesday in Shanghai. */
+export const START = Date.parse('2027-03-10T01:00:00Z');
+
+async function onPostgres(statement: string) {
+  const client = new pg.Client(process.env.TEST_POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty data folder and, in the PostgreSQL run, an empty database. */
+export async function createInstallation() {
+  const env: Record<string, string> = {
+    DATA_DIR: mkdtempSync(join(tmpdir(), 'safety-')),
+    PORT: '0',
+    LOG_LEVEL: 'error',
+  };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  if (process.env.TEST_POSTGRES_URL) {
+    await onPostgres(`create database ${name}`);
+    env.DATABASE_URL = Object.assign(new URL(process.env.TEST_POSTGRES_URL), {
+      pathname: name,
+    }).href;
+  }
+  return {
+    env,
+    async destroy() {
+      if (env.DATABASE_URL) await onPostgres(`drop database ${name} with (force)`);
+      rmSync(env.DATA_DIR, { recursive: true, force: true, maxRetries: 3 });
+    },
+  };
+}
+
+export interface TestServerOptions {
+  webDir?: string;
+  env?: Record<string, string>;
+  /** The clock stands still at this time. With `ticking`, it runs on from there. */
+  now?: number;
+  ticking?: boolean;
+  /** Keeps the data on disk, so that a later server can open it. The test destroys it. */
+  installation?: Awaited<ReturnType<typeof createInstallation>>;
+}
+
+/** The real server on loopback, with a clock that the test sets and no timers of its own. */
+export async function startServer(options: TestServerOptions = {}) {
+  const installation = options.installation ?? (await createInstallation());
+  const elapsed = () => (options.ticking ? Date.now() : 0);
+  let offset = (options.now ?? START) - elapsed();
+  const clock = {
+    now: () => offset + elapsed(),
+    set: (to: number | string) => void (offset = new Date(to).getTime() - elapsed()),
+    advance: (ms: number) => void (offset += ms),
+  };
+  const server = await launchServer({
+    env: { ...installation.env, ...options.env },
+    clock: clock.now,
+    sqlitePath: options.installation ? undefined : ':memory:',
+    webDir: options.webDir,
+  });
+  return {
+    ...server,
+    clock,
+    db: server.services.db,
+    anonymous: apiClient(server.url),
+    /** Runs every background job once, at the clock's time, and waits for it. */
+    sweep: () => server.workforce.runAll(),
+    async close() {
+      const closing = server.close();
+      server.http.server.closeAllConnections();
+      await closing;
+      if (!options.installation) await installation.destroy();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;

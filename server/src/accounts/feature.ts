@@ -1,0 +1,127 @@
+import { accountApi, type Tokens } from '@safety/domain/accounts/api';
+import {
+  badInviteCode,
+  signInToJoin,
+  wrongCredentials,
+  wrongPassword,
+} from '@safety/domain/accounts/refusals';
+
+import type { Row } from '../platform/db/tables';
+import { type Outcome, update, type Write } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import { type Call, decide, respond } from '../platform/http/routes';
+import type { Platform } from '../platform/services';
+import { redeemCode, voidResetCodes } from './codes';
+import { accountById, accountsWith, contactsOfLogin } from './logins';
+import { membershipsOf, ownEvents } from './memberships';
+import { hashPassword, isPassword } from './passwords';
+import { endSessions, openSession, rotateSession } from './sessions';
+import { throttle } from './throttle';
+
+async function setPassword({ id, passwordHash }: Row<'users'>, password: string): Promise<Write> {
+  return update('users', { id, passwordHash }, { passwordHash: await hashPassword(password) });
+}
+
+async function signIn(
+  platform: Platform,
+  { body, now }: Call<typeof accountApi.signIn>,
+): Promise<Tokens> {
+  const { db, keys, commit } = platform;
+  const contacts = contactsOfLogin(body.login);
+  const [account] = await accountsWith(db, contacts);
+  const target = account?.id ?? contacts.phone ?? contacts.email ?? body.login;
+  const guesses = throttle(platform, 'password', target, now);
+  // Counted first, so that guesses sent all at once gain nothing.
+  await guesses.count();
+  if (!(await isPassword(body.password, account?.passwordHash)) || !account)
+    throw wrongCredentials();
+  const { writes, answer } = openSession(keys, account.id, now);
+  const events = await ownEvents(db, account.id, 'sign_in', now);
+  // A password that is being replaced at this very moment must not open a session.
+  const { id, passwordHash } = account;
+  const stillTheirs = update('users', { id, passwordHash }, { passwordHash });
+  return commit({ writes: [stillTheirs, ...writes, guesses.forgive(), ...events], answer });
+}
+
+async function redeemWithPassword(
+  platform: Platform,
+  { body, request, language, now }: Call<typeof accountApi.redeemInvite>,
+): Promise<Outcome<Tokens>> {
+  const { db, keys } = platform;
+  const typed = { code: body.code, address: request.ip, language };
+  const { purpose, membership, writes } = await redeemCode(platform, typed, now);
+  const account = await accountById(db, membership.userId);
+  if (purpose === 'join' && account.passwordHash) throw signInToJoin();
+  const session = openSession(keys, account.id, now);
+  return {
+    writes: [
+      ...writes,
+      await setPassword(account, body.password),
+      endSessions({ userId: account.id }, now),
+      throttle(platform, 'password', account.id, now).forgive(),
+      ...session.writes,
+      ...(purpose === 'reset' ? await ownEvents(db, account.id, 'reset_password', now) : []),
+    ],
+    answer: session.answer,
+  };
+}
+
+async function changePassword(
+  platform: Platform,
+  { caller, body, now }: Call<typeof accountApi.changePassword>,
+): Promise<Write[]> {
+  const { db } = platform;
+  const account = await accountById(db, caller.userId);
+  const guesses = throttle(platform, 'password', account.id, now);
+  await guesses.count();
+  if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
+  const others = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where((eb) => eb.and({ userId: account.id, endedAt: null }))
+    .where('id', '!=', caller.sessionId)
+    .execute();
+  return [
+    await setPassword(account, body.password),
+    endSessions({ id: others.map(({ id }) => id) }, now),
+    voidResetCodes(account.id),
+    guesses.forgive(),
+    ...(await ownEvents(db, account.id, 'change_password', now)),
+  ];
+}
+
+export function accountsFeature(platform: Platform): Feature {
+  const { db } = platform;
+  return {
+    routes: [
+      respond(accountApi.signIn, (call) => signIn(platform, call)),
+      respond(accountApi.refresh, ({ body, now }) =>
+        rotateSession(platform, body.refreshToken, now),
+      ),
+      decide(accountApi.redeemInvite, (call) => redeemWithPassword(platform, call)),
+      decide(accountApi.signOut, async ({ caller, now }) => ({
+        writes: [
+          endSessions({ id: caller.sessionId }, now),
+          ...(await ownEvents(db, caller.userId, 'sign_out', now)),
+        ],
+        answer: {},
+      })),
+      decide(accountApi.changePassword, async (call) => ({
+        writes: await changePassword(platform, call),
+        answer: {},
+      })),
+      decide(accountApi.join, async ({ caller, body, request, language, now }) => {
+        const typed = { code: body.code, address: request.ip, language };
+        const { purpose, membership, writes } = await redeemCode(platform, typed, now);
+        if (purpose !== 'join' || membership.userId !== caller.userId) throw badInviteCode();
+        return { writes, answer: { orgId: membership.orgId } };
+      }),
+      decide(accountApi.setLanguage, async ({ caller: { userId }, body }) => ({
+        writes: (await membershipsOf(db, userId))
+          .filter(({ language }) => language !== body.language)
+          .map(({ orgId }) => update('memberships', { orgId, userId }, body)),
+        answer: {},
+      })),
+    ],
+  };
+}

@@ -1,0 +1,41 @@
+import { statusOf } from '@safety/domain/organisations/directory';
+
+import { auditEvent, type NewEvent } from '../audit/events';
+import type { Database, Row } from '../platform/db/tables';
+import type { Write } from '../platform/db/writes';
+
+export type MembershipRow = Row<'memberships'>;
+
+/** Oldest first, whatever their status. */
+export function membershipsOf(db: Database, userId: string): Promise<MembershipRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .orderBy('orgId')
+    .execute();
+}
+
+/** Records something that a person did to their own account. */
+export function ownEvent(
+  membership: MembershipRow,
+  action: NewEvent<'user'>['action'],
+  now: number,
+): Write {
+  const { userId, name, departmentId } = membership;
+  const event = { entity: 'user', entityId: userId, action, subject: name, departmentId } as const;
+  return auditEvent({ ...membership, now }, event);
+}
+
+/** The same, in each organisation where they are active. */
+export async function ownEvents(
+  db: Database,
+  userId: string,
+  action: NewEvent<'user'>['action'],
+  now: number,
+): Promise<Write[]> {
+  return (await membershipsOf(db, userId))
+    .filter((membership) => statusOf(membership, now) === 'active')
+    .map((membership) => ownEvent(membership, action, now));
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Tokens } from '@safety/domain/accounts/api';
+import { notSignedIn, refreshRefused } from '@safety/domain/accounts/refusals';
+import { DAY, MINUTE } from '@safety/domain/common/time';
+
+import type { Row } from '../platform/db/tables';
+import { insert, type Outcome, updateAll, type Write } from '../platform/db/writes';
+import type { Keyring } from '../platform/keyring';
+import type { Platform } from '../platform/services';
+
+const TOKEN_LIFETIME = 15 * MINUTE;
+const IDLE_LIFETIME = 90 * DAY;
+
+type AccessClaims = [sessionId: string, expiresAt: number];
+type RefreshClaims = [sessionId: string, generation: number];
+
+function tokensFor(keys: Keyring, sessionId: string, generation: number, now: number): Tokens {
+  return {
+    token: keys.sign('access', [sessionId, now + TOKEN_LIFETIME] satisfies AccessClaims),
+    refreshToken: keys.sign('refresh', [sessionId, generation] satisfies RefreshClaims),
+  };
+}
+
+export function openSession(keys: Keyring, userId: string, now: number): Outcome<Tokens> {
+  const id = randomUUID();
+  const session = { id, userId, generation: 0, expiresAt: now + IDLE_LIFETIME, endedAt: null };
+  return { writes: [insert('sessions', session)], answer: tokensFor(keys, id, 0, now) };
+}
+
+export function endSessions(
+  which: { id: string | string[] } | { userId: string },
+  now: number,
+): Write {
+  return updateAll('sessions', { ...which, endedAt: null }, { endedAt: now });
+}
+
+/** The session that an unexpired access token names. Whether it has ended is for the caller. */
+export function sessionIdOf(keys: Keyring, token: string, now: number): string {
+  const [sessionId, expiresAt = 0] = keys.verify<AccessClaims>('access', token) ?? [];
+  if (!sessionId || expiresAt <= now) throw notSignedIn();
+  return sessionId;
+}
+
+function isLive(session: Row<'sessions'> | undefined, now: number): session is Row<'sessions'> {
+  return session?.endedAt === null && session.expiresAt > now;
+}
+
+/**
+ * Each refresh token yields the next. The one before still works until its successor is used, so
+ * a lost answer signs nobody out. Anything older is a copy in other hands, and ends the session.
+ */
+export async function rotateSession(
+  { db, keys, commit }: Platform,
+  refreshToken: string,
+  now: number,
+): Promise<Tokens> {
+  const [id = '', generation = 0] = keys.verify<RefreshClaims>('refresh', refreshToken) ?? [];
+  const session = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!isLive(session, now)) throw refreshRefused();
+  if (generation < session.generation - 1) {
+    await commit([endSessions({ id }, now)]);
+    throw refreshRefused();
+  }
+  const next = { generation: generation + 1, expiresAt: now + IDLE_LIFETIME };
+  await commit([updateAll('sessions', { id, generation: session.generation }, next)]);
+  return tokensFor(keys, id, next.generation, now);
+}

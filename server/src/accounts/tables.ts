@@ -1,0 +1,47 @@
+import type { Language } from '@safety/domain/common/language';
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    users: {
+      id: string;
+      phone: string | null;
+      email: string | null;
+      passwordHash: string | null;
+      /** 1 for the one operator, else null, so that a unique index keeps it to one. */
+      operator: 1 | null;
+      createdAt: number;
+    };
+    memberships: {
+      orgId: string;
+      userId: string;
+      name: string;
+      phone: string | null;
+      email: string | null;
+      language: Language;
+      roles: string;
+      departmentId: string | null;
+      jobTypeIds: string;
+      agencyName: string | null;
+      createdAt: number;
+      joinedAt: number | null;
+      deactivatedAt: number | null;
+      endsAt: number | null;
+    };
+    inviteCodes: {
+      hash: string;
+      orgId: string;
+      userId: string;
+      purpose: 'join' | 'reset';
+      expiresAt: number;
+      usedAt: number | null;
+    };
+    sessions: {
+      id: string;
+      userId: string;
+      /** How many times its refresh token has rotated. */
+      generation: number;
+      expiresAt: number;
+      endedAt: number | null;
+    };
+  }
+}

@@ -1,0 +1,49 @@
+import { tooManyGuesses } from '@safety/domain/accounts/refusals';
+import { MINUTE } from '@safety/domain/common/time';
+
+import { remove, type Write } from '../platform/db/writes';
+import type { Platform } from '../platform/services';
+
+const WINDOW = 15 * MINUTE;
+
+export const GUESSES = {
+  /** For one account, from anywhere. */
+  password: 10,
+  /** For one address, behind which a whole plant may be mistyping its codes. */
+  code: 200,
+};
+
+/** Guesses at one secret in the current quarter of an hour, counted across processes. */
+export interface Throttle {
+  /** Counts a guess, and refuses one too many. */
+  count(): Promise<void>;
+  /** Refuses once the guesses are spent, without counting one. */
+  check(): Promise<void>;
+  forgive(): Write;
+}
+
+export function throttle(
+  { db, keys, commit }: Platform,
+  kind: keyof typeof GUESSES,
+  target: string,
+  now: number,
+): Throttle {
+  const expiresAt = (Math.floor(now / WINDOW) + 1) * WINDOW;
+  const name = `guess:${keys.digest('throttle', `${kind}:${target}`)}:${expiresAt}`;
+
+  function allow(guess: number): void {
+    if (guess > GUESSES[kind]) throw tooManyGuesses(Math.ceil((expiresAt - now) / MINUTE));
+  }
+
+  return {
+    async count() {
+      const counter = { name, expiresAt };
+      allow(await commit({ counter, withNumber: (answer) => ({ writes: [], answer }) }));
+    },
+    async check() {
+      const counter = db.selectFrom('counters').select('value').where('name', '=', name);
+      allow(((await counter.executeTakeFirst())?.value ?? 0) + 1);
+    },
+    forgive: () => remove('counters', { name }),
+  };
+}

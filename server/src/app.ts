@@ -1,0 +1,93 @@
+import type { AddressInfo } from 'node:net';
+
+import type { Endpoint } from '@safety/domain/common/endpoint';
+import type { FastifyInstance } from 'fastify';
+
+import { accountsFeature } from './accounts/feature';
+import { alertsFeature } from './alerts/feature';
+import { evidenceFeature } from './evidence/feature';
+import { hazardsFeature } from './hazards/feature';
+import { type Services, withDirectories } from './organisations/directories';
+import { organisationsFeature } from './organisations/feature';
+import { needsSetup, setupToken } from './organisations/founding';
+import { createGate } from './organisations/gate';
+import type { Feature } from './platform/feature';
+import { mountRoutes } from './platform/http/mount';
+import { createHttpServer } from './platform/http/server';
+import { serviceRoutes } from './platform/http/service-routes';
+import { housekeeping } from './platform/jobs/housekeeping';
+import { employ, type Workforce } from './platform/jobs/workers';
+import { openPlatform, type PlatformOptions } from './platform/services';
+import { SetupError } from './platform/settings';
+import { recordsFeature } from './records/feature';
+
+const FEATURES: ((services: Services) => Feature)[] = [
+  accountsFeature,
+  organisationsFeature,
+  evidenceFeature,
+  alertsFeature,
+  hazardsFeature,
+  recordsFeature,
+];
+
+export interface ServerOptions extends PlatformOptions {
+  /** The app's web export. Without it only the API is served. */
+  webDir?: string;
+}
+
+export interface RunningServer {
+  /** Where it listens, which behind a proxy is not `services.publicUrl()`. */
+  url: string;
+  services: Services;
+  endpoints: Endpoint[];
+  http: FastifyInstance;
+  /** Wakes on commits from the start. Its timers run only once they are started. */
+  workforce: Workforce;
+  /** Null once the first organisation has been set up. */
+  setupLink(): Promise<string | null>;
+  /** Finishes the requests and jobs under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+async function listen(http: FastifyInstance, host: string, port: number): Promise<string> {
+  try {
+    await http.listen({ host, port });
+  } catch (error) {
+    const { message } = error as Error;
+    throw new SetupError(`Cannot listen on ${host}:${port}. Set HOST or PORT. (${message})`);
+  }
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${(http.server.address() as AddressInfo).port}`;
+}
+
+export async function launchServer(options: ServerOptions): Promise<RunningServer> {
+  let url = '';
+  const services = withDirectories(await openPlatform(options, () => url));
+  const { db, keys, settings } = services;
+  const features = FEATURES.map((create) => create(services));
+  const featureRoutes = features.flatMap(({ routes }) => routes);
+  const described = featureRoutes.map(({ endpoint }) => endpoint);
+  const routes = [...serviceRoutes(db, described), ...featureRoutes];
+
+  const http = await createHttpServer(services, options.webDir);
+  mountRoutes(http, routes, services, createGate(services));
+  const workers = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
+  const workforce = employ(workers, services);
+  url = await listen(http, settings.HOST, settings.PORT);
+  for (const feature of features) await feature.start?.();
+
+  return {
+    url,
+    services,
+    http,
+    workforce,
+    endpoints: routes.map(({ endpoint }) => endpoint),
+    setupLink: async () =>
+      (await needsSetup(db)) ? `${services.publicUrl()}/setup?token=${setupToken(keys)}` : null,
+    async close() {
+      const stopping = features.map(async (feature) => feature.stop?.());
+      await Promise.all([http.close(), workforce.stop(), ...stopping]);
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { AuditEvent } from '@safety/domain/audit/api';
+import type { ActionOn, Entity } from '@safety/domain/audit/catalogue';
+import { detailLines } from '@safety/domain/audit/details';
+import { LANGUAGES } from '@safety/domain/common/language';
+import { toIso } from '@safety/domain/common/time';
+
+import type { Database, Row } from '../platform/db/tables';
+import { insert, type Write } from '../platform/db/writes';
+import type { Author } from '../platform/http/caller';
+import { foldForSearch } from '../platform/search-text';
+
+type Detail = Record<string, unknown>;
+
+export interface NewEvent<E extends Entity> {
+  entity: E;
+  entityId: string;
+  action: ActionOn<E>;
+  /** What the thing is called now, since names change and events do not. */
+  subject: string;
+  /** Its department, whose heads may read the event. */
+  departmentId?: string | null;
+  areaId?: string | null;
+  /** Names and words for people, beside ids and hashes for programs. Never a secret. */
+  detail?: Detail;
+}
+
+/** The author of what the server does by itself. */
+export function system(orgId: string, now: number): Author {
+  return { orgId, now, userId: null, name: null };
+}
+
+export function auditEvent<E extends Entity>(author: Author, event: NewEvent<E>): Write {
+  const detail = { ...event.detail, agency: author.agencyName ?? event.detail?.agency };
+  const words = LANGUAGES.flatMap((language) => detailLines(detail, language)).map(
+    ({ value }) => value,
+  );
+  return insert('auditEvents', {
+    orgId: author.orgId,
+    entity: event.entity,
+    entityId: event.entityId,
+    action: event.action,
+    actorId: author.userId,
+    actorName: author.name,
+    subject: event.subject,
+    departmentId: event.departmentId ?? null,
+    at: author.now,
+    detail: JSON.stringify(detail),
+    searchText: foldForSearch([...new Set([event.subject, author.name, ...words])].join('\n')),
+  });
+}
+
+/** The detail of an edit: only the values that differ. Null when none do. */
+export function changesBetween(was: Detail, is: Detail): { before: Detail; after: Detail } | null {
+  const keys = Object.keys(is).filter(
+    (key) => !isDeepStrictEqual(was[key] ?? null, is[key] ?? null),
+  );
+  if (keys.length === 0) return null;
+  const pick = (values: Detail): Detail =>
+    Object.fromEntries(keys.map((key) => [key, values[key] ?? null]));
+  return { before: pick(was), after: pick(is) };
+}
+
+export function eventView(row: Row<'auditEvents'>): AuditEvent {
+  return {
+    id: row.id,
+    entity: row.entity,
+    entityId: row.entityId,
+    action: row.action,
+    actorId: row.actorId,
+    actorName: row.actorName,
+    subject: row.subject,
+    departmentId: row.departmentId,
+    at: toIso(row.at),
+    detail: JSON.parse(row.detail),
+  };
+}
+
+/** One thing's events, oldest first. The caller has checked who may see it. */
+export async function historyOf(
+  db: Database,
+  orgId: string,
+  entity: Entity,
+  entityId: string,
+): Promise<AuditEvent[]> {
+  const rows = await db
+    .selectFrom('auditEvents')
+    .selectAll()
+    .where((eb) => eb.and({ entityId, entity, orgId }))
+    .orderBy('id')
+    .execute();
+  return rows.map(eventView);
+}

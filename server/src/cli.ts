@@ -1,0 +1,50 @@
+#!/usr/bin/env node
+import { ORGANISATION_TYPES } from '@safety/domain/accounts/roles';
+import { Refusal } from '@safety/domain/common/refusal';
+import { Command, Option } from 'commander';
+
+import { SetupError } from './platform/settings';
+import { VERSION } from './platform/version';
+
+const webDir = new URL('web', import.meta.url);
+
+// Each command loads only its own code.
+const program = new Command('workplace-safety')
+  .description('Workplace safety inspections and hazard management')
+  .version(VERSION);
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(async () => (await import('./cli/serve')).serve(webDir));
+
+program
+  .command('demo')
+  .description('serve a made-up plant from a separate data folder')
+  .action(async () => (await import('./cli/demo')).demo(webDir));
+
+program
+  .command('org')
+  .description('manage organisations')
+  .command('create')
+  .description("create an organisation, and print its id and its admin's invite code")
+  .requiredOption('--name <name>')
+  .addOption(new Option('--type <type>').choices(ORGANISATION_TYPES).default('enterprise'))
+  .requiredOption('--admin-name <name>')
+  .option('--admin-phone <phone>')
+  .option('--admin-email <address>')
+  .option('--time-zone <zone>', 'an IANA name (default: Asia/Shanghai)')
+  .action(async (options) => (await import('./cli/accounts')).createOrganisation(options));
+
+program
+  .command('reset-password')
+  .description('print a password reset code for any account, even the operator’s')
+  .argument('<login>', 'its phone number or e-mail address')
+  .action(async (login) => (await import('./cli/accounts')).resetPassword(login));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof SetupError || error instanceof Refusal ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { launchServer, type RunningServer, type ServerOptions } from '../app';
+
+const DRAIN_MS = 20_000;
+
+/** A server that runs its jobs, and drains its requests on a stop signal. */
+export async function runServer(
+  webUrl: URL,
+  options: ServerOptions,
+  beforeExit?: () => Promise<void>,
+): Promise<RunningServer> {
+  const webDir = existsSync(webUrl) ? fileURLToPath(webUrl) : undefined;
+  if (!webDir) console.error('The web app has not been built, so only the API is served.');
+  const server = await launchServer({ ...options, webDir });
+  let stopping: Promise<void> | undefined;
+
+  async function stop(): Promise<void> {
+    setTimeout(() => server.http.server.closeAllConnections(), DRAIN_MS);
+    await beforeExit?.();
+    await server.close();
+    process.exit(0);
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  return server;
+}
+
+export async function serve(webUrl: URL): Promise<void> {
+  const server = await runServer(webUrl, { env: process.env });
+  server.workforce.startTimers();
+  const setupLink = await server.setupLink();
+  console.log(`Workplace Safety is running at ${server.services.publicUrl()}`);
+  if (setupLink) {
+    console.log(
+      `\nSet up your organisation (this link works once) / 请打开此链接完成初始化:\n\n  ${setupLink}\n`,
+    );
+  }
+}

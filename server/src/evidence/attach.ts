@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { toIso } from '@safety/domain/common/time';
+import type { Evidence } from '@safety/domain/evidence/api';
+import { evidenceReused, notASignature, wrongMediaMix } from '@safety/domain/evidence/refusals';
+import { isClockSuspect } from '@safety/domain/evidence/watermark';
+
+import type { Database, Row } from '../platform/db/tables';
+import { insert, type Write } from '../platform/db/writes';
+import type { Platform } from '../platform/services';
+import { readReceipts, type Receipt, type Uploader } from './receipts';
+
+export type EvidenceRow = Row<'evidence'>;
+
+/** What files become evidence of. */
+export type Placement = Pick<
+  EvidenceRow,
+  'orgId' | 'ownerId' | 'attemptId' | 'authorId' | 'receivedAt'
+>;
+
+export interface Attached {
+  rows: EvidenceRow[];
+  writes: Write[];
+  /** For the audit event, which is what puts these files under its seal. */
+  hashes: string[];
+}
+
+/** Enters stored files in the record. A file can be entered only once in an organisation. */
+export function attach(receipts: readonly Receipt[], placement: Placement): Attached {
+  const rows = receipts.map((receipt, position) => ({
+    id: randomUUID(),
+    position,
+    ...receipt,
+    ...placement,
+  }));
+  return {
+    rows,
+    writes: rows.map((row) => insert('evidence', row, evidenceReused)),
+    hashes: rows.map(({ sha256 }) => sha256),
+  };
+}
+
+/** Photos, or one video. */
+export async function attachMedia(
+  platform: Platform,
+  uploader: Uploader,
+  mediaKeys: readonly string[],
+  placement: Placement,
+): Promise<Attached> {
+  const receipts = await readReceipts(platform, uploader, mediaKeys);
+  const allowed = receipts.length === 1 ? ['photo', 'video'] : ['photo'];
+  if (receipts.some(({ kind }) => !allowed.includes(kind))) throw wrongMediaMix();
+  return attach(receipts, placement);
+}
+
+export async function attachSignature(
+  platform: Platform,
+  uploader: Uploader,
+  mediaKey: string,
+  placement: Placement,
+): Promise<Attached> {
+  const receipts = await readReceipts(platform, uploader, [mediaKey]);
+  if (receipts.some(({ kind }) => kind !== 'signature')) throw notASignature();
+  return attach(receipts, placement);
+}
+
+export function evidenceOf(db: Database, orgId: string, ownerId: string): Promise<EvidenceRow[]> {
+  return db
+    .selectFrom('evidence')
+    .selectAll()
+    .where((eb) => eb.and({ ownerId, orgId }))
+    .orderBy('position')
+    .execute();
+}
+
+/** `url` is the owner's route for this file, since the owner decides who may see it. */
+export function evidenceView(row: EvidenceRow, url: string): Evidence {
+  return {
+    id: row.id,
+    kind: row.kind,
+    url,
+    sha256: row.sha256,
+    bytes: row.bytes,
+    takenAt: toIso(row.takenAt),
+    receivedAt: toIso(row.receivedAt),
+    deviceTime: toIso(row.deviceTime),
+    clockFlagged: isClockSuspect(row),
+    watermarkText: row.watermarkText,
+    watermarked: row.kind === 'photo',
+  };
+}

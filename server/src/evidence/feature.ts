@@ -1,0 +1,58 @@
+import { parseInput } from '@safety/domain/common/validation';
+import {
+  type CaptureFacts,
+  evidenceApi,
+  MAX_FILE_BYTES,
+  type MediaKind,
+} from '@safety/domain/evidence/api';
+import { blankSignature, hashMismatch, wrongFileType } from '@safety/domain/evidence/refusals';
+import { fileTypeFromBuffer } from 'file-type';
+
+import type { Feature } from '../platform/feature';
+import type { IncomingFile } from '../platform/files';
+import { respond } from '../platform/http/routes';
+import { openUpload } from '../platform/http/upload';
+import type { Platform } from '../platform/services';
+import { hasInk } from './images';
+import { issueReceipt, type Receipt } from './receipts';
+
+const PICTURES = ['image/jpeg', 'image/png', 'image/webp'];
+const MEDIA_TYPES: Record<MediaKind, string[]> = {
+  photo: PICTURES,
+  signature: PICTURES,
+  video: ['video/mp4', 'video/quicktime', 'video/webm', 'video/matroska'],
+};
+
+async function vet(capture: CaptureFacts, file: IncomingFile): Promise<Receipt> {
+  const { kind, sha256 } = capture;
+  if (file.sha256 !== sha256) throw hashMismatch();
+  const mediaType = (await fileTypeFromBuffer(file.head).catch(() => undefined))?.mime ?? '';
+  if (!MEDIA_TYPES[kind].includes(mediaType)) throw wrongFileType(kind);
+  if (kind === 'signature') {
+    const inked = await hasInk(file.path).catch(() => Promise.reject(wrongFileType(kind)));
+    if (!inked) throw blankSignature();
+  }
+  return {
+    kind,
+    mediaType,
+    sha256,
+    bytes: file.bytes,
+    takenAt: Date.parse(capture.takenAt),
+    deviceTime: capture.deviceTime ? Date.parse(capture.deviceTime) : null,
+    // Multipart forms turn each line break into CR LF.
+    watermarkText: capture.watermarkText?.replaceAll('\r\n', '\n') ?? null,
+  };
+}
+
+export function evidenceFeature({ files, keys }: Platform): Feature {
+  return {
+    routes: [
+      respond(evidenceApi.upload, async ({ caller, request }) => {
+        const { fields, content } = await openUpload(request, MAX_FILE_BYTES);
+        const capture = parseInput(evidenceApi.upload.upload, fields);
+        const receipt = await files.put(content, (file) => vet(capture, file));
+        return { key: issueReceipt(keys, caller, receipt) };
+      }),
+    ],
+  };
+}

@@ -1,0 +1,24 @@
+import type { MediaKind } from '@safety/domain/evidence/api';
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    evidence: {
+      id: string;
+      orgId: string;
+      /** The hazard or alarm that decides who may see it. */
+      ownerId: string;
+      /** The rectification that it shows or, for a signature, accepts. */
+      attemptId: string | null;
+      position: number;
+      kind: MediaKind;
+      mediaType: string;
+      sha256: string;
+      bytes: number;
+      authorId: string | null;
+      takenAt: number;
+      deviceTime: number | null;
+      receivedAt: number;
+      watermarkText: string | null;
+    };
+  }
+}

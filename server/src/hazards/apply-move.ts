@@ -1,0 +1,77 @@
+import type { AlertEvent } from '@safety/domain/alerts/routing';
+import { isOpen } from '@safety/domain/hazards/model';
+import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
+import { overtaken } from '@safety/domain/hazards/refusals';
+import type { Hazard } from '@safety/domain/hazards/views';
+import { type Directory, memberName } from '@safety/domain/organisations/directory';
+
+import { withdrawReminders } from '../alerts/queue';
+import { auditEvent, changesBetween } from '../audit/events';
+import { type Outcome, update, type Write } from '../platform/db/writes';
+import type { Author } from '../platform/http/caller';
+import { hazardAlerts, nextReview } from './notices';
+import { type HazardRow, hazardViewer, subjectOf } from './views';
+
+/** What one move does, beyond what they all do. */
+export interface Effect {
+  set?: Partial<HazardRow>;
+  detail?: Record<string, unknown>;
+  writes?: Write[];
+  alert?: AlertEvent;
+}
+
+export type Mover = Author & { name: string; directory: Directory };
+
+/** The state after the move. Refuses one made on a hazard that has since moved on. */
+export function checkTurn(
+  hazard: HazardRow,
+  move: HazardMove,
+  seenVersion?: number,
+): HazardRow['state'] {
+  const state = stateAfter(move, hazard.state);
+  if (!state || (seenVersion ?? hazard.version) !== hazard.version) throw overtaken(hazard);
+  return state;
+}
+
+function audited(directory: Directory, hazard: HazardRow): Record<string, unknown> {
+  const { state, level, deadline, assigneeId } = hazard;
+  const assignee = memberName(directory, assigneeId);
+  return { state, level, assignee, assigneeId, deadline, ...JSON.parse(hazard.plan) };
+}
+
+/** The only way that people change a hazard: the row, its audit event and its alerts together. */
+export function applyMove(
+  mover: Mover,
+  was: HazardRow,
+  move: HazardMove,
+  effect: Effect,
+): Outcome<Hazard> {
+  const { directory, now } = mover;
+  const { id, orgId, version, departmentId, areaId } = was;
+  const set = {
+    ...effect.set,
+    lastAction: move,
+    lastActorName: mover.name,
+    version: version + 1,
+  };
+  const is = { ...was, ...set };
+  const changes = changesBetween(audited(directory, was), audited(directory, is));
+  return {
+    writes: [
+      update('hazards', { id, version }, { ...set, reviewAt: nextReview(directory, is, now) }),
+      ...(effect.writes ?? []),
+      auditEvent(mover, {
+        entity: 'hazard',
+        entityId: id,
+        action: move,
+        subject: subjectOf(is),
+        departmentId,
+        areaId,
+        detail: { ...effect.detail, ...changes },
+      }),
+      ...(isOpen(is.state) ? [] : [withdrawReminders(orgId, id)]),
+      ...(effect.alert ? hazardAlerts(directory, mover, is, effect.alert) : []),
+    ],
+    answer: hazardViewer(directory, now)(is),
+  };
+}

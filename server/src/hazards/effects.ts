@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+
+import { can } from '@safety/domain/accounts/access';
+import type { BodyOf } from '@safety/domain/common/endpoint';
+import { toFen } from '@safety/domain/common/money';
+import { idReused } from '@safety/domain/common/refusal';
+import { type Day, dayOf } from '@safety/domain/common/time';
+import type { hazardApi } from '@safety/domain/hazards/api';
+import { defaultDeadline, type Verdict } from '@safety/domain/hazards/model';
+import { type HazardMove, workedOn } from '@safety/domain/hazards/moves';
+import * as refuse from '@safety/domain/hazards/refusals';
+import { actorOf, managersOf } from '@safety/domain/organisations/directory';
+import { unknownChoice } from '@safety/domain/organisations/refusals';
+
+import { attachMedia, attachSignature, type Placement } from '../evidence/attach';
+import { chosenMember } from '../organisations/choices';
+import { insert, update, type Write } from '../platform/db/writes';
+import type { Caller } from '../platform/http/caller';
+import type { Platform } from '../platform/services';
+import type { Effect } from './apply-move';
+import { visibleHazards } from './queries';
+import { factsOf, type HazardRow } from './views';
+
+export interface MoveInput<M extends HazardMove> {
+  platform: Platform;
+  caller: Caller;
+  hazard: HazardRow;
+  body: BodyOf<(typeof hazardApi)[M]>;
+}
+
+function todayFor({ directory, now }: Caller): Day {
+  return dayOf(now, directory.organisation.timeZone);
+}
+
+function handTo(caller: Caller, hazard: HazardRow, assigneeId: string): Partial<HazardRow> {
+  const { directory, now } = caller;
+  const assignee = chosenMember(directory, assigneeId, 'assigneeId', now);
+  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+  if (assigneeId === hazard.assigneeId) throw refuse.sameAssignee(assignee.name);
+  const facts = { ...factsOf(hazard), assigneeId };
+  if (
+    managersOf(directory, hazard.departmentId, now).every(({ userId }) => workedOn(facts, userId))
+  ) {
+    throw refuse.nobodyLeftToAccept(assignee.name);
+  }
+  return { assigneeId, assignerId: caller.userId };
+}
+
+function placement(
+  { orgId, userId, now }: Caller,
+  hazard: HazardRow,
+  attemptId: string,
+): Placement {
+  return { orgId, ownerId: hazard.id, attemptId, authorId: userId, receivedAt: now };
+}
+
+function judge(caller: Caller, hazard: HazardRow, verdict: Verdict, reason: string | null): Write {
+  const by = { verdictById: caller.userId, verdictByName: caller.name, verdictAt: caller.now };
+  return update(
+    'rectifications',
+    { hazardId: hazard.id, verdict: 'pending' },
+    { verdict, reason, ...by },
+  );
+}
+
+/** The particulars of each move. Who may make it, and when, has been checked. */
+export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Promise<Effect> } = {
+  assign({ caller, hazard, body }) {
+    const today = todayFor(caller);
+    const isLate = hazard.deadline < today;
+    const deadline =
+      body.deadline ?? (isLate ? defaultDeadline(hazard.level, today) : hazard.deadline);
+    if (deadline < today) throw refuse.deadlineInThePast();
+    // A deadline that was already missed stays on show.
+    const originalDeadline = isLate ? hazard.originalDeadline : deadline;
+    return {
+      set: { ...handTo(caller, hazard, body.assigneeId), deadline, originalDeadline },
+      detail: { note: body.note },
+      alert: 'hazard_assigned',
+    };
+  },
+
+  start: () => ({}),
+
+  async rectify({ platform, caller, hazard, body }) {
+    const { id = randomUUID(), note, costYuan } = body;
+    const media = await attachMedia(platform, caller, body.media, placement(caller, hazard, id));
+    const rectifierIds = [...factsOf(hazard).rectifierIds, caller.userId];
+    const attempt = {
+      id,
+      orgId: hazard.orgId,
+      hazardId: hazard.id,
+      attempt: rectifierIds.length,
+      byId: caller.userId,
+      byName: caller.name,
+      note,
+      costFen: toFen(costYuan),
+      submittedAt: caller.now,
+      verdict: 'pending' as const,
+    };
+    return {
+      set: {
+        rectifierIds: JSON.stringify(rectifierIds),
+        costFen: hazard.costFen + attempt.costFen,
+      },
+      writes: [insert('rectifications', attempt, idReused), ...media.writes],
+      detail: { note, costYuan, rectificationId: id, evidence: media.hashes },
+      alert: 'hazard_rectified',
+    };
+  },
+
+  reject: ({ caller, hazard, body: { reason } }) => ({
+    writes: [judge(caller, hazard, 'failed', reason)],
+    detail: { reason },
+    alert: 'hazard_rejected',
+  }),
+
+  async accept({ platform, caller, hazard, body: { signatureKey, opinion } }) {
+    const { id } = await platform.db
+      .selectFrom('rectifications')
+      .select('id')
+      .where('hazardId', '=', hazard.id)
+      .orderBy('attempt', 'desc')
+      .executeTakeFirstOrThrow();
+    const signature = await attachSignature(
+      platform,
+      caller,
+      signatureKey,
+      placement(caller, hazard, id),
+    );
+    return {
+      set: { closedAt: caller.now },
+      writes: [judge(caller, hazard, 'passed', opinion || null), ...signature.writes],
+      detail: { opinion, rectificationId: id, evidence: signature.hashes },
+      alert: 'hazard_closed',
+    };
+  },
+
+  reassign: ({ caller, hazard, body }) => ({
+    set: handTo(caller, hazard, body.assigneeId),
+    detail: { reason: body.reason },
+    alert: 'hazard_assigned',
+  }),
+
+  extend({ caller, hazard, body: { deadline, reason } }) {
+    if (deadline < todayFor(caller)) throw refuse.deadlineInThePast();
+    if (deadline <= hazard.deadline) throw refuse.deadlineNotLater(hazard.deadline);
+    return { set: { deadline }, detail: { reason } };
+  },
+
+  regrade({ caller, hazard, body: { level, reason } }) {
+    if (level === hazard.level) throw refuse.overtaken(hazard);
+    if (level === 'general') return { set: { level }, detail: { reason } };
+    // It now gets no longer than a major hazard found today would.
+    const [deadline] = [hazard.deadline, defaultDeadline(level, todayFor(caller))].sort();
+    return { set: { level, deadline }, detail: { reason }, alert: 'hazard_upgraded' };
+  },
+
+  async dismiss({ platform, caller, hazard, body: { reason, duplicateOfId = null } }) {
+    const original =
+      duplicateOfId === null
+        ? null
+        : await visibleHazards(platform.db, caller)
+            .select('number')
+            .where('id', '=', duplicateOfId)
+            .where('id', '!=', hazard.id)
+            .where('state', '!=', 'dismissed')
+            .executeTakeFirst();
+    if (original === undefined) throw refuse.badDuplicate();
+    return {
+      set: { closedAt: caller.now, duplicateOfId },
+      detail: { reason, duplicateOf: original?.number },
+      alert: 'hazard_dismissed',
+    };
+  },
+
+  plan: ({ hazard, body }) => ({
+    set: { plan: JSON.stringify({ ...JSON.parse(hazard.plan), ...body.plan }) },
+  }),
+};

@@ -1,0 +1,76 @@
+import { hazardApi } from '@safety/domain/hazards/api';
+import {
+  HAZARD_MOVES,
+  type HazardMove,
+  movesOpenTo,
+  objectionTo,
+} from '@safety/domain/hazards/moves';
+import type { Hazard } from '@safety/domain/hazards/views';
+
+import { sendEvidence } from '../evidence/serve';
+import type { Services } from '../organisations/directories';
+import type { Outcome } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import type { Caller } from '../platform/http/caller';
+import { numberBelow, pageFrom } from '../platform/http/paging';
+import { decide, respond } from '../platform/http/routes';
+import type { Platform } from '../platform/services';
+import { applyMove, checkTurn } from './apply-move';
+import { EFFECTS, type MoveInput } from './effects';
+import { countHazards, filteredHazards, loadHazard } from './queries';
+import { reportHazard } from './report';
+import { factsOf, hazardDetail, hazardViewer } from './views';
+
+async function makeMove<M extends HazardMove>(
+  platform: Platform,
+  caller: Caller,
+  id: string,
+  move: M,
+  body: MoveInput<M>['body'] & { version?: number },
+): Promise<Outcome<Hazard>> {
+  const hazard = await loadHazard(platform.db, caller, id);
+  const objection = objectionTo(move, factsOf(hazard), caller);
+  if (objection) throw objection;
+  if (move === 'start' && hazard.state === 'rectifying') {
+    return { writes: [], answer: hazardViewer(caller.directory, caller.now)(hazard) };
+  }
+  const state = checkTurn(hazard, move, body.version);
+  const effect = await EFFECTS[move]({ platform, caller, hazard, body });
+  return applyMove(caller, hazard, move, { ...effect, set: { ...effect.set, state } });
+}
+
+export function hazardsFeature(services: Services): Feature {
+  const { db } = services;
+  return {
+    routes: [
+      decide(hazardApi.report, ({ caller, body }) =>
+        reportHazard(services, caller, body, { source: 'report', sourceId: null }),
+      ),
+      respond(hazardApi.list, async ({ caller, query, now }) => {
+        const rows = await filteredHazards(db, caller, query)
+          .selectAll()
+          .where('ordinal', '<', numberBelow(query.cursor))
+          .orderBy('ordinal', 'desc')
+          .limit(query.limit + 1)
+          .execute();
+        const view = hazardViewer(caller.directory, now);
+        return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
+      }),
+      respond(hazardApi.counts, ({ caller }) => countHazards(db, caller)),
+      respond(hazardApi.get, async ({ caller, params }) => {
+        const hazard = await loadHazard(db, caller, params.id);
+        return hazardDetail(db, caller, hazard, movesOpenTo(factsOf(hazard), caller));
+      }),
+      respond(hazardApi.file, async ({ caller, params, query, reply }) => {
+        const { id, orgId } = await loadHazard(db, caller, params.id);
+        const which = { orgId, ownerId: id, id: params.evidenceId };
+        return sendEvidence(services, reply, which, query.size);
+      }),
+      ...HAZARD_MOVES.map((move) =>
+        decide(hazardApi[move], ({ caller, params, body }) =>
+          makeMove(services, caller, params.id, move, body),
+        ),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+
+import { idReused } from '@safety/domain/common/refusal';
+import { dayOf } from '@safety/domain/common/time';
+import type { NewHazard } from '@safety/domain/hazards/api';
+import { defaultDeadline, hazardNumber, type HazardSource } from '@safety/domain/hazards/model';
+import { departmentNeeded } from '@safety/domain/hazards/refusals';
+import type { Hazard } from '@safety/domain/hazards/views';
+import { categoryName } from '@safety/domain/organisations/categories';
+import { departmentName, type Directory } from '@safety/domain/organisations/directory';
+import { unknownChoice } from '@safety/domain/organisations/refusals';
+
+import { auditEvent } from '../audit/events';
+import { attachMedia } from '../evidence/attach';
+import { chosen } from '../organisations/choices';
+import { insert, type NumberedOutcome } from '../platform/db/writes';
+import type { Caller } from '../platform/http/caller';
+import { foldForSearch } from '../platform/search-text';
+import type { Platform } from '../platform/services';
+import { hazardAlerts, nextReview } from './notices';
+import { type HazardRow, hazardViewer, subjectOf } from './views';
+
+const NUMBERS_A_YEAR = 1e8;
+
+export interface Origin {
+  source: HazardSource;
+  sourceId: string | null;
+  /** The organisation that the hazard is in, when the reporter comes from another. */
+  directory?: Directory;
+}
+
+function placeOf(
+  directory: Directory,
+  report: NewHazard,
+  ownDepartmentId: string | null,
+): Pick<HazardRow, 'areaId' | 'area' | 'departmentId'> {
+  if (report.areaId) {
+    // An archived area is accepted, since the report may have waited offline.
+    const area = directory.areas.get(report.areaId);
+    if (!area) throw unknownChoice('areaId');
+    return { areaId: area.id, area: area.name, departmentId: area.departmentId };
+  }
+  const picked = report.departmentId;
+  const departmentId =
+    ownDepartmentId ?? (picked ? chosen(directory.departments, picked, 'departmentId').id : null);
+  if (!departmentId && [...directory.departments.values()].some(({ archived }) => !archived)) {
+    throw departmentNeeded();
+  }
+  return { areaId: null, area: report.area ?? '', departmentId };
+}
+
+/** A new hazard with its evidence, audit event and alerts, however it was found. */
+export async function reportHazard(
+  platform: Platform,
+  caller: Caller,
+  report: NewHazard,
+  { source, sourceId, directory = caller.directory }: Origin,
+): Promise<NumberedOutcome<Hazard>> {
+  const { id: orgId, timeZone } = directory.organisation;
+  const { userId, name, now } = caller;
+  const { id = randomUUID(), title, description, level, category } = report;
+  const isVisitor = orgId !== caller.orgId;
+  const author = isVisitor
+    ? { orgId, userId, name, now, agencyName: caller.directory.organisation.name }
+    : caller;
+  const place = placeOf(directory, report, isVisitor ? null : caller.departmentId);
+  const media = await attachMedia(platform, caller, report.media, {
+    orgId,
+    ownerId: id,
+    attemptId: null,
+    authorId: userId,
+    receivedAt: now,
+  });
+  const today = dayOf(now, timeZone);
+  const year = Number(today.slice(0, 4));
+  const deadline = defaultDeadline(level, today);
+  const words = [title, description, place.area, name, ...Object.values(categoryName(category))];
+
+  return {
+    counter: { name: `hazard:${orgId}:${year}` },
+    withNumber(count) {
+      const number = hazardNumber(year, count);
+      const row: HazardRow = {
+        id,
+        orgId,
+        ordinal: year * NUMBERS_A_YEAR + count,
+        number,
+        title,
+        description,
+        level,
+        category,
+        state: 'reported',
+        source,
+        sourceId,
+        ...place,
+        lat: report.lat ?? null,
+        lng: report.lng ?? null,
+        coverId: media.rows[0]?.id ?? '',
+        reporterId: userId,
+        reporterName: name,
+        assignerId: null,
+        assigneeId: null,
+        rectifierIds: '[]',
+        deadline,
+        originalDeadline: deadline,
+        costFen: 0,
+        plan: '{}',
+        duplicateOfId: null,
+        escalationLevel: 0,
+        escalatedAt: null,
+        reviewAt: null,
+        createdAt: now,
+        closedAt: null,
+        lastAction: 'report',
+        lastActorName: name,
+        version: 1,
+        searchText: foldForSearch([number, ...words].join('\n')),
+      };
+      row.reviewAt = nextReview(directory, row, now);
+      const department = departmentName(directory, place.departmentId);
+      const facts = { level, category, area: place.area, department, description, deadline };
+      const event = level === 'major' ? 'major_hazard_reported' : 'hazard_reported';
+      return {
+        writes: [
+          insert('hazards', row, idReused),
+          ...media.writes,
+          auditEvent(author, {
+            entity: 'hazard',
+            entityId: id,
+            action: 'report',
+            subject: subjectOf(row),
+            departmentId: place.departmentId,
+            areaId: place.areaId,
+            detail: { ...facts, source, lat: row.lat, lng: row.lng, evidence: media.hashes },
+          }),
+          ...hazardAlerts(directory, author, row, event),
+        ],
+        answer: hazardViewer(directory, now)(row),
+      };
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { HazardLevel, HazardSource, HazardState, Verdict } from '@safety/domain/hazards/model';
+import type { LastMove } from '@safety/domain/hazards/refusals';
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    hazards: {
+      id: string;
+      orgId: string;
+      /** The number as one integer, which is the order of every list. */
+      ordinal: number;
+      number: string;
+      title: string;
+      description: string;
+      level: HazardLevel;
+      category: string;
+      state: HazardState;
+      source: HazardSource;
+      sourceId: string | null;
+      departmentId: string | null;
+      areaId: string | null;
+      area: string;
+      lat: number | null;
+      lng: number | null;
+      /** The evidence that lists show. */
+      coverId: string;
+      reporterId: string;
+      reporterName: string;
+      assignerId: string | null;
+      assigneeId: string | null;
+      /** Who submitted each attempt, in order. */
+      rectifierIds: string;
+      deadline: string;
+      originalDeadline: string;
+      costFen: number;
+      plan: string;
+      duplicateOfId: string | null;
+      escalationLevel: number;
+      escalatedAt: number | null;
+      /** When the escalation sweep next has to look at it. */
+      reviewAt: number | null;
+      createdAt: number;
+      closedAt: number | null;
+      lastAction: LastMove['lastAction'];
+      lastActorName: string;
+      /** Counts people's moves. The sweep leaves it alone, so it never overtakes anyone. */
+      version: number;
+      searchText: string;
+    };
+    rectifications: {
+      id: string;
+      orgId: string;
+      hazardId: string;
+      attempt: number;
+      byId: string;
+      byName: string;
+      note: string;
+      costFen: number;
+      submittedAt: number;
+      verdict: Verdict;
+      verdictById: string | null;
+      verdictByName: string | null;
+      verdictAt: number | null;
+      reason: string | null;
+    };
+  }
+}

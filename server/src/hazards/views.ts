@@ -1,0 +1,118 @@
+import { toYuan } from '@safety/domain/common/money';
+import { dayOf, toIso } from '@safety/domain/common/time';
+import type { Evidence } from '@safety/domain/evidence/api';
+import { isOverdue } from '@safety/domain/hazards/model';
+import type { HazardFacts, HazardMove } from '@safety/domain/hazards/moves';
+import type { Hazard, HazardDetail, Rectification } from '@safety/domain/hazards/views';
+import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
+
+import { historyOf } from '../audit/events';
+import { evidenceOf, evidenceView } from '../evidence/attach';
+import type { Database, Row } from '../platform/db/tables';
+
+export type HazardRow = Row<'hazards'>;
+
+export function factsOf(row: HazardRow): HazardFacts {
+  return { ...row, rectifierIds: JSON.parse(row.rectifierIds) };
+}
+
+/** How the audit record names a hazard. */
+export function subjectOf({ number, title }: HazardRow): string {
+  return `${number} ${title}`;
+}
+
+function mediaUrl(hazardId: string, evidenceId: string): string {
+  return `/hazards/${hazardId}/media/${evidenceId}`;
+}
+
+/** Shows the rows of one organisation as they stand at `now`. */
+export function hazardViewer(directory: Directory, now: number): (row: HazardRow) => Hazard {
+  const today = dayOf(now, directory.organisation.timeZone);
+  return (row) => ({
+    id: row.id,
+    number: row.number,
+    title: row.title,
+    description: row.description,
+    level: row.level,
+    category: row.category,
+    state: row.state,
+    source: row.source,
+    sourceId: row.sourceId,
+    departmentId: row.departmentId,
+    departmentName: departmentName(directory, row.departmentId),
+    areaId: row.areaId,
+    area: row.area,
+    lat: row.lat,
+    lng: row.lng,
+    reporterId: row.reporterId,
+    reporterName: row.reporterName,
+    assigneeId: row.assigneeId,
+    assigneeName: memberName(directory, row.assigneeId),
+    deadline: row.deadline,
+    originalDeadline: row.originalDeadline,
+    overdue: isOverdue(row, today),
+    escalationLevel: row.escalationLevel,
+    costYuan: toYuan(row.costFen),
+    createdAt: toIso(row.createdAt),
+    closedAt: toIso(row.closedAt),
+    thumbnailUrl: `${mediaUrl(row.id, row.coverId)}?size=thumbnail`,
+    version: row.version,
+  });
+}
+
+function attemptView(row: Row<'rectifications'>, files: Evidence[]): Rectification {
+  return {
+    id: row.id,
+    byId: row.byId,
+    byName: row.byName,
+    note: row.note,
+    costYuan: toYuan(row.costFen),
+    media: files.filter(({ kind }) => kind !== 'signature'),
+    submittedAt: toIso(row.submittedAt),
+    verdict: row.verdict,
+    verdictById: row.verdictById,
+    verdictByName: row.verdictByName,
+    verdictAt: toIso(row.verdictAt),
+    reason: row.reason,
+    signature: files.find(({ kind }) => kind === 'signature') ?? null,
+  };
+}
+
+export async function hazardDetail(
+  db: Database,
+  { directory, now }: { directory: Directory; now: number },
+  row: HazardRow,
+  moves: HazardMove[],
+): Promise<HazardDetail> {
+  const { id, orgId, duplicateOfId } = row;
+  const [evidence, attempts, timeline, duplicateOf] = await Promise.all([
+    evidenceOf(db, orgId, id),
+    db
+      .selectFrom('rectifications')
+      .selectAll()
+      .where('hazardId', '=', id)
+      .orderBy('attempt')
+      .execute(),
+    historyOf(db, orgId, 'hazard', id),
+    duplicateOfId === null
+      ? null
+      : db
+          .selectFrom('hazards')
+          .select(['id', 'number'])
+          .where('id', '=', duplicateOfId)
+          .executeTakeFirstOrThrow(),
+  ]);
+  const filesOf = (attemptId: string | null): Evidence[] =>
+    evidence
+      .filter((file) => file.attemptId === attemptId)
+      .map((file) => evidenceView(file, mediaUrl(id, file.id)));
+  return {
+    ...hazardViewer(directory, now)(row),
+    media: filesOf(null),
+    rectifications: attempts.map((attempt) => attemptView(attempt, filesOf(attempt.id))),
+    plan: JSON.parse(row.plan),
+    duplicateOf,
+    timeline,
+    moves,
+  };
+}

@@ -1,0 +1,106 @@
+import { found } from '@safety/domain/common/refusal';
+import type { Directory, Member, Named } from '@safety/domain/organisations/directory';
+import { LRUCache } from 'lru-cache';
+
+import type { MembershipRow } from '../accounts/memberships';
+import type { Database, Row } from '../platform/db/tables';
+import { update, type Write } from '../platform/db/writes';
+import type { Platform } from '../platform/services';
+
+const MOST_CACHED_MEMBERS = 100_000;
+
+/** The platform with the one thing that every feature above this one needs. */
+export interface Services extends Platform {
+  /** Always current. Passing a revision that was just read saves the query for it. */
+  directoryOf(orgId: string, revision?: number): Promise<Directory>;
+}
+
+const revisions = new WeakMap<Directory, number>();
+
+/** Makes a decision lose its race if anything in the directory has changed since it was read. */
+export function unchanged(directory: Directory): Write {
+  const revision = revisions.get(directory) ?? -1;
+  return update(
+    'organisations',
+    { id: directory.organisation.id, revision },
+    { revision: revision + 1 },
+  );
+}
+
+export function memberOf(row: MembershipRow): Member {
+  return { ...row, roles: JSON.parse(row.roles), jobTypeIds: JSON.parse(row.jobTypeIds) };
+}
+
+const collator = new Intl.Collator('zh', { numeric: true });
+
+function byName<T extends { name: string }>(items: T[], idOf: (item: T) => string): Map<string, T> {
+  items.sort((a, b) => collator.compare(a.name, b.name) || (idOf(a) < idOf(b) ? -1 : 1));
+  return new Map(items.map((item) => [idOf(item), item]));
+}
+
+function namedIn<R extends Row<'jobTypes'>>(
+  rows: R[],
+): Map<string, Omit<R, 'orgId' | 'archivedAt'> & Named> {
+  const items = rows.map(({ orgId: _, archivedAt, ...rest }) => ({
+    ...(rest as Omit<R, 'orgId' | 'archivedAt'> & Omit<Named, 'archived'>),
+    archived: archivedAt !== null,
+  }));
+  return byName(items, ({ id }) => id);
+}
+
+async function readDirectory(db: Database, orgId: string): Promise<Directory> {
+  // Read first: a change that slips in below then leaves this copy marked as outdated.
+  const { id, name, type, timeZone, categories, revision } = found(
+    await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
+  );
+  const [members, departments, areas, jobTypes, chain] = await Promise.all([
+    db.selectFrom('memberships').selectAll().where('orgId', '=', orgId).execute(),
+    db.selectFrom('departments').selectAll().where('orgId', '=', orgId).execute(),
+    db.selectFrom('areas').selectAll().where('orgId', '=', orgId).execute(),
+    db.selectFrom('jobTypes').selectAll().where('orgId', '=', orgId).execute(),
+    db
+      .selectFrom('escalationSteps')
+      .select(['userId', 'afterHours'])
+      .where('orgId', '=', orgId)
+      .orderBy('position')
+      .execute(),
+  ]);
+  const directory = {
+    organisation: { id, name, type, timeZone, categories: JSON.parse(categories) },
+    members: byName(members.map(memberOf), ({ userId }) => userId),
+    departments: namedIn(departments),
+    areas: namedIn(areas),
+    jobTypes: namedIn(jobTypes),
+    chain,
+  };
+  revisions.set(directory, revision);
+  return directory;
+}
+
+/** Directories are cached by revision, so a change made by any process shows at once. */
+export function withDirectories(platform: Platform): Services {
+  const { db } = platform;
+  const cache = new LRUCache<string, Directory>({
+    maxSize: MOST_CACHED_MEMBERS,
+    sizeCalculation: ({ members }) => members.size + 1,
+    ignoreFetchAbort: true,
+    fetchMethod: (orgId) => readDirectory(db, orgId),
+  });
+
+  async function currentRevision(orgId: string): Promise<number> {
+    const organisation = db.selectFrom('organisations').select('revision').where('id', '=', orgId);
+    return found(await organisation.executeTakeFirst()).revision;
+  }
+
+  return {
+    ...platform,
+    async directoryOf(orgId, knownRevision) {
+      const wanted = knownRevision ?? (await currentRevision(orgId));
+      let directory = cache.get(orgId);
+      while (!directory || (revisions.get(directory) ?? -1) < wanted) {
+        directory = await cache.forceFetch(orgId, { forceRefresh: true });
+      }
+      return directory;
+    },
+  };
+}

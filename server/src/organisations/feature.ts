@@ -1,0 +1,77 @@
+import { verbsOf } from '@safety/domain/accounts/access';
+import { accountApi, type Me, type Membership } from '@safety/domain/accounts/api';
+import { organisationApi } from '@safety/domain/organisations/api';
+import { type Organisation, statusOf } from '@safety/domain/organisations/directory';
+
+import { accountById } from '../accounts/logins';
+import { membershipsOf } from '../accounts/memberships';
+import { auditEvent, changesBetween } from '../audit/events';
+import { type Outcome, update } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import type { Account, Caller } from '../platform/http/caller';
+import { type Call, decide, respond } from '../platform/http/routes';
+import { type Services, unchanged } from './directories';
+import { needsSetup, setUp } from './founding';
+import { callerIn } from './gate';
+import { peopleRoutes } from './people';
+import { structureRoutes } from './structure';
+
+function membershipView(caller: Caller): Membership {
+  const { id, name, type, timeZone } = caller.directory.organisation;
+  return {
+    orgId: id,
+    orgName: name,
+    orgType: type,
+    timeZone,
+    name: caller.name,
+    roles: [...caller.roles],
+    departmentId: caller.departmentId,
+    headOf: [...caller.headOf],
+    verbs: verbsOf(caller),
+  };
+}
+
+async function describeAccount(services: Services, account: Account, now: number): Promise<Me> {
+  const { id, phone, email } = await accountById(services.db, account.userId);
+  // What an organisation typed about them counts only once they have joined it.
+  const joined = (await membershipsOf(services.db, id)).filter(({ joinedAt }) => joinedAt !== null);
+  const active = joined.filter((membership) => statusOf(membership, now) === 'active');
+  const directories = await Promise.all(active.map(({ orgId }) => services.directoryOf(orgId)));
+  const { name = '', language = 'zh' } = active[0] ?? joined[0] ?? {};
+  const memberships = directories.map((each) => membershipView(callerIn(each, account, now)));
+  return { id, name, phone, email, language, isOperator: account.isOperator, memberships };
+}
+
+function editOrganisation({
+  caller,
+  body,
+}: Call<typeof organisationApi.update>): Outcome<Organisation> {
+  const was = caller.directory.organisation;
+  const is = { ...was, ...body, categories: [...new Set(body.categories ?? was.categories)] };
+  const detail = changesBetween({ ...was }, is);
+  if (!detail) return { writes: [], answer: is };
+  const { id, name, timeZone } = is;
+  const categories = JSON.stringify(is.categories);
+  const event = { entityId: id, action: 'update', subject: name, detail } as const;
+  return {
+    writes: [
+      unchanged(caller.directory),
+      update('organisations', { id }, { name, timeZone, categories }),
+      auditEvent(caller, { entity: 'organisation', ...event }),
+    ],
+    answer: is,
+  };
+}
+
+export function organisationsFeature(services: Services): Feature {
+  return {
+    routes: [
+      respond(organisationApi.setupStatus, async () => ({ needed: await needsSetup(services.db) })),
+      decide(organisationApi.setUp, (call) => setUp(services, call)),
+      respond(accountApi.me, ({ caller, now }) => describeAccount(services, caller, now)),
+      decide(organisationApi.update, editOrganisation),
+      ...structureRoutes(),
+      ...peopleRoutes(services),
+    ],
+  };
+}

@@ -1,0 +1,58 @@
+import { can } from '@safety/domain/accounts/access';
+import { notAMember, notSignedIn, organisationNeeded } from '@safety/domain/accounts/refusals';
+import { forbidden } from '@safety/domain/common/refusal';
+import { actorOf, type Directory, statusOf } from '@safety/domain/organisations/directory';
+
+import { sessionIdOf } from '../accounts/sessions';
+import { type Account, bearerToken, type Caller, type Gate } from '../platform/http/caller';
+import type { Services } from './directories';
+
+/** The account as a member of that organisation, if its membership is in force. */
+export function callerIn(directory: Directory, account: Account, now: number): Caller {
+  const member = directory.members.get(account.userId);
+  if (!member || statusOf(member, now) !== 'active') throw notAMember();
+  return {
+    ...account,
+    ...actorOf(directory, member),
+    orgId: directory.organisation.id,
+    name: member.name,
+    agencyName: member.agencyName,
+    directory,
+    now,
+  };
+}
+
+/** Reads the session on every request, so signing out or losing access takes effect at once. */
+export function createGate({ db, keys, directoryOf }: Services): Gate {
+  return async (access, request, now) => {
+    if (access === 'public') return null;
+    const sessionId = sessionIdOf(keys, bearerToken(request), now);
+    const rows = await db
+      .selectFrom('sessions as s')
+      .innerJoin('users as u', 'u.id', 's.userId')
+      .leftJoin('memberships as m', 'm.userId', 's.userId')
+      .leftJoin('organisations as o', 'o.id', 'm.orgId')
+      .select(['s.userId', 'u.operator', 'm.orgId', 'o.revision'])
+      .select(['m.joinedAt', 'm.deactivatedAt', 'm.endsAt'])
+      .where('s.id', '=', sessionId)
+      .where('s.endedAt', 'is', null)
+      .execute();
+    const [session] = rows;
+    if (!session) throw notSignedIn();
+
+    const account = { userId: session.userId, sessionId, isOperator: session.operator === 1 };
+    if (access === 'operator' && !account.isOperator) throw forbidden();
+    if (access === 'operator' || access === 'account') return account;
+
+    const named = request.headers['x-org-id'];
+    const [chosen, another] = rows.filter(
+      (row) => statusOf(row, now) === 'active' && (!named || row.orgId === named),
+    );
+    if (another) throw organisationNeeded();
+    if (!chosen?.orgId) throw notAMember();
+    const directory = await directoryOf(chosen.orgId, chosen.revision ?? undefined);
+    const caller = callerIn(directory, account, now);
+    if (!can(caller, access)) throw forbidden();
+    return caller;
+  };
+}

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import { alreadyAMember, loginTaken } from '@safety/domain/accounts/refusals';
+import { rolesOfferedBy } from '@safety/domain/accounts/roles';
+import { toIso } from '@safety/domain/common/time';
+import {
+  departmentName,
+  type Directory,
+  type Member,
+  statusOf,
+} from '@safety/domain/organisations/directory';
+import type { Person, PersonFields } from '@safety/domain/organisations/people-api';
+import { roleNotOffered } from '@safety/domain/organisations/refusals';
+
+import { firstCode, type IssuedCode } from '../accounts/codes';
+import { accountsWith, type Contacts } from '../accounts/logins';
+import { auditEvent } from '../audit/events';
+import type { Database } from '../platform/db/tables';
+import { insert, type Outcome } from '../platform/db/writes';
+import type { Author } from '../platform/http/caller';
+import type { Keyring } from '../platform/keyring';
+import { chosen } from './choices';
+import { memberOf } from './directories';
+
+export function personView(directory: Directory, member: Member, now: number): Person {
+  const { userId, name, phone, email, roles, departmentId, jobTypeIds, agencyName } = member;
+  return {
+    id: userId,
+    name,
+    phone,
+    email,
+    roles,
+    departmentId,
+    departmentName: departmentName(directory, departmentId),
+    jobTypeIds,
+    status: statusOf(member, now),
+    agencyName,
+    endsAt: toIso(member.endsAt),
+  };
+}
+
+/** A person as the audit record describes them. */
+export function personDetail(directory: Directory, member: Member): Record<string, unknown> {
+  const { name, phone, email, roles } = member;
+  const department = departmentName(directory, member.departmentId);
+  const jobTypes = member.jobTypeIds.map((id) => directory.jobTypes.get(id)?.name);
+  return { name, phone, email, roles, department, jobTypes };
+}
+
+/** Checks what is new in a person's fields. What they had may since have been archived. */
+export function checkPlacement(
+  directory: Directory,
+  fields: Partial<PersonFields>,
+  was?: Member,
+): void {
+  const offered = rolesOfferedBy(directory.organisation.type);
+  if (fields.roles?.some((role) => !offered.includes(role))) throw roleNotOffered();
+  if (fields.departmentId && fields.departmentId !== was?.departmentId) {
+    chosen(directory.departments, fields.departmentId, 'departmentId');
+  }
+  for (const id of fields.jobTypeIds ?? []) {
+    if (!was?.jobTypeIds.includes(id)) chosen(directory.jobTypes, id, 'jobTypeIds');
+  }
+}
+
+export function checkContactsFree(directory: Directory, contacts: Contacts, ownId?: string): void {
+  for (const { userId, name, phone, email } of directory.members.values()) {
+    const same = (phone && phone === contacts.phone) || (email && email === contacts.email);
+    if (same && userId !== ownId) throw alreadyAMember(name);
+  }
+}
+
+/** The account that already signs in with these contacts, if there is one. */
+export async function existingAccountId(db: Database, contacts: Contacts): Promise<string | null> {
+  const [account, another] = await accountsWith(db, contacts);
+  if (another) throw loginTaken('email');
+  return account?.id ?? null;
+}
+
+export interface Invitee extends Omit<PersonFields, keyof Contacts>, Contacts {
+  /** Null makes a new account. An existing one gains no login from another's invitation. */
+  accountId: string | null;
+  agency?: { name: string; endsAt: number };
+}
+
+/** A membership that waits for its code. The invitee's fields have been checked. */
+export function invite(
+  keys: Keyring,
+  author: Author,
+  directory: Directory,
+  invitee: Invitee,
+): Outcome<Person & IssuedCode> {
+  const { orgId, now } = author;
+  const { name, phone, email, accountId, agency } = invitee;
+  const userId = accountId ?? randomUUID();
+  const known = directory.members.get(userId);
+  if (known) throw alreadyAMember(known.name);
+  const account = { id: userId, phone, email, passwordHash: null, operator: null, createdAt: now };
+  const membership = {
+    orgId,
+    userId,
+    name,
+    phone,
+    email,
+    language: 'zh' as const,
+    roles: JSON.stringify([...new Set(invitee.roles)]),
+    departmentId: invitee.departmentId ?? null,
+    jobTypeIds: JSON.stringify([...new Set(invitee.jobTypeIds)]),
+    agencyName: agency?.name ?? null,
+    createdAt: now,
+    joinedAt: null,
+    deactivatedAt: null,
+    endsAt: agency?.endsAt ?? null,
+  };
+  const member = memberOf(membership);
+  const code = firstCode(keys, membership, now);
+  return {
+    writes: [
+      ...(accountId ? [] : [insert('users', account)]),
+      insert('memberships', membership),
+      ...code.writes,
+      auditEvent(author, {
+        entity: 'user',
+        entityId: userId,
+        action: 'invite',
+        subject: name,
+        departmentId: member.departmentId,
+        detail: { ...personDetail(directory, member), name: undefined, agency: agency?.name },
+      }),
+    ],
+    answer: { ...personView(directory, member, now), ...code.answer },
+  };
+}

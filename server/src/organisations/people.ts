@@ -1,0 +1,170 @@
+import { loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
+import type { Page } from '@safety/domain/common/fields';
+import { found, notFound } from '@safety/domain/common/refusal';
+import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
+import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
+import { lastAdmin } from '@safety/domain/organisations/refusals';
+
+import { type IssuedCode, replacementCode } from '../accounts/codes';
+import { accountById, accountsWith, type Contacts, readContacts } from '../accounts/logins';
+import { membershipsOf } from '../accounts/memberships';
+import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
+import type { Database } from '../platform/db/tables';
+import { type Outcome, update, type Write } from '../platform/db/writes';
+import type { Author, Caller } from '../platform/http/caller';
+import { badCursor, pageFrom } from '../platform/http/paging';
+import { type Call, decide, respond, type Route } from '../platform/http/routes';
+import { foldForSearch, searchWords } from '../platform/search-text';
+import type { Platform } from '../platform/services';
+import { unchanged } from './directories';
+import {
+  checkContactsFree,
+  checkPlacement,
+  existingAccountId,
+  invite,
+  personDetail,
+  personView,
+} from './invitations';
+
+export function personEvent(
+  author: Author,
+  { userId, name, departmentId }: Pick<Member, 'userId' | 'name' | 'departmentId'>,
+  action: NewEvent<'user'>['action'],
+  detail?: Record<string, unknown>,
+): Write {
+  return auditEvent(author, {
+    entity: 'user',
+    entityId: userId,
+    action,
+    subject: name,
+    departmentId,
+    detail,
+  });
+}
+
+function listPeople({
+  caller: { directory },
+  query,
+  now,
+}: Call<typeof peopleApi.list>): Page<Person> {
+  const everyone = [...directory.members.values()];
+  const start = everyone.findIndex(({ userId }) => userId === query.cursor) + 1;
+  if (query.cursor && start === 0) throw badCursor();
+  const words = searchWords(query.q);
+  const matching: Member[] = [];
+  for (const member of everyone.slice(start)) {
+    if (!query.includeDeactivated && statusOf(member, now) === 'deactivated') continue;
+    if (query.departmentId && member.departmentId !== query.departmentId) continue;
+    const text = foldForSearch([member.name, member.phone, member.email].join(' '));
+    if (words.every((word) => text.includes(word)) && matching.push(member) > query.limit) break;
+  }
+  const view = (member: Member): Person => personView(directory, member, now);
+  return pageFrom(matching, query.limit, ({ userId }) => userId, view);
+}
+
+/** A corrected phone also corrects the sign-in, unless others rely on that account too. */
+async function loginCorrection(
+  db: Database,
+  caller: Caller,
+  userId: string,
+  contacts: Contacts,
+): Promise<Write[]> {
+  const account = await accountById(db, userId);
+  const shared = account.operator !== null || (await membershipsOf(db, userId)).length > 1;
+  if (shared && userId !== caller.userId) return [];
+  const rival = (await accountsWith(db, contacts)).find(({ id }) => id !== userId);
+  if (rival) throw loginTaken(rival.phone && rival.phone === contacts.phone ? 'phone' : 'email');
+  return [update('users', { id: userId }, contacts)];
+}
+
+/** Refuses to take away the last admin who can sign in. */
+export function checkAdminRemains({ directory, now }: Caller, leaving: Member): void {
+  const admins = holdersOf(directory, 'admin', now).filter(
+    (admin) => statusOf(admin, now) === 'active',
+  );
+  if (admins.every(({ userId }) => userId === leaving.userId)) throw lastAdmin();
+}
+
+async function editPerson(
+  db: Database,
+  { caller, params, body, now }: Call<typeof peopleApi.update>,
+): Promise<Outcome<Person>> {
+  const { directory, orgId } = caller;
+  const was = found(directory.members.get(params.id));
+  const { userId } = was;
+  checkPlacement(directory, body, was);
+  const contacts = readContacts({ ...was, ...body });
+  const roles = [...new Set(body.roles ?? was.roles)];
+  const jobTypeIds = [...new Set(body.jobTypeIds ?? was.jobTypeIds)];
+  const is = { ...was, ...body, ...contacts, roles, jobTypeIds };
+  if (!roles.includes('admin')) checkAdminRemains(caller, was);
+  const answer = personView(directory, is, now);
+  const changes = changesBetween(
+    { ...personDetail(directory, was), departmentId: was.departmentId },
+    { ...personDetail(directory, is), departmentId: is.departmentId },
+  );
+  if (!changes) return { writes: [], answer };
+
+  const newContacts = contacts.phone !== was.phone || contacts.email !== was.email;
+  if (newContacts) checkContactsFree(directory, contacts, userId);
+  const row = {
+    ...contacts,
+    name: is.name,
+    departmentId: is.departmentId,
+    roles: JSON.stringify(roles),
+    jobTypeIds: JSON.stringify(jobTypeIds),
+  };
+  return {
+    writes: [
+      unchanged(directory),
+      update('memberships', { orgId, userId }, row),
+      ...(newContacts ? await loginCorrection(db, caller, userId, contacts) : []),
+      personEvent(caller, is, 'update', changes),
+    ],
+    answer,
+  };
+}
+
+/** An invite code for someone who has not joined, else a password reset code. */
+export async function issueCode(
+  { db, keys }: Platform,
+  author: Author & { isOperator: boolean },
+  member: Member,
+): Promise<Outcome<IssuedCode>> {
+  const { orgId, now } = author;
+  const { userId } = member;
+  const status = statusOf(member, now);
+  if (status === 'deactivated') throw notFound();
+  const isReset = status === 'active';
+  if (isReset) {
+    const joined = (await membershipsOf(db, userId)).filter(({ joinedAt }) => joinedAt !== null);
+    const { operator } = await accountById(db, userId);
+    // The operator's own code comes from the command line, where no user is the author.
+    const allowed = operator ? author.userId === null : joined.length === 1 || author.isOperator;
+    if (!allowed) throw onlyOperatorResets();
+  }
+  const code = replacementCode(keys, { orgId, userId }, now, isReset ? 'reset' : 'join');
+  const event = personEvent(author, member, isReset ? 'issue_reset' : 'reinvite');
+  return { writes: [...code.writes, event], answer: code.answer };
+}
+
+export function peopleRoutes(platform: Platform): Route[] {
+  const { db, keys } = platform;
+  return [
+    respond(peopleApi.list, listPeople),
+    respond(peopleApi.get, ({ caller: { directory }, params, now }) =>
+      personView(directory, found(directory.members.get(params.id)), now),
+    ),
+    decide(peopleApi.invite, async ({ caller, body }) => {
+      const contacts = readContacts(body);
+      checkPlacement(caller.directory, body);
+      checkContactsFree(caller.directory, contacts);
+      const accountId = await existingAccountId(db, contacts);
+      return invite(keys, caller, caller.directory, { ...body, ...contacts, accountId });
+    }),
+    decide(peopleApi.update, (call) => editPerson(db, call)),
+    decide(peopleApi.issueCode, ({ caller, params }) =>
+      issueCode(platform, caller, found(caller.directory.members.get(params.id))),
+    ),
+  ];
+}

@@ -1,0 +1,27 @@
+import type { OrganisationType } from '@safety/domain/accounts/roles';
+
+interface NamedRow {
+  id: string;
+  orgId: string;
+  name: string;
+  archivedAt: number | null;
+}
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    organisations: {
+      id: string;
+      name: string;
+      type: OrganisationType;
+      timeZone: string;
+      categories: string;
+      /** Raised by the committer with every change to the directory. */
+      revision: number;
+      createdAt: number;
+    };
+    departments: NamedRow & { parentId: string | null; headUserId: string | null };
+    areas: NamedRow & { departmentId: string };
+    jobTypes: NamedRow;
+    escalationSteps: { orgId: string; position: number; userId: string; afterHours: number };
+  }
+}

@@ -1,0 +1,119 @@
+import type { Logger } from 'pino';
+
+import { isBrokenConstraint, isDeadlock } from './dialect';
+import { applyWrites, drawNumbers } from './statements';
+import type { Database } from './tables';
+import { type Decision, LostRace, type Outcome, type Write } from './writes';
+
+const MOST_PER_TRANSACTION = 100;
+
+export interface Committer {
+  /** Stores all of the writes or none, and resolves once they are durable. */
+  commit(writes: Write[]): Promise<void>;
+  commit<Answer>(decision: Decision<Answer>): Promise<Answer>;
+  /** Hears what this process has just stored. Returns a function that stops listening. */
+  onCommit(listener: (writes: readonly Write[]) => void): () => void;
+}
+
+interface Waiting {
+  decision: Decision<unknown>;
+  resolve(answer: unknown): void;
+  reject(error: unknown): void;
+}
+
+async function outcomesOf(db: Database, batch: Waiting[]): Promise<Outcome<unknown>[]> {
+  const counters = batch.flatMap(({ decision }) => ('counter' in decision ? decision.counter : []));
+  const next = new Map<string, number>();
+  // In name order, so that two processes cannot each hold a counter that the other wants.
+  for (const counter of counters.toSorted((a, b) => (a.name < b.name ? -1 : 1))) {
+    if (next.has(counter.name)) continue;
+    const count = counters.filter(({ name }) => name === counter.name).length;
+    next.set(counter.name, await drawNumbers(db, counter, count));
+  }
+  return batch.map(({ decision }) => {
+    if (!('counter' in decision)) return decision;
+    const value = next.get(decision.counter.name) ?? 0;
+    next.set(decision.counter.name, value + 1);
+    return decision.withNumber(value);
+  });
+}
+
+/**
+ * The one path to the database for changes. Decisions that arrive while a transaction runs share
+ * the next one, which turns many flushes and statements into a few.
+ */
+export function createCommitter(db: Database, log: Logger): Committer {
+  const queue: Waiting[] = [];
+  const listeners = new Set<(writes: readonly Write[]) => void>();
+  let draining = false;
+
+  function announce(writes: Write[]): void {
+    for (const listener of listeners) {
+      try {
+        listener(writes);
+      } catch (error) {
+        log.error({ err: error }, 'a commit listener failed');
+      }
+    }
+  }
+
+  async function store(batch: Waiting[]): Promise<void> {
+    let applied = false;
+    try {
+      const outcomes = await db.transaction().execute(async (transaction) => {
+        const decided = await outcomesOf(transaction, batch);
+        await applyWrites(
+          transaction,
+          decided.flatMap(({ writes }) => writes),
+        );
+        applied = true;
+        return decided;
+      });
+      batch.forEach((waiting, index) => waiting.resolve(outcomes[index]?.answer));
+      announce(outcomes.flatMap(({ writes }) => writes));
+    } catch (error) {
+      const rolledBack = !applied || isBrokenConstraint(error);
+      if (batch.length > 1 && rolledBack) {
+        // One write's failure must not fail its neighbours.
+        for (const waiting of batch) await store([waiting]);
+      } else {
+        for (const { reject } of batch) reject(isDeadlock(error) ? new LostRace() : error);
+      }
+    }
+  }
+
+  async function drain(): Promise<void> {
+    while (queue.length > 0) await store(queue.splice(0, MOST_PER_TRANSACTION));
+    draining = false;
+  }
+
+  function commit(given: Write[] | Decision<unknown>): Promise<unknown> {
+    const decision = Array.isArray(given) ? { writes: given, answer: undefined } : given;
+    if ('writes' in decision && decision.writes.length === 0) {
+      return Promise.resolve(decision.answer);
+    }
+    return new Promise((resolve, reject) => {
+      queue.push({ decision, resolve, reject });
+      if (draining) return;
+      draining = true;
+      setImmediate(() => void drain());
+    });
+  }
+
+  return {
+    commit: commit as Committer['commit'],
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** For sweeps: a row that someone else changed first is left for the next round. */
+export async function unlessOvertaken(committing: Promise<unknown>): Promise<void> {
+  try {
+    await committing;
+  } catch (error) {
+    if (!(error instanceof LostRace)) throw error;
+  }
+}

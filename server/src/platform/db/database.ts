@@ -1,0 +1,53 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { Kysely, type Migration, Migrator } from 'kysely';
+import type { Logger } from 'pino';
+
+import { type Settings, SetupError } from '../settings';
+import * as platform from './migrations/010-platform';
+import * as organisations from './migrations/020-organisations';
+import * as audit from './migrations/030-audit';
+import * as evidence from './migrations/040-evidence';
+import * as alerts from './migrations/050-alerts';
+import * as hazards from './migrations/060-hazards';
+import type { Database, Tables } from './tables';
+
+/** In order. One that has been released is never edited: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '010-platform': platform,
+  '020-organisations': organisations,
+  '030-audit': audit,
+  '040-evidence': evidence,
+  '050-alerts': alerts,
+  '060-hazards': hazards,
+};
+
+async function migrate(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!error) return;
+  await db.destroy();
+  const { message, code } = error as NodeJS.ErrnoException;
+  throw new SetupError(
+    /previously executed migration .* is missing/.test(message)
+      ? 'This database was written by a newer version. Upgrade before opening it.'
+      : `The database could not be opened: ${message || code}`,
+    { cause: error },
+  );
+}
+
+/** Opens PostgreSQL if it is set, else SQLite, and brings the schema up to date. */
+export async function openDatabase(
+  { DATABASE_URL, DATA_DIR }: Settings,
+  log: Logger,
+  sqlitePath = join(DATA_DIR, 'safety.db'),
+): Promise<Database> {
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  const dialect = DATABASE_URL
+    ? (await import('./postgres')).postgresDialect(DATABASE_URL, log)
+    : (await import('./sqlite')).sqliteDialect(sqlitePath);
+  const db = new Kysely<Tables>({ dialect });
+  await migrate(db);
+  return db;
+}

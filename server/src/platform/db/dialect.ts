@@ -1,0 +1,30 @@
+import { type Expression, type Kysely, PostgresAdapter, sql, type SqlBool } from 'kysely';
+
+/** Where SQLite and PostgreSQL differ. Queries elsewhere are written once. */
+
+export function isPostgres<T>(db: Kysely<T>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+function codeOf(error: unknown): string {
+  return String((error as { code?: unknown } | null)?.code);
+}
+
+export function isDuplicateRow(error: unknown): boolean {
+  return /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/.test(codeOf(error));
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return codeOf(error) === '40P01';
+}
+
+/** Such an error at commit proves a rollback; any other leaves the outcome unknown. */
+export function isBrokenConstraint(error: unknown): boolean {
+  return /^(23|SQLITE_CONSTRAINT)/.test(codeOf(error));
+}
+
+/** A substring match in which `%` and `_` are plain text. Fold the case of both sides first. */
+export function contains(column: string, text: string): Expression<SqlBool> {
+  const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
+  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+}

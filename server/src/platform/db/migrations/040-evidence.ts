@@ -1,0 +1,24 @@
+import { createTable, type Schema } from '../schema-builder';
+
+export async function up(db: Schema): Promise<void> {
+  await createTable(db, 'evidence', {
+    columns: {
+      id: 'text',
+      orgId: 'text',
+      ownerId: 'text',
+      attemptId: 'text?',
+      position: 'bigint',
+      kind: 'text',
+      mediaType: 'text',
+      sha256: 'text',
+      bytes: 'bigint',
+      authorId: 'text?',
+      takenAt: 'bigint',
+      deviceTime: 'bigint?',
+      receivedAt: 'bigint',
+      watermarkText: 'text?',
+    },
+    unique: [['sha256', 'orgId']],
+    indexes: [['ownerId']],
+  });
+}

@@ -1,0 +1,102 @@
+import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
+
+import { isDuplicateRow } from './dialect';
+import type { Database } from './tables';
+import { type Amendment, type Insert, LostRace, type Write } from './writes';
+
+type AnyTables = Record<string, Record<string, unknown>>;
+
+// Both engines take about 32,000 parameters in a statement.
+const ROWS_PER_STATEMENT = 500;
+
+/**
+ * Tables whose rows make up an organisation's cached directory. Writing to one raises the
+ * organisation's revision, so no process can go on granting access from a stale copy.
+ */
+const DIRECTORY_TABLES = new Set([
+  'memberships',
+  'departments',
+  'areas',
+  'jobTypes',
+  'escalationSteps',
+]);
+
+function revisedOrganisation(write: Write): string[] {
+  const values = write.kind === 'insert' ? write.row : write.where;
+  if (write.table === ('organisations' as string)) return [values.id as string];
+  if (!DIRECTORY_TABLES.has(write.table)) return [];
+  if (typeof values.orgId !== 'string') throw new Error(`A write to ${write.table} needs an orgId`);
+  return [values.orgId];
+}
+
+function matching(where: Amendment['where']): Expression<SqlBool> {
+  const eb = expressionBuilder<AnyTables, string>();
+  return eb.and(
+    Object.entries(where).map(([column, value]) => {
+      if (!Array.isArray(value)) return eb(sql.ref(column), value === null ? 'is' : '=', value);
+      return value.length > 0 ? eb(sql.ref(column), 'in', value) : sql<SqlBool>`1 = 0`;
+    }),
+  );
+}
+
+async function amend(db: Kysely<AnyTables>, write: Amendment): Promise<void> {
+  const where = matching(write.where);
+  if (!write.set) {
+    await db.deleteFrom(write.table).where(where).execute();
+    return;
+  }
+  const result = await db.updateTable(write.table).set(write.set).where(where).executeTakeFirst();
+  if (write.mustMatch && result.numUpdatedRows === 0n) throw new LostRace(write.table);
+}
+
+async function insertAll(db: Kysely<AnyTables>, table: string, inserts: Insert[]): Promise<void> {
+  for (let start = 0; start < inserts.length; start += ROWS_PER_STATEMENT) {
+    const rows = inserts.slice(start, start + ROWS_PER_STATEMENT).map(({ row }) => row);
+    await db.insertInto(table).values(rows).execute();
+  }
+}
+
+/** Runs writes in as few statements as it can. Foreign keys are checked at commit. */
+export async function applyWrites(transaction: Database, writes: readonly Write[]): Promise<void> {
+  const db = transaction as unknown as Kysely<AnyTables>;
+  const inserts = new Map<string, Insert[]>();
+  let current: Write | undefined;
+  try {
+    for (current of writes) {
+      if (current.kind !== 'insert') await amend(db, current);
+      else if (inserts.has(current.table)) inserts.get(current.table)?.push(current);
+      else inserts.set(current.table, [current]);
+    }
+    for (const [table, group] of inserts) {
+      [current] = group;
+      await insertAll(db, table, group);
+    }
+  } catch (error) {
+    if (!isDuplicateRow(error)) throw error;
+    throw (current?.kind === 'insert' && current.ifDuplicate?.()) || new LostRace(current?.table);
+  }
+  const revised = [...new Set(writes.flatMap(revisedOrganisation))];
+  if (revised.length === 0) return;
+  await db
+    .updateTable('organisations')
+    .set({ revision: sql`revision + 1` })
+    .where('id', 'in', revised)
+    .execute();
+}
+
+/** Takes `count` values from a counter and returns the first. */
+export async function drawNumbers(
+  db: Database,
+  counter: { name: string; expiresAt?: number },
+  count: number,
+): Promise<number> {
+  const { value } = await db
+    .insertInto('counters')
+    .values({ name: counter.name, value: count, expiresAt: counter.expiresAt ?? null })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet((eb) => ({ value: eb('counters.value', '+', count) })),
+    )
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value - count + 1;
+}

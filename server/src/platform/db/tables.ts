@@ -1,0 +1,23 @@
+import type { Insertable, Kysely, Selectable } from 'kysely';
+
+/**
+ * Each feature adds its own tables to this interface in its `tables.ts`.
+ * Instants are epoch milliseconds, money is fen, and lists are JSON text.
+ */
+export interface Tables {
+  counters: { name: string; value: number; expiresAt: number | null };
+  storedAnswers: {
+    owner: string;
+    key: string;
+    /** The id that the client gave to what it made, which also identifies a repeat. */
+    madeId: string | null;
+    fingerprint: string;
+    answer: string;
+    at: number;
+  };
+}
+
+export type TableName = keyof Tables;
+export type Row<T extends TableName> = Selectable<Tables[T]>;
+export type NewRow<T extends TableName> = Insertable<Tables[T]>;
+export type Database = Kysely<Tables>;

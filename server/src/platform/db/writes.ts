@@ -1,0 +1,90 @@
+import type { Refusal } from '@safety/domain/common/refusal';
+
+import type { NewRow, Row, TableName } from './tables';
+
+type Values = Record<string, unknown>;
+
+export interface Insert {
+  kind: 'insert';
+  table: TableName;
+  row: Values;
+  ifDuplicate?: () => Refusal;
+}
+
+export interface Amendment {
+  kind: 'update' | 'delete';
+  table: TableName;
+  where: Values;
+  set?: Values;
+  mustMatch: boolean;
+}
+
+/** A change to the database as plain data, for the committer to store. */
+export type Write = Insert | Amendment;
+
+/** Columns that must hold a value, be null, or hold one of several values. */
+type Match<T extends TableName> = { [C in keyof Row<T>]?: Row<T>[C] | readonly Row<T>[C][] };
+
+/** Someone else changed what a decision was based on. Deciding again is the cure. */
+export class LostRace extends Error {}
+
+/** Breaking a unique index gives `ifDuplicate`, or else a lost race. */
+export function insert<T extends TableName>(
+  table: T,
+  row: NewRow<T>,
+  ifDuplicate?: () => Refusal,
+): Write {
+  return { kind: 'insert', table, row, ifDuplicate };
+}
+
+/** Changes one row. Name the version that was read in `where`: no match is a lost race. */
+export function update<T extends TableName>(
+  table: T,
+  where: Match<T>,
+  set: Partial<Row<T>>,
+): Write {
+  return { kind: 'update', table, where, set, mustMatch: true };
+}
+
+/** Changes whichever rows match, if any do. */
+export function updateAll<T extends TableName>(
+  table: T,
+  where: Match<T>,
+  set: Partial<Row<T>>,
+): Write {
+  return { kind: 'update', table, where, set, mustMatch: false };
+}
+
+export function remove<T extends TableName>(table: T, where: Match<T>): Write {
+  return { kind: 'delete', table, where, mustMatch: false };
+}
+
+/** The rows that these writes add to one table. */
+export function insertedInto<T extends TableName>(table: T, writes: readonly Write[]): NewRow<T>[] {
+  return writes.flatMap((write) =>
+    write.kind === 'insert' && write.table === table ? [write.row as NewRow<T>] : [],
+  );
+}
+
+export interface Outcome<Answer = void> {
+  /** Updates and deletes are applied first, in order, then inserts. */
+  writes: Write[];
+  answer: Answer;
+}
+
+/** An outcome that needs the next value of a counter. A failed write leaves no gap. */
+export interface NumberedOutcome<Answer> {
+  counter: { name: string; expiresAt?: number };
+  withNumber(value: number): Outcome<Answer>;
+}
+
+export type Decision<Answer = void> = Outcome<Answer> | NumberedOutcome<Answer>;
+
+/** Builds on a decision, whether or not it is still waiting for its number. */
+export function mapDecision<A, B>(
+  decision: Decision<A>,
+  change: (outcome: Outcome<A>) => Outcome<B>,
+): Decision<B> {
+  if (!('counter' in decision)) return change(decision);
+  return { counter: decision.counter, withNumber: (value) => change(decision.withNumber(value)) };
+}

@@ -1,0 +1,12 @@
+import type { Route } from './http/routes';
+import type { Worker } from './jobs/workers';
+
+/** What one folder adds to the server. */
+export interface Feature {
+  routes: Route[];
+  workers?: Worker[];
+  /** Runs once the server is listening. */
+  start?(): Promise<void>;
+  /** Ends whatever would outlive the server: streams, sockets, child processes. */
+  stop?(): void | Promise<void>;
+}

@@ -1,0 +1,88 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename, rm, utimes } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { syncFolder } from './durable';
+
+const HEAD_BYTES = 4096;
+// Few large writes cost much less than one for each chunk from the network.
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+export interface IncomingFile {
+  sha256: string;
+  bytes: number;
+  /** Its first bytes, which tell its type. */
+  head: Buffer;
+  path: string;
+}
+
+/** Files named by their SHA-256, so none can be replaced unnoticed. */
+export interface FileStore {
+  /** Hashes while writing. The file is kept, and flushed to disk, only if `vet` does not throw. */
+  put<Verdict>(
+    content: AsyncIterable<Buffer> | Iterable<Buffer>,
+    vet: (file: IncomingFile) => Verdict | Promise<Verdict>,
+  ): Promise<Verdict>;
+  pathOf(sha256: string): string;
+  /** Marks the file as wanted, so that no clean-up takes it. False when it is gone. */
+  hold(sha256: string): Promise<boolean>;
+}
+
+export async function openFileStore(dataDir: string): Promise<FileStore> {
+  const root = join(dataDir, 'evidence');
+  const incoming = join(root, 'incoming');
+  await mkdir(incoming, { recursive: true, mode: 0o700 });
+  const shelves = new Set<string>();
+  const pathOf = (sha256: string): string => join(root, sha256.slice(0, 2), sha256);
+
+  async function shelve({ path, sha256 }: IncomingFile): Promise<void> {
+    const shelf = dirname(pathOf(sha256));
+    if (!shelves.has(shelf)) {
+      await mkdir(shelf, { recursive: true });
+      await syncFolder(root);
+      shelves.add(shelf);
+    }
+    await rename(path, pathOf(sha256));
+    await syncFolder(shelf);
+  }
+
+  return {
+    pathOf,
+    async put(content, vet) {
+      const path = join(incoming, randomUUID());
+      const hash = createHash('sha256');
+      let head = Buffer.alloc(0);
+      let bytes = 0;
+      async function* measured(): AsyncGenerator<Buffer> {
+        for await (const chunk of content) {
+          if (bytes < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
+          bytes += chunk.length;
+          hash.update(chunk);
+          yield chunk;
+        }
+      }
+      try {
+        const options = { flush: true, highWaterMark: WRITE_BUFFER_BYTES };
+        await pipeline(measured, createWriteStream(path, options));
+        const file = { sha256: hash.digest('hex'), bytes, head, path };
+        const verdict = await vet(file);
+        await shelve(file);
+        return verdict;
+      } catch (error) {
+        await rm(path, { force: true });
+        throw error;
+      }
+    },
+    async hold(sha256) {
+      try {
+        await utimes(pathOf(sha256), new Date(), new Date());
+        return true;
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
+        throw error;
+      }
+    },
+  };
+}
