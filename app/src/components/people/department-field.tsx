@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useWatch } from 'react-hook-form';
+
+import type { BoundProps } from '@/components/ui/field';
+import { PickerField } from '@/components/ui/picker';
+import { useStructure } from '@/hooks/use-structure';
+import { inTreeOrder, pathAbove } from '@/lib/department-tree';
+
+interface DepartmentFieldProps<Values extends FieldValues, Output> extends BoundProps<
+  Values,
+  Output
+> {
+  /** Adds a first choice with this label, which gives null. */
+  noneLabel?: string;
+  /** Leaves out this department and all beneath it. */
+  outside?: string;
+}
+
+export function DepartmentField<Values extends FieldValues, Output>({
+  outside,
+  ...field
+}: DepartmentFieldProps<Values, Output>): ReactNode {
+  const chosen: unknown = useWatch({ control: field.control, name: field.name });
+  const options = inTreeOrder(useStructure().data?.departments ?? [])
+    .filter(({ id, archived }) => !archived || id === chosen)
+    .filter((department) => [department, ...department.above].every(({ id }) => id !== outside))
+    .map((one) => ({ value: one.id, label: one.name, detail: pathAbove(one) }));
+  return <PickerField {...field} options={options} />;
+}
