@@ -24,6 +24,7 @@
   --radius-xl: 12px;
   --radius-2xl: 16px;
   --radius-3xl: 24px;
+  --radius-full: 9999px;
   --container-dialog: 420px;
   --container-sheet: 560px;
   --container-form: 640px;

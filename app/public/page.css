@@ -26,3 +26,8 @@ textarea:focus-visible,
 [role='dialog']:focus-visible {
   outline: none;
 }
+
+/* Focusing a field in a sheet that is still sliding up would scroll the sheet's frame for good. */
+#root :has([role='dialog']) {
+  overflow: clip;
+}

@@ -1,6 +1,5 @@
 import '../../global.css';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect } from 'react';
@@ -13,6 +12,7 @@ import { EmptyState } from '@/components/common/states';
 import { DataProvider } from '@/components/providers/data-provider';
 import { ThemeProvider } from '@/components/providers/theme-provider';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { SheetProvider } from '@/components/ui/sheet';
 import { ToastHost } from '@/components/ui/toast';
 import { useLanguage } from '@/lib/i18n';
 import { useSession } from '@/stores/session';
@@ -48,12 +48,12 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <ThemeProvider>
           <DataProvider>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <Stack
                 screenOptions={{ headerShown: false }}
                 screenLayout={({ children }) => (loading ? <View /> : children)}
               />
-            </BottomSheetModalProvider>
+            </SheetProvider>
             <ConfirmHost />
             <ToastHost />
           </DataProvider>

@@ -45,12 +45,12 @@ export function QueryList<Item>({
       onEndReached={query.isError ? undefined : query.loadMore}
       contentContainerStyle={{ paddingBottom: useBottomInset() + 4 }}
       ListHeaderComponent={
-        <Column className="gap-3">
-          <View />
+        <Column className="gap-3 pt-3">
           {header}
           <QueryView query={query}>
             {() => (items.length > 0 ? null : <EmptyState {...empty} />)}
           </QueryView>
+          {/* Makes a gap above the first row only when something stands before it. */}
           <View />
         </Column>
       }

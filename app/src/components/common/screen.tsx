@@ -128,7 +128,7 @@ export function Screen({
         <View className={titled ? 'bg-card' : 'bg-page'} style={{ height: insets.top }} />
         {titled ? <Header {...header} /> : null}
         {banners}
-        {toolbar ? <Column className="gap-1 pt-3">{toolbar}</Column> : null}
+        {toolbar ? <Column className="gap-1 pb-1 pt-3">{toolbar}</Column> : null}
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + 32}

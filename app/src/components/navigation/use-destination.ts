@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { type Destination, destinationOf } from './destinations';
@@ -18,14 +18,16 @@ const useNothingWaiting = (): undefined => undefined;
 export function useDestination({ name, place, useWaiting = useNothingWaiting }: Destination): Link {
   const { t } = useTranslation();
   const pathname = usePathname();
+  const segments: string[] = useSegments();
   const waiting = useWaiting();
   const label = t(name, { ns: 'navigation' });
   const path = `/${name}`;
 
   function open(): void {
     if (pathname === path) return;
-    if (place === 'tab' && router.canDismiss()) router.dismissTo(path);
-    else router.navigate(path);
+    // From a stacked screen, the sidebar swaps what is on the stack rather than piling it up.
+    if (segments.includes('(tabs)') || place === 'action') router.navigate(path);
+    else router.dismissTo(path);
   }
 
   return {

@@ -5,8 +5,10 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/hooks/use-colors';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 
 import { type BoundProps, Field, fieldTestID } from './field';
 import { Icon } from './icon';
@@ -84,6 +86,8 @@ export function Picker<Value extends string>({
   const { t } = useTranslation();
   const colors = useColors();
   const { width, height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   const dropdown = useRef<IDropdownRef>(null!);
   // Copies, because the dropdown writes to its items.
   const data = useMemo<Option<Value | ''>[]>(
@@ -106,6 +110,7 @@ export function Picker<Value extends string>({
           valueField="value"
           searchField="value"
           mode="modal"
+          dropdownPosition="bottom"
           autoScroll={false}
           inverted={false}
           search={options.length >= SEARCH_FROM}
@@ -117,8 +122,13 @@ export function Picker<Value extends string>({
           backgroundColor={colors.scrim}
           activeColor={colors['selection-tint']}
           containerStyle={{
+            // Near the top, where neither a keyboard nor the window's edge can cut it off.
+            position: 'absolute',
+            top: top + 64,
+            left: undefined,
+            alignSelf: 'center',
             width: Math.min(width - 32, 480),
-            maxHeight: height * 0.6,
+            maxHeight: Math.min(height * 0.65, height - top - keyboard - 96),
             overflow: 'hidden',
             borderRadius: 12,
             borderColor: colors.hairline,

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useWide } from '@/hooks/use-wide';
+
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -40,8 +42,9 @@ export function Pill({ label, count, selected = false, icon, ...props }: PillPro
   );
 }
 
-/** Pills on one line, which scrolls out through the gutters. */
+/** One line that scrolls out through the gutters. It wraps at a desk, since a mouse cannot swipe. */
 export function PillRow({ children }: { children: ReactNode }): ReactNode {
+  if (useWide()) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
     <ScrollView
       horizontal

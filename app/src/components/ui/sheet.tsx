@@ -1,12 +1,13 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetModalProvider, BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useWide } from '@/hooks/use-wide';
 import { takeBackPress } from '@/lib/back-press';
 
@@ -33,6 +34,8 @@ interface SheetProps {
 
 /** Closes the surrounding sheet, asking first if that would lose something. */
 export const SheetCloser = createContext<(() => void) | null>(null);
+
+const useOpenSheets = create(() => 0);
 
 function Handle(): ReactNode {
   return (
@@ -68,7 +71,7 @@ function Panel({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // The sheet is never told of the keyboard, so this padding is the only allowance made for it.
-  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboard = useKeyboardHeight();
   const covered = Math.max(keyboard, insets.bottom);
 
   return (
@@ -140,7 +143,12 @@ function OpenSheet(props: SheetProps): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
-    return takeBackPress(close);
+    useOpenSheets.setState((count) => count + 1);
+    const releaseBackPress = takeBackPress(close);
+    return () => {
+      releaseBackPress();
+      useOpenSheets.setState((count) => count - 1);
+    };
   }, [close]);
 
   return (
@@ -165,6 +173,19 @@ function OpenSheet(props: SheetProps): ReactNode {
         </SheetCloser>
       </BottomSheetView>
     </BottomSheetModal>
+  );
+}
+
+/** Wraps the screens, and keeps the Tab key and screen readers out of them beneath a sheet. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const covered = useOpenSheets((count) => count > 0);
+  const hidden = { 'aria-hidden': covered, inert: covered };
+  return (
+    <BottomSheetModalProvider>
+      <View {...hidden} collapsable={false} style={{ flex: 1 }}>
+        {children}
+      </View>
+    </BottomSheetModalProvider>
   );
 }
 

@@ -1,3 +1,5 @@
+import '@/lib/i18n';
+
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
@@ -8,8 +10,6 @@ import { DateField } from '../date-field';
 import { PickerField } from '../picker';
 import { SwitchField } from '../switch';
 import { TextField } from '../text-field';
-
-import '@/lib/i18n';
 
 const OPTIONS = [
   { value: 'weld', label: 'Welding' },
