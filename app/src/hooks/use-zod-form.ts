@@ -25,22 +25,30 @@ export type ZodForm<In extends FieldValues, Out> = UseFormReturn<In, unknown, Ou
 interface Options<In extends FieldValues, Out> extends UseFormProps<In, unknown, Out> {
   /** The screen shows `failure` itself, so no toast is raised. */
   banner?: boolean;
+  /** Fields that the server refuses under another name: its name, then the form's. */
+  refusedAs?: Record<string, Path<In>>;
 }
 
 /** Give every field a default value: a refusal goes beside a field only if the form has it. */
 export function useZodForm<In extends FieldValues, Out extends FieldValues>(
   schema: z.ZodType<Out, In>,
-  { banner, ...options }: Options<NoInfer<In>, NoInfer<Out>> = {},
+  { banner, refusedAs, ...options }: Options<NoInfer<In>, NoInfer<Out>> = {},
 ): ZodForm<In, Out> {
   const error = validationMessages(useLanguage());
-  const form = useForm<In, unknown, Out>({ ...options, resolver: zodResolver(schema, { error }) });
+  const form = useForm<In, unknown, Out>({
+    // When `values` are fetched again, what has been typed stays.
+    resetOptions: 'values' in options ? { keepDirtyValues: true } : undefined,
+    ...options,
+    resolver: zodResolver(schema, { error }),
+  });
   const [failure, setFailure] = useState<string | null>(null);
   const saving = useRef(false);
 
   function show(refusal: unknown): void {
     const message = messageOf(refusal);
     const named = refusal instanceof ApiError || refusal instanceof Refusal;
-    const field = named ? refusal.field?.split('.')[0] : undefined;
+    const refused = named ? refusal.field?.split('.')[0] : undefined;
+    const field = refused && (refusedAs?.[refused] ?? refused);
     if (field && field in form.getValues()) {
       form.setError(field as Path<In>, { message }, { shouldFocus: true });
       return;

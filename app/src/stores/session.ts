@@ -109,6 +109,12 @@ export function chooseOrganisation(orgId: string): void {
   remember({ orgId });
 }
 
+export async function joinOrganisation(code: string): Promise<void> {
+  const { orgId } = await call(accountApi.join, { body: { code } });
+  await refreshMe();
+  chooseOrganisation(orgId);
+}
+
 async function endSession(expired: boolean): Promise<void> {
   storage.remove(IDENTITY_KEY);
   useSession.setState({ ...NOBODY, status: 'signed-out', expired });

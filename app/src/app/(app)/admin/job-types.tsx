@@ -1,0 +1,1 @@
+export { JobTypesScreen as default } from '@/components/admin/job-types-screen';

@@ -1,0 +1,57 @@
+import { organisationApi } from '@safety/domain/organisations/api';
+import Network from 'lucide-react-native/icons/network';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DepartmentField } from '@/components/people/department-field';
+import { factLine } from '@/components/people/describe';
+import { PersonField } from '@/components/people/person-field';
+import { useApiMutation } from '@/hooks/use-api';
+import { useZodForm } from '@/hooks/use-zod-form';
+import { inTreeOrder, pathAbove, type PlacedDepartment } from '@/lib/department-tree';
+
+import { StructureList } from './structure-list';
+import { type EditorProps, StructureSheet } from './structure-sheet';
+
+function DepartmentEditor(editor: EditorProps<PlacedDepartment>): ReactNode {
+  const { t } = useTranslation();
+  const { id, name = '', parentId = null, headUserId = null } = editor.item ?? {};
+  const form = useZodForm(organisationApi.createDepartment.body, {
+    defaultValues: { name, parentId, headUserId },
+  });
+  const create = useApiMutation(organisationApi.createDepartment).mutateAsync;
+  const update = useApiMutation(organisationApi.updateDepartment).mutateAsync;
+  return (
+    <StructureSheet kind="departments" {...editor} {...{ form, create, update }}>
+      <DepartmentField
+        control={form.control}
+        name="parentId"
+        outside={id}
+        label={t('admin:departments.parent')}
+        noneLabel={t('common:none')}
+      />
+      <PersonField
+        control={form.control}
+        name="headUserId"
+        label={t('admin:departments.head')}
+        hint={t('admin:departments.headHint')}
+        noneLabel={t('admin:departments.nobody')}
+      />
+    </StructureSheet>
+  );
+}
+
+export function DepartmentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const headOf = ({ headName: name }: PlacedDepartment): string =>
+    name ? t('admin:departments.headIs', { name }) : t('admin:departments.noHead');
+  return (
+    <StructureList
+      kind="departments"
+      icon={Network}
+      itemsOf={({ departments }) => inTreeOrder(departments)}
+      detailOf={(department) => factLine(pathAbove(department), headOf(department))}
+      Editor={DepartmentEditor}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { QrCode } from '@/components/ui/qr-code';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { useFormat } from '@/hooks/use-format';
+import { useMembership } from '@/hooks/use-membership';
+import { useSession } from '@/stores/session';
+
+interface IssuedCodeProps {
+  name: string;
+  inviteCode: string;
+  expiresAt: string;
+}
+
+/** An invite or reset code, to be read out, scanned or pasted into a message. */
+export function IssuedCode({ name, inviteCode: code, expiresAt }: IssuedCodeProps): ReactNode {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const organisation = useMembership().orgName;
+  const link = `${useSession((session) => session.server)}/join?code=${code}`;
+
+  async function copy(): Promise<void> {
+    const message = t('admin:code.message', { name, organisation, code, link });
+    if (await setStringAsync(message)) toast.success(t('admin:code.copied'));
+    else toast.error(t('admin:code.copyFailed'));
+  }
+
+  return (
+    <View className="gap-3">
+      <View className="rounded-lg bg-inset px-3 py-4">
+        <Text
+          selectable
+          testID="invite-code"
+          className="text-center text-4xl font-bold tracking-widest"
+        >
+          {code}
+        </Text>
+      </View>
+      <Text variant="secondary" className="text-center">
+        {t('admin:code.once', { expiry: dateTime(expiresAt) })}
+      </Text>
+      <QrCode value={link} label={link} size={180} />
+      <Text variant="meta" className="text-center">
+        {t('admin:code.scan')}
+      </Text>
+      <Button
+        testID="copy-code"
+        variant="outline"
+        icon={Copy}
+        label={t('admin:code.copy')}
+        onPress={copy}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { type Person, peopleApi } from '@safety/domain/organisations/people-api';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { messageOf } from '@/api/errors';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { useApiMutation } from '@/hooks/use-api';
+
+import { IssuedCode } from './issued-code';
+import { PersonStatus } from './person-status';
+
+/** Whether the person can get in, and the code that lets them. */
+export function PersonAccess({ person: { id, name, status } }: { person: Person }): ReactNode {
+  const { t } = useTranslation();
+  const issue = useApiMutation(peopleApi.issueCode);
+  const invited = status === 'invited';
+  const issueCode = (): void =>
+    issue.mutate({ params: { id } }, { onError: (error) => toast.error(messageOf(error)) });
+
+  return (
+    <>
+      <Card title={name} action={<PersonStatus status={status} />} className="gap-3">
+        <Text variant="secondary">{t(`admin:people.access.${status}`)}</Text>
+        {status === 'deactivated' ? null : (
+          <Button
+            testID="issue-code"
+            variant="outline"
+            icon={KeyRound}
+            label={t(invited ? 'admin:people.newCode' : 'admin:people.resetCode')}
+            loading={issue.isPending}
+            onPress={issueCode}
+          />
+        )}
+      </Card>
+      {issue.data ? (
+        <Sheet
+          open
+          onClose={issue.reset}
+          title={t(invited ? 'admin:code.invite' : 'admin:code.reset', { name })}
+        >
+          <IssuedCode name={name} {...issue.data} />
+        </Sheet>
+      ) : null}
+    </>
+  );
+}

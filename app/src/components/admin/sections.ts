@@ -1,0 +1,63 @@
+import type { OrganisationStructure } from '@safety/domain/organisations/api';
+import type { Href } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Network from 'lucide-react-native/icons/network';
+import Tags from 'lucide-react-native/icons/tags';
+import Users from 'lucide-react-native/icons/users';
+
+export const ADMIN_GROUPS = ['structure', 'organisation'] as const;
+
+interface AdminSection {
+  group: (typeof ADMIN_GROUPS)[number];
+  href: Href & string;
+  title: ParseKeys<['common', 'admin']>;
+  icon: LucideIcon;
+  /** Shown at the right of the row. */
+  summary?: (structure: OrganisationStructure) => string | number;
+}
+
+function inUse(things: readonly { archived: boolean }[]): number {
+  return things.filter(({ archived }) => !archived).length;
+}
+
+export const ADMIN_SECTIONS: readonly AdminSection[] = [
+  { group: 'structure', href: '/admin/people', title: 'admin:people.title', icon: Users },
+  {
+    group: 'structure',
+    href: '/admin/departments',
+    title: 'admin:departments.title',
+    icon: Network,
+    summary: ({ departments }) => inUse(departments),
+  },
+  {
+    group: 'structure',
+    href: '/admin/areas',
+    title: 'admin:areas.title',
+    icon: MapPin,
+    summary: ({ areas }) => inUse(areas),
+  },
+  {
+    group: 'structure',
+    href: '/admin/job-types',
+    title: 'admin:jobTypes.title',
+    icon: HardHat,
+    summary: ({ jobTypes }) => inUse(jobTypes),
+  },
+  {
+    group: 'organisation',
+    href: '/admin/categories',
+    title: 'admin:categories.title',
+    icon: Tags,
+    summary: ({ categories }) => categories.length,
+  },
+  {
+    group: 'organisation',
+    href: '/admin/organisation',
+    title: 'admin:organisation.title',
+    icon: Building,
+  },
+];

@@ -1,0 +1,85 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import User from 'lucide-react-native/icons/user';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/screen';
+import { factLine, localPhone } from '@/components/people/describe';
+import { Row, Section } from '@/components/ui/section';
+import { useMe, useMembership } from '@/hooks/use-membership';
+import { THEME_CHOICES, usePreferences } from '@/stores/preferences';
+import { signOut, useSession } from '@/stores/session';
+
+import { ChoiceRow } from './choice-row';
+import { LANGUAGE_OPTIONS } from './language-names';
+import { PasswordSheet } from './password-sheet';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { phone, email } = useMe();
+  const { name, orgName } = useMembership();
+  const server = useSession((session) => session.server);
+  const { language, setLanguage, theme, setTheme } = usePreferences();
+  const [changingPassword, setChangingPassword] = useState(false);
+
+  return (
+    <Screen testID="settings-screen" title={t('navigation:settings')} width="form">
+      <Section title={t('settings:account')}>
+        <Row icon={User} label={name} detail={factLine(localPhone(phone), email)} />
+        <Row
+          testID="settings-organisation"
+          icon={Building}
+          label={t('settings:organisation')}
+          detail={orgName}
+          onPress={() => router.push('/organisations')}
+        />
+        <Row
+          testID="change-password"
+          icon={KeyRound}
+          label={t('settings:password.title')}
+          onPress={() => setChangingPassword(true)}
+        />
+      </Section>
+      <Section title={t('settings:display')}>
+        <ChoiceRow
+          testID="language"
+          icon={Languages}
+          label={t('settings:language')}
+          options={[{ value: 'system' as const, label: t('settings:system') }, ...LANGUAGE_OPTIONS]}
+          value={language}
+          onChange={setLanguage}
+        />
+        <ChoiceRow
+          testID="theme"
+          icon={SunMoon}
+          label={t('settings:theme')}
+          options={THEME_CHOICES.map((value) => ({ value, label: t(`settings:${value}`) }))}
+          value={theme}
+          onChange={setTheme}
+        />
+      </Section>
+      <Section title={t('settings:about')}>
+        <Row icon={Server} label={t('accounts:server.title')} detail={server} />
+        <Row icon={Info} label={t('settings:version')} value={Constants.expoConfig?.version} />
+      </Section>
+      <Section>
+        <Row
+          danger
+          testID="sign-out"
+          icon={LogOut}
+          label={t('accounts:signOut')}
+          onPress={signOut}
+        />
+      </Section>
+      {changingPassword ? <PasswordSheet onClose={() => setChangingPassword(false)} /> : null}
+    </Screen>
+  );
+}
