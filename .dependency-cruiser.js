@@ -8,7 +8,7 @@ const SERVER_ROWS = [
   ['organisations', 'evidence'],
   ['accounts'],
   ['audit'],
-  ['platform'],
+  ['platform', 'client'],
 ];
 const APP_ROWS = [
   ['app'],

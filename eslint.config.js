@@ -5,7 +5,7 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/jest*'];
+const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/testing/**'];
 
 export default defineConfig(
   globalIgnores([

@@ -1,21 +1,15 @@
 // The static checks, side by side. With --bundles, the iOS and Android exports too.
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 
 import { installDependencies } from './lib/dependencies.js';
-import { fail, ROOT, run, step } from './lib/run.js';
+import { fail, run, step } from './lib/run.js';
 
-/** @typedef {{ title: string, command: string[], cwd?: string }} Check */
+/** @typedef {{ title: string, command: string[] }} Check */
 
 /** @type {Check} */
 const BUNDLES = {
   title: 'iOS and Android bundles',
-  cwd: join(ROOT, 'app'),
-  command: [
-    ...['expo', 'export', '--platform=ios', '--platform=android', '--output-dir=.expo/bundles'],
-    // Hermes has no compiler for Linux on Arm.
-    ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
-  ],
+  command: ['npm', 'run', '--workspace=app', 'export:native'],
 };
 
 /** @type {Check[]} Slowest first. */
@@ -34,8 +28,8 @@ const queue = [
 /** @returns {Promise<void>} */
 async function work() {
   for (let check = queue.shift(); check; check = queue.shift()) {
-    const { title, command, cwd } = check;
-    await step(title, () => run(command, { cwd, capture: true })).catch(fail);
+    const { title, command } = check;
+    await step(title, () => run(command, { capture: true })).catch(fail);
   }
 }
 

@@ -1,0 +1,29 @@
+import type { BrowserContext } from '@playwright/test';
+
+declare global {
+  interface Window {
+    clockShift?: number;
+  }
+}
+
+function shiftDate(shift: number) {
+  const patched = window.clockShift !== undefined;
+  window.clockShift = shift;
+  if (patched) return;
+  const realNow = Date.now;
+  Date.now = () => realNow() + (window.clockShift ?? 0);
+  window.Date = new Proxy(Date, {
+    construct: (target, args, subclass) =>
+      Reflect.construct(target, args.length ? args : [Date.now()], subclass),
+  });
+}
+
+/**
+ * Sets the time that pages read, from which it runs on. Playwright's own clock also takes over
+ * timers, so a jump would fire the time-out of every request under way.
+ */
+export async function setBrowserTime(context: BrowserContext, time: number) {
+  const shift = time - Date.now();
+  await context.addInitScript(shiftDate, shift);
+  await Promise.all(context.pages().map((page) => page.evaluate(shiftDate, shift)));
+}

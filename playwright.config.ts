@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import { PHONE } from './e2e/support/viewports';
+import { requireProgram } from './scripts/lib/programs.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: process.env.CI === 'true',
+  workers: Number(process.env.E2E_WORKERS ?? 2),
+  reporter: 'list',
+  // A busy two-core machine must not turn a slow test into a failing one.
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: PHONE,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'Asia/Shanghai',
+    permissions: ['camera', 'microphone', 'geolocation', 'clipboard-read', 'clipboard-write'],
+    geolocation: { latitude: 31.2304, longitude: 121.4737, accuracy: 8 },
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: requireProgram('chromium'),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
+    },
+  },
+});
