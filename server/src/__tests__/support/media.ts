@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 import sharp from 'sharp';
 
@@ -16,4 +16,13 @@ export function signatureBytes() {
   return sharp(Buffer.from(`<svg width="300" height="120">${line}</svg>`))
     .png()
     .toBuffer();
+}
+
+/** A well-formed upload of these bytes, with any field overridden. */
+export function uploadForm(file: Buffer, fields = {}) {
+  const sha256 = createHash('sha256').update(file).digest('hex');
+  const takenAt = '2027-03-10T01:00:00Z';
+  return {
+    form: { file, fields: { kind: 'photo', sha256, takenAt, watermarkText: 'Now', ...fields } },
+  };
 }

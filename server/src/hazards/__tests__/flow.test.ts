@@ -7,6 +7,7 @@ import { organisationApi } from '@safety/domain/organisations/api';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { refused } from '../../__tests__/support/expectations';
 import { addPerson, createOrganisation, createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
 
@@ -21,7 +22,6 @@ afterAll(() => server.close());
 const move = (person, name, { id }, body = {}) =>
   person.call(hazardApi[name], { params: { id }, body });
 const detail = (person, { id }) => person.call(hazardApi.get, { params: { id } });
-const refused = (promise, status, code) => expect(promise).rejects.toMatchObject({ status, code });
 const rectify = async (person, hazard, costYuan = 0) =>
   move(person, 'rectify', hazard, { note: 'Done', costYuan, media: [await person.photo()] });
 const accept = async (person, hazard, more = {}) =>

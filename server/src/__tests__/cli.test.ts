@@ -1,0 +1,35 @@
+import { accountApi } from '@safety/domain/accounts/api';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { apiClient } from '../client/api-client';
+import { command } from './support/command';
+import { createInstallation } from './support/server';
+
+test('org create and reset-password work while serve runs, which stops cleanly', async () => {
+  const { env, destroy } = await createInstallation();
+  const serving = command(['serve'], { ...env, LOG_LEVEL: 'info' });
+  onTestFinished(() => serving.stop().then(destroy));
+  const url = await serving.printed(/(http:\S+)\/setup\?token=/);
+  const run = (line) => command(line.split(' '), env).finished;
+  const create = 'org create --name 示例厂 --type enterprise --admin-name 张三 --admin-phone';
+
+  expect(await run(`${create} 123`)).toMatchObject({
+    status: 1,
+    stderr: 'This is not a phone number.\n',
+  });
+  const { orgId, inviteCode } = JSON.parse((await run(`${create} 13800138000`)).stdout);
+  const redeem = (code) =>
+    apiClient(url).call(accountApi.redeemInvite, { body: { code, password: 'long enough' } });
+  const me = await apiClient(url, await redeem(inviteCode)).call(accountApi.me);
+  expect(me).toMatchObject({
+    name: '张三',
+    isOperator: false,
+    memberships: [{ orgId, roles: ['admin'] }],
+  });
+  await redeem(JSON.parse((await run('reset-password 13800138000')).stdout).inviteCode);
+
+  const { status, stderr } = await serving.stop();
+  expect(status).toBe(0);
+  expect(stderr).toContain('"route":"/api/auth/invite","status":200');
+  expect(stderr).not.toMatch(/13800138000|long enough/);
+});

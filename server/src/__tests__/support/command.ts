@@ -1,0 +1,31 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const CLI = fileURLToPath(new URL('../../cli.ts', import.meta.url));
+
+/** Runs `workplace-safety` from source, in a process of its own. */
+export function command(args: string[], env: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (text) => (output.stdout += text));
+  child.stderr.on('data', (text) => (output.stderr += text));
+  const finished = once(child, 'close').then(([status]) => ({ status, ...output }));
+  return {
+    finished,
+    /** The first group of the pattern, once it has been printed. */
+    async printed(pattern: RegExp) {
+      while (!pattern.test(output.stdout)) {
+        const ended = await Promise.race([once(child.stdout, 'data').then(() => null), finished]);
+        if (ended) throw new Error(`It ended without printing ${pattern}: ${ended.stderr}`);
+      }
+      return pattern.exec(output.stdout)[1];
+    },
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return finished;
+    },
+  };
+}

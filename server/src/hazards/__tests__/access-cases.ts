@@ -1,0 +1,56 @@
+import { hazardApi as api } from '@safety/domain/hazards/api';
+
+import { type AccessCase, MEMBERS, OVERSEERS, STAFF } from '../../__tests__/support/access';
+
+const MANAGERS = [...OVERSEERS, 'head'];
+const INVOLVED = [...MANAGERS, 'worker', 'rectifier'];
+const reason = 'Because';
+
+const on =
+  (state, body = () => undefined) =>
+  async (scene) => {
+    const { id } = await scene.plant.hazard(state);
+    return { params: { id }, body: await body(scene) };
+  };
+const move = (endpoint, allowed, state, body): AccessCase => ({
+  endpoint,
+  allowed,
+  request: on(state, body),
+});
+
+export const cases: AccessCase[] = [
+  {
+    endpoint: api.report,
+    allowed: STAFF,
+    request: async ({ plant, actor }) => ({ body: await plant.reportBody(actor) }),
+  },
+  { endpoint: api.list, allowed: MEMBERS },
+  { endpoint: api.counts, allowed: MEMBERS },
+  { endpoint: api.get, allowed: INVOLVED, request: on('assigned') },
+  {
+    endpoint: api.file,
+    allowed: INVOLVED,
+    async request(scene) {
+      const { params } = await on('assigned')(scene);
+      const { media } = await scene.plant.worker.call(api.get, { params });
+      return { params: { ...params, evidenceId: media[0].id } };
+    },
+  },
+  move(api.assign, MANAGERS, 'reported', ({ plant }) => ({ assigneeId: plant.rectifier.id })),
+  move(api.start, ['rectifier'], 'assigned', () => ({})),
+  move(api.rectify, ['rectifier'], 'rectifying', async ({ actor }) => ({
+    media: [await actor.photo()],
+  })),
+  move(api.reject, MANAGERS, 'awaiting_acceptance', () => ({ reason })),
+  move(api.accept, MANAGERS, 'awaiting_acceptance', async ({ actor }) => ({
+    signatureKey: await actor.signature(),
+  })),
+  move(api.reassign, MANAGERS, 'assigned', ({ plant }) => ({
+    assigneeId: plant.worker.id,
+    reason,
+  })),
+  move(api.extend, MANAGERS, 'assigned', () => ({ deadline: '2028-01-01', reason })),
+  move(api.regrade, MANAGERS, 'assigned', () => ({ level: 'major', reason })),
+  move(api.dismiss, MANAGERS, 'assigned', () => ({ reason })),
+  move(api.plan, [...MANAGERS, 'rectifier'], 'assigned', () => ({ plan: { cause: reason } })),
+];

@@ -1,0 +1,57 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startServer } from '../../__tests__/support/server';
+import { insert, LostRace, update } from '../db/writes';
+
+let server;
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.close());
+
+const counter = (name) => insert('counters', { name, value: 1, expiresAt: null });
+const stored = async (prefix) =>
+  (
+    await server.db
+      .selectFrom('counters')
+      .select('name')
+      .where('name', 'like', `${prefix}%`)
+      .orderBy('name')
+      .execute()
+  ).map(({ name }) => name);
+
+test("a write that fails takes all of its own rows with it, and none of its neighbours'", async () => {
+  const { commit } = server.services;
+  const orphan = insert('sessions', { id: 's', userId: 'nobody', generation: 0, expiresAt: 0 });
+  const results = await Promise.allSettled([
+    commit([counter('a1')]),
+    commit([counter('a2'), counter('a1')]),
+    commit([counter('a3'), update('counters', { name: 'missing' }, { value: 2 })]),
+    commit([counter('a4'), orphan]),
+    commit([counter('a5')]),
+  ]);
+  expect(results.map(({ status }) => status === 'fulfilled')).toEqual([
+    true,
+    false,
+    false,
+    false,
+    true,
+  ]);
+  expect(results[2].reason).toBeInstanceOf(LostRace);
+  expect(await stored('a')).toEqual(['a1', 'a5']);
+});
+
+test('a large write goes in whole', async () => {
+  await server.services.commit(Array.from({ length: 12_000 }, (_, i) => counter(`b${i}`)));
+  expect(await stored('b')).toHaveLength(12_000);
+});
+
+test('listeners hear only what was stored', async () => {
+  const heard = [];
+  const stop = server.services.onCommit((writes) =>
+    heard.push(...writes.map(({ row }) => row.name)),
+  );
+  await Promise.allSettled([1, 2].map(() => server.services.commit([counter('c')])));
+  stop();
+  expect(heard).toEqual(['c']);
+});
