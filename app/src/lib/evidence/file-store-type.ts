@@ -1,0 +1,22 @@
+import type { Capture } from './capture';
+import type { Bytes } from './painter-type';
+
+/** Ready to upload or show: a Blob in a browser, a file's address on a phone. */
+export type LocalFile = Blob | { uri: string; name: string; type: string };
+
+type Stored = Pick<Capture, 'id' | 'type'>;
+
+export interface FileStore {
+  /** Keeps the bytes until `remove`, across restarts. */
+  write: (file: Stored, bytes: Bytes) => Promise<void>;
+  /** Null when the file has gone, as when a browser's data was cleared. */
+  open: (file: Stored) => Promise<LocalFile | null>;
+  remove: (file: Stored) => Promise<void>;
+  /** Frees a picture that the camera or the image manipulator made along the way. */
+  removeScratch: (uri: string) => void;
+  /** A file from the server, fetched only if no copy is at hand. The system may drop copies. */
+  cached: (
+    name: string,
+    fetchFile: () => Promise<{ bytes: ArrayBuffer; type: string }>,
+  ) => Promise<LocalFile>;
+}

@@ -1,0 +1,25 @@
+import { createStore, del, get, set } from 'idb-keyval';
+
+import type { FileStore } from './file-store-type';
+import type { Bytes } from './painter-type';
+
+const captures = createStore('safety-captures', 'files');
+
+export const fileStore: FileStore = {
+  // Bytes rather than a Blob, which Safari's private windows refuse to store.
+  write: ({ id }, bytes) => set(id, bytes, captures),
+
+  async open({ id, type }) {
+    const bytes = await get<Bytes>(id, captures);
+    return bytes ? new Blob([bytes], { type }) : null;
+  },
+
+  remove: ({ id }) => del(id, captures),
+  removeScratch: (uri) => URL.revokeObjectURL(uri),
+
+  // The browser's own cache keeps the copy.
+  async cached(_name, fetchFile) {
+    const { bytes, type } = await fetchFile();
+    return new Blob([bytes], { type });
+  },
+};

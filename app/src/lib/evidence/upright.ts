@@ -1,0 +1,32 @@
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+
+import { fileStore } from './file-store';
+
+const LONG_SIDE = 1920;
+
+function release(image: ImageRef): void {
+  // In a browser each rendering holds an object URL.
+  if ('uri' in image && typeof image.uri === 'string') fileStore.removeScratch(image.uri);
+  image.release();
+}
+
+/** A scratch copy with the EXIF rotation applied to its pixels, and no larger than is useful. */
+export async function uprightCopy(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  const scale = LONG_SIDE / Math.max(image.width, image.height);
+  if (scale < 1) {
+    context.resize({
+      width: Math.round(image.width * scale),
+      height: Math.round(image.height * scale),
+    });
+    release(image);
+    image = await context.renderAsync();
+  }
+  try {
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 })).uri;
+  } finally {
+    release(image);
+    context.release();
+  }
+}

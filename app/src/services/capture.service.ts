@@ -1,0 +1,101 @@
+import { Refusal } from '@safety/domain/common/refusal';
+import { SECOND, toIso } from '@safety/domain/common/time';
+import { evidenceApi, MAX_FILE_BYTES } from '@safety/domain/evidence/api';
+import { fileTooLarge } from '@safety/domain/evidence/refusals';
+import { type WatermarkFacts, watermarkText } from '@safety/domain/evidence/watermark';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+import { upload } from '@/api/client';
+import { serverNow } from '@/lib/clock';
+import type { Capture } from '@/lib/evidence/capture';
+import { fileStore } from '@/lib/evidence/file-store';
+import { painter } from '@/lib/evidence/painter';
+import type { Bytes } from '@/lib/evidence/painter-type';
+import { currentPosition } from '@/lib/evidence/position';
+import { pathOf, type Stroke } from '@/lib/evidence/signature';
+import { uprightCopy } from '@/lib/evidence/upright';
+import { newId, toHex } from '@/lib/ids';
+import { log } from '@/lib/logging';
+
+/** Who is holding the camera. */
+export type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
+
+// The open camera has been looking for a fix already, so the shutter hardly waits for one.
+const SHUTTER_PATIENCE = 0.4 * SECOND;
+
+const notStored = (): Refusal =>
+  new Refusal(507, 'capture_not_stored', {
+    zh: '无法保存到本机。请清理存储空间后重试。',
+    en: 'This could not be saved on the device. Free some space and try again.',
+  });
+
+const captureLost = (): Refusal =>
+  new Refusal(410, 'capture_lost', {
+    zh: '有文件已不在本机。请删除后重新拍摄。',
+    en: 'A file is no longer on this device. Remove it and capture it again.',
+  });
+
+function moment(): Pick<Capture, 'takenAt' | 'deviceTime'> {
+  return { takenAt: serverNow(), deviceTime: Date.now() };
+}
+
+/** Hashes the finished bytes and stores them. From here on they never change. */
+async function keep(
+  bytes: Bytes,
+  facts: Omit<Capture, 'id' | 'sha256' | 'bytes'>,
+): Promise<Capture> {
+  if (bytes.length > MAX_FILE_BYTES) throw fileTooLarge(MAX_FILE_BYTES / 1024 / 1024);
+  const sha256 = toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
+  const capture = { ...facts, id: newId(), sha256, bytes: bytes.length };
+  await fileStore.write(capture, bytes).catch(() => Promise.reject(notStored()));
+  return capture;
+}
+
+/** `shoot` fires the camera and gives the picture's address. No unmarked copy is left behind. */
+export async function capturePhoto(
+  shoot: () => Promise<string>,
+  photographer: Photographer,
+): Promise<Capture> {
+  const times = moment();
+  const [shot, position] = await Promise.all([shoot(), currentPosition(SHUTTER_PATIENCE)]);
+  const text = watermarkText({ ...photographer, takenAt: times.takenAt, position });
+  const upright = await uprightCopy(shot).finally(() => fileStore.removeScratch(shot));
+  const bytes = await painter
+    .watermark(upright, text)
+    .finally(() => fileStore.removeScratch(upright));
+  return keep(bytes, { ...times, kind: 'photo', type: 'image/jpeg', watermarkText: text, position });
+}
+
+export async function captureSignature(strokes: Stroke[]): Promise<Capture> {
+  return keep(await painter.signature(pathOf(strokes)), {
+    ...moment(),
+    kind: 'signature',
+    type: 'image/png',
+    watermarkText: null,
+    position: null,
+  });
+}
+
+/** Answers with the key by which a report, attempt or acceptance names the file. */
+export async function uploadCapture(
+  capture: Capture,
+  onProgress?: (fraction: number) => void,
+): Promise<string> {
+  const file = await fileStore.open(capture);
+  if (!file) throw captureLost();
+  const fields = {
+    kind: capture.kind,
+    sha256: capture.sha256,
+    takenAt: toIso(capture.takenAt),
+    deviceTime: toIso(capture.deviceTime),
+    watermarkText: capture.watermarkText ?? undefined,
+  };
+  return (await upload(evidenceApi.upload, { fields, file, onProgress })).key;
+}
+
+/** For files that the server has acknowledged, or that their author has thrown away. */
+export function discardCaptures(captures: readonly Capture[]): void {
+  for (const capture of captures) {
+    fileStore.remove(capture).catch(() => log.warn('A capture could not be removed'));
+  }
+}
