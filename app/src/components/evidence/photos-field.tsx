@@ -1,0 +1,134 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { saying } from '@safety/domain/common/validation';
+import { MAX_PHOTOS } from '@safety/domain/evidence/api';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { z } from 'zod';
+
+import { Banner } from '@/components/ui/banner';
+import { type BoundProps, Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { cameraAccess } from '@/lib/evidence/camera';
+import type { CameraObstacle } from '@/lib/evidence/camera-type';
+import type { Capture } from '@/lib/evidence/capture';
+import { discardCaptures } from '@/services/capture.service';
+
+import { CameraModal } from './camera-modal';
+import { EvidenceGrid } from './evidence-grid';
+
+/** What a form holds where the request has media keys. */
+export const photos = z
+  .custom<Capture[]>()
+  .refine(
+    (captures) => captures.length > 0,
+    saying({ zh: '请至少拍一张照片', en: 'Take at least one photo' }),
+  );
+
+function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): ReactNode {
+  const { t } = useTranslation();
+  const { openSettings } = cameraAccess;
+  const reason = obstacle === 'denied' && !openSettings ? 'deniedInBrowser' : obstacle;
+  return (
+    <Banner
+      testID="camera-obstacle"
+      tone="warning"
+      icon={CameraOff}
+      title={t('evidence:obstacle.title')}
+      message={t(`evidence:obstacle.${reason}`)}
+      action={
+        openSettings
+          ? { label: t('evidence:obstacle.openSettings'), onPress: openSettings }
+          : undefined
+      }
+    />
+  );
+}
+
+/** Photos from the app's own camera. There is deliberately no way to pick from the gallery. */
+export function PhotosField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: BoundProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState, formState } = useController({ control, name });
+  const captures: Capture[] = field.value;
+  const [shooting, setShooting] = useState(false);
+  const [obstacle, setObstacle] = useState<CameraObstacle | null>(null);
+  const locked = formState.isSubmitting;
+  const none = captures.length === 0;
+
+  async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
+    const found = await cameraAccess.request();
+    setObstacle(found);
+    setShooting(!found);
+  }
+
+  function remove(index: number): void {
+    field.onChange(captures.filter((_, other) => other !== index));
+    discardCaptures(captures.slice(index, index + 1));
+  }
+
+  const takeButton = (
+    <Tappable
+      testID="take-photo"
+      disabled={locked}
+      onPress={openCamera}
+      className={cn(
+        'items-center justify-center gap-1 rounded-lg border border-dashed bg-inset',
+        none ? 'min-h-32' : 'flex-1',
+        fieldState.invalid ? 'border-error' : 'border-muted',
+      )}
+    >
+      <Icon as={Camera} color="heading" size={none ? 36 : 22} strokeWidth={1.5} />
+      <Text variant={none ? 'strong' : 'label'}>
+        {t(none ? 'evidence:take' : 'evidence:takeMore')}
+      </Text>
+    </Tappable>
+  );
+  const removeButton = (index: number): ReactNode => (
+    <Tappable
+      testID={`remove-photo-${index}`}
+      aria-label={t('evidence:remove', { number: index + 1 })}
+      disabled={locked}
+      onPress={() => remove(index)}
+      className="absolute -right-1 -top-1 h-12 w-12 items-center justify-center"
+    >
+      <View className="rounded-full border border-paper bg-ink p-1">
+        <Icon as={X} color="paper" size={14} />
+      </View>
+    </Tappable>
+  );
+
+  return (
+    <Field label={label} hint={t('evidence:photosHint')} error={fieldState.error?.message}>
+      {none ? (
+        takeButton
+      ) : (
+        <EvidenceGrid
+          testID="photo"
+          items={captures}
+          columns={3}
+          overlay={removeButton}
+          last={captures.length < MAX_PHOTOS ? takeButton : null}
+        />
+      )}
+      {obstacle ? <ObstacleNotice obstacle={obstacle} /> : null}
+      {shooting ? (
+        <CameraModal
+          taken={captures}
+          onCapture={(capture) => field.onChange([...captures, capture])}
+          onClose={() => setShooting(false)}
+        />
+      ) : null}
+    </Field>
+  );
+}

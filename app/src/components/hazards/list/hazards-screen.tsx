@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/common/screen';
+import type { EmptyStateProps } from '@/components/common/states';
+import { IconButton } from '@/components/ui/button';
+import { SearchField } from '@/components/ui/search-field';
+import { useHazardFilter } from '@/hooks/use-hazard-filter';
+import { useCan } from '@/hooks/use-membership';
+
+import { FilterPills } from './filter-pills';
+import { FilterSheet } from './filter-sheet';
+import { HazardList } from './hazard-list';
+
+interface SearchProps {
+  q: string;
+  onSearch: (q: string) => void;
+}
+
+/** Starts afresh when the words change from outside, as by a link or "Show all". */
+function Search({ q, onSearch }: SearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [field, setField] = useState({ q, typed: q, key: 0 });
+  if (q !== field.q) setField({ q, typed: q, key: field.key + (q === field.typed ? 0 : 1) });
+  return (
+    <SearchField
+      key={field.key}
+      className="flex-1"
+      defaultValue={q}
+      placeholder={t('hazards:list.search')}
+      onSearch={(typed) => {
+        setField((now) => ({ ...now, typed }));
+        onSearch(typed);
+      }}
+    />
+  );
+}
+
+export function HazardsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useHazardFilter();
+  const [filtering, setFiltering] = useState(false);
+  const reporter = useCan('hazard.report');
+
+  function emptyState(): EmptyStateProps {
+    const parts = Object.keys(filter).length;
+    if (parts === 0) {
+      const action = { label: t('hazards:report.title'), onPress: () => router.push('/report') };
+      const invitation = reporter ? { message: t('hazards:list.emptyHint'), action } : null;
+      return { icon: ShieldCheck, title: t('hazards:list.empty'), ...invitation };
+    }
+    const action = { label: t('hazards:list.showAll'), onPress: () => setFilter({}) };
+    if (parts === 1 && filter.waiting) {
+      return { icon: CircleCheck, title: t('hazards:list.nothingWaiting'), action };
+    }
+    const message = t('hazards:list.noMatchHint');
+    return { icon: SearchX, title: t('hazards:list.noMatch'), message, action };
+  }
+
+  const toolbar = (
+    <>
+      <View className="flex-row gap-2">
+        <Search q={filter.q ?? ''} onSearch={(q) => setFilter({ ...filter, q })} />
+        <IconButton
+          testID="open-filters"
+          icon={SlidersHorizontal}
+          size={20}
+          label={t('hazards:filter.title')}
+          className="h-auto min-h-12 rounded-lg border border-input bg-card"
+          onPress={() => setFiltering(true)}
+        />
+      </View>
+      <FilterPills filter={filter} onChange={setFilter} />
+    </>
+  );
+  return (
+    <Screen testID="hazards-screen" title={t('navigation:hazards')} scroll={false} toolbar={toolbar}>
+      <HazardList filter={filter} empty={emptyState()} />
+      {filtering ? (
+        <FilterSheet filter={filter} onApply={setFilter} onClose={() => setFiltering(false)} />
+      ) : null}
+    </Screen>
+  );
+}
