@@ -20,3 +20,12 @@ export interface Capture {
   watermarkText: string | null;
   position: Position | null;
 }
+
+/** Where a set of captures was made, if any of them had a fix. */
+export function firstPosition(captures: readonly Capture[]): Position | null {
+  return captures.find(({ position }) => position)?.position ?? null;
+}
+
+export function formatPosition({ lat, lng }: Position): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}

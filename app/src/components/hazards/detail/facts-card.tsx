@@ -1,0 +1,54 @@
+import { formatYuan } from '@safety/domain/common/money';
+import { SOURCE_NAMES } from '@safety/domain/hazards/model';
+import { categoryName } from '@safety/domain/organisations/categories';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { LabelledValue } from '@/components/ui/labelled-value';
+import { useFormat } from '@/hooks/use-format';
+import { formatPosition } from '@/lib/evidence/capture';
+import { useLanguage } from '@/lib/i18n';
+
+import type { DetailCardProps } from './card-props';
+
+export function FactsCard({ hazard }: DetailCardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const format = useFormat();
+  const { deadline, originalDeadline, closedAt, lat, lng, state } = hazard;
+  const endedAt = closedAt && format.dateTime(closedAt);
+  const facts = {
+    place: hazard.area,
+    department: hazard.departmentName,
+    assignee: hazard.assigneeName ?? t('hazards:unassigned'),
+    cost: formatYuan(hazard.costYuan),
+    deadline,
+    originalDeadline: originalDeadline === deadline ? null : originalDeadline,
+    reporter: hazard.reporterName,
+    reportedAt: format.dateTime(hazard.createdAt),
+    category: categoryName(hazard.category)[language],
+    source: SOURCE_NAMES[hazard.source][language],
+    gps: lat === null || lng === null ? null : formatPosition({ lat, lng }),
+    closedAt: state === 'closed' ? endedAt : null,
+    dismissedAt: state === 'dismissed' ? endedAt : null,
+  };
+  const names = Object.keys(facts) as (keyof typeof facts)[];
+  return (
+    <Card testID="hazard-facts" title={t('hazards:detail.facts')}>
+      <View className="-mx-1 flex-row flex-wrap gap-y-3">
+        {names.map((name) =>
+          facts[name] ? (
+            <LabelledValue
+              key={name}
+              className="w-1/2 px-1"
+              label={t(`hazards:field.${name}`)}
+              value={facts[name]}
+            />
+          ) : null,
+        )}
+      </View>
+    </Card>
+  );
+}

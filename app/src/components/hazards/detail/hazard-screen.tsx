@@ -1,0 +1,68 @@
+import { hazardApi } from '@safety/domain/hazards/api';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryView, shownData } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { useApi } from '@/hooks/use-api';
+import { useWide } from '@/hooks/use-wide';
+
+import { hasForwardMove, MoveButtons } from '../moves/move-buttons';
+import type { SheetMove } from '../moves/move-sheet';
+import { MOVE_SHEETS } from '../moves/sheets';
+import { AttemptCards } from './attempt-cards';
+import type { DetailCardProps } from './card-props';
+import { EvidenceCard } from './evidence-card';
+import { FactsCard } from './facts-card';
+import { PlanCard } from './plan-card';
+import { StartOnOpening } from './start-on-opening';
+import { SummaryCard } from './summary-card';
+import { TimelineCard } from './timeline-card';
+
+/** Two columns at a desk: what happened, and the record of it. One after the other on a phone. */
+function Cards(props: DetailCardProps): ReactNode {
+  const wide = useWide();
+  return (
+    <View className={wide ? 'flex-row items-start gap-3' : 'gap-3'}>
+      <View className={wide ? 'flex-3 gap-3' : 'gap-3'}>
+        <StartOnOpening {...props} />
+        <SummaryCard {...props} />
+        <AttemptCards {...props} />
+        <EvidenceCard {...props} />
+        <PlanCard {...props} />
+      </View>
+      <View className={wide ? 'flex-2 gap-3' : 'gap-3'}>
+        <FactsCard {...props} />
+        <MoveButtons {...props} kind="adjustments" />
+        <TimelineCard {...props} />
+      </View>
+    </View>
+  );
+}
+
+export function HazardScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useApi(hazardApi.get, { params: { id } });
+  const [move, setMove] = useState<SheetMove | null>(null);
+  const shown = shownData(query);
+  const MoveForm = move && MOVE_SHEETS[move];
+  return (
+    <Screen
+      testID="hazard-screen"
+      title={t('hazards:detail.title')}
+      onRefresh={query.refetch}
+      footer={
+        shown && hasForwardMove(shown) ? (
+          <MoveButtons hazard={shown} kind="forward" onMove={setMove} />
+        ) : null
+      }
+    >
+      <QueryView query={query}>{(hazard) => <Cards hazard={hazard} onMove={setMove} />}</QueryView>
+      {/* An open form outlives the right to use it, so that its draft and the refusal can be read. */}
+      {MoveForm && query.data ? (
+        <MoveForm hazard={query.data} onClose={() => setMove(null)} />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { hazardApi } from '@safety/domain/hazards/api';
+import type { HazardMove } from '@safety/domain/hazards/moves';
+import type { HazardDetail } from '@safety/domain/hazards/views';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/api/errors';
+import type { ButtonVariant } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { toast } from '@/components/ui/toast';
+import { useApi } from '@/hooks/use-api';
+import type { ZodForm } from '@/hooks/use-zod-form';
+
+import { SendingFooter } from '../sending-footer';
+
+/** Starting has no form: opening the hazard is the move. */
+export type SheetMove = Exclude<HazardMove, 'start'>;
+
+/** What the sheet of every move is given. */
+export interface MoveProps {
+  hazard: HazardDetail;
+  onClose: () => void;
+}
+
+interface MoveSheetProps<In extends FieldValues, Out> extends MoveProps {
+  move: SheetMove;
+  form: ZodForm<In, Out>;
+  send: (request: { params: { id: string }; body: Out & { version: number } }) => Promise<unknown>;
+  submitLabel?: string;
+  variant?: ButtonVariant;
+  progress?: number;
+  children: ReactNode;
+}
+
+const isOvertaken = (error: unknown): boolean =>
+  error instanceof ApiError && (error.status === 403 || error.status === 409);
+
+/**
+ * A decision applies to the hazard as it was when its sheet opened, whatever has loaded since.
+ * Only after being told that someone else acted can the person decide again on the newer one.
+ */
+export function MoveSheet<In extends FieldValues, Out>(props: MoveSheetProps<In, Out>): ReactNode {
+  const { move, hazard, form, send, onClose, submitLabel, children, ...footer } = props;
+  const { t } = useTranslation();
+  const params = { id: hazard.id };
+  const { refetch } = useApi(hazardApi.get, { params, enabled: false });
+  const [version, setVersion] = useState(hazard.version);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const title = t(`hazards:move.${move}.action`);
+
+  async function decide(values: Out): Promise<void> {
+    try {
+      await send({ params, body: { ...values, version } });
+    } catch (error) {
+      if (isOvertaken(error)) setVersion((await refetch()).data?.version ?? version);
+      throw error;
+    }
+    // The sheet closes onto the new state, never onto the button that was just used.
+    await refetch({ cancelRefetch: false });
+    toast.success(t(`hazards:move.${move}.done`));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      testID={`${move}-sheet`}
+      title={title}
+      dirty={isDirty || isSubmitting}
+      onClose={onClose}
+      footer={
+        <SendingFooter
+          {...footer}
+          form={form}
+          submitLabel={submitLabel ?? title}
+          onSubmit={form.submit(decide)}
+        />
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

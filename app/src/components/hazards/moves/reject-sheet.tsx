@@ -1,0 +1,20 @@
+import { hazardApi } from '@safety/domain/hazards/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/ui/text-field';
+import { useApiMutation } from '@/hooks/use-api';
+import { useZodForm } from '@/hooks/use-zod-form';
+
+import { type MoveProps, MoveSheet } from './move-sheet';
+
+export function RejectSheet(props: MoveProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(hazardApi.reject.body, { banner: true, defaultValues: { reason: '' } });
+  const { mutateAsync } = useApiMutation(hazardApi.reject);
+  return (
+    <MoveSheet {...props} move="reject" variant="danger" form={form} send={mutateAsync}>
+      <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} hint={t('hazards:move.reject.hint', { name: props.hazard.assigneeName })} />
+    </MoveSheet>
+  );
+}
