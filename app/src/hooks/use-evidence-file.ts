@@ -39,7 +39,9 @@ export function useEvidenceFile(
       if (!('url' in source)) return fileStore.open(source);
       // A list's `thumbnailUrl` names a size already.
       const path = source.url.replace(/\?.*/, '');
-      return fileStore.cached(`${scope}|${name}`, () => download(path, { query: { size }, signal }));
+      return fileStore.cached(`${scope}|${name}`, () =>
+        download(path, { query: { size }, signal }),
+      );
     },
     // Evidence never changes.
     staleTime: ({ state }) => (state.data ? 'static' : 0),

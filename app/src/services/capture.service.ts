@@ -63,7 +63,13 @@ export async function capturePhoto(
   const bytes = await painter
     .watermark(upright, text)
     .finally(() => fileStore.removeScratch(upright));
-  return keep(bytes, { ...times, kind: 'photo', type: 'image/jpeg', watermarkText: text, position });
+  return keep(bytes, {
+    ...times,
+    kind: 'photo',
+    type: 'image/jpeg',
+    watermarkText: text,
+    position,
+  });
 }
 
 export async function captureSignature(strokes: Stroke[]): Promise<Capture> {

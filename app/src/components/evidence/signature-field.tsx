@@ -53,6 +53,7 @@ function usePen(
 
   // With no least distance it takes the touch before any scroll view around it can.
   const pan = Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1);
+  // eslint-disable-next-line react-hooks/refs -- the gesture only stores these handlers
   return { wet, gesture: pan.onBegin(extend).onUpdate(extend).onFinalize(lift) };
 }
 

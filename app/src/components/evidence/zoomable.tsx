@@ -55,7 +55,9 @@ export function Zoomable({ onSwipe, children }: ZoomableProps): ReactNode {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }}>
-        <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, moved]}>{children}</Animated.View>
+        <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, moved]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

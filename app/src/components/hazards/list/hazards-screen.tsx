@@ -80,7 +80,12 @@ export function HazardsScreen(): ReactNode {
     </>
   );
   return (
-    <Screen testID="hazards-screen" title={t('navigation:hazards')} scroll={false} toolbar={toolbar}>
+    <Screen
+      testID="hazards-screen"
+      title={t('navigation:hazards')}
+      scroll={false}
+      toolbar={toolbar}
+    >
       <HazardList filter={filter} empty={emptyState()} />
       {filtering ? (
         <FilterSheet filter={filter} onApply={setFilter} onClose={() => setFiltering(false)} />

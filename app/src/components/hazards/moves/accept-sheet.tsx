@@ -1,19 +1,19 @@
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { ReactNode } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { signature, SignatureField } from '@/components/evidence/signature-field';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
-
-import { type MoveProps, MoveSheet } from './move-sheet';
-import { useRef } from 'react';
-import { SignatureField, signature } from '@/components/evidence/signature-field';
-import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/use-membership';
+import { useZodForm } from '@/hooks/use-zod-form';
 import type { Stroke } from '@/lib/evidence/signature';
 import { pathOf } from '@/lib/evidence/signature';
 import { captureSignature, discardCaptures, uploadCapture } from '@/services/capture.service';
+
+import { type MoveProps, MoveSheet } from './move-sheet';
 
 const acceptance = hazardApi.accept.body.pick({ opinion: true }).extend({ strokes: signature });
 
@@ -35,7 +35,10 @@ export function AcceptSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
   const { name } = useMembership();
   const { number, rectifications } = props.hazard;
-  const form = useZodForm(acceptance, { banner: true, defaultValues: { strokes: [], opinion: '' } });
+  const form = useZodForm(acceptance, {
+    banner: true,
+    defaultValues: { strokes: [], opinion: '' },
+  });
   const keyOf = useSignatureKey();
   const { mutateAsync } = useApiMutation(hazardApi.accept);
   return (
@@ -52,8 +55,17 @@ export function AcceptSheet(props: MoveProps): ReactNode {
       <Text variant="secondary">
         {t('hazards:move.accept.statement', { number, name: rectifications.at(-1)?.byName })}
       </Text>
-      <SignatureField control={form.control} name="strokes" label={t('evidence:signature.label', { name })} />
-      <TextField optional control={form.control} name="opinion" label={t('hazards:move.accept.opinion')} />
+      <SignatureField
+        control={form.control}
+        name="strokes"
+        label={t('evidence:signature.label', { name })}
+      />
+      <TextField
+        optional
+        control={form.control}
+        name="opinion"
+        label={t('hazards:move.accept.opinion')}
+      />
     </MoveSheet>
   );
 }

@@ -2,14 +2,14 @@ import { hazardApi } from '@safety/domain/hazards/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PersonField } from '@/components/people/person-field';
+import { DateField } from '@/components/ui/date-field';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useToday } from '@/hooks/use-today';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
-import { PersonField } from '@/components/people/person-field';
-import { DateField } from '@/components/ui/date-field';
-import { useToday } from '@/hooks/use-today';
 
 export function AssignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
@@ -24,8 +24,19 @@ export function AssignSheet(props: MoveProps): ReactNode {
   return (
     <MoveSheet {...props} move="assign" form={form} send={mutateAsync}>
       <PersonField control={control} name="assigneeId" label={t('hazards:field.assignee')} />
-      <DateField control={control} name="deadline" label={t('hazards:field.deadline')} min={today} />
-      <TextField optional multiline control={control} name="note" label={t('hazards:move.assign.note')} />
+      <DateField
+        control={control}
+        name="deadline"
+        label={t('hazards:field.deadline')}
+        min={today}
+      />
+      <TextField
+        optional
+        multiline
+        control={control}
+        name="note"
+        label={t('hazards:move.assign.note')}
+      />
     </MoveSheet>
   );
 }

@@ -62,7 +62,7 @@ export function HazardField<Values extends FieldValues, Output>(
       <PickerButton
         label={label}
         testID={fieldTestID(props)}
-        text={chosen && `${chosen.number} ${chosen.title}`}
+        text={chosen ? `${chosen.number} ${chosen.title}` : null}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />

@@ -1,15 +1,15 @@
 import { hazardApi } from '@safety/domain/hazards/api';
+import { PLAN_PART_NAMES, planPartsFor } from '@safety/domain/hazards/plan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { useLanguage } from '@/lib/i18n';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
-import { PLAN_PART_NAMES, planPartsFor } from '@safety/domain/hazards/plan';
-import { Text } from '@/components/ui/text';
-import { useLanguage } from '@/lib/i18n';
 
 export function PlanSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +37,13 @@ export function PlanSheet(props: MoveProps): ReactNode {
     >
       <Text variant="secondary">{t('hazards:plan.neverBlocks')}</Text>
       {parts.map((part) => (
-        <TextField key={part} multiline control={form.control} name={`plan.${part}`} label={PLAN_PART_NAMES[part][language]} />
+        <TextField
+          key={part}
+          multiline
+          control={form.control}
+          name={`plan.${part}`}
+          label={PLAN_PART_NAMES[part][language]}
+        />
       ))}
     </MoveSheet>
   );

@@ -2,12 +2,12 @@ import { hazardApi } from '@safety/domain/hazards/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PersonField } from '@/components/people/person-field';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
-import { PersonField } from '@/components/people/person-field';
 
 export function ReassignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,12 @@ export function ReassignSheet(props: MoveProps): ReactNode {
   const { mutateAsync } = useApiMutation(hazardApi.reassign);
   return (
     <MoveSheet {...props} move="reassign" form={form} send={mutateAsync}>
-      <PersonField control={form.control} name="assigneeId" label={t('hazards:move.reassign.assignee')} offer={({ id }) => id !== props.hazard.assigneeId} />
+      <PersonField
+        control={form.control}
+        name="assigneeId"
+        label={t('hazards:move.reassign.assignee')}
+        offer={({ id }) => id !== props.hazard.assigneeId}
+      />
       <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} />
     </MoveSheet>
   );

@@ -36,8 +36,22 @@ export function RectifySheet(props: MoveProps): ReactNode {
       send={({ params, body }) => sendRectification(params.id, { ...body, id }, setProgress)}
     >
       <PhotosField control={control} name="media" label={t('hazards:move.rectify.photos')} />
-      <TextField optional multiline control={control} name="note" label={t('hazards:move.rectify.note')} />
-      <TextField optional kind="decimal" control={control} name="costYuan" label={t('hazards:move.rectify.cost')} placeholder="0.00" unit={t('hazards:move.rectify.yuan')} />
+      <TextField
+        optional
+        multiline
+        control={control}
+        name="note"
+        label={t('hazards:move.rectify.note')}
+      />
+      <TextField
+        optional
+        kind="decimal"
+        control={control}
+        name="costYuan"
+        label={t('hazards:move.rectify.cost')}
+        placeholder="0.00"
+        unit={t('hazards:move.rectify.yuan')}
+      />
     </MoveSheet>
   );
 }

@@ -1,15 +1,15 @@
 import { hazardApi } from '@safety/domain/hazards/api';
+import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { useLanguage } from '@/lib/i18n';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
-import { LEVEL_NAMES } from '@safety/domain/hazards/model';
-import { Banner } from '@/components/ui/banner';
-import { useLanguage } from '@/lib/i18n';
 
 export function RegradeSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();

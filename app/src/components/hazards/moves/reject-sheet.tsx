@@ -14,7 +14,13 @@ export function RejectSheet(props: MoveProps): ReactNode {
   const { mutateAsync } = useApiMutation(hazardApi.reject);
   return (
     <MoveSheet {...props} move="reject" variant="danger" form={form} send={mutateAsync}>
-      <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} hint={t('hazards:move.reject.hint', { name: props.hazard.assigneeName })} />
+      <TextField
+        multiline
+        control={form.control}
+        name="reason"
+        label={t('hazards:field.reason')}
+        hint={t('hazards:move.reject.hint', { name: props.hazard.assigneeName })}
+      />
     </MoveSheet>
   );
 }

@@ -49,7 +49,10 @@ function decode(file: Uint8Array) {
 const stamped = async (text: string) => decode(await painter.watermark('photo', text));
 
 test('the watermark is in the pixels of the JPEG, and the scene above it is untouched', async () => {
-  const file = await painter.watermark('photo', '2027-01-06 09:30\nGPS 31.2, 121.4\n张伟\n华东化工');
+  const file = await painter.watermark(
+    'photo',
+    '2027-01-06 09:30\nGPS 31.2, 121.4\n张伟\n华东化工',
+  );
   const picture = decode(file);
 
   expect([...file.slice(0, 2)]).toEqual([0xff, 0xd8]);
