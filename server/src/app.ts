@@ -5,8 +5,14 @@ import type { FastifyInstance } from 'fastify';
 
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
+import { inboxFeature } from './alerts/inbox/feature';
+import { devicesFeature } from './devices/feature';
+import { liveViewFeature } from './devices/video/feature';
 import { evidenceFeature } from './evidence/feature';
+import { escalationFeature } from './hazards/escalation';
 import { hazardsFeature } from './hazards/feature';
+import { inspectionsFeature } from './inspections/feature';
+import { chainFeature } from './organisations/chain';
 import { type Services, withDirectories } from './organisations/directories';
 import { organisationsFeature } from './organisations/feature';
 import { needsSetup, setupToken } from './organisations/founding';
@@ -27,6 +33,12 @@ const FEATURES: ((services: Services) => Feature)[] = [
   evidenceFeature,
   alertsFeature,
   hazardsFeature,
+  inspectionsFeature,
+  devicesFeature,
+  inboxFeature,
+  chainFeature,
+  liveViewFeature,
+  escalationFeature,
   recordsFeature,
 ];
 

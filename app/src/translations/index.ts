@@ -1,20 +1,32 @@
 import enAccounts from './en/accounts.json';
 import enAdmin from './en/admin.json';
 import enAudit from './en/audit.json';
+import enChannels from './en/channels.json';
 import enCommon from './en/common.json';
+import enDevices from './en/devices.json';
 import enErrors from './en/errors.json';
 import enEvidence from './en/evidence.json';
 import enHazards from './en/hazards.json';
+import enInbox from './en/inbox.json';
+import enInspections from './en/inspections.json';
+import enLive from './en/live.json';
 import enNavigation from './en/navigation.json';
+import enOutbox from './en/outbox.json';
 import enSettings from './en/settings.json';
 import zhAccounts from './zh/accounts.json';
 import zhAdmin from './zh/admin.json';
 import zhAudit from './zh/audit.json';
+import zhChannels from './zh/channels.json';
 import zhCommon from './zh/common.json';
+import zhDevices from './zh/devices.json';
 import zhErrors from './zh/errors.json';
 import zhEvidence from './zh/evidence.json';
 import zhHazards from './zh/hazards.json';
+import zhInbox from './zh/inbox.json';
+import zhInspections from './zh/inspections.json';
+import zhLive from './zh/live.json';
 import zhNavigation from './zh/navigation.json';
+import zhOutbox from './zh/outbox.json';
 import zhSettings from './zh/settings.json';
 
 const en = {
@@ -27,6 +39,12 @@ const en = {
   hazards: enHazards,
   navigation: enNavigation,
   settings: enSettings,
+  live: enLive,
+  devices: enDevices,
+  inbox: enInbox,
+  channels: enChannels,
+  outbox: enOutbox,
+  inspections: enInspections,
 };
 
 const zh: typeof en = {
@@ -39,6 +57,12 @@ const zh: typeof en = {
   hazards: zhHazards,
   navigation: zhNavigation,
   settings: zhSettings,
+  live: zhLive,
+  devices: zhDevices,
+  inbox: zhInbox,
+  channels: zhChannels,
+  outbox: zhOutbox,
+  inspections: zhInspections,
 };
 
 export const translations = { zh, en };

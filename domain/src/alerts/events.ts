@@ -1,6 +1,5 @@
-import type { EventWording } from '../audit/wording';
+import type { DetailField, EventWording } from '../audit/wording';
 
-export const alertEvents = {
-  send: { zh: '发出了通知：', en: 'sent an alert about' },
-  fail: { zh: '未能发出通知：', en: 'could not send an alert about' },
-} satisfies EventWording;
+export const deliveryCatalogue = {} satisfies Record<string, EventWording>;
+
+export const deliveryFields: Record<string, DetailField> = {};

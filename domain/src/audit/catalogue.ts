@@ -1,23 +1,31 @@
 import { userEvents } from '../accounts/events';
-import { alertEvents } from '../alerts/events';
+import { chainCatalogue } from '../alerts/chain-events';
+import { deliveryCatalogue } from '../alerts/events';
+import { deviceCatalogue } from '../devices/events';
 import { hazardEvents } from '../hazards/events';
+import { inspectionCatalogue } from '../inspections/events';
 import {
   areaEvents,
   departmentEvents,
   jobTypeEvents,
   organisationEvents,
 } from '../organisations/events';
+import { recordCatalogue } from './record-events';
 import type { EventWording, Phrase } from './wording';
 
 /** Every kind of event. The server can write only what is listed, so each one has its words. */
 const CATALOGUE = {
   hazard: hazardEvents,
-  alert: alertEvents,
   user: userEvents,
   organisation: organisationEvents,
   department: departmentEvents,
   area: areaEvents,
   job_type: jobTypeEvents,
+  ...recordCatalogue,
+  ...deviceCatalogue,
+  ...inspectionCatalogue,
+  ...chainCatalogue,
+  ...deliveryCatalogue,
 };
 
 export type Entity = keyof typeof CATALOGUE;

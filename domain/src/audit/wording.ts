@@ -20,3 +20,12 @@ export function sentenceOf(
   if (phrase.alone) return opening;
   return opening.endsWith('：') ? opening + subject : `${opening} ${subject}`;
 }
+
+/** A value in an event's detail that people read. Ids and hashes have none, and stay hidden. */
+export interface DetailField extends Bilingual {
+  show?: (value: unknown, language: Language) => string;
+}
+
+export function namedBy(names: Record<string, Bilingual>): DetailField['show'] {
+  return (value, language) => names[String(value)]?.[language] ?? String(value);
+}

@@ -7,7 +7,7 @@ const INVOLVED = [...MANAGERS, 'worker', 'rectifier'];
 const reason = 'Because';
 
 const on =
-  (state, body = () => undefined) =>
+  (state, body = async () => undefined) =>
   async (scene) => {
     const { id } = await scene.plant.hazard(state);
     return { params: { id }, body: await body(scene) };

@@ -11,6 +11,8 @@ import * as audit from './migrations/030-audit';
 import * as evidence from './migrations/040-evidence';
 import * as alerts from './migrations/050-alerts';
 import * as hazards from './migrations/060-hazards';
+import * as inspections from './migrations/070-inspections';
+import * as devices from './migrations/080-devices';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -21,6 +23,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '040-evidence': evidence,
   '050-alerts': alerts,
   '060-hazards': hazards,
+  '070-inspections': inspections,
+  '080-devices': devices,
 };
 
 async function migrate(db: Database): Promise<void> {
