@@ -18,14 +18,15 @@ const FIX_OPTIONS = {
   maximumAge: REFRESH,
 };
 
-let latest: LocationObject | null = null;
+// Aged from its arrival: a fix's own time may come from a satellite, and the phone's may be wrong.
+let latest: { fix: LocationObject; arrivedAt: number } | null = null;
 let search: Promise<void> | null = null;
 
 /** Denied, switched off and not installed all come to the same: no fix. */
 function searchForFix(): Promise<void> {
   search ??= getCurrentPositionAsync(FIX_OPTIONS)
     .then(
-      (fix) => void (latest = fix),
+      (fix) => void (latest = { fix, arrivedAt: Date.now() }),
       () => undefined,
     )
     .finally(() => (search = null));
@@ -34,8 +35,8 @@ function searchForFix(): Promise<void> {
 
 async function recentFix(): Promise<Position | null> {
   const fix =
-    latest && Math.abs(Date.now() - latest.timestamp) <= RECENT
-      ? latest
+    latest && Math.abs(Date.now() - latest.arrivedAt) <= RECENT
+      ? latest.fix
       : await getLastKnownPositionAsync({ maxAge: RECENT }).catch(() => null);
   return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
 }

@@ -62,7 +62,7 @@ export function HazardField<Values extends FieldValues, Output>(
       <PickerButton
         label={label}
         testID={fieldTestID(props)}
-        text={chosen ? `${chosen.number} ${chosen.title}` : null}
+        text={chosen ? `${chosen.number} ${chosen.title}` : undefined}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />
