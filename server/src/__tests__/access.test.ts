@@ -5,7 +5,7 @@ import { addPerson, createOrganisation, createPlant } from './support/plant';
 import { startServer } from './support/server';
 
 const cases: AccessCase[] = Object.values(
-  import.meta.glob('../*/__tests__/access-cases.ts', { eager: true, import: 'cases' }),
+  import.meta.glob('../**/__tests__/*access-cases.ts', { eager: true, import: 'cases' }),
 ).flat();
 const nameOf = ({ method, path }) => `${method} ${path}`;
 
