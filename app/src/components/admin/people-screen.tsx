@@ -1,4 +1,4 @@
-import { type Person, peopleApi } from '@safety/domain/organisations/people-api';
+import { peopleApi,type Person } from '@safety/domain/organisations/people-api';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
