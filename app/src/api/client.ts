@@ -16,7 +16,7 @@ import { renew, tokensOf } from './sign-in';
 import { exchange, type HttpRequest, withRetries } from './transport';
 
 /** In whose name requests go. Each request keeps the caller that it began with. */
-export interface Caller {
+interface Caller {
   server: string;
   signInId: string | null;
   orgId: string | null;
@@ -82,7 +82,7 @@ export type Input<E extends Endpoint> = Target<E> &
 /** An argument list whose one member may be left out when nothing in it is required. */
 export type OptionsArgument<T> = object extends T ? [options?: T] : [options: T];
 
-export interface Delivery {
+interface Delivery {
   /** Pass one to make separate calls count as the same write. Retries always do. */
   idempotencyKey?: string;
   signal?: AbortSignal;

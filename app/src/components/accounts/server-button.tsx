@@ -2,6 +2,7 @@ import { organisationApi } from '@safety/domain/organisations/api';
 import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { messageOf } from '@/api/errors';
@@ -23,6 +24,8 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
     const refuse = (message: string): void => form.setError('address', { message });
     const address = serverAddress(values.address);
     if (!address) return refuse(t('accounts:server.malformed'));
+    // A page may talk only to its own server, and the other one serves this app too.
+    if (Platform.OS === 'web') return window.location.assign(address);
     try {
       const { method, path } = organisationApi.setupStatus;
       await exchange(address, { method, path });

@@ -33,6 +33,7 @@ function AreaEditor(editor: EditorProps<Area>): ReactNode {
 }
 
 export function AreasScreen(): ReactNode {
+  const { t } = useTranslation();
   const departmentNames = new Map(
     useStructure().data?.departments.map(({ id, name }) => [id, name]),
   );
@@ -41,7 +42,9 @@ export function AreasScreen(): ReactNode {
       kind="areas"
       icon={MapPin}
       itemsOf={({ areas }) => areas}
-      detailOf={({ departmentId }) => departmentNames.get(departmentId)}
+      detailOf={({ departmentId }) =>
+        t('admin:areas.in', { name: departmentNames.get(departmentId) })
+      }
       Editor={AreaEditor}
     />
   );

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { QrCode } from '@/components/ui/qr-code';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { useMembership } from '@/hooks/use-membership';
+import { isLoopback } from '@/lib/server-address';
 import { useSession } from '@/stores/session';
 
 interface IssuedCodeProps {
@@ -23,7 +25,8 @@ export function IssuedCode({ name, inviteCode: code, expiresAt }: IssuedCodeProp
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const organisation = useMembership().orgName;
-  const link = `${useSession((session) => session.server)}/join?code=${code}`;
+  const server = useSession((session) => session.server);
+  const link = `${server}/join?code=${code}`;
 
   async function copy(): Promise<void> {
     const message = t('admin:code.message', { name, organisation, code, link });
@@ -37,7 +40,7 @@ export function IssuedCode({ name, inviteCode: code, expiresAt }: IssuedCodeProp
         <Text
           selectable
           testID="invite-code"
-          className="text-center text-4xl font-bold tracking-widest"
+          className="text-center text-3xl font-bold tracking-widest"
         >
           {code}
         </Text>
@@ -45,10 +48,16 @@ export function IssuedCode({ name, inviteCode: code, expiresAt }: IssuedCodeProp
       <Text variant="secondary" className="text-center">
         {t('admin:code.once', { expiry: dateTime(expiresAt) })}
       </Text>
-      <QrCode value={link} label={link} size={180} />
-      <Text variant="meta" className="text-center">
-        {t('admin:code.scan')}
-      </Text>
+      {isLoopback(server) ? (
+        <Banner message={t('admin:code.localOnly')} />
+      ) : (
+        <>
+          <QrCode value={link} label={link} size={180} />
+          <Text variant="meta" className="text-center">
+            {t('admin:code.scan')}
+          </Text>
+        </>
+      )}
       <Button
         testID="copy-code"
         variant="outline"

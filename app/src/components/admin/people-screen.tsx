@@ -1,4 +1,4 @@
-import { peopleApi,type Person } from '@safety/domain/organisations/people-api';
+import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
@@ -23,7 +23,7 @@ function PersonRow({ person }: { person: Person }): ReactNode {
       <Row
         testID="person-row"
         label={person.name}
-        detail={`${factLine(person.agencyName ?? person.departmentName, roles)}\n${contact}`}
+        detail={factLine(person.agencyName ?? person.departmentName, roles, contact)}
         trailing={person.status === 'active' ? null : <PersonStatus status={person.status} />}
         onPress={() => router.push(`/admin/people/${person.id}`)}
       />
