@@ -120,3 +120,32 @@ test('categories, name and time zone are changed', async ({ open, plant }) => {
   expect(categories.slice(-2)).toEqual(['Dust', 'Noise']);
   expect(categories).not.toContain('funding');
 });
+
+test('an invitation is copied, and the next person starts in the same department', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const page = await open(plant.admin, '/admin/people/new', {
+    viewport: { width: 320, height: 568 },
+  });
+  await page.getByTestId('field-name').fill('Pat Painter');
+  await page.getByTestId('field-phone').fill(plant.worker.phone);
+  await page.getByTestId('field-department-id').click();
+  await page.getByRole('option', { name: 'Warehouse' }).click();
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByText('Wen Worker already has this phone or e-mail.')).toBeInViewport();
+  await page.getByTestId('field-phone').fill('13900000003');
+  await page.getByTestId('form-submit').click();
+
+  const code = await page.getByTestId('invite-code').innerText();
+  await expect(page.getByText('This address works only on this computer.')).toBeVisible();
+  await page.getByTestId('copy-code').click();
+  await expect(page.getByTestId('toast')).toHaveText('Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `${server.url}/join?code=${code}`,
+  );
+  await page.getByTestId('add-another').click();
+  await expect(page.getByTestId('field-name')).toHaveValue('');
+  await expect(page.getByTestId('field-department-id')).toHaveText('Warehouse');
+});
