@@ -29,5 +29,5 @@ textarea:focus-visible,
 
 /* Focusing a field in a sheet that is still sliding up would scroll the sheet's frame for good. */
 #root :has([role='dialog']) {
-  overflow: clip;
+  overflow: clip !important;
 }

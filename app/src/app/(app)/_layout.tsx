@@ -1,4 +1,4 @@
-import { Stack, useUnstableGlobalHref } from 'expo-router';
+import { Stack, useNavigation, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +19,11 @@ export default function SignedInLayout(): ReactNode {
   // Only a link that arrived from outside is kept: the next person on a shared phone starts at home.
   const [turnedAway] = useState(admitted ? null : href);
   useEffect(() => keepWantedLink(turnedAway), [turnedAway]);
+
+  // This stack mounts after the router's first look at the state. Until it hears of a change, the
+  // router would replace the browser's history entry on a push, and Back would leave the app.
+  const navigation = useNavigation();
+  useEffect(() => navigation.setParams(undefined), [navigation]);
 
   if (!admitted) return <ToEntrance />;
   return (

@@ -1,29 +1,36 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
 
 import { confirmDiscard } from '@/components/ui/confirm';
+import { holdPage } from '@/lib/hold-page';
+
+import { goBack } from './screen';
 
 /** Asks before a screen with unsaved input is left. Call the result once it has been saved. */
 export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
-  const saved = useRef(false);
+  const focused = useIsFocused();
+  const free = useRef(false);
+  const releasePage = useRef<() => void>(undefined);
+
+  function letGo(): void {
+    free.current = true;
+    releasePage.current?.();
+  }
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!free.current && !(await confirmDiscard())) return;
+    letGo();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {
-    if (!dirty) return;
-    saved.current = false;
-    if (Platform.OS !== 'web') return;
-    const warn = (event: Event): void => (saved.current ? undefined : event.preventDefault());
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [dirty]);
+    if (!dirty || !focused) return;
+    free.current = false;
+    releasePage.current = holdPage(goBack);
+    return releasePage.current;
+  }, [dirty, focused]);
 
-  return () => {
-    saved.current = true;
-  };
+  return letGo;
 }

@@ -8,7 +8,7 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/hooks/use-colors';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
 
 import { type BoundProps, Field, fieldTestID } from './field';
 import { Icon } from './icon';
@@ -87,7 +87,7 @@ export function Picker<Value extends string>({
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
+  const keyboard = useKeyboardInset();
   const dropdown = useRef<IDropdownRef>(null!);
   // Copies, because the dropdown writes to its items.
   const data = useMemo<Option<Value | ''>[]>(

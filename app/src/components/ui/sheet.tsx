@@ -7,9 +7,10 @@ import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'reac
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
 import { useWide } from '@/hooks/use-wide';
 import { takeBackPress } from '@/lib/back-press';
+import { holdPage } from '@/lib/hold-page';
 
 import { IconButton } from './button';
 import { confirmDiscard } from './confirm';
@@ -71,7 +72,7 @@ function Panel({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // The sheet is never told of the keyboard, so this padding is the only allowance made for it.
-  const keyboard = useKeyboardHeight();
+  const keyboard = useKeyboardInset();
   const covered = Math.max(keyboard, insets.bottom);
 
   return (
@@ -150,6 +151,7 @@ function OpenSheet(props: SheetProps): ReactNode {
       useOpenSheets.setState((count) => count - 1);
     };
   }, [close]);
+  useEffect(() => (props.dirty ? holdPage(close) : undefined), [props.dirty, close]);
 
   return (
     <BottomSheetModal

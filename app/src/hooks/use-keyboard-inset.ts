@@ -1,6 +1,6 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 /** Zero in a browser, which shrinks the window instead. */
-export function useKeyboardHeight(): number {
+export function useKeyboardInset(): number {
   return useKeyboardState((state) => (state.isVisible ? state.height : 0));
 }
