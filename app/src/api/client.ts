@@ -111,7 +111,7 @@ export function call<E extends Endpoint>(
 }
 
 /** A Blob in a browser. On a phone the native layer streams the file from its `uri`. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
+type UploadFile = Blob | { uri: string; name: string; type: string };
 
 interface Upload<E extends Endpoint> extends Delivery {
   fields: UploadInput<E>;
