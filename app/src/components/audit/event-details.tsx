@@ -5,10 +5,17 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
+interface EventDetailsProps {
+  event: AuditEvent;
+  /** Keys of the lines that the screen already shows elsewhere. */
+  omit?: readonly string[];
+}
+
 /** An event's notes and changed values, a line each. */
-export function EventDetails({ event }: { event: AuditEvent }): ReactNode {
+export function EventDetails({ event, omit = [] }: EventDetailsProps): ReactNode {
   const language = useLanguage();
-  return detailLines(event.detail, language).map(({ key, label, value }) => (
+  const lines = detailLines(event.detail, language).filter(({ key }) => !omit.includes(key));
+  return lines.map(({ key, label, value }) => (
     <Text key={key} variant="secondary">
       <Text variant="secondary" className="text-muted">
         {label}

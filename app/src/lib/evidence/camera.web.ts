@@ -1,8 +1,16 @@
+import { SECOND } from '@safety/domain/common/time';
 import { Camera, CameraView } from 'expo-camera';
 
 import type { CameraAccess } from './camera-type';
 
 const SHARP = { width: { ideal: 1920 }, height: { ideal: 1080 } };
+const PATIENCE = 5 * SECOND;
+
+/** Gives up in the end, and leaves it to the shutter to say that the camera is not working. */
+async function until(isSo: () => boolean): Promise<void> {
+  const end = performance.now() + PATIENCE;
+  while (!isSo() && performance.now() < end) await new Promise(requestAnimationFrame);
+}
 
 export const cameraAccess: CameraAccess = {
   // The browser asks about location by itself, over the open camera, when a fix is first wanted.
@@ -16,12 +24,13 @@ export const cameraAccess: CameraAccess = {
   async settle(viewfinder) {
     const video = viewfinder instanceof Element ? viewfinder.querySelector('video') : null;
     if (!video) return;
-    if (video.readyState < video.HAVE_ENOUGH_DATA) {
-      await new Promise((done) => video.addEventListener('canplaythrough', done, { once: true }));
-    }
-    if (video.srcObject instanceof MediaStream) {
-      await video.srcObject.getVideoTracks()[0]?.applyConstraints(SHARP);
-    }
+    // Shows the whole frame, since the whole frame is what is kept.
+    video.style.objectFit = 'contain';
+    await until(() => video.readyState === video.HAVE_ENOUGH_DATA);
+    const [track] = video.srcObject instanceof MediaStream ? video.srcObject.getVideoTracks() : [];
+    await track?.applyConstraints(SHARP);
+    const { width = 0, height = 0 } = track?.getSettings() ?? {};
+    await until(() => video.videoWidth * video.videoHeight >= width * height);
   },
 
   openSettings: null,

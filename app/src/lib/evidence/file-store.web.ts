@@ -15,7 +15,8 @@ export const fileStore: FileStore = {
   },
 
   remove: ({ id }) => del(id, captures),
-  removeScratch: (uri) => URL.revokeObjectURL(uri),
+  // The camera gives a data URL, which holds nothing once it is dropped.
+  removeScratch: () => undefined,
 
   // The browser's own cache keeps the copy.
   async cached(_name, fetchFile) {

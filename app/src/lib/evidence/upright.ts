@@ -1,14 +1,6 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
-
-import { fileStore } from './file-store';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const LONG_SIDE = 1920;
-
-function release(image: ImageRef): void {
-  // In a browser each rendering holds an object URL.
-  if ('uri' in image && typeof image.uri === 'string') fileStore.removeScratch(image.uri);
-  image.release();
-}
 
 /** A scratch copy with the EXIF rotation applied to its pixels, and no larger than is useful. */
 export async function uprightCopy(uri: string): Promise<string> {
@@ -20,13 +12,13 @@ export async function uprightCopy(uri: string): Promise<string> {
       width: Math.round(image.width * scale),
       height: Math.round(image.height * scale),
     });
-    release(image);
+    image.release();
     image = await context.renderAsync();
   }
   try {
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 })).uri;
   } finally {
-    release(image);
+    image.release();
     context.release();
   }
 }

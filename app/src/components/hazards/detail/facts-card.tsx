@@ -30,9 +30,9 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
     reportedAt: format.dateTime(hazard.createdAt),
     category: categoryName(hazard.category)[language],
     source: SOURCE_NAMES[hazard.source][language],
-    gps: lat === null || lng === null ? null : formatPosition({ lat, lng }),
     closedAt: state === 'closed' ? endedAt : null,
     dismissedAt: state === 'dismissed' ? endedAt : null,
+    gps: lat === null || lng === null ? null : formatPosition({ lat, lng }),
   };
   const names = Object.keys(facts) as (keyof typeof facts)[];
   return (
@@ -42,7 +42,7 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
           facts[name] ? (
             <LabelledValue
               key={name}
-              className="w-1/2 px-1"
+              className={name === 'gps' ? 'w-full px-1' : 'w-1/2 px-1'}
               label={t(`hazards:field.${name}`)}
               value={facts[name]}
             />

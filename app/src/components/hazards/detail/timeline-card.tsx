@@ -17,6 +17,9 @@ import type { DetailCardProps } from './card-props';
 
 const STEP_NAMES: Record<string, Bilingual> = HAZARD_STEP_NAMES;
 
+// A step's name implies the state, and the rest never change after the report.
+const SHOWN_ABOVE = ['state', 'description', 'category', 'area', 'department'];
+
 const nameOf = (event: AuditEvent): Bilingual => STEP_NAMES[event.action] ?? phraseFor(event);
 
 export function TimelineCard({ hazard }: DetailCardProps): ReactNode {
@@ -34,7 +37,7 @@ export function TimelineCard({ hazard }: DetailCardProps): ReactNode {
           actor={event.actorName ?? SYSTEM_NAME[language]}
           time={format.dateTime(event.at)}
         >
-          <EventDetails event={event} />
+          <EventDetails event={event} omit={SHOWN_ABOVE} />
         </TimelineEntry>
       ))}
     </Card>

@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/screen';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { PhotosField } from '@/components/evidence/photos-field';
 import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useDraftFiles } from '@/hooks/use-draft-files';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -26,7 +27,8 @@ export function ReportScreen(): ReactNode {
   const [id] = useState(newId);
   const [progress, setProgress] = useState(0);
   const form = useZodForm(reportForm, { defaultValues: EMPTY_REPORT, banner: true });
-  const saved = useLeaveGuard(form.formState.isDirty);
+  const { isDirty, errors } = form.formState;
+  const saved = useLeaveGuard(isDirty);
   useDraftFiles(() => form.getValues('media'));
 
   async function send({ attachGps, ...report }: z.output<typeof reportForm>): Promise<void> {
@@ -49,12 +51,20 @@ export function ReportScreen(): ReactNode {
       title={t('hazards:report.title')}
       width="form"
       footer={
-        <SendingFooter
-          form={form}
-          progress={progress}
-          submitLabel={t('hazards:report.submit')}
-          onSubmit={form.submit(send)}
-        />
+        <>
+          {/* The field at fault may be scrolled out of sight. */}
+          {Object.keys(errors).length > 0 ? (
+            <Text variant="secondary" className="text-error">
+              {t('hazards:report.incomplete')}
+            </Text>
+          ) : null}
+          <SendingFooter
+            form={form}
+            progress={progress}
+            submitLabel={t('hazards:report.submit')}
+            onSubmit={form.submit(send)}
+          />
+        </>
       }
     >
       <Card>
