@@ -24,7 +24,7 @@ export interface Destination {
   useWaiting?: () => number | undefined;
 }
 
-export const DESTINATIONS: readonly Destination[] = [
+const DESTINATIONS: readonly Destination[] = [
   { name: 'tasks', icon: ClipboardCheck, verb: 'member', place: 'tab' },
   {
     name: 'hazards',
