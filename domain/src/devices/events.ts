@@ -1,5 +1,68 @@
-import type { DetailField, EventWording } from '../audit/wording';
+import { type DetailField, type EventWording, namedBy } from '../audit/wording';
+import { CLEAR_CAUSE_NAMES, KIND_NAMES, OUTCOME_NAMES, SEVERITY_NAMES, typeName } from './model';
+import { type Threshold, thresholdFormula } from './thresholds';
 
-export const deviceCatalogue = {} satisfies Record<string, EventWording>;
+const alarmEvents = {
+  raise: { zh: '发出报警：', en: 'raised an alarm on' },
+  worsen: { zh: '提高了报警级别：', en: 'raised the severity of an alarm on' },
+  announce: { zh: '在检修结束后通知了报警：', en: 'sent the held-back alert for an alarm on' },
+  still: { zh: '保存了报警画面：', en: 'kept a picture of an alarm on' },
+  acknowledge: { zh: '确认了报警：', en: 'acknowledged an alarm on' },
+  report: { zh: '将报警转为隐患：', en: 'reported a hazard from an alarm on' },
+  escalate: { zh: '逐级上报了报警：', en: 'escalated an alarm on' },
+  remind: { zh: '再次催办报警：', en: 'sent a reminder about an alarm on' },
+  clear: { zh: '解除了报警：', en: 'cleared an alarm on' },
+} satisfies EventWording;
 
-export const deviceFields: Record<string, DetailField> = {};
+/** The same steps as headings on an alarm's own timeline. */
+export const ALARM_STEP_NAMES: EventWording = {
+  raise: { zh: '发出报警', en: 'Raised' },
+  worsen: { zh: '级别提高', en: 'Severity rose' },
+  announce: { zh: '检修结束，发出通知', en: 'Alerted after maintenance' },
+  still: { zh: '保存现场画面', en: 'Picture kept' },
+  acknowledge: { zh: '确认报警', en: 'Acknowledged' },
+  report: { zh: '上报隐患', en: 'Hazard reported' },
+  escalate: { zh: '逐级上报', en: 'Escalated' },
+  remind: { zh: '催办', en: 'Reminder sent' },
+  clear: { zh: '报警解除', en: 'Cleared' },
+} satisfies EventWording<keyof typeof alarmEvents>;
+
+export const deviceCatalogue = {
+  device: {
+    register: { zh: '登记了设备', en: 'registered the device' },
+    edit: { zh: '修改了设备', en: 'edited the device' },
+    replace_key: { zh: '更换了设备密钥：', en: 'replaced the key of' },
+    retire: { zh: '停用了设备', en: 'retired the device' },
+    start_maintenance: { zh: '开始检修并暂停通知：', en: 'began maintenance, silencing' },
+    end_maintenance: { zh: '结束了检修：', en: 'ended maintenance of' },
+  },
+  alarm: alarmEvents,
+} satisfies Record<string, EventWording>;
+
+export const deviceFields: Record<string, DetailField> = {
+  deviceKind: { zh: '设备类型', en: 'Kind of device', show: namedBy(KIND_NAMES) },
+  cameraChanged: { zh: '更换了摄像头地址', en: 'Camera address changed' },
+  thresholds: {
+    zh: '报警阈值',
+    en: 'Thresholds',
+    show(value, language) {
+      const each = value as Threshold;
+      const severity = SEVERITY_NAMES[each.severity][language];
+      return `${typeName(each.type)[language]} ${thresholdFormula(each)} [${severity}]`;
+    },
+  },
+  silencedUntil: { zh: '暂停通知至', en: 'Silenced until' },
+  silenced: { zh: '检修中，未通知', en: 'Silenced by maintenance' },
+  alarmType: {
+    zh: '报警类型',
+    en: 'Alarm',
+    show: (type, language) => typeName(String(type))[language],
+  },
+  reading: { zh: '读数', en: 'Reading' },
+  severity: { zh: '报警级别', en: 'Severity', show: namedBy(SEVERITY_NAMES) },
+  alarmCount: { zh: '报警次数', en: 'Times reported' },
+  alarmOutcome: { zh: '处理结果', en: 'Outcome', show: namedBy(OUTCOME_NAMES) },
+  clearCause: { zh: '解除原因', en: 'Cleared because', show: namedBy(CLEAR_CAUSE_NAMES) },
+  linkedHazard: { zh: '关联隐患', en: 'Hazard' },
+  alarmTold: { zh: '已通知', en: 'Alerted' },
+};

@@ -1,3 +1,97 @@
-import type { Schema } from '../schema-builder';
+import { createTable, type Schema } from '../schema-builder';
 
-export async function up(_db: Schema): Promise<void> {}
+export async function up(db: Schema): Promise<void> {
+  await createTable(db, 'devices', {
+    columns: {
+      id: 'text',
+      orgId: 'text',
+      name: 'text',
+      kind: 'text',
+      areaId: 'text?',
+      area: 'text',
+      keyHash: 'text?',
+      sealedCameraUrl: 'text?',
+      thresholds: 'text',
+      gauges: 'text',
+      sensorSeenAt: 'bigint?',
+      cameraSeenAt: 'bigint?',
+      runAt: 'bigint?',
+      watchedFrom: 'bigint',
+      maintenanceUntil: 'bigint?',
+      maintenanceReason: 'text',
+      thinnedTo: 'bigint?',
+      createdAt: 'bigint',
+      retiredAt: 'bigint?',
+      version: 'bigint',
+      searchText: 'text',
+    },
+    unique: [['keyHash']],
+    // The times of last sighting have no index, so a heartbeat rewrites nothing but its row.
+    indexes: [['orgId', 'area', 'name', 'id'], ['areaId'], ['runAt'], ['thinnedTo']],
+  });
+  await createTable(db, 'readings', {
+    columns: {
+      id: 'serial',
+      deviceId: 'text',
+      type: 'text',
+      at: 'bigint',
+      value: 'double precision',
+    },
+    indexes: [['deviceId', 'at']],
+  });
+  await createTable(db, 'hourlyReadings', {
+    columns: {
+      deviceId: 'text',
+      at: 'bigint',
+      type: 'text',
+      value: 'double precision',
+      low: 'double precision',
+      high: 'double precision',
+    },
+    primaryKey: ['deviceId', 'at', 'type'],
+  });
+  await createTable(db, 'alarms', {
+    columns: {
+      ordinal: 'serial',
+      id: 'text',
+      orgId: 'text',
+      deviceId: 'text',
+      deviceName: 'text',
+      departmentId: 'text?',
+      areaId: 'text?',
+      area: 'text',
+      type: 'text',
+      activeType: 'text?',
+      source: 'text',
+      severity: 'text',
+      value: 'double precision?',
+      unit: 'text?',
+      count: 'bigint',
+      at: 'bigint',
+      lastAt: 'bigint',
+      alertedAt: 'bigint?',
+      waiting: 'bigint',
+      escalationLevel: 'bigint',
+      escalatedAt: 'bigint?',
+      acknowledgedBy: 'text?',
+      acknowledgedByName: 'text?',
+      acknowledgedAt: 'bigint?',
+      outcome: 'text?',
+      note: 'text',
+      clearedAt: 'bigint?',
+      clearCause: 'text?',
+      hazardId: 'text?',
+      runAt: 'bigint?',
+    },
+    primaryKey: ['ordinal'],
+    references: { deviceId: 'devices' },
+    unique: [['id'], ['deviceId', 'activeType']],
+    indexes: [
+      ['orgId', 'ordinal'],
+      ['orgId', 'waiting', 'ordinal'],
+      ['deviceId', 'ordinal'],
+      ['clearedAt', 'orgId'],
+      ['runAt'],
+    ],
+  });
+}

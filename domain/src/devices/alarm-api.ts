@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { flag, id, pageOf, pageQuery, text } from '../common/fields';
+import { hazardApi, newHazard } from '../hazards/api';
+import { hazard } from '../hazards/views';
+import { OUTCOMES } from './model';
+import { alarm, alarmDetail, alarmWithStill } from './views';
+
+const alarmFilter = z.object({
+  deviceId: id.optional(),
+  active: flag.optional(),
+  waiting: flag.optional(),
+});
+export type AlarmFilter = z.output<typeof alarmFilter>;
+
+export const alarmApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/alarms',
+    summary: 'List alarms, newest first',
+    access: 'records.read',
+    query: pageQuery.extend(alarmFilter.shape),
+    response: pageOf(alarm),
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/alarms/counts',
+    summary: 'How many alarms are waiting to be acknowledged',
+    access: 'records.read',
+    response: z.object({ waiting: z.number() }),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/alarms/:id',
+    summary: 'One alarm with its still and timeline, also for anyone who was alerted about it',
+    access: 'member',
+    response: alarmDetail,
+  }),
+  file: endpoint({
+    method: 'GET',
+    path: '/alarms/:id/media/:evidenceId',
+    summary: 'The still of an alarm, also for anyone who may see its hazard',
+    access: 'member',
+    query: hazardApi.file.query,
+    produces: 'image/jpeg',
+  }),
+  acknowledge: endpoint({
+    method: 'POST',
+    path: '/alarms/:id/acknowledge',
+    summary: 'Take an alarm on, which stops its climb up the chain',
+    access: 'member',
+    body: z.object({ outcome: z.enum(OUTCOMES).exclude(['hazard']), note: text(1000).default('') }),
+    response: alarm,
+  }),
+  reportHazard: endpoint({
+    method: 'POST',
+    path: '/alarms/:id/hazard',
+    summary: 'Report a hazard that is linked to an alarm, which also acknowledges it',
+    access: 'hazard.report',
+    body: newHazard,
+    response: hazard,
+    creates: true,
+  }),
+  ofHazard: endpoint({
+    method: 'GET',
+    path: '/hazards/:id/alarm',
+    summary: 'The alarm that a hazard came from',
+    access: 'member',
+    response: alarmWithStill.extend({ canOpen: z.boolean() }),
+  }),
+};

@@ -1,0 +1,71 @@
+import { pathTo } from '@safety/domain/common/endpoint';
+import { toIso } from '@safety/domain/common/time';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import type { Alarm, AlarmDetail } from '@safety/domain/devices/views';
+import type { Evidence } from '@safety/domain/evidence/api';
+
+import { historyOf } from '../../audit/events';
+import { evidenceOf, evidenceView } from '../../evidence/attach';
+import { visibleHazards } from '../../hazards/queries';
+import type { Database } from '../../platform/db/tables';
+import type { Caller } from '../../platform/http/caller';
+import { cameraShowing, visibleDevices } from '../queries';
+import type { AlarmRow } from '../tables';
+
+export function alarmView(row: AlarmRow): Alarm {
+  return {
+    id: row.id,
+    deviceId: row.deviceId,
+    deviceName: row.deviceName,
+    areaId: row.areaId,
+    area: row.area,
+    type: row.type,
+    source: row.source,
+    severity: row.severity,
+    value: row.value,
+    unit: row.unit,
+    count: row.count,
+    at: toIso(row.at),
+    lastAt: toIso(row.lastAt),
+    clearedAt: toIso(row.clearedAt),
+    clearCause: row.clearCause,
+    acknowledgedBy: row.acknowledgedBy,
+    acknowledgedByName: row.acknowledgedByName,
+    acknowledgedAt: toIso(row.acknowledgedAt),
+    outcome: row.outcome,
+    note: row.note,
+    waiting: row.waiting === 1,
+    silenced: row.alertedAt === null,
+    escalationLevel: row.escalationLevel,
+    hazardId: row.hazardId,
+  };
+}
+
+export async function stillOf(db: Database, { orgId, id }: AlarmRow): Promise<Evidence | null> {
+  const [still] = await evidenceOf(db, orgId, id);
+  return still ? evidenceView(still, pathTo(alarmApi.file, { id, evidenceId: still.id })) : null;
+}
+
+export async function alarmDetail(
+  db: Database,
+  caller: Caller,
+  row: AlarmRow,
+): Promise<AlarmDetail> {
+  const camera = await cameraShowing(db, row, caller.now);
+  const devices = await visibleDevices(db, caller)
+    .select('id')
+    .where('id', 'in', [row.deviceId, camera?.id ?? row.deviceId])
+    .execute();
+  const hazard = await visibleHazards(db, caller)
+    .select('number')
+    .where('id', '=', row.hazardId ?? '')
+    .executeTakeFirst();
+  return {
+    ...alarmView(row),
+    still: await stillOf(db, row),
+    canOpenDevice: devices.some(({ id }) => id === row.deviceId),
+    cameraId: devices.find(({ id }) => id === camera?.id)?.id ?? null,
+    hazardNumber: hazard?.number ?? null,
+    timeline: await historyOf(db, row.orgId, 'alarm', row.id),
+  };
+}

@@ -1,0 +1,93 @@
+import type {
+  AlarmOutcome,
+  AlarmSource,
+  ClearCause,
+  DeviceKind,
+  Severity,
+} from '@safety/domain/devices/model';
+import type { Generated } from 'kysely';
+
+import type { Row } from '../platform/db/tables';
+
+export type DeviceRow = Row<'devices'>;
+export type AlarmRow = Omit<Row<'alarms'>, 'ordinal'>;
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    devices: {
+      id: string;
+      orgId: string;
+      name: string;
+      kind: DeviceKind;
+      areaId: string | null;
+      /** A place in words, or the area's name as it was, which orders the list. */
+      area: string;
+      /** Null once retired. */
+      keyHash: string | null;
+      /** Null for a sensor, and once retired. Never in an answer, event or log. */
+      sealedCameraUrl: string | null;
+      thresholds: string;
+      /** The latest reading of each type. */
+      gauges: string;
+      sensorSeenAt: number | null;
+      cameraSeenAt: number | null;
+      /** When its next still is due. */
+      runAt: number | null;
+      /** Silence before this raises no alarm. */
+      watchedFrom: number;
+      maintenanceUntil: number | null;
+      maintenanceReason: string;
+      /** It has no raw readings from before this, or none at all if null. */
+      thinnedTo: number | null;
+      createdAt: number;
+      retiredAt: number | null;
+      /** Counts people's changes only. */
+      version: number;
+      searchText: string;
+    };
+    readings: { id: Generated<number>; deviceId: string; type: string; at: number; value: number };
+    hourlyReadings: {
+      deviceId: string;
+      at: number;
+      type: string;
+      value: number;
+      low: number;
+      high: number;
+    };
+    alarms: {
+      ordinal: Generated<number>;
+      id: string;
+      orgId: string;
+      deviceId: string;
+      deviceName: string;
+      departmentId: string | null;
+      areaId: string | null;
+      area: string;
+      type: string;
+      /** Its type until it clears. A unique index on this allows one active alarm of a type. */
+      activeType: string | null;
+      source: AlarmSource;
+      severity: Severity;
+      value: number | null;
+      unit: string | null;
+      count: number;
+      at: number;
+      lastAt: number;
+      /** Null while maintenance holds its alert back. */
+      alertedAt: number | null;
+      waiting: 0 | 1;
+      escalationLevel: number;
+      escalatedAt: number | null;
+      acknowledgedBy: string | null;
+      acknowledgedByName: string | null;
+      acknowledgedAt: number | null;
+      outcome: AlarmOutcome | null;
+      note: string;
+      clearedAt: number | null;
+      clearCause: ClearCause | null;
+      hazardId: string | null;
+      /** When to try for its still. */
+      runAt: number | null;
+    };
+  }
+}

@@ -1,0 +1,57 @@
+import { toIso } from '@safety/domain/common/time';
+import { hasSensor, inMaintenance, lastSeenOf, statusAt } from '@safety/domain/devices/presence';
+import type { Gauge } from '@safety/domain/devices/thresholds';
+import type { Device } from '@safety/domain/devices/views';
+import { departmentName } from '@safety/domain/organisations/directory';
+
+import type { Services } from '../organisations/directories';
+import type { Caller } from '../platform/http/caller';
+import { latestAlarms } from './alarms/queries';
+import { alarmView } from './alarms/views';
+import { placeOf } from './places';
+import type { AlarmRow, DeviceRow } from './tables';
+import { cameraLinks } from './video/camera';
+
+function deviceView(
+  services: Services,
+  caller: Caller,
+  row: DeviceRow,
+  latestAlarm: AlarmRow | undefined,
+): Device {
+  const { directory, now } = caller;
+  const { areaId, area, departmentId } = placeOf(directory, row);
+  const part = (seenAt: number | null): Pick<Device, 'status' | 'lastSeen'> => ({
+    status: statusAt(seenAt, now),
+    lastSeen: toIso(seenAt),
+  });
+  const gauges: Gauge[] = JSON.parse(row.gauges);
+  const until = inMaintenance(row, now) ? toIso(row.maintenanceUntil) : null;
+  return {
+    id: row.id,
+    name: row.name,
+    kind: row.kind,
+    areaId,
+    area,
+    departmentName: departmentName(directory, departmentId),
+    ...part(lastSeenOf(row)),
+    sensor: hasSensor(row) ? part(row.sensorSeenAt) : null,
+    camera: row.sealedCameraUrl ? part(row.cameraSeenAt) : null,
+    ...cameraLinks(services, caller, row),
+    readings: gauges.map(({ type, value, unit, at }) => ({ type, value, unit, at: toIso(at) })),
+    thresholds: JSON.parse(row.thresholds),
+    latestAlarm: latestAlarm ? alarmView(latestAlarm) : null,
+    maintenance: until ? { until, reason: row.maintenanceReason } : null,
+    retiredAt: toIso(row.retiredAt),
+  };
+}
+
+/** Loads the alarms that these devices' views need. */
+export async function deviceViewer(
+  services: Services,
+  caller: Caller,
+  rows: readonly DeviceRow[],
+): Promise<(row: DeviceRow) => Device> {
+  const ids = rows.map(({ id }) => id);
+  const alarms = await latestAlarms(services.db, ids);
+  return (row) => deviceView(services, caller, row, alarms.get(row.id));
+}
