@@ -1,5 +1,32 @@
-import type { DetailField, EventWording } from '../audit/wording';
+import { type DetailField, type EventWording, namedBy } from '../audit/wording';
+import { RECURRENCE_NAMES, WEEKDAY_NAMES } from './model';
 
-export const inspectionCatalogue = {} satisfies Record<string, EventWording>;
+export const inspectionCatalogue = {
+  task_template: {
+    create: { zh: '新建了巡检模板', en: 'created the inspection template' },
+    update: { zh: '修改了巡检模板', en: 'edited the inspection template' },
+    pause: { zh: '暂停了巡检模板', en: 'paused the inspection template' },
+    resume: { zh: '恢复了巡检模板', en: 'resumed the inspection template' },
+    archive: { zh: '归档了巡检模板', en: 'archived the inspection template' },
+  },
+  task: {
+    complete: { zh: '完成了巡检', en: 'finished the round' },
+    overdue: { zh: '标记巡检逾期：', en: 'marked as overdue the round' },
+    reassign: { zh: '改派了巡检', en: 'reassigned the round' },
+  },
+} satisfies Record<string, EventWording>;
 
-export const inspectionFields: Record<string, DetailField> = {};
+export const inspectionFields: Record<string, DetailField> = {
+  checkPoints: { zh: '检查项', en: 'Check points' },
+  recurrence: { zh: '周期', en: 'Repeats', show: namedBy(RECURRENCE_NAMES) },
+  dueTime: { zh: '截止时刻', en: 'Due time' },
+  dueWeekday: { zh: '截止星期', en: 'Due weekday', show: namedBy(WEEKDAY_NAMES) },
+  dueDayOfMonth: { zh: '截止日', en: 'Due day of the month' },
+  graceHours: { zh: '宽限（小时）', en: 'Grace (hours)' },
+  active: { zh: '启用', en: 'Active' },
+  due: { zh: '应完成于', en: 'Due' },
+  finished: { zh: '完成于', en: 'Finished' },
+  late: { zh: '逾期完成', en: 'Late' },
+  scanned: { zh: '现场扫码', en: 'Label scanned' },
+  findings: { zh: '发现的隐患', en: 'Hazards found' },
+};

@@ -1,6 +1,122 @@
-import type { Services } from '../organisations/directories';
-import type { Feature } from '../platform/feature';
+import { found } from '@safety/domain/common/refusal';
+import { MINUTE } from '@safety/domain/common/time';
+import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
-export function inspectionsFeature(_services: Services): Feature {
-  return { routes: [] };
+import { reportHazard } from '../hazards/report';
+import type { Services } from '../organisations/directories';
+import type { Database } from '../platform/db/tables';
+import { mapDecision } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import { pageFrom } from '../platform/http/paging';
+import { decide, respond, type Route } from '../platform/http/routes';
+import { reassignRound } from './handover';
+import { labelSheet } from './labels';
+import {
+  agendaOf,
+  filteredTasks,
+  isSuperseded,
+  loadTemplate,
+  olderThan,
+  visibleTasks,
+} from './queries';
+import { loadWalk, refuseIfDone, submitRun } from './runs';
+import { sweepRounds } from './sweep';
+import { checkInspector, createTemplate, editTemplate } from './templates';
+import { taskView, templateView } from './views';
+
+function templateRoutes(db: Database): Route[] {
+  return [
+    respond(templateApi.list, async ({ caller, query }) => {
+      const rows = await db
+        .selectFrom('taskTemplates')
+        .selectAll()
+        .where('orgId', '=', caller.orgId)
+        .where('archivedAt', query.archived ? 'is not' : 'is', null)
+        .where(olderThan('createdAt', query.cursor))
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(query.limit + 1)
+        .execute();
+      return pageFrom(
+        rows,
+        query.limit,
+        ({ createdAt, id }) => `${createdAt}.${id}`,
+        (row) => templateView(caller.directory, row),
+      );
+    }),
+    respond(templateApi.get, async ({ caller, params }) =>
+      templateView(caller.directory, await loadTemplate(db, caller.orgId, params.id)),
+    ),
+    decide(templateApi.create, ({ caller, body }) => createTemplate(caller, body)),
+    decide(templateApi.update, ({ caller, params, body }) =>
+      editTemplate(db, caller, params.id, body),
+    ),
+  ];
+}
+
+function taskRoutes(services: Services): Route[] {
+  const { db } = services;
+  return [
+    respond(taskApi.agenda, ({ caller }) => agendaOf(db, caller)),
+    respond(taskApi.list, async ({ caller, query, now }) => {
+      const rows = await filteredTasks(db, caller, query)
+        .selectAll()
+        .where(olderThan('dueAt', query.cursor))
+        .orderBy('dueAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(query.limit + 1)
+        .execute();
+      return pageFrom(
+        rows,
+        query.limit,
+        ({ dueAt, id }) => `${dueAt}.${id}`,
+        (row) => taskView(caller.directory, row, now),
+      );
+    }),
+    respond(taskApi.get, async ({ caller, params, now }) => {
+      const { superseded, ...row } = found(
+        await visibleTasks(db, caller)
+          .selectAll()
+          .select((eb) => eb.parens(isSuperseded(db, now)).as('superseded'))
+          .where('id', '=', params.id)
+          .executeTakeFirst(),
+      );
+      const task = taskView(caller.directory, row, now);
+      const offered = task.state === 'pending' || (task.state === 'overdue' && !superseded);
+      return { ...task, offered };
+    }),
+    decide(taskApi.run, ({ caller, params, body }) => submitRun(db, caller, params.id, body)),
+    decide(taskApi.report, async ({ caller, params: { id }, body }) => {
+      await loadWalk(db, caller, id);
+      return mapDecision(
+        await reportHazard(services, caller, body, { source: 'inspection', sourceId: id }),
+        ({ writes, answer }) => ({ writes, answer: { ...answer, taskInstanceId: id } }),
+      );
+    }),
+    decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
+      const task = found((await loadWalk(db, caller, params.id)).stored);
+      refuseIfDone(caller, task);
+      checkInspector(caller, assigneeId);
+      const { directory } = caller;
+      return {
+        writes:
+          assigneeId === task.assigneeId ? [] : reassignRound(directory, caller, task, assigneeId),
+        answer: taskView(directory, { ...task, assigneeId }, now),
+      };
+    }),
+  ];
+}
+
+export function inspectionsFeature(services: Services): Feature {
+  return {
+    routes: [
+      ...templateRoutes(services.db),
+      ...taskRoutes(services),
+      respond(labelApi.sheet, async ({ caller, query, language, reply }) => {
+        const sheet = await labelSheet(caller.directory, query, services.publicUrl(), language);
+        return reply.type('application/pdf').send(sheet);
+      }),
+    ],
+    workers: [{ name: 'rounds', everyMs: MINUTE, run: (now) => sweepRounds(services, now) }],
+  };
 }

@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+
+import { HOUR, MINUTE } from '../../common/time';
+import { offeredAt, roundsAt } from '../agenda';
+import { checkPointsFrom } from '../check-points';
+import { areaIdIn, labelLink } from '../labels';
+import { judgeRun } from '../run';
+import { PERIOD_END } from '../schedule';
+
+const ZONE = 'Asia/Shanghai';
+const template = {
+  ...PERIOD_END,
+  id: 't',
+  recurrence: 'daily',
+  dueTime: '17:00',
+  graceHours: 2,
+  nextPeriod: '2027-03-11',
+};
+const listed = (rounds, now) => offeredAt(rounds, now, ZONE).map(({ id, state }) => [id, state]);
+
+test("a phone that has been offline for days offers today's round and the newest overdue one", () => {
+  const now = Date.parse('2027-03-14T00:10+08:00');
+  const rounds = roundsAt({ items: [], templates: [template] }, now, ZONE);
+  expect(listed(rounds, now)).toEqual([
+    ['t_2027-03-13', 'overdue'],
+    ['t_2027-03-14', 'pending'],
+  ]);
+
+  const completedAt = new Date(now).toISOString();
+  rounds[2] = { ...rounds[2], state: 'done', late: true, completedAt };
+  expect(listed(rounds, now)).toEqual([
+    ['t_2027-03-14', 'pending'],
+    ['t_2027-03-13', 'done'],
+  ]);
+});
+
+test('a round is overdue from the end of its grace period', () => {
+  const limit = Date.parse('2027-03-11T19:00+08:00');
+  const stateAt = (now) => roundsAt({ items: [], templates: [template] }, now, ZONE)[0].state;
+  expect([stateAt(limit - 1), stateAt(limit)]).toEqual(['pending', 'overdue']);
+});
+
+test.each([
+  ['in time, and received after the limit', 9, 9, 30, [9, false, false]],
+  ['after the limit', 10, 10, 10, [10, true, false]],
+  ['by a clock a day out that the app corrected', 9, 33, 30, [9, false, true]],
+  ['before the round began', -20, -20, 12, [12, true, true]],
+  ['in the future', 33, 33, 9, [9, false, true]],
+])('a run finished %s', (_, finished, device, received, [counted, late, clockSuspect]) => {
+  const times = {
+    finishedAt: finished * HOUR,
+    deviceTime: device * HOUR + MINUTE,
+    receivedAt: received * HOUR,
+  };
+  expect(judgeRun({ beganAt: 0, overdueAt: 10 * HOUR }, times)).toEqual({
+    completedAt: counted * HOUR,
+    late,
+    clockSuspect,
+  });
+});
+
+test('pasted check points lose their numbering and blank lines', () => {
+  const numbered = [
+    '1. A',
+    '2、A',
+    '（3）A',
+    '(四) A',
+    '五、A',
+    '⑥A',
+    '7\tA',
+    'b) A',
+    '• A',
+    '- A',
+  ];
+  expect(checkPointsFrom(`${numbered.join('\r\n')}\n \n8.\n`)).toEqual(numbered.map(() => 'A'));
+});
+
+test('numbers that belong to a check point stay', () => {
+  const points = ['1.5 m clear', '2 号配电箱已上锁', '-18 °C or colder', '24V lamps', '一机一闸'];
+  expect(checkPointsFrom(points.join('\n'))).toEqual(points);
+});
+
+test('a label is read under any server name, and other codes are not', () => {
+  expect(areaIdIn(labelLink('https://safety.example', 'area-1'))).toBe('area-1');
+  expect(areaIdIn('http://10.0.0.8:8080/scan/area-1')).toBe('area-1');
+  for (const other of ['area-1', 'https://safety.example/join?code=1', 'WIFI:S:/scan/x']) {
+    expect(areaIdIn(other)).toBeNull();
+  }
+});

@@ -1,0 +1,196 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { saying } from '../common/validation';
+import { newHazard } from '../hazards/api';
+import { hazard } from '../hazards/views';
+import { TASK_STATES } from './model';
+import { PERIOD_END, RECURRENCES } from './schedule';
+import { agenda, task, taskTemplate } from './views';
+
+const MOST_CHECK_POINTS = 100;
+
+export const templateFields = z.object({
+  title: requiredText(100),
+  departmentId: id,
+  areaId: id.nullable(),
+  /** A place in words, when it is none of the listed areas. */
+  area: text(100),
+  checkPoints: z.array(requiredText(300)).min(1).max(MOST_CHECK_POINTS),
+  recurrence: z.enum(RECURRENCES),
+  dueTime: z
+    .string()
+    .refine(
+      (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
+      saying({ zh: '请按 17:30 的格式填写', en: 'Write a time such as 17:30' }),
+    ),
+  dueWeekday: z.number().int().min(1).max(7),
+  dueDayOfMonth: z.number().int().min(1).max(31),
+  assigneeId: id,
+  graceHours: z.number().int().min(0).max(720),
+  active: z.boolean(),
+});
+export type TemplateFields = z.output<typeof templateFields>;
+
+export const TEMPLATE_DEFAULTS = {
+  ...PERIOD_END,
+  areaId: null,
+  area: '',
+  graceHours: 0,
+  active: true,
+};
+
+const { shape } = templateFields;
+const newTemplate = templateFields.extend({
+  areaId: shape.areaId.default(TEMPLATE_DEFAULTS.areaId),
+  area: shape.area.default(TEMPLATE_DEFAULTS.area),
+  dueTime: shape.dueTime.default(TEMPLATE_DEFAULTS.dueTime),
+  dueWeekday: shape.dueWeekday.default(TEMPLATE_DEFAULTS.dueWeekday),
+  dueDayOfMonth: shape.dueDayOfMonth.default(TEMPLATE_DEFAULTS.dueDayOfMonth),
+  graceHours: shape.graceHours.default(TEMPLATE_DEFAULTS.graceHours),
+  active: shape.active.default(TEMPLATE_DEFAULTS.active),
+});
+
+const mark = z.object({ ok: z.boolean(), markedAt: instant, hazardId: id.nullish() }).refine(
+  ({ ok, hazardId }) => ok === !hazardId,
+  saying(
+    {
+      zh: '有隐患的项须关联隐患，正常项不能关联',
+      en: 'Name a hazard if, and only if, it is not OK',
+    },
+    ['hazardId'],
+  ),
+);
+export type Mark = z.output<typeof mark>;
+
+const newRun = z
+  .object({
+    id: id.optional(),
+    /** The version of the template that was walked, if it may not be the round's own. */
+    templateVersion: z.number().int().min(1).max(1e9).optional(),
+    /** One for each check point, in order. */
+    marks: z.array(mark).min(1).max(MOST_CHECK_POINTS),
+    startedAt: instant,
+    finishedAt: instant,
+    /** The phone's uncorrected clock at `finishedAt`. */
+    deviceTime: instant.optional(),
+    scannedAt: instant.nullish(),
+  })
+  .refine(
+    ({ startedAt, finishedAt }) => Date.parse(startedAt) <= Date.parse(finishedAt),
+    saying({ zh: '不能早于开始时间', en: 'This cannot be before the start' }, ['finishedAt']),
+  );
+export type NewRun = z.output<typeof newRun>;
+
+export const taskFilter = z.object({
+  state: z.enum(TASK_STATES).optional(),
+  /** That department alone, without those beneath it. */
+  departmentId: id.optional(),
+  templateId: id.optional(),
+  assigneeId: id.optional(),
+  /** The first and last day that they are due on. */
+  from: day.optional(),
+  to: day.optional(),
+});
+export type TaskFilter = z.output<typeof taskFilter>;
+
+export const templateApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/task-templates',
+    summary: 'List inspection templates, newest first',
+    access: 'template.manage',
+    query: pageQuery.extend({ archived: flag.default(false) }),
+    response: pageOf(taskTemplate),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/task-templates/:id',
+    summary: 'One inspection template',
+    access: 'template.manage',
+    response: taskTemplate,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/task-templates',
+    summary: "Create a template, and the current period's round unless its due time has passed",
+    access: 'template.manage',
+    body: newTemplate,
+    response: taskTemplate,
+    creates: true,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/task-templates/:id',
+    summary: 'Edit, pause or archive a template. Rounds that have begun stay as they are',
+    access: 'template.manage',
+    body: templateFields.extend({ archived: z.boolean(), version: z.number().int() }).partial(),
+    response: taskTemplate,
+  }),
+};
+
+export const taskApi = {
+  agenda: endpoint({
+    method: 'GET',
+    path: '/tasks/agenda',
+    summary: "The caller's overdue, current and just finished rounds",
+    access: 'member',
+    response: agenda,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/tasks',
+    summary: 'List the rounds that the caller may see, latest due first',
+    access: 'member',
+    query: pageQuery.extend(taskFilter.shape),
+    response: pageOf(task),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/tasks/:id',
+    summary: 'One round, with its results once it is done',
+    access: 'member',
+    response: task.extend({
+      /** False once it is done, or a newer round of its template has fallen overdue. */
+      offered: z.boolean(),
+    }),
+  }),
+  run: endpoint({
+    method: 'POST',
+    path: '/tasks/:id/run',
+    summary:
+      "Submit a walked round. Its id is the template's, an underscore, and the period's start",
+    access: 'hazard.report',
+    body: newRun,
+    response: task,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/tasks/:id/hazards',
+    summary: 'Report a hazard found on a round',
+    access: 'hazard.report',
+    body: newHazard,
+    response: hazard.extend({ taskInstanceId: id }),
+    creates: true,
+  }),
+  reassign: endpoint({
+    method: 'POST',
+    path: '/tasks/:id/reassign',
+    summary: 'Give one unfinished round to someone else',
+    access: 'template.manage',
+    body: z.object({ assigneeId: id }),
+    response: task,
+  }),
+};
+
+export const labelApi = {
+  sheet: endpoint({
+    method: 'GET',
+    path: '/area-labels',
+    summary: 'An A4 sheet of QR labels: for every area in use, for one department, or for one area',
+    access: 'template.manage',
+    query: z.object({ departmentId: id.optional(), areaId: id.optional() }),
+    produces: 'application/pdf',
+  }),
+};

@@ -1,0 +1,47 @@
+import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
+
+import { type AccessCase, MEMBERS, OVERSEERS } from '../../__tests__/support/access';
+import { createTemplate, roundsOf, runBody, templateBody } from './support';
+
+const AUTHORS = ['admin', 'officer'];
+const INVOLVED = [...OVERSEERS, 'head', 'worker'];
+
+const onTemplate =
+  (body?) =>
+  async ({ plant }) => ({ params: { id: (await createTemplate(plant)).id }, body });
+
+const onRound = (body?) => async (scene) => {
+  const template = await createTemplate(scene.plant, { dueTime: '23:59' });
+  const [round] = await roundsOf(scene.plant, template);
+  return { params: { id: round.id }, body: await body?.(scene, round) };
+};
+
+export const cases: AccessCase[] = [
+  { endpoint: templateApi.list, allowed: AUTHORS },
+  { endpoint: templateApi.get, allowed: AUTHORS, request: onTemplate() },
+  {
+    endpoint: templateApi.create,
+    allowed: AUTHORS,
+    request: ({ plant }) => ({ body: templateBody(plant) }),
+  },
+  { endpoint: templateApi.update, allowed: AUTHORS, request: onTemplate({ active: false }) },
+  { endpoint: labelApi.sheet, allowed: AUTHORS },
+  { endpoint: taskApi.agenda, allowed: MEMBERS },
+  { endpoint: taskApi.list, allowed: MEMBERS },
+  { endpoint: taskApi.get, allowed: INVOLVED, request: onRound() },
+  {
+    endpoint: taskApi.run,
+    allowed: INVOLVED,
+    request: onRound(({ server }, round) => runBody(round, server.clock.now())),
+  },
+  {
+    endpoint: taskApi.report,
+    allowed: INVOLVED,
+    request: onRound(({ plant, actor }) => plant.reportBody(actor)),
+  },
+  {
+    endpoint: taskApi.reassign,
+    allowed: AUTHORS,
+    request: onRound(({ plant }) => ({ assigneeId: plant.rectifier.id })),
+  },
+];

@@ -1,0 +1,80 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+
+import type { QueryOf } from '@safety/domain/common/endpoint';
+import type { Bilingual, Language } from '@safety/domain/common/language';
+import type { labelApi } from '@safety/domain/inspections/api';
+import { labelLink } from '@safety/domain/inspections/labels';
+import { labelCount } from '@safety/domain/inspections/refusals';
+import { departmentName, type Directory } from '@safety/domain/organisations/directory';
+
+import { fontPath } from '../platform/font';
+
+const MOST_LABELS = 600;
+// In points. Six labels of 9 by 9 cm fit on A4, and a code of 5 cm reads at arm's length.
+const [COLUMNS, ROWS, SIDE, CODE, PADDING] = [2, 3, 258, 140, 12];
+const INVITATION: Bilingual = {
+  zh: '扫码巡检 · 上报隐患',
+  en: 'Scan to inspect or report a hazard',
+};
+
+interface Label {
+  name: string;
+  owner: string;
+  invitation: string;
+  modules: boolean[][];
+}
+
+/** Draws with the origin at the label's top left corner. */
+function drawLabel(pdf: PDFKit.PDFDocument, { name, owner, invitation, modules }: Label): void {
+  const width = SIDE - 2 * PADDING;
+  const write = (text: string, y: number, height: number, size: number): void => {
+    pdf.fontSize(size).text(text, PADDING, y, { width, height, align: 'center', ellipsis: true });
+  };
+  pdf.rect(0, 0, SIDE, SIDE).lineWidth(0.5).dash(3, { space: 3 }).stroke('gray');
+  const fitsOneLine = pdf.fontSize(20).widthOfString(name) <= width;
+  write(name, fitsOneLine ? 16 : 8, 42, fitsOneLine ? 20 : 13);
+  write(invitation, 206, 20, 12);
+  write(owner, 226, 28, 9);
+
+  pdf.translate((SIDE - CODE) / 2, 58).scale(CODE / modules.length);
+  modules.forEach((row, y) => row.forEach((dark, x) => dark && pdf.rect(x, y, 1, 1)));
+  pdf.fill('black');
+}
+
+export async function labelSheet(
+  directory: Directory,
+  { departmentId, areaId }: QueryOf<typeof labelApi.sheet>,
+  serverUrl: string,
+  language: Language,
+): Promise<Buffer> {
+  const areas = [...directory.areas.values()].filter(
+    (area) =>
+      !area.archived &&
+      area.id === (areaId ?? area.id) &&
+      area.departmentId === (departmentId ?? area.departmentId),
+  );
+  if (areas.length === 0 || areas.length > MOST_LABELS) throw labelCount(MOST_LABELS);
+
+  const [{ default: Pdf }, { encode }] = await Promise.all([import('pdfkit'), import('uqr')]);
+  const pdf = new Pdf({ size: 'A4', margin: 0, font: fontPath() });
+  const left = (pdf.page.width - COLUMNS * SIDE) / 2;
+  const top = (pdf.page.height - ROWS * SIDE) / 2;
+  for (const [index, area] of areas.entries()) {
+    const place = index % (COLUMNS * ROWS);
+    if (index > 0 && place === 0) pdf.addPage();
+    pdf.save().translate(left + (place % COLUMNS) * SIDE, top + Math.floor(place / COLUMNS) * SIDE);
+    drawLabel(pdf, {
+      name: area.name,
+      owner: `${directory.organisation.name} · ${departmentName(directory, area.departmentId)}`,
+      invitation: INVITATION[language],
+      // Level Q still reads with a quarter of it dirty or scratched.
+      modules: encode(labelLink(serverUrl, area.id), { ecc: 'Q', border: 0 }).data,
+    });
+    pdf.restore();
+    // A long sheet must not hold up other requests.
+    await setImmediate();
+  }
+  pdf.end();
+  return buffer(pdf);
+}

@@ -1,0 +1,118 @@
+import { scopeOf } from '@safety/domain/accounts/access';
+import { found } from '@safety/domain/common/refusal';
+import { DAY, endOfDay, instantOn } from '@safety/domain/common/time';
+import { offeredAt } from '@safety/domain/inspections/agenda';
+import type { TaskFilter } from '@safety/domain/inspections/api';
+import type { TaskState } from '@safety/domain/inspections/model';
+import type { Agenda } from '@safety/domain/inspections/views';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+
+import type { Database, Tables } from '../platform/db/tables';
+import type { Caller } from '../platform/http/caller';
+import { badCursor } from '../platform/http/paging';
+import { taskView, type TemplateRow, templateView } from './views';
+
+type Condition = Expression<SqlBool>;
+type TaskQuery = SelectQueryBuilder<Tables, 'tasks', object>;
+
+const eb = expressionBuilder<Tables, 'tasks'>();
+
+export async function loadTemplate(db: Database, orgId: string, id: string): Promise<TemplateRow> {
+  const template = db.selectFrom('taskTemplates').selectAll();
+  return found(await template.where((where) => where.and({ id, orgId })).executeTakeFirst());
+}
+
+/** The rounds that the caller may see: their own, and those of the departments that they oversee. */
+export function visibleTasks(db: Database, caller: Caller): TaskQuery {
+  const { orgId, userId } = caller;
+  const tasks = db.selectFrom('tasks').where('orgId', '=', orgId);
+  const scope = scopeOf(caller);
+  if (scope === 'all') return tasks;
+  const own = eb.or({ assigneeId: userId, completedById: userId });
+  return tasks.where(scope.length > 0 ? own.or('departmentId', 'in', scope) : own);
+}
+
+/** True to the instant, whenever the sweep last ran. */
+export function taskIsIn(state: TaskState, now: number): Condition {
+  if (state === 'done') return eb('completedAt', 'is not', null);
+  return eb('completedAt', 'is', null).and('overdueAt', state === 'overdue' ? '<=' : '>', now);
+}
+
+/** Narrows to the rounds that were overdue at that instant, whether or not they were done later. */
+export function overdueAtInstant(tasks: TaskQuery, instant: number): TaskQuery {
+  return tasks
+    .where('overdueAt', '<=', instant)
+    .where(eb('completedAt', 'is', null).or('completedAt', '>', instant));
+}
+
+/** A later round of the same template has fallen overdue, whether or not it was then done. */
+export function isSuperseded(db: Database, now: number): Condition {
+  return eb.exists(
+    db
+      .selectFrom('tasks as later')
+      .select('later.id')
+      .where('later.templateId', '=', sql.ref<string>('tasks.templateId'))
+      .where('later.periodStart', '>', sql.ref<string>('tasks.periodStart'))
+      .where('later.overdueAt', '<=', (later) =>
+        later.fn.coalesce('later.completedAt', sql.val(now)),
+      ),
+  );
+}
+
+export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter): TaskQuery {
+  const { state, departmentId, templateId, assigneeId, from, to } = filter;
+  const { timeZone } = caller.directory.organisation;
+  const conditions = [
+    state && taskIsIn(state, caller.now),
+    departmentId && eb('departmentId', '=', departmentId),
+    templateId && eb('templateId', '=', templateId),
+    assigneeId && eb('assigneeId', '=', assigneeId),
+    from && eb('dueAt', '>=', instantOn(from, timeZone)),
+    to && eb('dueAt', '<', endOfDay(to, timeZone)),
+  ];
+  return visibleTasks(db, caller).where(eb.and(conditions.filter((each) => !!each) as Condition[]));
+}
+
+/** For a list that runs back in time, whose cursor is an instant, a dot and an id. */
+export function olderThan(column: 'dueAt' | 'createdAt', cursor: string | undefined): Condition {
+  if (!cursor) return sql`1 = 1`;
+  const [, instant, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
+  if (!id) throw badCursor();
+  return sql`(${sql.ref(column)}, id) < (${Number(instant)}, ${id})`;
+}
+
+export async function agendaOf(db: Database, caller: Caller): Promise<Agenda> {
+  const { orgId, userId, directory, now } = caller;
+  // Read first: a round issued between the two reads then shows in both, and never in neither.
+  const templates = await db
+    .selectFrom('taskTemplates')
+    .selectAll()
+    .where((where) => where.and({ assigneeId: userId, orgId }))
+    .where('nextPeriod', 'is not', null)
+    .execute();
+  const own = db
+    .selectFrom('tasks')
+    .selectAll()
+    .where(eb.and({ assigneeId: userId, orgId }));
+  const rows = await own
+    .where('completedAt', 'is', null)
+    .where(eb('overdueAt', '>', now).or(eb.not(isSuperseded(db, now))))
+    // No period is longer than a month.
+    .unionAll(
+      own
+        .where('completedAt', '>', now - 32 * DAY)
+        .where(eb('recurrence', '!=', 'daily').or('completedAt', '>', now - 2 * DAY)),
+    )
+    .execute();
+  const rounds = rows.map((row) => taskView(directory, row, now));
+  return {
+    items: offeredAt(rounds, now, directory.organisation.timeZone),
+    templates: templates.map((row) => templateView(directory, row)),
+  };
+}

@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+
+import { can } from '@safety/domain/accounts/access';
+import type { BodyOf } from '@safety/domain/common/endpoint';
+import { changedMeanwhile } from '@safety/domain/common/refusal';
+import { dayOf, shiftDay } from '@safety/domain/common/time';
+import type { templateApi, TemplateFields } from '@safety/domain/inspections/api';
+import { placeNeeded } from '@safety/domain/inspections/refusals';
+import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/schedule';
+import type { TaskTemplate } from '@safety/domain/inspections/views';
+import { actorOf, type Directory } from '@safety/domain/organisations/directory';
+import { unknownChoice } from '@safety/domain/organisations/refusals';
+
+import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
+import { chosen, chosenMember } from '../organisations/choices';
+import type { Database } from '../platform/db/tables';
+import { insert, type Outcome, type Write } from '../platform/db/writes';
+import type { Author, Caller } from '../platform/http/caller';
+import { loadTemplate } from './queries';
+import { moveOn, roundsOwed } from './sweep';
+import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
+
+type Action = NewEvent<'task_template'>['action'];
+
+export function checkInspector({ directory, now }: Caller, assigneeId: string): void {
+  const assignee = chosenMember(directory, assigneeId, 'assigneeId', now);
+  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+}
+
+/** Only what is new is checked, so a template whose area or inspector has gone can still be paused. */
+function checkChoices(caller: Caller, fields: TemplateFields, was?: TemplateFields): void {
+  const { departments, areas } = caller.directory;
+  const { departmentId, areaId, assigneeId } = fields;
+  if (departmentId !== was?.departmentId) chosen(departments, departmentId, 'departmentId');
+  if (areaId && areaId !== was?.areaId) chosen(areas, areaId, 'areaId');
+  if (!areaId && !fields.area) throw placeNeeded();
+  if (assigneeId !== was?.assigneeId) checkInspector(caller, assigneeId);
+}
+
+function describe(template: TaskTemplate): Record<string, unknown> {
+  const { area, checkPoints, recurrence, dueTime, graceHours, active, archived } = template;
+  return {
+    name: template.title,
+    department: template.departmentName,
+    area,
+    assignee: template.assigneeName,
+    recurrence,
+    dueWeekday: recurrence === 'weekly' ? template.dueWeekday : null,
+    dueDayOfMonth: recurrence === 'monthly' ? template.dueDayOfMonth : null,
+    dueTime,
+    graceHours,
+    checkPoints,
+    active,
+    archived: archived || null,
+  };
+}
+
+function actionOf(was: TaskTemplate | null, is: TaskTemplate): Action {
+  if (!was) return 'create';
+  if (is.archived && !was.archived) return 'archive';
+  if (is.active !== was.active) return is.active ? 'resume' : 'pause';
+  return 'update';
+}
+
+/** A template's new state, the copy of it that is kept for offline phones, and its audit event. */
+export function versionWrites(
+  directory: Directory,
+  author: Author,
+  was: TemplateRow | null,
+  is: TemplateRow,
+  firstPeriod = is.nextPeriod,
+): Write[] {
+  const { id, version, assigneeId, definition } = is;
+  const [before, after] = [was && templateView(directory, was), templateView(directory, is)];
+  const changes = before ? changesBetween(describe(before), describe(after)) : describe(after);
+  return [
+    was ? moveOn(was, is) : insert('taskTemplates', is),
+    insert('taskTemplateVersions', {
+      templateId: id,
+      version,
+      assigneeId,
+      definition,
+      firstPeriod,
+    }),
+    auditEvent(author, {
+      entity: 'task_template',
+      entityId: id,
+      action: actionOf(before, after),
+      subject: after.title,
+      departmentId: after.departmentId,
+      areaId: after.areaId,
+      detail: { ...changes, version },
+    }),
+  ];
+}
+
+/** `unstored` are rounds that the old version still owed, and `issued` all of the recent ones. */
+function save(
+  caller: Caller,
+  was: TemplateRow | null,
+  row: TemplateRow,
+  { issued, unstored }: { issued: IssuedPeriod[]; unstored: TaskRow[] },
+): Outcome<TaskTemplate> {
+  const { directory, now } = caller;
+  const fields = fieldsOf(row);
+  const running = fields.active && row.archivedAt === null;
+  const first = running
+    ? openingPeriod(fields, issued, now, directory.organisation.timeZone)
+    : null;
+  const { rounds, nextPeriod } = roundsOwed(directory, { ...row, nextPeriod: first }, now);
+  const is = { ...row, nextPeriod };
+  return {
+    writes: [
+      ...versionWrites(directory, caller, was, is, first),
+      ...[...unstored, ...rounds].map((round) => insert('tasks', round)),
+    ],
+    answer: templateView(directory, is),
+  };
+}
+
+export function createTemplate(caller: Caller, fields: TemplateFields): Outcome<TaskTemplate> {
+  checkChoices(caller, fields);
+  const row = {
+    id: randomUUID(),
+    orgId: caller.orgId,
+    assigneeId: fields.assigneeId,
+    definition: JSON.stringify(fields),
+    nextPeriod: null,
+    createdAt: caller.now,
+    archivedAt: null,
+    version: 1,
+  };
+  return save(caller, null, row, { issued: [], unstored: [] });
+}
+
+export async function editTemplate(
+  db: Database,
+  caller: Caller,
+  id: string,
+  { version, archived, ...edits }: BodyOf<typeof templateApi.update>,
+): Promise<Outcome<TaskTemplate>> {
+  const { orgId, directory, now } = caller;
+  const was = await loadTemplate(db, orgId, id);
+  if ((version ?? was.version) !== was.version) throw changedMeanwhile();
+  const fields = { ...fieldsOf(was), ...edits };
+  checkChoices(caller, fields, fieldsOf(was));
+  const row = {
+    ...was,
+    assigneeId: fields.assigneeId,
+    definition: JSON.stringify(fields),
+    archivedAt: archived === false ? null : (was.archivedAt ?? (archived ? now : null)),
+    version: was.version + 1,
+  };
+  if (row.definition === was.definition && row.archivedAt === was.archivedAt) {
+    return { writes: [], answer: templateView(directory, was) };
+  }
+  const stored = await db
+    .selectFrom('tasks')
+    .select(['recurrence', 'periodStart', 'periodEnd'])
+    .where('templateId', '=', id)
+    .where('periodStart', '>=', shiftDay(dayOf(now, directory.organisation.timeZone), -62))
+    .orderBy('periodStart')
+    .execute();
+  // Periods that began before this edit belong to the old version, even if no sweep has seen them.
+  const unstored = roundsOwed(directory, was, now).rounds;
+  return save(caller, was, row, { issued: [...stored, ...unstored], unstored });
+}

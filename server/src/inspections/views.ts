@@ -1,0 +1,80 @@
+import { toIso } from '@safety/domain/common/time';
+import type { TemplateFields } from '@safety/domain/inspections/api';
+import { roundOf, stateAt } from '@safety/domain/inspections/model';
+import type { DuePeriod } from '@safety/domain/inspections/schedule';
+import type { Task, TaskTemplate } from '@safety/domain/inspections/views';
+import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
+
+import type { Row } from '../platform/db/tables';
+
+export type TemplateRow = Row<'taskTemplates'>;
+export type TaskRow = Row<'tasks'>;
+
+export function fieldsOf({ definition }: { definition: string }): TemplateFields {
+  return JSON.parse(definition);
+}
+
+export function templateView(directory: Directory, row: TemplateRow): TaskTemplate {
+  const fields = fieldsOf(row);
+  return {
+    id: row.id,
+    ...fields,
+    area: directory.areas.get(fields.areaId ?? '')?.name ?? fields.area,
+    departmentName: departmentName(directory, fields.departmentId),
+    assigneeName: memberName(directory, fields.assigneeId),
+    archived: row.archivedAt !== null,
+    nextPeriod: row.nextPeriod,
+    version: row.version,
+  };
+}
+
+export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePeriod): TaskRow {
+  const { departmentName: _, assigneeName: __, late: ___, ...round } = roundOf(template, period);
+  return {
+    ...round,
+    orgId,
+    checkPoints: JSON.stringify(round.checkPoints),
+    formerAssigneeIds: '[]',
+    dueAt: period.dueAt,
+    overdueAt: Date.parse(round.overdueAt),
+    completedAt: null,
+    completedById: null,
+    results: '[]',
+    run: null,
+  };
+}
+
+export function taskView(directory: Directory, row: TaskRow, now: number): Task {
+  const {
+    orgId: _,
+    completedById: __,
+    formerAssigneeIds: ___,
+    completedAt,
+    overdueAt,
+    ...copied
+  } = row;
+  return {
+    ...copied,
+    departmentName: departmentName(directory, row.departmentId),
+    assigneeName: memberName(directory, row.assigneeId),
+    checkPoints: JSON.parse(row.checkPoints),
+    dueAt: toIso(row.dueAt),
+    overdueAt: toIso(overdueAt),
+    state: stateAt({ done: completedAt !== null, overdueAt }, now),
+    late: completedAt !== null && completedAt >= overdueAt,
+    completedAt: toIso(completedAt),
+    results: JSON.parse(row.results),
+    run: row.run === null ? null : JSON.parse(row.run),
+  };
+}
+
+/** What every audit event about a round says it is about. */
+export function aboutTask(
+  task: TaskRow,
+): { entity: 'task'; entityId: string; subject: string } & Pick<
+  TaskRow,
+  'departmentId' | 'areaId'
+> {
+  const { id, title, periodStart, departmentId, areaId } = task;
+  return { entity: 'task', entityId: id, subject: `${title} ${periodStart}`, departmentId, areaId };
+}
