@@ -1,3 +1,4 @@
+import { paperFeature } from './records/paper/feature';
 import type { AddressInfo } from 'node:net';
 
 import type { Endpoint } from '@safety/domain/common/endpoint';
@@ -39,6 +40,7 @@ const FEATURES: ((services: Services) => Feature)[] = [
   chainFeature,
   liveViewFeature,
   escalationFeature,
+  paperFeature,
   recordsFeature,
 ];
 

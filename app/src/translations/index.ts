@@ -1,3 +1,5 @@
+import zhPaper from './zh/paper.json';
+import enPaper from './en/paper.json';
 import enAccounts from './en/accounts.json';
 import enAdmin from './en/admin.json';
 import enAudit from './en/audit.json';
@@ -39,6 +41,7 @@ const en = {
   hazards: enHazards,
   navigation: enNavigation,
   settings: enSettings,
+  paper: enPaper,
   live: enLive,
   devices: enDevices,
   inbox: enInbox,
@@ -57,6 +60,7 @@ const zh: typeof en = {
   hazards: zhHazards,
   navigation: zhNavigation,
   settings: zhSettings,
+  paper: zhPaper,
   live: zhLive,
   devices: zhDevices,
   inbox: zhInbox,

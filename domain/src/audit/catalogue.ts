@@ -1,3 +1,4 @@
+import { paperCatalogue } from './paper-events';
 import { userEvents } from '../accounts/events';
 import { chainCatalogue } from '../alerts/chain-events';
 import { deliveryCatalogue } from '../alerts/events';
@@ -21,6 +22,7 @@ const CATALOGUE = {
   department: departmentEvents,
   area: areaEvents,
   job_type: jobTypeEvents,
+  ...paperCatalogue,
   ...recordCatalogue,
   ...deviceCatalogue,
   ...inspectionCatalogue,

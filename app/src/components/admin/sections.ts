@@ -1,3 +1,7 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Cctv from 'lucide-react-native/icons/cctv';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import type { OrganisationStructure } from '@safety/domain/organisations/api';
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
@@ -9,7 +13,7 @@ import Network from 'lucide-react-native/icons/network';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 
-export const ADMIN_GROUPS = ['structure', 'organisation'] as const;
+export const ADMIN_GROUPS = ['structure', 'alerting', 'organisation'] as const;
 
 interface AdminSection {
   group: (typeof ADMIN_GROUPS)[number];
@@ -47,6 +51,15 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     icon: HardHat,
     summary: ({ jobTypes }) => inUse(jobTypes),
   },
+  { group: 'structure', href: '/labels', title: 'admin:links.labels', icon: QrCode },
+  { group: 'alerting', href: '/admin/chain', title: 'admin:links.chain', icon: ChevronsUp },
+  {
+    group: 'alerting',
+    href: '/admin/channels',
+    title: 'admin:links.channels',
+    icon: MessageSquare,
+  },
+  { group: 'alerting', href: '/devices', title: 'admin:links.devices', icon: Cctv },
   {
     group: 'organisation',
     href: '/admin/categories',

@@ -1,3 +1,6 @@
+import Cctv from 'lucide-react-native/icons/cctv';
+import { useWaitingAlarms } from '@/components/devices/use-waiting-alarms';
+import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
 import type { Verb } from '@safety/domain/accounts/access';
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { ParseKeys } from 'i18next';
@@ -25,7 +28,13 @@ export interface Destination {
 }
 
 const DESTINATIONS: readonly Destination[] = [
-  { name: 'tasks', icon: ClipboardCheck, verb: 'member', place: 'tab' },
+  {
+    name: 'tasks',
+    icon: ClipboardCheck,
+    verb: 'member',
+    place: 'tab',
+    useWaiting: useWaitingTasks,
+  },
   {
     name: 'hazards',
     icon: TriangleAlert,
@@ -34,6 +43,13 @@ const DESTINATIONS: readonly Destination[] = [
     useWaiting: () => useApi(hazardApi.counts).data?.waiting,
   },
   { name: 'report', icon: Plus, verb: 'hazard.report', place: 'action' },
+  {
+    name: 'devices',
+    icon: Cctv,
+    verb: 'records.read',
+    place: 'drawer',
+    useWaiting: useWaitingAlarms,
+  },
   { name: 'audit', icon: ScrollText, verb: 'records.read', place: 'drawer' },
   { name: 'admin', icon: Building, verb: 'organisation.manage', place: 'drawer' },
   { name: 'settings', icon: Settings, verb: 'member', place: 'drawer' },

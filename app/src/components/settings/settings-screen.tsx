@@ -1,3 +1,5 @@
+import { StandInSection } from '@/components/inbox/stand-in-section';
+import { WechatSection } from '@/components/channels/wechat-section';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
@@ -48,6 +50,8 @@ export function SettingsScreen(): ReactNode {
           onPress={() => setChangingPassword(true)}
         />
       </Section>
+      <WechatSection />
+      <StandInSection />
       <Section title={t('settings:display')}>
         <ChoiceRow
           testID="language"

@@ -1,3 +1,7 @@
+import { ChannelWarning } from '@/components/channels/channel-warning';
+import { OutboxBanner } from '@/components/outbox/outbox-banner';
+import { NotificationsWarning } from '@/components/inbox/notifications-warning';
+import { Bell } from '@/components/inbox/bell';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
@@ -8,11 +12,25 @@ import { useWide } from '@/hooks/use-wide';
 
 export const unstable_settings = { anchor: 'tasks' };
 
-/** `trailing` (the header's right end) and `banners` given here appear on every tab. */
+const BANNERS = (
+  <>
+    <OutboxBanner />
+    <NotificationsWarning />
+    <ChannelWarning />
+  </>
+);
+
 export default function TabsLayout(): ReactNode {
   const wide = useWide();
   return (
-    <ScreenSurroundings value={{ leading: wide ? null : <MenuButton />, aboveTabBar: !wide }}>
+    <ScreenSurroundings
+      value={{
+        leading: wide ? null : <MenuButton />,
+        trailing: <Bell />,
+        banners: BANNERS,
+        aboveTabBar: !wide,
+      }}
+    >
       <Tabs screenOptions={{ headerShown: false }} tabBar={() => (wide ? null : <TabBar />)} />
     </ScreenSurroundings>
   );

@@ -1,3 +1,8 @@
+import { HazardHistoryLink } from '@/components/audit/history-link';
+import { HazardPapers } from '@/components/paper/hazard-papers';
+import { AlertedCard } from '@/components/inbox/alerted-card';
+import { AlarmOrigin } from '@/components/devices/alarm-origin';
+import { RoundOrigin } from '@/components/inspections/round-origin';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,12 +35,17 @@ function Cards(props: DetailCardProps): ReactNode {
         <SummaryCard {...props} />
         <AttemptCards {...props} />
         <EvidenceCard {...props} />
+        <RoundOrigin hazard={props.hazard} />
+        <AlarmOrigin hazard={props.hazard} />
         <PlanCard {...props} />
       </View>
       <View className={wide ? 'flex-2 gap-3' : 'gap-3'}>
         <FactsCard {...props} />
         <MoveButtons {...props} kind="adjustments" />
+        <AlertedCard hazard={props.hazard} />
+        <HazardPapers hazard={props.hazard} />
         <TimelineCard {...props} />
+        <HazardHistoryLink hazard={props.hazard} />
       </View>
     </View>
   );

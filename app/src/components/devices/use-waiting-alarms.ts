@@ -1,0 +1,3 @@
+export function useWaitingAlarms(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useWaitingTasks(): number | undefined {
+  return undefined;
+}
