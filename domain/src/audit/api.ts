@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
-import { id, instant, pageOf, pageQuery, text } from '../common/fields';
+import { day, id, instant, pageOf, pageQuery, text } from '../common/fields';
 
 export const auditEvent = z.object({
   id: z.number(),
@@ -20,13 +20,30 @@ export const auditEvent = z.object({
 });
 export type AuditEvent = z.output<typeof auditEvent>;
 
+export const auditFilter = z.object({
+  /** Words that must all match: Chinese and digits anywhere, English from the start of a word. */
+  q: text(100).optional(),
+  entity: id.optional(),
+  entityId: id.optional(),
+  action: id.optional(),
+  actorId: id.optional(),
+  /** What they did, and what was done or assigned to them. */
+  personId: z.guid().lowercase().optional(),
+  /** Includes the departments beneath it. */
+  departmentId: id.optional(),
+  areaId: id.optional(),
+  from: day.optional(),
+  to: day.optional(),
+});
+export type AuditFilter = z.output<typeof auditFilter>;
+
 export const auditApi = {
   search: endpoint({
     method: 'GET',
     path: '/audit',
     summary: "Search the audit record within the caller's scope, newest first",
     access: 'records.read',
-    query: pageQuery.extend({ q: text(100).optional(), entityId: id.optional() }),
+    query: pageQuery.extend(auditFilter.shape),
     response: pageOf(auditEvent),
   }),
 };

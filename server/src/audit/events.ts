@@ -1,15 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { AuditEvent } from '@safety/domain/audit/api';
-import type { ActionOn, Entity } from '@safety/domain/audit/catalogue';
+import { type ActionOn, type Entity, phraseFor } from '@safety/domain/audit/catalogue';
 import { detailLines } from '@safety/domain/audit/details';
 import { LANGUAGES } from '@safety/domain/common/language';
 import { toIso } from '@safety/domain/common/time';
 
-import type { Database, Row } from '../platform/db/tables';
+import type { Database } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
-import { foldForSearch } from '../platform/search-text';
+import { searchable } from '../platform/search-text';
+import { termsOf } from './indexing';
+import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
 
 type Detail = Record<string, unknown>;
 
@@ -22,7 +24,10 @@ export interface NewEvent<E extends Entity> {
   /** Its department, whose heads may read the event. */
   departmentId?: string | null;
   areaId?: string | null;
-  /** Names and words for people, beside ids and hashes for programs. Never a secret. */
+  /**
+   * Names and words for people, beside ids and hashes for programs. Never a secret. A person's id
+   * puts the event in their history, and `evidence` lists the hashes of files that it seals.
+   */
   detail?: Detail;
 }
 
@@ -33,10 +38,7 @@ export function system(orgId: string, now: number): Author {
 
 export function auditEvent<E extends Entity>(author: Author, event: NewEvent<E>): Write {
   const detail = { ...event.detail, agency: author.agencyName ?? event.detail?.agency };
-  const words = LANGUAGES.flatMap((language) => detailLines(detail, language)).map(
-    ({ value }) => value,
-  );
-  return insert('auditEvents', {
+  const row = {
     orgId: author.orgId,
     entity: event.entity,
     entityId: event.entityId,
@@ -45,10 +47,17 @@ export function auditEvent<E extends Entity>(author: Author, event: NewEvent<E>)
     actorName: author.name,
     subject: event.subject,
     departmentId: event.departmentId ?? null,
+    areaId: event.areaId ?? null,
     at: author.now,
     detail: JSON.stringify(detail),
-    searchText: foldForSearch([...new Set([event.subject, author.name, ...words])].join('\n')),
-  });
+  };
+  // Whatever a reader of either language sees in the event finds it.
+  const words = LANGUAGES.flatMap((language) => [
+    phraseFor(event)[language],
+    ...detailLines(detail, language).map(({ value }) => value),
+  ]);
+  const searchText = searchable([...new Set([event.subject, author.name, ...words])].join('\n'));
+  return insert('auditEvents', { ...row, searchText, terms: termsOf(row, searchText) });
 }
 
 /** The detail of an edit: only the values that differ. Null when none do. */
@@ -62,7 +71,7 @@ export function changesBetween(was: Detail, is: Detail): { before: Detail; after
   return { before: pick(was), after: pick(is) };
 }
 
-export function eventView(row: Row<'auditEvents'>): AuditEvent {
+export function eventView(row: StoredEvent): AuditEvent {
   return {
     id: row.id,
     entity: row.entity,
@@ -86,7 +95,7 @@ export async function historyOf(
 ): Promise<AuditEvent[]> {
   const rows = await db
     .selectFrom('auditEvents')
-    .selectAll()
+    .select(EVENT_COLUMNS)
     .where((eb) => eb.and({ entityId, entity, orgId }))
     .orderBy('id')
     .execute();

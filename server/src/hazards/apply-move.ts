@@ -67,7 +67,8 @@ export function applyMove(
         subject: subjectOf(is),
         departmentId,
         areaId,
-        detail: { ...effect.detail, ...changes },
+        // The id keeps every step in the assignee's own history, a rejection too.
+        detail: { ...effect.detail, ...changes, assigneeId: is.assigneeId },
       }),
       ...(isOpen(is.state) ? [] : [withdrawReminders(orgId, id)]),
       ...(effect.alert ? hazardAlerts(directory, mover, is, effect.alert) : []),

@@ -17,7 +17,7 @@ import { decide, respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { applyMove, checkTurn } from './apply-move';
 import { EFFECTS, type MoveInput } from './effects';
-import { countHazards, filteredHazards, loadHazard } from './queries';
+import { countHazards, loadHazard, newestHazards } from './queries';
 import { reportHazard } from './report';
 import { factsOf, hazardDetail, hazardViewer } from './views';
 
@@ -47,12 +47,8 @@ export function hazardsFeature(services: Services): Feature {
         reportHazard(services, caller, body, { source: 'report', sourceId: null }),
       ),
       respond(hazardApi.list, async ({ caller, query, now }) => {
-        const rows = await filteredHazards(db, caller, query)
-          .selectAll()
-          .where('ordinal', '<', numberBelow(query.cursor))
-          .orderBy('ordinal', 'desc')
-          .limit(query.limit + 1)
-          .execute();
+        const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
+        const rows = await newestHazards(db, caller, query, page);
         const view = hazardViewer(caller.directory, now);
         return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
       }),

@@ -13,14 +13,15 @@ import {
 } from 'kysely';
 
 import { subjectsAlertedTo } from '../alerts/queue';
-import { contains } from '../platform/db/dialect';
+import { candidateIds, mentioning } from '../audit/search';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { searchWords } from '../platform/search-text';
 import type { HazardRow } from './views';
 
 type Condition = Expression<SqlBool>;
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', object>;
+
+const MOST_CANDIDATES = 4000;
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
@@ -77,6 +78,18 @@ function pastDeadline({ directory, now }: Caller): Condition {
   return eb('deadline', '<', dayOf(now, directory.organisation.timeZone));
 }
 
+/** A hazard is found by any one step of its history, each of which carries its number and title. */
+function historyMentions(db: Database, q: string): Condition {
+  const step = db
+    .selectFrom('auditEvents as step')
+    .select('step.id')
+    .where(sql<SqlBool>`step."entityId" = hazards.id and step.entity = 'hazard'`)
+    .where(mentioning(q))
+    .limit(1);
+  // Written with `exists`, PostgreSQL may choose to read every event.
+  return sql`${step} is not null`;
+}
+
 export function filteredHazards(db: Database, caller: Caller, filter: HazardFilter): HazardQuery {
   const { state, level, departmentId, areaId, mine, waiting, overdue, from, to } = filter;
   const { userId, directory } = caller;
@@ -92,12 +105,46 @@ export function filteredHazards(db: Database, caller: Caller, filter: HazardFilt
     overdue && pastDeadline(caller),
     from && eb('createdAt', '>=', instantOn(from, timeZone)),
     to && eb('createdAt', '<', endOfDay(to, timeZone)),
-    ...searchWords(filter.q).map((word) => contains('searchText', word)),
+    filter.q && historyMentions(db, filter.q),
   ];
   return conditions.reduce<HazardQuery>(
     (query, condition) => (condition ? query.where(condition) : query),
     visibleHazards(db, caller),
   );
+}
+
+/** The matching hazards whose ordinal is below `below`, newest first. */
+export async function newestHazards(
+  db: Database,
+  caller: Caller,
+  filter: HazardFilter,
+  { below, limit }: { below: number; limit: number },
+): Promise<HazardRow[]> {
+  let hazards = filteredHazards(db, caller, filter);
+  // The index names the few hazards that a rare word is in. A common word soon fills a page.
+  const steps = filter.q
+    ? await candidateIds(db, caller.orgId, { q: filter.q, entity: 'hazard' }, MOST_CANDIDATES)
+    : null;
+  if (steps?.length === 0) return [];
+  if (steps) {
+    const owners = await db
+      .selectFrom('auditEvents')
+      .select('entityId')
+      .distinct()
+      .where('id', 'in', steps)
+      .execute();
+    hazards = hazards.where(
+      'id',
+      'in',
+      owners.map(({ entityId }) => entityId),
+    );
+  }
+  return hazards
+    .selectAll()
+    .where('ordinal', '<', below)
+    .orderBy('ordinal', 'desc')
+    .limit(limit)
+    .execute();
 }
 
 export function countHazards(

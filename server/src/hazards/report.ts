@@ -6,7 +6,6 @@ import type { NewHazard } from '@safety/domain/hazards/api';
 import { defaultDeadline, hazardNumber, type HazardSource } from '@safety/domain/hazards/model';
 import { departmentNeeded } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
-import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
@@ -15,7 +14,6 @@ import { attachMedia } from '../evidence/attach';
 import { chosen } from '../organisations/choices';
 import { insert, type NumberedOutcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
-import { foldForSearch } from '../platform/search-text';
 import type { Platform } from '../platform/services';
 import { hazardAlerts, nextReview } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
@@ -74,7 +72,6 @@ export async function reportHazard(
   const today = dayOf(now, timeZone);
   const year = Number(today.slice(0, 4));
   const deadline = defaultDeadline(level, today);
-  const words = [title, description, place.area, name, ...Object.values(categoryName(category))];
 
   return {
     counter: { name: `hazard:${orgId}:${year}` },
@@ -114,7 +111,6 @@ export async function reportHazard(
         lastAction: 'report',
         lastActorName: name,
         version: 1,
-        searchText: foldForSearch([number, ...words].join('\n')),
       };
       row.reviewAt = nextReview(directory, row, now);
       const department = departmentName(directory, place.departmentId);

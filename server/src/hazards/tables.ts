@@ -44,7 +44,6 @@ declare module '../platform/db/tables' {
       lastActorName: string;
       /** Counts people's moves. The sweep leaves it alone, so it never overtakes anyone. */
       version: number;
-      searchText: string;
     };
     rectifications: {
       id: string;

@@ -1,3 +1,4 @@
+import { makeAppendOnly } from '../append-only';
 import { createTable, type Schema } from '../schema-builder';
 
 export async function up(db: Schema): Promise<void> {
@@ -21,4 +22,5 @@ export async function up(db: Schema): Promise<void> {
     unique: [['sha256', 'orgId']],
     indexes: [['ownerId']],
   });
+  await makeAppendOnly(db, 'evidence');
 }

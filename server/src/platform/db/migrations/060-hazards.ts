@@ -38,7 +38,6 @@ export async function up(db: Schema): Promise<void> {
       lastAction: 'text',
       lastActorName: 'text',
       version: 'bigint',
-      searchText: 'text',
     },
     unique: [['orgId', 'ordinal']],
     indexes: [

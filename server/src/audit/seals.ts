@@ -1,0 +1,155 @@
+import { unlessOvertaken } from '../platform/db/committer';
+import { contains } from '../platform/db/dialect';
+import type { Database } from '../platform/db/tables';
+import { insert, remove } from '../platform/db/writes';
+import type { Worker } from '../platform/jobs/workers';
+import type { Platform } from '../platform/services';
+import {
+  BEFORE_FIRST_SEAL,
+  checkpointOf,
+  digestOf,
+  entriesOf,
+  type Entry,
+  type EventProof,
+  nextSeal,
+  type Seal,
+} from './chain';
+import { loadSigningKey, sha256, type SigningKey } from './signing';
+import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
+
+const SEAL_EVERY_MS = 500;
+const EVENTS_PER_SEAL = 500;
+/** For an event that vanished before it was sealed, so that the gap itself is on record. */
+const DIGEST_OF_NOTHING = sha256('');
+
+const keys = new WeakMap<Platform['settings'], Promise<SigningKey>>();
+
+export function signingKey({ settings }: Platform): Promise<SigningKey> {
+  const key = keys.get(settings) ?? loadSigningKey(settings.DATA_DIR);
+  keys.set(settings, key);
+  key.catch(() => keys.delete(settings));
+  return key;
+}
+
+export function latestSeal(db: Database, orgId: string): Promise<Seal | undefined> {
+  return db
+    .selectFrom('auditSeals')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function sealNumbered(
+  db: Database,
+  orgId: string,
+  number: number,
+): Promise<Seal | undefined> {
+  return db
+    .selectFrom('auditSeals')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, number }))
+    .executeTakeFirst();
+}
+
+export function sealHolding(
+  db: Database,
+  orgId: string,
+  eventId: number,
+): Promise<Seal | undefined> {
+  return db
+    .selectFrom('auditSeals')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('lastEventId', '>=', eventId)
+    .where(contains('entries', `[${eventId},`))
+    .orderBy('lastEventId')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export async function eventsById(
+  db: Database,
+  ids: readonly number[],
+): Promise<Map<number, StoredEvent>> {
+  const events = await db
+    .selectFrom('auditEvents')
+    .select(EVENT_COLUMNS)
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(events.map((event) => [event.id, event]));
+}
+
+/** Adds one seal, and says whether another should be tried at once. */
+async function sealOnce(platform: Platform, orgId: string): Promise<boolean> {
+  const { db, clock, commit } = platform;
+  // The head is read before the queue. If another process then seals the same events, it takes
+  // the next number first, and this seal is refused.
+  const head = (await latestSeal(db, orgId)) ?? BEFORE_FIRST_SEAL;
+  const queued = await db
+    .selectFrom('unsealedEvents')
+    .select('eventId')
+    .where('orgId', '=', orgId)
+    .orderBy('eventId')
+    .limit(EVENTS_PER_SEAL)
+    .execute();
+  if (queued.length === 0) return false;
+  const ids = queued.map(({ eventId }) => eventId);
+  const events = await eventsById(db, ids);
+  const entries = ids.map((id): Entry => {
+    const event = events.get(id);
+    return [id, event ? digestOf(event) : DIGEST_OF_NOTHING];
+  });
+  const seal = nextSeal(await signingKey(platform), head, { orgId, sealedAt: clock() }, entries);
+  let stored = false;
+  const writes = [remove('unsealedEvents', { orgId, eventId: ids }), insert('auditSeals', seal)];
+  await unlessOvertaken(commit(writes).then(() => (stored = true)));
+  return !stored || ids.length === EVENTS_PER_SEAL;
+}
+
+/** Resolves once every event that was committed before the call is in a seal. */
+export async function sealPending(platform: Platform, orgId: string): Promise<void> {
+  while (await sealOnce(platform, orgId));
+}
+
+/** Runs on a timer, not on each commit, so that a busy half second costs one seal. */
+export function sealer(platform: Platform): Worker {
+  return {
+    name: 'sealer',
+    everyMs: SEAL_EVERY_MS,
+    async run() {
+      const waiting = await platform.db
+        .selectFrom('unsealedEvents')
+        .select('orgId')
+        .distinct()
+        .execute();
+      await Promise.all(waiting.map(({ orgId }) => sealPending(platform, orgId)));
+    },
+  };
+}
+
+/** Proofs for events, in their order. One that is in no seal has none, and is left out. */
+export async function proveEvents(
+  platform: Platform,
+  orgId: string,
+  ids: readonly number[],
+): Promise<EventProof[]> {
+  const { db } = platform;
+  await sealPending(platform, orgId);
+  const { publicKey } = await signingKey(platform);
+  const proofs = [];
+  for (const id of ids) {
+    const event = (await eventsById(db, [id])).get(id);
+    const seal = await sealHolding(db, orgId, id);
+    if (!event || !seal) continue;
+    const previous = (await sealNumbered(db, orgId, seal.number - 1)) ?? BEFORE_FIRST_SEAL;
+    proofs.push({
+      event,
+      previousHash: previous.hash,
+      digests: entriesOf(seal).map(([, digest]) => digest),
+      checkpoint: checkpointOf(seal, publicKey),
+    });
+  }
+  return proofs;
+}

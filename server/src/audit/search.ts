@@ -1,0 +1,143 @@
+import { type Expression, expressionBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+
+import { contains } from '../platform/db/dialect';
+import type { Database, Tables } from '../platform/db/tables';
+import { idsWithTerms, type TermQuery } from '../platform/db/term-index';
+import { patternTerms, searchPatterns, tagTerm } from '../platform/search-text';
+import { spanTags, TAGS } from './indexing';
+import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
+
+/** Everything given must hold. */
+export interface Criteria {
+  q?: string;
+  entity?: string;
+  entityId?: string;
+  action?: string;
+  actorId?: string;
+  /** They did it, or it was done or assigned to them. */
+  personId?: string;
+  departmentIds?: readonly string[];
+  areaId?: string;
+  /** From the first instant up to the second. */
+  during?: [number, number];
+}
+
+const RECHECKED_AT_ONCE = 400;
+
+const eb = expressionBuilder<Tables, 'auditEvents'>();
+
+export function mentioning(q: string | undefined): Expression<SqlBool> {
+  return eb.and(searchPatterns(q).map((pattern) => contains('searchText', pattern)));
+}
+
+/** The definition of a match. The index only proposes rows to try it on. */
+function matching(
+  db: Database,
+  orgId: string,
+  criteria: Criteria,
+): SelectQueryBuilder<Tables, 'auditEvents', StoredEvent> {
+  const { q, entity, entityId, action, actorId, personId, departmentIds, areaId, during } =
+    criteria;
+  const conditions = [
+    eb.and({ orgId, entity, entityId, action, actorId, areaId }),
+    personId &&
+      eb.or([
+        eb('actorId', '=', personId),
+        eb.and({ entity: 'user', entityId: personId }),
+        contains('detail', `"${personId}"`),
+      ]),
+    departmentIds && eb('departmentId', 'in', departmentIds),
+    during && eb('at', '>=', during[0]).and('at', '<', during[1]),
+    mentioning(q),
+  ];
+  return db
+    .selectFrom('auditEvents')
+    .select(EVENT_COLUMNS)
+    .where(eb.and(conditions.flatMap((condition) => condition || [])));
+}
+
+function termsFor(orgId: string, criteria: Criteria): TermQuery {
+  const { q, entity, action, actorId, personId, departmentIds, areaId, during } = criteria;
+  const tags = [
+    entity && TAGS.entity(entity),
+    action && TAGS.action(action),
+    actorId && TAGS.actor(actorId),
+    personId && TAGS.involving(personId),
+    areaId && TAGS.area(areaId),
+  ].flatMap((tag) => tag || []);
+  const groups = [departmentIds?.map(TAGS.department), during && spanTags(...during)];
+  const termOf = (tag: string): number => tagTerm(orgId, tag);
+  return {
+    all: [...patternTerms(orgId, searchPatterns(q)), ...tags.map(termOf)],
+    anyOf: groups.flatMap((group) => (group ? [group.map(termOf)] : [])),
+  };
+}
+
+async function* candidates(
+  db: Database,
+  orgId: string,
+  terms: TermQuery,
+  below: number,
+): AsyncGenerator<number[]> {
+  const end = (order: 'asc' | 'desc'): Expression<number | null> =>
+    db
+      .selectFrom('auditEvents')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .orderBy('id', order)
+      .limit(1)
+      .$asScalar();
+  const { first, last } = await db
+    .selectNoFrom([eb.parens(end('asc')).as('first'), eb.parens(end('desc')).as('last')])
+    .executeTakeFirstOrThrow();
+  if (first === null || last === null) return;
+  yield* idsWithTerms(db, 'auditEvents', terms, [first, Math.min(last, below - 1)]);
+}
+
+/** The ids of all events that could match, or null if there are more than `most`. */
+export async function candidateIds(
+  db: Database,
+  orgId: string,
+  criteria: Criteria & { entity: string },
+  most: number,
+): Promise<number[] | null> {
+  const ids = [];
+  for await (const batch of candidates(db, orgId, termsFor(orgId, criteria), Infinity)) {
+    if (ids.push(...batch) > most) return null;
+  }
+  return ids;
+}
+
+/** The newest matching events whose id is below `below`. The caller has narrowed the scope. */
+export async function findEvents(
+  db: Database,
+  orgId: string,
+  criteria: Criteria,
+  { below, limit }: { below: number; limit: number },
+): Promise<StoredEvent[]> {
+  const terms = termsFor(orgId, criteria);
+  if (terms.anyOf.some((group) => group.length === 0)) return [];
+  const newest = matching(db, orgId, criteria).orderBy('id', 'desc');
+  if (criteria.entityId || terms.all.length + terms.anyOf.length === 0) {
+    return newest.where('id', '<', below).limit(limit).execute();
+  }
+
+  const found: StoredEvent[] = [];
+  const waiting: number[] = [];
+  async function recheck(count: number): Promise<void> {
+    const ids = waiting.splice(0, count);
+    found.push(...(await newest.where('id', 'in', ids).execute()));
+  }
+  // Nearly every candidate matches, so the first try takes only as many as are wanted.
+  let wanted = limit;
+  for await (const batch of candidates(db, orgId, terms, below)) {
+    waiting.push(...batch);
+    while (waiting.length >= wanted) {
+      await recheck(wanted);
+      if (found.length >= limit) return found.slice(0, limit);
+      wanted = Math.min(2 * wanted, Math.max(limit, RECHECKED_AT_ONCE));
+    }
+  }
+  if (waiting.length > 0) await recheck(waiting.length);
+  return found.slice(0, limit);
+}

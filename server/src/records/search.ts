@@ -1,0 +1,44 @@
+import { scopeOf } from '@safety/domain/accounts/access';
+import type { AuditFilter } from '@safety/domain/audit/api';
+import { endOfDay, instantOn } from '@safety/domain/common/time';
+import { branchOf } from '@safety/domain/organisations/directory';
+
+import { findEvents } from '../audit/search';
+import type { StoredEvent } from '../audit/stored-event';
+import type { Database } from '../platform/db/tables';
+import type { Caller } from '../platform/http/caller';
+
+// Round numbers of hours, so that an open end of a range costs the index only a few terms.
+const EARLIEST = 0;
+const LATEST = 8 ** 7 * 3_600_000;
+
+/** The chosen department and those beneath it, within the caller's scope. Undefined means all. */
+export function departmentsInView(
+  caller: Caller,
+  departmentId: string | undefined,
+): readonly string[] | undefined {
+  const scope = scopeOf(caller);
+  if (!departmentId) return scope === 'all' ? undefined : scope;
+  const branch = branchOf(caller.directory, departmentId);
+  return scope === 'all' ? branch : branch.filter((id) => scope.includes(id));
+}
+
+/** The newest events that the caller may read, with ids below `page.below`. */
+export function searchRecord(
+  db: Database,
+  caller: Caller,
+  { departmentId, from, to, ...filter }: AuditFilter,
+  page: { below: number; limit: number },
+): Promise<StoredEvent[]> {
+  const { timeZone } = caller.directory.organisation;
+  const during: [number, number] = [
+    from ? instantOn(from, timeZone) : EARLIEST,
+    to ? endOfDay(to, timeZone) : LATEST,
+  ];
+  const criteria = {
+    ...filter,
+    departmentIds: departmentsInView(caller, departmentId),
+    during: from || to ? during : undefined,
+  };
+  return findEvents(db, caller.orgId, criteria, page);
+}
