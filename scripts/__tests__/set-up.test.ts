@@ -34,7 +34,8 @@ test('a change to source causes a build, and a change to tests or output does no
 test('packages are installed again only when one is absent or at another version', () => {
   const { root, write } = scratch();
   const lock = (version: string) => ({ 'node_modules/a': { version } });
-  write('package-lock.json', { packages: { ...lock('2'), 'node_modules/b': { optional: true } } });
+  const leftOut = { 'node_modules/b': { optional: true }, 'node_modules/c': { extraneous: true } };
+  write('package-lock.json', { packages: { ...lock('2'), ...leftOut } });
   expect(isInstalled(root)).toBe(false);
   write('node_modules/.package-lock.json', { packages: lock('1') });
   expect(isInstalled(root)).toBe(false);
