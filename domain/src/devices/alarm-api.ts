@@ -40,7 +40,7 @@ export const alarmApi = {
   file: endpoint({
     method: 'GET',
     path: '/alarms/:id/media/:evidenceId',
-    summary: 'The still of an alarm, also for anyone who may see its hazard',
+    summary: 'The still that an alarm kept',
     access: 'member',
     query: hazardApi.file.query,
     produces: 'image/jpeg',
@@ -68,5 +68,13 @@ export const alarmApi = {
     summary: 'The alarm that a hazard came from',
     access: 'member',
     response: alarmWithStill.extend({ canOpen: z.boolean() }),
+  }),
+  fileOfHazard: endpoint({
+    method: 'GET',
+    path: '/hazards/:id/alarm/media/:evidenceId',
+    summary: 'The still of the alarm that a hazard came from',
+    access: 'member',
+    query: hazardApi.file.query,
+    produces: 'image/jpeg',
   }),
 };

@@ -43,6 +43,8 @@ export interface Gauge {
   at: number;
   /** Since when readings have been past each limit that they are past now. */
   pastSince: Record<string, number>;
+  /** A threshold has been crossed, and readings have not been back to normal since. */
+  tripped: boolean;
 }
 
 export interface Judgement {

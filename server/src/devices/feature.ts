@@ -1,8 +1,44 @@
+import { z } from 'zod';
+
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
+import { readSettings } from '../platform/settings';
+import { alarmRoutes } from './alarms/routes';
+import { alarmWatch } from './alarms/watch';
+import { feedRoutes } from './feed/http';
+import { createIntake } from './feed/intake';
+import type { Broker } from './feed/mqtt';
 import { thinning } from './readings';
 import { deviceRoutes } from './routes';
 
+const mqttSettings = z.object({
+  MQTT_PORT: z.coerce.number().int().min(0).max(65535).optional(),
+  MQTT_HOST: z.string().optional(),
+});
+
 export function devicesFeature(services: Services): Feature {
-  return { routes: deviceRoutes(services, () => null), workers: [thinning(services.db)] };
+  const { MQTT_PORT, MQTT_HOST = services.settings.HOST } = readSettings(
+    mqttSettings,
+    services.env,
+  );
+  const startedAt = services.clock();
+  const intake = createIntake(services, startedAt);
+  let broker: Broker | undefined;
+  return {
+    routes: [
+      ...deviceRoutes(services, () => broker?.port ?? null),
+      ...feedRoutes(services, intake),
+      ...alarmRoutes(services),
+    ],
+    workers: [alarmWatch(services, startedAt), thinning(services.db)],
+    async start() {
+      if (MQTT_PORT === undefined) return;
+      const { startBroker } = await import('./feed/mqtt');
+      broker = await startBroker(services, intake, { host: MQTT_HOST, port: MQTT_PORT });
+    },
+    async stop() {
+      await broker?.close();
+      await intake.idle();
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import { pathTo } from '@safety/domain/common/endpoint';
+import { type Endpoint, pathTo } from '@safety/domain/common/endpoint';
 import { toIso } from '@safety/domain/common/time';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import type { Alarm, AlarmDetail } from '@safety/domain/devices/views';
@@ -41,9 +41,15 @@ export function alarmView(row: AlarmRow): Alarm {
   };
 }
 
-export async function stillOf(db: Database, { orgId, id }: AlarmRow): Promise<Evidence | null> {
-  const [still] = await evidenceOf(db, orgId, id);
-  return still ? evidenceView(still, pathTo(alarmApi.file, { id, evidenceId: still.id })) : null;
+/** `route` and its `id` say through what the caller reaches the file. */
+export async function stillOf(
+  db: Database,
+  alarm: AlarmRow,
+  route: Endpoint,
+  id: string,
+): Promise<Evidence | null> {
+  const [still] = await evidenceOf(db, alarm.orgId, alarm.id);
+  return still ? evidenceView(still, pathTo(route, { id, evidenceId: still.id })) : null;
 }
 
 export async function alarmDetail(
@@ -62,7 +68,7 @@ export async function alarmDetail(
     .executeTakeFirst();
   return {
     ...alarmView(row),
-    still: await stillOf(db, row),
+    still: await stillOf(db, row, alarmApi.file, row.id),
     canOpenDevice: devices.some(({ id }) => id === row.deviceId),
     cameraId: devices.find(({ id }) => id === camera?.id)?.id ?? null,
     hazardNumber: hazard?.number ?? null,

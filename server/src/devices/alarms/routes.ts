@@ -1,0 +1,113 @@
+import { found } from '@safety/domain/common/refusal';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { alreadyAcknowledged } from '@safety/domain/devices/refusals';
+import type { NewHazard } from '@safety/domain/hazards/api';
+import type { Hazard } from '@safety/domain/hazards/views';
+
+import { sendEvidence } from '../../evidence/serve';
+import { loadHazard } from '../../hazards/queries';
+import { reportHazard } from '../../hazards/report';
+import type { Services } from '../../organisations/directories';
+import type { Database } from '../../platform/db/tables';
+import { type Decision, mapDecision, updateAll } from '../../platform/db/writes';
+import type { Caller } from '../../platform/http/caller';
+import { numberBelow, pageFrom } from '../../platform/http/paging';
+import { decide, respond, type Route } from '../../platform/http/routes';
+import type { AlarmRow } from '../tables';
+import { acknowledgeAlarm, alarmEvent } from './lifecycle';
+import { findAlarm, loadAlarm, visibleAlarms } from './queries';
+import { alarmDetail, alarmView, stillOf } from './views';
+
+/** A second report is taken too: it may have waited offline, and nobody's evidence is dropped. */
+async function reportFromAlarm(
+  services: Services,
+  caller: Caller,
+  alarmId: string,
+  report: NewHazard,
+): Promise<Decision<Hazard>> {
+  const alarm = await loadAlarm(services.db, caller, alarmId);
+  const origin = { source: 'alarm', sourceId: alarm.id } as const;
+  const isUndecided = alarm.outcome === null || alarm.outcome === 'checking';
+  return mapDecision(
+    await reportHazard(services, caller, report, origin),
+    ({ writes, answer }) => ({
+      writes: [
+        ...writes,
+        ...(isUndecided ? acknowledgeAlarm(caller, alarm, 'hazard', '').writes : []),
+        updateAll('alarms', { id: alarm.id, hazardId: null }, { hazardId: answer.id }),
+        alarmEvent(caller, alarm, 'report', { linkedHazard: answer.number, hazardId: answer.id }),
+      ],
+      answer,
+    }),
+  );
+}
+
+/** Whoever may see a hazard may see the alarm behind it. */
+async function alarmBehind(db: Database, caller: Caller, hazardId: string): Promise<AlarmRow> {
+  const { orgId, sourceId } = await loadHazard(db, caller, hazardId);
+  const alarms = db.selectFrom('alarms').selectAll().where('orgId', '=', orgId);
+  return found(await alarms.where('id', '=', sourceId ?? '').executeTakeFirst());
+}
+
+export function alarmRoutes(services: Services): Route[] {
+  const { db } = services;
+  return [
+    respond(alarmApi.list, async ({ caller, query }) => {
+      const rows = await visibleAlarms(db, caller, query)
+        .selectAll()
+        .where('ordinal', '<', numberBelow(query.cursor))
+        .orderBy('ordinal', 'desc')
+        .limit(query.limit + 1)
+        .execute();
+      return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, alarmView);
+    }),
+    respond(alarmApi.counts, ({ caller }) =>
+      visibleAlarms(db, caller, { waiting: true })
+        .select((eb) => eb.fn.countAll<number>().as('waiting'))
+        .executeTakeFirstOrThrow(),
+    ),
+    respond(alarmApi.get, async ({ caller, params }) =>
+      alarmDetail(db, caller, await loadAlarm(db, caller, params.id)),
+    ),
+    respond(alarmApi.file, async ({ caller, params, query, reply }) => {
+      const { id, orgId } = await loadAlarm(db, caller, params.id);
+      return sendEvidence(
+        services,
+        reply,
+        { orgId, ownerId: id, id: params.evidenceId },
+        query.size,
+      );
+    }),
+    decide(alarmApi.acknowledge, async ({ caller, params, body: { outcome, note } }) => {
+      const alarm = await loadAlarm(db, caller, params.id);
+      // "Someone is checking" is the one outcome that a later one may replace.
+      if (alarm.outcome !== null && (alarm.outcome !== 'checking' || outcome === 'checking')) {
+        throw alreadyAcknowledged(alarm.acknowledgedByName ?? '');
+      }
+      const { writes, answer } = acknowledgeAlarm(caller, alarm, outcome, note);
+      const event = alarmEvent(caller, alarm, 'acknowledge', { alarmOutcome: outcome, note });
+      return { writes: [...writes, event], answer: alarmView(answer) };
+    }),
+    decide(alarmApi.reportHazard, ({ caller, params, body }) =>
+      reportFromAlarm(services, caller, params.id, body),
+    ),
+    respond(alarmApi.ofHazard, async ({ caller, params }) => {
+      const alarm = await alarmBehind(db, caller, params.id);
+      const still = await stillOf(db, alarm, alarmApi.fileOfHazard, params.id);
+      return {
+        ...alarmView(alarm),
+        still,
+        canOpen: Boolean(await findAlarm(db, caller, alarm.id)),
+      };
+    }),
+    respond(alarmApi.fileOfHazard, async ({ caller, params, query, reply }) => {
+      const { id, orgId } = await alarmBehind(db, caller, params.id);
+      return sendEvidence(
+        services,
+        reply,
+        { orgId, ownerId: id, id: params.evidenceId },
+        query.size,
+      );
+    }),
+  ];
+}

@@ -1,0 +1,128 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { nextEscalation, rungsOf } from '@safety/domain/alerts/escalation';
+import { SECOND } from '@safety/domain/common/time';
+import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presence';
+import type { Directory } from '@safety/domain/organisations/directory';
+
+import { system } from '../../audit/events';
+import type { Services } from '../../organisations/directories';
+import { unlessOvertaken } from '../../platform/db/committer';
+import type { Database } from '../../platform/db/tables';
+import { update, type Write } from '../../platform/db/writes';
+import type { Worker } from '../../platform/jobs/workers';
+import { hasGoneQuiet } from '../feed/messages';
+import type { AlarmRow, DeviceRow } from '../tables';
+import { announce, clearAlarm, raiseAlarm } from './lifecycle';
+import { activeAlarms } from './queries';
+
+const DEVICES_AT_A_TIME = 100;
+
+interface Review {
+  directory: Directory;
+  device: DeviceRow;
+  now: number;
+  startedAt: number;
+}
+
+/** Devices with an active alarm, and those that have fallen silent. */
+async function devicesToReview(db: Database, now: number): Promise<string[]> {
+  const limit = now - OFFLINE_AFTER;
+  const rows = await db
+    .selectFrom('devices')
+    .select('id')
+    .where('retiredAt', 'is', null)
+    .where((eb) => eb('sensorSeenAt', '<=', limit).or('cameraSeenAt', '<=', limit))
+    .union(db.selectFrom('alarms').select('deviceId as id').where('clearedAt', 'is', null))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): Write[] {
+  const { id, escalationLevel, escalatedAt } = alarm;
+  const ladder = rungsOf(directory, now);
+  const neglect = { level: escalationLevel, escalatedAt, waitingSince: alertedAt };
+  const next = nextEscalation({ ...neglect, overdueFrom: null }, ladder);
+  if (!next || next.at > now) return [];
+  const firstStep = escalationLevel === 0 ? ladder[0].userIds : [];
+  const parties = { chain: [...firstStep, ...next.rung.userIds] };
+  return [
+    update(
+      'alarms',
+      { id, escalatedAt, waiting: 1, clearedAt: null },
+      { escalationLevel: next.level, escalatedAt: now },
+    ),
+    ...(next.isReminder
+      ? announce(directory, alarm, 'remind', now, { event: 'reminder', parties })
+      : announce(directory, alarm, 'escalate', now, { event: 'escalated', parties })),
+  ];
+}
+
+function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
+  const { directory, device, now, startedAt } = review;
+  const author = system(alarm.orgId, now);
+  if (hasGoneQuiet(alarm, startedAt, now)) return clearAlarm(author, alarm, 'quiet');
+  if (alarm.source === 'silence' && isBack(device, alarm.type, now)) {
+    return clearAlarm(author, alarm, 'returned');
+  }
+  if (alarm.acknowledgedAt !== null || inMaintenance(device, now)) return [];
+  if (alarm.alertedAt !== null) return climb(review, alarm, alarm.alertedAt);
+  const told = { alertedAt: now, waiting: 1 } as const;
+  return [
+    update(
+      'alarms',
+      { id: alarm.id, alertedAt: null, acknowledgedAt: null, clearedAt: null },
+      told,
+    ),
+    ...announce(directory, { ...alarm, ...told }, 'announce', now),
+  ];
+}
+
+function reviewSilence(review: Review, active: AlarmRow[]): Write[] {
+  const { directory, device, now, startedAt } = review;
+  const { id, version, sensorSeenAt, cameraSeenAt, watchedFrom } = device;
+  const type = silenceOf(device, now);
+  const excusedUntil = Math.max(startedAt + OFFLINE_AFTER, watchedFrom);
+  if (!type || now < excusedUntil || inMaintenance(device, now)) return [];
+  if (active.some((alarm) => alarm.type === type)) return [];
+  const signal = { type, source: 'silence', severity: 'warning', value: null, unit: null } as const;
+  // Loses its race if the part has been heard from since it was read.
+  const asRead = type === 'offline' ? { sensorSeenAt, cameraSeenAt } : { cameraSeenAt };
+  return [
+    update('devices', { id, version, ...asRead }, { watchedFrom }),
+    ...raiseAlarm(directory, device, signal, now),
+  ];
+}
+
+/** Raises, clears and escalates whatever only the passing of time decides. */
+export function alarmWatch(services: Services, startedAt: number): Worker {
+  const { db, commit, directoryOf } = services;
+
+  async function reviewDevices(ids: string[], now: number): Promise<void> {
+    const alarms = await activeAlarms(db, ids);
+    const devices = await db.selectFrom('devices').selectAll().where('id', 'in', ids).execute();
+    const directories = new Map<string, Directory>();
+    const decisions: Write[][] = [];
+    for (const device of devices) {
+      const directory = directories.get(device.orgId) ?? (await directoryOf(device.orgId));
+      directories.set(device.orgId, directory);
+      const review = { directory, device, now, startedAt };
+      const own = alarms.filter(({ deviceId }) => deviceId === device.id);
+      decisions.push(...own.map((alarm) => reviewAlarm(review, alarm)), reviewSilence(review, own));
+    }
+    await Promise.all(decisions.map((writes) => unlessOvertaken(commit(writes))));
+  }
+
+  return {
+    name: 'alarm-watch',
+    everyMs: 15 * SECOND,
+    async run(now) {
+      const ids = await devicesToReview(db, now);
+      while (ids.length > 0) {
+        await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), now);
+        await setImmediate();
+      }
+    },
+  };
+}
