@@ -1,4 +1,5 @@
 import type { Bilingual, Language } from '../common/language';
+import { dayOf } from '../common/time';
 import {
   answerableFor,
   type Directory,
@@ -10,7 +11,7 @@ import { rungsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
 
 /** People whom only the alert's subject can name. */
-type Party = 'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain';
+type Party = 'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted';
 type Audience = Party | 'head' | 'safetyOfficers' | 'firstStep';
 
 interface Routing {
@@ -34,6 +35,10 @@ const ROUTING = {
   hazard_upgraded: {
     headline: { zh: '已调整为重大隐患', en: 'Regraded to major' },
     tell: { head: ALL, firstStep: ALL, rectifier: ALL, safetyOfficers: PUSH },
+  },
+  hazard_unopened: {
+    headline: { zh: '尚无人查看', en: 'Nobody has opened it' },
+    tell: { alerted: ALL },
   },
   hazard_assigned: {
     headline: { zh: '请您整改', en: 'Yours to rectify' },
@@ -101,33 +106,69 @@ function membersOf(
   return (userIds ?? []).flatMap((userId) => presentMember(directory, userId, now) ?? []);
 }
 
+export interface Recipient {
+  member: Member;
+  channels: Set<Channel>;
+  /** Whom they are told for, unless they are also told in their own right. */
+  standsInFor: string | null;
+}
+
+function standInOf(directory: Directory, { standIn }: Member, now: number): Member | undefined {
+  if (!standIn) return undefined;
+  const today = dayOf(now, directory.organisation.timeZone);
+  const isAway = standIn.from <= today && today <= standIn.to;
+  return isAway ? presentMember(directory, standIn.userId, now) : undefined;
+}
+
 /** Each person once, with every channel that any of their capacities calls for. */
 export function recipientsOf(
   directory: Directory,
   occurrence: Occurrence,
   now: number,
-): Map<Member, Set<Channel>> {
-  const recipients = new Map<Member, Set<Channel>>();
+): Recipient[] {
+  const recipients = new Map<Member, Recipient>();
   const tell = Object.entries(ROUTING[occurrence.event].tell) as [Audience, readonly Channel[]][];
   for (const [audience, channels] of tell) {
-    for (const member of membersOf(audience, directory, occurrence, now)) {
+    const told = new Map<Member, string | null>(
+      membersOf(audience, directory, occurrence, now).map((member) => [member, null]),
+    );
+    // Entries added on the way are visited too, which reaches a stand-in's own stand-in.
+    for (const [member, standsInFor] of told) {
       if (member.userId === occurrence.causedBy && audience !== 'head') continue;
-      recipients.set(member, new Set([...(recipients.get(member) ?? []), ...channels]));
+      const known = recipients.get(member);
+      recipients.set(member, {
+        member,
+        channels: new Set([...(known?.channels ?? []), ...channels]),
+        standsInFor: known?.standsInFor === null ? null : standsInFor,
+      });
+      const standIn = standInOf(directory, member, now);
+      if (standIn && !told.has(standIn)) told.set(standIn, standsInFor ?? member.userId);
     }
   }
-  return recipients;
+  return [...recipients.values()];
+}
+
+/** What a message says, in one language and in the parts that a gateway's template asks for. */
+export interface Facts {
+  level: string | null;
+  number: string | null;
+  place: string;
+  headline: string;
+  summary: string;
 }
 
 /** Leads with level, number and place, which is all that a lock screen shows. */
 export function messageFor(
   occurrence: Occurrence,
   language: Language,
-): { title: string; body: string } {
-  const { level, number, place, event } = occurrence;
+): { title: string; body: string; facts: Facts } {
+  const { number, place, event } = occurrence;
+  const level = occurrence.level?.[language] ?? null;
+  const headline = ROUTING[event].headline[language];
+  const summary = occurrence.title[language];
   return {
-    title: [level && `[${level[language]}]`, number, place].filter(Boolean).join(' '),
-    body: [ROUTING[event].headline[language], occurrence.title[language]].join(
-      language === 'zh' ? '：' : ': ',
-    ),
+    title: [level && `[${level}]`, number, place].filter(Boolean).join(' '),
+    body: [headline, summary].join(language === 'zh' ? '：' : ': '),
+    facts: { level, number, place, headline, summary },
   };
 }

@@ -1,6 +1,7 @@
 import { type Actor, can, oversees } from '../accounts/access';
 import type { OrganisationType, Role } from '../accounts/roles';
 import type { Language } from '../common/language';
+import type { Day } from '../common/time';
 
 export interface Organisation {
   id: string;
@@ -8,6 +9,13 @@ export interface Organisation {
   type: OrganisationType;
   timeZone: string;
   categories: string[];
+}
+
+/** Who is alerted as well while a person is away, from the first day through the last. */
+export interface StandIn {
+  userId: string;
+  from: Day;
+  to: Day;
 }
 
 export interface Member {
@@ -25,6 +33,9 @@ export interface Member {
   /** An agency's invitation ends by itself. */
   endsAt: number | null;
   agencyName: string | null;
+  standIn: StandIn | null;
+  /** The account's, and known to an organisation only once the person has joined it. */
+  wechatOpenid: string | null;
 }
 
 export interface Named {

@@ -9,6 +9,7 @@ declare module '../platform/db/tables' {
       passwordHash: string | null;
       /** 1 for the one operator, else null, so that a unique index keeps it to one. */
       operator: 1 | null;
+      wechatOpenid: string | null;
       createdAt: number;
     };
     memberships: {
@@ -26,6 +27,8 @@ declare module '../platform/db/tables' {
       joinedAt: number | null;
       deactivatedAt: number | null;
       endsAt: number | null;
+      /** A `StandIn` as JSON. */
+      standIn: string | null;
     };
     inviteCodes: {
       hash: string;

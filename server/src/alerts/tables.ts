@@ -1,23 +1,43 @@
-import type { Channel, SendOutcome } from '@safety/domain/alerts/notifier';
+import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
 import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 
 declare module '../platform/db/tables' {
   interface Tables {
-    /** One row for each recipient and channel. */
+    /** One row for each recipient and channel. Every notice has a push row: those are the inbox. */
     alerts: {
       id: string;
+      /** Shared by the rows that tell one person of one occurrence. */
+      noticeId: string;
       orgId: string;
       userId: string;
+      /** The person on leave for whom this one is told. */
+      standsInFor: string | null;
       channel: Channel;
       event: AlertEvent;
       subjectKind: Occurrence['subject']['kind'];
       subjectId: string;
+      departmentId: string | null;
       path: string;
+      urgent: 0 | 1;
       title: string;
       body: string;
-      state: 'queued' | SendOutcome;
+      /** `Facts` as JSON. Null for a push, which fills no template. */
+      facts: string | null;
+      state: AlertState;
+      /** Sends that failed for a reason that may pass. */
+      retries: number;
+      /** Why it failed or is being retried, and the gateway's own code for that. */
+      fault: string | null;
+      faultCode: string | null;
+      /** What the gateway calls it in receipts. */
+      gatewayId: string | null;
       createdAt: number;
+      /** Null for a push, which waits for an app and not for a worker. */
       runAt: number | null;
+      sentAt: number | null;
+      deliveredAt: number | null;
+      /** Kept on the push row. */
+      openedAt: number | null;
     };
   }
 }

@@ -27,8 +27,14 @@ export function unchanged(directory: Directory): Write {
   );
 }
 
-export function memberOf(row: MembershipRow): Member {
-  return { ...row, roles: JSON.parse(row.roles), jobTypeIds: JSON.parse(row.jobTypeIds) };
+export function memberOf(row: MembershipRow & { wechatOpenid?: string | null }): Member {
+  return {
+    ...row,
+    roles: JSON.parse(row.roles),
+    jobTypeIds: JSON.parse(row.jobTypeIds),
+    standIn: row.standIn ? JSON.parse(row.standIn) : null,
+    wechatOpenid: row.joinedAt === null ? null : (row.wechatOpenid ?? null),
+  };
 }
 
 const collator = new Intl.Collator('zh', { numeric: true });
@@ -54,7 +60,13 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
   );
   const [members, departments, areas, jobTypes, chain] = await Promise.all([
-    db.selectFrom('memberships').selectAll().where('orgId', '=', orgId).execute(),
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .selectAll('memberships')
+      .select('users.wechatOpenid')
+      .where('orgId', '=', orgId)
+      .execute(),
     db.selectFrom('departments').selectAll().where('orgId', '=', orgId).execute(),
     db.selectFrom('areas').selectAll().where('orgId', '=', orgId).execute(),
     db.selectFrom('jobTypes').selectAll().where('orgId', '=', orgId).execute(),

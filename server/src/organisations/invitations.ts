@@ -111,6 +111,7 @@ export function invite(
     joinedAt: null,
     deactivatedAt: null,
     endsAt: agency?.endsAt ?? null,
+    standIn: null,
   };
   const member = memberOf(membership);
   const code = firstCode(keys, membership, now);

@@ -19,9 +19,10 @@ export async function up(db: Schema): Promise<void> {
       email: 'text?',
       passwordHash: 'text?',
       operator: 'bigint?',
+      wechatOpenid: 'text?',
       createdAt: 'bigint',
     },
-    unique: [['phone'], ['email'], ['operator']],
+    unique: [['phone'], ['email'], ['operator'], ['wechatOpenid']],
   });
   const named = { id: 'text', orgId: 'text', name: 'text', archivedAt: 'bigint?' } as const;
   await createTable(db, 'departments', {
@@ -60,6 +61,7 @@ export async function up(db: Schema): Promise<void> {
       joinedAt: 'bigint?',
       deactivatedAt: 'bigint?',
       endsAt: 'bigint?',
+      standIn: 'text?',
     },
     primaryKey: ['orgId', 'userId'],
     references: { orgId: 'organisations', userId: 'users' },
