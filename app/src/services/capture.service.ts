@@ -18,7 +18,7 @@ import { newId, toHex } from '@/lib/ids';
 import { log } from '@/lib/logging';
 
 /** Who is holding the camera. */
-export type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
+type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
 
 // The open camera has been looking for a fix already, so the shutter hardly waits for one.
 const SHUTTER_PATIENCE = 0.4 * SECOND;

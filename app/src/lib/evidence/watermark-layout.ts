@@ -3,7 +3,7 @@ export interface Size {
   height: number;
 }
 
-export interface WatermarkLayout {
+interface WatermarkLayout {
   fontSize: number;
   /** The darkened strip along the bottom, which keeps the text readable on any scene. */
   band: Size & { x: number; y: number };
