@@ -14,6 +14,7 @@ export const auditEvent = z.object({
   actorName: z.string().nullable(),
   subject: z.string(),
   departmentId: id.nullable(),
+  areaId: id.nullable(),
   at: instant,
   /** Notes and reasons, and for a change its values `before` and `after`. */
   detail: z.record(z.string(), z.unknown()),

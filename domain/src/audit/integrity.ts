@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { id, instant } from '../common/fields';
 import type { Bilingual } from '../common/language';
+import { notACheckpoint } from './refusals';
 
 /** The server's signed statement of how far an organisation's chain had got, to keep elsewhere. */
 export const checkpoint = z.object({
@@ -15,6 +16,15 @@ export const checkpoint = z.object({
   publicKey: z.base64().max(200),
 });
 export type Checkpoint = z.output<typeof checkpoint>;
+
+/** Reads a checkpoint file. */
+export function parseCheckpoint(text: string): Checkpoint {
+  try {
+    return checkpoint.parse(JSON.parse(text));
+  } catch {
+    throw notACheckpoint();
+  }
+}
 
 /** Each reads on from the name of the thing that it is about. */
 const PROBLEMS = {

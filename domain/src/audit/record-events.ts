@@ -1,5 +1,13 @@
 import type { DetailField, EventWording } from './wording';
 
-export const recordCatalogue = {} satisfies Record<string, EventWording>;
+export const recordCatalogue = {
+  record: {
+    verify: { zh: '校验了记录的完整性', en: 'checked the record for tampering', alone: true },
+    save_checkpoint: { zh: '保存了校验点', en: 'saved checkpoint' },
+  },
+} satisfies Record<string, EventWording>;
 
-export const recordFields: Record<string, DetailField> = {};
+export const recordFields: Record<string, DetailField> = {
+  intact: { zh: '记录完好', en: 'Intact' },
+  sealedEvents: { zh: '已封存记录', en: 'Events sealed' },
+};

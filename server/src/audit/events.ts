@@ -81,6 +81,7 @@ export function eventView(row: StoredEvent): AuditEvent {
     actorName: row.actorName,
     subject: row.subject,
     departmentId: row.departmentId,
+    areaId: row.areaId,
     at: toIso(row.at),
     detail: JSON.parse(row.detail),
   };
@@ -93,11 +94,28 @@ export async function historyOf(
   entity: Entity,
   entityId: string,
 ): Promise<AuditEvent[]> {
+  return (await historiesOf(db, orgId, entity, [entityId])).get(entityId) ?? [];
+}
+
+/** The same for many things of one kind, optionally only as far as an instant. */
+export async function historiesOf(
+  db: Database,
+  orgId: string,
+  entity: Entity,
+  entityIds: readonly string[],
+  until = Infinity,
+): Promise<Map<string, AuditEvent[]>> {
+  const histories = new Map(entityIds.map((id): [string, AuditEvent[]] => [id, []]));
+  if (entityIds.length === 0) return histories;
+  // Asked for the organisation and the order too, SQLite would read all of its events.
   const rows = await db
     .selectFrom('auditEvents')
     .select(EVENT_COLUMNS)
-    .where((eb) => eb.and({ entityId, entity, orgId }))
-    .orderBy('id')
+    .where('entityId', 'in', entityIds)
     .execute();
-  return rows.map(eventView);
+  for (const row of rows.sort((a, b) => a.id - b.id)) {
+    if (row.orgId !== orgId || row.entity !== entity || row.at >= until) continue;
+    histories.get(row.entityId)?.push(eventView(row));
+  }
+  return histories;
 }

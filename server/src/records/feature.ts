@@ -1,23 +1,27 @@
 import { auditApi } from '@safety/domain/audit/api';
 
 import { eventView } from '../audit/events';
-import { sealer } from '../audit/seals';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { respond } from '../platform/http/routes';
+import { dayRoutes } from './day';
+import { integrityFeature } from './integrity';
 import { searchRecord } from './search';
 
 export function recordsFeature(services: Services): Feature {
   const { db } = services;
+  const integrity = integrityFeature(services);
   return {
+    ...integrity,
     routes: [
       respond(auditApi.search, async ({ caller, query }) => {
         const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
         const events = await searchRecord(db, caller, query, page);
         return pageFrom(events, query.limit, ({ id }) => id, eventView);
       }),
+      ...dayRoutes(db),
+      ...integrity.routes,
     ],
-    workers: [sealer(services)],
   };
 }

@@ -1,0 +1,155 @@
+import type { Checkpoint } from '@safety/domain/audit/integrity';
+import { toIso } from '@safety/domain/common/time';
+
+import {
+  BEFORE_FIRST_SEAL,
+  checkpointOf,
+  digestOf,
+  entriesOf,
+  type Entry,
+  isAuthentic,
+  linkHash,
+  type Seal,
+} from '../../audit/chain';
+import { eventsById, sealHolding, sealNumbered } from '../../audit/seals';
+import type { StoredEvent } from '../../audit/stored-event';
+import { aboutEvent, discrepancy, type Inspection } from './inspection';
+import { checkReferences } from './references';
+
+const SEALS_AT_ONCE = 100;
+const EVENTS_AT_ONCE = 500;
+const IDS_AT_ONCE = 5000;
+
+type Head = Pick<Seal, 'number' | 'events' | 'hash'>;
+
+/** The seal's entries, if it follows from the one before and its own figures add up. */
+function entriesFollowing(previous: Head, seal: Seal): Entry[] | null {
+  try {
+    const entries = entriesOf(seal);
+    const digests = entries.map(([, digest]) => digest);
+    const addsUp =
+      seal.events === previous.events + entries.length &&
+      seal.lastEventId === Math.max(...entries.map(([id]) => id)) &&
+      Boolean(toIso(seal.sealedAt));
+    return addsUp && seal.hash === linkHash(previous.hash, digests) ? entries : null;
+  } catch {
+    return null;
+  }
+}
+
+async function checkEvents(inspection: Inspection, entries: Entry[]): Promise<void> {
+  const stored = await eventsById(
+    inspection.db,
+    entries.map(([id]) => id),
+  );
+  const sound: StoredEvent[] = [];
+  for (const [id, digest] of entries) {
+    const event = stored.get(id);
+    if (event && digestOf(event) === digest) {
+      sound.push(event);
+      continue;
+    }
+    await checkReferences(inspection, sound);
+    const moved = [...stored.values()].find((other) => digestOf({ ...other, id }) === digest);
+    if (moved) throw aboutEvent('event_moved', { ...moved, id });
+    if (event) throw aboutEvent('event_changed', event);
+    throw discrepancy('event_missing', 'event', id);
+  }
+  await checkReferences(inspection, sound);
+  inspection.sound.events += sound.length;
+}
+
+/** Walks the chain up to a seal, and returns the ids of the events in it. */
+export async function checkChain(inspection: Inspection, lastSeal: number): Promise<number[]> {
+  const { db, orgId, publicKey } = inspection;
+  const sealedIds: number[] = [];
+  const unchecked: Entry[] = [];
+  let head: Head = BEFORE_FIRST_SEAL;
+
+  async function catchUp(leaving: number): Promise<void> {
+    while (unchecked.length > leaving) {
+      await checkEvents(inspection, unchecked.splice(0, EVENTS_AT_ONCE));
+      await inspection.pause();
+    }
+  }
+
+  while (head.number < lastSeal) {
+    const seals = await db
+      .selectFrom('auditSeals')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('number', '>', head.number)
+      .orderBy('number')
+      .limit(SEALS_AT_ONCE)
+      .execute();
+    if (seals.length === 0) throw discrepancy('seal_missing', 'seal', head.number + 1);
+    // Each signature counts: the server would sign new seals on top of a forged stretch.
+    const signed = await Promise.allSettled(
+      seals.map(async (seal) => isAuthentic(checkpointOf(seal, publicKey))),
+    );
+    for (const [index, seal] of seals.entries()) {
+      const [expected, verdict] = [head.number + 1, signed[index]];
+      const entries = seal.number === expected && entriesFollowing(head, seal);
+      if (!entries || verdict?.status !== 'fulfilled' || !verdict.value) {
+        await catchUp(0);
+        const problem = entries ? 'seal_unsigned' : 'seal_broken';
+        throw discrepancy(seal.number === expected ? problem : 'seal_missing', 'seal', expected);
+      }
+      unchecked.push(...entries);
+      sealedIds.push(...entries.map(([id]) => id));
+      await catchUp(EVENTS_AT_ONCE - 1);
+      head = seal;
+      inspection.sound.seals++;
+    }
+  }
+  await catchUp(0);
+  return sealedIds;
+}
+
+/** Every event must be in a seal, or in the queue for the next. */
+export async function checkNoStrays(inspection: Inspection, sealedIds: number[]): Promise<void> {
+  const { db, orgId } = inspection;
+  const sealed = Float64Array.from(sealedIds).sort();
+  let place = 0;
+  for (let after: number | undefined = -Number.MAX_SAFE_INTEGER; after !== undefined;) {
+    const page: { id: number; queued: number | null }[] = await db
+      .selectFrom('auditEvents as event')
+      .select((eb) => [
+        'id',
+        eb
+          .selectFrom('unsealedEvents')
+          .select('eventId')
+          .whereRef('eventId', '=', 'event.id')
+          .where('orgId', '=', orgId)
+          .as('queued'),
+      ])
+      .where('orgId', '=', orgId)
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(IDS_AT_ONCE)
+      .execute();
+    for (const { id, queued } of page) {
+      while ((sealed[place] ?? Infinity) < id) place++;
+      if (sealed[place] === id || queued !== null) continue;
+      // It may have been sealed since the chain was walked.
+      const seal = await sealHolding(db, orgId, id);
+      if (seal && seal.number > inspection.sound.seals) continue;
+      const subject = (await eventsById(db, [id])).get(id)?.subject;
+      throw discrepancy('event_unsealed', 'event', id, subject);
+    }
+    after = page[IDS_AT_ONCE - 1]?.id;
+    await inspection.pause();
+  }
+}
+
+/** A seal's hash covers all before it, so one that matches vouches for the chain up to there. */
+export async function checkAgainst(inspection: Inspection, saved: Checkpoint): Promise<void> {
+  const fail = (problem: Parameters<typeof discrepancy>[0]): never => {
+    throw discrepancy(problem, 'checkpoint', saved.number, saved.sealedAt);
+  };
+  if (!(await isAuthentic(saved))) fail('checkpoint_invalid');
+  const seal = await sealNumbered(inspection.db, inspection.orgId, saved.number);
+  if (!seal) fail('checkpoint_ahead');
+  if (seal?.hash !== saved.hash) fail('checkpoint_differs');
+  if (saved.publicKey !== inspection.publicKey) fail('checkpoint_other_key');
+}

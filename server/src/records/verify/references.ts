@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+
+import type { StoredEvent } from '../../audit/stored-event';
+import { aboutEvent, type Inspection } from './inspection';
+
+/** Null when there is no such file. */
+async function hashOfFile(path: string): Promise<string | null> {
+  const hash = createHash('sha256');
+  try {
+    await pipeline(createReadStream(path), hash);
+    return hash.digest('hex');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+function hashesIn({ detail }: StoredEvent): string[] {
+  return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
+}
+
+async function checkFiles(inspection: Inspection, events: StoredEvent[]): Promise<void> {
+  const { db, files, orgId } = inspection;
+  const sealed = events.flatMap((event) => hashesIn(event).map((sha256) => ({ event, sha256 })));
+  if (sealed.length === 0) return;
+  const rows = await db
+    .selectFrom('evidence')
+    .select(['sha256', 'ownerId'])
+    .where('orgId', '=', orgId)
+    .where(
+      'sha256',
+      'in',
+      sealed.map(({ sha256 }) => sha256),
+    )
+    .execute();
+  const owners = new Map(rows.map(({ sha256, ownerId }) => [sha256, ownerId]));
+  for (const { event, sha256 } of sealed) {
+    const clue = `${event.subject}, ${sha256}`;
+    const actual = await hashOfFile(files.pathOf(sha256));
+    if (actual !== sha256) throw aboutEvent(actual ? 'file_changed' : 'file_missing', event, clue);
+    if (owners.get(sha256) !== event.entityId) throw aboutEvent('evidence_differs', event, clue);
+    inspection.sound.files++;
+    await inspection.pause();
+  }
+}
+
+async function checkHazardsExist({ db }: Inspection, events: StoredEvent[]): Promise<void> {
+  const reports = events.filter(({ entity, action }) => entity === 'hazard' && action === 'report');
+  if (reports.length === 0) return;
+  const rows = await db
+    .selectFrom('hazards')
+    .select(['id', 'orgId'])
+    .where(
+      'id',
+      'in',
+      reports.map(({ entityId }) => entityId),
+    )
+    .execute();
+  const homes = new Map(rows.map(({ id, orgId }) => [id, orgId]));
+  const orphan = reports.find(({ entityId, orgId }) => homes.get(entityId) !== orgId);
+  if (orphan) throw aboutEvent('hazard_missing', orphan);
+}
+
+/** What sound events name must still be there: their files, and the hazards that they reported. */
+export async function checkReferences(
+  inspection: Inspection,
+  events: StoredEvent[],
+): Promise<void> {
+  await checkFiles(inspection, events);
+  await checkHazardsExist(inspection, events);
+}
