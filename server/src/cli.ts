@@ -42,6 +42,13 @@ program
   .argument('<login>', 'its phone number or e-mail address')
   .action(async (login) => (await import('./cli/accounts')).resetPassword(login));
 
+program
+  .command('verify')
+  .description('check the audit record and its evidence for tampering')
+  .option('--org <id>', 'only this organisation')
+  .option('--checkpoint <file>', 'also compare with a checkpoint saved earlier')
+  .action(async (options) => (await import('./cli/verify')).verify(options));
+
 try {
   await program.parseAsync();
 } catch (error) {

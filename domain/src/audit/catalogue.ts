@@ -15,7 +15,7 @@ import { recordCatalogue } from './record-events';
 import type { EventWording, Phrase } from './wording';
 
 /** Every kind of event. The server can write only what is listed, so each one has its words. */
-const CATALOGUE = {
+export const CATALOGUE = {
   hazard: hazardEvents,
   user: userEvents,
   organisation: organisationEvents,
