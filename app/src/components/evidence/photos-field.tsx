@@ -31,7 +31,7 @@ export const photos = z
     saying({ zh: '请至少拍一张照片', en: 'Take at least one photo' }),
   );
 
-function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): ReactNode {
+export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): ReactNode {
   const { t } = useTranslation();
   const { openSettings } = cameraAccess;
   const reason = obstacle === 'denied' && !openSettings ? 'deniedInBrowser' : obstacle;
