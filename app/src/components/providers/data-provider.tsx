@@ -8,6 +8,7 @@ import { call } from '@/api/client';
 import { useLanguage } from '@/lib/i18n';
 import { watchNetwork } from '@/lib/network';
 import { vault } from '@/lib/vault';
+import { keepOutboxMoving } from '@/services/outbox/sender';
 import { applyLanguage } from '@/stores/preferences';
 import { persistQueries, queryClient } from '@/stores/query-cache';
 import { refreshMe, restoreSession, selectScope, useSession } from '@/stores/session';
@@ -40,11 +41,13 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     });
     const stopPersisting = persistQueries();
     const stopWatching = vault.watch(() => void restoreSession());
+    const stopSending = keepOutboxMoving();
     void restoreSession();
     return () => {
       foreground.remove();
       stopPersisting();
       stopWatching();
+      stopSending();
     };
   }, []);
 

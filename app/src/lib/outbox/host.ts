@@ -1,0 +1,8 @@
+import type { OutboxHost } from './host-type';
+
+/** A phone runs one copy of the app, and never evicts its documents. */
+export const host: OutboxHost = {
+  exclusively: (work) => work(),
+  watch: () => () => undefined,
+  keepStorage: () => undefined,
+};

@@ -1,0 +1,30 @@
+import { log } from '@/lib/logging';
+
+import type { OutboxHost } from './host-type';
+
+// A tab's writes to localStorage reach the others a moment after its lock does.
+const HANDOVER_MS = 200;
+
+export const host: OutboxHost = {
+  // Browsers offer locks only on HTTPS and localhost. Elsewhere the server drops the repeat.
+  async exclusively(work) {
+    if (!isSecureContext) return work();
+    await navigator.locks.request('safety.outbox', async () => {
+      await work();
+      await new Promise((resume) => setTimeout(resume, HANDOVER_MS));
+    });
+  },
+
+  watch(onChange) {
+    const listener = ({ key }: StorageEvent): void => {
+      if (key === null || key.includes('outbox|')) onChange();
+    };
+    window.addEventListener('storage', listener);
+    return () => window.removeEventListener('storage', listener);
+  },
+
+  keepStorage() {
+    if (!isSecureContext) return;
+    navigator.storage.persist().catch(() => log.warn('Lasting storage was not granted'));
+  },
+};

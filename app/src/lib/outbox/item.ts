@@ -1,0 +1,60 @@
+import type { Endpoint } from '@safety/domain/common/endpoint';
+import type { Bilingual } from '@safety/domain/common/language';
+
+import type { Capture } from '@/lib/evidence/capture';
+
+/** Items wait for months. A release that changes their shape raises this and reads the old one too. */
+export const ITEM_FORMAT = 1;
+
+// A request that the server fails on this often must not keep the others waiting for ever.
+const ATTEMPTS_BEFORE_STUCK = 5;
+
+export interface Failure {
+  /** The server said no, so the same request will not do. Anything else is tried again. */
+  refused: boolean;
+  status: number;
+  code: string;
+  message: string;
+  field?: string;
+}
+
+/** Plain data that holds its whole request, so any later release can send and show it. */
+export interface OutboxItem<Body = Record<string, unknown>> {
+  format: typeof ITEM_FORMAT;
+  /** Made on the device. It is also the request's Idempotency-Key. */
+  id: string;
+  kind: string;
+  kindName: Bilingual;
+  title: string;
+  payload: Pick<Endpoint, 'method' | 'path'> & { params: Record<string, string>; body: Body };
+  /** Their keys become the body's `media`. */
+  media: Capture[];
+  /** Items that must arrive first. Ids that are not in the Outbox are ignored. */
+  refersTo: string[];
+  /** The screen where its author corrects it, by queueing the same id again. */
+  correctAt?: string;
+  /** The screen that shows it once it has arrived. */
+  showAt?: string;
+  /** Its place in the queue, which no change of the clock can disturb. */
+  place: number;
+  queuedAt: number;
+  /** Of the files that have arrived, by capture id. */
+  keys: Record<string, string>;
+  attempts: number;
+  failure: Failure | null;
+}
+
+export const isRefused = ({ failure }: OutboxItem<unknown>): boolean => failure?.refused === true;
+
+export function isStuck({ failure, attempts }: OutboxItem): boolean {
+  return failure?.status === 500 && attempts >= ATTEMPTS_BEFORE_STUCK;
+}
+
+/** The item that this one has to wait for, if any. */
+export function heldBy(item: OutboxItem, items: readonly OutboxItem[]): OutboxItem | undefined {
+  return items.find(({ id }) => item.refersTo.includes(id));
+}
+
+export function sendable(items: readonly OutboxItem[]): OutboxItem[] {
+  return items.filter((item) => !isRefused(item) && !heldBy(item, items));
+}

@@ -1,0 +1,83 @@
+import { Refusal } from '@safety/domain/common/refusal';
+
+import { ApiError, hasCode, messageOf } from '@/api/errors';
+import type { Capture } from '@/lib/evidence/capture';
+import { type Failure, isRefused, isStuck, type OutboxItem, sendable } from '@/lib/outbox/item';
+import type { Shelf } from '@/lib/outbox/shelf';
+
+/** The way to the server, in the name of the shelf's owner. */
+export interface Link {
+  /** Aborted once the owner has signed out or left the organisation. */
+  signal: AbortSignal;
+  upload: (capture: Capture, onProgress: (fraction: number) => void) => Promise<string>;
+  send: (item: OutboxItem, body: object) => Promise<unknown>;
+  onProgress: (item: OutboxItem, fraction: number) => void;
+  /** The item has left the shelf, so its files may go. */
+  onArrived: (item: OutboxItem, answer: unknown) => void;
+}
+
+// These say nothing about the item itself.
+const NOT_NOW = [401, 408, 425, 429];
+
+function failureOf(error: unknown): Failure {
+  const known = error instanceof ApiError || error instanceof Refusal ? error : null;
+  const { status = 0, code = 'unexpected', field } = known ?? {};
+  const refused =
+    status >= 400 && status < 500 && !NOT_NOW.includes(status) && code !== 'not_a_member';
+  return { refused, status, code, field, message: messageOf(error) };
+}
+
+/** An item that was discarded meanwhile stays discarded. */
+function amend(shelf: Shelf, id: string, change: Partial<OutboxItem>): void {
+  const item = shelf.get(id);
+  if (item) shelf.put({ ...item, ...change });
+}
+
+async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unknown> {
+  const keys = { ...item.keys };
+  const total = item.media.reduce((sum, { bytes }) => sum + bytes, 0);
+  let done = 0;
+  for (const capture of item.media) {
+    const advance = (part: number): void =>
+      link.onProgress(item, (done + part * capture.bytes) / total);
+    if (!keys[capture.id]) {
+      advance(0);
+      keys[capture.id] = await link.upload(capture, advance);
+      // Kept before the request goes: only with the same keys is a repeat the same request.
+      amend(shelf, item.id, { keys: { ...keys } });
+    }
+    done += capture.bytes;
+  }
+  link.onProgress(item, 1);
+  const media = item.media.length > 0 ? { media: item.media.map(({ id }) => keys[id]) } : null;
+  return link.send(item, { ...item.payload.body, ...media });
+}
+
+async function deliver(item: OutboxItem, shelf: Shelf, link: Link): Promise<void> {
+  try {
+    const answer = await transmit(item, shelf, link).catch((error: unknown) => {
+      if (!hasCode(error, 'unknown_media')) throw error;
+      amend(shelf, item.id, { keys: {} });
+      return transmit({ ...item, keys: {} }, shelf, link);
+    });
+    shelf.remove(item.id);
+    link.onArrived(item, answer);
+  } catch (error) {
+    if (link.signal.aborted) return;
+    amend(shelf, item.id, { attempts: item.attempts + 1, failure: failureOf(error) });
+  }
+}
+
+/** Sends in order, with whatever is queued meanwhile, until the shelf is done or the link fails. */
+export async function deliverAll(shelf: Shelf, link: Link): Promise<void> {
+  const passedOver = new Set<string>();
+  while (!link.signal.aborted) {
+    const next = sendable(shelf.all()).find(({ id }) => !passedOver.has(id));
+    if (!next) return;
+    await deliver(next, shelf, link);
+    const left = shelf.get(next.id);
+    if (!left?.failure || isRefused(left)) continue;
+    if (!isStuck(left)) return;
+    passedOver.add(left.id);
+  }
+}

@@ -1,0 +1,50 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+import type { OutboxItem } from '@/lib/outbox/item';
+import { OUTBOX_PREFIX, type Shelf, shelfOf } from '@/lib/outbox/shelf';
+import { storage } from '@/lib/storage';
+
+import { selectScope, useSession } from './session';
+
+interface Outbox {
+  /** Those of whoever is signed in, in the chosen organisation. Storage holds the truth. */
+  items: OutboxItem[];
+  sending: { id: string; progress: number } | null;
+}
+
+export const currentScope = (): string => selectScope(useSession.getState());
+
+export const useOutbox = create<Outbox>(() => ({
+  items: shelfOf(currentScope()).all(),
+  sending: null,
+}));
+
+export function reloadOutbox(): void {
+  useOutbox.setState(({ items }) => ({
+    items: replaceEqualDeep(items, shelfOf(currentScope()).all()),
+  }));
+}
+
+export function currentShelf(): Shelf {
+  return shelfOf(currentScope(), reloadOutbox);
+}
+
+/** Whether an item of anyone who uses this device holds the file. */
+export function isQueuedFile(captureId: string): boolean {
+  return storage
+    .getAllKeys()
+    .some((key) => key.startsWith(OUTBOX_PREFIX) && storage.getString(key)?.includes(captureId));
+}
+
+/** How many items the signed-in person has waiting, in all their organisations. */
+export function countOwnItems(): number {
+  const session = useSession.getState();
+  return (session.me?.memberships ?? []).flatMap(({ orgId }) =>
+    shelfOf(selectScope({ ...session, orgId })).all(),
+  ).length;
+}
+
+useSession.subscribe((now, before) => {
+  if (selectScope(now) !== selectScope(before)) reloadOutbox();
+});
