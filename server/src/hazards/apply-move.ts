@@ -58,7 +58,12 @@ export function applyMove(
   const changes = changesBetween(audited(directory, was), audited(directory, is));
   return {
     writes: [
-      update('hazards', { id, version }, { ...set, reviewAt: nextReview(directory, is, now) }),
+      // A sweep changes only `reviewAt`. If one got in first, the move is decided again.
+      update(
+        'hazards',
+        { id, version, reviewAt: was.reviewAt },
+        { ...set, reviewAt: nextReview(directory, is, now) },
+      ),
       ...(effect.writes ?? []),
       auditEvent(mover, {
         entity: 'hazard',

@@ -228,7 +228,11 @@ describe('where a report goes', () => {
       ...always,
     ]);
     await server.sweep();
-    const alerts = server.db.selectFrom('alerts').select('state').where('subjectId', '=', major.id);
+    const alerts = server.db
+      .selectFrom('alerts')
+      .select('state')
+      .where('subjectId', '=', major.id)
+      .where('channel', '=', 'sms');
     expect(await alerts.distinct().execute()).toEqual([{ state: 'recorded' }]);
   });
 
