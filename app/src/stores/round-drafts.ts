@@ -7,10 +7,17 @@ import { readJson, storage, writeJson } from '@/lib/storage';
 
 import { selectScope, useSession } from './session';
 
+export interface LinkedHazard {
+  id: string;
+  title: string;
+  /** One that is still in the Outbox has none yet. */
+  number?: string;
+}
+
 export interface DraftMark {
   markedAt: number;
-  /** Null when the point is OK. One that is still in the Outbox has no number yet. */
-  hazard: { id: string; title: string; number?: string } | null;
+  /** Null when the point is OK. */
+  hazard: LinkedHazard | null;
 }
 
 /** A round being walked. It keeps its own copy, so no edit can move the points under its marks. */
@@ -39,12 +46,15 @@ export function useRoundDrafts(): Drafts {
   return useMemo(() => JSON.parse(text ?? '{}'), [text]);
 }
 
-export function beginRound(task: Task, { scanned = false } = {}): void {
+/** Leaves a round that has already been begun as it is. */
+export function beginRound(task: Task, startedAt: number): void {
+  change(task.id, (draft) => draft ?? { task, startedAt, scannedAt: null, marks: {} });
+}
+
+export function recordScan(task: Task): void {
   const now = serverNow();
-  change(task.id, (draft = { task, startedAt: now, scannedAt: null, marks: {} }) => ({
-    ...draft,
-    scannedAt: draft.scannedAt ?? (scanned ? now : null),
-  }));
+  beginRound(task, now);
+  change(task.id, (draft) => draft && { ...draft, scannedAt: draft.scannedAt ?? now });
 }
 
 /** Marks a point of a round that has been begun: as a hazard, or as OK with null. */

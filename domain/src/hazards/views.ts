@@ -18,6 +18,7 @@ export const hazard = z.object({
   source: z.enum(HAZARD_SOURCES),
   /** The task instance, alarm or grid cell that it came from. */
   sourceId: id.nullable(),
+  taskInstanceId: id.nullable(),
   departmentId: id.nullable(),
   departmentName: z.string().nullable(),
   areaId: id.nullable(),

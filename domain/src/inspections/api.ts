@@ -171,7 +171,7 @@ export const taskApi = {
     summary: 'Report a hazard found on a round',
     access: 'hazard.report',
     body: newHazard,
-    response: hazard.extend({ taskInstanceId: id }),
+    response: hazard,
     creates: true,
   }),
   reassign: endpoint({

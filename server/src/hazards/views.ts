@@ -38,6 +38,7 @@ export function hazardViewer(directory: Directory, now: number): (row: HazardRow
     state: row.state,
     source: row.source,
     sourceId: row.sourceId,
+    taskInstanceId: row.source === 'inspection' ? row.sourceId : null,
     departmentId: row.departmentId,
     departmentName: departmentName(directory, row.departmentId),
     areaId: row.areaId,

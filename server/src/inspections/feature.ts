@@ -5,7 +5,6 @@ import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 import { reportHazard } from '../hazards/report';
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
-import { mapDecision } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
@@ -88,10 +87,7 @@ function taskRoutes(services: Services): Route[] {
     decide(taskApi.run, ({ caller, params, body }) => submitRun(db, caller, params.id, body)),
     decide(taskApi.report, async ({ caller, params: { id }, body }) => {
       await loadWalk(db, caller, id);
-      return mapDecision(
-        await reportHazard(services, caller, body, { source: 'inspection', sourceId: id }),
-        ({ writes, answer }) => ({ writes, answer: { ...answer, taskInstanceId: id } }),
-      );
+      return reportHazard(services, caller, body, { source: 'inspection', sourceId: id });
     }),
     decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
       const task = found((await loadWalk(db, caller, params.id)).stored);

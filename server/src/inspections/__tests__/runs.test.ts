@@ -52,7 +52,7 @@ test('a hazard reported from a round is linked both ways, and each mark keeps it
   expect(hazard.taskInstanceId).toBe(round.id);
   expect(await plant.head.call(hazardApi.get, { params: { id: hazard.id } })).toMatchObject({
     source: 'inspection',
-    sourceId: round.id,
+    taskInstanceId: round.id,
   });
 
   const [first, second] = [toIso(START - 60_000), toIso(START)];

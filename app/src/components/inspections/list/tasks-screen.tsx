@@ -1,0 +1,125 @@
+import { dayOf } from '@safety/domain/common/time';
+import { templateApi } from '@safety/domain/inspections/api';
+import type { Task } from '@safety/domain/inspections/views';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryView } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { EmptyState } from '@/components/common/states';
+import { Pill, PillRow } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { useCan, useMembership } from '@/hooks/use-membership';
+import { useToday } from '@/hooks/use-today';
+
+import { ScanButton } from '../scan-button';
+import { TaskCard } from '../task-card';
+import { useOpenHazards } from '../use-open-hazards';
+import { useRounds } from '../use-rounds';
+
+const GROUPS = ['overdue', 'today', 'later', 'done'] as const;
+
+/** Fetches, while there is still a signal, what the round will need where there is none. */
+function UpcomingCard({ task }: { task: Task }): ReactNode {
+  useOpenHazards(task);
+  return <TaskCard task={task} />;
+}
+
+function NoTasks(): ReactNode {
+  const { t } = useTranslation();
+  const author = useCan('template.manage');
+  const templates = useApi(templateApi.list, { query: { limit: 1 }, enabled: author }).data;
+  const first = author && !templates?.items.length;
+  const create = {
+    testID: 'create-template',
+    label: t('inspections:templates.create'),
+    onPress: () => router.push('/tasks/templates/new'),
+  };
+  return (
+    <EmptyState
+      icon={ClipboardCheck}
+      title={t(first ? 'navigation:noTasks.titleForAuthors' : 'navigation:noTasks.title')}
+      message={t('navigation:noTasks.message')}
+      action={author ? create : undefined}
+    />
+  );
+}
+
+function Shortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const author = useCan('template.manage');
+  return (
+    <PillRow>
+      <Pill
+        testID="open-history"
+        icon={CalendarClock}
+        label={t('inspections:history.title')}
+        onPress={() => router.push('/tasks/all')}
+      />
+      {author ? (
+        <>
+          <Pill
+            testID="open-templates"
+            icon={ListChecks}
+            label={t('inspections:templates.short')}
+            onPress={() => router.push('/tasks/templates')}
+          />
+          <Pill
+            testID="open-labels"
+            icon={QrCode}
+            label={t('inspections:labels.short')}
+            onPress={() => router.push('/labels')}
+          />
+        </>
+      ) : null}
+    </PillRow>
+  );
+}
+
+export function TasksScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, rounds } = useRounds();
+  const { timeZone } = useMembership();
+  const today = useToday();
+  const scans = useCan('hazard.report');
+
+  function groupOf({ state, dueAt }: Task): (typeof GROUPS)[number] {
+    if (state !== 'pending') return state;
+    return dayOf(Date.parse(dueAt), timeZone) <= today ? 'today' : 'later';
+  }
+
+  const groups = GROUPS.map((name) => {
+    const tasks = rounds.filter((task) => groupOf(task) === name);
+    const Item = name === 'done' ? TaskCard : UpcomingCard;
+    return tasks.length > 0 ? (
+      <View key={name} testID={`group-${name}`} className="gap-3">
+        <Text role="heading" variant="label" className="px-1 text-muted">
+          {t(`inspections:groups.${name}`)} · {tasks.length}
+        </Text>
+        {tasks.map((task) => (
+          <Item key={task.id} task={task} />
+        ))}
+      </View>
+    ) : null;
+  });
+
+  return (
+    <Screen
+      testID="tasks-screen"
+      title={t('navigation:tasks')}
+      actions={scans ? <ScanButton compact onArea={(id) => router.push(`/scan/${id}`)} /> : null}
+      toolbar={<Shortcuts />}
+      onRefresh={query.refetch}
+      className="gap-4 pt-2"
+    >
+      <QueryView query={query}>{() => (rounds.length > 0 ? groups : <NoTasks />)}</QueryView>
+    </Screen>
+  );
+}

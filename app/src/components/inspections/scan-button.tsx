@@ -1,0 +1,51 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ObstacleNotice } from '@/components/evidence/photos-field';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { cameraAccess } from '@/lib/evidence/camera';
+import type { CameraObstacle } from '@/lib/evidence/camera-type';
+
+import { Scanner } from './labels/scanner';
+
+interface ScanButtonProps {
+  /** Hears only of areas that this organisation has. */
+  onArea: (areaId: string) => void;
+  /** For a header, or beside a field. */
+  compact?: boolean;
+}
+
+export function ScanButton({ onArea, compact }: ScanButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState<CameraObstacle | 'scanner' | null>(null);
+  const close = (): void => setShown(null);
+  const title = t('inspections:scan.title');
+  return (
+    <>
+      <Button
+        testID="scan"
+        variant={compact ? 'ghost' : 'outline'}
+        icon={ScanLine}
+        label={compact ? t('inspections:scan.short') : title}
+        aria-label={title}
+        onPress={async () => setShown((await cameraAccess.request()) ?? 'scanner')}
+      />
+      {shown === 'scanner' ? (
+        <Scanner
+          onClose={close}
+          onArea={(areaId) => {
+            close();
+            onArea(areaId);
+          }}
+        />
+      ) : null}
+      {shown && shown !== 'scanner' ? (
+        <Sheet open title={title} onClose={close}>
+          <ObstacleNotice obstacle={shown} />
+        </Sheet>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { TEMPLATE_DEFAULTS, templateApi } from '@safety/domain/inspections/api';
+import { templateForm } from '@safety/domain/inspections/template-form';
+import type { TaskTemplate } from '@safety/domain/inspections/views';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { messageOf } from '@/api/errors';
+import { EditorScreen } from '@/components/admin/editor-screen';
+import { Banner } from '@/components/ui/banner';
+import { confirm } from '@/components/ui/confirm';
+import { Row, Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useStructure } from '@/hooks/use-structure';
+import { useZodForm } from '@/hooks/use-zod-form';
+
+import { TemplateFields } from './template-fields';
+
+const BLANK = {
+  ...TEMPLATE_DEFAULTS,
+  title: '',
+  departmentId: '',
+  checkPoints: '',
+  recurrence: 'daily' as const,
+  assigneeId: '',
+};
+
+export function NewTemplateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const create = useApiMutation(templateApi.create);
+  const form = useZodForm(templateForm, { defaultValues: BLANK });
+  return (
+    <EditorScreen
+      title={t('inspections:templates.create')}
+      form={form}
+      query={useStructure()}
+      save={(body) => create.mutateAsync({ body })}
+    >
+      <TemplateFields form={form} />
+      <Text variant="meta" className="px-1">
+        {t('inspections:editor.firstRound')}
+      </Text>
+    </EditorScreen>
+  );
+}
+
+function TemplateActions({ template: { id, archived } }: { template: TaskTemplate }): ReactNode {
+  const { t } = useTranslation();
+  const update = useApiMutation(templateApi.update);
+  const label = t(archived ? 'inspections:editor.restore' : 'inspections:archive.confirm');
+
+  async function shelve(): Promise<void> {
+    const title = t('inspections:archive.title');
+    const question = { title, message: t('inspections:archive.message'), confirmLabel: label };
+    if (!archived && !(await confirm({ ...question, danger: true }))) return;
+    update.mutate(
+      { params: { id }, body: { archived: !archived } },
+      {
+        onSuccess: () => toast.success(t('common:saved')),
+        onError: (error) => toast.error(messageOf(error)),
+      },
+    );
+  }
+
+  return (
+    <Section>
+      <Row
+        testID="template-rounds"
+        icon={CalendarClock}
+        label={t('inspections:editor.rounds')}
+        onPress={() => router.push({ pathname: '/tasks/all', params: { templateId: id } })}
+      />
+      <Row
+        testID="archive-template"
+        icon={archived ? ArchiveRestore : Archive}
+        danger={!archived}
+        label={label}
+        onPress={shelve}
+      />
+    </Section>
+  );
+}
+
+export function TemplateScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useApi(templateApi.get, { params: { id } });
+  const update = useApiMutation(templateApi.update);
+  const template = query.data;
+  const values = useMemo(
+    () =>
+      template && {
+        ...template,
+        area: template.areaId ? '' : template.area,
+        checkPoints: template.checkPoints.join('\n'),
+      },
+    [template],
+  );
+  const form = useZodForm(templateForm, { defaultValues: BLANK, values });
+  return (
+    <EditorScreen
+      title={t('inspections:editor.title')}
+      form={form}
+      query={query}
+      save={(fields) =>
+        update.mutateAsync({ params: { id }, body: { ...fields, version: template?.version } })
+      }
+    >
+      <Banner
+        tone={template?.archived ? 'warning' : 'info'}
+        message={t(`inspections:editor.${template?.archived ? 'archived' : 'laterRounds'}`)}
+      />
+      <TemplateFields form={form} />
+      {template ? <TemplateActions template={template} /> : null}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { templateApi } from '@safety/domain/inspections/api';
+import { describeSchedule } from '@safety/domain/inspections/model';
+import type { TaskTemplate } from '@safety/domain/inspections/views';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddButton } from '@/components/admin/add-button';
+import { QueryList } from '@/components/common/query-list';
+import { Screen } from '@/components/common/screen';
+import { factLine } from '@/components/people/describe';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Tabs } from '@/components/ui/tabs';
+import { Text } from '@/components/ui/text';
+import { useApiList } from '@/hooks/use-api';
+import { useLanguage } from '@/lib/i18n';
+
+const SHELVES = ['inUse', 'archived'] as const;
+const TONES = { running: 'success', paused: 'warning', archived: 'neutral' } as const;
+
+function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const inUse = template.active ? 'running' : 'paused';
+  const status = template.archived ? 'archived' : inUse;
+  const points = t('inspections:points', { number: template.checkPoints.length });
+  return (
+    <Card
+      testID="template"
+      stripe={`${TONES[status]}-solid`}
+      onPress={() => router.push(`/tasks/templates/${template.id}`)}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Badge solid tone={TONES[status]} label={t(`inspections:templates.${status}`)} />
+        <Text variant="label" className="text-body">
+          {describeSchedule(template)[language]}
+        </Text>
+      </View>
+      <Text variant="strong" numberOfLines={2}>
+        {template.title}
+      </Text>
+      <Text variant="secondary" numberOfLines={2}>
+        {factLine(template.area, template.assigneeName, points)}
+      </Text>
+      {template.nextPeriod ? (
+        <Text variant="meta">{t('inspections:templates.next', { day: template.nextPeriod })}</Text>
+      ) : null}
+    </Card>
+  );
+}
+
+export function TemplatesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('inUse');
+  const archived = shelf === 'archived';
+  const list = useApiList(templateApi.list, { query: { archived } });
+  const create = {
+    label: t('inspections:templates.create'),
+    onPress: () => router.push('/tasks/templates/new'),
+  };
+  return (
+    <Screen
+      testID="templates-screen"
+      title={t('inspections:templates.title')}
+      scroll={false}
+      actions={<AddButton {...create} />}
+      toolbar={
+        <Tabs
+          testID="shelf"
+          options={SHELVES.map((value) => ({ value, label: t(`inspections:templates.${value}`) }))}
+          value={shelf}
+          onChange={setShelf}
+        />
+      }
+    >
+      <QueryList
+        query={list}
+        keyOf={({ id }) => id}
+        renderItem={(template) => <TemplateCard template={template} />}
+        empty={
+          archived
+            ? { icon: ListChecks, title: t('inspections:templates.noneArchived') }
+            : {
+                icon: ListChecks,
+                title: t('inspections:templates.empty'),
+                message: t('inspections:templates.emptyHint'),
+                action: create,
+              }
+        }
+      />
+    </Screen>
+  );
+}

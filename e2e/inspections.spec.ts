@@ -1,0 +1,131 @@
+import { execFileSync } from 'node:child_process';
+
+import type { Page } from '@playwright/test';
+import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
+import { taskApi, templateApi } from '@safety/domain/inspections/api';
+
+import {
+  createTemplate,
+  editTemplate,
+  roundsOf,
+} from '../server/src/inspections/__tests__/support';
+import { programOrSkip } from '../testing/programs';
+import { takePhotos } from './support/evidence';
+import { expect, test } from './support/fixtures';
+import { showScreen } from './support/screens';
+
+const shown = (page: Page, testId: string | RegExp) =>
+  page.getByTestId(testId).filter({ visible: true });
+const cards = (page: Page) => shown(page, /^task-/);
+
+/** Points the page's camera at a picture. */
+const holdUp = (page: Page, png: Buffer) =>
+  page.evaluate(async (bytes) => {
+    const picture = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 640 });
+      setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 100);
+      return canvas.captureStream();
+    };
+  }, Array.from(png));
+
+test("check 2: a daily template's round appears each day, and is overdue after its grace", async ({
+  open,
+  plant,
+  server,
+  passTime,
+}) => {
+  const officer = await open(plant.officer, '/tasks');
+  await expect(officer.getByText('No tasks yet – create a template')).toBeVisible();
+  await showScreen(officer, 'tasks-empty');
+  await officer.getByTestId('create-template').click();
+  await officer.getByTestId('form-submit').click();
+  await expect(officer.getByText('Pick an area or type the place')).toBeVisible();
+  await officer.getByTestId('field-check-points').fill('1. Gas valve is shut\n\n2、Floor is dry');
+  await officer.getByTestId('starter-fire').click();
+  await officer.getByTestId('field-area-id').click();
+  await officer.getByRole('option', { name: 'Workshop' }).click();
+  await officer.getByTestId('field-assignee-id').click();
+  await officer.getByRole('radio', { name: 'Wen Worker' }).click();
+  await officer.getByTestId('field-due-time').fill('17:00');
+  await officer.getByTestId('field-grace-hours').fill('2');
+  await showScreen(officer, 'template-new');
+  await officer.getByTestId('form-submit').click();
+  await officer.getByTestId('open-templates').click();
+  await expect(officer.getByTestId('template')).toContainText('Daily by 17:00');
+  await showScreen(officer, 'templates');
+  const [template] = (await plant.officer.call(templateApi.list)).items;
+  expect(template.checkPoints.slice(0, 2)).toEqual(['Gas valve is shut', 'Floor is dry']);
+
+  const worker = await open(plant.worker, '/tasks');
+  await expect(cards(worker)).toHaveText([/Pending.*Due today 17:00.*Fire safety round/]);
+  await passTime(DAY);
+  await server.sweep();
+  await worker.reload();
+  await expect(cards(worker)).toHaveText([/Overdue.*Due yesterday/, /Pending.*Due today/]);
+  await expect(worker.getByLabel('Tasks, 2 waiting')).toBeVisible();
+  await showScreen(worker, 'tasks');
+  await passTime(10 * HOUR);
+  await server.sweep();
+  await worker.reload();
+  await expect(cards(worker)).toHaveText([/Overdue.*Due today 17:00/]);
+
+  await officer.getByTestId('template').click();
+  await showScreen(officer, 'template-edit');
+  await officer.getByTestId('field-active').click();
+  await officer.getByTestId('form-submit').click();
+  await expect(officer.getByTestId('template')).toContainText('Paused');
+
+  const filter = `state=overdue&departmentId=${plant.workshop.id}&to=2027-03-10`;
+  await officer.goto(`/tasks/all?${filter}`);
+  await expect(cards(officer)).toHaveText([/Overdue.*Due yesterday.*Wen Worker/]);
+  await showScreen(officer, 'tasks-all');
+  await cards(officer).click();
+  await expect(officer.getByText('This round was missed')).toBeVisible();
+});
+
+test('a printed label opens the round due there, or else a report for that area', async ({
+  open,
+  plant,
+}) => {
+  const pdftoppm = programOrSkip('pdftoppm', test);
+  const template = await createTemplate(plant);
+  const known = await plant.hazard();
+  const officer = await open(plant.officer, '/labels');
+  await officer.getByTestId('labels-area').click();
+  await officer.getByRole('option', { name: 'Workshop' }).click();
+  await showScreen(officer, 'labels');
+  const saving = officer.waitForEvent('download');
+  await officer.getByTestId('print-labels').click();
+  const label = execFileSync(pdftoppm, [
+    '-png',
+    '-W',
+    '640',
+    '-H',
+    '640',
+    await (await saving).path(),
+  ]);
+
+  const worker = await open(plant.worker, '/tasks');
+  await holdUp(worker, label);
+  await shown(worker, 'scan').click();
+  await expect(worker.getByTestId('scanned')).toBeVisible();
+  await worker.getByTestId('point-0-hazard').click();
+  await showScreen(worker, 'round-link');
+  await worker.getByRole('radio', { name: known.number }).click();
+  await expect(worker.getByTestId('submit-round')).toBeDisabled();
+  await showScreen(worker, 'round');
+
+  await worker.reload();
+  await expect(shown(worker, 'point-0')).toContainText(known.number);
+  await worker.getByTestId('point-1-ok').click();
+  await worker.getByTestId('submit-round').click();
+  await expect(worker.getByTestId('run-received')).toContainText('2027-03-10');
+  await showScreen(worker, 'round-done');
+  expect(await roundsOf(plant, template)).toMatchObject([
+    { results: [{ hazardId: known.id }, { ok: true }], run: { scannedAt: expect.any(String) } },
+  ]);
+
+  await worker.goto(`/scan/${plant.area.id}`);
+  await expect(worker.getByTestId('report-screen')).toBeVisible();
+});
