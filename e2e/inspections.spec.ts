@@ -49,6 +49,7 @@ test("check 2: a daily template's round appears each day, and is overdue after i
   await officer.getByRole('radio', { name: 'Wen Worker' }).click();
   await officer.getByTestId('field-due-time').fill('17:00');
   await officer.getByTestId('field-grace-hours').fill('2');
+  await expect(officer.getByText('marked in red')).toBeHidden();
   await showScreen(officer, 'template-new');
   await officer.getByTestId('form-submit').click();
   await officer.getByTestId('open-templates').click();

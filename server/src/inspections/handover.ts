@@ -14,6 +14,8 @@ export function reassignRound(
   assigneeId: string,
 ): Write[] {
   const detail = {
+    assigneeId,
+    formerAssigneeId: task.assigneeId,
     before: { assignee: memberName(directory, task.assigneeId) },
     after: { assignee: memberName(directory, assigneeId) },
   };

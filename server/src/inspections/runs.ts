@@ -158,6 +158,7 @@ export async function submitRun(
   const done = { ...round, ...outcome };
   const detail = {
     area: round.area,
+    assigneeId: round.assigneeId,
     due: formatInZone(round.dueAt, timeZone),
     finished: formatInZone(completedAt, timeZone),
     late,

@@ -103,7 +103,7 @@ function markOverdue(services: Services, now: number): Promise<void> {
     (directory, task) => {
       const { id, orgId, assigneeId, area, dueAt } = task;
       const due = formatInZone(dueAt, directory.organisation.timeZone);
-      const detail = { area, assignee: memberName(directory, assigneeId), due };
+      const detail = { area, assigneeId, assignee: memberName(directory, assigneeId), due };
       return [
         update('tasks', { id, assigneeId, state: 'pending' }, { state: 'overdue' }),
         auditEvent(system(orgId, now), { ...aboutTask(task), action: 'overdue', detail }),

@@ -89,7 +89,7 @@ export function versionWrites(
       subject: after.title,
       departmentId: after.departmentId,
       areaId: after.areaId,
-      detail: { ...changes, version },
+      detail: { ...changes, assigneeId, version },
     }),
   ];
 }

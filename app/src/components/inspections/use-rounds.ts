@@ -4,24 +4,14 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { stateAt } from '@safety/domain/inspections/model';
 import type { Agenda, Task } from '@safety/domain/inspections/views';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useApi } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';
-import { serverNow } from '@/lib/clock';
+import { useNow } from '@/hooks/use-now';
 import { useRoundDrafts } from '@/stores/round-drafts';
 
 import { useQueuedRuns } from './queued-runs';
-
-/** Keeps moving, so that a round appears at midnight and falls overdue with no word from the server. */
-function useNow(): number {
-  const [now, setNow] = useState(serverNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), MINUTE / 4);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
 
 /** The person's own rounds as this device knows them: fetched, worked out, half done or queued. */
 export function useRounds(): { query: UseQueryResult<Agenda>; rounds: Task[] } {

@@ -1,16 +1,16 @@
 import { RECURRENCE_NAMES, WEEKDAY_NAMES } from '@safety/domain/inspections/model';
 import { RECURRENCES } from '@safety/domain/inspections/schedule';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { ChoiceField } from '@/components/ui/choices';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { Picker } from '@/components/ui/picker';
 import { SwitchField } from '@/components/ui/switch';
+import { Tabs } from '@/components/ui/tabs';
 import { TextField } from '@/components/ui/text-field';
 import { useLanguage } from '@/lib/i18n';
 
@@ -49,16 +49,18 @@ export function ScheduleFields({ form }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { control } = form;
-  const recurrence = useWatch({ control, name: 'recurrence' });
+  const { field } = useController({ control, name: 'recurrence' });
+  const recurrence = field.value;
   return (
     <Card>
-      <ChoiceField
-        inline
-        control={control}
-        name="recurrence"
-        label={t('inspections:field.recurrence')}
-        options={RECURRENCES.map((value) => ({ value, label: RECURRENCE_NAMES[value][language] }))}
-      />
+      <Field label={t('inspections:field.recurrence')}>
+        <Tabs
+          testID="field-recurrence"
+          options={RECURRENCES.map((value) => ({ value, label: RECURRENCE_NAMES[value][language] }))}
+          value={recurrence}
+          onChange={field.onChange}
+        />
+      </Field>
       {recurrence === 'weekly' ? <DueDayField form={form} name="dueWeekday" /> : null}
       {recurrence === 'monthly' ? <DueDayField form={form} name="dueDayOfMonth" /> : null}
       <View className="flex-row gap-3">

@@ -66,7 +66,7 @@ function ChecklistFields({ form }: TemplateFormProps): ReactNode {
 
 function DutyFields({ form }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
-  const { control, setValue, subscribe } = form;
+  const { control, setValue, clearErrors, subscribe } = form;
   const areas = useStructure().data?.areas;
   const areaId = useWatch({ control, name: 'areaId' });
 
@@ -78,10 +78,12 @@ function DutyFields({ form }: TemplateFormProps): ReactNode {
         formState: { values: true },
         callback({ values, type }) {
           const area = areas?.find(({ id }) => id === values.areaId);
-          if (area && type === 'change') setValue('departmentId', area.departmentId, AS_TYPED);
+          if (!area || type !== 'change') return;
+          clearErrors('area');
+          setValue('departmentId', area.departmentId, AS_TYPED);
         },
       }),
-    [areas, setValue, subscribe],
+    [areas, setValue, clearErrors, subscribe],
   );
 
   return (
