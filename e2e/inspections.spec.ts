@@ -2,12 +2,13 @@ import { execFileSync } from 'node:child_process';
 
 import type { Page } from '@playwright/test';
 import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
-import { taskApi, templateApi } from '@safety/domain/inspections/api';
+import { templateApi } from '@safety/domain/inspections/api';
 
 import {
   createTemplate,
   editTemplate,
   roundsOf,
+  walk,
 } from '../server/src/inspections/__tests__/support';
 import { programOrSkip } from '../testing/programs';
 import { takePhotos } from './support/evidence';
@@ -129,4 +130,72 @@ test('a printed label opens the round due there, or else a report for that area'
 
   await worker.goto(`/scan/${plant.area.id}`);
   await expect(worker.getByTestId('report-screen')).toBeVisible();
+});
+
+test('a round is walked offline past midnight, and arrives though its template was paused', async ({
+  open,
+  plant,
+  server,
+  passTime,
+}) => {
+  const template = await createTemplate(plant);
+  const worker = await open(plant.worker, '/tasks');
+  await expect(cards(worker)).toHaveCount(1);
+  await worker.waitForLoadState('networkidle');
+  await worker.context().setOffline(true);
+  await editTemplate(plant, template, { active: false, checkPoints: ['Something else'] });
+  await passTime(DAY);
+
+  const id = `${template.id}_2027-03-11`;
+  await worker.getByTestId('open-history').click();
+  await worker.getByTestId('back').click();
+  await worker.getByTestId(`task-${id}`).click();
+  await worker.getByTestId('point-0-hazard').click();
+  await expect(worker.getByTestId('field-description')).toHaveValue(/Exits are clear/);
+  await takePhotos(worker);
+  await worker.getByTestId('field-category').click();
+  await worker.getByRole('option').first().click();
+  await worker.getByTestId('field-title').fill('Pallets at the exit');
+  await worker.getByTestId('form-submit').click();
+  await expect(shown(worker, 'point-0')).toContainText('Pallets at the exit');
+  await passTime(12 * MINUTE);
+  await worker.getByTestId('point-1-ok').click();
+  await worker.getByTestId('submit-round').click();
+  await expect(worker.getByTestId('run-queued')).toBeVisible();
+  await showScreen(worker, 'round-queued');
+
+  await passTime(12 * HOUR);
+  await server.sweep();
+  await worker.context().setOffline(false);
+  await expect(worker.getByTestId('run-received')).toContainText('2027-03-11 21:');
+  await expect(worker.getByTestId('run-finished')).toContainText('2027-03-11 09:');
+  await expect(worker.getByTestId('run-took')).toContainText(/1[23] min/);
+  await expect(worker.getByTestId('round-state')).toHaveText('Done');
+  await worker.getByRole('button', { name: 'Open H-2027-0001' }).click();
+  await expect(worker.getByTestId('round-origin')).toContainText('Exits are clear');
+  await showScreen(worker, 'round-origin');
+});
+
+test('someone whose round a colleague finished first is told so, in Chinese', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const [round] = await roundsOf(plant, await createTemplate(plant));
+  const worker = await open(plant.worker, `/tasks/${round.id}`, { locale: 'zh-CN' });
+  await worker.getByTestId('point-0-ok').click();
+  await worker.getByTestId('back').click();
+  await expect(cards(worker)).toContainText('已检查 1 / 2');
+  await showScreen(worker, 'tasks-zh');
+  await cards(worker).click();
+  await worker.getByTestId('point-1-ok').click();
+  await worker.waitForLoadState('networkidle');
+
+  await walk(plant.officer, round, server.clock.now());
+  await worker.getByTestId('submit-round').click();
+  await expect(worker.getByTestId('run-refused')).toContainText('Olive Officer');
+  await expect(worker.getByTestId('run-by')).toContainText('Olive Officer');
+  await showScreen(worker, 'round-refused');
+  await worker.getByRole('button', { name: '丢弃我的记录' }).click();
+  await expect(worker.getByTestId('run-refused')).toBeHidden();
 });

@@ -63,10 +63,6 @@ export function markHazard(taskId: string, point: number, hazard: DraftMark['haz
   change(taskId, (draft) => draft && { ...draft, marks: { ...draft.marks, [point]: mark } });
 }
 
-export function restoreDraft(draft: RoundDraft): void {
-  change(draft.task.id, () => draft);
-}
-
 export function dropDraft(taskId: string): void {
   change(taskId, () => undefined);
 }

@@ -1,66 +1,83 @@
 import { taskApi } from '@safety/domain/inspections/api';
-import type { Task } from '@safety/domain/inspections/views';
-import { useMemo } from 'react';
-import { create } from 'zustand';
+import type { Agenda, Task } from '@safety/domain/inspections/views';
+import { useEffect, useMemo } from 'react';
 
-import { call } from '@/api/client';
-import { messageOf } from '@/api/errors';
 import { useMe } from '@/hooks/use-membership';
-import { serverNow } from '@/lib/clock';
+import { useQueued } from '@/hooks/use-queued';
+import { newId } from '@/lib/ids';
+import { isRefused } from '@/lib/outbox/item';
+import { enqueue } from '@/services/outbox.service';
+import { answerListeners } from '@/services/outbox/sender';
+import { currentScope } from '@/stores/outbox';
 import { queryClient } from '@/stores/query-cache';
-import { dropDraft, restoreDraft, type RoundDraft } from '@/stores/round-drafts';
+import { dropDraft, type RoundDraft, useRoundDrafts } from '@/stores/round-drafts';
 
-import { asDone, type FinishedRound, runOf } from './finished-round';
+import { asDone, runOf } from './draft-run';
+import { keeping } from './keeping';
 
 export interface QueuedRun {
-  task: Task;
-  /** Why the server would not take it. */
+  /** Of its Outbox item. */
+  id: string;
+  /** The round as done, unless the server has refused it. */
+  task: Task | null;
   refusal: string | null;
-  /** Takes it back as a draft, to be corrected. */
-  reopen: () => void;
 }
 
-const useSending = create<{ runs: { finished: FinishedRound; refusal: string | null }[] }>(() => ({
-  runs: [],
-}));
-
-function note(finished: FinishedRound, state: { refusal: string | null } | null): void {
-  useSending.setState(({ runs }) => ({
-    runs: [
-      ...runs.filter((run) => run.finished !== finished),
-      ...(state ? [{ finished, ...state }] : []),
-    ],
-  }));
+/** The draft stays until the run has arrived, so a refused one is corrected under the same id. */
+export function queueRun(draft: RoundDraft, id = newId()): void {
+  const { task, marks } = draft;
+  const screen = `/tasks/${task.id}`;
+  enqueue(taskApi.run, {
+    id,
+    kind: 'task_run',
+    kindName: { zh: '巡检记录', en: 'Inspection round' },
+    title: `${task.title} ${task.periodStart}`,
+    params: { id: task.id },
+    body: runOf(draft, id),
+    refersTo: Object.values(marks).flatMap(({ hazard }) => hazard?.id ?? []),
+    correctAt: screen,
+    showAt: screen,
+  });
 }
 
-export function queueRun(draft: RoundDraft): void {
-  const finished = { ...draft, finishedAt: serverNow(), deviceTime: Date.now() };
-  note(finished, { refusal: null });
-  call(taskApi.run, { params: { id: draft.task.id }, body: runOf(finished) }).then(
-    async () => {
-      await queryClient.invalidateQueries();
-      dropDraft(draft.task.id);
-      note(finished, null);
-    },
-    (error: unknown) => note(finished, { refusal: messageOf(error) }),
+/** Puts the answer in the cache, or a signal lost just now would offer the round a second time. */
+function noteArrival(scope: string, done: Task): void {
+  if (scope !== currentScope()) return;
+  queryClient.setQueriesData<Agenda>(
+    { queryKey: [scope, taskApi.agenda.path] },
+    (agenda) =>
+      agenda && { ...agenda, items: [...agenda.items.filter(({ id }) => id !== done.id), done] },
   );
+  keeping(() => dropDraft(done.id));
 }
 
 /** The runs that the server does not have yet, by their round's id. */
 export function useQueuedRuns(): ReadonlyMap<string, QueuedRun> {
   const me = useMe();
-  const { runs } = useSending();
-  return useMemo(
-    () =>
-      new Map(
-        runs.map(({ finished, refusal }) => {
-          const reopen = (): void => {
-            restoreDraft(finished);
-            note(finished, null);
-          };
-          return [finished.task.id, { task: asDone(finished, me), refusal, reopen }];
-        }),
-      ),
-    [runs, me],
-  );
+  const items = useQueued(taskApi.run);
+  const drafts = useRoundDrafts();
+
+  useEffect(() => {
+    const scope = currentScope();
+    for (const { id } of items) {
+      answerListeners.set(id, (answer) => {
+        answerListeners.delete(id);
+        noteArrival(scope, answer as Task);
+      });
+    }
+  }, [items]);
+
+  return useMemo(() => {
+    const runs = items.map((item): [string, QueuedRun] => {
+      const {
+        params: { id: taskId = '' },
+        body,
+      } = item.payload;
+      const draft = drafts[taskId];
+      const refusal = isRefused(item) ? (item.failure?.message ?? '') : null;
+      const task = draft && refusal === null ? asDone(draft, body, me) : null;
+      return [taskId, { id: item.id, task, refusal }];
+    });
+    return new Map(runs);
+  }, [items, drafts, me]);
 }

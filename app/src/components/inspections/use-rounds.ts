@@ -30,7 +30,7 @@ export function useRounds(): { query: UseQueryResult<Agenda>; rounds: Task[] } {
     // Work that has been started stays in view, though its round was superseded or passed on.
     const started = Object.values(drafts)
       .map(({ task }) => task)
-      .filter(({ id }) => !offered.some((task) => task.id === id) && !queued.has(id))
+      .filter(({ id }) => !offered.some((task) => task.id === id) && !queued.get(id)?.task)
       .map((task) => ({
         ...task,
         state: stateAt({ done: false, overdueAt: Date.parse(task.overdueAt) }, now),

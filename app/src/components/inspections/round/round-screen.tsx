@@ -4,31 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { Banner } from '@/components/ui/banner';
 import { useApi } from '@/hooks/use-api';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
 import { keeping } from '../keeping';
-import { type QueuedRun, useQueuedRuns } from '../queued-runs';
+import { useQueuedRuns } from '../queued-runs';
 import { useRounds } from '../use-rounds';
+import { QueueNotice } from './queue-notice';
 import { RoundRecord } from './round-record';
 import { WalkingScreen } from './walking-screen';
-
-function QueueNotice({ queued }: { queued: QueuedRun }): ReactNode {
-  const { t } = useTranslation();
-  const reopen = { label: t('inspections:queue.reopen'), onPress: () => keeping(queued.reopen) };
-  return queued.refusal ? (
-    <Banner
-      testID="run-refused"
-      tone="error"
-      title={t('inspections:queue.refused')}
-      message={queued.refusal}
-      action={reopen}
-    />
-  ) : (
-    <Banner testID="run-queued" message={t('inspections:queue.kept')} />
-  );
-}
 
 export function RoundScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -37,13 +21,19 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   // The person's own rounds need no answer from the server, which may not even have issued them yet.
   const own = useRounds().rounds.find((task) => task.id === id);
   const queued = useQueuedRuns().get(id);
-  const task = queued?.task ?? (fetched?.run ? fetched : (own ?? fetched));
+  const task = queued?.task ?? [fetched, own].find((known) => known?.run) ?? own ?? fetched;
 
   // Once a colleague has finished it, a half-done draft has nowhere to go.
   const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
   useEffect(() => {
     if (overtaken) keeping(() => dropDraft(id));
   }, [overtaken, id]);
+
+  // A refusal may mean that a colleague has finished it.
+  const { refetch } = query;
+  useEffect(() => {
+    if (queued?.refusal) void refetch();
+  }, [queued?.refusal, refetch]);
 
   if (task && !task.run && (own || fetched?.offered)) return <WalkingScreen task={task} />;
   return (
@@ -53,9 +43,9 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
       width="form"
       onRefresh={query.refetch}
     >
-      {queued ? <QueueNotice queued={queued} /> : null}
+      <QueueNotice hopeless queued={queued} />
       {task ? (
-        <RoundRecord task={task} queued={Boolean(queued)} />
+        <RoundRecord task={task} queued={Boolean(queued?.task)} />
       ) : (
         <QueryView query={query}>{() => null}</QueryView>
       )}

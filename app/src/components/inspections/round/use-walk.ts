@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
 import { serverNow } from '@/lib/clock';
+import { discard } from '@/services/outbox.service';
 import {
   beginRound,
   dropDraft,
@@ -17,11 +18,13 @@ import {
 } from '@/stores/round-drafts';
 
 import { keeping } from '../keeping';
-import { queueRun } from '../queued-runs';
+import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
 
 interface Walk {
   /** Undefined until the first mark or scan. */
   draft: RoundDraft | undefined;
+  /** An earlier submission that the server would not take. */
+  refused: QueuedRun | undefined;
   markOk: (point: number) => Promise<void>;
   link: (point: number, hazard: LinkedHazard) => void;
   /** The report screen marks the point once the report is safe. */
@@ -34,6 +37,7 @@ interface Walk {
 export function useWalk(task: Task): Walk {
   const { t } = useTranslation();
   const draft = useRoundDrafts()[task.id];
+  const refused = useQueuedRuns().get(task.id);
   const [openedAt] = useState(serverNow);
 
   function mark(point: number, hazard: LinkedHazard | null): void {
@@ -53,6 +57,7 @@ export function useWalk(task: Task): Walk {
 
   return {
     draft,
+    refused,
     link: mark,
     async markOk(point) {
       const before = draft?.marks[point];
@@ -72,10 +77,12 @@ export function useWalk(task: Task): Walk {
       else toast.error(t('inspections:scan.elsewhere', { area: task.area }));
     },
     submit() {
-      if (draft) keeping(() => queueRun(draft));
+      if (draft) keeping(() => queueRun(draft, refused?.id));
     },
     async discard() {
-      if (await ask('discard')) keeping(() => dropDraft(task.id));
+      if (!(await ask('discard'))) return;
+      if (refused) discard(refused.id);
+      keeping(() => dropDraft(task.id));
     },
   };
 }

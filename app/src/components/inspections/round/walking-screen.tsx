@@ -14,6 +14,7 @@ import { ScanButton } from '../scan-button';
 import { useOpenHazards } from '../use-open-hazards';
 import { LinkHazardSheet } from './link-hazard-sheet';
 import { PointCard } from './point-card';
+import { QueueNotice } from './queue-notice';
 import { ReassignButton } from './reassign-button';
 import { RoundProgress } from './round-progress';
 import { RoundSummary } from './round-summary';
@@ -55,6 +56,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
       footer={footer}
       actions={reassigns ? <ReassignButton task={task} /> : null}
     >
+      <QueueNotice queued={walk.refused} />
       <RoundSummary task={task}>
         {scannedAt ? (
           <Banner

@@ -56,7 +56,10 @@ export function ScheduleFields({ form }: TemplateFormProps): ReactNode {
       <Field label={t('inspections:field.recurrence')}>
         <Tabs
           testID="field-recurrence"
-          options={RECURRENCES.map((value) => ({ value, label: RECURRENCE_NAMES[value][language] }))}
+          options={RECURRENCES.map((value) => ({
+            value,
+            label: RECURRENCE_NAMES[value][language],
+          }))}
           value={recurrence}
           onChange={field.onChange}
         />
