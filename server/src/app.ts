@@ -1,3 +1,10 @@
+import { emergencyFeature } from './organisations/emergency';
+import { operatorFeature } from './organisations/operator';
+import { importsFeature } from './imports/feature';
+import { handoverFeature } from './handover/feature';
+import { dashboardFeature } from './dashboard/feature';
+import { gridFeature } from './grid/feature';
+import { examsFeature } from './exams/feature';
 import { paperFeature } from './records/paper/feature';
 import type { AddressInfo } from 'node:net';
 
@@ -41,6 +48,13 @@ const FEATURES: ((services: Services) => Feature)[] = [
   liveViewFeature,
   escalationFeature,
   paperFeature,
+  examsFeature,
+  gridFeature,
+  dashboardFeature,
+  handoverFeature,
+  importsFeature,
+  operatorFeature,
+  emergencyFeature,
   recordsFeature,
 ];
 

@@ -1,3 +1,15 @@
+import zhImports from './zh/imports.json';
+import enImports from './en/imports.json';
+import zhOperator from './zh/operator.json';
+import enOperator from './en/operator.json';
+import zhEmergency from './zh/emergency.json';
+import enEmergency from './en/emergency.json';
+import zhDashboard from './zh/dashboard.json';
+import enDashboard from './en/dashboard.json';
+import zhGrid from './zh/grid.json';
+import enGrid from './en/grid.json';
+import zhExams from './zh/exams.json';
+import enExams from './en/exams.json';
 import zhPaper from './zh/paper.json';
 import enPaper from './en/paper.json';
 import enAccounts from './en/accounts.json';
@@ -41,6 +53,12 @@ const en = {
   hazards: enHazards,
   navigation: enNavigation,
   settings: enSettings,
+  imports: enImports,
+  operator: enOperator,
+  emergency: enEmergency,
+  dashboard: enDashboard,
+  grid: enGrid,
+  exams: enExams,
   paper: enPaper,
   live: enLive,
   devices: enDevices,
@@ -60,6 +78,12 @@ const zh: typeof en = {
   hazards: zhHazards,
   navigation: zhNavigation,
   settings: zhSettings,
+  imports: zhImports,
+  operator: zhOperator,
+  emergency: zhEmergency,
+  dashboard: zhDashboard,
+  grid: zhGrid,
+  exams: zhExams,
   paper: zhPaper,
   live: zhLive,
   devices: zhDevices,

@@ -1,3 +1,6 @@
+import { emergencyCatalogue } from '../emergency/events';
+import { gridCatalogue } from '../grid/events';
+import { examCatalogue } from '../exams/events';
 import { paperCatalogue } from './paper-events';
 import { userEvents } from '../accounts/events';
 import { chainCatalogue } from '../alerts/chain-events';
@@ -22,6 +25,9 @@ export const CATALOGUE = {
   department: departmentEvents,
   area: areaEvents,
   job_type: jobTypeEvents,
+  ...emergencyCatalogue,
+  ...gridCatalogue,
+  ...examCatalogue,
   ...paperCatalogue,
   ...recordCatalogue,
   ...deviceCatalogue,

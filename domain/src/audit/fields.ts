@@ -1,3 +1,6 @@
+import { emergencyFields } from '../emergency/events';
+import { gridFields } from '../grid/events';
+import { examFields } from '../exams/events';
 import { paperFields } from './paper-events';
 import { type Role, ROLE_NAMES } from '../accounts/roles';
 import { chainFields } from '../alerts/chain-events';
@@ -17,6 +20,9 @@ const showCategory: DetailField['show'] = (value, language) =>
 /** Keyed as in an event's detail. A key means the same thing in every kind of event. */
 export const DETAIL_FIELDS: Record<string, DetailField> = {
   ...PLAN_PART_NAMES,
+  ...emergencyFields,
+  ...gridFields,
+  ...examFields,
   ...paperFields,
   ...recordFields,
   ...deviceFields,

@@ -1,3 +1,7 @@
+import * as emergency from './migrations/110-emergency';
+import * as grid from './migrations/100-grid';
+import * as exams from './migrations/090-exams';
+import * as liveView from './migrations/085-live-view';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -25,6 +29,10 @@ const MIGRATIONS: Record<string, Migration> = {
   '060-hazards': hazards,
   '070-inspections': inspections,
   '080-devices': devices,
+  '085-live-view': liveView,
+  '090-exams': exams,
+  '100-grid': grid,
+  '110-emergency': emergency,
 };
 
 async function migrate(db: Database): Promise<void> {

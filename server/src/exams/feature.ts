@@ -1,0 +1,6 @@
+import type { Services } from '../organisations/directories';
+import type { Feature } from '../platform/feature';
+
+export function examsFeature(_services: Services): Feature {
+  return { routes: [] };
+}
