@@ -32,9 +32,18 @@ export const ALERT_STATE_NAMES: Record<AlertState, Bilingual> = {
   withdrawn: { zh: '已撤回', en: 'Withdrawn' },
 };
 
-/** How an alert reaches a person. The server and the app each have a local one. */
-export interface Notifier {
+/**
+ * How an alert reaches a person. The server and the app each have a local one. The envelope is
+ * whatever else a transport needs, such as an address and an id that stays the same across retries.
+ */
+export interface Notifier<Envelope = void, Outcome = SendOutcome> {
   /** This device's address for pushes, or null when it has none. */
   registerToken(): Promise<string | null>;
-  send(userId: string, channel: Channel, title: string, body: string): Promise<SendOutcome>;
+  send(
+    userId: string,
+    channel: Channel,
+    title: string,
+    body: string,
+    envelope: Envelope,
+  ): Promise<Outcome>;
 }

@@ -72,15 +72,24 @@ const ROUTING = {
     tell: { head: ALL, safetyOfficers: PUSH },
   },
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
+  test: { headline: { zh: '测试消息', en: 'Test message' }, tell: { alerted: ALL } },
 } satisfies Record<string, Routing>;
 
 export type AlertEvent = keyof typeof ROUTING;
+
+/** These press for action, so they must never go out once their subject is settled. */
+export const REMINDERS: readonly AlertEvent[] = [
+  'escalated',
+  'reminder',
+  'hazard_due_tomorrow',
+  'hazard_unopened',
+];
 
 /** Something that happened, as the feature that it happened in describes it. */
 export interface Occurrence {
   event: AlertEvent;
   /** `path` is the app's screen for it, such as `/hazards/<id>`. */
-  subject: { kind: 'hazard' | 'task' | 'alarm'; id: string; path: string };
+  subject: { kind: 'hazard' | 'task' | 'alarm' | 'channel'; id: string; path: string };
   departmentId: string | null;
   /** Goes ahead of other alerts. */
   urgent: boolean;

@@ -1,40 +1,36 @@
-import type { Notifier } from '@safety/domain/alerts/notifier';
-import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { GATEWAY_CHANNELS } from '@safety/domain/alerts/delivery';
 
-import { update } from '../platform/db/writes';
+import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
-import { leaseDue } from '../platform/jobs/lease';
-import type { Platform } from '../platform/services';
+import { adminRoutes } from './admin-routes';
+import { dispatcher } from './dispatch';
+import { localNotifier } from './gateway';
+import { smsGateway } from './sms/gateways';
+import { smsReceiptRoutes } from './sms/receipts';
+import { officialAccount } from './wechat/account';
+import { bindingRoutes } from './wechat/binding';
+import { callbackRoutes } from './wechat/callback';
+import { receiptMatcher } from './wechat/receipts';
+import { readWechatSettings } from './wechat/settings';
 
-/** Sends nothing: the alert's own row is the record. */
-const localNotifier: Notifier = {
-  registerToken: () => Promise.resolve(null),
-  send: () => Promise.resolve('recorded'),
-};
-
-async function deliver({ db, commit }: Platform, notifier: Notifier, now: number): Promise<void> {
-  for (;;) {
-    const due = await leaseDue(db, 'alerts', { now, forMs: MINUTE, limit: 100 });
-    if (due.length === 0) return;
-    await Promise.all(
-      due.map(async ({ id, userId, channel, title, body }) => {
-        const state = await notifier.send(userId, channel, title, body);
-        await commit([update('alerts', { id }, { state, runAt: null })]);
-      }),
-    );
-  }
-}
-
-export function alertsFeature(platform: Platform): Feature {
+export function alertsFeature(services: Services): Feature {
+  const wechat = readWechatSettings(services.env);
+  const account = wechat && officialAccount(wechat, services.clock);
+  const gateways = { sms: smsGateway(services) ?? localNotifier, wechat: account ?? localNotifier };
+  const stopping = new AbortController();
   return {
-    routes: [],
-    workers: [
-      {
-        name: 'alerts',
-        everyMs: 5 * SECOND,
-        wakeOn: ['alerts'],
-        run: (now) => deliver(platform, localNotifier, now),
-      },
+    routes: [
+      ...adminRoutes(services, gateways),
+      ...smsReceiptRoutes(services),
+      ...bindingRoutes(services, account),
+      ...callbackRoutes(services, wechat),
     ],
+    workers: [
+      ...GATEWAY_CHANNELS.map((channel) =>
+        dispatcher(services, channel, gateways[channel], stopping.signal),
+      ),
+      ...(wechat ? [receiptMatcher(services)] : []),
+    ],
+    stop: () => stopping.abort(),
   };
 }

@@ -1,54 +1,67 @@
 import { randomUUID } from 'node:crypto';
 
-import { messageFor, type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
+import { addressOf } from '@safety/domain/alerts/delivery';
+import {
+  messageFor,
+  type Occurrence,
+  type Recipient,
+  recipientsOf,
+  REMINDERS,
+} from '@safety/domain/alerts/routing';
 import type { Directory } from '@safety/domain/organisations/directory';
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Database, Tables } from '../platform/db/tables';
+import type { Database, NewRow, Tables } from '../platform/db/tables';
 import { insert, updateAll, type Write } from '../platform/db/writes';
+
+/** The rows that tell one person of an occurrence, on each channel where they have an address. */
+export function noticeRows(
+  orgId: string,
+  occurrence: Occurrence,
+  { member, channels, standsInFor }: Recipient,
+  now: number,
+): NewRow<'alerts'>[] {
+  const { event, subject, departmentId, urgent } = occurrence;
+  const { title, body, facts } = messageFor(occurrence, member.language);
+  const noticeId = randomUUID();
+  return [...channels]
+    .filter((channel) => addressOf(member, channel))
+    .map((channel) => ({
+      id: randomUUID(),
+      noticeId,
+      orgId,
+      userId: member.userId,
+      standsInFor,
+      channel,
+      event,
+      subjectKind: subject.kind,
+      subjectId: subject.id,
+      departmentId,
+      path: subject.path,
+      urgent: urgent ? 1 : 0,
+      title,
+      body,
+      facts: channel === 'push' ? null : JSON.stringify(facts),
+      state: 'queued',
+      retries: 0,
+      createdAt: now,
+      runAt: channel === 'push' ? null : now,
+    }));
+}
 
 /** The alerts for an occurrence, to be committed with it. Sending starts right after. */
 export function queueAlerts(directory: Directory, occurrence: Occurrence, now: number): Write[] {
-  const { event, subject, departmentId, urgent } = occurrence;
-  return recipientsOf(directory, occurrence, now).flatMap(({ member, channels, standsInFor }) => {
-    const { title, body, facts } = messageFor(occurrence, member.language);
-    const addresses = { push: member.userId, sms: member.phone, wechat: member.wechatOpenid };
-    const noticeId = randomUUID();
-    return [...channels]
-      .filter((channel) => addresses[channel])
-      .map((channel) =>
-        insert('alerts', {
-          id: randomUUID(),
-          noticeId,
-          orgId: directory.organisation.id,
-          userId: member.userId,
-          standsInFor,
-          channel,
-          event,
-          subjectKind: subject.kind,
-          subjectId: subject.id,
-          departmentId,
-          path: subject.path,
-          urgent: urgent ? 1 : 0,
-          title,
-          body,
-          facts: channel === 'push' ? null : JSON.stringify(facts),
-          state: 'queued',
-          retries: 0,
-          createdAt: now,
-          runAt: channel === 'push' ? null : now,
-        }),
-      );
-  });
+  return recipientsOf(directory, occurrence, now)
+    .flatMap((recipient) => noticeRows(directory.organisation.id, occurrence, recipient, now))
+    .map((row) => insert('alerts', row));
 }
 
 /** Stops escalations and reminders that have not gone out, once their subject is settled. */
 export function withdrawReminders(orgId: string, subjectId: string): Write {
-  const event = ['escalated', 'reminder', 'hazard_due_tomorrow', 'hazard_unopened'] as const;
   return updateAll(
     'alerts',
-    { orgId, subjectId, event, state: 'queued' },
-    { state: 'withdrawn', runAt: null },
+    { orgId, subjectId, event: REMINDERS, state: 'queued' },
+    { state: 'withdrawn', runAt: null, fault: null, faultCode: null },
   );
 }
 

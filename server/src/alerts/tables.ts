@@ -1,3 +1,4 @@
+import type { Fault } from '@safety/domain/alerts/delivery';
 import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
 import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 
@@ -27,7 +28,7 @@ declare module '../platform/db/tables' {
       /** Sends that failed for a reason that may pass. */
       retries: number;
       /** Why it failed or is being retried, and the gateway's own code for that. */
-      fault: string | null;
+      fault: Fault | null;
       faultCode: string | null;
       /** What the gateway calls it in receipts. */
       gatewayId: string | null;
@@ -36,8 +37,15 @@ declare module '../platform/db/tables' {
       runAt: number | null;
       sentAt: number | null;
       deliveredAt: number | null;
-      /** Kept on the push row. */
+      /** Both kept on the push row. Marking an alert read is no proof of having opened it. */
+      readAt: number | null;
       openedAt: number | null;
+      /** When an admin queued a copy. The copy has an id of its own and the same `noticeId`. */
+      resentAt: number | null;
     };
+    /** The QR code that a person is about to scan. `id` is theirs, so a new one voids the old. */
+    wechatCodes: { id: string; sceneHash: string; expiresAt: number };
+    /** Kept until the send's answer has said which alert has this `msgid`. */
+    wechatReceipts: { id: string; fault: Fault | null; at: number; runAt: number | null };
   }
 }

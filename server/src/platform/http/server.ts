@@ -49,6 +49,12 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   acceptEmptyJson(http);
+  // Left as text: a route that takes XML checks who sent it before parsing.
+  http.addContentTypeParser(
+    ['text/xml', 'application/xml'],
+    { parseAs: 'string' },
+    (_, text, done) => done(null, text),
+  );
   await http.register(multipart);
   await http.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },

@@ -5,9 +5,9 @@ import { createTable, type Schema } from '../schema-builder';
 /** Each covers only the rows that its query reads, which keeps queueing an alert cheap. */
 const PARTIAL_INDEXES: Record<string, [columns: string[], where: string]> = {
   inbox: [['userId', 'orgId', 'createdAt', 'id'], `channel = 'push'`],
-  unopened: [['userId', 'orgId', 'subjectId'], `channel = 'push' and "openedAt" is null`],
+  unread: [['userId', 'orgId', 'createdAt'], `channel = 'push' and "readAt" is null`],
   due: [['channel', 'urgent', 'runAt'], `"runAt" is not null`],
-  outgoing: [['orgId', 'channel', 'createdAt', 'id'], `channel <> 'push'`],
+  outgoing: [['orgId', 'createdAt', 'id'], `channel <> 'push'`],
   faulty: [['orgId', 'createdAt', 'id'], 'fault is not null'],
   receipts: [['gatewayId'], `"gatewayId" is not null`],
 };
@@ -39,9 +39,19 @@ export async function up(db: Schema): Promise<void> {
       runAt: 'bigint?',
       sentAt: 'bigint?',
       deliveredAt: 'bigint?',
+      readAt: 'bigint?',
       openedAt: 'bigint?',
+      resentAt: 'bigint?',
     },
     indexes: [['subjectId'], ['userId', 'orgId', 'subjectId']],
+  });
+  await createTable(db, 'wechatCodes', {
+    columns: { id: 'text', sceneHash: 'text', expiresAt: 'bigint' },
+    references: { id: 'users' },
+    unique: [['sceneHash']],
+  });
+  await createTable(db, 'wechatReceipts', {
+    columns: { id: 'text', fault: 'text?', at: 'bigint', runAt: 'bigint?' },
   });
   for (const [name, [columns, where]] of Object.entries(PARTIAL_INDEXES)) {
     await db.schema

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+
+import { noAddress, notConnected, notResendable } from '@safety/domain/alerts/channel-refusals';
+import { channelApi as api, type OutgoingMessage } from '@safety/domain/alerts/channels-api';
+import {
+  addressOf,
+  canResend,
+  GATEWAY_CHANNELS,
+  type GatewayChannel,
+} from '@safety/domain/alerts/delivery';
+import type { Occurrence } from '@safety/domain/alerts/routing';
+import { found } from '@safety/domain/common/refusal';
+import { toIso } from '@safety/domain/common/time';
+import {
+  type Directory,
+  type Member,
+  memberName,
+  presentMember,
+} from '@safety/domain/organisations/directory';
+import { sql } from 'kysely';
+
+import type { Services } from '../organisations/directories';
+import type { NewRow } from '../platform/db/tables';
+import { insert, update } from '../platform/db/writes';
+import { badCursor, pageFrom } from '../platform/http/paging';
+import { decide, respond, type Route } from '../platform/http/routes';
+import { type Gateways, isConnected } from './gateway';
+import { faultView, healthOf, outgoing } from './health';
+import { noticeRows } from './queue';
+import { alertEvent } from './record';
+import { atMostHourly } from './throttle';
+
+const TESTS_AN_HOUR = 20;
+const RESENDS_AN_HOUR = 200;
+
+const UNSENT = {
+  state: 'queued',
+  retries: 0,
+  fault: null,
+  faultCode: null,
+  gatewayId: null,
+  sentAt: null,
+} as const;
+
+function testOf({ organisation }: Directory, channel: GatewayChannel): Occurrence {
+  return {
+    event: 'test',
+    subject: { kind: 'channel', id: channel, path: '/admin/channels' },
+    departmentId: null,
+    urgent: true,
+    level: null,
+    number: null,
+    place: organisation.name,
+    title: { zh: '隐患提醒可以送达', en: 'Alerts can reach you' },
+  };
+}
+
+export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
+  function view(directory: Directory, alert: NewRow<'alerts'>): OutgoingMessage {
+    const { id, title, body, state, event, retries, resentAt = null } = alert;
+    const channel = alert.channel as GatewayChannel;
+    return {
+      id,
+      channel,
+      recipientName: memberName(directory, alert.userId),
+      title,
+      body,
+      state,
+      fault: faultView(alert),
+      retries,
+      createdAt: toIso(alert.createdAt),
+      sentAt: toIso(alert.sentAt ?? null),
+      deliveredAt: toIso(alert.deliveredAt ?? null),
+      resentAt: toIso(resentAt),
+      canResend: isConnected(gateways[channel]) && canResend({ state, event, resentAt }),
+    };
+  }
+
+  function checkReachable(member: Member, channel: GatewayChannel): void {
+    if (!isConnected(gateways[channel])) throw notConnected(channel);
+    if (!addressOf(member, channel)) throw noAddress(channel, member.name);
+  }
+
+  return [
+    respond(api.health, async ({ caller }) => ({
+      items: await Promise.all(
+        GATEWAY_CHANNELS.map((channel) =>
+          healthOf(db, caller, channel, isConnected(gateways[channel])),
+        ),
+      ),
+      next: null,
+    })),
+
+    respond(api.messages, async ({ caller, query: { cursor, limit, failing } }) => {
+      let messages = outgoing(db, caller.orgId);
+      if (failing) messages = messages.where('fault', 'is not', null).where('resentAt', 'is', null);
+      if (cursor) {
+        const [, at, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
+        if (!id) throw badCursor();
+        messages = messages.where(sql<boolean>`("createdAt", id) < (${Number(at)}, ${id})`);
+      }
+      const rows = await messages
+        .selectAll()
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1)
+        .execute();
+      return pageFrom(
+        rows,
+        limit,
+        ({ createdAt, id }) => `${createdAt}.${id}`,
+        (row) => view(caller.directory, row),
+      );
+    }),
+
+    decide(api.resend, async ({ caller, params: { id }, now }) => {
+      const { orgId, directory } = caller;
+      const original = found(
+        await outgoing(db, orgId).selectAll().where('id', '=', id).executeTakeFirst(),
+      );
+      const member = presentMember(directory, original.userId, now);
+      if (!member || !canResend(original)) throw notResendable();
+      checkReachable(member, original.channel as GatewayChannel);
+      // A gateway drops an id that it has seen, so the copy needs its own.
+      const copy = { ...original, ...UNSENT, id: randomUUID(), createdAt: now, runAt: now };
+      return atMostHourly(RESENDS_AN_HOUR, `resend:${orgId}`, now, {
+        writes: [
+          update('alerts', { id, state: original.state, resentAt: null }, { resentAt: now }),
+          insert('alerts', copy),
+          alertEvent(caller, directory, copy, 'resend', { originalId: id }),
+        ],
+        answer: view(directory, copy),
+      });
+    }),
+
+    decide(api.sendTest, ({ caller, body: { channel }, now }) => {
+      const { orgId, directory } = caller;
+      const member = found(directory.members.get(caller.userId));
+      checkReachable(member, channel);
+      const recipient = { member, channels: new Set([channel]), standsInFor: null };
+      const test = found(noticeRows(orgId, testOf(directory, channel), recipient, now)[0]);
+      return atMostHourly(TESTS_AN_HOUR, `test-message:${orgId}`, now, {
+        writes: [insert('alerts', test), alertEvent(caller, directory, test, 'test')],
+        answer: view(directory, test),
+      });
+    }),
+  ];
+}

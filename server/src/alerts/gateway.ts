@@ -1,0 +1,88 @@
+import type { Fault, GatewayChannel } from '@safety/domain/alerts/delivery';
+import type { Notifier, SendOutcome } from '@safety/domain/alerts/notifier';
+import type { AlertEvent, Facts } from '@safety/domain/alerts/routing';
+import { HOUR, SECOND } from '@safety/domain/common/time';
+import { z } from 'zod';
+
+import { httpUrl } from '../platform/settings';
+
+const TIME_TO_ANSWER = 10 * SECOND;
+
+/** What a template can show. What an alert lacks, such as a round's level, is empty. */
+export type Params = Record<keyof Facts | 'time' | 'link', string>;
+
+export interface Envelope {
+  /** The same on every retry. */
+  id: string;
+  /** A phone number in E.164, or an openid. */
+  address: string;
+  event: AlertEvent;
+  urgent: boolean;
+  params: Params;
+}
+
+/** The sending half of a Notifier. It throws a SendFailure when the gateway does not take it. */
+export interface Gateway extends Pick<
+  Notifier<Envelope, { state: SendOutcome; gatewayId?: string }>,
+  'send'
+> {
+  perSecond: number;
+}
+
+export type Gateways = Record<GatewayChannel, Gateway>;
+
+/** The default. It sends nothing: the alert's own row is the record. */
+export const localNotifier: Gateway = {
+  perSecond: 10_000,
+  send: () => Promise.resolve({ state: 'recorded' }),
+};
+
+export function isConnected(gateway: Gateway): boolean {
+  return gateway !== localNotifier;
+}
+
+/** Holds only a code, since a gateway's own words can quote a token or a phone number. */
+export class SendFailure extends Error {
+  constructor(
+    readonly fault: Fault,
+    readonly code: string,
+    /** How long the gateway wants to be left alone. */
+    readonly pauseMs = 0,
+  ) {
+    super(`${fault}: ${code}`);
+  }
+}
+
+export const gatewayUrl = httpUrl.refine(
+  (url) => !/^\w+:\/\/[^/]*@/.test(url),
+  'must not hold a user name or password',
+);
+
+export const ratePerSecond = z.coerce.number().positive().max(10_000);
+
+function retryAfterMs(header: string | null, now: number): number {
+  const pause = /^\d+$/.test(header ?? '')
+    ? Number(header) * SECOND
+    : Date.parse(header ?? '') - now;
+  return pause > 0 ? Math.min(pause, HOUR) : 0;
+}
+
+function faultOf(status: number): Fault {
+  if (status === 422) return 'rejected';
+  return status >= 500 || [408, 409, 425, 429].includes(status) ? 'unavailable' : 'setup';
+}
+
+function unreachable(error: Error): never {
+  const { code = 'NO_ANSWER' } = (error.cause ?? {}) as { code?: string };
+  throw new SendFailure('unavailable', error.name === 'TimeoutError' ? 'TIMEOUT' : code);
+}
+
+/** The body of a 2xx answer. A redirect is a failure, so nothing goes where it was not sent. */
+export async function callGateway(url: URL | string, init: RequestInit = {}): Promise<string> {
+  const signal = AbortSignal.timeout(TIME_TO_ANSWER);
+  const response = await fetch(url, { ...init, redirect: 'manual', signal }).catch(unreachable);
+  const text = await response.text().catch(unreachable);
+  if (response.ok) return text;
+  const pause = retryAfterMs(response.headers.get('retry-after'), Date.now());
+  throw new SendFailure(faultOf(response.status), `HTTP ${response.status}`, pause);
+}

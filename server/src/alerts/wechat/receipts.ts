@@ -1,0 +1,53 @@
+import { MINUTE, SECOND } from '@safety/domain/common/time';
+
+import type { Services } from '../../organisations/directories';
+import { unlessOvertaken } from '../../platform/db/committer';
+import type { Row } from '../../platform/db/tables';
+import { insert, remove, type Write } from '../../platform/db/writes';
+import { leaseDue } from '../../platform/jobs/lease';
+import type { Worker } from '../../platform/jobs/workers';
+import { receiptWrites } from '../record';
+
+const EVERY = 2 * SECOND;
+const BATCH = 200;
+/** One that matches nothing by then is for a message that another system sent. */
+const PATIENCE = 10 * MINUTE;
+
+export function holdReceipt(msgid: string, status: string, now: number): Write[] {
+  const failure = status.includes('user block') ? 'recipient' : 'undelivered';
+  const fault = status === 'success' ? null : failure;
+  return [
+    remove('wechatReceipts', { id: msgid }),
+    insert('wechatReceipts', { id: msgid, fault, at: now, runAt: now }),
+  ];
+}
+
+/** A receipt names only WeChat's id, and can overtake the answer that tells us that id. */
+export function receiptMatcher(services: Services): Worker {
+  const { db, commit } = services;
+
+  async function match(receipt: Row<'wechatReceipts'>, now: number): Promise<void> {
+    const { id } = receipt;
+    const alert = await db
+      .selectFrom('alerts')
+      .selectAll()
+      .where('gatewayId', '=', id)
+      .executeTakeFirst();
+    if (!alert && now - receipt.at < PATIENCE) return;
+    const writes = alert ? await receiptWrites(services, alert, receipt) : [];
+    await unlessOvertaken(commit([...writes, remove('wechatReceipts', { id })]));
+  }
+
+  return {
+    name: 'wechat receipts',
+    everyMs: EVERY,
+    wakeOn: ['wechatReceipts'],
+    async run(now) {
+      for (;;) {
+        const due = await leaseDue(db, 'wechatReceipts', { now, forMs: EVERY, limit: BATCH });
+        await Promise.all(due.map((receipt) => match(receipt, now)));
+        if (due.length < BATCH) return;
+      }
+    },
+  };
+}
