@@ -59,6 +59,11 @@ export const OUTCOME_NAMES: Record<AlarmOutcome, Bilingual> = {
   hazard: { zh: '已上报隐患', en: 'Reported as a hazard' },
 };
 
+/** "Someone is checking" is the one outcome that a later one may replace. */
+export function isUndecided({ outcome }: { outcome: AlarmOutcome | null }): boolean {
+  return outcome === null || outcome === 'checking';
+}
+
 const TYPE_NAMES = new Map<string, Bilingual>([
   ['offline', { zh: '设备离线', en: 'Device offline' }],
   ['camera_offline', { zh: '摄像头离线', en: 'Camera offline' }],
@@ -74,6 +79,7 @@ const TYPE_NAMES = new Map<string, Bilingual>([
   ['pressure', { zh: '压力', en: 'Pressure' }],
   ['water', { zh: '水位', en: 'Water level' }],
   ['motion', { zh: '人员闯入', en: 'Motion' }],
+  ['test', { zh: '测试报警', en: 'Test alarm' }],
 ]);
 
 /** A device may use any type. The common ones are translated. */

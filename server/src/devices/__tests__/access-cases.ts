@@ -1,7 +1,9 @@
+import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi as api } from '@safety/domain/devices/api';
+import { feedApi } from '@safety/domain/devices/feed-api';
 
 import { type AccessCase, HEADS, OVERSEERS } from '../../__tests__/support/access';
-import { addDevice } from './support';
+import { addDevice, keepStill } from './support';
 
 const WATCHERS = [...OVERSEERS, 'head'];
 
@@ -13,6 +15,23 @@ const onDevice = (endpoint, allowed, more = {}): AccessCase => ({
     ...more,
   }),
 });
+
+async function alarm({ server, plant }) {
+  const device = await addDevice(server, plant);
+  await device.alarm({ type: 'gas', value: 30 });
+  const [{ id }] = await device.alarms();
+  return { params: { id, evidenceId: await keepStill(server, plant, id) } };
+}
+
+async function hazardFromAlarm(scene) {
+  const { params } = await alarm(scene);
+  const { officer, reportBody } = scene.plant;
+  const { id } = await officer.call(alarmApi.reportHazard, {
+    params,
+    body: await reportBody(officer),
+  });
+  return { params: { ...params, id } };
+}
 
 export const cases: AccessCase[] = [
   {
@@ -29,4 +48,24 @@ export const cases: AccessCase[] = [
   onDevice(api.retire, ['admin'], { body: {} }),
   onDevice(api.startMaintenance, WATCHERS, { body: { minutes: 60, reason: 'Calibration' } }),
   onDevice(api.endMaintenance, WATCHERS, { body: {} }),
+  ...Object.values(feedApi).map((endpoint) => ({ endpoint, open: "It takes a device's key" })),
+  { endpoint: alarmApi.list, allowed: [...OVERSEERS, ...HEADS] },
+  { endpoint: alarmApi.counts, allowed: [...OVERSEERS, ...HEADS] },
+  { endpoint: alarmApi.get, allowed: WATCHERS, request: alarm },
+  { endpoint: alarmApi.file, allowed: WATCHERS, request: alarm },
+  {
+    endpoint: alarmApi.acknowledge,
+    allowed: WATCHERS,
+    request: async (scene) => ({ ...(await alarm(scene)), body: { outcome: 'resolved' } }),
+  },
+  {
+    endpoint: alarmApi.reportHazard,
+    allowed: WATCHERS,
+    request: async (scene) => ({
+      ...(await alarm(scene)),
+      body: await scene.plant.reportBody(scene.actor),
+    }),
+  },
+  { endpoint: alarmApi.ofHazard, allowed: [...WATCHERS, 'worker'], request: hazardFromAlarm },
+  { endpoint: alarmApi.fileOfHazard, allowed: [...WATCHERS, 'worker'], request: hazardFromAlarm },
 ];

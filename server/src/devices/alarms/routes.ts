@@ -1,5 +1,6 @@
 import { found } from '@safety/domain/common/refusal';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { isUndecided } from '@safety/domain/devices/model';
 import { alreadyAcknowledged } from '@safety/domain/devices/refusals';
 import type { NewHazard } from '@safety/domain/hazards/api';
 import type { Hazard } from '@safety/domain/hazards/views';
@@ -27,13 +28,12 @@ async function reportFromAlarm(
 ): Promise<Decision<Hazard>> {
   const alarm = await loadAlarm(services.db, caller, alarmId);
   const origin = { source: 'alarm', sourceId: alarm.id } as const;
-  const isUndecided = alarm.outcome === null || alarm.outcome === 'checking';
   return mapDecision(
     await reportHazard(services, caller, report, origin),
     ({ writes, answer }) => ({
       writes: [
         ...writes,
-        ...(isUndecided ? acknowledgeAlarm(caller, alarm, 'hazard', '').writes : []),
+        ...(isUndecided(alarm) ? acknowledgeAlarm(caller, alarm, 'hazard', '').writes : []),
         updateAll('alarms', { id: alarm.id, hazardId: null }, { hazardId: answer.id }),
         alarmEvent(caller, alarm, 'report', { linkedHazard: answer.number, hazardId: answer.id }),
       ],
@@ -80,8 +80,7 @@ export function alarmRoutes(services: Services): Route[] {
     }),
     decide(alarmApi.acknowledge, async ({ caller, params, body: { outcome, note } }) => {
       const alarm = await loadAlarm(db, caller, params.id);
-      // "Someone is checking" is the one outcome that a later one may replace.
-      if (alarm.outcome !== null && (alarm.outcome !== 'checking' || outcome === 'checking')) {
+      if (!isUndecided(alarm) || alarm.outcome === outcome) {
         throw alreadyAcknowledged(alarm.acknowledgedByName ?? '');
       }
       const { writes, answer } = acknowledgeAlarm(caller, alarm, outcome, note);

@@ -1,0 +1,63 @@
+import { phraseFor } from '@safety/domain/audit/catalogue';
+import { SYSTEM_NAME } from '@safety/domain/audit/wording';
+import { ALARM_STEP_NAMES } from '@safety/domain/devices/events';
+import type { AlarmDetail } from '@safety/domain/devices/views';
+import { router } from 'expo-router';
+import Cctv from 'lucide-react-native/icons/cctv';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventDetails } from '@/components/audit/event-details';
+import { Card } from '@/components/ui/card';
+import { Row, Section } from '@/components/ui/section';
+import { TimelineEntry } from '@/components/ui/timeline-entry';
+import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/lib/i18n';
+
+const SHOWN_ABOVE = ['alarmType', 'area'];
+const TO_THE_SECOND = 'yyyy-MM-dd HH:mm:ss';
+
+export function AlarmRecord({ alarm }: { alarm: AlarmDetail }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { dateTime } = useFormat();
+  const { deviceId, canOpenDevice, hazardId, hazardNumber } = alarm;
+  return (
+    <>
+      <Section>
+        <Row
+          testID="alarm-device"
+          icon={Cctv}
+          label={alarm.deviceName}
+          detail={t(`devices:alarm.source.${alarm.source}`)}
+          onPress={canOpenDevice ? () => router.push(`/devices/${deviceId}`) : undefined}
+        />
+        {hazardNumber ? (
+          <Row
+            testID="alarm-hazard"
+            icon={TriangleAlert}
+            label={hazardNumber}
+            detail={t('devices:alarm.linkedHazard')}
+            onPress={() => router.push(`/hazards/${hazardId}`)}
+          />
+        ) : null}
+        {alarm.count > 1 ? (
+          <Row label={t('devices:alarm.lastAt')} value={dateTime(alarm.lastAt, TO_THE_SECOND)} />
+        ) : null}
+      </Section>
+      <Card testID="alarm-timeline" title={t('devices:alarm.timeline')}>
+        {alarm.timeline.map((event) => (
+          <TimelineEntry
+            key={event.id}
+            title={(ALARM_STEP_NAMES[event.action] ?? phraseFor(event))[language]}
+            actor={event.actorName ?? SYSTEM_NAME[language]}
+            time={dateTime(event.at, TO_THE_SECOND)}
+          >
+            <EventDetails event={event} omit={SHOWN_ABOVE} />
+          </TimelineEntry>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { deviceApi } from '@safety/domain/devices/api';
+import { alarmTitle, isUndecided } from '@safety/domain/devices/model';
+import type { AlarmDetail } from '@safety/domain/devices/views';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryView, shownData } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { EvidenceGrid } from '@/components/evidence/evidence-grid';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { useApi } from '@/hooks/use-api';
+import { useFormat } from '@/hooks/use-format';
+import { useCan } from '@/hooks/use-membership';
+import { useLanguage } from '@/lib/i18n';
+
+import { LiveView } from '../camera-slots';
+import { Columns } from '../columns';
+import { usePolling } from '../use-polling';
+import { AcknowledgeSheet } from './acknowledge-sheet';
+import { AlarmCard } from './alarm-card';
+import { AlarmRecord } from './alarm-record';
+
+function RoomNow({ cameraId }: { cameraId: string }): ReactNode {
+  const query = useApi(deviceApi.get, { params: { id: cameraId }, ...usePolling(15) });
+  return <QueryView query={query}>{(device) => <LiveView device={device} />}</QueryView>;
+}
+
+function Cards({ alarm }: { alarm: AlarmDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { cameraId, still, clearedAt, waiting } = alarm;
+  return (
+    <Columns
+      main={
+        <>
+          <AlarmCard opens={false} alarm={alarm} />
+          {/* An alarm that is over and dealt with is a record, and starts no relay. */}
+          {cameraId && (waiting || !clearedAt) ? <RoomNow cameraId={cameraId} /> : null}
+          {still ? (
+            <Card title={t('devices:alarm.still')}>
+              <EvidenceGrid testID="alarm-still" items={[still]} columns={2} />
+            </Card>
+          ) : null}
+        </>
+      }
+      side={<AlarmRecord alarm={alarm} />}
+    />
+  );
+}
+
+function ReportButton({ alarm }: { alarm: AlarmDetail }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { dateTime } = useFormat();
+  const { id, area, areaId, deviceName: device } = alarm;
+  const words = { area, device, alarm: alarmTitle(alarm)[language], time: dateTime(alarm.at) };
+  const params = {
+    alarmId: id,
+    title: t('devices:alarm.hazardTitle', words).slice(0, 100),
+    description: t('devices:alarm.hazardDescription', words),
+    ...(areaId ? { areaId } : { area }),
+  };
+  return (
+    <Button
+      testID="report-from-alarm"
+      variant="outline"
+      className="flex-1"
+      label={t('devices:alarm.report')}
+      onPress={() => router.push({ pathname: '/report', params })}
+    />
+  );
+}
+
+export function AlarmScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useApi(alarmApi.get, { params: { id }, ...usePolling(5) });
+  const [acknowledging, setAcknowledging] = useState(false);
+  const alarm = shownData(query);
+  const canReport = useCan('hazard.report') && alarm && !alarm.hazardId;
+  const canAcknowledge = alarm && isUndecided(alarm);
+  const footer =
+    canReport || canAcknowledge ? (
+      <View className="flex-row gap-3">
+        {canReport ? <ReportButton alarm={alarm} /> : null}
+        {canAcknowledge ? (
+          <Button
+            testID="acknowledge"
+            className="flex-1"
+            label={t(alarm.outcome ? 'devices:alarm.conclude' : 'devices:alarm.acknowledge')}
+            onPress={() => setAcknowledging(true)}
+          />
+        ) : null}
+      </View>
+    ) : null;
+  return (
+    <Screen
+      testID="alarm-screen"
+      title={t('devices:alarm.title')}
+      onRefresh={query.refetch}
+      footer={footer}
+    >
+      <QueryView query={query}>{(loaded) => <Cards alarm={loaded} />}</QueryView>
+      {acknowledging && query.data ? (
+        <AcknowledgeSheet alarm={query.data} onClose={() => setAcknowledging(false)} />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { SECOND } from '@safety/domain/common/time';
+import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import type { Series } from '@safety/domain/devices/views';
+
+const LINES = 4;
+
+export interface Plot {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface ChartLayout {
+  x: (at: string) => number;
+  y: (value: number) => number;
+  /** Round values that span the readings and the thresholds. */
+  ticks: number[];
+  /** The points between one silence and the next. */
+  runs: Series['points'][];
+}
+
+function ticksAround(values: number[]): number[] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const rough = (high - low || Math.abs(high) || 1) / LINES;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = ([1, 2, 5].find((each) => each * power >= rough) ?? 10) * power;
+  const first = Math.floor(low / step);
+  const count = Math.floor(high / step) + 2 - first;
+  return Array.from({ length: count }, (_, index) => (first + index) * step);
+}
+
+export function layOutChart(series: Series, limits: number[], plot: Plot): ChartLayout {
+  const { points, stepSeconds } = series;
+  const ticks = ticksAround([...limits, ...points.flatMap(({ low, high }) => [low, high])]);
+  const [bottom, top] = [Math.min(...ticks), Math.max(...ticks)];
+  const [from, to] = [Date.parse(series.from), Date.parse(series.to)];
+  const longestPause = Math.max(OFFLINE_AFTER, 2 * stepSeconds * SECOND);
+  const runs: ChartLayout['runs'] = [];
+  let previous = -Infinity;
+  for (const point of points) {
+    if (Date.parse(point.at) - previous > longestPause) runs.push([]);
+    runs.at(-1)?.push(point);
+    previous = Date.parse(point.at);
+  }
+  return {
+    x: (at) => plot.left + (plot.width * (Date.parse(at) - from)) / (to - from),
+    y: (value) => plot.top + (plot.height * (top - value)) / (top - bottom),
+    ticks,
+    runs,
+  };
+}

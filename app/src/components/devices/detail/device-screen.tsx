@@ -1,0 +1,154 @@
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { deviceApi } from '@safety/domain/devices/api';
+import { KIND_NAMES } from '@safety/domain/devices/model';
+import type { Device } from '@safety/domain/devices/views';
+import { router } from 'expo-router';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, shownData } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { LabelledValue } from '@/components/ui/labelled-value';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/lib/i18n';
+
+import { AlarmCard } from '../alarms/alarm-card';
+import { LiveView } from '../camera-slots';
+import { Columns } from '../columns';
+import { DeviceStatus } from '../device-status';
+import { soundingAlarm } from '../looks';
+import { usePolling } from '../use-polling';
+import { DeviceActions } from './device-actions';
+import { ReadingsCard } from './readings-card';
+
+const RECENT_ALARMS = 4;
+
+/** The player speaks for a silent camera. */
+function Notices({ device }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const { sensor, camera, maintenance, retiredAt } = device;
+  if (retiredAt) {
+    return (
+      <Banner tone="neutral" message={t('devices:retire.since', { time: dateTime(retiredAt) })} />
+    );
+  }
+  const silence = sensor?.lastSeen
+    ? t(camera ? 'devices:sensorOffline' : 'devices:offline', { time: dateTime(sensor.lastSeen) })
+    : t('devices:awaitingHeartbeat');
+  return (
+    <>
+      {sensor?.status === 'offline' ? (
+        <Banner testID="offline-banner" tone="warning" icon={WifiOff} message={silence} />
+      ) : null}
+      {maintenance ? (
+        <Banner
+          testID="maintenance-banner"
+          icon={Wrench}
+          title={t('devices:maintenance.until', { time: dateTime(maintenance.until) })}
+          message={maintenance.reason}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function Facts({ device }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { dateTime } = useFormat();
+  const { name, area, departmentName, kind, lastSeen } = device;
+  return (
+    <Card title={name} action={<DeviceStatus device={device} />} className="gap-3">
+      <LabelledValue
+        label={t('devices:form.area')}
+        value={[...new Set([area, departmentName])].filter(Boolean).join(' · ')}
+      />
+      <LabelledValue label={t('devices:form.kind')} value={KIND_NAMES[kind][language]} />
+      <LabelledValue
+        label={t('devices:lastSeenLabel')}
+        value={lastSeen && dateTime(lastSeen, 'yyyy-MM-dd HH:mm:ss')}
+      />
+    </Card>
+  );
+}
+
+function AlarmHistory({ deviceId }: { deviceId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useApi(alarmApi.list, {
+    query: { deviceId, limit: RECENT_ALARMS },
+    ...usePolling(15),
+  });
+  return (
+    <>
+      <Text role="heading" variant="label" className="px-1 pt-1 text-muted">
+        {t('devices:alarms.history')}
+      </Text>
+      <QueryView query={query}>
+        {({ items, next }) => (
+          <>
+            {items.map((alarm) => (
+              <AlarmCard key={alarm.id} quiet placed={false} alarm={alarm} />
+            ))}
+            {items.length === 0 ? (
+              <Card>
+                <Text variant="secondary">{t('devices:alarms.noneOnDevice')}</Text>
+              </Card>
+            ) : null}
+            {next ? (
+              <Button
+                variant="ghost"
+                label={t('devices:alarms.seeAll')}
+                onPress={() => router.push(`/alarms?deviceId=${deviceId}`)}
+              />
+            ) : null}
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+function Cards({ device }: { device: Device }): ReactNode {
+  const alarm = soundingAlarm(device);
+  return (
+    <Columns
+      main={
+        <>
+          <Notices device={device} />
+          {device.camera ? <LiveView device={device} /> : null}
+          {alarm ? <AlarmCard placed={false} alarm={alarm} /> : null}
+          <ReadingsCard device={device} />
+        </>
+      }
+      side={
+        <>
+          <Facts device={device} />
+          {device.retiredAt ? null : <DeviceActions device={device} />}
+          <AlarmHistory deviceId={device.id} />
+        </>
+      }
+    />
+  );
+}
+
+export function DeviceScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useApi(deviceApi.get, { params: { id }, ...usePolling(5) });
+  return (
+    <Screen
+      testID="device-screen"
+      title={shownData(query)?.name ?? t('navigation:devices')}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{(device) => <Cards device={device} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Device } from '@safety/domain/devices/views';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+
+export function DeviceStatus({ device }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const { retiredAt, status, sensor, camera } = device;
+  if (retiredAt) return <Badge testID="device-status" label={t('devices:status.retired')} />;
+  if (status === 'online') {
+    return (
+      <Badge testID="device-status" tone="success" icon={Wifi} label={t('devices:status.online')} />
+    );
+  }
+  const halfSilent = sensor?.status === 'online' ? 'cameraOffline' : 'sensorOffline';
+  const isHalfUp = sensor?.status === 'online' || camera?.status === 'online';
+  return (
+    <Badge
+      testID="device-status"
+      tone="warning"
+      icon={WifiOff}
+      label={t(`devices:status.${isHalfUp ? halfSilent : 'offline'}`)}
+    />
+  );
+}

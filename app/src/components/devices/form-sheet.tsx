@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+
+import { SendingFooter } from '@/components/hazards/sending-footer';
+import { Sheet } from '@/components/ui/sheet';
+import { toast } from '@/components/ui/toast';
+import type { ZodForm } from '@/hooks/use-zod-form';
+
+interface FormSheetProps<In extends FieldValues, Out> {
+  /** Names the deed, on the sheet and on its button. */
+  title: string;
+  done: string;
+  form: ZodForm<In, Out>;
+  save: (values: Out) => Promise<unknown>;
+  onClose: () => void;
+  testID: string;
+  children: ReactNode;
+}
+
+export function FormSheet<In extends FieldValues, Out>(props: FormSheetProps<In, Out>): ReactNode {
+  const { done, form, save, ...sheet } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const submit = form.submit(async (values) => {
+    await save(values);
+    toast.success(done);
+    sheet.onClose();
+  });
+  return (
+    <Sheet
+      {...sheet}
+      open
+      dirty={isDirty}
+      footer={<SendingFooter form={form} submitLabel={sheet.title} onSubmit={submit} />}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { deviceApi } from '@safety/domain/devices/api';
+import { feedApi } from '@safety/domain/devices/feed-api';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createPlant } from '../../__tests__/support/plant';
+import { createInstallation, startServer } from '../../__tests__/support/server';
+import { apiClient } from '../../client/api-client';
+import { updateAll } from '../../platform/db/writes';
+import { addDevice, textedAbout } from './support';
+
+async function setUp() {
+  const server = await startServer();
+  onTestFinished(server.close);
+  return { server, plant: await createPlant(server) };
+}
+
+/** Stands in for the still worker, which is never due, so no address is ever opened. */
+function pictureFrom(server, { id }, kind = 'both') {
+  const set = { kind, sealedCameraUrl: 'unused', cameraSeenAt: server.clock.now() } as const;
+  return server.services.commit([updateAll('devices', { id }, set)]);
+}
+
+test('silence shows as offline with no sweep, alerts once, and clears itself', async () => {
+  const { server, plant } = await setUp();
+  const [device, boxed] = [await addDevice(server, plant), await addDevice(server, plant)];
+  await device.beat();
+  server.clock.advance(5 * MINUTE - SECOND);
+  expect(await device.view()).toMatchObject({ status: 'online' });
+  server.clock.advance(MINUTE);
+  const { items } = await plant.head.call(deviceApi.list);
+  expect(items.map(({ status }) => status)).toEqual(['offline', 'offline']);
+
+  await server.sweep();
+  await server.sweep();
+  const [alarm, ...others] = await device.alarms();
+  expect([alarm, others]).toMatchObject([{ type: 'offline', waiting: true }, []]);
+  expect(await textedAbout(server, plant, alarm.id)).toEqual(['head']);
+  expect(await boxed.alarms()).toEqual([]);
+
+  await device.beat();
+  expect(await device.view()).toMatchObject({
+    status: 'online',
+    latestAlarm: { id: alarm.id, clearCause: 'returned', waiting: false },
+  });
+});
+
+test('a still keeps a camera online but never a sensor, and a power cut is one alarm', async () => {
+  const { server, plant } = await setUp();
+  const add = (name) => addDevice(server, plant, { name });
+  const [camera, deaf, blind, dead] = await Promise.all(['a', 'b', 'c', 'd'].map(add));
+  await pictureFrom(server, camera, 'camera');
+  for (const device of [deaf, blind, dead]) await pictureFrom(server, device);
+  server.clock.advance(MINUTE);
+  await Promise.all([deaf.beat(), dead.beat()]);
+
+  const activeTypes = async (device) =>
+    (await device.alarms()).filter(({ clearedAt }) => !clearedAt).map(({ type }) => type);
+  for (const minutes of [4.5, 1]) {
+    server.clock.advance(minutes * MINUTE);
+    await pictureFrom(server, camera, 'camera');
+    await Promise.all([pictureFrom(server, deaf), blind.beat()]);
+    await server.sweep();
+  }
+  expect(await Promise.all([camera, deaf, blind, dead].map(activeTypes))).toEqual([
+    [],
+    ['offline'],
+    ['camera_offline'],
+    ['offline'],
+  ]);
+  expect(await deaf.view()).toMatchObject({ status: 'offline', camera: { status: 'online' } });
+  const { items } = await plant.admin.call(deviceApi.list, { query: { only: 'offline' } });
+  expect(items.map(({ name, status }) => `${name} ${status}`)).toEqual([
+    'b offline',
+    'c offline',
+    'd offline',
+  ]);
+
+  // The sensor starts faster than its camera.
+  await Promise.all([dead.beat(), pictureFrom(server, blind)]);
+  await server.sweep();
+  expect([await activeTypes(dead), await activeTypes(blind)]).toEqual([[], []]);
+});
+
+test('after ten minutes down, only the device that stays away is alerted about', async () => {
+  const installation = await createInstallation();
+  const before = await startServer({ installation });
+  const plant = await createPlant(before);
+  const [returning, lost] = [await addDevice(before, plant), await addDevice(before, plant)];
+  await Promise.all([returning.alarm({ type: 'gas' }), lost.beat()]);
+  await before.close();
+
+  const server = await startServer({ installation, now: before.clock.now() + 10 * MINUTE });
+  onTestFinished(() => server.close().then(installation.destroy));
+  const admin = apiClient(server.url, plant.admin.tokens);
+  const alarms = async () => (await admin.call(alarmApi.list)).items;
+  await server.sweep();
+  server.clock.advance(4 * MINUTE);
+  await server.sweep();
+  const headers = { authorization: `Bearer ${returning.key}` };
+  await server.anonymous.call(feedApi.alarms, { body: { type: 'gas' }, headers });
+  const stillSounding = { deviceId: returning.id, type: 'gas', count: 2, clearedAt: null };
+  expect(await alarms()).toMatchObject([stillSounding]);
+
+  server.clock.advance(MINUTE);
+  await server.sweep();
+  expect(await alarms()).toMatchObject([{ deviceId: lost.id, type: 'offline' }, stillSounding]);
+});
