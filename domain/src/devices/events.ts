@@ -42,6 +42,7 @@ export const deviceCatalogue = {
 export const deviceFields: Record<string, DetailField> = {
   deviceKind: { zh: '设备类型', en: 'Kind of device', show: namedBy(KIND_NAMES) },
   cameraChanged: { zh: '更换了摄像头地址', en: 'Camera address changed' },
+  cameraNetworks: { zh: '摄像头网段', en: 'Camera networks' },
   thresholds: {
     zh: '报警阈值',
     en: 'Thresholds',
