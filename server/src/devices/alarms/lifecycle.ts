@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import {
-  alarmTitle,
   type AlarmOutcome,
+  alarmTitle,
   type ClearCause,
   formatValue,
   SEVERITY_NAMES,

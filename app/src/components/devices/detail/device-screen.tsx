@@ -74,7 +74,7 @@ function Facts({ device }: { device: Device }): ReactNode {
       <LabelledValue label={t('devices:form.kind')} value={KIND_NAMES[kind][language]} />
       <LabelledValue
         label={t('devices:lastSeenLabel')}
-        value={lastSeen && dateTime(lastSeen, 'yyyy-MM-dd HH:mm:ss')}
+        value={lastSeen ? dateTime(lastSeen, 'yyyy-MM-dd HH:mm:ss') : null}
       />
     </Card>
   );
