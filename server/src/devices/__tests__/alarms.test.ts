@@ -173,7 +173,10 @@ test('a hazard reported from an alarm is linked both ways, and acknowledges it',
   });
   const alarm = await plant.head.call(alarmApi.get, { params: { id } });
   expect(alarm).toMatchObject({ outcome: 'hazard', waiting: false, hazardNumber: hazard.number });
-  expect(alarm.timeline.map(({ action }) => action)).toEqual(['raise', 'report']);
+  expect(alarm.timeline).toMatchObject([
+    { action: 'raise', detail: { alarmTold: ['Hugh Head', 'Olive Officer'] } },
+    { action: 'report', actorName: 'Hugh Head' },
+  ]);
 });
 
 test('a device in a place that no department owns alerts the admins', async () => {

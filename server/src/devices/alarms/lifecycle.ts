@@ -77,7 +77,7 @@ export function announce(
         : { zh: `${zh}（${deviceName}）`, en: `${en} (${deviceName})` },
     ...upTheChain,
   };
-  const alarmTold = [...recipientsOf(directory, occurrence, now).keys()].map(({ name }) => name);
+  const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);
   return [
     alarmEvent(author, alarm, action, { ...facts, alarmTold }),
     ...queueAlerts(directory, occurrence, now),

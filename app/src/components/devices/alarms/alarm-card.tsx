@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { alarmTitle, OUTCOME_NAMES, SEVERITY_NAMES } from '@safety/domain/devices/model';
 import type { Alarm } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -79,6 +80,7 @@ export function AlarmCard({
         <Text variant="meta" className={cn(ink)}>
           {ago(alarm.at)}
         </Text>
+        {opens ? <Icon as={ChevronRight} size={16} color={loud ? look.on : 'muted'} /> : null}
       </View>
       <Text variant={loud ? 'title' : 'strong'} className={cn(ink)}>
         {alarmTitle(alarm)[language]}

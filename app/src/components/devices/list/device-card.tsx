@@ -55,6 +55,7 @@ function Summary({ device }: { device: Device }): ReactNode {
     : t('devices:neverSeen');
   // A reading from a silent sensor would pass for the present one.
   const values = (sensor?.status === 'online' ? readings : [])
+    .filter(({ type }) => type !== soundingAlarm(device)?.type)
     .slice(0, READINGS_SHOWN)
     .map(({ type, value, unit }) => `${typeName(type)[language]} ${formatValue(value, unit)}`);
   return (
