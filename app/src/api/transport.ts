@@ -34,6 +34,8 @@ function failureOf({ status, data, headers }: AxiosResponse, binary?: boolean): 
   if (answer?.code && answer.message) {
     return new ApiError(status, answer.code, answer.message, answer.field);
   }
+  // A proxy's own limit. Trying again would hold up the Outbox for ever.
+  if (status === 413) return new ApiError(status, 'file_too_large', i18n.t('outbox:tooLarge'));
   return status >= 500 ? new ApiError(status, 'server', i18n.t('errors:server')) : notOurServer();
 }
 

@@ -13,3 +13,8 @@ export function useQueued<E extends Endpoint>({ method, path }: E): OutboxItem<Q
     [items, method, path],
   ) as OutboxItem<QueuedBody<E>>[];
 }
+
+/** How much of an item's files has gone up, from 0 to 1, or null while it is not being sent. */
+export function useProgress(id: string): number | null {
+  return useOutbox(({ sending }) => (sending?.id === id ? sending.progress : null));
+}

@@ -8,3 +8,6 @@ import { useApi } from './use-api';
 export function useStructure(): UseQueryResult<OrganisationStructure> {
   return useApi(organisationApi.structure, { staleTime: MINUTE });
 }
+
+/** What a report chooses from. */
+export type Places = Pick<OrganisationStructure, 'areas' | 'departments' | 'categories'>;

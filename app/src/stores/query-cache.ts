@@ -1,4 +1,7 @@
 import { SECOND } from '@safety/domain/common/time';
+import { hazardApi } from '@safety/domain/hazards/api';
+import { taskApi } from '@safety/domain/inspections/api';
+import { organisationApi } from '@safety/domain/organisations/api';
 import {
   dehydrate,
   type DehydratedState,
@@ -57,10 +60,13 @@ function save(scope: string): void {
     .slice(KEPT_QUERIES)
     .forEach((query) => cache.remove(query));
 
+  // What is being watched comes first, which includes all that is kept for working offline.
+  const watched = ({ queryHash }: StoredQuery): number =>
+    Math.sign(cache.get(queryHash)?.getObserversCount() ?? 0);
   let room = STORED_CHARACTERS;
   const queries = dehydrate(queryClient, { shouldDehydrateQuery: isWorthStoring })
     .queries.filter(({ queryKey }) => queryKey[0] === scope)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => watched(b) - watched(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(trimmed)
     .filter((query) => (room -= JSON.stringify(query).length) >= 0);
   try {
@@ -70,6 +76,15 @@ function save(scope: string): void {
   }
 }
 
+// A phone may update overnight and next be opened in a basement.
+const NEEDED_OFFLINE = [organisationApi.structure, taskApi.agenda, hazardApi.list, hazardApi.get];
+
+function isStillReadable({ queryKey, state: { data } }: StoredQuery): boolean {
+  const shape = NEEDED_OFFLINE.find(({ path }) => path === queryKey[1])?.response;
+  const { pages = [data] } = data as Partial<InfiniteData<unknown>>;
+  return pages.every((page) => shape?.safeParse(page).success);
+}
+
 /** Drops, from memory and disk, everything that belongs to any other scope. */
 function enter(scope: string): void {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== scope });
@@ -77,8 +92,10 @@ function enter(scope: string): void {
     if (key.startsWith(PREFIX) && key !== PREFIX + scope) storage.remove(key);
   }
   const snapshot = readJson<Snapshot>(PREFIX + scope);
-  if (snapshot && snapshot.release === Constants.expoConfig?.version)
-    hydrate(queryClient, snapshot);
+  if (!snapshot) return;
+  const sameRelease = snapshot.release === Constants.expoConfig?.version;
+  const queries = sameRelease ? snapshot.queries : snapshot.queries.filter(isStillReadable);
+  hydrate(queryClient, { ...snapshot, queries });
 }
 
 /** Keeps the cache on disk, and in step with who is signed in. Returns a function that stops. */

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { call } from '@/api/client';
 import { hasCode } from '@/api/errors';
+import { signOutWithCare } from '@/components/outbox/sign-out';
 import { Button } from '@/components/ui/button';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { beginSession, signOut, useSession } from '@/stores/session';
+import { beginSession, useSession } from '@/stores/session';
 
 import { CodeField } from './code-field';
 import { Entrance, Failure, goHome } from './entrance';
@@ -46,7 +47,7 @@ export function JoinScreen(): ReactNode {
           testID="sign-out"
           variant="outline"
           label={t('accounts:signOut')}
-          onPress={signOut}
+          onPress={signOutWithCare}
         />
         <Button variant="ghost" label={t('navigation:home')} onPress={goHome} />
       </Entrance>

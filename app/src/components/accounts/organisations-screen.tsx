@@ -5,12 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/common/screen';
+import { signOutWithCare } from '@/components/outbox/sign-out';
 import { factLine, roleLine } from '@/components/people/describe';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
 import { useLanguage } from '@/lib/i18n';
-import { chooseOrganisation, signOut, useSession } from '@/stores/session';
+import { chooseOrganisation, useSession } from '@/stores/session';
 
 import { Entrance, goHome } from './entrance';
 import { JoinAnother } from './join-another';
@@ -67,7 +68,12 @@ export function OrganisationsScreen(): ReactNode {
       {orgId ? (
         <Button testID="back" variant="ghost" label={t('common:back')} onPress={goBack} />
       ) : (
-        <Button testID="sign-out" variant="ghost" label={t('accounts:signOut')} onPress={signOut} />
+        <Button
+          testID="sign-out"
+          variant="ghost"
+          label={t('accounts:signOut')}
+          onPress={signOutWithCare}
+        />
       )}
     </Entrance>
   );

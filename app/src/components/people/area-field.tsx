@@ -4,21 +4,25 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import type { BoundProps } from '@/components/ui/field';
 import { PickerField } from '@/components/ui/picker';
 import { useMembership } from '@/hooks/use-membership';
-import { useStructure } from '@/hooks/use-structure';
+import { type Places, useStructure } from '@/hooks/use-structure';
 
 interface AreaFieldProps<Values extends FieldValues, Output> extends BoundProps<Values, Output> {
   /** Adds a first choice with this label, which gives null. */
   noneLabel?: string;
+  /** Another organisation's, in place of the person's own. */
+  places?: Places;
   placeholder?: string;
 }
 
 /** The areas of the person's own department come first. */
-export function AreaField<Values extends FieldValues, Output>(
-  field: AreaFieldProps<Values, Output>,
-): ReactNode {
+export function AreaField<Values extends FieldValues, Output>({
+  places,
+  ...field
+}: AreaFieldProps<Values, Output>): ReactNode {
   const chosen: unknown = useWatch({ control: field.control, name: field.name });
   const own = useMembership().departmentId;
-  const { areas = [], departments = [] } = useStructure().data ?? {};
+  const structure = useStructure().data;
+  const { areas = [], departments = [] } = places ?? structure ?? {};
   const departmentNames = new Map(departments.map(({ id, name }) => [id, name]));
   const options = areas
     .filter(({ id, archived }) => !archived || id === chosen)

@@ -3,7 +3,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 
 import type { BoundProps } from '@/components/ui/field';
 import { PickerField } from '@/components/ui/picker';
-import { useStructure } from '@/hooks/use-structure';
+import { type Places, useStructure } from '@/hooks/use-structure';
 import { inTreeOrder, pathAbove } from '@/lib/department-tree';
 
 interface DepartmentFieldProps<Values extends FieldValues, Output> extends BoundProps<
@@ -12,16 +12,20 @@ interface DepartmentFieldProps<Values extends FieldValues, Output> extends Bound
 > {
   /** Adds a first choice with this label, which gives null. */
   noneLabel?: string;
+  /** Another organisation's, in place of the person's own. */
+  places?: Places;
   /** Leaves out this department and all beneath it. */
   outside?: string;
 }
 
 export function DepartmentField<Values extends FieldValues, Output>({
   outside,
+  places,
   ...field
 }: DepartmentFieldProps<Values, Output>): ReactNode {
   const chosen: unknown = useWatch({ control: field.control, name: field.name });
-  const options = inTreeOrder(useStructure().data?.departments ?? [])
+  const structure = useStructure().data;
+  const options = inTreeOrder((places ?? structure)?.departments ?? [])
     .filter(({ id, archived }) => !archived || id === chosen)
     .filter((department) => [department, ...department.above].every(({ id }) => id !== outside))
     .map((one) => ({ value: one.id, label: one.name, detail: pathAbove(one) }));

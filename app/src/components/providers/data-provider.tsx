@@ -5,8 +5,10 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { call } from '@/api/client';
+import { OfflineStock } from '@/components/outbox/offline-stock';
 import { useLanguage } from '@/lib/i18n';
 import { watchNetwork } from '@/lib/network';
+import { host } from '@/lib/outbox/host';
 import { vault } from '@/lib/vault';
 import { keepOutboxMoving } from '@/services/outbox/sender';
 import { applyLanguage } from '@/stores/preferences';
@@ -32,6 +34,7 @@ function AccountSync(): null {
 
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   const signedIn = useSession((session) => session.status === 'signed-in');
+  const working = useSession((session) => session.orgId !== null);
 
   useEffect(() => {
     onlineManager.setEventListener(watchNetwork);
@@ -42,6 +45,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     const stopPersisting = persistQueries();
     const stopWatching = vault.watch(() => void restoreSession());
     const stopSending = keepOutboxMoving();
+    host.keepApp();
     void restoreSession();
     return () => {
       foreground.remove();
@@ -54,6 +58,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       {signedIn ? <AccountSync /> : null}
+      {working ? <OfflineStock /> : null}
       {children}
     </QueryClientProvider>
   );

@@ -1,5 +1,3 @@
-import { StandInSection } from '@/components/inbox/stand-in-section';
-import { WechatSection } from '@/components/channels/wechat-section';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
@@ -13,12 +11,15 @@ import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WechatSection } from '@/components/channels/wechat-section';
 import { Screen } from '@/components/common/screen';
+import { StandInSection } from '@/components/inbox/stand-in-section';
+import { signOutWithCare } from '@/components/outbox/sign-out';
 import { factLine, localPhone } from '@/components/people/describe';
 import { Row, Section } from '@/components/ui/section';
 import { useMe, useMembership } from '@/hooks/use-membership';
 import { THEME_CHOICES, usePreferences } from '@/stores/preferences';
-import { signOut, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 
 import { ChoiceRow } from './choice-row';
 import { LANGUAGE_OPTIONS } from './language-names';
@@ -80,7 +81,7 @@ export function SettingsScreen(): ReactNode {
           testID="sign-out"
           icon={LogOut}
           label={t('accounts:signOut')}
-          onPress={signOut}
+          onPress={signOutWithCare}
         />
       </Section>
       {changingPassword ? <PasswordSheet onClose={() => setChangingPassword(false)} /> : null}

@@ -6,4 +6,6 @@ export interface OutboxHost {
   watch: (onChange: () => void) => () => void;
   /** Asks that nothing stored be evicted when space runs short. */
   keepStorage: () => void;
+  /** Keeps a copy of the app itself, so that it starts with no network. */
+  keepApp: () => void;
 }

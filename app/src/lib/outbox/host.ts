@@ -5,4 +5,5 @@ export const host: OutboxHost = {
   exclusively: (work) => work(),
   watch: () => () => undefined,
   keepStorage: () => undefined,
+  keepApp: () => undefined,
 };

@@ -27,4 +27,11 @@ export const host: OutboxHost = {
     if (!isSecureContext) return;
     navigator.storage.persist().catch(() => log.warn('Lasting storage was not granted'));
   },
+
+  keepApp() {
+    if (__DEV__ || !('serviceWorker' in navigator)) return;
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .catch(() => log.warn('The app could not be kept for an offline start'));
+  },
 };

@@ -44,6 +44,10 @@ export interface OutboxItem<Body = Record<string, unknown>> {
   failure: Failure | null;
 }
 
+export const REPORT_KIND = 'report';
+
+export const isReport = ({ kind }: OutboxItem): boolean => kind === REPORT_KIND;
+
 export const isRefused = ({ failure }: OutboxItem<unknown>): boolean => failure?.refused === true;
 
 export function isStuck({ failure, attempts }: OutboxItem): boolean {
@@ -58,3 +62,6 @@ export function heldBy(item: OutboxItem, items: readonly OutboxItem[]): OutboxIt
 export function sendable(items: readonly OutboxItem[]): OutboxItem[] {
   return items.filter((item) => !isRefused(item) && !heldBy(item, items));
 }
+
+/** The server holds other content under this id, so neither a retry nor a correction can pass. */
+export const arrivedBefore = ({ failure }: OutboxItem): boolean => failure?.code === 'id_reused';

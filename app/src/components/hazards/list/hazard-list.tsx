@@ -10,10 +10,11 @@ import { HazardCard } from './hazard-card';
 interface HazardListProps {
   filter: HazardFilter;
   empty: EmptyStateProps;
+  header?: ReactNode;
 }
 
 /** Fills a `<Screen scroll={false}>`. */
-export function HazardList({ filter, empty }: HazardListProps): ReactNode {
+export function HazardList({ filter, empty, header }: HazardListProps): ReactNode {
   return (
     <QueryList
       testID="hazard-list"
@@ -21,6 +22,7 @@ export function HazardList({ filter, empty }: HazardListProps): ReactNode {
       keyOf={(hazard) => hazard.id}
       renderItem={(hazard) => <HazardCard hazard={hazard} />}
       empty={empty}
+      header={header}
     />
   );
 }

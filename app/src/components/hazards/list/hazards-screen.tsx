@@ -9,10 +9,13 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/common/screen';
 import type { EmptyStateProps } from '@/components/common/states';
+import { ItemCard } from '@/components/outbox/item-card';
 import { IconButton } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/search-field';
 import { useHazardFilter } from '@/hooks/use-hazard-filter';
 import { useCan } from '@/hooks/use-membership';
+import { isReport } from '@/lib/outbox/item';
+import { useOutbox } from '@/stores/outbox';
 
 import { FilterPills } from './filter-pills';
 import { FilterSheet } from './filter-sheet';
@@ -47,9 +50,14 @@ export function HazardsScreen(): ReactNode {
   const [filter, setFilter] = useHazardFilter();
   const [filtering, setFiltering] = useState(false);
   const reporter = useCan('hazard.report');
+  const queued = useOutbox(({ items }) => items)
+    .filter(isReport)
+    .reverse();
 
   function emptyState(): EmptyStateProps {
     const parts = Object.keys(filter).length;
+    if (parts === 0 && queued.length > 0)
+      return { icon: ShieldCheck, title: t('hazards:list.noOthers') };
     if (parts === 0) {
       const action = { label: t('hazards:report.title'), onPress: () => router.push('/report') };
       const invitation = reporter ? { message: t('hazards:list.emptyHint'), action } : null;
@@ -86,7 +94,13 @@ export function HazardsScreen(): ReactNode {
       scroll={false}
       toolbar={toolbar}
     >
-      <HazardList filter={filter} empty={emptyState()} />
+      <HazardList
+        filter={filter}
+        empty={emptyState()}
+        header={queued.map((item) => (
+          <ItemCard key={item.id} item={item} brief />
+        ))}
+      />
       {filtering ? (
         <FilterSheet filter={filter} onApply={setFilter} onClose={() => setFiltering(false)} />
       ) : null}

@@ -26,6 +26,7 @@ export interface MoveProps {
 interface MoveSheetProps<In extends FieldValues, Out> extends MoveProps {
   move: SheetMove;
   form: ZodForm<In, Out>;
+  /** Resolves to `'queued'` when the move is waiting in the Outbox. */
   send: (request: { params: { id: string }; body: Out & { version: number } }) => Promise<unknown>;
   submitLabel?: string;
   variant?: ButtonVariant;
@@ -51,7 +52,10 @@ export function MoveSheet<In extends FieldValues, Out>(props: MoveSheetProps<In,
 
   async function decide(values: Out): Promise<void> {
     try {
-      await send({ params, body: { ...values, version } });
+      if ((await send({ params, body: { ...values, version } })) === 'queued') {
+        toast.info(t('outbox:queued'));
+        return onClose();
+      }
     } catch (error) {
       if (isOvertaken(error)) setVersion((await refetch()).data?.version ?? version);
       throw error;

@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ScanButton } from '@/components/inspections/scan-button';
 import { AreaField } from '@/components/people/area-field';
 import { DepartmentField } from '@/components/people/department-field';
 import { Card } from '@/components/ui/card';
@@ -9,21 +11,36 @@ import { SwitchField } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useMembership } from '@/hooks/use-membership';
-import { useStructure } from '@/hooks/use-structure';
+import { type Places, useStructure } from '@/hooks/use-structure';
 import { firstPosition, formatPosition } from '@/lib/evidence/capture';
 
+import { QuickChoices } from './quick-choices';
 import type { ReportForm } from './report-form';
+import { useLikelyAreas } from './use-likely-areas';
 
-export function PlaceFields({ form }: { form: ReportForm }): ReactNode {
+const QUICK_AREAS = 4;
+
+interface PlaceFieldsProps {
+  form: ReportForm;
+  /** Another organisation's, when the reporter is a visitor there. */
+  places?: Places;
+}
+
+export function PlaceFields({ form, places }: PlaceFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { control, clearErrors } = form;
+  const { control, clearErrors, setValue } = form;
   const [areaId, area, media] = useWatch({ control, name: ['areaId', 'area', 'media'] });
-  const { areas = [], departments = [] } = useStructure().data ?? {};
+  const structure = useStructure().data;
+  const { areas = [], departments = [] } = places ?? structure ?? {};
+  const likely = useLikelyAreas(form, places);
+  const ownDepartmentId = useMembership().departmentId;
   const hasAreas = areas.some(({ archived }) => !archived);
   // An area belongs to a department, and a place in words goes to the reporter's own.
   const needsDepartment =
-    !useMembership().departmentId && departments.some(({ archived }) => !archived);
+    (places || !ownDepartmentId) && departments.some(({ archived }) => !archived);
   const position = firstPosition(media);
+
+  const chooseArea = (id: string): void => setValue('areaId', id, { shouldDirty: true });
 
   useEffect(() => {
     if (areaId) clearErrors(['area', 'departmentId']);
@@ -32,14 +49,28 @@ export function PlaceFields({ form }: { form: ReportForm }): ReactNode {
   return (
     <Card>
       {hasAreas ? (
-        <AreaField
-          control={control}
-          name="areaId"
-          label={t('hazards:field.area')}
-          placeholder={t('common:choose')}
-          noneLabel={t('hazards:report.notListed')}
-        />
+        <View className="flex-row items-end gap-1">
+          <AreaField
+            className="flex-1"
+            control={control}
+            name="areaId"
+            places={places}
+            label={t('hazards:field.area')}
+            placeholder={t('common:choose')}
+            noneLabel={t('hazards:report.notListed')}
+          />
+          {places ? null : <ScanButton compact onArea={chooseArea} />}
+        </View>
       ) : null}
+      <QuickChoices
+        testID="quick-area"
+        className="-my-2"
+        options={likely
+          .filter(({ id }) => id !== areaId)
+          .slice(0, QUICK_AREAS)
+          .map(({ id, name }) => ({ value: id, label: name }))}
+        onChoose={chooseArea}
+      />
       {areaId ? null : (
         <TextField
           control={control}
@@ -52,6 +83,7 @@ export function PlaceFields({ form }: { form: ReportForm }): ReactNode {
         <DepartmentField
           control={control}
           name="departmentId"
+          places={places}
           label={t('hazards:field.department')}
         />
       ) : null}

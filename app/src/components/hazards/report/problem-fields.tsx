@@ -1,27 +1,91 @@
 import { defaultDeadline, HAZARD_LEVELS, LEVEL_NAMES } from '@safety/domain/hazards/model';
-import { categoryName, DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
+import {
+  categoryName,
+  DEFAULT_CATEGORIES,
+  suggestedTitles,
+} from '@safety/domain/organisations/categories';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
-import { PickerField } from '@/components/ui/picker';
+import { Field } from '@/components/ui/field';
+import { Picker } from '@/components/ui/picker';
 import { TextField } from '@/components/ui/text-field';
-import { useStructure } from '@/hooks/use-structure';
+import { type Places, useStructure } from '@/hooks/use-structure';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage } from '@/lib/i18n';
 
+import { QuickChoices } from './quick-choices';
 import type { ReportForm } from './report-form';
 
-export function ProblemFields({ form: { control } }: { form: ReportForm }): ReactNode {
+const QUICK_CATEGORIES = 6;
+
+interface ProblemFieldsProps {
+  form: ReportForm;
+  places?: Places;
+}
+
+export function ProblemFields({ form, places }: ProblemFieldsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const level = useWatch({ control, name: 'level' });
-  const categories = useStructure().data?.categories ?? DEFAULT_CATEGORIES;
+  const { control, setValue } = form;
+  const [level, title] = useWatch({ control, name: ['level', 'title'] });
+  const { field: category, fieldState } = useController({ control, name: 'category' });
+  const structure = useStructure().data;
+  const options = ((places ?? structure)?.categories ?? DEFAULT_CATEGORIES).map((value) => ({
+    value,
+    label: categoryName(value)[language],
+  }));
+  const quick = options.slice(0, QUICK_CATEGORIES);
+  const titles = category.value ? suggestedTitles(category.value).map((one) => one[language]) : [];
+  // What the person typed, or a round filled in, is never replaced.
+  const untitled = title === '' || titles.includes(title);
   const day = defaultDeadline(level, useToday());
+
+  const setTitle = (text: string): void =>
+    setValue('title', text, { shouldDirty: true, shouldValidate: true });
+
+  function chooseCategory(value: string | null): void {
+    if (!value || value === category.value) return;
+    category.onChange(value);
+    if (untitled) setTitle(suggestedTitles(value)[0][language]);
+  }
+
   return (
     <Card>
+      <Field label={t('hazards:field.category')} error={fieldState.error?.message}>
+        <QuickChoices
+          testID="quick-category"
+          options={quick}
+          chosen={category.value}
+          onChoose={chooseCategory}
+        />
+        {options.length > quick.length ? (
+          <Picker
+            testID="field-category"
+            label={t('hazards:field.category')}
+            placeholder={t('hazards:report.moreCategories')}
+            options={options}
+            value={quick.some(({ value }) => value === category.value) ? null : category.value}
+            onChange={chooseCategory}
+          />
+        ) : null}
+      </Field>
+      <TextField
+        control={control}
+        name="title"
+        label={t('hazards:field.title')}
+        placeholder={t('hazards:report.titleExample')}
+      />
+      <QuickChoices
+        testID="quick-title"
+        className="-my-2"
+        options={untitled ? titles.slice(1).map((label) => ({ value: label, label })) : []}
+        chosen={title}
+        onChoose={setTitle}
+      />
       <ChoiceField
         inline
         control={control}
@@ -29,18 +93,6 @@ export function ProblemFields({ form: { control } }: { form: ReportForm }): Reac
         label={t('hazards:field.level')}
         hint={t(`hazards:report.${level}`, { day })}
         options={HAZARD_LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value][language] }))}
-      />
-      <PickerField
-        control={control}
-        name="category"
-        label={t('hazards:field.category')}
-        options={categories.map((value) => ({ value, label: categoryName(value)[language] }))}
-      />
-      <TextField
-        control={control}
-        name="title"
-        label={t('hazards:field.title')}
-        placeholder={t('hazards:report.titleExample')}
       />
       <TextField
         optional

@@ -1,48 +1,102 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
-import { hasCode } from '@/api/errors';
-import { Screen } from '@/components/common/screen';
+import { goBack, Screen } from '@/components/common/screen';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { PhotosField } from '@/components/evidence/photos-field';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { useDraftFiles } from '@/hooks/use-draft-files';
+import { useProgress } from '@/hooks/use-queued';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { firstPosition } from '@/lib/evidence/capture';
 import { newId } from '@/lib/ids';
-import { sendReport } from '@/services/hazard-sending.service';
+import { isRefused, REPORT_KIND } from '@/lib/outbox/item';
+import { enqueue, type Entry, submit } from '@/services/outbox.service';
+import { currentScope, currentShelf } from '@/stores/outbox';
+import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { SendingFooter } from '../sending-footer';
+import { OpenNearby } from './open-nearby';
+import { originOf, type ReportOrigin } from './origins';
 import { PlaceFields } from './place-fields';
 import { ProblemFields } from './problem-fields';
-import { EMPTY_REPORT, reportForm } from './report-form';
+import {
+  EMPTY_REPORT,
+  prefillOf,
+  type Report,
+  reportForm,
+  type ReportValues,
+  valuesOf,
+} from './report-form';
+import { useKeptDraft } from './use-kept-draft';
 
-export function ReportScreen(): ReactNode {
+function entryOf(
+  id: string,
+  { attachGps, media, ...report }: Report,
+  { params, href, showAt }: ReportOrigin,
+): Entry<ReportOrigin['endpoint']> & { showAt: string } {
+  const place = report.areaId ? { area: null, departmentId: null } : null;
+  const position = attachGps ? firstPosition(media) : null;
+  return {
+    id,
+    kind: REPORT_KIND,
+    kindName: { zh: '隐患上报', en: 'Hazard report' },
+    title: report.title,
+    params,
+    body: { ...report, ...place, ...position, id },
+    media,
+    correctAt: `${href}${href.includes('?') ? '&' : '?'}correct=${id}`,
+    showAt: showAt?.(id) ?? `/hazards/${id}`,
+  };
+}
+
+/** A link may fill in fields, name an origin, or with `correct` reopen a refused report. */
+export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   const { t } = useTranslation();
-  // One id for every try, so a report whose answer was lost is not filed twice.
-  const [id] = useState(newId);
-  const [progress, setProgress] = useState(0);
-  const form = useZodForm(reportForm, { defaultValues: EMPTY_REPORT, banner: true });
-  const { isDirty, errors } = form.formState;
-  const saved = useLeaveGuard(isDirty);
-  useDraftFiles(() => form.getValues('media'));
+  const params = useLocalSearchParams();
+  const origin = props.origin ?? originOf(params);
+  const [{ id, refused, slot, restored }] = useState(() => {
+    const item = currentShelf().get(String(params.correct));
+    if (item && isRefused(item)) return { id: item.id, refused: item, slot: null };
+    const kept = draftSlot<ReportValues>(currentScope(), origin.href);
+    return { id: newId(), slot: kept, restored: kept.read() };
+  });
+  const form = useZodForm(reportForm, {
+    banner: true,
+    defaultValues: refused
+      ? valuesOf(refused)
+      : { ...EMPTY_REPORT, ...prefillOf(params), ...restored },
+  });
+  const { isDirty, errors, submitCount } = form.formState;
+  const saved = useLeaveGuard(isDirty || restored !== undefined);
+  const draft = useKeptDraft(form, slot);
+  const progress = useProgress(id) ?? 0;
 
-  async function send({ attachGps, ...report }: z.output<typeof reportForm>): Promise<void> {
-    const place = report.areaId ? { area: null, departmentId: null } : null;
-    const position = attachGps ? firstPosition(report.media) : null;
-    try {
-      const { number } = await sendReport({ ...report, ...place, ...position, id }, setProgress);
-      toast.success(t('hazards:report.sent', { number }));
-    } catch (error) {
-      if (!hasCode(error, 'id_reused')) throw error;
-      toast.info(t('hazards:report.sentBefore'));
+  async function send(report: Report): Promise<void> {
+    const entry = entryOf(id, report, origin);
+    if (report.areaId && !origin.places) rememberArea(currentScope(), report.areaId);
+    if (origin.onQueued && !refused) {
+      enqueue(origin.endpoint, entry);
+      draft.handOver();
+      origin.onQueued({ id, title: report.title });
+      saved();
+      // The round goes on, but a major hazard that cannot be sent calls for a phone call first.
+      if (report.level === 'major') router.replace(`/outbox/${id}?then=back`);
+      else goBack();
+      return;
     }
+    const { queued, answer } = await submit(origin.endpoint, entry, draft.handOver).catch(
+      (refusal: unknown) => {
+        draft.takeBack();
+        throw refusal;
+      },
+    );
+    if (answer) toast.success(t('hazards:report.sent', { number: answer.number }));
     saved();
-    router.replace(`/hazards/${id}`);
+    router.replace(queued ? `/outbox/${id}` : entry.showAt);
   }
 
   return (
@@ -67,11 +121,19 @@ export function ReportScreen(): ReactNode {
         </>
       }
     >
+      {refused?.failure && submitCount === 0 ? (
+        <Banner testID="why-refused" tone="error" message={refused.failure.message} />
+      ) : null}
+      {restored ? <Banner testID="draft-restored" message={t('hazards:report.restored')} /> : null}
+      {draft.notKept ? (
+        <Banner testID="draft-not-kept" tone="warning" message={t('hazards:report.notKept')} />
+      ) : null}
       <Card>
         <PhotosField control={form.control} name="media" label={t('evidence:photos')} />
       </Card>
-      <PlaceFields form={form} />
-      <ProblemFields form={form} />
+      <PlaceFields form={form} places={origin.places} />
+      <ProblemFields form={form} places={origin.places} />
+      {origin.places ? null : <OpenNearby form={form} />}
     </Screen>
   );
 }

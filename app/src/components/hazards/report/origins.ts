@@ -1,0 +1,45 @@
+import type { Endpoint } from '@safety/domain/common/endpoint';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { hazardApi, type newHazard } from '@safety/domain/hazards/api';
+import type { Hazard } from '@safety/domain/hazards/views';
+import { taskApi } from '@safety/domain/inspections/api';
+import type { z } from 'zod';
+
+import type { Places } from '@/hooks/use-structure';
+import { markHazard } from '@/stores/round-drafts';
+
+/** Any route that takes a new hazard and answers with it. */
+type ReportEndpoint = Endpoint & { body: typeof newHazard; response: z.ZodType<Hazard> };
+
+/** Where a report comes from, which decides where it is sent. */
+export interface ReportOrigin {
+  endpoint: ReportEndpoint;
+  params: Record<string, string>;
+  /** The address of this form. Its draft is kept under it, and a refusal is corrected at it. */
+  href: string;
+  /** Those of another organisation, when the hazard is not in the reporter's own. */
+  places?: Places;
+  /** Takes over as soon as the report is queued, with no wait for the server. */
+  onQueued?: (hazard: { id: string; title: string }) => void;
+  /** The screen that shows the hazard once it has arrived. Defaults to its detail. */
+  showAt?: (hazardId: string) => string;
+}
+
+export function originOf({ taskId, point, alarmId }: Record<string, unknown>): ReportOrigin {
+  if (typeof taskId === 'string') {
+    return {
+      endpoint: taskApi.report,
+      params: { id: taskId },
+      href: `/report?taskId=${encodeURIComponent(taskId)}&point=${Number(point)}`,
+      onQueued: (hazard) => markHazard(taskId, Number(point), hazard),
+    };
+  }
+  if (typeof alarmId === 'string') {
+    return {
+      endpoint: alarmApi.reportHazard,
+      params: { id: alarmId },
+      href: `/report?alarmId=${encodeURIComponent(alarmId)}`,
+    };
+  }
+  return { endpoint: hazardApi.report, params: {}, href: '/report' };
+}

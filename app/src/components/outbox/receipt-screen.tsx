@@ -1,0 +1,51 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goBack, Screen } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { isRefused } from '@/lib/outbox/item';
+import { useOutbox } from '@/stores/outbox';
+
+import { ItemCard } from './item-card';
+
+/** One item that is safe on the device. Once it arrives, the screen that shows it takes over. */
+export function ReceiptScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id, then } = useLocalSearchParams<{ id: string; then?: string }>();
+  const item = useOutbox(({ items }) => items.find((one) => one.id === id));
+  const [last, setLast] = useState(item);
+  if (item && item !== last) setLast(item);
+  const gone = useIsFocused() && !item;
+
+  useEffect(() => {
+    if (!gone) return;
+    // One that was refused has been discarded, or corrected on another screen.
+    if (last?.showAt && !isRefused(last) && then !== 'back') router.replace(last.showAt);
+    else goBack();
+  }, [gone, last, then]);
+
+  return (
+    <Screen
+      testID="receipt-screen"
+      title={t('outbox:title')}
+      width="form"
+      footer={<Button testID="receipt-done" label={t('common:done')} onPress={goBack} />}
+    >
+      {item && !isRefused(item) ? (
+        <View className="items-center gap-2 px-4 py-6">
+          <Icon as={Smartphone} size={64} strokeWidth={1} color="muted" />
+          <Text role="heading" variant="title" className="text-center">
+            {t('outbox:receipt.title')}
+          </Text>
+          <Text className="text-center text-body">{t('outbox:receipt.message')}</Text>
+        </View>
+      ) : null}
+      {item ? <ItemCard item={item} /> : null}
+    </Screen>
+  );
+}

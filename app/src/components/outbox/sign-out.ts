@@ -1,0 +1,18 @@
+import { confirm } from '@/components/ui/confirm';
+import { i18n } from '@/lib/i18n';
+import { countOwnItems } from '@/stores/outbox';
+import { signOut } from '@/stores/session';
+
+/** Nobody else can send what this person leaves behind, so they are told first. */
+export async function signOutWithCare(): Promise<void> {
+  const count = countOwnItems();
+  const agreed =
+    count === 0 ||
+    (await confirm({
+      title: i18n.t('outbox:waiting', { count }),
+      message: i18n.t('outbox:signOut.message'),
+      confirmLabel: i18n.t('outbox:signOut.confirm'),
+      danger: true,
+    }));
+  if (agreed) await signOut();
+}
