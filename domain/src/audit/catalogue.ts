@@ -1,11 +1,10 @@
-import { emergencyCatalogue } from '../emergency/events';
-import { gridCatalogue } from '../grid/events';
-import { examCatalogue } from '../exams/events';
-import { paperCatalogue } from './paper-events';
 import { userEvents } from '../accounts/events';
 import { chainCatalogue } from '../alerts/chain-events';
 import { deliveryCatalogue } from '../alerts/events';
 import { deviceCatalogue } from '../devices/events';
+import { emergencyCatalogue } from '../emergency/events';
+import { examCatalogue } from '../exams/events';
+import { gridCatalogue } from '../grid/events';
 import { hazardEvents } from '../hazards/events';
 import { inspectionCatalogue } from '../inspections/events';
 import {
@@ -14,6 +13,7 @@ import {
   jobTypeEvents,
   organisationEvents,
 } from '../organisations/events';
+import { paperCatalogue } from './paper-events';
 import { recordCatalogue } from './record-events';
 import type { EventWording, Phrase } from './wording';
 

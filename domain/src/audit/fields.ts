@@ -1,16 +1,16 @@
-import { emergencyFields } from '../emergency/events';
-import { gridFields } from '../grid/events';
-import { examFields } from '../exams/events';
-import { paperFields } from './paper-events';
 import { type Role, ROLE_NAMES } from '../accounts/roles';
 import { chainFields } from '../alerts/chain-events';
 import { deliveryFields } from '../alerts/events';
 import { formatYuan } from '../common/money';
 import { deviceFields } from '../devices/events';
+import { emergencyFields } from '../emergency/events';
+import { examFields } from '../exams/events';
+import { gridFields } from '../grid/events';
 import { LEVEL_NAMES, STATE_NAMES } from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
 import { inspectionFields } from '../inspections/events';
 import { categoryName } from '../organisations/categories';
+import { paperFields } from './paper-events';
 import { recordFields } from './record-events';
 import { type DetailField, namedBy } from './wording';
 

@@ -1,27 +1,10 @@
-/** Folds case and full-width forms, for stored text and queries alike. */
-export function foldForSearch(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}
+import { searchable, searchWords } from '@safety/domain/audit/matching';
 
-/** The words of a query, all of which must match. */
-export function searchWords(query: string | undefined): string[] {
-  return foldForSearch(query ?? '')
-    .split(/\s+/)
-    .filter(Boolean);
-}
+export { foldForSearch, searchable, searchWords } from '@safety/domain/audit/matching';
 
-const LATIN_WORD = /\p{Script=Latin}+/gu;
 const RUN = /(\p{Script=Latin}+)|[^\s\p{Script=Latin}]+/gu;
 const LONGEST_PREFIX = 10;
 const MOST_QUERY_TERMS = 32;
-
-/**
- * Text as it is stored for searching, with a space before each Latin word. A query word matches
- * when its own searchable form is a substring: Chinese and digits anywhere, English by prefix.
- */
-export function searchable(text: string): string {
-  return foldForSearch(text).replace(LATIN_WORD, ' $&');
-}
 
 /** What must each be a substring of a searchable text. */
 export function searchPatterns(query: string | undefined): string[] {

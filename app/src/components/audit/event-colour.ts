@@ -2,15 +2,22 @@ import type { AuditEvent } from '@safety/domain/audit/api';
 
 import type { ColorToken } from '@/lib/theme/colors';
 
-const HAZARD_STEPS: Record<string, ColorToken> = {
+const FIELD_WORK = ['hazard', 'task', 'alarm'];
+
+const STEPS: Record<string, ColorToken> = {
   accept: 'success-solid',
+  complete: 'success-solid',
+  clear: 'success-solid',
   reject: 'error-solid',
+  raise: 'error-solid',
+  overdue: 'warning-solid',
   escalate: 'warning-solid',
   remind: 'warning-solid',
   dismiss: 'neutral-solid',
 };
 
-/** A hazard's steps stand out from housekeeping, and its verdicts from its other steps. */
-export function eventColour({ entity, action }: AuditEvent): ColorToken {
-  return entity === 'hazard' ? (HAZARD_STEPS[action] ?? 'accent') : 'input';
+/** Work in the field stands out from housekeeping, and its outcomes from its other steps. */
+export function eventColour({ entity, action, detail }: AuditEvent): ColorToken {
+  if (detail.intact === false) return 'error-solid';
+  return FIELD_WORK.includes(entity) ? (STEPS[action] ?? 'accent') : 'input';
 }

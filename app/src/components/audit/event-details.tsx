@@ -5,14 +5,18 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
+import { Highlighted } from './highlighted';
+
 interface EventDetailsProps {
   event: AuditEvent;
   /** Keys of the lines that the screen already shows elsewhere. */
   omit?: readonly string[];
+  /** Words to highlight. */
+  q?: string;
 }
 
 /** An event's notes and changed values, a line each. */
-export function EventDetails({ event, omit = [] }: EventDetailsProps): ReactNode {
+export function EventDetails({ event, omit = [], q }: EventDetailsProps): ReactNode {
   const language = useLanguage();
   const lines = detailLines(event.detail, language).filter(({ key }) => !omit.includes(key));
   return lines.map(({ key, label, value }) => (
@@ -21,7 +25,7 @@ export function EventDetails({ event, omit = [] }: EventDetailsProps): ReactNode
         {label}
         {language === 'zh' ? '：' : ': '}
       </Text>
-      {value}
+      <Highlighted text={value} q={q} />
     </Text>
   ));
 }

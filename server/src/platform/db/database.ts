@@ -1,7 +1,3 @@
-import * as emergency from './migrations/110-emergency';
-import * as grid from './migrations/100-grid';
-import * as exams from './migrations/090-exams';
-import * as liveView from './migrations/085-live-view';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -17,6 +13,10 @@ import * as alerts from './migrations/050-alerts';
 import * as hazards from './migrations/060-hazards';
 import * as inspections from './migrations/070-inspections';
 import * as devices from './migrations/080-devices';
+import * as liveView from './migrations/085-live-view';
+import * as exams from './migrations/090-exams';
+import * as grid from './migrations/100-grid';
+import * as emergency from './migrations/110-emergency';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */

@@ -1,0 +1,29 @@
+import type { Bilingual, Language } from '../common/language';
+import { CATALOGUE } from './catalogue';
+import type { EventWording } from './wording';
+
+/** The kinds of thing that a search can be narrowed to, in the order that they are offered. */
+export const KIND_NAMES: Record<string, Bilingual> = {
+  hazard: { zh: '隐患', en: 'Hazards' },
+  task: { zh: '巡检', en: 'Rounds' },
+  alarm: { zh: '报警', en: 'Alarms' },
+  user: { zh: '人员', en: 'People' },
+  device: { zh: '设备', en: 'Devices' },
+  task_template: { zh: '巡检模板', en: 'Inspection templates' },
+  department: { zh: '部门', en: 'Departments' },
+  area: { zh: '区域', en: 'Areas' },
+  job_type: { zh: '工种', en: 'Job types' },
+  organisation: { zh: '单位设置', en: 'Organisation settings' },
+  record: { zh: '记录校验', en: 'Checks of the record' },
+};
+
+/** What can happen to one kind of thing, by action, worded to stand in a list. */
+export function actionNames(entity: string, language: Language): Record<string, string> {
+  const wordings: Record<string, EventWording> = CATALOGUE;
+  return Object.fromEntries(
+    Object.entries(wordings[entity] ?? {}).map(([action, phrase]) => {
+      const words = phrase[language].replace(/：$/, '') + (phrase.alone ? '' : '…');
+      return [action, words.charAt(0).toUpperCase() + words.slice(1)];
+    }),
+  );
+}
