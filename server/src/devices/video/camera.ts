@@ -1,25 +1,41 @@
+import { found } from '@safety/domain/common/refusal';
 import type { Device } from '@safety/domain/devices/views';
 
 import type { Services } from '../../organisations/directories';
 import type { Caller } from '../../platform/http/caller';
+import type { Keyring } from '../../platform/keyring';
 import type { DeviceRow } from '../tables';
+import { checkCameraAddress } from './address';
+import type { Camera } from './capture';
+import { linkPath, PLAYLIST, STILL } from './links';
+import { cameraNetworksOf } from './networks';
 
 const PURPOSE = 'camera-url';
 
 /** Checks an address that an admin typed, and seals it for `sealedCameraUrl`. */
 export async function sealCameraUrl(
-  { keys }: Services,
-  _caller: Caller,
+  { db, keys }: Services,
+  { orgId }: Caller,
   cameraUrl: string,
 ): Promise<string> {
+  await checkCameraAddress(cameraUrl, await cameraNetworksOf(db, orgId));
   return keys.seal(PURPOSE, cameraUrl);
+}
+
+export function cameraOf(keys: Keyring, { orgId, sealedCameraUrl }: DeviceRow): Camera {
+  return { orgId, url: keys.unseal(PURPOSE, found(sealedCameraUrl)) };
 }
 
 /** Where this caller finds a device's pictures. Called for every row of a list. */
 export function cameraLinks(
-  _services: Services,
-  _caller: Caller,
-  _device: DeviceRow,
+  { keys }: Services,
+  caller: Caller,
+  { id, sealedCameraUrl, cameraSeenAt }: DeviceRow,
 ): Pick<Device, 'streamUrl' | 'stillUrl'> {
-  return { streamUrl: null, stillUrl: null };
+  if (!sealedCameraUrl) return { streamUrl: null, stillUrl: null };
+  const pathOf = linkPath(keys, caller, id);
+  return {
+    streamUrl: pathOf(PLAYLIST),
+    stillUrl: cameraSeenAt === null ? null : `${pathOf(STILL)}?at=${cameraSeenAt}`,
+  };
 }

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { endpoint } from '../../common/endpoint';
+import { id, nothing, text } from '../../common/fields';
+import { MINUTE } from '../../common/time';
+import { saying } from '../../common/validation';
+
+/** How long a stream or still link works unless it is renewed. */
+export const LINK_LIFETIME = 5 * MINUTE;
+
+const network = z.string().refine(
+  (value) => z.union([z.cidrv4(), z.cidrv6(), z.ipv4(), z.ipv6()]).safeParse(value).success,
+  saying({
+    zh: '请填写 IP 地址或网段，如 192.168.1.0/24',
+    en: 'Give an IP address or a network, such as 192.168.1.0/24',
+  }),
+);
+
+export const cameraNetworks = z.object({ networks: z.array(network).max(100) });
+
+export const videoApi = {
+  watch: endpoint({
+    method: 'POST',
+    path: '/devices/:id/watch',
+    summary: "Start a camera's relay, wait for its picture, and get a fresh stream link",
+    access: 'records.read',
+    body: nothing,
+    response: z.object({ streamUrl: z.string() }),
+    unaudited: 'Watching changes no record.',
+  }),
+  renew: endpoint({
+    method: 'POST',
+    path: '/streams/renew',
+    summary: 'Keep a stream link of your own working for another five minutes',
+    access: 'records.read',
+    body: z.object({ streamUrl: text(1000) }),
+    response: nothing,
+    unaudited: 'Watching changes no record.',
+  }),
+  file: endpoint({
+    method: 'GET',
+    path: '/streams/:link/:file',
+    summary: "A camera's HLS playlist, segments and latest still, behind a signed link",
+    access: 'public',
+    produces: 'application/vnd.apple.mpegurl',
+  }),
+  test: endpoint({
+    method: 'POST',
+    path: '/cameras/test',
+    summary: 'Take one picture from a typed address, or else from the one saved on a device',
+    access: 'device.manage',
+    body: z.object({ cameraUrl: text(1000).optional(), deviceId: id.optional() }),
+    response: z.object({ /** A JPEG as a data URL. */ picture: z.string() }),
+    unaudited: 'Nothing is stored.',
+  }),
+  networks: endpoint({
+    method: 'GET',
+    path: '/organisations/:id/camera-networks',
+    summary: "The networks that an organisation's cameras may be on",
+    access: 'operator',
+    response: cameraNetworks,
+  }),
+  setNetworks: endpoint({
+    method: 'PUT',
+    path: '/organisations/:id/camera-networks',
+    summary: "Replace the networks that an organisation's cameras may be on",
+    access: 'operator',
+    body: cameraNetworks,
+    response: cameraNetworks,
+  }),
+};

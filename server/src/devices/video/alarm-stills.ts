@@ -1,0 +1,86 @@
+import { formatInZone, MINUTE } from '@safety/domain/common/time';
+import { alarmTitle } from '@safety/domain/devices/model';
+import { statusAt } from '@safety/domain/devices/presence';
+import { CameraRefusal } from '@safety/domain/devices/video/refusals';
+
+import { system } from '../../audit/events';
+import { attach } from '../../evidence/attach';
+import { burnWatermark } from '../../evidence/watermark';
+import type { Services } from '../../organisations/directories';
+import { updateAll, type Write } from '../../platform/db/writes';
+import { leaseDue } from '../../platform/jobs/lease';
+import type { Worker } from '../../platform/jobs/workers';
+import { alarmEvent } from '../alarms/lifecycle';
+import { cameraShowing } from '../queries';
+import type { AlarmRow, DeviceRow } from '../tables';
+import { cameraOf } from './camera';
+import { takePicture } from './capture';
+import { drain, latestStill } from './stills';
+
+const EVIDENCE_SIDE = 1920;
+
+interface Shot {
+  picture: Buffer;
+  takenAt: number;
+}
+
+/** Gives each new alarm a picture of its place. The alert never waits for it. */
+export function alarmStills(services: Services, stopping: AbortSignal): Worker {
+  const { db, keys, clock, files, commit, directoryOf } = services;
+
+  /** What raised the alarm may have taken the camera too. Its last still then keeps its own time. */
+  async function shoot(camera: DeviceRow): Promise<Shot | null> {
+    const options = { side: EVIDENCE_SIDE, signal: stopping };
+    try {
+      const picture = await takePicture(services, cameraOf(keys, camera), options);
+      return { picture, takenAt: clock() };
+    } catch (error) {
+      if (!(error instanceof CameraRefusal)) throw error;
+      const takenAt = camera.cameraSeenAt;
+      if (takenAt === null || statusAt(takenAt, clock()) === 'offline') return null;
+      const picture = await latestStill(services, camera.id);
+      return picture && { picture, takenAt };
+    }
+  }
+
+  async function keep(alarm: AlarmRow, camera: DeviceRow, shot: Shot): Promise<Write[]> {
+    const { id, orgId } = alarm;
+    const { takenAt } = shot;
+    const { organisation } = await directoryOf(orgId);
+    const { zh, en } = alarmTitle(alarm);
+    const watermarkText = [
+      formatInZone(takenAt, organisation.timeZone, "yyyy-MM-dd HH:mm:ss 'UTC'xxx"),
+      `${camera.name} · ${alarm.area}`,
+      // The id also keeps two alarms that share a picture from making the same file.
+      `${alarm.deviceName} · ${[...new Set([zh, en])].join(' / ')} · ${id.slice(0, 8)}`,
+      organisation.name,
+    ].join('\n');
+    const burned = await burnWatermark(shot.picture, watermarkText);
+    const { sha256, bytes } = await files.put([burned], (file) => file);
+    const photo = { kind: 'photo', mediaType: 'image/jpeg', deviceTime: null } as const;
+    const { writes, hashes } = attach([{ ...photo, sha256, bytes, takenAt, watermarkText }], {
+      orgId,
+      ownerId: id,
+      attemptId: null,
+      authorId: null,
+      receivedAt: clock(),
+    });
+    return [...writes, alarmEvent(system(orgId, clock()), alarm, 'still', { evidence: hashes })];
+  }
+
+  async function illustrate(alarm: AlarmRow): Promise<void> {
+    const camera = await cameraShowing(db, alarm, clock());
+    const shot = camera && (await shoot(camera));
+    const writes = camera && shot ? await keep(alarm, camera, shot) : [];
+    await commit([updateAll('alarms', { id: alarm.id }, { runAt: null }), ...writes]);
+  }
+
+  const lease = (limit: number): Promise<AlarmRow[]> =>
+    leaseDue(db, 'alarms', { now: clock(), forMs: MINUTE, limit });
+  return {
+    name: 'alarm stills',
+    everyMs: 10_000,
+    wakeOn: ['alarms'],
+    run: () => drain(lease, illustrate, services, stopping),
+  };
+}

@@ -1,0 +1,78 @@
+import { found } from '@safety/domain/common/refusal';
+import { videoApi } from '@safety/domain/devices/video/api';
+import { tooManyTests } from '@safety/domain/devices/video/refusals';
+import type { FastifyRequest } from 'fastify';
+
+import type { Services } from '../../organisations/directories';
+import { decide, respond, type Route } from '../../platform/http/routes';
+import { loadDevice } from '../queries';
+import { cameraOf } from './camera';
+import { takePicture } from './capture';
+import { readSegment } from './hls';
+import { deviceBehind, linkPath, PLAYLIST, renewLink, STILL } from './links';
+import { cameraNetworksOf, grantCameraNetworks } from './networks';
+import type { Relays } from './relays';
+import { latestStill, STILL_SIDE } from './stills';
+
+const MOST_TESTS_AT_ONCE = 4;
+
+/** A phone's player starts further behind the live edge than a browser's. */
+function segmentsToStart({ headers }: FastifyRequest): number {
+  return headers['user-agent']?.startsWith('Mozilla') ? 3 : 4;
+}
+
+export function videoRoutes(services: Services, relays: Relays, stopping: AbortSignal): Route[] {
+  const { db, keys } = services;
+  let testsUnderWay = 0;
+
+  return [
+    respond(videoApi.watch, async ({ caller, params, request }) => {
+      const device = await loadDevice(db, caller, params.id);
+      await relays.playlist(device, segmentsToStart(request));
+      return { streamUrl: linkPath(keys, caller, device.id)(PLAYLIST) };
+    }),
+
+    respond(videoApi.renew, async ({ caller, body }) => {
+      await renewLink(services, caller, body.streamUrl);
+      return {};
+    }),
+
+    respond(videoApi.file, async ({ params: { link, file }, now, request, reply }) => {
+      const device = await deviceBehind(services, link, now);
+      if (file === PLAYLIST) {
+        const playlist = await relays.playlist(device, segmentsToStart(request));
+        return reply.type(videoApi.file.produces).send(playlist);
+      }
+      if (file === STILL) {
+        const still = found(await latestStill(services, device.id));
+        return reply.type('image/jpeg').header('cache-control', 'private, max-age=60').send(still);
+      }
+      const segment = found(await readSegment(services, device.id, file));
+      return reply.type('video/mp4').send(segment);
+    }),
+
+    respond(videoApi.test, async ({ caller, body: { cameraUrl = '', deviceId } }) => {
+      const camera =
+        deviceId && !cameraUrl
+          ? cameraOf(keys, await loadDevice(db, caller, deviceId))
+          : { orgId: caller.orgId, url: cameraUrl };
+      if (testsUnderWay >= MOST_TESTS_AT_ONCE) throw tooManyTests();
+      testsUnderWay++;
+      try {
+        const picture = await takePicture(services, camera, { side: STILL_SIDE, signal: stopping });
+        return { picture: `data:image/jpeg;base64,${picture.toString('base64')}` };
+      } finally {
+        testsUnderWay--;
+      }
+    }),
+
+    respond(videoApi.networks, async ({ params }) => ({
+      networks: await cameraNetworksOf(db, params.id),
+    })),
+
+    decide(videoApi.setNetworks, async ({ caller: { userId }, params, body, now }) => {
+      const name = (await services.directoryOf(params.id)).members.get(userId)?.name ?? null;
+      return grantCameraNetworks(services, { orgId: params.id, now, userId, name }, body.networks);
+    }),
+  ];
+}

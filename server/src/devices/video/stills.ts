@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import { MINUTE } from '@safety/domain/common/time';
+import { CameraRefusal } from '@safety/domain/devices/video/refusals';
+
+import { updateAll } from '../../platform/db/writes';
+import { leaseDue } from '../../platform/jobs/lease';
+import type { Worker } from '../../platform/jobs/workers';
+import type { Platform } from '../../platform/services';
+import type { DeviceRow } from '../tables';
+import { cameraOf } from './camera';
+import { takePicture } from './capture';
+
+export const STILL_SIDE = 640;
+const MOST_STILLS_AT_ONCE = 8;
+
+function stillPath({ settings }: Platform, deviceId: string): string {
+  return join(settings.DATA_DIR, 'stills', `${deviceId}.jpg`);
+}
+
+export async function readIfThere(path: string): Promise<Buffer | null> {
+  try {
+    return await readFile(path);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+export function latestStill(platform: Platform, deviceId: string): Promise<Buffer | null> {
+  return readIfThere(stillPath(platform, deviceId));
+}
+
+/** Works through a queue side by side, so that one dead camera holds up no other. */
+export async function drain<Job>(
+  lease: (limit: number) => Promise<Job[]>,
+  work: (job: Job) => Promise<void>,
+  { log }: Platform,
+  stopping: AbortSignal,
+): Promise<void> {
+  const underWay = new Set<Promise<unknown>>();
+  while (!stopping.aborted) {
+    for (const job of await lease(MOST_STILLS_AT_ONCE - underWay.size)) {
+      const done: Promise<unknown> = work(job)
+        .catch((error: unknown) => stopping.aborted || log.error({ err: error }, 'still failed'))
+        .finally(() => underWay.delete(done));
+      underWay.add(done);
+    }
+    if (underWay.size === 0) return;
+    // Looks again each second, for jobs that fell due meanwhile.
+    await Promise.race([...underWay, sleep(1000, null, { ref: false })]);
+  }
+  await Promise.all(underWay);
+}
+
+/** A picture a minute from every camera: for lists, for the player's start, and as its heartbeat. */
+export function periodicStills(platform: Platform, stopping: AbortSignal): Worker {
+  const { db, keys, clock, commit, log } = platform;
+
+  async function refresh(device: DeviceRow): Promise<void> {
+    const { id, sealedCameraUrl } = device;
+    const options = { side: STILL_SIDE, signal: stopping };
+    try {
+      const picture = await takePicture(platform, cameraOf(keys, device), options);
+      const path = stillPath(platform, id);
+      const draft = `${path}.${randomUUID()}`;
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(draft, picture);
+      await rename(draft, path);
+      await commit([updateAll('devices', { id, sealedCameraUrl }, { cameraSeenAt: clock() })]);
+    } catch (error) {
+      if (!(error instanceof CameraRefusal)) throw error;
+      log.info({ deviceId: id, fault: error.fault }, 'camera gave no still');
+    }
+  }
+
+  // The lease is the schedule: when it runs out, the next still is due.
+  const lease = (limit: number): Promise<DeviceRow[]> =>
+    leaseDue(db, 'devices', { now: clock(), forMs: MINUTE, limit });
+  return {
+    name: 'camera stills',
+    everyMs: 5000,
+    wakeOn: ['devices'],
+    run: () => drain(lease, refresh, platform, stopping),
+  };
+}
