@@ -10,7 +10,11 @@ import { withServices } from './task';
 async function listAll(db: Database): Promise<object[]> {
   const all = await db.selectFrom('organisations').select(['id', 'name']).execute();
   return Promise.all(
-    all.map(async ({ id, name }) => ({ orgId: id, name, networks: await cameraNetworksOf(db, id) })),
+    all.map(async ({ id, name }) => ({
+      orgId: id,
+      name,
+      networks: await cameraNetworksOf(db, id),
+    })),
   );
 }
 
@@ -19,7 +23,8 @@ export async function changeCameraNetworks(
   { add = [], remove = [] }: { add?: string[]; remove?: string[] },
 ): Promise<void> {
   const changing = add.length + remove.length > 0;
-  if (changing && !orgId) throw new SetupError('Name an organisation. Run this alone to list them.');
+  if (changing && !orgId)
+    throw new SetupError('Name an organisation. Run this alone to list them.');
   const answer = await withServices(async (services) => {
     const { db, clock, commit } = services;
     if (!orgId) return listAll(db);

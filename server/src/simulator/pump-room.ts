@@ -25,7 +25,10 @@ export function pumpRoom(now: number, alarming: boolean): string {
   const seconds = now / 1000;
   const flashing = alarming && seconds % 1 < 0.5;
   const needle = (alarming ? 70 : -30) + 8 * Math.sin(seconds * 2);
-  const blades = repeat(4, (n) => `<ellipse cy="-16" rx="8" ry="15" transform="rotate(${n * 90})"/>`);
+  const blades = repeat(
+    4,
+    (n) => `<ellipse cy="-16" rx="8" ry="15" transform="rotate(${n * 90})"/>`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${SCENE.width}" height="${SCENE.height}">
     <rect width="640" height="360" fill="#aab2b4"/>
     <rect y="170" width="640" height="90" fill="#7f9390"/>

@@ -34,7 +34,7 @@ export function FullScreen({ id }: { id: string }): ReactNode {
     <DarkRoom testID="live-full" label={t('live:title')} onClose={goBack}>
       <View className="flex-1">
         <Stage device={device} />
-        <View className="absolute right-2 top-2 max-w-[60%] flex-row items-center overflow-hidden rounded-full pl-4">
+        <View className="absolute bottom-2 right-2 max-w-[80%] flex-row items-center overflow-hidden rounded-full pl-4">
           <View className="absolute inset-0 bg-ink opacity-70" />
           <Text variant="label" numberOfLines={1} className="shrink text-on-solid">
             {device.name} · {device.area}

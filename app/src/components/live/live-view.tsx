@@ -40,7 +40,11 @@ export function LiveView({ device, className }: LiveViewProps): ReactNode {
         />
       </View>
       {sensor?.status === 'offline' && !offlineShown ? (
-        <Banner testID="live-sensor-offline" tone="warning" message={offlineText(sensor.lastSeen)} />
+        <Banner
+          testID="live-sensor-offline"
+          tone="warning"
+          message={offlineText(sensor.lastSeen)}
+        />
       ) : null}
     </View>
   );

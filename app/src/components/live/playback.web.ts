@@ -2,7 +2,8 @@ import type Hls from 'hls.js';
 
 import type { Playback } from './playback-type';
 
-const playsHls = document.createElement('video').canPlayType('application/vnd.apple.mpegurl') !== '';
+const playsHls =
+  document.createElement('video').canPlayType('application/vnd.apple.mpegurl') !== '';
 
 export const playback: Playback = {
   sourceFor: (uri) => (playsHls ? { uri } : null),

@@ -22,7 +22,8 @@ export function TestCameraButton({ cameraUrl, deviceId }: TestCameraButtonProps)
   const { t } = useTranslation();
   const typed = cameraUrl?.trim() ?? '';
   const test = useMutation({
-    mutationFn: (address: string) => call(videoApi.test, { body: { cameraUrl: address, deviceId } }),
+    mutationFn: (address: string) =>
+      call(videoApi.test, { body: { cameraUrl: address, deviceId } }),
     gcTime: 0,
   });
   // A verdict is about the address that was tested, so it goes when that is edited.

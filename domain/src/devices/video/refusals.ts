@@ -51,7 +51,12 @@ export class CameraRefusal extends Refusal {
 
 /** Someone has to change a setting first. Trying a wrong password again can lock a camera. */
 export function needsAPerson(code: string): boolean {
-  const mayPass = ['camera_unreachable', 'camera_name_unknown', 'camera_path_wrong', 'camera_no_video'];
+  const mayPass = [
+    'camera_unreachable',
+    'camera_name_unknown',
+    'camera_path_wrong',
+    'camera_no_video',
+  ];
   return code in CAMERA_FAULTS && !mayPass.includes(code);
 }
 

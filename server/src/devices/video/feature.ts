@@ -29,7 +29,11 @@ export function liveViewFeature(services: Services): Feature {
   const relays = createRelays(services, stopping);
   return {
     routes: videoRoutes(services, relays, stopping),
-    workers: [periodicStills(services, stopping), alarmStills(services, stopping), tidying(services)],
+    workers: [
+      periodicStills(services, stopping),
+      alarmStills(services, stopping),
+      tidying(services),
+    ],
     stop() {
       stopper.abort();
       return relays.stopAll();

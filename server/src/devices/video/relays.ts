@@ -22,7 +22,11 @@ const UNWATCHED_MS = 5000;
 
 const relaySettings = z.object({
   // A relay takes up to a quarter of a core, which leaves half of the machine for everything else.
-  LIVE_MAX_CAMERAS: z.coerce.number().int().min(1).default(2 * availableParallelism()),
+  LIVE_MAX_CAMERAS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(2 * availableParallelism()),
   LIVE_IDLE_SECONDS: z.coerce.number().min(1).default(20),
 });
 
@@ -78,7 +82,11 @@ export function createRelays(platform: Platform, stopping: AbortSignal): Relays 
           .column('id')
           .doUpdateSet(lease)
           .where((eb) =>
-            eb('relays.heldUntil', '<=', now).or('relays.sealedCameraUrl', '!=', lease.sealedCameraUrl),
+            eb('relays.heldUntil', '<=', now).or(
+              'relays.sealedCameraUrl',
+              '!=',
+              lease.sealedCameraUrl,
+            ),
           ),
       )
       .returning(['id', 'run'])
