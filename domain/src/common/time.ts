@@ -1,5 +1,4 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 export const SECOND = 1000;
@@ -26,19 +25,32 @@ export function formatInZone(at: number, timeZone: string, pattern = 'yyyy-MM-dd
   return format(new TZDate(at, timeZone), pattern);
 }
 
+const MOST_REMEMBERED = 5000;
+const remembered = new Map<string, unknown>();
+
+/** Asking Intl about a zone is slow, and nearly every request asks about the same few days. */
+function remember<T>(key: string, work: () => T): T {
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  if (!remembered.has(key)) remembered.set(key, work());
+  return remembered.get(key) as T;
+}
+
 export function dayOf(at: number, timeZone: string): Day {
-  return formatInZone(at, timeZone, 'yyyy-MM-dd');
+  const minute = Math.floor(at / MINUTE);
+  return remember(`${timeZone} ${minute}`, () => formatInZone(at, timeZone, 'yyyy-MM-dd'));
 }
 
 export function shiftDay(from: Day, days: number): Day {
-  return format(addDays(new TZDate(Date.parse(from), 'UTC'), days), 'yyyy-MM-dd');
+  return toIso(Date.parse(from) + days * DAY).slice(0, 10);
 }
 
 /** The instant at which the zone's clocks show that day and `HH:mm`. */
 export function instantOn(on: Day, timeZone: string, time = '00:00'): number {
-  const [year = 0, month = 1, date = 1] = on.split('-').map(Number);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+  return remember(`${timeZone} ${on} ${time}`, () => {
+    const [year = 0, month = 1, date = 1] = on.split('-').map(Number);
+    const [hours = 0, minutes = 0] = time.split(':').map(Number);
+    return new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+  });
 }
 
 /** The first instant after the day. */

@@ -3,7 +3,10 @@ import { notAMember, notSignedIn, organisationNeeded } from '@safety/domain/acco
 import { forbidden } from '@safety/domain/common/refusal';
 import { actorOf, type Directory, statusOf } from '@safety/domain/organisations/directory';
 
+import type { MembershipRow } from '../accounts/memberships';
 import { sessionIdOf } from '../accounts/sessions';
+import { coalesce } from '../platform/coalesce';
+import type { Database } from '../platform/db/tables';
 import { type Account, bearerToken, type Caller, type Gate } from '../platform/http/caller';
 import type { Services } from './directories';
 
@@ -22,21 +25,34 @@ export function callerIn(directory: Directory, account: Account, now: number): C
   };
 }
 
+type SessionRow = Pick<MembershipRow, 'userId' | 'joinedAt' | 'deactivatedAt' | 'endsAt'> & {
+  id: string;
+  operator: 1 | null;
+  orgId: string | null;
+  revision: number | null;
+};
+
+/** A row for each membership of each session that has not ended. */
+function liveSessions(db: Database, sessionIds: string[]): Promise<SessionRow[]> {
+  return db
+    .selectFrom('sessions as s')
+    .innerJoin('users as u', 'u.id', 's.userId')
+    .leftJoin('memberships as m', 'm.userId', 's.userId')
+    .leftJoin('organisations as o', 'o.id', 'm.orgId')
+    .select(['s.id', 's.userId', 'u.operator', 'm.orgId', 'o.revision'])
+    .select(['m.joinedAt', 'm.deactivatedAt', 'm.endsAt'])
+    .where('s.id', 'in', sessionIds)
+    .where('s.endedAt', 'is', null)
+    .execute();
+}
+
 /** Reads the session on every request, so signing out or losing access takes effect at once. */
 export function createGate({ db, keys, directoryOf }: Services): Gate {
+  const readSessions = coalesce((sessionIds: string[]) => liveSessions(db, sessionIds));
   return async (access, request, now) => {
     if (access === 'public') return null;
     const sessionId = sessionIdOf(keys, bearerToken(request), now);
-    const rows = await db
-      .selectFrom('sessions as s')
-      .innerJoin('users as u', 'u.id', 's.userId')
-      .leftJoin('memberships as m', 'm.userId', 's.userId')
-      .leftJoin('organisations as o', 'o.id', 'm.orgId')
-      .select(['s.userId', 'u.operator', 'm.orgId', 'o.revision'])
-      .select(['m.joinedAt', 'm.deactivatedAt', 'm.endsAt'])
-      .where('s.id', '=', sessionId)
-      .where('s.endedAt', 'is', null)
-      .execute();
+    const rows = (await readSessions(sessionId)).filter(({ id }) => id === sessionId);
     const [session] = rows;
     if (!session) throw notSignedIn();
 

@@ -1,13 +1,11 @@
 import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
 
 import { isDuplicateRow } from './dialect';
+import { DuplicateIn, insertRows } from './inserts';
 import type { Database } from './tables';
 import { type Amendment, type Insert, LostRace, type Write } from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
-
-// Both engines take about 32,000 parameters in a statement.
-const ROWS_PER_STATEMENT = 500;
 
 /**
  * Tables whose rows make up an organisation's cached directory. Writing to one raises the
@@ -49,32 +47,34 @@ async function amend(db: Kysely<AnyTables>, write: Amendment): Promise<void> {
   if (write.mustMatch && result.numUpdatedRows === 0n) throw new LostRace(write.table);
 }
 
-async function insertAll(db: Kysely<AnyTables>, table: string, inserts: Insert[]): Promise<void> {
-  for (let start = 0; start < inserts.length; start += ROWS_PER_STATEMENT) {
-    const rows = inserts.slice(start, start + ROWS_PER_STATEMENT).map(({ row }) => row);
-    await db.insertInto(table).values(rows).execute();
+async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
+  const tables = new Map<string, Insert['row'][]>();
+  for (const { table, row } of inserts) {
+    if (tables.has(table)) tables.get(table)?.push(row);
+    else tables.set(table, [row]);
+  }
+  try {
+    await insertRows(db, [...tables]);
+  } catch (error) {
+    if (!(error instanceof DuplicateIn)) throw error;
+    const culprit = inserts.find(({ table }) => table === error.table);
+    throw culprit?.ifDuplicate?.() ?? new LostRace(error.message);
   }
 }
 
 /** Runs writes in as few statements as it can. Foreign keys are checked at commit. */
 export async function applyWrites(transaction: Database, writes: readonly Write[]): Promise<void> {
   const db = transaction as unknown as Kysely<AnyTables>;
-  const inserts = new Map<string, Insert[]>();
-  let current: Write | undefined;
-  try {
-    for (current of writes) {
-      if (current.kind !== 'insert') await amend(db, current);
-      else if (inserts.has(current.table)) inserts.get(current.table)?.push(current);
-      else inserts.set(current.table, [current]);
-    }
-    for (const [table, group] of inserts) {
-      [current] = group;
-      await insertAll(db, table, group);
-    }
-  } catch (error) {
-    if (!isDuplicateRow(error)) throw error;
-    throw (current?.kind === 'insert' && current.ifDuplicate?.()) || new LostRace(current?.table);
+  for (const write of writes) {
+    if (write.kind === 'insert') continue;
+    await amend(db, write).catch((error: unknown) => {
+      throw isDuplicateRow(error) ? new LostRace(write.table) : error;
+    });
   }
+  await insertAll(
+    transaction,
+    writes.filter((write) => write.kind === 'insert'),
+  );
   const revised = [...new Set(writes.flatMap(revisedOrganisation))];
   if (revised.length === 0) return;
   await db
