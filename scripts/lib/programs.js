@@ -55,6 +55,14 @@ export const PROGRAMS = [
     debian: ['mosquitto-clients'],
     brew: 'mosquitto',
   },
+  { provides: ['curl'], neededFor: 'the device set-up test', debian: ['curl'], brew: 'curl' },
+  {
+    provides: ['nginx'],
+    neededFor: 'the test of several processes',
+    debian: ['nginx'],
+    service: true,
+    brew: 'nginx',
+  },
   {
     provides: ['bearerbox', 'smsbox', 'fakesmsc'],
     neededFor: 'the SMS gateway tests',

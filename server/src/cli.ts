@@ -49,6 +49,23 @@ program
   .option('--checkpoint <file>', 'also compare with a checkpoint saved earlier')
   .action(async (options) => (await import('./cli/verify')).verify(options));
 
+program
+  .command('backup')
+  .description('copy the database, evidence and keys, even while the server runs')
+  .argument('<folder>', 'a new or empty folder')
+  .action(async (folder) => (await import('./cli/backup')).backup(folder));
+
+program
+  .command('restore')
+  .description('check a backup, and restore it into an empty DATA_DIR and database')
+  .argument('<folder>', 'made by backup')
+  .action(async (folder) => (await import('./cli/backup')).restore(folder));
+
+program
+  .command('move-to-postgres')
+  .description("copy DATA_DIR's SQLite database into the empty one at DATABASE_URL")
+  .action(async () => (await import('./cli/backup')).moveToPostgres());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -29,13 +29,8 @@ export interface PlatformOptions {
   sqlitePath?: string;
 }
 
-export async function openPlatform(
-  options: PlatformOptions,
-  listeningUrl: () => string = () => '',
-): Promise<Platform> {
-  const { env, clock = Date.now, sqlitePath } = options;
-  const settings = readSettings(coreSettings, env);
-  const log = pino(
+export function createLogger(settings: Settings): Logger {
+  return pino(
     {
       level: settings.LOG_LEVEL,
       base: undefined,
@@ -44,6 +39,15 @@ export async function openPlatform(
     },
     pino.destination(2),
   );
+}
+
+export async function openPlatform(
+  options: PlatformOptions,
+  listeningUrl: () => string = () => '',
+): Promise<Platform> {
+  const { env, clock = Date.now, sqlitePath } = options;
+  const settings = readSettings(coreSettings, env);
+  const log = createLogger(settings);
   const db = await openDatabase(settings, log, sqlitePath);
   const keys = await openKeyring(settings.DATA_DIR);
   const files = await openFileStore(settings.DATA_DIR);

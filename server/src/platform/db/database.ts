@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { Kysely, type Migration, Migrator } from 'kysely';
+import { Kysely, type Migration, Migrator, sql } from 'kysely';
 import type { Logger } from 'pino';
 
 import { type Settings, SetupError } from '../settings';
@@ -35,9 +36,23 @@ const MIGRATIONS: Record<string, Migration> = {
   '110-emergency': emergency,
 };
 
-async function migrate(db: Database): Promise<void> {
+export const SQLITE_FILE = 'safety.db';
+
+/** An upgrade can be undone by putting this copy back. */
+async function copyBeforeUpgrade(db: Database, migrator: Migrator, path: string): Promise<void> {
+  const migrations = await migrator.getMigrations();
+  const pending = migrations.find(({ executedAt }) => !executedAt);
+  if (!pending || pending === migrations[0]) return;
+  const copy = `${path}.before-${pending.name}`;
+  await rm(copy, { force: true });
+  await sql`vacuum into ${copy}`.execute(db);
+}
+
+async function migrate(db: Database, sqlitePath: string | null): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const migrator = new Migrator({ db, provider });
+  if (sqlitePath) await copyBeforeUpgrade(db, migrator, sqlitePath);
+  const { error } = await migrator.migrateToLatest();
   if (!error) return;
   await db.destroy();
   const { message, code } = error as NodeJS.ErrnoException;
@@ -53,13 +68,13 @@ async function migrate(db: Database): Promise<void> {
 export async function openDatabase(
   { DATABASE_URL, DATA_DIR }: Settings,
   log: Logger,
-  sqlitePath = join(DATA_DIR, 'safety.db'),
+  sqlitePath = join(DATA_DIR, SQLITE_FILE),
 ): Promise<Database> {
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   const dialect = DATABASE_URL
     ? (await import('./postgres')).postgresDialect(DATABASE_URL, log)
     : (await import('./sqlite')).sqliteDialect(sqlitePath);
   const db = new Kysely<Tables>({ dialect });
-  await migrate(db);
+  await migrate(db, DATABASE_URL ? null : sqlitePath);
   return db;
 }

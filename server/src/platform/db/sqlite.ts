@@ -19,6 +19,20 @@ function open(path: string): Sqlite.Database {
   return database;
 }
 
+/** True while any other process, such as the server, has the database open. */
+export function isOpenElsewhere(path: string): boolean {
+  const database = new Sqlite(path, { timeout: 0 });
+  try {
+    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    return false;
+  } catch (error) {
+    if ((error as { code?: string }).code === 'SQLITE_BUSY') return true;
+    throw error;
+  } finally {
+    database.close();
+  }
+}
+
 class ImmediateDriver extends SqliteDriver {
   // A deferred transaction fails, without waiting, if another process writes first.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {

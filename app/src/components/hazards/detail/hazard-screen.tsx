@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { useApi } from '@/hooks/use-api';
+import { useQueuedMoves } from '@/hooks/use-hazard-work';
 import { useWide } from '@/hooks/use-wide';
 
 import { hasForwardMove, MoveButtons } from '../moves/move-buttons';
@@ -55,7 +56,7 @@ export function HazardScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(hazardApi.get, { params: { id } });
   const [move, setMove] = useState<SheetMove | null>(null);
-  const shown = shownData(query);
+  const shown = useQueuedMoves(shownData(query));
   const MoveForm = move && MOVE_SHEETS[move];
   return (
     <Screen

@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+
+import { termsOf } from '../audit/indexing';
+import { isPostgres } from '../platform/db/dialect';
+import { insertRows } from '../platform/db/inserts';
+import type { Database, Row } from '../platform/db/tables';
+import { SetupError } from '../platform/settings';
+
+const ROWS_AT_ONCE = 2000;
+
+type AnyRow = Record<string, unknown>;
+
+async function* rowsOf(db: Database, table: string): AsyncGenerator<AnyRow[]> {
+  const name = sql.table(table);
+  if (isPostgres(db)) {
+    await sql`declare ${name} cursor for select * from ${name}`.execute(db);
+    const fetch = sql<AnyRow>`fetch ${sql.lit(ROWS_AT_ONCE)} from ${name}`;
+    for (let page; (page = (await fetch.execute(db)).rows).length > 0;) yield page;
+    return;
+  }
+  for (let after: unknown = 0; ;) {
+    const { rows } = await sql<AnyRow>`select rowid as "_position", * from ${name}
+      where rowid > ${after} order by rowid limit ${ROWS_AT_ONCE}`.execute(db);
+    if (rows.length === 0) return;
+    after = rows.at(-1)?._position;
+    yield rows.map((row) => ({ ...row, _position: undefined }));
+  }
+}
+
+/** Each engine keeps its own search index, so an event is indexed afresh. */
+function reindexed(row: AnyRow): AnyRow {
+  const event = row as Row<'auditEvents'>;
+  return { ...row, terms: termsOf(event, event.searchText) };
+}
+
+async function copyTables(from: Database, to: Database): Promise<void> {
+  // PostgreSQL's list, since SQLite's includes the tables of its search index.
+  const tables = await (isPostgres(from) ? from : to).introspection.getTables();
+  const names = tables.map(({ name }) => name).filter((name) => name !== 'unsealedEvents');
+  for (const table of [...names, 'unsealedEvents']) {
+    // Inserting the events has queued them all, and only those that were waiting belong there.
+    if (table === 'unsealedEvents') await to.deleteFrom(table).execute();
+    for await (const rows of rowsOf(from, table)) {
+      await insertRows(to, [[table, table === 'auditEvents' ? rows.map(reindexed) : rows]]);
+    }
+  }
+  if (!isPostgres(to)) return;
+  await sql`select setval(pg_get_serial_sequence('"auditEvents"', 'id'), max(id))
+    from "auditEvents"`.execute(to);
+  await sql`analyze`.execute(to);
+}
+
+export async function requireEmpty(db: Database): Promise<void> {
+  if (await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) {
+    throw new SetupError('The database at DATABASE_URL is in use. Give an empty one.');
+  }
+}
+
+/** Copies one moment of a database to an empty one of the other engine: all of it or nothing. */
+export async function copyDatabase(from: Database, to: Database): Promise<void> {
+  await requireEmpty(to);
+  const snapshot = from.transaction().setIsolationLevel('repeatable read');
+  await snapshot.execute((source) =>
+    to.transaction().execute((target) => copyTables(source, target)),
+  );
+}

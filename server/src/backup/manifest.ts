@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, readFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { z } from 'zod';
+
+import { SetupError } from '../platform/settings';
+
+export const MANIFEST = 'backup.json';
+
+const manifest = z.object({
+  format: z.literal(1),
+  version: z.string(),
+  createdAt: z.string(),
+  /** The SHA-256 of each file, by its path in the backup. */
+  files: z.record(z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/), z.hash('sha256')),
+});
+export type Manifest = z.output<typeof manifest>;
+
+export async function readManifest(folder: string): Promise<Manifest> {
+  try {
+    return manifest.parse(JSON.parse(await readFile(join(folder, MANIFEST), 'utf8')));
+  } catch {
+    throw new SetupError(`${folder} is not a finished backup: ${MANIFEST} is missing or damaged.`);
+  }
+}
+
+/** Copies a file durably, and returns the SHA-256 of what was copied. */
+export async function copyAndHash(from: string, to: string): Promise<string> {
+  await mkdir(dirname(to), { recursive: true, mode: 0o700 });
+  const hash = createHash('sha256');
+  const reading = createReadStream(from).on('data', (chunk) => hash.update(chunk));
+  await pipeline(reading, createWriteStream(to, { mode: 0o600, flush: true }));
+  return hash.digest('hex');
+}
