@@ -50,6 +50,16 @@ program
   .action(async (options) => (await import('./cli/verify')).verify(options));
 
 program
+  .command('camera-networks')
+  .description('show or change the networks that an organisation’s cameras may be on')
+  .argument('[orgId]', 'leave out to list every organisation')
+  .option('--add <networks...>', 'addresses or ranges, such as 192.168.1.0/24')
+  .option('--remove <networks...>')
+  .action(async (orgId, options) =>
+    (await import('./cli/camera-networks')).changeCameraNetworks(orgId, options),
+  );
+
+program
   .command('backup')
   .description('copy the database, evidence and keys, even while the server runs')
   .argument('<folder>', 'a new or empty folder')
