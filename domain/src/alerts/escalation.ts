@@ -52,10 +52,17 @@ export function nextEscalation(neglect: Neglect, ladder: Ladder): Escalation | n
   const times: number[] = [];
   if (waitingSince !== null) times.push((escalatedAt ?? waitingSince) + pause);
   if (overdueFrom !== null) {
-    const toldSince = escalatedAt !== null && escalatedAt >= overdueFrom;
-    times.push(toldSince ? escalatedAt + pause : overdueFrom);
+    // A missed deadline raises the level at once, but hurries no reminder.
+    const waits = escalatedAt !== null && (isReminder || escalatedAt >= overdueFrom);
+    times.push(waits ? Math.max(escalatedAt + pause, overdueFrom) : overdueFrom);
   }
   if (times.length === 0) return null;
   const next = isReminder ? level : level + 1;
   return { at: Math.min(...times), level: next, isReminder, rung: rungAt(ladder, next) };
+}
+
+/** How many hours after a report each step hears of a hazard that nobody assigns. */
+export function hoursUntilHeard(waits: readonly number[]): number[] {
+  // Step 1 and step 2 are both told at level 1.
+  return waits.map((_, step) => waits.slice(0, Math.max(1, step)).reduce((a, b) => a + b));
 }

@@ -1,6 +1,125 @@
-import type { Services } from '../organisations/directories';
-import type { Feature } from '../platform/feature';
+import { setImmediate } from 'node:timers/promises';
 
-export function escalationFeature(_services: Services): Feature {
-  return { routes: [] };
+import { agendaOf, type Duty, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
+import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
+import { MINUTE, toIso } from '@safety/domain/common/time';
+import { type Directory, memberName } from '@safety/domain/organisations/directory';
+
+import { noticesAbout, tellingsOf } from '../alerts/inbox/proof';
+import { auditEvent, system } from '../audit/events';
+import type { Services } from '../organisations/directories';
+import { unlessOvertaken } from '../platform/db/committer';
+import type { Database } from '../platform/db/tables';
+import { update, type Write } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import type { Caller } from '../platform/http/caller';
+import { respond } from '../platform/http/routes';
+import { hazardAlerts } from './notices';
+import { loadHazard } from './queries';
+import { type HazardRow, subjectOf } from './views';
+
+const HAZARDS_AT_A_TIME = 100;
+
+function namesOf(directory: Directory, { userIds }: Duty): string[] {
+  return userIds.flatMap((userId) => memberName(directory, userId) ?? []);
+}
+
+function tellsTheChain(duty: Duty): duty is Required<Duty> {
+  return duty.escalationLevel !== undefined;
+}
+
+function climbEvent(directory: Directory, hazard: HazardRow, duty: Duty, now: number): Write {
+  return auditEvent(system(hazard.orgId, now), {
+    entity: 'hazard',
+    entityId: hazard.id,
+    action: duty.event === 'reminder' ? 'remind' : 'escalate',
+    subject: subjectOf(hazard),
+    departmentId: hazard.departmentId,
+    areaId: hazard.areaId,
+    detail: {
+      escalationLevel: hazard.escalationLevel,
+      escalatedTo: namesOf(directory, duty),
+      assigneeId: hazard.assigneeId,
+    },
+  });
+}
+
+/** Does whatever is due, and says when to look again. */
+function review(directory: Directory, was: HazardRow, past: PastNotice[], now: number): Write[] {
+  const { id, orgId, version, reviewAt, escalatedAt } = was;
+  const due = agendaOf(directory, was, past, now).filter(({ at }) => at <= now);
+  const climb = due.find(tellsTheChain);
+  const risen = climb && { escalationLevel: climb.escalationLevel, escalatedAt: now };
+  const is = { ...was, ...risen };
+  const next = agendaOf(directory, is, past, now).find(({ at }) => at > now);
+  return [
+    // Loses to a person's move, to an edit of the chain and to another process's sweep.
+    update('hazards', { id, version, reviewAt, escalatedAt }, { ...risen, reviewAt: next?.at ?? null }),
+    ...(climb ? [climbEvent(directory, is, climb, now)] : []),
+    ...due.flatMap(({ event, userIds }) =>
+      hazardAlerts(directory, system(orgId, now), is, event, userIds),
+    ),
+  ];
+}
+
+async function reviewAll(services: Services, ids: string[], now: number): Promise<void> {
+  const { db, commit, directoryOf, log } = services;
+  // The hazards come first: whatever changes after this read makes their update lose.
+  const hazards = await db
+    .selectFrom('hazards')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where('reviewAt', '<=', now)
+    .execute();
+  const notices = await noticesAbout(db, ids);
+  const directories = new Map<string, Promise<Directory>>();
+  await Promise.all(
+    hazards.map(async (hazard) => {
+      const directory = directories.get(hazard.orgId) ?? directoryOf(hazard.orgId);
+      directories.set(hazard.orgId, directory);
+      const past = notices.filter(({ subjectId }) => subjectId === hazard.id);
+      try {
+        await unlessOvertaken(commit(review(await directory, hazard, past, now)));
+      } catch (error) {
+        log.error({ err: error, hazardId: hazard.id }, 'a hazard could not be reviewed');
+      }
+    }),
+  );
+}
+
+async function sweep(services: Services, now: number): Promise<void> {
+  const due = await services.db
+    .selectFrom('hazards')
+    .select('id')
+    .where('reviewAt', '<=', now)
+    .orderBy('reviewAt')
+    .execute();
+  const ids = due.map(({ id }) => id);
+  while (ids.length > 0) {
+    await reviewAll(services, ids.splice(0, HAZARDS_AT_A_TIME), now);
+    await setImmediate();
+  }
+}
+
+async function alertsOf(db: Database, caller: Caller, id: string): Promise<HazardAlerts> {
+  const { directory, now } = caller;
+  const hazard = await loadHazard(db, caller, id);
+  const [past, told] = await Promise.all([noticesAbout(db, [id]), tellingsOf(db, directory, id)]);
+  const climb = agendaOf(directory, hazard, past, now).find(tellsTheChain);
+  const next = climb && {
+    at: toIso(climb.at),
+    level: climb.escalationLevel,
+    isReminder: climb.event === 'reminder',
+    names: namesOf(directory, climb),
+  };
+  return { escalationLevel: hazard.escalationLevel, next: next ?? null, told };
+}
+
+export function escalationFeature(services: Services): Feature {
+  return {
+    routes: [
+      respond(inboxApi.ofHazard, ({ caller, params }) => alertsOf(services.db, caller, params.id)),
+    ],
+    workers: [{ name: 'escalation', everyMs: MINUTE, run: (now) => sweep(services, now) }],
+  };
 }

@@ -1,8 +1,7 @@
-import { type Escalation, nextEscalation, rungsOf } from '@safety/domain/alerts/escalation';
+import { agendaOf } from '@safety/domain/alerts/hazard-agenda';
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
-import { endOfDay } from '@safety/domain/common/time';
-import { isOpen, LEVEL_NAMES } from '@safety/domain/hazards/model';
+import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import {
   answerableFor,
   type Directory,
@@ -25,13 +24,16 @@ function awaitingResult(directory: Directory, hazard: HazardRow, now: number): (
   );
 }
 
-/** The alerts for something that has just happened to a hazard, given as it now stands. */
+/**
+ * The alerts for something that has just happened to a hazard, given as it now stands.
+ * `named` are the people whom the sweep has picked.
+ */
 export function hazardAlerts(
   directory: Directory,
   { userId, now }: Author,
   hazard: HazardRow,
   event: AlertEvent,
-  chain: string[] = [],
+  named: string[] = [],
 ): Write[] {
   const { id, level, departmentId, number, assigneeId, reporterId } = hazard;
   const assigner = event === 'hazard_rectified' ? awaitingResult(directory, hazard, now) : [];
@@ -46,29 +48,14 @@ export function hazardAlerts(
       number,
       place: hazard.area,
       title: verbatim(hazard.title),
-      parties: { rectifier: [assigneeId], reporter: [reporterId], assigner, chain },
+      parties: { rectifier: [assigneeId], reporter: [reporterId], assigner, chain: named, alerted: named },
       causedBy: userId ?? undefined,
     },
     now,
   );
 }
 
-export function upcomingEscalation(
-  directory: Directory,
-  hazard: HazardRow,
-  now: number,
-): Escalation | null {
-  if (!isOpen(hazard.state)) return null;
-  const neglect = {
-    level: hazard.escalationLevel,
-    escalatedAt: hazard.escalatedAt,
-    waitingSince: hazard.state === 'reported' ? hazard.createdAt : null,
-    overdueFrom: endOfDay(hazard.deadline, directory.organisation.timeZone),
-  };
-  return nextEscalation(neglect, rungsOf(directory, now));
-}
-
-/** When the sweep next has something to do for this hazard. */
+/** When the sweep next has to look. Without the hazard's past alerts, this errs on the early side. */
 export function nextReview(directory: Directory, hazard: HazardRow, now: number): number | null {
-  return upcomingEscalation(directory, hazard, now)?.at ?? null;
+  return agendaOf(directory, hazard, null, now)[0]?.at ?? null;
 }

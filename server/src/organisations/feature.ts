@@ -10,6 +10,7 @@ import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
+import { retimeHazards } from './chain';
 import { type Services, unchanged } from './directories';
 import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
@@ -57,6 +58,7 @@ function editOrganisation({
     writes: [
       unchanged(caller.directory),
       update('organisations', { id }, { name, timeZone, categories }),
+      ...(timeZone === was.timeZone ? [] : [retimeHazards(caller)]),
       auditEvent(caller, { entity: 'organisation', ...event }),
     ],
     answer: is,

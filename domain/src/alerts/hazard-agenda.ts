@@ -1,0 +1,109 @@
+import { type Day, endOfDay, instantOn, MINUTE, shiftDay } from '../common/time';
+import { type HazardLevel, type HazardState, isOpen } from '../hazards/model';
+import type { Directory } from '../organisations/directory';
+import { type Escalation, nextEscalation, rungsOf } from './escalation';
+import type { AlertEvent } from './routing';
+
+const UNOPENED_FOR = 30 * MINUTE;
+const DUE_TOMORROW_TIME = '09:00';
+
+interface WatchedHazard {
+  state: HazardState;
+  level: HazardLevel;
+  assigneeId: string | null;
+  deadline: Day;
+  createdAt: number;
+  escalationLevel: number;
+  escalatedAt: number | null;
+}
+
+/** One person's alert about the hazard. */
+export interface PastNotice {
+  userId: string;
+  event: AlertEvent;
+  createdAt: number;
+  openedAt: number | null;
+}
+
+/** An alert that will be owed at `at`, unless somebody acts first. */
+export interface Duty {
+  at: number;
+  event: AlertEvent;
+  userIds: string[];
+  /** The level that the hazard then stands at, when it is the chain that is told. */
+  escalationLevel?: number;
+}
+
+function upcomingEscalation(
+  directory: Directory,
+  hazard: WatchedHazard,
+  now: number,
+): Escalation | null {
+  const neglect = {
+    level: hazard.escalationLevel,
+    escalatedAt: hazard.escalatedAt,
+    waitingSince: hazard.state === 'reported' ? hazard.createdAt : null,
+    overdueFrom: endOfDay(hazard.deadline, directory.organisation.timeZone),
+  };
+  return nextEscalation(neglect, rungsOf(directory, now));
+}
+
+function climb(directory: Directory, hazard: WatchedHazard, past: readonly PastNotice[], now: number): Duty | null {
+  const next = upcomingEscalation(directory, hazard, now);
+  if (!next) return null;
+  const firstStep = hazard.escalationLevel === 0 ? rungsOf(directory, now)[0].userIds : [];
+  const untold = firstStep.filter((userId) => !past.some((notice) => notice.userId === userId));
+  return {
+    at: next.at,
+    event: next.isReminder ? 'reminder' : 'escalated',
+    userIds: [...new Set([...untold, ...next.rung.userIds])],
+    escalationLevel: next.level,
+  };
+}
+
+function dueTomorrow(directory: Directory, hazard: WatchedHazard, past: readonly PastNotice[], now: number): Duty | null {
+  const { state, deadline, assigneeId } = hazard;
+  if (!assigneeId || state === 'awaiting_acceptance') return null;
+  const { timeZone } = directory.organisation;
+  const eve = shiftDay(deadline, -1);
+  const event = 'hazard_due_tomorrow';
+  const at = instantOn(eve, timeZone, DUE_TOMORROW_TIME);
+  const told = past.some(
+    (notice) => notice.event === event && notice.userId === assigneeId && notice.createdAt >= at,
+  );
+  return told || now >= endOfDay(eve, timeZone) ? null : { at, event, userIds: [assigneeId] };
+}
+
+function unopened(hazard: WatchedHazard, past: readonly PastNotice[] | null): Duty | null {
+  if (hazard.level !== 'major') return null;
+  const event = 'hazard_unopened';
+  if (!past) return { at: hazard.createdAt + UNOPENED_FOR, event, userIds: [] };
+  const raised = past.filter((notice) =>
+    ['major_hazard_reported', 'hazard_upgraded'].includes(notice.event),
+  );
+  if (raised.length === 0) return null;
+  const since = Math.max(...raised.map(({ createdAt }) => createdAt));
+  const notices = past.filter(({ createdAt }) => createdAt >= since);
+  if (notices.some((notice) => notice.openedAt !== null || notice.event === event)) return null;
+  return { at: since + UNOPENED_FOR, event, userIds: notices.map(({ userId }) => userId) };
+}
+
+/**
+ * What the passing of time alone will call for, soonest first. With null for the hazard's past
+ * alerts, it lists whatever might be owed.
+ */
+export function agendaOf(
+  directory: Directory,
+  hazard: WatchedHazard,
+  past: readonly PastNotice[] | null,
+  now: number,
+): Duty[] {
+  if (!isOpen(hazard.state)) return [];
+  return [
+    climb(directory, hazard, past ?? [], now),
+    dueTomorrow(directory, hazard, past ?? [], now),
+    unopened(hazard, past),
+  ]
+    .filter((duty) => duty !== null)
+    .sort((a, b) => a.at - b.at);
+}

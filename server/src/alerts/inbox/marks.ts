@@ -1,0 +1,80 @@
+import type { inboxApi } from '@safety/domain/alerts/inbox-api';
+import type { BodyOf } from '@safety/domain/common/endpoint';
+import { found } from '@safety/domain/common/refusal';
+
+import { updateAll, type Write } from '../../platform/db/writes';
+import type { Caller } from '../../platform/http/caller';
+import type { Platform } from '../../platform/services';
+import { activeOrganisations, inboxOf } from './queries';
+
+const IDS_A_STATEMENT = 1000;
+
+/** Each mark is made once, so the first time stands. */
+function delivered(orgId: string, userId: string, id: string[], now: number): Write {
+  return updateAll(
+    'alerts',
+    { id, orgId, userId, channel: 'push', state: 'queued' },
+    { state: 'delivered', deliveredAt: now },
+  );
+}
+
+function read({ orgId, userId, now }: Caller, id: string[]): Write[] {
+  return [
+    delivered(orgId, userId, id, now),
+    updateAll('alerts', { id, orgId, readAt: null }, { readAt: now }),
+  ];
+}
+
+export async function markDelivered(
+  { db, commit }: Platform,
+  userId: string,
+  ids: string[],
+  now: number,
+): Promise<void> {
+  const waiting = await db
+    .selectFrom('alerts')
+    .select('orgId')
+    .distinct()
+    .where('id', 'in', ids)
+    .where((eb) => eb.and({ userId, channel: 'push', state: 'queued' }))
+    .execute();
+  const active = await activeOrganisations(db, userId, now);
+  const reached = waiting.filter(({ orgId }) => active.includes(orgId));
+  await commit(reached.map(({ orgId }) => delivered(orgId, userId, ids, now)));
+}
+
+/** Stops at the alert that the person saw, so one that has just arrived stays unread. */
+export async function markRead(
+  { db, commit }: Platform,
+  caller: Caller,
+  { id, andEarlier }: BodyOf<typeof inboxApi.read>,
+): Promise<void> {
+  const inbox = inboxOf(db, caller).select(['id', 'createdAt']);
+  const seen = found(await inbox.where('id', '=', id).executeTakeFirst());
+  const rows = andEarlier
+    ? await inbox.where('readAt', 'is', null).where('createdAt', '<=', seen.createdAt).execute()
+    : [seen];
+  const ids = rows.map((row) => row.id);
+  while (ids.length > 0) await commit(read(caller, ids.splice(0, IDS_A_STATEMENT)));
+}
+
+/** Answers how many alerts this was the first opening of. */
+export async function markOpened(
+  { db, commit }: Platform,
+  caller: Caller,
+  subjectId: string,
+): Promise<number> {
+  const { orgId, now } = caller;
+  const rows = await inboxOf(db, caller)
+    .select('id')
+    .where('subjectId', '=', subjectId)
+    .where('openedAt', 'is', null)
+    .execute();
+  const id = rows.map((row) => row.id);
+  if (id.length === 0) return 0;
+  await commit([
+    ...read(caller, id),
+    updateAll('alerts', { id, orgId, openedAt: null }, { openedAt: now }),
+  ]);
+  return id.length;
+}
