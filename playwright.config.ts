@@ -18,7 +18,7 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'Asia/Shanghai',
-    permissions: ['camera', 'microphone', 'geolocation', 'clipboard-read', 'clipboard-write'],
+    permissions: ['camera', 'microphone', 'geolocation', 'notifications', 'clipboard-read', 'clipboard-write'],
     geolocation: { latitude: 31.2304, longitude: 121.4737, accuracy: 8 },
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -4,6 +4,7 @@ const UNCOMPILED = [
   '@?expo',
   '@gluestack-ui',
   '@gorhom',
+  '@notifee',
   '@shopify',
   'nativewind',
   'standard-navigation',

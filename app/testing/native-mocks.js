@@ -25,3 +25,6 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void kept.delete(key),
   };
 });
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+// Expo's fetch is native. Screens are tested with no stream, as behind a proxy that passes none.
+jest.mock('expo/fetch', () => ({ fetch: jest.fn(async () => ({ ok: false })) }));

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/common/states';
+import { LiveAlerts } from '@/components/inbox/live-alerts';
 import { DataProvider } from '@/components/providers/data-provider';
 import { ThemeProvider } from '@/components/providers/theme-provider';
 import { ConfirmHost } from '@/components/ui/confirm';
@@ -54,6 +55,7 @@ export default function RootLayout(): ReactNode {
                 screenLayout={({ children }) => (loading ? <View /> : children)}
               />
             </SheetProvider>
+            <LiveAlerts />
             <ConfirmHost />
             <ToastHost />
           </DataProvider>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/screen';
+import { NoChainWarning } from '@/components/inbox/no-chain-warning';
 import { Banner } from '@/components/ui/banner';
 import { Row, Section } from '@/components/ui/section';
 import { useStructure } from '@/hooks/use-structure';
@@ -17,6 +18,7 @@ export function AdminScreen(): ReactNode {
       {structure?.departments.length === 0 ? (
         <Banner title={t('admin:start.title')} message={t('admin:start.message')} />
       ) : null}
+      <NoChainWarning />
       {ADMIN_GROUPS.map((group) => (
         <Section key={group} title={t(`admin:groups.${group}`)}>
           {ADMIN_SECTIONS.filter((section) => section.group === group).map(

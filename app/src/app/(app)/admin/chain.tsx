@@ -1,0 +1,1 @@
+export { ChainScreen as default } from '@/components/inbox/chain-screen';

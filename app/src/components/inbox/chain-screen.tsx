@@ -1,0 +1,102 @@
+import { chainApi, MOST_STEPS } from '@safety/domain/alerts/chain-api';
+import { DEFAULT_AFTER_HOURS } from '@safety/domain/alerts/escalation';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EditorScreen } from '@/components/admin/editor-screen';
+import { PersonField } from '@/components/people/person-field';
+import { Banner } from '@/components/ui/banner';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useZodForm } from '@/hooks/use-zod-form';
+
+import { ChainTimetable } from './chain-timetable';
+
+export function ChainScreen(): ReactNode {
+  const { t } = useTranslation();
+  const chain = useApi(chainApi.get);
+  const save = useApiMutation(chainApi.set);
+  const form = useZodForm(chainApi.set.body, { defaultValues: { steps: [] } });
+  const { control, reset, formState } = form;
+  const { fields, append, remove, swap } = useFieldArray({ control, name: 'steps' });
+  const steps = useWatch({ control, name: 'steps' });
+  const stored = chain.data?.steps;
+  const refusal = formState.errors.steps?.message;
+
+  useEffect(() => {
+    if (!stored || formState.isDirty) return;
+    reset({ steps: stored.map(({ userId, afterHours }) => ({ userId, afterHours })) });
+  }, [formState.isDirty, reset, stored]);
+
+  function stepCard(key: string, index: number): ReactNode {
+    const step = index + 1;
+    const gone = stored?.find(({ userId, hasLeft }) => hasLeft && userId === steps[index]?.userId);
+    // Nothing comes after the last step but reminders, so its wait has no meaning.
+    const waits = index === 0 || step < fields.length || !!formState.errors.steps?.[index]?.afterHours;
+    const buttons = (
+      <View className="-my-3 -mr-3 flex-row">
+        {index > 0 ? (
+          <IconButton
+            icon={ArrowUp}
+            size={20}
+            label={t('inbox:chain.moveUp', { step })}
+            onPress={() => swap(index, index - 1)}
+          />
+        ) : null}
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="error"
+          label={t('inbox:chain.remove', { step })}
+          onPress={() => remove(index)}
+        />
+      </View>
+    );
+    return (
+      <Card key={key} title={t('inbox:chain.step', { step })} action={buttons}>
+        {gone ? <Banner tone="warning" message={t('inbox:chain.hasLeft', { name: gone.name })} /> : null}
+        <PersonField control={control} name={`steps.${index}.userId`} label={t('inbox:chain.person')} />
+        {waits ? (
+          <TextField
+            control={control}
+            name={`steps.${index}.afterHours`}
+            kind="integer"
+            unit={t('inbox:chain.hours')}
+            label={index === 0 ? t('inbox:chain.firstWait') : t('inbox:chain.wait', { next: step + 1 })}
+          />
+        ) : null}
+      </Card>
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t('admin:links.chain')}
+      form={form}
+      query={chain}
+      save={(body) => save.mutateAsync({ body })}
+    >
+      <Text variant="secondary">{t('inbox:chain.intro')}</Text>
+      {refusal ? <Banner tone="error" message={refusal} /> : null}
+      {fields.map(({ id }, index) => stepCard(id, index))}
+      {fields.length < MOST_STEPS ? (
+        <Button
+          testID="add-step"
+          variant="outline"
+          icon={Plus}
+          label={t('inbox:chain.add')}
+          onPress={() => append({ userId: '', afterHours: DEFAULT_AFTER_HOURS }, { shouldFocus: false })}
+        />
+      ) : null}
+      <ChainTimetable steps={steps} adminNames={chain.data?.adminNames ?? []} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Telling } from '@safety/domain/alerts/inbox-api';
+import { ALERT_STATE_NAMES, type AlertState, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/lib/i18n';
+import type { Tone } from '@/lib/theme/colors';
+
+const STATE_TONES: Record<AlertState, Tone> = {
+  queued: 'neutral',
+  sent: 'info',
+  delivered: 'success',
+  failed: 'error',
+  recorded: 'warning',
+  withdrawn: 'neutral',
+};
+
+/** One person: whether they opened it, and what became of each channel. */
+export function TellingRow({ telling }: { telling: Telling }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { dateTime } = useFormat();
+  const { name, standsInForName, createdAt, openedAt, channels } = telling;
+  const sameDay = (at: string): boolean => dateTime(at, 'P') === dateTime(createdAt, 'P');
+  const time = (at: string): string => dateTime(at, sameDay(at) ? 'HH:mm' : 'MM-dd HH:mm');
+
+  function outcome({ channel, state, at }: Telling['channels'][number]): string {
+    // A push is not in a queue that the server works through: it waits for the person's app.
+    const waitsForApp = channel === 'push' && state === 'queued';
+    const words = waitsForApp ? t('inbox:told.notReceived') : ALERT_STATE_NAMES[state][language];
+    const left = at && (state === 'sent' || state === 'delivered');
+    return `${CHANNEL_NAMES[channel][language]} · ${words}${left ? ` ${time(at)}` : ''}`;
+  }
+
+  return (
+    <View testID="telling" className="gap-1.5">
+      <View className="flex-row items-center gap-1.5">
+        <Text className="flex-1">{name}</Text>
+        <Icon as={openedAt ? Eye : EyeOff} size={16} color={openedAt ? 'success' : 'muted'} />
+        <Text variant="secondary" className={openedAt ? 'text-success' : 'text-muted'}>
+          {openedAt ? t('inbox:told.opened', { time: time(openedAt) }) : t('inbox:told.unopened')}
+        </Text>
+      </View>
+      {standsInForName ? (
+        <Text variant="meta">{t('inbox:standingInFor', { name: standsInForName })}</Text>
+      ) : null}
+      <View className="flex-row flex-wrap gap-1.5">
+        {channels.map((each) => (
+          <Badge key={each.channel} tone={STATE_TONES[each.state]} label={outcome(each)} />
+        ))}
+      </View>
+    </View>
+  );
+}

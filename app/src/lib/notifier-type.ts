@@ -1,0 +1,34 @@
+import type { Channel, Notifier, SendOutcome } from '@safety/domain/alerts/notifier';
+
+/** Where a tap on a notification leads, and for whom. */
+export type TapTarget = Record<'userId' | 'orgId' | 'path', string>;
+
+export interface Presentation {
+  id: string;
+  orgId: string;
+  path: string;
+  urgent: boolean;
+  /** It was already waiting when the app was opened, so the bell is enough on screen. */
+  quiet: boolean;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'unasked' | 'unavailable';
+
+/** The local Notifier: it shows a push on this device, and can send nothing elsewhere. */
+export interface LocalNotifier extends Notifier {
+  send(
+    userId: string,
+    channel: Channel,
+    title: string,
+    body: string,
+    presentation?: Presentation,
+  ): Promise<SendOutcome>;
+  permission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<void>;
+  /** Null where only the person can find the setting. */
+  openSettings: (() => Promise<void>) | null;
+  /** Called once, at launch. Also reports the tap that launched the app. */
+  watchTaps(onTap: (target: TapTarget) => void): void;
+  /** Takes down whatever is still on show. */
+  clear(): Promise<void>;
+}

@@ -1,0 +1,73 @@
+import { MINUTE, SECOND } from '@safety/domain/common/time';
+import type { EventSourceMessage } from 'eventsource-parser';
+
+import { log } from '@/lib/logging';
+import { notifier } from '@/lib/notifier';
+import { takeTurns } from '@/lib/stream-turn';
+import { useSession } from '@/stores/session';
+
+import { catchUp, present } from './present';
+import { createRefresher } from './refresh';
+import { readStream } from './stream';
+
+const FIRST_PAUSE = SECOND;
+const LONGEST_PAUSE = 30 * SECOND;
+
+function pause(milliseconds: number, until: AbortSignal): Promise<void> {
+  return new Promise((resume) => {
+    const finish = (): void => {
+      clearTimeout(timer);
+      until.removeEventListener('abort', finish);
+      resume();
+    };
+    const timer = setTimeout(finish, milliseconds);
+    until.addEventListener('abort', finish);
+  });
+}
+
+/** Keeps alerts arriving and screens fresh for whoever is signed in. Returns a function that stops. */
+export function startLiveUpdates(): () => void {
+  const refresher = createRefresher();
+  let justOpened = true;
+
+  function changed(orgId: string): void {
+    if (orgId === useSession.getState().orgId) refresher.request();
+  }
+
+  function onEvent({ event, data }: EventSourceMessage): void {
+    if (event === 'notices') {
+      present(JSON.parse(data)).catch(() => log.warn('An alert could not be marked delivered'));
+    } else if (event === 'changed') {
+      changed(data);
+      turn.passOn(data);
+    }
+  }
+
+  async function hold(until: AbortSignal): Promise<void> {
+    let wait = FIRST_PAUSE;
+    for (let again = false; !until.aborted; again = true) {
+      const began = Date.now();
+      try {
+        const quiet = justOpened;
+        justOpened = false;
+        // This also renews the token, and brings alerts through a proxy that passes no stream.
+        await catchUp({ quiet, signal: until });
+        if (again && !until.aborted) refresher.request();
+        await readStream(until, onEvent);
+      } catch {
+        // Being offline is ordinary, and the screens say so themselves.
+      }
+      if (until.aborted) return;
+      wait = Date.now() - began > MINUTE ? FIRST_PAUSE : Math.min(2 * wait, LONGEST_PAUSE);
+      // At random, so that a restarted server is not met by every app at once.
+      await pause(wait * (0.25 + 0.75 * Math.random()), until);
+    }
+  }
+
+  notifier.registerToken().catch(() => log.warn('This device could not register for pushes'));
+  const turn = takeTurns({ hold: (until) => void hold(until), hear: changed });
+  return () => {
+    turn.leave();
+    refresher.stop();
+  };
+}
