@@ -18,8 +18,17 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'Asia/Shanghai',
-    permissions: ['camera', 'microphone', 'geolocation', 'notifications', 'clipboard-read', 'clipboard-write'],
+    permissions: [
+      'camera',
+      'microphone',
+      'geolocation',
+      'notifications',
+      'clipboard-read',
+      'clipboard-write',
+    ],
     geolocation: { latitude: 31.2304, longitude: 121.4737, accuracy: 8 },
+    // It would copy the bundle in every test, and hide requests from page.route.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: requireProgram('chromium'),

@@ -1,9 +1,9 @@
-import type { Channel, Notifier, SendOutcome } from '@safety/domain/alerts/notifier';
+import type { Notifier } from '@safety/domain/alerts/notifier';
 
 /** Where a tap on a notification leads, and for whom. */
 export type TapTarget = Record<'userId' | 'orgId' | 'path', string>;
 
-export interface Presentation {
+interface Presentation {
   id: string;
   orgId: string;
   path: string;
@@ -15,14 +15,7 @@ export interface Presentation {
 export type NotificationPermission = 'granted' | 'denied' | 'unasked' | 'unavailable';
 
 /** The local Notifier: it shows a push on this device, and can send nothing elsewhere. */
-export interface LocalNotifier extends Notifier {
-  send(
-    userId: string,
-    channel: Channel,
-    title: string,
-    body: string,
-    presentation?: Presentation,
-  ): Promise<SendOutcome>;
+export interface LocalNotifier extends Notifier<Presentation> {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
   /** Null where only the person can find the setting. */

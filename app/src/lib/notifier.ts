@@ -32,20 +32,18 @@ export const notifier: LocalNotifier = {
     return null;
   },
 
-  async send(userId, channel, title, body, presentation) {
+  async send(userId, channel, title, body, { id, orgId, path, urgent }) {
     if (channel !== 'push') return 'recorded';
     // Android reads a notification's text as HTML.
     const plain = (text: string): string =>
       Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
     await notifee.displayNotification({
-      ...(presentation && {
-        id: presentation.id,
-        data: { userId, orgId: presentation.orgId, path: presentation.path } satisfies TapTarget,
-      }),
+      id,
+      data: { userId, orgId, path } satisfies TapTarget,
       title: plain(title),
       body: plain(body),
       android: {
-        channelId: await androidChannel(presentation?.urgent ? 'urgent' : 'ordinary'),
+        channelId: await androidChannel(urgent ? 'urgent' : 'ordinary'),
         pressAction: { id: 'default' },
         style: { type: AndroidStyle.BIGTEXT, text: plain(body) },
       },

@@ -12,20 +12,18 @@ let reportTap: (target: TapTarget) => void = () => undefined;
 export const notifier: LocalNotifier = {
   registerToken: () => Promise.resolve(null),
 
-  async send(userId, channel, title, body, presentation) {
+  async send(userId, channel, title, body, { id, orgId, path, urgent, quiet }) {
     if (channel !== 'push') return 'recorded';
-    const open = (): void => {
-      if (presentation) reportTap({ userId, orgId: presentation.orgId, path: presentation.path });
-    };
-    if (!presentation?.quiet) {
-      const type = presentation?.urgent ? 'danger' : 'info';
+    const open = (): void => reportTap({ userId, orgId, path });
+    if (!quiet) {
+      const type = urgent ? 'danger' : 'info';
       showMessage({ message: title, description: body, type, duration: 6 * SECOND, onPress: open });
     }
     if (available() && Notification.permission === 'granted') {
       const notification = new Notification(title, {
         body,
-        tag: presentation?.id,
-        requireInteraction: presentation?.urgent,
+        tag: id,
+        requireInteraction: urgent,
       });
       onShow.add(notification);
       notification.onclose = () => onShow.delete(notification);

@@ -45,11 +45,15 @@ export function takeTurns({ hold, hear }: TurnTaker): Turn {
   document.addEventListener('visibilitychange', claimIfSeen, options);
   document.addEventListener('freeze', release, options);
   window.addEventListener('pagehide', release, options);
-  window.addEventListener('online', () => {
-    if (!turn) return;
-    yieldTurn();
-    claim();
-  }, options);
+  window.addEventListener(
+    'online',
+    () => {
+      if (!turn) return;
+      yieldTurn();
+      claim();
+    },
+    options,
+  );
   claim();
 
   return {

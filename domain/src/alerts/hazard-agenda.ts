@@ -48,7 +48,12 @@ function upcomingEscalation(
   return nextEscalation(neglect, rungsOf(directory, now));
 }
 
-function climb(directory: Directory, hazard: WatchedHazard, past: readonly PastNotice[], now: number): Duty | null {
+function climb(
+  directory: Directory,
+  hazard: WatchedHazard,
+  past: readonly PastNotice[],
+  now: number,
+): Duty | null {
   const next = upcomingEscalation(directory, hazard, now);
   if (!next) return null;
   const firstStep = hazard.escalationLevel === 0 ? rungsOf(directory, now)[0].userIds : [];
@@ -61,7 +66,12 @@ function climb(directory: Directory, hazard: WatchedHazard, past: readonly PastN
   };
 }
 
-function dueTomorrow(directory: Directory, hazard: WatchedHazard, past: readonly PastNotice[], now: number): Duty | null {
+function dueTomorrow(
+  directory: Directory,
+  hazard: WatchedHazard,
+  past: readonly PastNotice[],
+  now: number,
+): Duty | null {
   const { state, deadline, assigneeId } = hazard;
   if (!assigneeId || state === 'awaiting_acceptance') return null;
   const { timeZone } = directory.organisation;

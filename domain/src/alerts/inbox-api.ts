@@ -13,7 +13,7 @@ const notice = z.object({
   orgId: id,
   userId: id,
   event: z.string(),
-  subjectKind: z.enum(['hazard', 'task', 'alarm']),
+  subjectKind: z.enum(['hazard', 'task', 'alarm', 'channel']),
   /** The app's screen for its subject. */
   path: z.string(),
   urgent: z.boolean(),

@@ -54,7 +54,11 @@ function review(directory: Directory, was: HazardRow, past: PastNotice[], now: n
   const next = agendaOf(directory, is, past, now).find(({ at }) => at > now);
   return [
     // Loses to a person's move, to an edit of the chain and to another process's sweep.
-    update('hazards', { id, version, reviewAt, escalatedAt }, { ...risen, reviewAt: next?.at ?? null }),
+    update(
+      'hazards',
+      { id, version, reviewAt, escalatedAt },
+      { ...risen, reviewAt: next?.at ?? null },
+    ),
     ...(climb ? [climbEvent(directory, is, climb, now)] : []),
     ...due.flatMap(({ event, userIds }) =>
       hazardAlerts(directory, system(orgId, now), is, event, userIds),

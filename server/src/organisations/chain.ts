@@ -48,7 +48,9 @@ function chainView({ directory, now }: Caller, steps: readonly ChainStep[]): Cha
 
 function setChain({ caller, body: { steps } }: Call<typeof chainApi.set>): Outcome<Chain> {
   const { directory, orgId, now } = caller;
-  steps.forEach(({ userId }, index) => chosenMember(directory, userId, `steps.${index}.userId`, now));
+  steps.forEach(({ userId }, index) =>
+    chosenMember(directory, userId, `steps.${index}.userId`, now),
+  );
   const audited = (chain: readonly ChainStep[]): Record<string, unknown> => ({
     chainSteps: chain.map((step) => ({ ...step, name: memberName(directory, step.userId) })),
   });
@@ -117,7 +119,14 @@ function standInWrites(
   const stored = action === 'name' ? JSON.stringify(standIn) : null;
   return [
     update('memberships', { orgId, userId }, { standIn: stored }),
-    auditEvent(caller, { entity: 'stand_in', entityId: userId, action, subject: name, departmentId, detail }),
+    auditEvent(caller, {
+      entity: 'stand_in',
+      entityId: userId,
+      action,
+      subject: name,
+      departmentId,
+      detail,
+    }),
   ];
 }
 

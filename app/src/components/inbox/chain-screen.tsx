@@ -40,7 +40,8 @@ export function ChainScreen(): ReactNode {
     const step = index + 1;
     const gone = stored?.find(({ userId, hasLeft }) => hasLeft && userId === steps[index]?.userId);
     // Nothing comes after the last step but reminders, so its wait has no meaning.
-    const waits = index === 0 || step < fields.length || !!formState.errors.steps?.[index]?.afterHours;
+    const waits =
+      index === 0 || step < fields.length || !!formState.errors.steps?.[index]?.afterHours;
     const buttons = (
       <View className="-my-3 -mr-3 flex-row">
         {index > 0 ? (
@@ -62,15 +63,23 @@ export function ChainScreen(): ReactNode {
     );
     return (
       <Card key={key} title={t('inbox:chain.step', { step })} action={buttons}>
-        {gone ? <Banner tone="warning" message={t('inbox:chain.hasLeft', { name: gone.name })} /> : null}
-        <PersonField control={control} name={`steps.${index}.userId`} label={t('inbox:chain.person')} />
+        {gone ? (
+          <Banner tone="warning" message={t('inbox:chain.hasLeft', { name: gone.name })} />
+        ) : null}
+        <PersonField
+          control={control}
+          name={`steps.${index}.userId`}
+          label={t('inbox:chain.person')}
+        />
         {waits ? (
           <TextField
             control={control}
             name={`steps.${index}.afterHours`}
             kind="integer"
             unit={t('inbox:chain.hours')}
-            label={index === 0 ? t('inbox:chain.firstWait') : t('inbox:chain.wait', { next: step + 1 })}
+            label={
+              index === 0 ? t('inbox:chain.firstWait') : t('inbox:chain.wait', { next: step + 1 })
+            }
           />
         ) : null}
       </Card>
@@ -93,7 +102,9 @@ export function ChainScreen(): ReactNode {
           variant="outline"
           icon={Plus}
           label={t('inbox:chain.add')}
-          onPress={() => append({ userId: '', afterHours: DEFAULT_AFTER_HOURS }, { shouldFocus: false })}
+          onPress={() =>
+            append({ userId: '', afterHours: DEFAULT_AFTER_HOURS }, { shouldFocus: false })
+          }
         />
       ) : null}
       <ChainTimetable steps={steps} adminNames={chain.data?.adminNames ?? []} />

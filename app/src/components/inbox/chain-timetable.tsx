@@ -9,7 +9,15 @@ import { Text } from '@/components/ui/text';
 import { TimelineEntry } from '@/components/ui/timeline-entry';
 import { useApi } from '@/hooks/use-api';
 
-function Hearer({ userId, step, hours }: { userId: string; step: number; hours: number }): ReactNode {
+function Hearer({
+  userId,
+  step,
+  hours,
+}: {
+  userId: string;
+  step: number;
+  hours: number;
+}): ReactNode {
   const { t } = useTranslation();
   const name = useApi(peopleApi.get, { params: { id: userId }, enabled: !!userId }).data?.name;
   const label = t('inbox:chain.step', { step });
@@ -24,7 +32,13 @@ function Hearer({ userId, step, hours }: { userId: string; step: number; hours: 
 }
 
 /** Spells out the chain as it is being typed. */
-export function ChainTimetable({ steps, adminNames }: { steps: ChainStep[]; adminNames: string[] }): ReactNode {
+export function ChainTimetable({
+  steps,
+  adminNames,
+}: {
+  steps: ChainStep[];
+  adminNames: string[];
+}): ReactNode {
   const { t } = useTranslation();
   const hours = hoursUntilHeard(steps.map(({ afterHours }) => Number(afterHours ?? NaN)));
   return (

@@ -21,7 +21,7 @@ import { toast } from '@/components/ui/toast';
 import { useApi, useApiList, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 
-const KIND_ICONS = { hazard: TriangleAlert, task: ClipboardCheck, alarm: Cctv };
+const KIND_ICONS = { hazard: TriangleAlert, task: ClipboardCheck, alarm: Cctv, channel: BellIcon };
 
 function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -38,7 +38,9 @@ export function NotificationsWarning(): ReactNode {
           title={t('inbox:permission.denied')}
           message={t(openSettings ? 'inbox:permission.onPhone' : 'inbox:permission.inBrowser')}
           action={
-            openSettings ? { label: t('inbox:permission.settings'), onPress: openSettings } : undefined
+            openSettings
+              ? { label: t('inbox:permission.settings'), onPress: openSettings }
+              : undefined
           }
         />
       )}

@@ -26,7 +26,10 @@ function shownSoFar(): Shown {
   return shown?.signInId === signInId ? shown : { signInId, ids: [], unconfirmed: [] };
 }
 
-async function show({ userId, title, body, id, orgId, path, urgent }: Notice, quiet: boolean): Promise<void> {
+async function show(
+  { userId, title, body, id, orgId, path, urgent }: Notice,
+  quiet: boolean,
+): Promise<void> {
   await notifier
     .send(userId, 'push', title, body, { id, orgId, path, urgent, quiet })
     .catch(() => log.warn('A notification could not be shown'));
@@ -47,9 +50,12 @@ export async function present(notices: Notice[], quiet = false): Promise<void> {
   const own = notices.filter(({ userId }) => userId === useSession.getState().me?.id);
   const before = shownSoFar();
   const fresh = own.filter(({ id }) => !before.ids.includes(id));
-  const ids = own.map(({ id }) => id).filter((id) => !before.ids.includes(id) || before.unconfirmed.includes(id));
+  const ids = own
+    .map(({ id }) => id)
+    .filter((id) => !before.ids.includes(id) || before.unconfirmed.includes(id));
   if (ids.length === 0) return;
-  const latest = (...lists: string[][]): string[] => [...new Set(lists.flat())].slice(0, MOST_REMEMBERED);
+  const latest = (...lists: string[][]): string[] =>
+    [...new Set(lists.flat())].slice(0, MOST_REMEMBERED);
   writeJson(KEY, {
     ...before,
     ids: latest(ids, before.ids),
@@ -63,7 +69,9 @@ export async function present(notices: Notice[], quiet = false): Promise<void> {
   writeJson(KEY, { ...after, unconfirmed: after.unconfirmed.filter((id) => !ids.includes(id)) });
 }
 
-export async function catchUp(options: { quiet?: boolean; signal?: AbortSignal } = {}): Promise<void> {
+export async function catchUp(
+  options: { quiet?: boolean; signal?: AbortSignal } = {},
+): Promise<void> {
   const { items } = await call(inboxApi.pending, { signal: options.signal });
   await present(items, options.quiet);
 }

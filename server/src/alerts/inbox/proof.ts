@@ -31,6 +31,7 @@ export async function tellingsOf(
     .select(['channel', 'state', 'sentAt', 'deliveredAt', 'openedAt'])
     .where('subjectId', '=', subjectId)
     .where('orgId', '=', directory.organisation.id)
+    .where('resentAt', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('event')
     .orderBy('userId')

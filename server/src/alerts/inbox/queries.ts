@@ -27,7 +27,12 @@ export function inboxOf(db: Database, { orgId, userId }: { orgId: string; userId
 }
 
 function newest(inbox: Inbox, limit: number): Promise<Row<'alerts'>[]> {
-  return inbox.selectAll().orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
+  return inbox
+    .selectAll()
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
 }
 
 function noticeView(directory: Directory, row: Row<'alerts'>): Notice {
@@ -70,7 +75,11 @@ export function countUnread(db: Database, caller: Caller): Promise<{ unread: num
     .executeTakeFirstOrThrow();
 }
 
-export async function activeOrganisations(db: Database, userId: string, now: number): Promise<string[]> {
+export async function activeOrganisations(
+  db: Database,
+  userId: string,
+  now: number,
+): Promise<string[]> {
   const memberships = await membershipsOf(db, userId);
   return memberships.filter((each) => statusOf(each, now) === 'active').map(({ orgId }) => orgId);
 }

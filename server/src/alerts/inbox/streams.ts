@@ -35,7 +35,11 @@ interface Streams {
 }
 
 /** The organisations that each of these sessions, if it has not ended, may now act in. */
-async function accessOf(db: Database, sessionIds: string[], now: number): Promise<Map<string, string[]>> {
+async function accessOf(
+  db: Database,
+  sessionIds: string[],
+  now: number,
+): Promise<Map<string, string[]>> {
   const rows = await db
     .selectFrom('sessions as s')
     .innerJoin('memberships as m', 'm.userId', 's.userId')
@@ -110,7 +114,11 @@ export function createStreams(services: Services): Streams {
     const unchecked = [...all];
     while (unchecked.length > 0) {
       const streams = unchecked.splice(0, SESSIONS_A_QUERY);
-      const access = await accessOf(db, streams.map(({ sessionId }) => sessionId), clock());
+      const access = await accessOf(
+        db,
+        streams.map(({ sessionId }) => sessionId),
+        clock(),
+      );
       for (const stream of streams) {
         const orgIds = access.get(stream.sessionId) ?? [];
         if (String(orgIds.toSorted()) !== String(stream.orgIds)) end(stream);
@@ -165,7 +173,8 @@ export function createStreams(services: Services): Streams {
         'x-accel-buffering': 'no',
         connection: 'close',
       });
-      if (stopped || response.destroyed || reply.request.method === 'HEAD') return void response.end();
+      if (stopped || response.destroyed || reply.request.method === 'HEAD')
+        return void response.end();
 
       // The oldest gives way: it is most likely a phone that lost its signal without a goodbye.
       const own = [...(audiences.get(`notice:${account.userId}`) ?? [])];

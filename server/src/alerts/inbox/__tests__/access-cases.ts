@@ -1,7 +1,13 @@
 import { chainApi, standInApi } from '@safety/domain/alerts/chain-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 
-import { type AccessCase, MEMBERS, OVERSEERS, SIGNED_IN, STAFF } from '../../../__tests__/support/access';
+import {
+  type AccessCase,
+  MEMBERS,
+  OVERSEERS,
+  SIGNED_IN,
+  STAFF,
+} from '../../../__tests__/support/access';
 
 export const cases: AccessCase[] = [
   { endpoint: inboxApi.list, allowed: MEMBERS },
@@ -10,11 +16,17 @@ export const cases: AccessCase[] = [
     // Only its recipient can mark an alert.
     endpoint: inboxApi.read,
     allowed: ['head'],
-    request: async ({ plant }) => ({ body: { id: (await plant.head.call(inboxApi.list)).items[0].id } }),
+    request: async ({ plant }) => ({
+      body: { id: (await plant.head.call(inboxApi.list)).items[0].id },
+    }),
   },
   { endpoint: inboxApi.opened, allowed: MEMBERS, request: () => ({ body: { subjectId: 'none' } }) },
   { endpoint: inboxApi.pending, allowed: SIGNED_IN },
-  { endpoint: inboxApi.delivered, allowed: SIGNED_IN, request: () => ({ body: { ids: ['none'] } }) },
+  {
+    endpoint: inboxApi.delivered,
+    allowed: SIGNED_IN,
+    request: () => ({ body: { ids: ['none'] } }),
+  },
   { endpoint: inboxApi.stream, allowed: SIGNED_IN },
   {
     endpoint: inboxApi.ofHazard,
