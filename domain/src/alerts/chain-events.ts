@@ -1,5 +1,5 @@
-import type { ChainStep } from '../organisations/directory';
 import type { DetailField, EventWording } from '../audit/wording';
+import type { ChainStep } from '../organisations/directory';
 
 export const chainCatalogue = {
   chain: {
