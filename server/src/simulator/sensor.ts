@@ -39,6 +39,10 @@ export function gasDetector(firstLeakAt: number): Sensor {
   };
 }
 
+export function isAlarming(sensor: Sensor): boolean {
+  return sensor(Date.now()).alarm?.cleared === false;
+}
+
 export interface SensorLink {
   serverUrl: string;
   key: string;
