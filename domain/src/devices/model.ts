@@ -39,13 +39,21 @@ export type AlarmSource = (typeof ALARM_SOURCES)[number];
 export const SILENCE_TYPES = ['offline', 'camera_offline'] as const;
 export type SilenceType = (typeof SILENCE_TYPES)[number];
 
-export const CLEAR_CAUSES = ['device', 'normal', 'quiet', 'returned', 'retired'] as const;
+export const CLEAR_CAUSES = [
+  'device',
+  'normal',
+  'quiet',
+  'returned',
+  'unwatched',
+  'retired',
+] as const;
 export type ClearCause = (typeof CLEAR_CAUSES)[number];
 export const CLEAR_CAUSE_NAMES: Record<ClearCause, Bilingual> = {
   device: { zh: '设备报告已恢复', en: 'The device said so' },
   normal: { zh: '读数恢复正常', en: 'Readings returned to normal' },
   quiet: { zh: '10 分钟未再报警', en: 'Ten quiet minutes' },
   returned: { zh: '设备重新上线', en: 'It came back online' },
+  unwatched: { zh: '阈值已删除', en: 'Its threshold was removed' },
   retired: { zh: '设备已停用', en: 'The device was retired' },
 };
 

@@ -6,6 +6,7 @@ import type { DeviceChanges } from '@safety/domain/devices/api';
 import type { DeviceKind } from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import { cameraAddressNeeded, deviceRetired } from '@safety/domain/devices/refusals';
+import type { Threshold } from '@safety/domain/devices/thresholds';
 
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -22,6 +23,7 @@ import { sealCameraUrl } from './video/camera';
 type Detail = Record<string, unknown>;
 
 const NO_CAMERA = { sealedCameraUrl: null, cameraSeenAt: null, runAt: null };
+const NO_SENSOR = { sensorSeenAt: null, gauges: '[]', thresholds: '[]' };
 
 function deviceEvent(
   caller: Caller,
@@ -68,7 +70,7 @@ async function settingsFrom(
     ...(thresholds && { thresholds: JSON.stringify(thresholds) }),
     ...(sealedCameraUrl && { sealedCameraUrl, runAt: now }),
     ...(kind === 'sensor' && NO_CAMERA),
-    ...(kind === 'camera' && device.kind !== kind && { sensorSeenAt: null, gauges: '[]' }),
+    ...(kind === 'camera' && device.kind !== kind && NO_SENSOR),
   };
 }
 
@@ -87,9 +89,7 @@ export async function registerDevice(
     area: '',
     keyHash,
     ...NO_CAMERA,
-    thresholds: '[]',
-    gauges: '[]',
-    sensorSeenAt: null,
+    ...NO_SENSOR,
     watchedFrom: caller.now,
     maintenanceUntil: null,
     maintenanceReason: '',
@@ -136,7 +136,14 @@ export async function editDevice(
     return { writes: [], answer: device };
   }
   const cameraChanged = input.cameraUrl ? true : undefined;
-  return changeDevice(caller, device, 'edit', set, { ...changes, cameraChanged });
+  const outcome = changeDevice(caller, device, 'edit', set, { ...changes, cameraChanged });
+  // Nothing else could ever clear the alarm of a threshold that is gone.
+  const watched = (JSON.parse(edited.thresholds) as Threshold[]).map(({ type }) => type);
+  for (const alarm of await activeAlarms(services.db, [device.id])) {
+    if (alarm.source !== 'threshold' || watched.includes(alarm.type)) continue;
+    outcome.writes.push(...clearAlarm(caller, alarm, 'unwatched'));
+  }
+  return outcome;
 }
 
 export async function retireDevice(

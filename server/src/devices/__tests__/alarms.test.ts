@@ -80,6 +80,10 @@ test('thresholds wait out their duration, hold between their two values, and ale
   expect(await read(55)).toMatchObject([{ severity: 'critical', waiting: true, outcome: null }]);
   expect(await texted(alarm)).toEqual(['head', 'head']);
   expect(await read(30, 10)).toMatchObject([{ id: alarm.id, clearCause: 'normal' }]);
+
+  await read(60);
+  await plant.admin.call(deviceApi.edit, { params: device.params, body: { thresholds: [] } });
+  expect(await read(60)).toMatchObject([{ clearCause: 'unwatched' }, { id: alarm.id }]);
 });
 
 test('acknowledging is independent of clearing, and the second person is told who was first', async () => {

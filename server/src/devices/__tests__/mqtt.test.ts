@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { connect } from 'node:net';
 import { promisify } from 'node:util';
 
 import { deviceApi } from '@safety/domain/devices/api';
@@ -18,12 +19,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-function publish(context, { id, key, feed }, kind, message, { as = id, qos = '1' } = {}) {
+function publish(context, { id, key, feed }, kind, message, options = {}) {
+  const { as = id, qos = '1', repeat = '1' } = options;
   const { host, port } = feed.mqtt;
   const login = ['-h', host, '-p', String(port), '-u', id, '-P', key];
   const payload = typeof message === 'string' ? message : JSON.stringify(message);
-  const args = [...login, '-q', qos, '-t', topicOf(as, kind), '-m', payload];
-  return promisify(execFile)(programOrSkip('mosquitto_pub', context), args, { timeout: 10_000 });
+  const args = [...login, '-q', qos, '-t', topicOf(as, kind), '-m', payload, '--repeat', repeat];
+  return promisify(execFile)(programOrSkip('mosquitto_pub', context), args, { timeout: 30_000 });
 }
 
 test('mosquitto_pub sends heartbeats, readings and alarms, which count with those over HTTP', async (context) => {
@@ -54,4 +56,19 @@ test('a device is turned away for a wrong key, another’s topic, or a bad messa
 
   await plant.admin.call(deviceApi.retire, { params: device.params, body: {} });
   await expect(publish(context, device, 'heartbeat', '')).rejects.toThrow(/bad user name/);
+});
+
+test('one connection can carry any amount, but not one packet that never ends', async (context) => {
+  const device = await addDevice(server, plant);
+  const wordy = { type: 'gas', padding: 'x'.repeat(4000) };
+  await publish(context, device, 'alarms', wordy, { repeat: '150' });
+  expect(await device.alarms()).toMatchObject([{ count: 150 }]);
+
+  const socket = connect(device.feed.mqtt).on('error', () => undefined);
+  const claimedBytes = 2 ** 28;
+  socket.write(Buffer.from([0x10, 0xff, 0xff, 0xff, 0x7f]));
+  while (!socket.destroyed && socket.bytesWritten < claimedBytes / 4) {
+    await new Promise((written) => socket.write(Buffer.alloc(2 ** 16), written));
+  }
+  expect(socket.destroyed).toBe(true);
 });

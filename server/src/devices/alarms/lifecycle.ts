@@ -138,7 +138,8 @@ export function repeatAlarm(
   if (severity !== 'critical' || alarm.severity === 'critical') {
     return [update('alarms', asRead, counted)];
   }
-  const set = { ...counted, severity, ...UNACKNOWLEDGED, ...attention(device, now) };
+  const afresh = { ...UNACKNOWLEDGED, ...attention(device, now), escalatedAt: null };
+  const set = { ...counted, ...afresh, severity };
   return [
     update('alarms', asRead, set),
     ...announce(directory, { ...alarm, ...set }, 'worsen', now),

@@ -39,7 +39,6 @@ export function activeAlarms(db: Database, deviceIds: readonly string[]): Promis
     .selectAll()
     .where('deviceId', 'in', deviceIds)
     .where('activeType', 'is not', null)
-    .orderBy('ordinal')
     .execute();
 }
 
@@ -62,6 +61,7 @@ export async function latestAlarms(
   const last = await db.selectFrom('alarms').selectAll().where('ordinal', 'in', ordinals).execute();
   const weight = ({ severity, source }: AlarmRow): number =>
     Number(source !== 'silence') + Number(severity === 'critical');
-  const active = (await activeAlarms(db, deviceIds)).sort((a, b) => weight(a) - weight(b));
+  const active = await activeAlarms(db, deviceIds);
+  active.sort((a, b) => weight(a) - weight(b) || a.at - b.at);
   return new Map([...last, ...active].map((alarm) => [alarm.deviceId, alarm]));
 }
