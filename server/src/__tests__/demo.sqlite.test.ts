@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { accountApi } from '@safety/domain/accounts/api';
+import { deviceApi } from '@safety/domain/devices/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -28,5 +29,13 @@ test('the demo keeps to its own folder, and each sign-in that it prints works', 
   expect(items.map(({ state }) => state)).toEqual(
     expect.arrayContaining(['reported', 'rectifying', 'awaiting_acceptance', 'closed']),
   );
+  const devices = async () => (await people[0].call(deviceApi.list)).items;
+  await expect
+    .poll(devices, { timeout: 60_000 })
+    .toMatchObject([
+      { status: 'online', camera: {}, latestAlarm: { type: 'gas', waiting: true } },
+      { status: 'online' },
+      { status: 'online' },
+    ]);
   expect(existsSync(DATA_DIR)).toBe(false);
 }, 240_000);

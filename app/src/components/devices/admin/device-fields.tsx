@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TestCameraButton } from '@/components/live/test-camera-button';
 import { AreaField } from '@/components/people/area-field';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useLanguage } from '@/lib/i18n';
 
-import { TestCameraButton } from '../camera-slots';
 import type { DeviceControl } from './device-form';
 import { ThresholdFields } from './threshold-fields';
 

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { EvidenceGrid } from '@/components/evidence/evidence-grid';
+import { LiveView } from '@/components/live/live-view';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useApi } from '@/hooks/use-api';
@@ -17,7 +18,6 @@ import { useFormat } from '@/hooks/use-format';
 import { useCan } from '@/hooks/use-membership';
 import { useLanguage } from '@/lib/i18n';
 
-import { LiveView } from '../camera-slots';
 import { Columns } from '../columns';
 import { usePolling } from '../use-polling';
 import { AcknowledgeSheet } from './acknowledge-sheet';

@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { LiveView } from '@/components/live/live-view';
+import { useOfflineText } from '@/components/live/use-offline-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -20,7 +22,6 @@ import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
 import { AlarmCard } from '../alarms/alarm-card';
-import { LiveView } from '../camera-slots';
 import { Columns } from '../columns';
 import { DeviceStatus } from '../device-status';
 import { soundingAlarm } from '../looks';
@@ -30,22 +31,21 @@ import { ReadingsCard } from './readings-card';
 
 const RECENT_ALARMS = 4;
 
-/** The player speaks for a silent camera. */
+/** Where there is a player, it says that the device is offline. */
 function Notices({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
+  const offlineText = useOfflineText();
   const { sensor, camera, maintenance, retiredAt } = device;
   if (retiredAt) {
     return (
       <Banner tone="neutral" message={t('devices:retire.since', { time: dateTime(retiredAt) })} />
     );
   }
-  const silence = sensor?.lastSeen
-    ? t(camera ? 'devices:sensorOffline' : 'devices:offline', { time: dateTime(sensor.lastSeen) })
-    : t('devices:awaitingHeartbeat');
+  const silence = sensor?.lastSeen ? offlineText(sensor.lastSeen) : t('devices:awaitingHeartbeat');
   return (
     <>
-      {sensor?.status === 'offline' ? (
+      {sensor?.status === 'offline' && !camera ? (
         <Banner testID="offline-banner" tone="warning" icon={WifiOff} message={silence} />
       ) : null}
       {maintenance ? (

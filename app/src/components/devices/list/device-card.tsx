@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CameraStill } from '@/components/live/camera-still';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -19,7 +20,6 @@ import { useFormat } from '@/hooks/use-format';
 import { useWide } from '@/hooks/use-wide';
 import { useLanguage } from '@/lib/i18n';
 
-import { CameraStill } from '../camera-slots';
 import { DeviceStatus } from '../device-status';
 import { SEVERITY_LOOKS, soundingAlarm, stripeOf } from '../looks';
 
