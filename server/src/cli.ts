@@ -24,6 +24,14 @@ program
   .action(async () => (await import('./cli/demo')).demo(webDir));
 
 program
+  .command('simulate')
+  .description('play a camera and a gas sensor, to try monitoring with no hardware')
+  .option('--key <key>', 'the key of a registered device; without it only the camera runs')
+  .option('--server <url>', 'default: PUBLIC_URL, or this machine on PORT')
+  .option('--camera-port <port>', 'on 127.0.0.1', '8554')
+  .action(async (options) => (await import('./cli/simulate')).simulate(options));
+
+program
   .command('org')
   .description('manage organisations')
   .command('create')
