@@ -1,10 +1,15 @@
-import { HOUR } from '@safety/domain/common/time';
+import { HOUR, SECOND } from '@safety/domain/common/time';
 
-import { termList } from '../platform/db/term-index';
+import { termList, tidyTermIndex } from '../platform/db/term-index';
+import { insertedInto } from '../platform/db/writes';
+import type { Worker } from '../platform/jobs/workers';
+import type { Platform } from '../platform/services';
 import { tagTerm, textTerms } from '../platform/search-text';
 import type { StoredEvent } from './stored-event';
 
 const QUOTED_ID = /(?<=")[0-9a-f]{8}-[0-9a-f-]{27}(?=")/g;
+
+const EVENTS_BETWEEN_TIDYINGS = 100;
 
 /** Hours in each size of time span. An event is tagged with the span of each size that it is in. */
 const SPANS = [8 ** 6, 8 ** 5, 8 ** 4, 8 ** 3, 8 ** 2, 8, 1];
@@ -53,4 +58,18 @@ export function termsOf(event: Omit<StoredEvent, 'id'>, searchText: string): str
     ...textTerms(orgId, searchText),
     ...tags.flatMap((tag) => (tag ? tagTerm(orgId, tag) : [])),
   ]);
+}
+
+export function indexTidier({ db, onCommit }: Platform): Worker {
+  let added = 0;
+  onCommit((writes) => (added += insertedInto('auditEvents', writes).length));
+  return {
+    name: 'index tidier',
+    everyMs: SECOND / 2,
+    async run() {
+      if (added < EVENTS_BETWEEN_TIDYINGS) return;
+      added = 0;
+      await tidyTermIndex(db, 'auditEvents');
+    },
+  };
 }

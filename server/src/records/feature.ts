@@ -1,6 +1,7 @@
 import { auditApi } from '@safety/domain/audit/api';
 
 import { eventView } from '../audit/events';
+import { indexTidier } from '../audit/indexing';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { numberBelow, pageFrom } from '../platform/http/paging';
@@ -23,5 +24,6 @@ export function recordsFeature(services: Services): Feature {
       ...dayRoutes(db),
       ...integrity.routes,
     ],
+    workers: [indexTidier(services), ...(integrity.workers ?? [])],
   };
 }

@@ -15,13 +15,15 @@ export interface TermQuery {
   anyOf: Term[][];
 }
 
-// GIN cannot return rows in order, so each row is also indexed under its wide and narrow band of
-// ids. Asking band by band, newest first, bounds the work however common the terms are.
-const WIDE = 2 ** 16;
-const NARROW = 2 ** 12;
-const BANDS = sql.raw(`(array[id / ${WIDE}, -1 - id / ${NARROW}])`);
+// GIN cannot return rows in order, so it is asked for one band of ids at a time, newest first.
+// Each band has terms of its own, which bounds the work however common they are. A band that is
+// crowded with matches is asked again by slices, for which each row has one more term.
+const BAND = 2 ** 16;
+const SLICE = 2 ** 12;
+const TERMS_A_BAND = 2 ** 32;
 const CROWDED = 1000;
-const SQLITE_BATCH = 400;
+const FIRST_BATCH = 64;
+const LARGEST_BATCH = 1024;
 
 /** The value of a `terms` column. PostgreSQL reads it as an array, and FTS5 as words. */
 export function termList(terms: readonly Term[]): string {
@@ -36,9 +38,11 @@ export async function addTermIndex(db: Schema, name: string): Promise<void> {
         sql`alter table ${table} add column terms integer[]`,
         // Queries hide their terms from the planner, so statistics on them would go unused.
         sql`alter table ${table} alter column terms set statistics 0`,
-        // Every search reads the whole pending list, so it is kept short.
-        sql`create index ${index} on ${table} using gin (terms, ${BANDS})
-          with (gin_pending_list_limit = 256)`,
+        sql.raw(`create or replace function banded(terms integer[], id bigint) returns bigint[]
+          language plpgsql immutable parallel safe as $$ begin
+            return array(select unnest(terms) + id / ${BAND} * ${TERMS_A_BAND}) || -1 - id / ${SLICE};
+          end $$`),
+        sql`create index ${index} on ${table} using gin (banded(terms, id))`,
       ]
     : [
         sql`alter table ${table} add column terms text`,
@@ -53,6 +57,15 @@ export async function addTermIndex(db: Schema, name: string): Promise<void> {
   for (const statement of statements) await statement.execute(db);
 }
 
+/**
+ * GIN takes new rows into a pending list, which every search reads whole, and which the insert
+ * that fills it must merge. Merging it now and then in the background spares both.
+ */
+export async function tidyTermIndex(db: Database, table: TableName): Promise<void> {
+  if (!isPostgres(db)) return;
+  await sql`select gin_clean_pending_list(${`"${table}_terms"`}::regclass)`.execute(db);
+}
+
 async function idsFrom(db: Database, query: RawBuilder<{ id: number }>): Promise<number[]> {
   return (await query.execute(db)).rows.map(({ id }) => id);
 }
@@ -65,15 +78,17 @@ async function* fromFts5(
 ): AsyncGenerator<number[]> {
   const index = sql.id(`${table}_terms`);
   const match = [...all, ...anyOf.map((group) => `(${group.join(' OR ')})`)].join(' AND ');
-  for (let upTo = last; upTo >= first;) {
+  let [upTo, size] = [last, FIRST_BATCH];
+  while (upTo >= first) {
     // FTS5 seeks only to a bound that is an integer, and JavaScript's numbers arrive as reals.
     const ids = await idsFrom(
       db,
       sql`select rowid as id from ${index} where ${index} match ${match}
-        and rowid <= cast(${upTo} as integer) order by rowid desc limit ${SQLITE_BATCH}`,
+        and rowid <= cast(${upTo} as integer) order by rowid desc limit ${size}`,
     );
     yield ids;
-    upTo = (ids[SQLITE_BATCH - 1] ?? first) - 1;
+    upTo = (ids[size - 1] ?? first) - 1;
+    size = Math.min(2 * size, LARGEST_BATCH);
     await nextTurn();
   }
 }
@@ -84,31 +99,30 @@ async function* fromGin(
   { all, anyOf }: TermQuery,
   [first, last]: [number, number],
 ): AsyncGenerator<number[]> {
-  // As subqueries, the terms cannot tempt the planner into scanning the table for a common one.
-  const hidden = (terms: Term[]): RawBuilder<unknown> =>
-    sql`(select ${termList(terms)}::integer[])`;
-  const conditions = [
-    ...(all.length > 0 ? [sql`terms @> ${hidden(all)}`] : []),
-    ...anyOf.map((group) => sql`terms && ${hidden(group)}`),
-  ];
-  const inBand = (band: number, limit: number): Promise<number[]> =>
-    idsFrom(
-      db,
-      sql`select id from ${sql.table(table)} where ${BANDS} @> (select array[${band}::bigint])
-        and ${sql.join(conditions, sql` and `)} limit ${limit}`,
-    );
+  async function inBand(band: number, limit: number, slice?: number): Promise<number[]> {
+    const ofBand = (terms: Term[]): number[] => terms.map((term) => term + band * TERMS_A_BAND);
+    const required = [...ofBand(all), ...(slice === undefined ? [] : [-1 - slice])];
+    // As subqueries, the terms cannot tempt the planner into scanning the table for a common one.
+    const hidden = (terms: number[]): unknown => sql`(select ${termList(terms)}::bigint[])`;
+    const conditions = [
+      ...(required.length > 0 ? [sql`banded(terms, id) @> ${hidden(required)}`] : []),
+      ...anyOf.map((group) => sql`banded(terms, id) && ${hidden(ofBand(group))}`),
+    ];
+    const where = sql.join(conditions, sql` and `);
+    return idsFrom(db, sql`select id from ${sql.table(table)} where ${where} limit ${limit}`);
+  }
   const newestFirst = (ids: number[]): number[] =>
     ids.filter((id) => id <= last).sort((a, b) => b - a);
 
-  for (let wide = Math.floor(last / WIDE); (wide + 1) * WIDE > first; wide--) {
-    const ids = await inBand(wide, CROWDED);
+  for (let band = Math.floor(last / BAND); (band + 1) * BAND > first; band--) {
+    const ids = await inBand(band, CROWDED);
     if (ids.length < CROWDED) {
       yield newestFirst(ids);
       continue;
     }
-    const top = Math.min(last, (wide + 1) * WIDE - 1);
-    for (let narrow = Math.floor(top / NARROW); narrow * NARROW >= wide * WIDE; narrow--) {
-      yield newestFirst(await inBand(-1 - narrow, NARROW));
+    const top = Math.min(last, (band + 1) * BAND - 1);
+    for (let slice = Math.floor(top / SLICE); slice * SLICE >= band * BAND; slice--) {
+      yield newestFirst(await inBand(band, SLICE, slice));
     }
   }
 }
