@@ -94,18 +94,18 @@ async function* candidates(
   yield* idsWithTerms(db, 'auditEvents', terms, [first, Math.min(last, below - 1)]);
 }
 
-/** The ids of all events that could match, or null if there are more than `most`. */
-export async function candidateIds(
+/** The ids of events that could match, newest first, in batches of at least `size` but the last. */
+export async function* candidateIds(
   db: Database,
   orgId: string,
   criteria: Criteria & { entity: string },
-  most: number,
-): Promise<number[] | null> {
-  const ids = [];
+  size: number,
+): AsyncGenerator<number[]> {
+  const ids: number[] = [];
   for await (const batch of candidates(db, orgId, termsFor(orgId, criteria), Infinity)) {
-    if (ids.push(...batch) > most) return null;
+    if (ids.push(...batch) >= size) yield ids.splice(0);
   }
-  return ids;
+  if (ids.length > 0) yield ids;
 }
 
 /** The newest matching events whose id is below `below`. The caller has narrowed the scope. */

@@ -13,7 +13,7 @@ import {
 } from 'kysely';
 
 import { subjectsAlertedTo } from '../alerts/queue';
-import { candidateIds, mentioning } from '../audit/search';
+import { candidateIds, findEvents, mentioning } from '../audit/search';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import type { HazardRow } from './views';
@@ -21,7 +21,8 @@ import type { HazardRow } from './views';
 type Condition = Expression<SqlBool>;
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', object>;
 
-const MOST_CANDIDATES = 4000;
+const STEPS_A_ROUND = 500;
+const MOST_STEPS = 6000;
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
@@ -113,6 +114,19 @@ export function filteredHazards(db: Database, caller: Caller, filter: HazardFilt
   );
 }
 
+async function ordinalsOf(db: Database, eventIds: number[]): Promise<number[]> {
+  const owners = db.selectFrom('auditEvents').select('entityId').where('id', 'in', eventIds);
+  const rows = await db.selectFrom('hazards').select('ordinal').where('id', 'in', owners).execute();
+  return rows.map(({ ordinal }) => ordinal);
+}
+
+/** The ordinal of the last hazard to be reported before that event, or 0. */
+async function lastReportedBefore(db: Database, orgId: string, eventId: number): Promise<number> {
+  const reports = { entity: 'hazard', action: 'report' };
+  const [report] = await findEvents(db, orgId, reports, { below: eventId, limit: 1 });
+  return (report && (await ordinalsOf(db, [report.id]))[0]) ?? 0;
+}
+
 /** The matching hazards whose ordinal is below `below`, newest first. */
 export async function newestHazards(
   db: Database,
@@ -120,31 +134,34 @@ export async function newestHazards(
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
 ): Promise<HazardRow[]> {
-  let hazards = filteredHazards(db, caller, filter);
-  // The index names the few hazards that a rare word is in. A common word soon fills a page.
-  const steps = filter.q
-    ? await candidateIds(db, caller.orgId, { q: filter.q, entity: 'hazard' }, MOST_CANDIDATES)
-    : null;
-  if (steps?.length === 0) return [];
-  if (steps) {
-    const owners = await db
-      .selectFrom('auditEvents')
-      .select('entityId')
-      .distinct()
-      .where('id', 'in', steps)
-      .execute();
-    hazards = hazards.where(
-      'id',
-      'in',
-      owners.map(({ entityId }) => entityId),
-    );
-  }
-  return hazards
+  const { orgId } = caller;
+  const newest = filteredHazards(db, caller, filter)
     .selectAll()
-    .where('ordinal', '<', below)
     .orderBy('ordinal', 'desc')
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  if (!filter.q) return newest.where('ordinal', '<', below).execute();
+
+  let page: HazardRow[] = [];
+  async function add(rows: Promise<HazardRow[]>): Promise<void> {
+    const byId = new Map([...page, ...(await rows)].map((row) => [row.id, row]));
+    page = [...byId.values()].sort((a, b) => b.ordinal - a.ordinal).slice(0, limit);
+  }
+  // The index gives matching steps, newest first. A hazard that it has not yet named was reported
+  // before the oldest of them, so the page is settled once it is full of later ones.
+  const criteria = { q: filter.q, entity: 'hazard' };
+  let seen = 0;
+  for await (const steps of candidateIds(db, orgId, criteria, STEPS_A_ROUND)) {
+    const ordinals = (await ordinalsOf(db, steps)).filter((ordinal) => ordinal < below);
+    if (ordinals.length > 0) await add(newest.where('ordinal', 'in', ordinals).execute());
+    const unseen = await lastReportedBefore(db, orgId, Math.min(...steps));
+    if ((page[limit - 1]?.ordinal ?? 0) > unseen) break;
+    seen += steps.length;
+    if (seen < MOST_STEPS) continue;
+    // The words are so common that trying each remaining hazard is quicker.
+    await add(newest.where('ordinal', '<', Math.min(unseen + 1, below)).execute());
+    break;
+  }
+  return page;
 }
 
 export function countHazards(
