@@ -30,7 +30,6 @@ function useSubjectRoute({ entity, entityId, detail }: AuditEvent): Href | false
     task: `/tasks/${entityId}`,
     task_template: verbs.includes('template.manage') && `/tasks/templates/${entityId}`,
     device: `/devices/${entityId}`,
-    evidence: typeof detail.ownerId === 'string' && `/hazards/${detail.ownerId}`,
     alarm: typeof detail.deviceId === 'string' && `/devices/${detail.deviceId}`,
     user: verbs.includes('organisation.manage') && `/admin/people/${entityId}`,
   };

@@ -9,16 +9,26 @@ import { startServer } from '../../__tests__/support/server';
 
 /** Any other route that writes without an event is refused by the server itself. */
 const EXEMPT = {
+  'DELETE /me/wechat': 'Audited in each organisation where the person is active, which may be none',
   'PATCH /me': 'A personal preference',
   'POST /audit/verifications': 'The check writes its own event when it ends, with the result.',
   'POST /auth/login': 'An account with no membership has no record to write to',
   'POST /auth/logout': 'An account with no membership has no record to write to',
   'POST /auth/refresh': 'Continues a sign-in that is already recorded',
+  'POST /cameras/test': 'Nothing is stored.',
+  'POST /channels/wechat/callback':
+    'Bindings and receipts are audited; other events change nothing',
+  'POST /devices/:id/watch': 'Watching changes no record.',
+  'POST /inbox/delivered': 'The alert itself keeps the time',
+  'POST /inbox/opened': 'The alert itself keeps the time',
+  'POST /inbox/read': 'The alert itself keeps the time',
   'POST /ingest/alarms': 'Only an alarm that begins, worsens or ends is an event',
   'POST /ingest/heartbeat': 'Only an alarm that begins, worsens or ends is an event',
   'POST /ingest/readings': 'Only an alarm that begins, worsens or ends is an event',
   'POST /me/password': 'An account with no membership has no record to write to',
+  'POST /me/wechat/code': 'Nothing changes until the code is scanned, which is audited',
   'POST /media': 'A file enters the record with the report or attempt that uses it',
+  'POST /streams/renew': 'Watching changes no record.',
 };
 
 let server;
