@@ -6,6 +6,7 @@ import { saying } from '../common/validation';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const MAX_PHOTOS = 9;
+export const MAX_VIDEO_SECONDS = 30;
 
 export const MEDIA_KINDS = ['photo', 'video', 'signature'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
@@ -19,7 +20,7 @@ export const mediaKeys = z.array(mediaKey).min(1).max(MAX_PHOTOS);
 export const evidence = z.object({
   id,
   kind: z.enum(MEDIA_KINDS),
-  /** Under `/api`. It needs the bearer token, and takes `?size=thumbnail`. */
+  /** Under `/api`. It needs the bearer token, and takes `?size=thumbnail|full|original`. */
   url: z.string(),
   sha256: z.string(),
   bytes: z.number(),
@@ -29,7 +30,12 @@ export const evidence = z.object({
   deviceTime: instant.nullable(),
   clockFlagged: z.boolean(),
   watermarkText: z.string().nullable(),
+  /** False for a video until the server has made its copy. */
   watermarked: z.boolean(),
+  /** The hash of a video's watermarked copy. `sha256` is always that of the file as captured. */
+  copySha256: z.string().nullable(),
+  /** The last try at that copy failed. The server goes on trying. */
+  copyFailed: z.boolean(),
 });
 export type Evidence = z.output<typeof evidence>;
 
@@ -52,7 +58,8 @@ export const evidenceApi = {
   upload: endpoint({
     method: 'POST',
     path: '/media',
-    summary: 'Upload a photo, video or signature of up to 50 MB. Safe to repeat',
+    summary:
+      'Upload a photo, a signature or a video of up to 30 s, in at most 50 MB. Safe to repeat',
     access: 'hazard.report',
     upload: capture,
     response: z.object({ key: mediaKey }),

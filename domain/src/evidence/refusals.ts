@@ -1,5 +1,5 @@
 import { Refusal } from '../common/refusal';
-import type { MediaKind } from './api';
+import { MAX_VIDEO_SECONDS, type MediaKind } from './api';
 
 export const fileTooLarge = (megabytes: number): Refusal =>
   new Refusal(413, 'file_too_large', {
@@ -53,4 +53,35 @@ export const unreadablePicture = (): Refusal =>
   new Refusal(422, 'unreadable_picture', {
     zh: '此图片已损坏，无法显示。',
     en: 'This picture is damaged and cannot be shown.',
+  });
+
+export const videoTooLong = (): Refusal =>
+  new Refusal(422, 'video_too_long', {
+    zh: `视频不能超过 ${MAX_VIDEO_SECONDS} 秒，请重新拍摄。`,
+    en: `A video can last up to ${MAX_VIDEO_SECONDS} seconds. Record a shorter one.`,
+  });
+
+export const unreadableVideo = (): Refusal =>
+  new Refusal(422, 'unreadable_video', {
+    zh: '此视频已损坏或没有画面，请重新拍摄。',
+    en: 'This video is damaged or has no picture. Record it again.',
+  });
+
+export const wrongVideoSize = (least: number, most: number): Refusal =>
+  new Refusal(422, 'wrong_video_size', {
+    zh: `视频的宽和高须在 ${least}–${most} 像素之间。`,
+    en: `Each side of a video must be ${least}–${most} pixels.`,
+  });
+
+/** Not a 5xx, which an Outbox would keep retrying ahead of the reports behind it. */
+export const videoUnavailable = (): Refusal =>
+  new Refusal(422, 'video_unavailable', {
+    zh: '服务器未安装 ffmpeg，暂不能接收视频。请改拍照片，或联系管理员。',
+    en: 'This server cannot take video until ffmpeg is installed. Use photos, or ask your admin.',
+  });
+
+export const videoProcessing = (): Refusal =>
+  new Refusal(409, 'video_processing', {
+    zh: '视频水印尚未生成，可先查看原始视频。',
+    en: 'The watermarked copy is not ready yet. The original can be viewed meanwhile.',
   });

@@ -14,6 +14,7 @@ export const hazardEvents = {
   plan: { zh: '更新了原因与措施：', en: 'updated the cause and measures of' },
   escalate: { zh: '逐级上报了', en: 'escalated' },
   remind: { zh: '再次催办', en: 'sent a reminder about' },
+  watermark: { zh: '生成了带水印的视频：', en: 'watermarked a video of' },
 } satisfies EventWording;
 
 /** The same steps as headings on a hazard's own timeline. */
@@ -31,4 +32,5 @@ export const HAZARD_STEP_NAMES = {
   plan: { zh: '更新原因与措施', en: 'Cause and measures updated' },
   escalate: { zh: '逐级上报', en: 'Escalated' },
   remind: { zh: '催办', en: 'Reminder sent' },
+  watermark: { zh: '视频已加水印', en: 'Video watermarked' },
 } satisfies EventWording<keyof typeof hazardEvents>;

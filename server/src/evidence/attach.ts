@@ -12,6 +12,9 @@ import { readReceipts, type Receipt, type Uploader } from './receipts';
 
 export type EvidenceRow = Row<'evidence'>;
 
+/** A row with what is known of its watermarked copy, which only a video has. */
+export type EvidenceFile = EvidenceRow & { copySha256: string | null; copyFailures: number | null };
+
 /** What files become evidence of. */
 export type Placement = Pick<
   EvidenceRow,
@@ -30,12 +33,16 @@ export function attach(receipts: readonly Receipt[], placement: Placement): Atta
   const rows = receipts.map((receipt, position) => ({
     id: randomUUID(),
     position,
+    originalId: null,
     ...receipt,
     ...placement,
   }));
+  const burns = rows
+    .filter(({ kind }) => kind === 'video')
+    .map(({ id }) => insert('videoBurns', { id, runAt: placement.receivedAt, failures: 0 }));
   return {
     rows,
-    writes: rows.map((row) => insert('evidence', row, evidenceReused)),
+    writes: [...rows.map((row) => insert('evidence', row, evidenceReused)), ...burns],
     hashes: rows.map(({ sha256 }) => sha256),
   };
 }
@@ -64,17 +71,26 @@ export async function attachSignature(
   return attach(receipts, placement);
 }
 
-export function evidenceOf(db: Database, orgId: string, ownerId: string): Promise<EvidenceRow[]> {
+export function evidenceOf(db: Database, orgId: string, ownerId: string): Promise<EvidenceFile[]> {
   return db
     .selectFrom('evidence')
-    .selectAll()
-    .where((eb) => eb.and({ ownerId, orgId }))
-    .orderBy('position')
+    .leftJoin('evidence as copy', (join) =>
+      join
+        .onRef('copy.ownerId', '=', 'evidence.ownerId')
+        .onRef('copy.originalId', '=', 'evidence.id'),
+    )
+    .leftJoin('videoBurns', 'videoBurns.id', 'evidence.id')
+    .selectAll('evidence')
+    .select(['copy.sha256 as copySha256', 'videoBurns.failures as copyFailures'])
+    .where('evidence.ownerId', '=', ownerId)
+    .where('evidence.orgId', '=', orgId)
+    .where('evidence.originalId', 'is', null)
+    .orderBy('evidence.position')
     .execute();
 }
 
 /** `url` is the owner's route for this file, since the owner decides who may see it. */
-export function evidenceView(row: EvidenceRow, url: string): Evidence {
+export function evidenceView(row: EvidenceFile, url: string): Evidence {
   return {
     id: row.id,
     kind: row.kind,
@@ -86,6 +102,8 @@ export function evidenceView(row: EvidenceRow, url: string): Evidence {
     deviceTime: toIso(row.deviceTime),
     clockFlagged: isClockSuspect(row),
     watermarkText: row.watermarkText,
-    watermarked: row.kind === 'photo',
+    watermarked: row.kind === 'photo' || row.copySha256 !== null,
+    copySha256: row.copySha256,
+    copyFailed: Boolean(row.copyFailures),
   };
 }

@@ -13,8 +13,11 @@ import type { IncomingFile } from '../platform/files';
 import { respond } from '../platform/http/routes';
 import { openUpload } from '../platform/http/upload';
 import type { Platform } from '../platform/services';
+import { videoBurner } from './burn';
+import { uploadCleaner } from './clean-up';
 import { hasInk } from './images';
 import { issueReceipt, type Receipt } from './receipts';
+import { checkVideo } from './video';
 
 const PICTURES = ['image/jpeg', 'image/png', 'image/webp'];
 const MEDIA_TYPES: Record<MediaKind, string[]> = {
@@ -23,11 +26,16 @@ const MEDIA_TYPES: Record<MediaKind, string[]> = {
   video: ['video/mp4', 'video/quicktime', 'video/webm', 'video/matroska'],
 };
 
-async function vet(capture: CaptureFacts, file: IncomingFile): Promise<Receipt> {
+async function vet(
+  platform: Platform,
+  capture: CaptureFacts,
+  file: IncomingFile,
+): Promise<Receipt> {
   const { kind, sha256 } = capture;
   if (file.sha256 !== sha256) throw hashMismatch();
   const mediaType = (await fileTypeFromBuffer(file.head).catch(() => undefined))?.mime ?? '';
   if (!MEDIA_TYPES[kind].includes(mediaType)) throw wrongFileType(kind);
+  if (kind === 'video') await checkVideo(platform, file.path);
   if (kind === 'signature') {
     const inked = await hasInk(file.path).catch(() => Promise.reject(wrongFileType(kind)));
     if (!inked) throw blankSignature();
@@ -44,13 +52,17 @@ async function vet(capture: CaptureFacts, file: IncomingFile): Promise<Receipt> 
   };
 }
 
-export function evidenceFeature({ files, keys }: Platform): Feature {
+export function evidenceFeature(platform: Platform): Feature {
+  const { files, keys } = platform;
+  const stopping = new AbortController();
   return {
+    workers: [videoBurner(platform, stopping.signal), uploadCleaner(platform, stopping.signal)],
+    stop: () => stopping.abort(),
     routes: [
       respond(evidenceApi.upload, async ({ caller, request }) => {
         const { fields, content } = await openUpload(request, MAX_FILE_BYTES);
         const capture = parseInput(evidenceApi.upload.upload, fields);
-        const receipt = await files.put(content, (file) => vet(capture, file));
+        const receipt = await files.put(content, (file) => vet(platform, capture, file));
         return { key: issueReceipt(keys, caller, receipt) };
       }),
     ],

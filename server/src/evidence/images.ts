@@ -1,7 +1,8 @@
 import type Imaging from 'sharp';
 import type { Sharp } from 'sharp';
 
-const MAX_PIXELS = 100_000_000;
+const MAX_PIXELS = 64_000_000;
+const MOST_SECONDS = 30;
 const THUMBNAIL_SIDE = 480;
 const SIGNATURE_SAMPLE_SIDE = 256;
 const LEAST_INK_PIXELS = 20;
@@ -13,7 +14,9 @@ export async function loadSharp(): Promise<typeof Imaging> {
 
 export async function openImage(input: string | Buffer): Promise<Sharp> {
   const sharp = await loadSharp();
-  return sharp(input, { limitInputPixels: MAX_PIXELS, autoOrient: true, failOn: 'error' });
+  return sharp(input, { limitInputPixels: MAX_PIXELS, autoOrient: true, failOn: 'error' }).timeout({
+    seconds: MOST_SECONDS,
+  });
 }
 
 export async function thumbnailOf(input: string | Buffer): Promise<Buffer> {

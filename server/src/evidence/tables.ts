@@ -7,6 +7,8 @@ declare module '../platform/db/tables' {
       orgId: string;
       /** The hazard or alarm that decides who may see it. */
       ownerId: string;
+      /** Set on a watermarked copy: the video that it was made from. */
+      originalId: string | null;
       /** The rectification that it shows or, for a signature, accepts. */
       attemptId: string | null;
       position: number;
@@ -19,6 +21,13 @@ declare module '../platform/db/tables' {
       deviceTime: number | null;
       receivedAt: number;
       watermarkText: string | null;
+    };
+    /** The queue of watermarked copies to make. */
+    videoBurns: {
+      /** The video's row in `evidence`. */
+      id: string;
+      runAt: number | null;
+      failures: number;
     };
   }
 }

@@ -6,7 +6,9 @@ export async function watermarkBand(text: string, width: number, height: number)
   const sharp = await loadSharp();
   const size = Math.max(10, Math.round(Math.min(width, height) / 30));
   const margin = Math.round(size * 0.7);
-  const markup = text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+  const markup = text
+    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
   const { data, info } = await sharp({
     text: {
       text: `<span foreground="white">${markup}</span>`,

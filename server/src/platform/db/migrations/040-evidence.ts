@@ -7,6 +7,7 @@ export async function up(db: Schema): Promise<void> {
       id: 'text',
       orgId: 'text',
       ownerId: 'text',
+      originalId: 'text?',
       attemptId: 'text?',
       position: 'bigint',
       kind: 'text',
@@ -23,4 +24,8 @@ export async function up(db: Schema): Promise<void> {
     indexes: [['ownerId']],
   });
   await makeAppendOnly(db, 'evidence');
+  await createTable(db, 'videoBurns', {
+    columns: { id: 'text', runAt: 'bigint?', failures: 'bigint' },
+    indexes: [['runAt']],
+  });
 }
