@@ -36,8 +36,8 @@ const REASONS = {
     en: 'The microphone records sound in a video of a hazard.',
   },
   location: {
-    zh: '用于在照片水印中记录拍摄位置。',
-    en: 'Your position is written into the watermark of each photo.',
+    zh: '用于在照片和视频的水印中记录拍摄位置。',
+    en: 'Your position is written into the watermark of each photo and video.',
   },
 };
 

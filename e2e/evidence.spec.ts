@@ -5,6 +5,7 @@ import { DAY, HOUR } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import sharp from 'sharp';
 
+import { look, ORIENTATIONS, turnedPhoto } from '../server/src/evidence/__tests__/pixels';
 import { describeHazard, takePhotos } from './support/evidence';
 import { expect, test } from './support/fixtures';
 
@@ -96,6 +97,38 @@ test('a phone whose clock is a day wrong is flagged, with both times', async ({ 
   await expect(page.getByTestId('clock-warning')).toContainText(
     /read 2027-03-09 .* corrected to 2027-03-10/,
   );
+});
+
+test('photos in every EXIF orientation, and with none, agree with their watermark', async ({
+  open,
+  plant,
+}) => {
+  const page = await open(plant.worker, '/report');
+  const shots = await Promise.all(ORIENTATIONS.map(({ orientation }) => turnedPhoto(orientation)));
+  // A browser's camera writes no EXIF, so these files take the place of its frames.
+  await page.evaluate(
+    (files) => void (HTMLCanvasElement.prototype.toDataURL = () => files.shift()),
+    shots.map((shot) => `data:image/jpeg;base64,${shot.toString('base64')}`),
+  );
+  await page.getByTestId('take-photo').click();
+  for (const [taken] of shots.entries()) {
+    await expect(page.getByTestId('camera-count')).toHaveText(`${taken} / 9`);
+    await page.getByTestId('camera-shutter').click();
+  }
+
+  for (const [index, { orientation, ...upright }] of ORIENTATIONS.entries()) {
+    const photo = page.getByTestId(`photo-${index}`).locator('img');
+    const stamped = await photo.evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const { naturalWidth: width, naturalHeight: height } = image;
+      const canvas = new OffscreenCanvas(width, height);
+      canvas.getContext('2d').drawImage(image, 0, 0);
+      return [...new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer())];
+    });
+    const seen = await look(Buffer.from(stamped));
+    expect(seen, `orientation ${orientation}`).toMatchObject({ ...upright, lines: { length: 4 } });
+    expect(seen.lines[0].top).toBeGreaterThan(upright.height * 0.7);
+  }
 });
 
 test('the camera stops at nine, and photos given up leave the device', async ({ open, plant }) => {

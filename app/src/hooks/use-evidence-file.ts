@@ -1,4 +1,5 @@
 import { MINUTE } from '@safety/domain/common/time';
+import type { Evidence } from '@safety/domain/evidence/api';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -9,8 +10,8 @@ import type { LocalFile } from '@/lib/evidence/file-store-type';
 import { selectScope, useSession } from '@/stores/session';
 
 /** A file on the server, by the address that an answer gave, or one still on this device. */
-export type EvidenceSource = { url: string } | Capture;
-export type EvidenceSize = 'thumbnail' | 'full';
+export type EvidenceSource = (Pick<Evidence, 'url'> & Partial<Evidence>) | Capture;
+export type EvidenceSize = 'thumbnail' | 'full' | 'original';
 
 /** An object URL lasts exactly as long as the component that shows it. */
 function useAddress(file: LocalFile | null | undefined): string | undefined {
@@ -30,17 +31,20 @@ function useAddress(file: LocalFile | null | undefined): string | undefined {
 export function useEvidenceFile(
   source: EvidenceSource,
   size: EvidenceSize,
-): { uri: string | undefined; failed: boolean } {
+): { uri: string | undefined; failed: boolean; retry: () => void } {
   const scope = useSession(selectScope);
-  const name = 'url' in source ? `${source.url}|${size}` : source.id;
-  const { data, isError } = useQuery({
+  // A video's poster changes once, when its watermarked copy is made.
+  const name = 'url' in source ? `${source.url}|${size}${source.copySha256 ?? ''}` : source.id;
+  const { data, isError, refetch } = useQuery({
     queryKey: [scope, 'evidence', name],
     queryFn: ({ signal }) => {
       if (!('url' in source)) return fileStore.open(source);
       // A list's `thumbnailUrl` names a size already.
       const path = source.url.replace(/\?.*/, '');
-      return fileStore.cached(`${scope}|${name}`, () =>
-        download(path, { query: { size }, signal }),
+      return fileStore.cached(
+        `${scope}|${name}`,
+        () => download(path, { query: { size }, signal }),
+        source.kind === 'video' && size !== 'thumbnail',
       );
     },
     // Evidence never changes.
@@ -48,5 +52,5 @@ export function useEvidenceFile(
     gcTime: 5 * MINUTE,
     meta: { stored: false },
   });
-  return { uri: useAddress(data), failed: isError || data === null };
+  return { uri: useAddress(data), failed: isError || data === null, retry: () => void refetch() };
 }

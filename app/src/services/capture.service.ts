@@ -12,13 +12,14 @@ import { fileStore } from '@/lib/evidence/file-store';
 import { painter } from '@/lib/evidence/painter';
 import type { Bytes } from '@/lib/evidence/painter-type';
 import { currentPosition } from '@/lib/evidence/position';
+import type { Clip } from '@/lib/evidence/recorder-type';
 import { pathOf, type Stroke } from '@/lib/evidence/signature';
 import { uprightCopy } from '@/lib/evidence/upright';
 import { newId, toHex } from '@/lib/ids';
 import { log } from '@/lib/logging';
 
 /** Who is holding the camera. */
-type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
+export type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
 
 // The open camera has been looking for a fix already, so the shutter hardly waits for one.
 const SHUTTER_PATIENCE = 0.4 * SECOND;
@@ -67,6 +68,23 @@ export async function capturePhoto(
     ...times,
     kind: 'photo',
     type: 'image/jpeg',
+    watermarkText: text,
+    position,
+  });
+}
+
+/** Kept exactly as recorded. Its text is fixed as it starts, and the server burns it into a copy. */
+export async function captureVideo(
+  record: () => Promise<Clip>,
+  photographer: Photographer,
+): Promise<Capture> {
+  const times = moment();
+  const [clip, position] = await Promise.all([record(), currentPosition(SHUTTER_PATIENCE)]);
+  const text = watermarkText({ ...photographer, takenAt: times.takenAt, position });
+  return keep(clip.bytes, {
+    ...times,
+    kind: 'video',
+    type: clip.type,
     watermarkText: text,
     position,
   });

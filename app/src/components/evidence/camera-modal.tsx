@@ -1,4 +1,4 @@
-import { MAX_PHOTOS } from '@safety/domain/evidence/api';
+import { MAX_PHOTOS, MAX_VIDEO_SECONDS } from '@safety/domain/evidence/api';
 import { CameraView } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -11,15 +11,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
-import { Icon, Spinner } from '@/components/ui/icon';
-import { Tappable } from '@/components/ui/tappable';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useShutter } from '@/hooks/use-shutter';
 import { cameraAccess } from '@/lib/evidence/camera';
+import type { CameraMode } from '@/lib/evidence/camera-type';
 import type { Capture } from '@/lib/evidence/capture';
 import { followPosition } from '@/lib/evidence/position';
+import { recorder } from '@/lib/evidence/recorder';
+import { VIDEO_BIT_RATE } from '@/lib/evidence/recorder-type';
 import { log } from '@/lib/logging';
 
+import { Countdown, ModeSwitch, ShutterButton, useSecondsOf } from './camera-controls';
 import { DarkRoom } from './dark-room';
 import { EvidenceImage } from './evidence-image';
 
@@ -44,7 +47,7 @@ interface CameraModalProps {
   onClose: () => void;
 }
 
-/** Stays open for several shots in a row, and closes itself at the last one allowed. */
+/** Stays open for several photos, and closes itself after the last one allowed or a video. */
 export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): ReactNode {
   const { t } = useTranslation();
   const camera = useRef<CameraView>(null);
@@ -52,18 +55,35 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
   const [ready, setReady] = useState(false);
   const [broken, setBroken] = useState(false);
   const [torch, setTorch] = useState(false);
-  const shutter = useShutter(camera, (capture) => {
+  const [{ mode, sound }, setUp] = useState({ mode: 'photo' as CameraMode, sound: false });
+  const filming = mode === 'video';
+  const shutter = useShutter(camera, viewfinder, (capture) => {
     onCapture(capture);
-    if (taken.length + 1 >= MAX_PHOTOS) onClose();
+    if (filming || taken.length + 1 >= MAX_PHOTOS) onClose();
   });
   const latest = taken.at(-1);
   const failure = broken ? t('evidence:camera.broken') : shutter.failure;
-  // Closing half-way would lose the photo being stamped.
-  const close = (): void => (shutter.busy ? undefined : onClose());
+  const elapsed = useSecondsOf(shutter.recording);
+  const idleFace = filming ? 'record' : 'shutter';
+  const saving = shutter.busy && !shutter.recording;
+  // A double tap would otherwise end a clip before it has a frame.
+  const justBegun = shutter.recording && elapsed < 1;
+  // Closing half-way would lose the photo being stamped. A recording is ended and kept.
+  const close = (): void => (shutter.busy ? shutter.stop() : onClose());
+
+  async function switchTo(next: CameraMode): Promise<void> {
+    if (next === mode) return;
+    setReady(false);
+    const heard = next === 'video' && (await recorder.askForMicrophone().catch(() => false));
+    setReady(false);
+    setUp({ mode: next, sound: heard });
+  }
 
   async function settle(): Promise<void> {
     if (!viewfinder.current) return;
-    await cameraAccess.settle(viewfinder.current).catch(() => log.warn('Kept the default size'));
+    await cameraAccess
+      .settle(viewfinder.current, mode)
+      .catch(() => log.warn('Kept the default size'));
     setReady(true);
   }
 
@@ -85,7 +105,12 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
       </View>
       <View ref={viewfinder} style={{ flex: 1 }}>
         <CameraView
+          // A new view for each mode, because iOS says that it is ready only once.
+          key={mode}
           ref={camera}
+          mode={filming ? 'video' : 'picture'}
+          mute={!sound}
+          {...(filming ? { videoQuality: '720p', videoBitrate: VIDEO_BIT_RATE } : null)}
           facing="back"
           enableTorch={torch}
           responsiveOrientationWhenOrientationLocked
@@ -94,25 +119,31 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
           onMountError={() => setBroken(true)}
         />
         {failure ? <Banner tone="error" className="m-4" message={failure} /> : null}
+        {filming && !sound ? (
+          <Banner testID="camera-silent" className="m-4" message={t('evidence:camera.silent')} />
+        ) : null}
+      </View>
+      <View className="min-h-16 items-center justify-end">
+        {shutter.recording ? <Countdown elapsed={elapsed} /> : null}
+        {shutter.recording || latest ? null : (
+          <ModeSwitch mode={mode} disabled={!ready || shutter.busy} onChange={switchTo} />
+        )}
       </View>
       <View className="w-full max-w-dialog flex-row items-center self-center px-4 py-5">
         <View className="flex-1 flex-row items-center gap-2">
           {latest ? <EvidenceImage source={latest} className="h-12 w-12 rounded-lg" /> : null}
           <Text testID="camera-count" aria-live="polite" variant="label" className="text-paper">
-            {taken.length} / {MAX_PHOTOS}
+            {filming
+              ? t('evidence:camera.limit', { seconds: MAX_VIDEO_SECONDS })
+              : `${taken.length} / ${MAX_PHOTOS}`}
           </Text>
         </View>
-        <Tappable
-          testID="camera-shutter"
-          aria-label={t('evidence:camera.shutter')}
-          disabled={!ready || broken || shutter.busy}
-          onPress={shutter.press}
-          className="h-20 w-20 rounded-full border-4 border-paper p-1"
-        >
-          <View className="flex-1 items-center justify-center rounded-full bg-paper">
-            {shutter.busy ? <Spinner color="ink" /> : null}
-          </View>
-        </Tappable>
+        <ShutterButton
+          face={shutter.recording ? 'stop' : idleFace}
+          saving={saving}
+          disabled={!ready || broken || saving || justBegun}
+          onPress={() => (shutter.recording ? shutter.stop() : shutter.press(mode))}
+        />
         <View className="flex-1 items-end">
           {latest ? (
             <Button

@@ -13,7 +13,10 @@ export function ClockWarning({ media }: { media: readonly Evidence[] }): ReactNo
   const lines = media.flatMap((item, index) =>
     item.clockFlagged
       ? t('evidence:clock.times', {
-          number: index + 1,
+          item:
+            item.kind === 'video'
+              ? t('evidence:video.name')
+              : t('evidence:photo', { number: index + 1 }),
           device: dateTime(item.deviceTime ?? item.takenAt),
           taken: dateTime(item.takenAt),
           received: dateTime(item.receivedAt),

@@ -8,6 +8,7 @@ import type { Capture } from '@/lib/evidence/capture';
 
 import { EvidenceImage } from './evidence-image';
 import { EvidenceViewer } from './evidence-viewer';
+import { VideoMarks } from './video-marks';
 
 interface EvidenceGridProps {
   items: readonly (Evidence | Capture)[];
@@ -37,11 +38,16 @@ export function EvidenceGrid({
         <View key={item.id} className="p-1" style={cell}>
           <Tappable
             testID={`${testID}-${index}`}
-            aria-label={t('evidence:photo', { number: index + 1 })}
+            aria-label={
+              item.kind === 'video'
+                ? t('evidence:video.play')
+                : t('evidence:photo', { number: index + 1 })
+            }
             className="flex-1"
             onPress={() => setViewed(index)}
           >
             <EvidenceImage source={item} className="flex-1 rounded-lg" />
+            {item.kind === 'video' ? <VideoMarks video={item} /> : null}
           </Tappable>
           {overlay?.(index)}
         </View>

@@ -8,10 +8,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Spinner } from '@/components/ui/icon';
 import { type EvidenceSize, type EvidenceSource, useEvidenceFile } from '@/hooks/use-evidence-file';
 
+import { LazyPlayer } from './lazy-player';
+
 interface EvidenceImageProps {
   source: EvidenceSource;
   /** A thumbnail fills its frame. The full picture is shown whole, watermark and all. */
-  size?: EvidenceSize;
+  size?: Exclude<EvidenceSize, 'original'>;
+  fit?: 'cover' | 'contain';
   /** Left out where the picture only decorates something that has its own words. */
   label?: string;
   className?: string;
@@ -21,6 +24,7 @@ interface EvidenceImageProps {
 export function EvidenceImage({
   source,
   size = 'thumbnail',
+  fit = size === 'full' ? 'contain' : 'cover',
   label,
   className,
   testID,
@@ -34,24 +38,28 @@ export function EvidenceImage({
   ) : (
     <Spinner color="muted" />
   );
+  // Only the server makes posters, so a video still on this device shows its own first frame.
+  const isClip = source.kind === 'video' && !('url' in source);
+  const draw = (address: string): ReactNode =>
+    isClip ? (
+      <LazyPlayer still uri={address} />
+    ) : (
+      <Image
+        source={{ uri: address }}
+        recyclingKey={address}
+        accessibilityLabel={label ?? ''}
+        cachePolicy="memory"
+        contentFit={fit}
+        contentPosition={fit === 'contain' ? 'center' : 'bottom left'}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   return (
     <View
       testID={testID}
       className={cn('items-center justify-center overflow-hidden bg-inset', className)}
     >
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          accessibilityLabel={label ?? ''}
-          cachePolicy="memory"
-          contentFit={size === 'full' ? 'contain' : 'cover'}
-          contentPosition={size === 'full' ? 'center' : 'bottom left'}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        absent
-      )}
+      {uri ? draw(uri) : absent}
     </View>
   );
 }

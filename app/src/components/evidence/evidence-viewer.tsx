@@ -13,6 +13,7 @@ import type { Capture } from '@/lib/evidence/capture';
 
 import { DarkRoom } from './dark-room';
 import { EvidenceImage } from './evidence-image';
+import { VideoStage } from './video-stage';
 import { Zoomable } from './zoomable';
 
 interface EvidenceViewerProps {
@@ -27,7 +28,9 @@ export function EvidenceViewer({ items, first, onClose }: EvidenceViewerProps): 
   const [index, setIndex] = useState(first);
   const item = items[index];
   if (!item) return null;
-  const label = t('evidence:photo', { number: index + 1 });
+  const isVideo = item.kind === 'video';
+  const label = isVideo ? t('evidence:video.name') : t('evidence:photo', { number: index + 1 });
+  const several = items.length > 1;
   const turn = (step: number): void => setIndex(items[index + step] ? index + step : index);
 
   return (
@@ -41,23 +44,29 @@ export function EvidenceViewer({ items, first, onClose }: EvidenceViewerProps): 
           onPress={onClose}
         />
         <Text variant="strong" className="flex-1 pr-12 text-center text-paper">
-          {index + 1} / {items.length}
+          {isVideo ? label : `${index + 1} / ${items.length}`}
         </Text>
       </View>
-      <Zoomable key={item.id} onSwipe={turn}>
-        <EvidenceImage source={item} size="full" label={label} className="flex-1 bg-ink" />
-      </Zoomable>
+      {isVideo ? (
+        <VideoStage video={item} />
+      ) : (
+        <Zoomable key={item.id} onSwipe={turn}>
+          <EvidenceImage source={item} size="full" label={label} className="flex-1 bg-ink" />
+        </Zoomable>
+      )}
       <View className="w-full max-w-form flex-row items-center gap-2 self-center px-1 py-3">
-        <IconButton
-          testID="viewer-previous"
-          icon={ChevronLeft}
-          color="paper"
-          size={28}
-          label={t('evidence:viewer.previous')}
-          disabled={index === 0}
-          onPress={() => turn(-1)}
-        />
-        <View className="flex-1 gap-1">
+        {several ? (
+          <IconButton
+            testID="viewer-previous"
+            icon={ChevronLeft}
+            color="paper"
+            size={28}
+            label={t('evidence:viewer.previous')}
+            disabled={index === 0}
+            onPress={() => turn(-1)}
+          />
+        ) : null}
+        <View className="flex-1 gap-1 px-2">
           <Text variant="secondary" className="text-center text-paper">
             {t('evidence:viewer.taken', {
               time: format.dateTime(item.takenAt, 'yyyy-MM-dd HH:mm:ss'),
@@ -66,16 +75,23 @@ export function EvidenceViewer({ items, first, onClose }: EvidenceViewerProps): 
           <Text selectable variant="meta" className="text-center text-paper opacity-70">
             SHA-256 {item.sha256}
           </Text>
+          {'url' in item && item.copySha256 ? (
+            <Text selectable variant="meta" className="text-center text-paper opacity-70">
+              {t('evidence:video.copyHash', { hash: item.copySha256 })}
+            </Text>
+          ) : null}
         </View>
-        <IconButton
-          testID="viewer-next"
-          icon={ChevronRight}
-          color="paper"
-          size={28}
-          label={t('evidence:viewer.next')}
-          disabled={index === items.length - 1}
-          onPress={() => turn(1)}
-        />
+        {several ? (
+          <IconButton
+            testID="viewer-next"
+            icon={ChevronRight}
+            color="paper"
+            size={28}
+            label={t('evidence:viewer.next')}
+            disabled={index === items.length - 1}
+            onPress={() => turn(1)}
+          />
+        ) : null}
       </View>
     </DarkRoom>
   );

@@ -51,7 +51,7 @@ export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): Reac
   );
 }
 
-/** Photos from the app's own camera. There is deliberately no way to pick from the gallery. */
+/** Photos or one video, from the app's own camera. There is deliberately no way to pick from the gallery. */
 export function PhotosField<Values extends FieldValues, Output>({
   control,
   name,
@@ -64,6 +64,7 @@ export function PhotosField<Values extends FieldValues, Output>({
   const [obstacle, setObstacle] = useState<CameraObstacle | null>(null);
   const locked = formState.isSubmitting;
   const none = captures.length === 0;
+  const isVideo = captures[0]?.kind === 'video';
 
   async function openCamera(): Promise<void> {
     Keyboard.dismiss();
@@ -97,7 +98,9 @@ export function PhotosField<Values extends FieldValues, Output>({
   const removeButton = (index: number): ReactNode => (
     <Tappable
       testID={`remove-photo-${index}`}
-      aria-label={t('evidence:remove', { number: index + 1 })}
+      aria-label={
+        isVideo ? t('evidence:video.remove') : t('evidence:remove', { number: index + 1 })
+      }
       disabled={locked}
       onPress={() => remove(index)}
       className="absolute -right-1 -top-1 h-12 w-12 items-center justify-center"
@@ -116,9 +119,9 @@ export function PhotosField<Values extends FieldValues, Output>({
         <EvidenceGrid
           testID="photo"
           items={captures}
-          columns={3}
+          columns={isVideo ? 2 : 3}
           overlay={removeButton}
-          last={captures.length < MAX_PHOTOS ? takeButton : null}
+          last={captures.length < MAX_PHOTOS && !isVideo ? takeButton : null}
         />
       )}
       {obstacle ? <ObstacleNotice obstacle={obstacle} /> : null}

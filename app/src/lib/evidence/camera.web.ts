@@ -2,8 +2,12 @@ import { SECOND } from '@safety/domain/common/time';
 import { Camera, CameraView } from 'expo-camera';
 
 import type { CameraAccess } from './camera-type';
+import { previewIn, trackOf } from './preview.web';
 
-const SHARP = { width: { ideal: 1920 }, height: { ideal: 1080 } };
+const SIZES = {
+  photo: { width: { ideal: 1920 }, height: { ideal: 1080 } },
+  video: { width: { ideal: 1280 }, height: { ideal: 720 } },
+};
 const PATIENCE = 5 * SECOND;
 
 /** Gives up in the end, and leaves it to the shutter to say that the camera is not working. */
@@ -21,14 +25,14 @@ export const cameraAccess: CameraAccess = {
   },
 
   // expo-camera reports ready before any frame has come, and settles for 640 × 480.
-  async settle(viewfinder) {
-    const video = viewfinder instanceof Element ? viewfinder.querySelector('video') : null;
+  async settle(viewfinder, mode = 'photo') {
+    const video = previewIn(viewfinder);
     if (!video) return;
     // Shows the whole frame, since the whole frame is what is kept.
     video.style.objectFit = 'contain';
     await until(() => video.readyState === video.HAVE_ENOUGH_DATA);
-    const [track] = video.srcObject instanceof MediaStream ? video.srcObject.getVideoTracks() : [];
-    await track?.applyConstraints(SHARP);
+    const track = trackOf(video);
+    await track?.applyConstraints(SIZES[mode]);
     const { width = 0, height = 0 } = track?.getSettings() ?? {};
     await until(() => video.videoWidth * video.videoHeight >= width * height);
   },

@@ -4,7 +4,7 @@ import type { Bytes } from './painter-type';
 /** Ready to upload or show: a Blob in a browser, a file's address on a phone. */
 export type LocalFile = Blob | { uri: string; name: string; type: string };
 
-type Stored = Pick<Capture, 'id' | 'type'>;
+export type Stored = Pick<Capture, 'id' | 'type'>;
 
 export interface FileStore {
   /** Keeps the bytes until `remove`, across restarts. */
@@ -18,5 +18,6 @@ export interface FileStore {
   cached: (
     name: string,
     fetchFile: () => Promise<{ bytes: ArrayBuffer; type: string }>,
+    isVideo?: boolean,
   ) => Promise<LocalFile>;
 }

@@ -1,10 +1,14 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import type { FileStore, LocalFile } from './file-store-type';
+import type { FileStore, LocalFile, Stored } from './file-store-type';
+
+// iOS will not play a file whose name does not say that it is a video.
+const named = (name: string, isVideo: boolean): string => (isVideo ? `${name}.mp4` : name);
 
 // The documents folder moves when iOS updates the app, so a capture holds only its id.
-const fileOf = (id: string): File => new File(Paths.document, 'captures', id);
+const fileOf = ({ id, type }: Stored): File =>
+  new File(Paths.document, 'captures', named(id, type.startsWith('video/')));
 
 const described = ({ uri, name }: File, type: string): LocalFile => ({ uri, name, type });
 
@@ -23,14 +27,14 @@ function removeIfThere(file: File): void {
 }
 
 export const fileStore: FileStore = {
-  write: async ({ id }, bytes) => store(fileOf(id), bytes),
-  open: async ({ id, type }) => (fileOf(id).exists ? described(fileOf(id), type) : null),
-  remove: async ({ id }) => removeIfThere(fileOf(id)),
+  write: async (file, bytes) => store(fileOf(file), bytes),
+  open: async (file) => (fileOf(file).exists ? described(fileOf(file), file.type) : null),
+  remove: async (file) => removeIfThere(fileOf(file)),
   removeScratch: (uri) => removeIfThere(new File(uri)),
 
-  async cached(name, fetchFile) {
+  async cached(name, fetchFile, isVideo = false) {
     const safeName = await digestStringAsync(CryptoDigestAlgorithm.SHA256, name);
-    const file = new File(Paths.cache, 'evidence', safeName);
+    const file = new File(Paths.cache, 'evidence', named(safeName, isVideo));
     if (!file.exists) store(file, new Uint8Array((await fetchFile()).bytes));
     return described(file, 'application/octet-stream');
   },

@@ -77,6 +77,41 @@ test('a long Chinese name wraps and stays inside the picture', async () => {
   expect(long.white.length / one.white.length).toBeGreaterThan(60);
 });
 
+/** The JPEG with an EXIF block that holds only this orientation. */
+function tagged(jpeg: Uint8Array, orientation: number) {
+  const tiff = `4d4d002a00000008 0001 011200030000000100 0${orientation} 0000 00000000`;
+  const block = Buffer.from(`ffe10022 457869660000 ${tiff}`.replaceAll(' ', ''), 'hex');
+  return Uint8Array.from([...jpeg.slice(0, 2), ...block, ...jpeg.slice(2)]);
+}
+
+test.each([
+  [0, 'left', 'top'],
+  [1, 'left', 'top'],
+  [2, 'right', 'top'],
+  [3, 'right', 'bottom'],
+  [4, 'left', 'bottom'],
+  [5, 'left', 'top'],
+  [6, 'right', 'top'],
+  [7, 'right', 'bottom'],
+  [8, 'left', 'bottom'],
+])('EXIF orientation %i (0 is none) agrees with the watermark', async (orientation, side, end) => {
+  // Grey, with a black square in the corner that is stored top left.
+  const surface = Skia.Surface.Make(400, 300)!;
+  surface.getCanvas().clear(Skia.Color('#808080'));
+  surface.getCanvas().drawRect(Skia.XYWHRect(0, 0, 60, 60), Skia.Paint());
+  const jpeg = surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 95);
+  mockFiles.set('turned', orientation ? tagged(jpeg, orientation) : jpeg);
+
+  const { width, height, shade, white } = decode(await painter.watermark('turned', '2027-01-06'));
+
+  expect([width, height]).toEqual(orientation >= 5 ? [300, 400] : [400, 300]);
+  expect(shade(side === 'left' ? 50 : width - 50, end === 'top' ? 50 : height - 50)).toBeLessThan(
+    20,
+  );
+  expect(white.length).toBeGreaterThan(20);
+  expect(white.filter(({ x, y }) => x > width / 2 || y < height - 30)).toEqual([]);
+});
+
 test('a signature is dark ink on white paper', async () => {
   const stroke = [100, 300, 500].map((x) => ({ x, y: 200 }));
   const picture = decode(await painter.signature(pathOf([stroke])));
