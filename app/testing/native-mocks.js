@@ -15,7 +15,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();

@@ -1,7 +1,8 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import FlashMessage, {
+  hideMessage,
   type MessageComponentProps,
   type MessageType,
   showMessage,
@@ -38,10 +39,17 @@ export const toast = {
 function Toast({ message }: MessageComponentProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const tone = TONE_OF_TYPE[message.type ?? 'info'] ?? 'neutral';
+  const { onPress }: MessageComponentProps['message'] & Extras = message;
+  // The library hands its touch handlers to this component as props, and they would go unused.
+  function press(): void {
+    hideMessage();
+    onPress?.();
+  }
   return (
-    <View
+    <Pressable
       testID="toast"
       role="alert"
+      onPress={press}
       className={cn('min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-3', TONES[tone].solid)}
       style={{ marginTop: top + 4 }}
     >
@@ -54,7 +62,7 @@ function Toast({ message }: MessageComponentProps): ReactNode {
           </Text>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

@@ -19,12 +19,22 @@ jest.mock('expo-background-task', () => ({
 }));
 
 const plant = servePlant();
-const displayed = () => notifee.displayNotification.mock.calls.map(([notification]) => notification);
+const displayed = () =>
+  notifee.displayNotification.mock.calls.map(([notification]) => notification);
 beforeEach(() => notifee.displayNotification.mockClear());
 
 function noticeFor(id, more = {}) {
   const { me, orgId } = useSession.getState();
-  return { id, userId: me.id, orgId, path: '/settings', title: id, body: id, urgent: false, ...more };
+  return {
+    id,
+    userId: me.id,
+    orgId,
+    path: '/settings',
+    title: id,
+    body: id,
+    urgent: false,
+    ...more,
+  };
 }
 
 test('the tap that launches the app opens its hazard, even if registering fails', async () => {
@@ -71,12 +81,15 @@ test('a streamed alert is shown as plain text, and only its own person can follo
   }
   const body = Platform.OS === 'android' ? 'Gap &lt;b> 5 mm' : 'Gap <b> 5 mm';
   await waitFor(() =>
-    expect(displayed()).toMatchObject([{ title: '配电室', body, android: { channelId: 'urgent' } }]),
+    expect(displayed()).toMatchObject([
+      { title: '配电室', body, android: { channelId: 'urgent' } },
+    ]),
   );
   chunks.pop()({ done: true });
 
   const [[onEvent]] = notifee.onForegroundEvent.mock.calls;
-  const tap = (notification) => act(() => onEvent({ type: EventType.PRESS, detail: { notification } }));
+  const tap = (notification) =>
+    act(() => onEvent({ type: EventType.PRESS, detail: { notification } }));
   const [own] = displayed();
   await tap({ id: 'theirs', data: { ...own.data, userId: 'someone-else' } });
   expect(screen.queryByTestId('settings-screen')).toBeNull();
@@ -110,7 +123,8 @@ test('coming back to the app catches up, and another sign-in takes notifications
 
 test('Home offers to ask, and after a refusal warns and leads to the settings', async () => {
   const { DENIED, NOT_DETERMINED } = AuthorizationStatus;
-  const answer = (authorizationStatus) => notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+  const answer = (authorizationStatus) =>
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
   answer(Platform.OS === 'android' ? DENIED : NOT_DETERMINED);
   notifee.requestPermission.mockImplementation(async () => answer(DENIED));
   await launch(plant.worker, '/tasks');
