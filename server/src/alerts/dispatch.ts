@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { addressOf, type GatewayChannel, nextTry } from '@safety/domain/alerts/delivery';
+import { linkTo } from '@safety/domain/alerts/link';
 import { formatInZone, MINUTE, SECOND } from '@safety/domain/common/time';
 import { type Directory, presentMember } from '@safety/domain/organisations/directory';
 import { sql } from 'kysely';
@@ -30,7 +31,7 @@ function envelopeOf(alert: Alert, directory: Directory, address: string, base: s
     level: facts.level ?? '',
     number: facts.number ?? '',
     time: formatInZone(alert.createdAt, directory.organisation.timeZone),
-    link: base + alert.path,
+    link: base + linkTo(alert),
   };
   return { id: alert.id, address, event: alert.event, urgent: alert.urgent === 1, params };
 }

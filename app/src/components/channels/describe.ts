@@ -1,0 +1,16 @@
+import type { ChannelHealth } from '@safety/domain/alerts/channels-api';
+import { FAULT_NAMES } from '@safety/domain/alerts/delivery';
+import type { Language } from '@safety/domain/common/language';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+
+import { factLine } from '@/components/people/describe';
+
+export const CHANNEL_ICONS = { sms: MessageSquareText, wechat: MessageCircle };
+
+export function faultLine(
+  { kind, code }: NonNullable<ChannelHealth['fault']>,
+  language: Language,
+): string {
+  return factLine(FAULT_NAMES[kind][language], code);
+}

@@ -1,0 +1,67 @@
+import { wechatApi } from '@safety/domain/alerts/channels-api';
+import { SECOND } from '@safety/domain/common/time';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, LoadingState } from '@/components/common/states';
+import { Banner } from '@/components/ui/banner';
+import { QrCode } from '@/components/ui/qr-code';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { useApi, useApiMutation } from '@/hooks/use-api';
+import { serverNow } from '@/lib/clock';
+
+function Code({
+  url,
+  expiresAt,
+  onRenew,
+}: {
+  url: string;
+  expiresAt: string;
+  onRenew: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [expired, setExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setExpired(true), Date.parse(expiresAt) - serverNow());
+    return () => clearTimeout(timer);
+  }, [expiresAt]);
+
+  return expired ? (
+    <Banner
+      tone="warning"
+      message={t('channels:wechat.expired')}
+      action={{ label: t('channels:wechat.renew'), onPress: onRenew }}
+    />
+  ) : (
+    <>
+      <QrCode value={url} label={t('channels:wechat.code')} size={220} />
+      <Text className="text-center">{t('channels:wechat.scan')}</Text>
+      <Text variant="secondary" className="text-center text-muted">
+        {t('channels:wechat.samePhone')}
+      </Text>
+    </>
+  );
+}
+
+/** Closes by itself once WeChat has reported the scan. */
+export function WechatSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, data: code, error } = useApiMutation(wechatApi.createCode);
+  const bound = useApi(wechatApi.binding, { refetchInterval: 2 * SECOND }).data?.bound;
+  useEffect(() => mutate({}), [mutate]);
+  useEffect(() => {
+    if (!bound) return;
+    toast.success(t('channels:wechat.linked'));
+    onClose();
+  }, [bound, onClose, t]);
+
+  const renew = (): void => mutate({});
+  const waiting = error ? <ErrorState error={error} onRetry={renew} /> : <LoadingState />;
+  return (
+    <Sheet open testID="wechat-sheet" title={t('channels:wechat.link')} onClose={onClose}>
+      {code ? <Code key={code.url} {...code} onRenew={renew} /> : waiting}
+    </Sheet>
+  );
+}

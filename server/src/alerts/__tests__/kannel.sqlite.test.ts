@@ -1,0 +1,32 @@
+import { expect, onTestFinished, test } from 'vitest';
+
+import { programOrSkip } from '../../../../testing/programs';
+import { createPlant } from '../../__tests__/support/plant';
+import { startServer } from '../../__tests__/support/server';
+import { startKannel } from './support/kannel';
+import { messageAbout } from './support/scene';
+
+test('a long Chinese SMS passes through Kannel whole, and its receipt marks it delivered', async (context) => {
+  const [bearerbox, smsbox, fakesmsc] = ['bearerbox', 'smsbox', 'fakesmsc'].map((name) =>
+    programOrSkip(name, context),
+  );
+  const kannel = await startKannel({ bearerbox, smsbox, fakesmsc });
+  onTestFinished(kannel.close);
+  const server = await startServer({ env: { ...kannel.env, SMS_SIGNATURE: '江畔化工' } });
+  onTestFinished(server.close);
+  const plant = await createPlant(server);
+
+  const title =
+    '二号车间东侧配电箱门损坏，带电部位裸露 & 100%无遮挡+积水，附近堆放易燃纸箱，夜班人员经常由此通行';
+  const hazard = await plant.hazard('reported', { title });
+
+  const patiently = { timeout: 20_000 };
+  await expect
+    .poll(async () => (await messageAbout(server, hazard)).state, patiently)
+    .toBe('delivered');
+  const link = `${server.url}/hazards/${hazard.id}?org=${plant.orgId.slice(0, 8)}`;
+  await expect
+    .poll(() => kannel.partsFor(plant.head.phone).join(''), patiently)
+    .toBe(`【江畔化工】[一般] ${hazard.number} Workshop\n新隐患：${title}\n${link}`);
+  expect(kannel.partsFor(plant.head.phone).length).toBeGreaterThan(2);
+}, 90_000);
