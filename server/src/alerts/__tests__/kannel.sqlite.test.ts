@@ -1,3 +1,4 @@
+import { accountApi } from '@safety/domain/accounts/api';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { programOrSkip } from '../../../../testing/programs';
@@ -15,6 +16,7 @@ test('a long Chinese SMS passes through Kannel whole, and its receipt marks it d
   const server = await startServer({ env: { ...kannel.env, SMS_SIGNATURE: '江畔化工' } });
   onTestFinished(server.close);
   const plant = await createPlant(server);
+  await plant.head.call(accountApi.setLanguage, { body: { language: 'zh' } });
 
   const title =
     '二号车间东侧配电箱门损坏，带电部位裸露 & 100%无遮挡+积水，附近堆放易燃纸箱，夜班人员经常由此通行';

@@ -1,3 +1,4 @@
+import { accountApi } from '@safety/domain/accounts/api';
 import { channelApi as api, smsReceiptApi } from '@safety/domain/alerts/channels-api';
 import { RETRY_SPAN } from '@safety/domain/alerts/delivery';
 import { auditApi } from '@safety/domain/audit/api';
@@ -17,6 +18,7 @@ beforeAll(async () => {
   sms = await startSmsReceiver();
   server = await startServer({ env: { ...sms.env, SMS_SIGNATURE: '【江畔】' } });
   plant = await createPlant(server);
+  await plant.head.call(accountApi.setLanguage, { body: { language: 'zh' } });
 });
 afterAll(() => server.close().then(sms.close));
 beforeEach(() => {
@@ -224,7 +226,7 @@ test('under a rate limit, a major hazard overtakes those that were waiting', asy
   sms.answer = () => ({});
   slow.clock.advance(MINUTE);
   await slow.sweep();
-  expect(sms.messages.map(({ params }) => params.level)).toEqual(['重大', '重大', '一般']);
+  expect(sms.messages.map(({ params }) => params.level)).toEqual(['Major', 'Major', 'General']);
 });
 
 test('with no gateway an alert is recorded only, and nothing claims to have sent it', async () => {

@@ -21,6 +21,7 @@ beforeAll(async () => {
   [wechat, sms] = await Promise.all([startOfficialAccount(), startSmsReceiver()]);
   server = await startServer({ env: { ...wechat.env, ...sms.env } });
   plant = await createPlant(server);
+  await plant.head.call(accountApi.setLanguage, { body: { language: 'zh' } });
   await bind(plant.head, 'openid-head');
 });
 afterAll(() => server.close().then(() => Promise.all([wechat.close(), sms.close()])));

@@ -61,7 +61,9 @@ max-messages = 10
     }, 20_000);
 
   async function close() {
-    await Promise.all(children.map((child) => child.kill('SIGKILL') && once(child, 'close')));
+    await Promise.all(
+      children.filter((child) => child.kill('SIGKILL')).map((child) => once(child, 'close')),
+    );
     await rm(folder, { recursive: true, force: true });
   }
 
