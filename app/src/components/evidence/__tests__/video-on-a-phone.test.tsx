@@ -42,6 +42,10 @@ jest.mock('expo-camera', () => {
   }
   return { Camera: { requestMicrophonePermissionsAsync: jest.fn() }, CameraView };
 });
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('../lazy-player', () => ({
   LazyPlayer: jest.requireActual('../video-player').VideoPlayer,
 }));
