@@ -1,7 +1,7 @@
 // Top row first. A folder may import only from the rows below its own.
 const SERVER_ROWS = [
   ['cli', 'app', 'demo', 'simulator'],
-  ['records', 'dashboard', 'handover', 'imports', 'backup'],
+  ['records', 'dashboard', 'handover', 'imports', 'backup', 'monitoring'],
   ['inspections', 'devices', 'grid'],
   ['hazards'],
   ['alerts', 'exams'],

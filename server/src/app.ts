@@ -1,11 +1,3 @@
-import { emergencyFeature } from './organisations/emergency';
-import { operatorFeature } from './organisations/operator';
-import { importsFeature } from './imports/feature';
-import { handoverFeature } from './handover/feature';
-import { dashboardFeature } from './dashboard/feature';
-import { gridFeature } from './grid/feature';
-import { examsFeature } from './exams/feature';
-import { paperFeature } from './records/paper/feature';
 import type { AddressInfo } from 'node:net';
 
 import type { Endpoint } from '@safety/domain/common/endpoint';
@@ -14,17 +6,25 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
+import { dashboardFeature } from './dashboard/feature';
 import { devicesFeature } from './devices/feature';
 import { liveViewFeature } from './devices/video/feature';
 import { evidenceFeature } from './evidence/feature';
+import { examsFeature } from './exams/feature';
+import { gridFeature } from './grid/feature';
+import { handoverFeature } from './handover/feature';
 import { escalationFeature } from './hazards/escalation';
 import { hazardsFeature } from './hazards/feature';
+import { importsFeature } from './imports/feature';
 import { inspectionsFeature } from './inspections/feature';
+import { monitoringFeature } from './monitoring/feature';
 import { chainFeature } from './organisations/chain';
 import { type Services, withDirectories } from './organisations/directories';
+import { emergencyFeature } from './organisations/emergency';
 import { organisationsFeature } from './organisations/feature';
 import { needsSetup, setupToken } from './organisations/founding';
 import { createGate } from './organisations/gate';
+import { operatorFeature } from './organisations/operator';
 import type { Feature } from './platform/feature';
 import { mountRoutes } from './platform/http/mount';
 import { createHttpServer } from './platform/http/server';
@@ -34,6 +34,7 @@ import { employ, type Workforce } from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
+import { paperFeature } from './records/paper/feature';
 
 const FEATURES: ((services: Services) => Feature)[] = [
   accountsFeature,
@@ -56,6 +57,7 @@ const FEATURES: ((services: Services) => Feature)[] = [
   operatorFeature,
   emergencyFeature,
   recordsFeature,
+  monitoringFeature,
 ];
 
 export interface ServerOptions extends PlatformOptions {

@@ -1,24 +1,13 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { type AccessCase, STRANGERS } from './support/access';
-import { addPerson, createOrganisation, createPlant } from './support/plant';
+import { STRANGERS } from './support/access';
+import { attempt, cases, createCast, eventsByPeople, guarded, nameOf } from './support/every-route';
 import { startServer } from './support/server';
-
-const cases: AccessCase[] = Object.values(
-  import.meta.glob('../**/__tests__/*access-cases.ts', { eager: true, import: 'cases' }),
-).flat();
-const nameOf = ({ method, path }) => `${method} ${path}`;
 
 let server, plant, people;
 beforeAll(async () => {
   server = await startServer();
-  const operator = await createOrganisation(server, { name: 'Host' });
-  const outsider = await createOrganisation(server, { name: 'Rival' });
-  const district = await createOrganisation(server, { name: 'District', type: 'government' });
-  const gridOfficer = await addPerson(server, district, 'Gail Grid', ['grid_officer', 'admin']);
-  plant = await createPlant(server);
-  people = { ...plant.people, operator, outsider, gridOfficer };
-  await plant.hazard('closed');
+  ({ plant, people } = await createCast(server));
 });
 afterAll(() => server.close());
 
@@ -33,30 +22,11 @@ test('every route is in the table, and is open only if the table says so', () =>
   expect(mounted).toHaveLength(server.endpoints.length);
 });
 
-const eventsByPeople = () =>
-  server.db
-    .selectFrom('auditEvents')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('orgId', '=', plant.orgId)
-    .where('actorId', 'is not', null)
-    .execute();
-
-async function attempt(client, endpoint, request, headers = {}) {
-  const response = await client.send(endpoint, { ...request, headers });
-  if (response.headers.get('content-type')?.includes('json')) {
-    return { status: response.status, text: await response.text() };
-  }
-  await response.body?.cancel();
-  return { status: response.status, text: '' };
-}
-
-const guarded = cases.filter((each) => 'allowed' in each);
-
 test.each(guarded.map((each) => [nameOf(each.endpoint), each]))('%s', async (_, each) => {
   const { endpoint, allowed, triedElsewhere } = each;
   const build = async (name) => each.request?.({ server, plant, people, actor: people[name] });
   const request = await build(allowed[0]);
-  const before = await eventsByPeople();
+  const before = await eventsByPeople(server, plant);
 
   expect((await attempt(server.anonymous, endpoint, request)).status).toBe(401);
   for (const name of Object.keys(people).filter((other) => !allowed.includes(other))) {
@@ -71,7 +41,7 @@ test.each(guarded.map((each) => [nameOf(each.endpoint), each]))('%s', async (_, 
       expect(atHome.text, name).not.toContain(id);
     }
   }
-  expect(await eventsByPeople()).toEqual(before);
+  expect(await eventsByPeople(server, plant)).toEqual(before);
 
   for (const name of triedElsewhere ? [] : allowed) {
     const { status, text } = await attempt(people[name], endpoint, await build(name));

@@ -7,7 +7,7 @@ import { createInstallation } from './support/server';
 
 test('org create and reset-password work while serve runs, which stops cleanly', async () => {
   const { env, destroy } = await createInstallation();
-  const serving = command(['serve'], { ...env, LOG_LEVEL: 'info' });
+  const serving = command(['serve'], { ...env, LOG_LEVEL: 'debug' });
   onTestFinished(() => serving.stop().then(destroy));
   const url = await serving.printed(/(http:\S+)\/setup\?token=/);
   const run = (line) => command(line.split(' '), env).finished;

@@ -31,6 +31,10 @@ export const coreSettings = z.object({
     .optional(),
   /** The addresses of reverse proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z.string().optional(),
+  /** For one account: high enough for a script, low enough to stop a runaway one. */
+  REQUESTS_A_MINUTE: z.coerce.number().int().positive().default(300_000),
+  /** For one address, behind which a whole shift may be signing in. */
+  SIGN_INS_A_MINUTE: z.coerce.number().int().positive().default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

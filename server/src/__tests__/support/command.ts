@@ -5,8 +5,9 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../../cli.ts', import.meta.url));
 
 /** Runs `workplace-safety` from source, in a process of its own. */
-export function command(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+export function command(args: string[], env: Record<string, string>, wrapper: string[] = []) {
+  const [program, ...rest] = [...wrapper, process.execPath, '--import', 'tsx', CLI, ...args];
+  const child = spawn(program, rest, {
     env: { PATH: process.env.PATH, ...env },
   });
   const output = { stdout: '', stderr: '' };
@@ -14,6 +15,7 @@ export function command(args: string[], env: Record<string, string>) {
   child.stderr.on('data', (text) => (output.stderr += text));
   const finished = once(child, 'close').then(([status]) => ({ status, ...output }));
   return {
+    pid: child.pid,
     finished,
     /** The first group of the pattern, once it has been printed. */
     async printed(pattern: RegExp) {

@@ -1,17 +1,20 @@
 import type { ErrorAnswer } from '@safety/domain/common/endpoint';
 import { languageOf } from '@safety/domain/common/language';
 import { changedMeanwhile, Refusal } from '@safety/domain/common/refusal';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { LostRace } from '../db/writes';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|57P0\d|08\d+|53300)$/;
+// node-postgres gives these no code.
+const CONNECTION_LOST =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof LostRace) return changedMeanwhile();
-  const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
+  const { statusCode = 500, code = '', message } = error as Partial<FastifyError>;
   if (statusCode === 413) {
     return new Refusal(413, 'too_large', { zh: '请求内容过大。', en: 'The request is too large.' });
   }
@@ -27,7 +30,7 @@ function refusalFor(error: unknown): Refusal {
       en: "The server's disk is full, so this was not saved. Tell the operator.",
     });
   }
-  if (DATABASE_AWAY.test(code)) {
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message ?? '')) {
     return new Refusal(503, 'database_unavailable', {
       zh: '数据库暂时不可用，请稍后再试。',
       en: 'The database is not available. Try again shortly.',

@@ -8,6 +8,7 @@ import { LostRace, mapDecision, type Write } from '../db/writes';
 import type { Platform } from '../services';
 import type { Gate } from './caller';
 import { repeatable } from './idempotency';
+import { requestLimiter } from './request-limits';
 import type { Call, DecidingCall, Route } from './routes';
 import { readUpload } from './upload';
 
@@ -25,6 +26,8 @@ export function mountRoutes(
   platform: Platform,
   gate: Gate,
 ): void {
+  const limit = requestLimiter(platform.settings);
+
   async function admit(
     endpoint: Endpoint,
     request: FastifyRequest,
@@ -80,6 +83,7 @@ export function mountRoutes(
       url: `/api${endpoint.path}`,
       async handler(request, reply) {
         const call = await admit(endpoint, request, reply);
+        limit(call);
         if (endpoint.creates) reply.code(201);
         return 'decide' in route ? decideAndCommit(route, call) : route.respond(call);
       },

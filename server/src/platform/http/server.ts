@@ -1,28 +1,14 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import { notFound } from '@safety/domain/common/refusal';
+import { MINUTE } from '@safety/domain/common/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import type { Platform } from '../services';
 import { sendError } from './errors';
+import { securityHeaders } from './security-headers';
 
 const MAX_JSON_BYTES = 1024 * 1024;
-
-const CONTENT_SECURITY_POLICY = {
-  defaultSrc: ["'self'"],
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  // React Native for Web writes its styles at run time.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'blob:', 'data:'],
-  mediaSrc: ["'self'", 'blob:'],
-  connectSrc: ["'self'", 'blob:', 'data:'],
-  workerSrc: ["'self'", 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'none'"],
-  frameAncestors: ["'none'"],
-};
 
 /** Lets a write that needs no body leave it out, whatever its content type says. */
 function acceptEmptyJson(http: FastifyInstance): void {
@@ -47,6 +33,8 @@ export async function createHttpServer(
     bodyLimit: MAX_JSON_BYTES,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: sendError,
+    // A connection that has sent and received nothing for this long is dead.
+    connectionTimeout: 2 * MINUTE,
   });
   acceptEmptyJson(http);
   // Left as text: a route that takes XML checks who sent it before parsing.
@@ -56,15 +44,13 @@ export async function createHttpServer(
     (_, text, done) => done(null, text),
   );
   await http.register(multipart);
-  await http.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-    strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:') ?? false,
-  });
   if (webDir) {
     await http.register(staticFiles, { root: webDir, preCompressed: true, cacheControl: false });
   }
 
+  const headers = securityHeaders(settings.PUBLIC_URL);
   http.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
     if (request.url.startsWith('/api/')) {
       reply.header('x-server-time', clock()).header('cache-control', 'no-store');
     } else {
@@ -81,7 +67,7 @@ export async function createHttpServer(
       status: statusCode,
       ms: Math.round(elapsedTime),
     };
-    log[statusCode >= 400 || method !== 'GET' ? 'info' : 'debug'](line, 'request');
+    log[statusCode >= 400 ? 'info' : 'debug'](line, 'request');
     done();
   });
 

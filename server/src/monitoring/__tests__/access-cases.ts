@@ -1,0 +1,1 @@
+export const cases = [{ endpoint: { method: 'GET', path: '/metrics' }, open: 'METRICS_TOKEN' }];
