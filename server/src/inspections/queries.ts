@@ -35,7 +35,9 @@ export function visibleTasks(db: Database, caller: Caller): TaskQuery {
   const scope = scopeOf(caller);
   if (scope === 'all') return tasks;
   const own = eb.or({ assigneeId: userId, completedById: userId });
-  return tasks.where(scope.length > 0 ? own.or('departmentId', 'in', scope) : own);
+  if (scope.length > 0) return tasks.where(own.or('departmentId', 'in', scope));
+  // As a subquery, so that finding a few rounds does not walk the whole organisation's by date.
+  return tasks.where('id', 'in', db.selectFrom('tasks').select('id').where(own));
 }
 
 /** True to the instant, whenever the sweep last ran. */
