@@ -153,8 +153,7 @@ test('a round is walked offline past midnight, and arrives though its template w
   await worker.getByTestId('point-0-hazard').click();
   await expect(worker.getByTestId('field-description')).toHaveValue(/Exits are clear/);
   await takePhotos(worker);
-  await worker.getByTestId('field-category').click();
-  await worker.getByRole('option').first().click();
+  await worker.getByTestId('quick-category-fire').click();
   await worker.getByTestId('field-title').fill('Pallets at the exit');
   await worker.getByTestId('form-submit').click();
   await expect(shown(worker, 'point-0')).toContainText('Pallets at the exit');

@@ -1,11 +1,10 @@
+import { accountApi } from '@safety/domain/accounts/api';
 import { templateApi } from '@safety/domain/inspections/api';
 import { labelLink } from '@safety/domain/inspections/labels';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 
-import { call } from '@/api/client';
 import { storage } from '@/lib/storage';
-import { beginSession } from '@/stores/session';
 
 import { launch, servePlant } from './support/phone';
 
@@ -21,6 +20,11 @@ jest.mock('expo-location', () => ({
 const plant = servePlant();
 
 test('a scanned round keeps its marks for its own person, and shows none that was not stored', async () => {
+  // Loaded only now, once the harness has put Axios's build for Node in place.
+  const { call } = require('@/api/client');
+  const { beginSession } = require('@/stores/session');
+  await beginSession(plant.worker.tokens);
+  const { id: assigneeId } = await call(accountApi.me);
   await beginSession(plant.officer.tokens);
   const [area] = (await call(organisationApi.structure)).areas;
   const template = await call(templateApi.create, {
@@ -30,7 +34,7 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
       areaId: area.id,
       checkPoints: ['Exits are clear', 'Extinguishers are charged'],
       recurrence: 'monthly',
-      assigneeId: plant.worker.id,
+      assigneeId,
     },
   });
 

@@ -9,3 +9,8 @@ export function checkPointsFrom(pasted: string): string[] {
     .map((line) => line.trim().replace(NUMBERING, '').replace(/\s+/g, ' '))
     .filter(Boolean);
 }
+
+/** The reverse. Numbers show where each point begins once long ones wrap. */
+export function checkPointsAsText(points: readonly string[]): string {
+  return points.map((point, index) => `${index + 1}. ${point}`).join('\n');
+}

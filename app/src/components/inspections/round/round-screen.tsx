@@ -2,9 +2,11 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { useApi } from '@/hooks/use-api';
+import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
 import { keeping } from '../keeping';
@@ -17,6 +19,7 @@ import { WalkingScreen } from './walking-screen';
 export function RoundScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(taskApi.get, { params: { id } });
+  useMarkOpened(id);
   const fetched = shownData(query);
   // The person's own rounds need no answer from the server, which may not even have issued them yet.
   const own = useRounds().rounds.find((task) => task.id === id);
@@ -49,6 +52,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
       ) : (
         <QueryView query={query}>{() => null}</QueryView>
       )}
+      {fetched ? <HistoryLink entityId={id} /> : null}
     </Screen>
   );
 }

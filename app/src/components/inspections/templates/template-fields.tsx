@@ -1,4 +1,4 @@
-import { checkPointsFrom } from '@safety/domain/inspections/check-points';
+import { checkPointsAsText, checkPointsFrom } from '@safety/domain/inspections/check-points';
 import { type Starter, STARTERS } from '@safety/domain/inspections/starters';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect } from 'react';
@@ -31,7 +31,7 @@ function ChecklistFields({ form }: TemplateFormProps): ReactNode {
   /** Adds to what has been typed, and replaces none of it. */
   function add({ title, checkPoints }: Starter): void {
     const all = new Set([...points, ...checkPoints.map((point) => point[language])]);
-    setValue('checkPoints', [...all].join('\n'), AS_TYPED);
+    setValue('checkPoints', checkPointsAsText([...all]), AS_TYPED);
     if (!getValues('title')) setValue('title', title[language], AS_TYPED);
   }
 

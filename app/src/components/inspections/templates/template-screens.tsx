@@ -1,4 +1,5 @@
 import { TEMPLATE_DEFAULTS, templateApi } from '@safety/domain/inspections/api';
+import { checkPointsAsText } from '@safety/domain/inspections/check-points';
 import { templateForm } from '@safety/domain/inspections/template-form';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
@@ -96,7 +97,7 @@ export function TemplateScreen({ id }: { id: string }): ReactNode {
       template && {
         ...template,
         area: template.areaId ? '' : template.area,
-        checkPoints: template.checkPoints.join('\n'),
+        checkPoints: checkPointsAsText(template.checkPoints),
       },
     [template],
   );
