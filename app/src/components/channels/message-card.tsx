@@ -24,7 +24,7 @@ const STATE_TONES: Record<AlertState, Tone> = {
   sent: 'info',
   delivered: 'success',
   failed: 'error',
-  recorded: 'neutral',
+  recorded: 'warning',
   withdrawn: 'neutral',
 };
 
