@@ -1,5 +1,5 @@
 import { channelApi, type OutgoingMessage } from '@safety/domain/alerts/channels-api';
-import { ALERT_STATE_NAMES, type AlertState, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,18 +15,8 @@ import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme/colors';
 
-import { faultLine } from './describe';
-
-const STATE_TONES: Record<AlertState, Tone> = {
-  queued: 'warning',
-  sent: 'info',
-  delivered: 'success',
-  failed: 'error',
-  recorded: 'warning',
-  withdrawn: 'neutral',
-};
+import { faultLine, STATE_TONES } from './describe';
 
 export function MessageCard({ message }: { message: OutgoingMessage }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +25,7 @@ export function MessageCard({ message }: { message: OutgoingMessage }): ReactNod
   const resend = useApiMutation(channelApi.resend);
   const { id, state, fault, retries, deliveredAt, resentAt } = message;
   const isRetrying = state === 'queued' && fault !== null;
+  const tone = isRetrying ? 'warning' : STATE_TONES[state];
   const time = (at: string): string => dateTime(at, 'MM-dd HH:mm:ss');
   const sendAgain = (): void =>
     resend.mutate(
@@ -46,10 +37,10 @@ export function MessageCard({ message }: { message: OutgoingMessage }): ReactNod
     );
 
   return (
-    <Card testID="outgoing-message" stripe={STATE_TONES[state]}>
+    <Card testID="outgoing-message" stripe={tone}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Badge
-          tone={STATE_TONES[state]}
+          tone={tone}
           label={
             isRetrying ? t('channels:retrying', { retries }) : ALERT_STATE_NAMES[state][language]
           }
