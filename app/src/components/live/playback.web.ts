@@ -12,7 +12,7 @@ export const playback: Playback = {
     let hls: Hls | undefined;
     let stopped = false;
     // Not player.play(), which leaves a rejected promise behind when the stream fails or is left.
-    video.autoplay = true;
+    const play = (): void => void video.play().catch(() => undefined);
 
     async function attachHlsJs(): Promise<void> {
       const { default: Engine } = await import('hls.js');
@@ -21,9 +21,12 @@ export const playback: Playback = {
       hls.on(Engine.Events.ERROR, (_, { fatal }) => (fatal ? onError() : undefined));
       hls.loadSource(uri);
       hls.attachMedia(video);
+      play();
     }
-    if (!playsHls) attachHlsJs().catch(onError);
-    else if (!video.src) video.src = uri;
+    if (playsHls) {
+      video.src ||= uri;
+      play();
+    } else attachHlsJs().catch(onError);
 
     return () => {
       stopped = true;
