@@ -1,3 +1,4 @@
+import * as exportJobs from './migrations/075-exports';
 import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';

@@ -1,0 +1,3 @@
+import type { Schema } from '../schema-builder';
+
+export async function up(_db: Schema): Promise<void> {}
