@@ -1,3 +1,6 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Cctv from 'lucide-react-native/icons/cctv';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -13,7 +16,7 @@ import Network from 'lucide-react-native/icons/network';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 
-export const ADMIN_GROUPS = ['structure', 'alerting', 'organisation'] as const;
+export const ADMIN_GROUPS = ['structure', 'alerting', 'training', 'organisation'] as const;
 
 interface AdminSection {
   group: (typeof ADMIN_GROUPS)[number];
@@ -30,6 +33,7 @@ function inUse(things: readonly { archived: boolean }[]): number {
 
 export const ADMIN_SECTIONS: readonly AdminSection[] = [
   { group: 'structure', href: '/admin/people', title: 'admin:people.title', icon: Users },
+  { group: 'structure', href: '/import/staff', title: 'admin:links.staffImport', icon: FileUp },
   {
     group: 'structure',
     href: '/admin/departments',
@@ -60,6 +64,8 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     icon: MessageSquare,
   },
   { group: 'alerting', href: '/devices', title: 'admin:links.devices', icon: Cctv },
+  { group: 'training', href: '/questions', title: 'admin:links.questions', icon: BookOpen },
+  { group: 'training', href: '/exam-setup', title: 'admin:links.exams', icon: GraduationCap },
   {
     group: 'organisation',
     href: '/admin/categories',

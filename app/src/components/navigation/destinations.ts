@@ -1,3 +1,9 @@
+import Table from 'lucide-react-native/icons/table';
+import Siren from 'lucide-react-native/icons/siren';
+import MapIcon from 'lucide-react-native/icons/map';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useWaitingExams } from '@/components/exams/use-waiting-exams';
 import Cctv from 'lucide-react-native/icons/cctv';
 import { useWaitingAlarms } from '@/components/devices/use-waiting-alarms';
 import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
@@ -23,6 +29,8 @@ export interface Destination {
   verb: Verb;
   /** A `tab` has its route in `(tabs)`. The `action` is the round button in the middle of the bar. */
   place: 'tab' | 'action' | 'drawer';
+  /** Whoever holds this verb has another tab in its place, and finds this one in the drawer. */
+  yieldsTo?: Verb;
   /** How many things there are waiting on this person. */
   useWaiting?: () => number | undefined;
 }
@@ -43,6 +51,15 @@ const DESTINATIONS: readonly Destination[] = [
     useWaiting: () => useApi(hazardApi.counts).data?.waiting,
   },
   { name: 'report', icon: Plus, verb: 'hazard.report', place: 'action' },
+  { name: 'exams', icon: GraduationCap, verb: 'member', place: 'tab', useWaiting: useWaitingExams },
+  {
+    name: 'dashboard',
+    icon: ChartColumn,
+    verb: 'records.read',
+    place: 'tab',
+    yieldsTo: 'grid.use',
+  },
+  { name: 'grid', icon: MapIcon, verb: 'grid.use', place: 'tab' },
   {
     name: 'devices',
     icon: Cctv,
@@ -51,13 +68,17 @@ const DESTINATIONS: readonly Destination[] = [
     useWaiting: useWaitingAlarms,
   },
   { name: 'audit', icon: ScrollText, verb: 'records.read', place: 'drawer' },
+  { name: 'ledger', icon: Table, verb: 'records.read', place: 'drawer' },
+  { name: 'emergency', icon: Siren, verb: 'member', place: 'drawer' },
   { name: 'admin', icon: Building, verb: 'organisation.manage', place: 'drawer' },
   { name: 'settings', icon: Settings, verb: 'member', place: 'drawer' },
 ];
 
 export function useDestinations(place: Destination['place']): Destination[] {
   const { verbs } = useMembership();
-  return DESTINATIONS.filter((row) => row.place === place && verbs.includes(row.verb));
+  const placeOf = (row: Destination): Destination['place'] =>
+    row.yieldsTo && verbs.includes(row.yieldsTo) ? 'drawer' : row.place;
+  return DESTINATIONS.filter((row) => placeOf(row) === place && verbs.includes(row.verb));
 }
 
 /** The destination that a path or a route's name lies within. */

@@ -30,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '050-alerts': alerts,
   '060-hazards': hazards,
   '070-inspections': inspections,
+  '075-exports': exportJobs,
   '080-devices': devices,
   '085-live-view': liveView,
   '090-exams': exams,

@@ -1,3 +1,4 @@
+import { SetupSteps } from '@/components/admin/setup-steps';
 import { ChannelWarning } from '@/components/channels/channel-warning';
 import { OutboxBanner } from '@/components/outbox/outbox-banner';
 import { NotificationsWarning } from '@/components/inbox/notifications-warning';
@@ -16,6 +17,7 @@ const BANNERS = (
   <>
     <OutboxBanner />
     <NotificationsWarning />
+    <SetupSteps />
     <ChannelWarning />
   </>
 );

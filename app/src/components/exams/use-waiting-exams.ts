@@ -1,0 +1,3 @@
+export function useWaitingExams(): number | undefined {
+  return undefined;
+}
