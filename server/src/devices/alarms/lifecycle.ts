@@ -79,7 +79,11 @@ export function announce(
   };
   const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);
   return [
-    alarmEvent(author, alarm, action, { ...facts, alarmTold }),
+    alarmEvent(author, alarm, action, {
+      ...facts,
+      alarmTold,
+      escalationLevel: upTheChain && alarm.escalationLevel,
+    }),
     ...queueAlerts(directory, occurrence, now),
   ];
 }

@@ -47,15 +47,13 @@ function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): 
   if (!next || next.at > now) return [];
   const firstStep = escalationLevel === 0 ? ladder[0].userIds : [];
   const parties = { chain: [...firstStep, ...next.rung.userIds] };
+  const set = { escalationLevel: next.level, escalatedAt: now };
+  const [action, event] = next.isReminder
+    ? (['remind', 'reminder'] as const)
+    : (['escalate', 'escalated'] as const);
   return [
-    update(
-      'alarms',
-      { id, escalatedAt, waiting: 1, clearedAt: null },
-      { escalationLevel: next.level, escalatedAt: now },
-    ),
-    ...(next.isReminder
-      ? announce(directory, alarm, 'remind', now, { event: 'reminder', parties })
-      : announce(directory, alarm, 'escalate', now, { event: 'escalated', parties })),
+    update('alarms', { id, escalatedAt, waiting: 1, clearedAt: null }, set),
+    ...announce(directory, { ...alarm, ...set }, action, now, { event, parties }),
   ];
 }
 

@@ -20,8 +20,6 @@ import { SEVERITY_LOOKS } from '../looks';
 
 interface AlarmCardProps {
   alarm: Alarm;
-  /** Never filled with its colour, as in a history. */
-  quiet?: boolean;
   /** False leaves out the device and area, where the screen already names them. */
   placed?: boolean;
   /** False where the card heads its own screen. */
@@ -49,18 +47,13 @@ function AlarmBadges({ alarm }: { alarm: Alarm }): ReactNode {
 }
 
 /** Filled with its severity's colour while it sounds, like an open hazard. */
-export function AlarmCard({
-  alarm,
-  quiet,
-  placed = true,
-  opens = true,
-}: AlarmCardProps): ReactNode {
+export function AlarmCard({ alarm, placed = true, opens = true }: AlarmCardProps): ReactNode {
   const language = useLanguage();
   const { ago } = useFormat();
   const look = SEVERITY_LOOKS[alarm.severity];
-  const loud = !quiet && !alarm.clearedAt;
+  const loud = !alarm.clearedAt;
   const ink = loud ? look.text : null;
-  const stripe = alarm.clearedAt && !alarm.waiting ? 'neutral-solid' : look.colour;
+  const stripe = alarm.waiting ? look.colour : 'neutral-solid';
   return (
     <Card
       testID="alarm-card"

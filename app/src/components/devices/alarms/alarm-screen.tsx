@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useApi } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
+import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { useCan } from '@/hooks/use-membership';
 import { useLanguage } from '@/lib/i18n';
 
@@ -79,6 +80,7 @@ export function AlarmScreen({ id }: { id: string }): ReactNode {
   const query = useApi(alarmApi.get, { params: { id }, ...usePolling(5) });
   const [acknowledging, setAcknowledging] = useState(false);
   const alarm = shownData(query);
+  useMarkOpened(alarm?.id);
   const canReport = useCan('hazard.report') && alarm && !alarm.hazardId;
   const canAcknowledge = alarm && isUndecided(alarm);
   const footer =

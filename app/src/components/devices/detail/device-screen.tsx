@@ -1,8 +1,6 @@
-import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { KIND_NAMES } from '@safety/domain/devices/model';
 import type { Device } from '@safety/domain/devices/views';
-import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -13,10 +11,8 @@ import { Screen } from '@/components/common/screen';
 import { LiveView } from '@/components/live/live-view';
 import { useOfflineText } from '@/components/live/use-offline-text';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { LabelledValue } from '@/components/ui/labelled-value';
-import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
@@ -26,10 +22,9 @@ import { Columns } from '../columns';
 import { DeviceStatus } from '../device-status';
 import { soundingAlarm } from '../looks';
 import { usePolling } from '../use-polling';
+import { AlarmHistory } from './alarm-history';
 import { DeviceActions } from './device-actions';
 import { ReadingsCard } from './readings-card';
-
-const RECENT_ALARMS = 4;
 
 /** Where there is a player, it says that the device is offline. */
 function Notices({ device }: { device: Device }): ReactNode {
@@ -80,42 +75,6 @@ function Facts({ device }: { device: Device }): ReactNode {
   );
 }
 
-function AlarmHistory({ deviceId }: { deviceId: string }): ReactNode {
-  const { t } = useTranslation();
-  const query = useApi(alarmApi.list, {
-    query: { deviceId, limit: RECENT_ALARMS },
-    ...usePolling(15),
-  });
-  return (
-    <>
-      <Text role="heading" variant="label" className="px-1 pt-1 text-muted">
-        {t('devices:alarms.history')}
-      </Text>
-      <QueryView query={query}>
-        {({ items, next }) => (
-          <>
-            {items.map((alarm) => (
-              <AlarmCard key={alarm.id} quiet placed={false} alarm={alarm} />
-            ))}
-            {items.length === 0 ? (
-              <Card>
-                <Text variant="secondary">{t('devices:alarms.noneOnDevice')}</Text>
-              </Card>
-            ) : null}
-            {next ? (
-              <Button
-                variant="ghost"
-                label={t('devices:alarms.seeAll')}
-                onPress={() => router.push(`/alarms?deviceId=${deviceId}`)}
-              />
-            ) : null}
-          </>
-        )}
-      </QueryView>
-    </>
-  );
-}
-
 function Cards({ device }: { device: Device }): ReactNode {
   const alarm = soundingAlarm(device);
   return (
@@ -132,7 +91,7 @@ function Cards({ device }: { device: Device }): ReactNode {
         <>
           <Facts device={device} />
           {device.retiredAt ? null : <DeviceActions device={device} />}
-          <AlarmHistory deviceId={device.id} />
+          <AlarmHistory device={device} />
         </>
       }
     />
