@@ -1,11 +1,11 @@
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
 import { fireEvent, screen } from '@testing-library/react-native';
-import axios from 'axios';
 
 import { launch, servePlant } from './support/phone';
 
 const plant = servePlant();
+const axios = jest.requireMock('axios');
 
 test('a device leads to its chart, and on to the alarm that is then acknowledged', async () => {
   const post = async ({ path }, token, body) =>
