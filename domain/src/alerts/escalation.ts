@@ -4,11 +4,11 @@ import { type Directory, holdersOf, presentMember } from '../organisations/direc
 export const DEFAULT_AFTER_HOURS = 4;
 
 /** One step of the chain as it stands now. */
-export interface Rung {
+interface Rung {
   userIds: string[];
   afterHours: number;
 }
-export type Ladder = readonly [Rung, ...Rung[]];
+type Ladder = readonly [Rung, ...Rung[]];
 
 /** The admins stand in for a missing chain, and for a step whose person has left. */
 export function rungsOf(directory: Directory, now: number): Ladder {
@@ -21,7 +21,7 @@ export function rungsOf(directory: Directory, now: number): Ladder {
 }
 
 /** How far something has climbed, and why it may climb further. */
-export interface Neglect {
+interface Neglect {
   level: number;
   /** When the chain was last told. */
   escalatedAt: number | null;

@@ -1,3 +1,4 @@
+import type { Notice } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 import type { EventSourceMessage } from 'eventsource-parser';
 
@@ -34,25 +35,30 @@ export function startLiveUpdates(): () => void {
     if (orgId === useSession.getState().orgId) refresher.request();
   }
 
+  function announce(orgId: string | null): void {
+    if (!orgId) return;
+    changed(orgId);
+    turn.passOn(orgId);
+  }
+
   function onEvent({ event, data }: EventSourceMessage): void {
-    if (event === 'notices') {
-      present(JSON.parse(data)).catch(() => log.warn('An alert could not be marked delivered'));
-    } else if (event === 'changed') {
-      changed(data);
-      turn.passOn(data);
-    }
+    if (event === 'changed') announce(data);
+    if (event !== 'notices') return;
+    const notices: Notice[] = JSON.parse(data);
+    present(notices).catch(() => log.warn('An alert could not be marked delivered'));
   }
 
   async function hold(until: AbortSignal): Promise<void> {
     let wait = FIRST_PAUSE;
-    for (let again = false; !until.aborted; again = true) {
+    while (!until.aborted) {
       const began = Date.now();
       try {
         const quiet = justOpened;
         justOpened = false;
         // This also renews the token, and brings alerts through a proxy that passes no stream.
         await catchUp({ quiet, signal: until });
-        if (again && !until.aborted) refresher.request();
+        // Whatever changed while no stream was held went unheard.
+        if (!quiet && !until.aborted) announce(useSession.getState().orgId);
         await readStream(until, onEvent);
       } catch {
         // Being offline is ordinary, and the screens say so themselves.
