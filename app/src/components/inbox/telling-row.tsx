@@ -1,26 +1,17 @@
 import type { Telling } from '@safety/domain/alerts/inbox-api';
-import { ALERT_STATE_NAMES, type AlertState, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { STATE_TONES } from '@/components/channels/describe';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme/colors';
-
-const STATE_TONES: Record<AlertState, Tone> = {
-  queued: 'neutral',
-  sent: 'info',
-  delivered: 'success',
-  failed: 'error',
-  recorded: 'warning',
-  withdrawn: 'neutral',
-};
 
 /** One person: whether they opened it, and what became of each channel. */
 export function TellingRow({ telling }: { telling: Telling }): ReactNode {

@@ -1,4 +1,3 @@
-import type { Notice } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 import type { EventSourceMessage } from 'eventsource-parser';
 
@@ -44,8 +43,7 @@ export function startLiveUpdates(): () => void {
   function onEvent({ event, data }: EventSourceMessage): void {
     if (event === 'changed') announce(data);
     if (event !== 'notices') return;
-    const notices: Notice[] = JSON.parse(data);
-    present(notices).catch(() => log.warn('An alert could not be marked delivered'));
+    present(JSON.parse(data)).catch(() => log.warn('An alert could not be marked delivered'));
   }
 
   async function hold(until: AbortSignal): Promise<void> {
@@ -57,9 +55,8 @@ export function startLiveUpdates(): () => void {
         justOpened = false;
         // This also renews the token, and brings alerts through a proxy that passes no stream.
         await catchUp({ quiet, signal: until });
-        // Whatever changed while no stream was held went unheard.
-        if (!quiet && !until.aborted) announce(useSession.getState().orgId);
-        await readStream(until, onEvent);
+        // Whatever changed before the stream opened went unheard.
+        await readStream(until, () => announce(useSession.getState().orgId), onEvent);
       } catch {
         // Being offline is ordinary, and the screens say so themselves.
       }

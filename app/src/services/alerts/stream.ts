@@ -10,6 +10,7 @@ const SILENCE_LIMIT = 2.5 * HEARTBEAT;
 /** Reads the server's events until it hangs up, falls silent or the signal says stop. */
 export async function readStream(
   until: AbortSignal,
+  onOpen: () => void,
   onEvent: (event: EventSourceMessage) => void,
 ): Promise<void> {
   const { server, signInId } = useSession.getState();
@@ -25,6 +26,7 @@ export async function readStream(
       signal: cutter.signal,
     });
     if (!response.ok || !response.body) return;
+    onOpen();
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent });
