@@ -75,7 +75,7 @@ function waitingOn(db: Database, caller: Caller): Condition {
   return eb.or([toRectify, scope === 'all' ? toManage : eb.and([inDepartments(scope), toManage])]);
 }
 
-function pastDeadline({ directory, now }: Caller): Condition {
+export function pastDeadline({ directory, now }: Caller): Condition {
   return eb('deadline', '<', dayOf(now, directory.organisation.timeZone));
 }
 

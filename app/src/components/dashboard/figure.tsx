@@ -1,0 +1,35 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+
+interface FigureProps {
+  label: string;
+  value: number;
+  /** Drawn in red unless it is zero. */
+  alarming?: boolean;
+  /** The list that it counts. */
+  href: Href | null;
+  testID: string;
+}
+
+export function Figure({ label, value, alarming, href, testID }: FigureProps): ReactNode {
+  const Frame = href ? Tappable : View;
+  return (
+    <Frame
+      testID={testID}
+      onPress={href ? () => router.push(href) : undefined}
+      className="min-h-16 flex-1 items-center justify-center rounded-lg bg-inset px-1 py-2"
+    >
+      <Text variant="title" className={cn(alarming && value > 0 ? 'text-error' : null)}>
+        {value}
+      </Text>
+      <Text variant="meta" className="text-center text-body">
+        {label}
+      </Text>
+    </Frame>
+  );
+}

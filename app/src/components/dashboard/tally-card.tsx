@@ -1,0 +1,138 @@
+import { formatYuan } from '@safety/domain/common/money';
+import type { DepartmentTally, Tally } from '@safety/domain/dashboard/api';
+import { completionPercent, type Period } from '@safety/domain/dashboard/figures';
+import { LEVEL_NAMES } from '@safety/domain/hazards/model';
+import type { Hazard } from '@safety/domain/hazards/views';
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { factLine } from '@/components/people/describe';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Row } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/lib/i18n';
+
+import { Figure } from './figure';
+
+const ROW = '-mx-4 border-t border-hairline';
+
+interface TallyCardProps {
+  title: string;
+  tally: Tally & Partial<DepartmentTally>;
+  period: Period;
+  /** What narrows a list to this card. Null when no list holds exactly what it counts. */
+  within: { departmentId?: string } | null;
+}
+
+function PressingHazard({ hazard }: { hazard: Hazard }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { id, number, title, level, assigneeName, deadline, costYuan, overdue } = hazard;
+  const due = t(overdue ? 'dashboard:wasDue' : 'dashboard:due', { deadline });
+  return (
+    <Row
+      className={ROW}
+      label={title}
+      detail={factLine(
+        number,
+        assigneeName ?? t('dashboard:unassigned'),
+        due,
+        formatYuan(costYuan),
+      )}
+      trailing={
+        level === 'major' ? <Badge solid tone="error" label={LEVEL_NAMES.major[language]} /> : null
+      }
+      onPress={() => router.push(`/hazards/${id}`)}
+    />
+  );
+}
+
+export function TallyCard({ title, tally, period, within }: TallyCardProps): ReactNode {
+  const { t } = useTranslation();
+  const percent = completionPercent(tally);
+  const tone = percent === null ? 'neutral' : tally.overdue > 0 ? 'warning' : 'success';
+  const completion = t('dashboard:completion', { share: percent === null ? '—' : `${percent}%` });
+  const list = (pathname: '/tasks/all' | '/hazards', params: object): Href | null =>
+    within && { pathname, params: { ...within, ...params } };
+  const opener = (href: Href | null): (() => void) | undefined =>
+    href ? () => router.push(href) : undefined;
+
+  return (
+    <Card
+      testID={`tally-${tally.id ?? 'all'}`}
+      title={title}
+      action={<Badge testID="completion" tone={tone} label={completion} />}
+      className="gap-3 pb-0"
+    >
+      {tally.headName ? (
+        <Text variant="meta" className="-mt-2">
+          {t('dashboard:head', { name: tally.headName })}
+        </Text>
+      ) : null}
+      <ProgressBar value={(percent ?? 0) / 100} tone={tone} label={completion} />
+      <View className="flex-row gap-2">
+        {(['done', 'pending', 'overdue'] as const).map((state) => (
+          <Figure
+            key={state}
+            testID={`rounds-${state}`}
+            label={t(`dashboard:${state}`)}
+            value={tally[state]}
+            alarming={state === 'overdue'}
+            href={list('/tasks/all', { ...period, state })}
+          />
+        ))}
+      </View>
+      <View className="flex-row gap-2">
+        <Figure
+          testID="hazards-open"
+          label={t('dashboard:open')}
+          value={tally.open}
+          href={list('/hazards', { state: 'open' })}
+        />
+        <Figure
+          testID="hazards-major"
+          label={t('dashboard:openMajor')}
+          value={tally.openMajor}
+          alarming
+          href={list('/hazards', { state: 'open', level: 'major' })}
+        />
+        <Figure
+          testID="hazards-overdue"
+          label={t('dashboard:openOverdue')}
+          value={tally.openOverdue}
+          alarming
+          href={list('/hazards', { overdue: 'true' })}
+        />
+      </View>
+      <View>
+        {tally.overdueBy?.map(({ assigneeId, name, count }) => (
+          <Row
+            key={assigneeId}
+            testID="overdue-by"
+            className={ROW}
+            label={name}
+            trailing={
+              <Badge tone="error" label={t('dashboard:roundsOverdue', { rounds: count })} />
+            }
+            onPress={opener(list('/tasks/all', { ...period, state: 'overdue', assigneeId }))}
+          />
+        ))}
+        {tally.pressing?.map((hazard) => (
+          <PressingHazard key={hazard.id} hazard={hazard} />
+        ))}
+        <Row
+          testID="cost"
+          className={ROW}
+          label={t('dashboard:cost')}
+          detail={t('dashboard:reported', { hazards: tally.reported })}
+          value={formatYuan(tally.costYuan)}
+          onPress={opener(list('/hazards', period))}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { DAY, HOUR } from '@safety/domain/common/time';
+
+import { createTemplate, roundsOf, walk } from '../server/src/inspections/__tests__/support';
+import { switchLanguage } from './support/app-storage';
+import { expect, test } from './support/fixtures';
+import { showScreen } from './support/screens';
+
+test('check 9: three rounds done and one overdue show 75% and who is responsible', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const template = await createTemplate(plant);
+  for (let day = 0; day < 3; day++) {
+    await walk(plant.worker, (await roundsOf(plant, template)).at(-1), server.clock.now());
+    server.clock.advance(DAY);
+    await server.sweep();
+  }
+  server.clock.advance(11 * HOUR);
+  await server.sweep();
+  await plant.hazard('awaiting_acceptance', { level: 'major' });
+
+  const page = await open(plant.leader, '/dashboard');
+  const workshop = page.getByTestId(`tally-${plant.workshop.id}`);
+  await expect(workshop.getByTestId('completion')).toHaveText('Rounds 75%');
+  await expect(workshop.getByTestId('rounds-done')).toContainText('3');
+  await expect(workshop.getByTestId('overdue-by')).toHaveText('Wen Worker1 overdue');
+  await expect(workshop).toContainText(
+    /Blocked fire exit.*Ray Rectifier · Due 2027-03-16 · ¥120.50/,
+  );
+  await expect(
+    page.getByTestId(`tally-${plant.warehouse.id}`).getByTestId('completion'),
+  ).toHaveText('Rounds —');
+  await showScreen(page, 'dashboard');
+
+  await workshop.getByTestId('rounds-done').click();
+  await expect(page.getByText('Fire round').filter({ visible: true })).toHaveCount(3);
+  await page.goBack();
+  await workshop.getByTestId('hazards-major').click();
+  await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
+
+  await page.getByTestId('nav-dashboard').click();
+  await switchLanguage(page, 'zh');
+  await page.getByTestId('custom-range').click();
+  await page.getByTestId('period-to').fill('2027-03-11');
+  await expect(workshop.getByTestId('completion')).toHaveText('巡检完成率 100%');
+  await showScreen(page, 'dashboard-zh');
+});
