@@ -13,6 +13,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   task_template: { zh: '巡检模板', en: 'Inspection templates' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
   stand_in: { zh: '代班', en: 'Stand-ins' },
+  grid_cell: { zh: '网格', en: 'Grid cells' },
   department: { zh: '部门', en: 'Departments' },
   area: { zh: '区域', en: 'Areas' },
   job_type: { zh: '工种', en: 'Job types' },

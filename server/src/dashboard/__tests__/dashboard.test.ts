@@ -46,6 +46,7 @@ beforeAll(async () => {
     if (elsewhere) await plant.officer.call(hazardApi.report, { body: await body() });
     else await plant.hazard(state, { level });
   }
+  await createTemplate(plant, { recurrence: 'monthly' });
   rounds = (await plant.leader.call(taskApi.list, { query: { limit: 200 } })).items;
   hazards = (await plant.leader.call(hazardApi.list, { query: { limit: 200 } })).items;
 });
