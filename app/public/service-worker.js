@@ -1,5 +1,4 @@
 // Lets the web app start with no network. It never touches the API.
-/* global caches, self */
 // scripts/write-service-worker.js puts `self.RELEASE` above this line.
 const { id, files } = self.RELEASE;
 const PREFIX = 'release-';

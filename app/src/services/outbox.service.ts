@@ -53,6 +53,7 @@ export function enqueue<E extends Endpoint>({ method, path }: E, entry: Entry<E>
     throw new ApiError(0, 'not_stored', i18n.t('outbox:notStored'));
   }
   discardCaptures(earlier?.media.filter((old) => !media.some(({ id }) => id === old.id)) ?? []);
+  handedBack = undefined;
   host.keepStorage();
   void sendOutbox();
 }

@@ -33,6 +33,11 @@ function amend(shelf: Shelf, id: string, change: Partial<OutboxItem>): void {
   if (item) shelf.put({ ...item, ...change });
 }
 
+/** A request takes the name of whoever is signed in when it begins. */
+function ensureOwner({ signal }: Link): void {
+  if (signal.aborted) throw new Error('The owner of this Outbox has left');
+}
+
 async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unknown> {
   const keys = { ...item.keys };
   const total = item.media.reduce((sum, { bytes }) => sum + bytes, 0);
@@ -41,6 +46,7 @@ async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unk
     const advance = (part: number): void =>
       link.onProgress(item, (done + part * capture.bytes) / total);
     if (!keys[capture.id]) {
+      ensureOwner(link);
       advance(0);
       keys[capture.id] = await link.upload(capture, advance);
       // Kept before the request goes: only with the same keys is a repeat the same request.
@@ -48,6 +54,7 @@ async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unk
     }
     done += capture.bytes;
   }
+  ensureOwner(link);
   link.onProgress(item, 1);
   const media = item.media.length > 0 ? { media: item.media.map(({ id }) => keys[id]) } : null;
   return link.send(item, { ...item.payload.body, ...media });
