@@ -95,6 +95,15 @@ test('check 3, fault 6: started offline with a wrong clock, a report waits and t
     const days = (at) => Math.round((server.clock.now() - Date.parse(at)) / DAY);
     expect([Math.abs(days(takenAt)), days(deviceTime)]).toEqual([0, 1]);
   }
+
+  // The copy kept for starting offline does not hide a new release.
+  await page
+    .context()
+    .route('**/outbox', (route) =>
+      route.fulfill({ contentType: 'text/html', body: 'A new release' }),
+    );
+  await page.reload();
+  await expect(page.getByText('A new release')).toBeVisible();
 });
 
 test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost, in two tabs', async ({
@@ -110,11 +119,15 @@ test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost
     return route.continue();
   });
   await context.route('**/api/hazards', async (route) => {
-    if (link.answers) return route.continue();
+    if (link.answers || route.request().method() === 'GET') return route.continue();
     await route.fetch();
     return route.abort();
   });
-  await fillReport(page, 'Cracked beam', 9);
+  await fillReport(page, 'Cracked beam', 8);
+  // The camera closes by itself after the ninth.
+  await page.getByTestId('take-photo').click();
+  await page.getByTestId('camera-shutter').click();
+  await expect(page.getByTestId('photo-8')).toBeVisible();
   await submit(page);
   await expect(shown(page, 'outbox-item')).toContainText(/Files sent: 4 of 9.*cannot be reached/);
   const files = await filesOn(page);
@@ -151,8 +164,8 @@ test('fault 3: reports behind a slow and refused one arrive, and it is corrected
   // An area that this server does not have, as after a restore from an older backup.
   await page.route('**/api/hazards', (route) => {
     const body = route.request().postDataJSON();
-    const postData = body.title.startsWith('Bad') ? { ...body, areaId: 'gone' } : body;
-    return route.continue({ postData });
+    const postData = body?.title.startsWith('Bad') ? { ...body, areaId: 'gone' } : body;
+    return route.continue({ postData: postData ?? undefined });
   });
   await queueReport(page, 'Bad first');
   await queueReport(page, 'Second');

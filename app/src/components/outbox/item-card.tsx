@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useOnline } from '@/hooks/use-online';
 import { useProgress } from '@/hooks/use-queued';
 import { useLanguage } from '@/lib/i18n';
 import { arrivedBefore, heldBy, isRefused, isReport, type OutboxItem } from '@/lib/outbox/item';
@@ -68,8 +69,9 @@ export function ItemCard({ item, brief, onCorrect }: ItemCardProps): ReactNode {
   const format = useFormat();
   const progress = useProgress(item.id);
   const holder = useOutbox(({ items }) => heldBy(item, items));
+  const moving = useOnline() && progress !== null;
   const resting = holder?.failure?.refused ? 'held' : 'waiting';
-  const state = isRefused(item) ? 'refused' : progress === null ? resting : 'sending';
+  const state = isRefused(item) ? 'refused' : moving ? 'sending' : resting;
   const tone = STATE_TONES[state];
   const cover = item.media.find(({ kind }) => kind === 'photo');
   const total = item.media.length;

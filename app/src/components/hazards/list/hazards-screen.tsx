@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Screen } from '@/components/common/screen';
+import { SearchBar } from '@/components/common/search-bar';
 import type { EmptyStateProps } from '@/components/common/states';
 import { ItemCard } from '@/components/outbox/item-card';
-import { IconButton } from '@/components/ui/button';
-import { SearchField } from '@/components/ui/search-field';
 import { useHazardFilter } from '@/hooks/use-hazard-filter';
 import { useCan } from '@/hooks/use-membership';
 import { isReport } from '@/lib/outbox/item';
@@ -20,30 +17,6 @@ import { useOutbox } from '@/stores/outbox';
 import { FilterPills } from './filter-pills';
 import { FilterSheet } from './filter-sheet';
 import { HazardList } from './hazard-list';
-
-interface SearchProps {
-  q: string;
-  onSearch: (q: string) => void;
-}
-
-/** Starts afresh when the words change from outside, as by a link or "Show all". */
-function Search({ q, onSearch }: SearchProps): ReactNode {
-  const { t } = useTranslation();
-  const [field, setField] = useState({ q, typed: q, key: 0 });
-  if (q !== field.q) setField({ q, typed: q, key: field.key + (q === field.typed ? 0 : 1) });
-  return (
-    <SearchField
-      key={field.key}
-      className="flex-1"
-      defaultValue={q}
-      placeholder={t('hazards:list.search')}
-      onSearch={(typed) => {
-        setField((now) => ({ ...now, typed }));
-        onSearch(typed);
-      }}
-    />
-  );
-}
 
 export function HazardsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -73,17 +46,13 @@ export function HazardsScreen(): ReactNode {
 
   const toolbar = (
     <>
-      <View className="flex-row gap-2">
-        <Search q={filter.q ?? ''} onSearch={(q) => setFilter({ ...filter, q })} />
-        <IconButton
-          testID="open-filters"
-          icon={SlidersHorizontal}
-          size={20}
-          label={t('hazards:filter.title')}
-          className="h-auto min-h-12 rounded-lg border border-input bg-card"
-          onPress={() => setFiltering(true)}
-        />
-      </View>
+      <SearchBar
+        q={filter.q ?? ''}
+        placeholder={t('hazards:list.search')}
+        onSearch={(q) => setFilter({ ...filter, q })}
+        filtersLabel={t('hazards:filter.title')}
+        onOpenFilters={() => setFiltering(true)}
+      />
       <FilterPills filter={filter} onChange={setFilter} />
     </>
   );

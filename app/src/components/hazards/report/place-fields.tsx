@@ -14,6 +14,7 @@ import { useMembership } from '@/hooks/use-membership';
 import { type Places, useStructure } from '@/hooks/use-structure';
 import { firstPosition, formatPosition } from '@/lib/evidence/capture';
 
+import { OpenNearby } from './open-nearby';
 import { QuickChoices } from './quick-choices';
 import type { ReportForm } from './report-form';
 import { useLikelyAreas } from './use-likely-areas';
@@ -71,6 +72,7 @@ export function PlaceFields({ form, places }: PlaceFieldsProps): ReactNode {
           .map(({ id, name }) => ({ value: id, label: name }))}
         onChoose={chooseArea}
       />
+      {areaId && !places ? <OpenNearby key={areaId} areaId={areaId} /> : null}
       {areaId ? null : (
         <TextField
           control={control}

@@ -19,7 +19,6 @@ import { currentScope, currentShelf } from '@/stores/outbox';
 import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { SendingFooter } from '../sending-footer';
-import { OpenNearby } from './open-nearby';
 import { originOf, type ReportOrigin } from './origins';
 import { PlaceFields } from './place-fields';
 import { ProblemFields } from './problem-fields';
@@ -133,7 +132,6 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       </Card>
       <PlaceFields form={form} places={origin.places} />
       <ProblemFields form={form} places={origin.places} />
-      {origin.places ? null : <OpenNearby form={form} />}
     </Screen>
   );
 }
