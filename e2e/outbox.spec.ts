@@ -226,8 +226,8 @@ test('fault 4: offline work outlasts an expired sign-in, unseen by a colleague',
   const assigned = await plant.hazard('assigned');
   const page = await open(plant.rectifier, '/hazards');
   async function signIn({ phone, password }) {
-    await page.getByTestId('field-login').fill(phone);
-    await page.getByTestId('field-password').fill(password);
+    await page.getByLabel('Phone or e-mail').fill(phone);
+    await page.getByLabel('Password', { exact: true }).fill(password);
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
     await expect(page.getByTestId('nav-report')).toBeVisible();
   }
@@ -261,7 +261,7 @@ test('fault 4: offline work outlasts an expired sign-in, unseen by a colleague',
   await expect(page.getByText('Everything has been sent')).toBeVisible();
   await page.goto('/settings');
   await page.getByTestId('sign-out').click();
-  await expect(page.getByTestId('field-login')).toBeVisible();
+  await expect(page.getByLabel('Phone or e-mail')).toBeVisible();
   expect(writes).toEqual([]);
 
   await page.route('**/api/media', (route) => route.abort());

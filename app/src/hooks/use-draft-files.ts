@@ -2,12 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Capture } from '@/lib/evidence/capture';
 import { discardCaptures } from '@/services/capture.service';
-import { isQueuedFile } from '@/stores/outbox';
 
 /** Removes the files of a draft that is given up. Those that the Outbox holds stay. */
 export function useDraftFiles(inDraft: () => Capture[]): void {
-  const discard = useEffectEvent(() =>
-    discardCaptures(inDraft().filter(({ id }) => !isQueuedFile(id))),
-  );
+  const discard = useEffectEvent(() => discardCaptures(inDraft()));
   useEffect(() => () => discard(), []);
 }

@@ -11,3 +11,10 @@ export function readJson<T>(key: string): T | undefined {
 export function writeJson(key: string, value: unknown): void {
   storage.set(key, JSON.stringify(value));
 }
+
+/** Looks at the text, so it also finds an id in a value that this release cannot read. */
+export function isMentionedUnder(prefix: string, id: string): boolean {
+  return storage
+    .getAllKeys()
+    .some((key) => key.startsWith(prefix) && storage.getString(key)?.includes(id));
+}

@@ -17,6 +17,7 @@ import { pathOf, type Stroke } from '@/lib/evidence/signature';
 import { uprightCopy } from '@/lib/evidence/upright';
 import { newId, toHex } from '@/lib/ids';
 import { log } from '@/lib/logging';
+import { isQueuedFile } from '@/stores/outbox';
 
 /** Who is holding the camera. */
 export type Photographer = Omit<WatermarkFacts, 'takenAt' | 'position'>;
@@ -104,6 +105,7 @@ export async function captureSignature(strokes: Stroke[]): Promise<Capture> {
 export async function uploadCapture(
   capture: Capture,
   onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<string> {
   const file = await fileStore.open(capture);
   if (!file) throw captureLost();
@@ -114,12 +116,14 @@ export async function uploadCapture(
     deviceTime: toIso(capture.deviceTime),
     watermarkText: capture.watermarkText ?? undefined,
   };
-  return (await upload(evidenceApi.upload, { fields, file, onProgress })).key;
+  return (await upload(evidenceApi.upload, { fields, file, onProgress, signal })).key;
 }
 
 /** For files that the server has acknowledged, or that their author has thrown away. */
 export function discardCaptures(captures: readonly Capture[]): void {
   for (const capture of captures) {
+    // A form that corrects a refused item shares its files, and may yet be given up.
+    if (isQueuedFile(capture.id)) continue;
     fileStore.remove(capture).catch(() => log.warn('A capture could not be removed'));
   }
 }

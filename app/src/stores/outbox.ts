@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { OutboxItem } from '@/lib/outbox/item';
 import { OUTBOX_PREFIX, type Shelf, shelfOf } from '@/lib/outbox/shelf';
-import { storage } from '@/lib/storage';
+import { isMentionedUnder } from '@/lib/storage';
 
 import { selectScope, useSession } from './session';
 
@@ -32,9 +32,7 @@ export function currentShelf(): Shelf {
 
 /** Whether an item of anyone who uses this device holds the file. */
 export function isQueuedFile(captureId: string): boolean {
-  return storage
-    .getAllKeys()
-    .some((key) => key.startsWith(OUTBOX_PREFIX) && storage.getString(key)?.includes(captureId));
+  return isMentionedUnder(OUTBOX_PREFIX, captureId);
 }
 
 /** How many items the signed-in person has waiting, in all their organisations. */

@@ -107,7 +107,7 @@ export function ItemCard({ item, brief, onCorrect }: ItemCardProps): ReactNode {
       </View>
       {isReport(item) && !arrivedBefore(item) ? <NobodyAlerted item={item} /> : null}
       {brief ? null : <Trouble item={item} />}
-      {holder ? (
+      {holder && state === 'held' ? (
         <Text variant="secondary">{t('outbox:heldBy', { title: holder.title })}</Text>
       ) : null}
       {brief || !item.failure ? null : <ItemActions item={item} onCorrect={onCorrect} />}

@@ -12,6 +12,8 @@ export interface FileStore {
   /** Null when the file has gone, as when a browser's data was cleared. */
   open: (file: Stored) => Promise<LocalFile | null>;
   remove: (file: Stored) => Promise<void>;
+  /** Every kept file, described well enough for `remove`. */
+  list: () => Promise<Stored[]>;
   /** Frees a picture that the camera or the image manipulator made along the way. */
   removeScratch: (uri: string) => void;
   /** A file from the server, fetched only if no copy is at hand. The system may drop copies. */

@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore, LocalFile, Stored } from './file-store-type';
 
@@ -30,6 +30,13 @@ export const fileStore: FileStore = {
   write: async (file, bytes) => store(fileOf(file), bytes),
   open: async (file) => (fileOf(file).exists ? described(fileOf(file), file.type) : null),
   remove: async (file) => removeIfThere(fileOf(file)),
+  async list() {
+    const folder = new Directory(Paths.document, 'captures');
+    return (folder.exists ? folder.list() : []).map(({ name }) => ({
+      id: name.replace(/\.mp4$/, ''),
+      type: name.endsWith('.mp4') ? 'video/mp4' : '',
+    }));
+  },
   removeScratch: (uri) => removeIfThere(new File(uri)),
 
   async cached(name, fetchFile, isVideo = false) {

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { FileStore } from './file-store-type';
 import type { Bytes } from './painter-type';
@@ -15,6 +15,7 @@ export const fileStore: FileStore = {
   },
 
   remove: ({ id }) => del(id, captures),
+  list: async () => (await keys<string>(captures)).map((id) => ({ id, type: '' })),
   // The camera gives a data URL, which holds nothing once it is dropped.
   removeScratch: () => undefined,
 

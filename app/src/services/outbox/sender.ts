@@ -11,6 +11,7 @@ import { selectScope, useSession } from '@/stores/session';
 
 import { discardCaptures, uploadCapture } from '../capture.service';
 import { deliverAll } from './delivery';
+import { sweepStrayFiles } from './stray-files';
 
 const FIRST_PAUSE = 3 * SECOND;
 const LONGEST_PAUSE = MINUTE;
@@ -35,7 +36,7 @@ async function sendAsCurrentPerson(): Promise<void> {
   try {
     await deliverAll(currentShelf(), {
       signal,
-      upload: (capture, onProgress) => uploadCapture(capture, onProgress),
+      upload: (capture, onProgress) => uploadCapture(capture, onProgress, signal),
       send: ({ id, kind, payload: { method, path, params } }, body) =>
         callLoosely(
           { method, path, summary: kind, access: 'member' },
@@ -96,6 +97,7 @@ export function keepOutboxMoving(): () => void {
     }),
   ];
   resume(true);
+  sweepStrayFiles().catch(() => log.warn('Stray files could not be swept'));
   return () => {
     clearTimeout(timer);
     stops.forEach((stop) => stop());

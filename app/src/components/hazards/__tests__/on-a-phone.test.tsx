@@ -94,7 +94,13 @@ const client = new QueryClient({ defaultOptions: { queries: { staleTime: Infinit
 afterEach(() => client.clear());
 
 function show(Screen) {
-  const membership = { orgId: 'o', orgName: '华东化工', name: '张伟', timeZone: 'Asia/Shanghai' };
+  const membership = {
+    orgId: 'o',
+    orgName: '华东化工',
+    name: '张伟',
+    timeZone: 'Asia/Shanghai',
+    verbs: [],
+  };
   useSession.setState({ orgId: 'o', me: { id: 'u', memberships: [membership] } });
   const scope = selectScope(useSession.getState());
   client.setQueryData([scope, organisationApi.structure.path, {}], { areas: [] });

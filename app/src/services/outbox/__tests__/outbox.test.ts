@@ -12,6 +12,7 @@ import { countOwnItems, currentScope, reloadOutbox, useOutbox } from '@/stores/o
 import { keepOutboxMoving } from '../sender';
 import { become, entry, REPORT } from './entries';
 
+jest.mock('../stray-files', () => ({ sweepStrayFiles: async () => undefined }));
 jest.mock('@/api/client', () => ({ callLoosely: jest.fn(), identifyCallerWith: jest.fn() }));
 jest.mock('@/services/capture.service', () => ({
   uploadCapture: jest.fn(),
