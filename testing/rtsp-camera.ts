@@ -41,6 +41,7 @@ function configuration(rtspPort: number, hlsPort: number, hls: boolean): object 
     rtspAuthMethods: ['digest'],
     hls,
     hlsAddress: `127.0.0.1:${hlsPort}`,
+    hlsMuxerCloseAfter: '4s',
     rtmp: false,
     srt: false,
     webrtc: false,

@@ -36,7 +36,7 @@ export function FullScreen({ id }: { id: string }): ReactNode {
         <Stage device={device} />
         <View className="absolute bottom-2 right-2 max-w-[80%] flex-row items-center overflow-hidden rounded-full pl-4">
           <View className="absolute inset-0 bg-ink opacity-70" />
-          <Text variant="label" numberOfLines={1} className="shrink text-on-solid">
+          <Text variant="label" numberOfLines={1} className="mr-2 shrink text-on-solid">
             {device.name} · {device.area}
           </Text>
           <IconButton

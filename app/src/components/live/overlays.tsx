@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
 interface NoticeProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   title: string;
   message?: string;
   testID: string;
@@ -23,7 +23,7 @@ export function Notice({ icon, title, message, testID, children }: NoticeProps):
         contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}
       >
         <View className="max-w-md items-center gap-1.5 px-4 py-2">
-          {children ? null : <Icon as={icon} color="on-solid" size={28} />}
+          {icon ? <Icon as={icon} color="on-solid" size={28} /> : null}
           <Text variant="strong" className="text-center text-on-solid">
             {title}
           </Text>

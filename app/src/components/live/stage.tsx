@@ -49,7 +49,6 @@ function Stream({ device }: { device: Device }): ReactNode {
       return (
         <Notice
           testID="live-failed"
-          icon={VideoOff}
           title={t(isOffline(error) ? 'live:needsConnection' : 'live:failed')}
           message={error ? messageOf(error) : t('live:interrupted')}
         >

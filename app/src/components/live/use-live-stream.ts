@@ -6,6 +6,7 @@ import { call } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { useSession } from '@/stores/session';
 
+import { loadStreamView } from './load-stream-view';
 import type { StreamViewProps } from './stream-view';
 import type { Health } from './watchdog';
 
@@ -47,9 +48,9 @@ export function useLiveStream(id: string): StreamState & { retry: () => void } {
     }
 
     async function connect(): Promise<void> {
-      const [{ streamUrl }, { StreamView }] = await Promise.all([
+      const [{ streamUrl }, View] = await Promise.all([
         call(videoApi.watch, { params: { id }, body: {}, signal }),
-        import('./stream-view'),
+        loadStreamView(),
       ]);
       if (signal.aborted) return;
       // A renewal that fails is made up for by the next, or shows as a lost stream.
@@ -65,7 +66,7 @@ export function useLiveStream(id: string): StreamState & { retry: () => void } {
         failures = 0;
         setState({ video, health });
       }
-      const video = { View: StreamView, props: { uri: server + streamUrl, onHealth } };
+      const video = { View, props: { uri: server + streamUrl, onHealth } };
       setState((was) => ({ ...was, video }));
     }
 

@@ -88,7 +88,11 @@ test('a server without ffmpeg says so', async () => {
   const params = { id: owner.orgId };
   expect((await owner.call(videoApi.networks, { params })).networks).toContain('192.168.0.0/16');
   await allowLoopback(bare, owner);
-  await refused(owner.call(videoApi.test, { body: { cameraUrl: camera.url } }), 422, 'ffmpeg_missing');
+  await refused(
+    owner.call(videoApi.test, { body: { cameraUrl: camera.url } }),
+    422,
+    'ffmpeg_missing',
+  );
 });
 
 test('the command lists, grants and withdraws networks', async () => {

@@ -172,7 +172,8 @@ test('only the operator grants networks, and a withdrawn grant ends access', asy
   server.clock.advance(MINUTE);
   const rival = await createOrganisation(server, { name: 'Rival' });
   const params = { id: rival.orgId };
-  const grant = (networks) => plant.admin.call(videoApi.setNetworks, { params, body: { networks } });
+  const grant = (networks) =>
+    plant.admin.call(videoApi.setNetworks, { params, body: { networks } });
   const body = { name: 'Gate', area: 'Gate', cameraUrl: camera.url };
   await expect(rival.call(deviceApi.register, { body })).rejects.toMatchObject({
     code: 'camera_not_allowed',
