@@ -83,7 +83,7 @@ function Stream({ device }: { device: Device }): ReactNode {
           aria-label={t('live:videoOf', { name: device.name })}
           className="absolute inset-0"
         >
-          <video.View {...video.props} />
+          <video.View key={video.attempt} {...video.props} />
         </View>
       ) : null}
       {overlay()}

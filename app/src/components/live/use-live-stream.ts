@@ -14,7 +14,8 @@ const RENEW_EVERY_MS = LINK_LIFETIME / 5;
 const PAUSES_MS = [500, 2000, 3000, 5000];
 
 interface StreamState {
-  video?: { View: ComponentType<StreamViewProps>; props: StreamViewProps };
+  /** Each attempt gets a new player, even when its link is the same. */
+  video?: { attempt: number; View: ComponentType<StreamViewProps>; props: StreamViewProps };
   health: Health;
   /** Why there is no picture. It stays through automatic attempts, until video moves again. */
   failure?: { error?: unknown };
@@ -38,6 +39,7 @@ export function useLiveStream(id: string): StreamState & { retry: () => void } {
     let pause: ReturnType<typeof setTimeout> | undefined;
     let renewal: ReturnType<typeof setInterval> | undefined;
     let failures = 0;
+    let attempts = 0;
 
     function fail(error?: unknown): void {
       clearInterval(renewal);
@@ -66,7 +68,7 @@ export function useLiveStream(id: string): StreamState & { retry: () => void } {
         failures = 0;
         setState({ video, health });
       }
-      const video = { View, props: { uri: server + streamUrl, onHealth } };
+      const video = { attempt: attempts++, View, props: { uri: server + streamUrl, onHealth } };
       setState((was) => ({ ...was, video }));
     }
 
