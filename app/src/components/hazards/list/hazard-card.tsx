@@ -135,13 +135,13 @@ function EndedCard({ hazard, ...props }: CardProps): ReactNode {
 }
 
 /** Loud while the danger lasts, and quiet afterwards. */
-export function HazardCard({ hazard }: { hazard: Hazard }): ReactNode {
+export function HazardCard({ hazard, href }: { hazard: Hazard; href?: string }): ReactNode {
   const Face = isOpen(hazard.state) ? OpenCard : EndedCard;
   return (
     <Face
       hazard={hazard}
       testID={`hazard-${hazard.number}`}
-      onPress={() => router.push(`/hazards/${hazard.id}`)}
+      onPress={() => router.push(href ?? `/hazards/${hazard.id}`)}
     />
   );
 }
