@@ -1,0 +1,42 @@
+// What questions and exams share: both are listed newest first, edited by version, and archived.
+import { randomUUID } from 'node:crypto';
+
+import { changedMeanwhile } from '@safety/domain/common/refusal';
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import type { Author } from '../platform/http/caller';
+import type { Shelved } from './tables';
+
+export function newlyShelved({ orgId, now }: Author): Shelved {
+  return { id: randomUUID(), orgId, createdAt: now, archivedAt: null, version: 1 };
+}
+
+/** The cursor is the id of the last row of the page before. */
+export function onShelf(
+  table: 'questions' | 'exams',
+  orgId: string,
+  { archived, cursor }: { archived?: boolean; cursor?: string },
+): Expression<SqlBool> {
+  const last = sql`select "createdAt", id from ${sql.table(table)} where id = ${cursor}`;
+  return sql`"orgId" = ${orgId} and "archivedAt" is ${sql.raw(archived ? 'not null' : 'null')}
+    ${cursor ? sql`and ("createdAt", id) < (${last})` : sql``}`;
+}
+
+export interface Revision<Fields> {
+  fields?: Fields;
+  archived?: boolean;
+  version?: number;
+}
+
+export function revise(
+  was: Shelved,
+  { archived, version = was.version }: Revision<unknown>,
+  now: number,
+): Pick<Shelved, 'archivedAt' | 'version'> & { action: 'update' | 'archive' | 'restore' } {
+  if (version !== was.version) throw changedMeanwhile();
+  const next = { version: version + 1, archivedAt: was.archivedAt };
+  if (archived === undefined || archived === (was.archivedAt !== null)) {
+    return { ...next, action: 'update' };
+  }
+  return { ...next, archivedAt: archived ? now : null, action: archived ? 'archive' : 'restore' };
+}

@@ -1,0 +1,53 @@
+import type { Audience } from '@safety/domain/exams/matching';
+import type { QuestionType } from '@safety/domain/exams/question';
+
+export interface Shelved {
+  id: string;
+  orgId: string;
+  createdAt: number;
+  archivedAt: number | null;
+  version: number;
+}
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    questions: Shelved & {
+      type: QuestionType;
+      text: string;
+      options: string;
+      answer: string;
+      jobTypeIds: string;
+      searchText: string;
+      /** The hash of its `questionIdentity`, so that no paper asks one thing twice. */
+      fingerprint: string;
+    };
+    exams: Shelved & {
+      title: string;
+      mode: Audience['mode'];
+      targetIds: string;
+      count: number;
+      passMark: number;
+      minutes: number;
+    };
+    /** Holds its own copy of the exam's terms and of its questions, which later edits leave alone. */
+    examAttempts: {
+      id: string;
+      orgId: string;
+      examId: string;
+      userId: string;
+      /** 1 for a person's first attempt at the exam. */
+      number: number;
+      title: string;
+      passMark: number;
+      /** As the examinee sees them. The right answers are apart, in `key`. */
+      questions: string;
+      key: string;
+      answers: string;
+      score: number | null;
+      startedAt: number;
+      expiresAt: number;
+      submittedAt: number | null;
+      retakeAllowedAt: number | null;
+    };
+  }
+}
