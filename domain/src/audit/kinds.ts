@@ -13,6 +13,8 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   task_template: { zh: '巡检模板', en: 'Inspection templates' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
   stand_in: { zh: '代班', en: 'Stand-ins' },
+  exam: { zh: '考试', en: 'Exams' },
+  question: { zh: '试题', en: 'Questions' },
   grid_cell: { zh: '网格', en: 'Grid cells' },
   department: { zh: '部门', en: 'Departments' },
   area: { zh: '区域', en: 'Areas' },

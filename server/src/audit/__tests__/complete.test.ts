@@ -19,6 +19,8 @@ const EXEMPT = {
   'POST /channels/wechat/callback':
     'Bindings and receipts are audited; other events change nothing',
   'POST /devices/:id/watch': 'Watching changes no record.',
+  'POST /exam-attempts/:id/answers':
+    'The attempt keeps its answers, and its submission is the event',
   'POST /inbox/delivered': 'The alert itself keeps the time',
   'POST /inbox/opened': 'The alert itself keeps the time',
   'POST /inbox/read': 'The alert itself keeps the time',
