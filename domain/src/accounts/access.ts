@@ -31,6 +31,8 @@ const GRANTS = {
   'exam.manage': ['admin'],
   'device.manage': ['admin'],
   'grid.use': ['grid_officer'],
+  /** Draws cells and names their officers, in a government body. */
+  'grid.manage': ['grid_officer', 'admin'],
 } as const satisfies Record<string, readonly (Role | 'head')[]>;
 
 export type Verb = keyof typeof GRANTS;

@@ -11,7 +11,8 @@ import { rungsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
 
 /** People whom only the alert's subject can name. */
-type Party = 'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted';
+type Party =
+  'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted' | 'gridOfficers';
 type Audience = Party | 'head' | 'safetyOfficers' | 'firstStep';
 
 interface Routing {
@@ -60,6 +61,22 @@ const ROUTING = {
   hazard_dismissed: {
     headline: { zh: '已撤销', en: 'Dismissed' },
     tell: { reporter: PUSH, rectifier: PUSH },
+  },
+  grid_major_hazard: {
+    headline: { zh: '网格内新增重大隐患', en: 'New major hazard in your cell' },
+    tell: { gridOfficers: ALL },
+  },
+  grid_upgraded: {
+    headline: { zh: '已调整为重大隐患', en: 'Regraded to major' },
+    tell: { gridOfficers: ALL },
+  },
+  grid_downgraded: {
+    headline: { zh: '重大隐患已降级', en: 'Major hazard downgraded' },
+    tell: { gridOfficers: ALL },
+  },
+  grid_dismissed: {
+    headline: { zh: '重大隐患已撤销', en: 'Major hazard dismissed' },
+    tell: { gridOfficers: ALL },
   },
   escalated: { headline: { zh: '未处理，逐级上报', en: 'Escalated to you' }, tell: { chain: ALL } },
   reminder: { headline: { zh: '仍未处理', en: 'Still not handled' }, tell: { chain: ALL } },

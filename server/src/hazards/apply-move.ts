@@ -7,8 +7,10 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 
 import { withdrawReminders } from '../alerts/queue';
 import { auditEvent, changesBetween } from '../audit/events';
+import type { Services } from '../organisations/directories';
 import { type Outcome, update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
+import { gridAlerts } from './grid-notices';
 import { hazardAlerts, nextReview } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
 
@@ -80,4 +82,20 @@ export function applyMove(
     ],
     answer: hazardViewer(directory, now)(is),
   };
+}
+
+/** The move, with the alerts to grid officers if it makes or unmakes a major hazard. */
+export async function applyMoveAndTellGrid(
+  services: Services,
+  mover: Mover,
+  was: HazardRow,
+  move: HazardMove,
+  effect: Effect,
+): Promise<Outcome<Hazard>> {
+  const is = { ...was, ...effect.set };
+  const tellGrid = await gridAlerts(services, mover.directory, mover, { was, is });
+  return applyMove(mover, was, move, {
+    ...effect,
+    writes: [...(effect.writes ?? []), ...tellGrid(is)],
+  });
 }

@@ -14,29 +14,31 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
-import type { Platform } from '../platform/services';
-import { applyMove, checkTurn } from './apply-move';
+import { applyMoveAndTellGrid, checkTurn } from './apply-move';
 import { EFFECTS, type MoveInput } from './effects';
 import { countHazards, loadHazard, newestHazards } from './queries';
 import { reportHazard } from './report';
 import { factsOf, hazardDetail, hazardViewer } from './views';
 
 async function makeMove<M extends HazardMove>(
-  platform: Platform,
+  services: Services,
   caller: Caller,
   id: string,
   move: M,
   body: MoveInput<M>['body'] & { version?: number },
 ): Promise<Outcome<Hazard>> {
-  const hazard = await loadHazard(platform.db, caller, id);
+  const hazard = await loadHazard(services.db, caller, id);
   const objection = objectionTo(move, factsOf(hazard), caller);
   if (objection) throw objection;
   if (move === 'start' && hazard.state === 'rectifying') {
     return { writes: [], answer: hazardViewer(caller.directory, caller.now)(hazard) };
   }
   const state = checkTurn(hazard, move, body.version);
-  const effect = await EFFECTS[move]({ platform, caller, hazard, body });
-  return applyMove(caller, hazard, move, { ...effect, set: { ...effect.set, state } });
+  const effect = await EFFECTS[move]({ platform: services, caller, hazard, body });
+  return applyMoveAndTellGrid(services, caller, hazard, move, {
+    ...effect,
+    set: { ...effect.set, state },
+  });
 }
 
 export function hazardsFeature(services: Services): Feature {

@@ -12,9 +12,10 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 import { auditEvent } from '../audit/events';
 import { attachMedia } from '../evidence/attach';
 import { chosen } from '../organisations/choices';
+import type { Services } from '../organisations/directories';
 import { insert, type NumberedOutcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
-import type { Platform } from '../platform/services';
+import { gridAlerts } from './grid-notices';
 import { hazardAlerts, nextReview } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
 
@@ -49,7 +50,7 @@ function placeOf(
 
 /** A new hazard with its evidence, audit event and alerts, however it was found. */
 export async function reportHazard(
-  platform: Platform,
+  services: Services,
   caller: Caller,
   report: NewHazard,
   { source, sourceId, directory = caller.directory }: Origin,
@@ -62,13 +63,15 @@ export async function reportHazard(
     ? { orgId, userId, name, now, agencyName: caller.directory.organisation.name }
     : caller;
   const place = placeOf(directory, report, isVisitor ? null : caller.departmentId);
-  const media = await attachMedia(platform, caller, report.media, {
+  const media = await attachMedia(services, caller, report.media, {
     orgId,
     ownerId: id,
     attemptId: null,
     authorId: userId,
     receivedAt: now,
   });
+  const is = { level, state: 'reported' } as const;
+  const tellGrid = await gridAlerts(services, directory, caller, { was: null, is });
   const today = dayOf(now, timeZone);
   const year = Number(today.slice(0, 4));
   const deadline = defaultDeadline(level, today);
@@ -130,6 +133,7 @@ export async function reportHazard(
             detail: { ...facts, source, lat: row.lat, lng: row.lng, evidence: media.hashes },
           }),
           ...hazardAlerts(directory, author, row, event),
+          ...tellGrid(row),
         ],
         answer: hazardViewer(directory, now)(row),
       };

@@ -1,0 +1,63 @@
+import { found } from '@safety/domain/common/refusal';
+import { OPEN_STATES } from '@safety/domain/hazards/model';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { HazardRow } from '../hazards/views';
+import { enterprisesOf } from '../organisations/cells';
+import type { Database, Tables } from '../platform/db/tables';
+import type { Caller } from '../platform/http/caller';
+import { badCursor } from '../platform/http/paging';
+
+type HazardQuery = SelectQueryBuilder<Tables, 'hazards', HazardRow>;
+
+/** All that an officer sees of what enterprises found themselves. */
+export function watchedHazards(db: Database, officer: Caller): HazardQuery {
+  return db
+    .selectFrom('hazards')
+    .selectAll()
+    .where('orgId', 'in', enterprisesOf(db, officer).clearSelect().select('id'))
+    .where('state', 'in', OPEN_STATES)
+    .where('level', '=', 'major');
+}
+
+/** What they raised for the government that they are now acting in, at any level and state. */
+function raisedHazards(db: Database, { userId, orgId }: Caller): HazardQuery {
+  return db
+    .selectFrom('hazards')
+    .selectAll()
+    .where('reporterId', '=', userId)
+    .where('source', '=', 'grid')
+    .where('sourceId', 'in', db.selectFrom('gridCells').select('id').where('orgId', '=', orgId));
+}
+
+export async function loadGridHazard(
+  db: Database,
+  officer: Caller,
+  id: string,
+): Promise<HazardRow> {
+  return found(
+    (await watchedHazards(db, officer).where('id', '=', id).executeTakeFirst()) ??
+      (await raisedHazards(db, officer).where('id', '=', id).executeTakeFirst()),
+  );
+}
+
+export function raisedCursor({ createdAt, id }: HazardRow): string {
+  return `${createdAt}:${id}`;
+}
+
+export function newestRaised(
+  db: Database,
+  officer: Caller,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<HazardRow[]> {
+  const newest = raisedHazards(db, officer)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit);
+  if (!cursor) return newest.execute();
+  const [, at, id] = /^(\d{1,15}):(.+)$/.exec(cursor) ?? [];
+  if (!id) throw badCursor();
+  return newest
+    .where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(Number(at), id)))
+    .execute();
+}
