@@ -5,7 +5,7 @@ import { useLanguage } from '@/lib/i18n';
 import { useMembership } from './use-membership';
 
 interface Formats {
-  /** `2027-01-06 09:30`, or a date-fns pattern of your own. */
+  /** `2027-01-06 09:30`, or your own pattern of yyyy, MM, dd, HH, mm and ss. */
   dateTime: (at: Instant, pattern?: string) => string;
   ago: (at: Instant) => string;
 }

@@ -1,6 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -20,9 +17,38 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** Formats an instant, with a date-fns pattern, as a clock in that zone shows it. */
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * What the zone's clocks show, given as the instant at which UTC's show the same. Hermes, which
+ * runs the phone app, can tell that but not a zone's offset, which @date-fns/tz depends on.
+ */
+function clockReading(at: number, timeZone: string): number {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+  clocks.set(timeZone, clock);
+  const fields = clock.format(at).match(/\d+/g)?.map(Number) ?? [];
+  const [month = 1, date, year = 0, hours = 0, minutes, seconds] = fields;
+  // Some engines call the hour after midnight 24.
+  return Date.UTC(year, month - 1, date, hours % 24, minutes, seconds);
+}
+
+const TOKENS = ['yyyy', 'MM', 'dd', 'HH', 'mm', 'ss'];
+
+/** An instant as a clock in that zone shows it, in a pattern of yyyy, MM, dd, HH, mm and ss. */
 export function formatInZone(at: number, timeZone: string, pattern = 'yyyy-MM-dd HH:mm'): string {
-  return format(new TZDate(at, timeZone), pattern);
+  const fields = toIso(clockReading(at, timeZone)).split(/\D/);
+  return TOKENS.reduce((text, token, index) => text.replace(token, fields[index] ?? ''), pattern);
 }
 
 const MOST_REMEMBERED = 5000;
@@ -44,12 +70,17 @@ export function shiftDay(from: Day, days: number): Day {
   return toIso(Date.parse(from) + days * DAY).slice(0, 10);
 }
 
-/** The instant at which the zone's clocks show that day and `HH:mm`. */
+/**
+ * The instant at which the zone's clocks show that day and `HH:mm`. Of a time that they repeat it
+ * is the first, and one that they skip moves on with them.
+ */
 export function instantOn(on: Day, timeZone: string, time = '00:00'): number {
   return remember(`${timeZone} ${on} ${time}`, () => {
-    const [year = 0, month = 1, date = 1] = on.split('-').map(Number);
     const [hours = 0, minutes = 0] = time.split(':').map(Number);
-    return new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+    const wanted = Date.parse(on) + hours * HOUR + minutes * MINUTE;
+    const byOffsetAt = (at: number): number => wanted - (clockReading(at, timeZone) - at);
+    const [before, after] = [byOffsetAt(wanted - DAY), byOffsetAt(wanted + DAY)];
+    return [before, after].find((at) => clockReading(at, timeZone) === wanted) ?? before;
   });
 }
 

@@ -1,7 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { getISODay } from 'date-fns/getISODay';
-
 import { type Day, dayOf, instantOn, shiftDay } from '../common/time';
 
 export const RECURRENCES = ['daily', 'weekly', 'monthly'] as const;
@@ -29,11 +25,12 @@ export interface Period {
 /** The day, week or month that holds `day`. Nothing is counted on from an earlier one, so none drifts. */
 function calendarPeriod(schedule: Schedule, day: Day): Period & { dueDay: Day } {
   if (schedule.recurrence === 'daily') return { periodStart: day, periodEnd: day, dueDay: day };
-  const date = new TZDate(Date.parse(day), 'UTC');
+  const date = new Date(day);
+  const monthEnd = new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0));
   const [position, length, due] =
     schedule.recurrence === 'weekly'
-      ? [getISODay(date), 7, schedule.dueWeekday]
-      : [date.getDate(), getDaysInMonth(date), schedule.dueDayOfMonth];
+      ? [date.getUTCDay() || 7, 7, schedule.dueWeekday]
+      : [date.getUTCDate(), monthEnd.getUTCDate(), schedule.dueDayOfMonth];
   const nth = (place: number): Day => shiftDay(day, Math.min(place, length) - position);
   return { periodStart: nth(1), periodEnd: nth(length), dueDay: nth(due) };
 }
