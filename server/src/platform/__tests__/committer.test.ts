@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startServer } from '../../__tests__/support/server';
-import { insert, LostRace, update } from '../db/writes';
+import { insert, LostRace, remove, update } from '../db/writes';
 
 let server;
 beforeAll(async () => {
@@ -54,4 +54,14 @@ test('listeners hear only what was stored', async () => {
   await Promise.allSettled([1, 2].map(() => server.services.commit([counter('c')])));
   stop();
   expect(heard).toEqual(['c']);
+});
+
+test('writes that share a transaction act as if one followed another', async () => {
+  const { commit } = server.services;
+  await Promise.all([
+    commit([counter('d1'), counter('d2')]),
+    commit([remove('counters', { name: ['d1', 'd3'], expiresAt: null })]),
+    commit([counter('d3')]),
+  ]);
+  expect(await stored('d')).toEqual(['d2', 'd3']);
 });

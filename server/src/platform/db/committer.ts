@@ -62,10 +62,7 @@ export function createCommitter(db: Database, log: Logger): Committer {
     try {
       const outcomes = await db.transaction().execute(async (transaction) => {
         const decided = await outcomesOf(transaction, batch);
-        await applyWrites(
-          transaction,
-          decided.flatMap(({ writes }) => writes),
-        );
+        await applyWrites(transaction, ...decided.map(({ writes }) => writes));
         applied = true;
         return decided;
       });

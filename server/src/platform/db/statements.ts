@@ -62,20 +62,41 @@ async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
   }
 }
 
-/** Runs writes in as few statements as it can. Foreign keys are checked at commit. */
-export async function applyWrites(transaction: Database, writes: readonly Write[]): Promise<void> {
-  const db = transaction as unknown as Kysely<AnyTables>;
-  for (const write of writes) {
-    if (write.kind === 'insert') continue;
-    await amend(db, write).catch((error: unknown) => {
-      throw isDuplicateRow(error) ? new LostRace(write.table) : error;
-    });
-  }
-  await insertAll(
-    transaction,
-    writes.filter((write) => write.kind === 'insert'),
+function covers({ table, where }: Amendment, { table: into, row }: Insert): boolean {
+  return (
+    table === into &&
+    Object.entries(where).every(([column, value]) =>
+      Array.isArray(value) ? value.includes(row[column]) : value === (row[column] ?? null),
+    )
   );
-  const revised = [...new Set(writes.flatMap(revisedOrganisation))];
+}
+
+/**
+ * Runs each decision's writes as if one decision followed another, in as few statements as it can:
+ * inserts wait for each other, unless a later decision would change one of their rows. Foreign
+ * keys are checked at commit.
+ */
+export async function applyWrites(
+  transaction: Database,
+  ...decisions: (readonly Write[])[]
+): Promise<void> {
+  const db = transaction as unknown as Kysely<AnyTables>;
+  let waiting: Insert[] = [];
+  for (const writes of decisions) {
+    for (const write of writes) {
+      if (write.kind === 'insert') continue;
+      if (waiting.some((insert) => covers(write, insert))) {
+        await insertAll(transaction, waiting);
+        waiting = [];
+      }
+      await amend(db, write).catch((error: unknown) => {
+        throw isDuplicateRow(error) ? new LostRace(write.table) : error;
+      });
+    }
+    for (const write of writes) if (write.kind === 'insert') waiting.push(write);
+  }
+  await insertAll(transaction, waiting);
+  const revised = [...new Set(decisions.flat().flatMap(revisedOrganisation))];
   if (revised.length === 0) return;
   await db
     .updateTable('organisations')
