@@ -15,7 +15,13 @@ import { redeemCode, voidResetCodes } from './codes';
 import { accountById, accountsWith, contactsOfLogin } from './logins';
 import { membershipsOf, ownEvents } from './memberships';
 import { hashPassword, isPassword } from './passwords';
-import { endSessions, openSession, rotateSession } from './sessions';
+import {
+  endOtherSessions,
+  endSessions,
+  openSession,
+  rotateSession,
+  stillSignedIn,
+} from './sessions';
 import { throttle } from './throttle';
 
 async function setPassword({ id, passwordHash }: Row<'users'>, password: string): Promise<Write> {
@@ -75,15 +81,9 @@ async function changePassword(
   const guesses = throttle(platform, 'password', account.id, now);
   await guesses.count();
   if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
-  const others = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where((eb) => eb.and({ userId: account.id, endedAt: null }))
-    .where('id', '!=', caller.sessionId)
-    .execute();
   return [
     await setPassword(account, body.password),
-    endSessions({ id: others.map(({ id }) => id) }, now),
+    ...endOtherSessions(caller, now),
     voidResetCodes(account.id),
     guesses.forgive(),
     ...(await ownEvents(db, account.id, 'change_password', now)),
@@ -114,7 +114,9 @@ export function accountsFeature(platform: Platform): Feature {
         const typed = { code: body.code, address: request.ip, language };
         const { purpose, membership, writes } = await redeemCode(platform, typed, now);
         if (purpose !== 'join' || membership.userId !== caller.userId) throw badInviteCode();
-        return { writes, answer: { orgId: membership.orgId } };
+        // An admin who resets the password at this moment must not gain the new organisation.
+        const answer = { orgId: membership.orgId };
+        return { writes: [stillSignedIn(caller.sessionId), ...writes], answer };
       }),
       decide(accountApi.setLanguage, async ({ caller: { userId }, body }) => ({
         writes: (await membershipsOf(db, userId))

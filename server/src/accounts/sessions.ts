@@ -5,7 +5,8 @@ import { notSignedIn, refreshRefused } from '@safety/domain/accounts/refusals';
 import { DAY, MINUTE } from '@safety/domain/common/time';
 
 import type { Row } from '../platform/db/tables';
-import { insert, type Outcome, updateAll, type Write } from '../platform/db/writes';
+import { insert, type Outcome, update, updateAll, type Write } from '../platform/db/writes';
+import type { Account } from '../platform/http/caller';
 import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
 
@@ -28,11 +29,22 @@ export function openSession(keys: Keyring, userId: string, now: number): Outcome
   return { writes: [insert('sessions', session)], answer: tokensFor(keys, id, 0, now) };
 }
 
-export function endSessions(
-  which: { id: string | string[] } | { userId: string },
-  now: number,
-): Write {
+export function endSessions(which: { id: string } | { userId: string }, now: number): Write {
   return updateAll('sessions', { ...which, endedAt: null }, { endedAt: now });
+}
+
+/** Makes a decision lose its race if the session has ended since the request was let in. */
+export function stillSignedIn(id: string): Write {
+  return update('sessions', { id, endedAt: null }, { id });
+}
+
+/** Ends them by account and not by id, which takes in one that is being opened just now. */
+export function endOtherSessions({ userId, sessionId }: Account, now: number): Write[] {
+  return [
+    stillSignedIn(sessionId),
+    endSessions({ userId }, now),
+    update('sessions', { id: sessionId }, { endedAt: null }),
+  ];
 }
 
 /** The session that an unexpired access token names. Whether it has ended is for the caller. */

@@ -2,7 +2,7 @@ import { accountApi } from '@safety/domain/accounts/api';
 import { DAY, MINUTE } from '@safety/domain/common/time';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
 import {
@@ -206,5 +206,41 @@ describe('resetting a password', () => {
     const body = { phone: nextPhone() };
     await colleague.call(peopleApi.update, { params: { id: operator.id }, body });
     expect((await me(await signIn(operator.phone))).isOperator).toBe(true);
+  });
+});
+
+describe('at the same moment', () => {
+  /** Lets `interrupt` happen after the next write to `table` is decided, and before it is stored. */
+  function before(table, interrupt) {
+    const { commit } = server.services;
+    const spy = vi.spyOn(server.services, 'commit').mockImplementation(async (decision) => {
+      if (decision.writes?.some((write) => write.table === table)) {
+        spy.mockRestore();
+        await interrupt();
+      }
+      return commit(decision);
+    });
+  }
+
+  test('a sign-in with the old password does not outlive the change', async () => {
+    const person = await worker();
+    let intruder;
+    before('users', async () => (intruder = await signIn(person.phone)));
+    const body = { currentPassword: PASSWORD, password: 'a new one!' };
+    await person.call(accountApi.changePassword, { body });
+    await refused(me(intruder), 401, 'unauthenticated');
+    await me(person.tokens);
+  });
+
+  test('a reset gains no organisation that the person was joining', async () => {
+    const person = await worker();
+    const { inviteCode: code } = await invite(operator, person.phone);
+    const reset = await newCode(admin, person);
+    let intruder;
+    before('memberships', async () => (intruder = await useCode(reset.inviteCode, 'taken over')));
+    await expect(person.call(accountApi.join, { body: { code } })).rejects.toMatchObject({
+      status: 401,
+    });
+    expect((await me(intruder)).memberships.map(({ orgId }) => orgId)).toEqual([admin.orgId]);
   });
 });
