@@ -1,0 +1,1 @@
+export { ExamsScreen as default } from '@/components/exams/exams-screen';

@@ -1,0 +1,1 @@
+export { ExamListScreen as default } from '@/components/exams/setup/exam-list-screen';

@@ -1,0 +1,1 @@
+export { NewExamScreen as default } from '@/components/exams/setup/exam-screens';

@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/components/exams/bank/question-screens';
