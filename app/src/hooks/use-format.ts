@@ -5,7 +5,7 @@ import { useLanguage } from '@/lib/i18n';
 import { useMembership } from './use-membership';
 
 interface Formats {
-  /** `2027-01-06 09:30`, or your own pattern of yyyy, MM, dd, HH, mm and ss. */
+  /** `2027-01-06 09:30`, or another pattern that `formatInZone` takes. */
   dateTime: (at: Instant, pattern?: string) => string;
   ago: (at: Instant) => string;
 }

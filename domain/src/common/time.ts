@@ -43,12 +43,21 @@ function clockReading(at: number, timeZone: string): number {
   return Date.UTC(year, month - 1, date, hours % 24, minutes, seconds);
 }
 
-const TOKENS = ['yyyy', 'MM', 'dd', 'HH', 'mm', 'ss'];
-
-/** An instant as a clock in that zone shows it, in a pattern of yyyy, MM, dd, HH, mm and ss. */
+/**
+ * An instant as a clock in that zone shows it. A pattern is made of yyyy, MM, dd, HH, mm, ss,
+ * xxx (the offset, as +08:00) and 'quoted text'.
+ */
 export function formatInZone(at: number, timeZone: string, pattern = 'yyyy-MM-dd HH:mm'): string {
-  const fields = toIso(clockReading(at, timeZone)).split(/\D/);
-  return TOKENS.reduce((text, token, index) => text.replace(token, fields[index] ?? ''), pattern);
+  const reading = clockReading(at, timeZone);
+  const [yyyy, MM, dd, HH, mm, ss] = toIso(reading).split(/\D/);
+  const offset = Math.round((reading - at) / MINUTE) * MINUTE;
+  const xxx = (offset < 0 ? '-' : '+') + toIso(Math.abs(offset)).slice(11, 16);
+  const fields: Record<string, string | undefined> = { yyyy, MM, dd, HH, mm, ss, xxx };
+  return pattern.replace(/'([^']*)'|([a-z])\2*/gi, (token, quoted?: string) => {
+    const text = quoted ?? fields[token];
+    if (text === undefined) throw new RangeError(`A time's pattern cannot hold ${token}`);
+    return text;
+  });
 }
 
 const MOST_REMEMBERED = 5000;

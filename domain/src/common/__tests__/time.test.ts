@@ -37,3 +37,14 @@ test("zones work on an engine that cannot name an offset, as the phone's cannot"
   expect(formatInZone(at, 'America/St_Johns', 'MM-dd HH:mm')).toBe('01-05 14:50');
   expect(toIso(instantOn('2027-01-06', 'Asia/Kathmandu'))).toBe('2027-01-05T18:15:00.000Z');
 });
+
+test('a pattern can show the offset, and one that is not understood is refused', () => {
+  const at = Date.parse('2027-01-05T18:20:09.900Z');
+  const zones = ['Asia/Shanghai', 'America/St_Johns', 'UTC'];
+  expect(zones.map((zone) => formatInZone(at, zone, "HH:mm 'UTC'xxx"))).toEqual([
+    '02:20 UTC+08:00',
+    '14:50 UTC-03:30',
+    '18:20 UTC+00:00',
+  ]);
+  expect(() => formatInZone(at, 'UTC', 'EEEE')).toThrow('cannot hold EEEE');
+});
