@@ -19,7 +19,8 @@ export function TellingRow({ telling }: { telling: Telling }): ReactNode {
   const language = useLanguage();
   const { dateTime } = useFormat();
   const { name, standsInForName, createdAt, openedAt, channels } = telling;
-  const sameDay = (at: string): boolean => dateTime(at, 'P') === dateTime(createdAt, 'P');
+  const sameDay = (at: string): boolean =>
+    dateTime(at, 'yyyy-MM-dd') === dateTime(createdAt, 'yyyy-MM-dd');
   const time = (at: string): string => dateTime(at, sameDay(at) ? 'HH:mm' : 'MM-dd HH:mm');
 
   function outcome({ channel, state, at }: Telling['channels'][number]): string {
