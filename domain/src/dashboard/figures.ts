@@ -1,4 +1,7 @@
-import { type Day, shiftDay } from '../common/time';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Day } from '../common/time';
 import type { Tally } from './api';
 
 export interface Period {
@@ -7,8 +10,8 @@ export interface Period {
 }
 
 export function monthOf(day: Day): Period {
-  const firstOf = (within: Day): Day => `${within.slice(0, 8)}01`;
-  return { from: firstOf(day), to: shiftDay(firstOf(shiftDay(firstOf(day), 31)), -1) };
+  const month = day.slice(0, 7);
+  return { from: `${month}-01`, to: `${month}-${getDaysInMonth(parseISO(day))}` };
 }
 
 /** Null with no rounds. Rounded down, so that 100 means that every round is done. */
