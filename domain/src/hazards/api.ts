@@ -41,7 +41,13 @@ export const reportFields = z
     saying({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
   );
 
-export const newHazard = reportFields.safeExtend({ id: id.optional(), media: mediaKeys });
+// Evidence and alerts are filed by id alone, so a hazard with an alarm's id would share its file.
+const madeId = id.refine(
+  (value) => !/^(alarm|grid)-/.test(value),
+  saying({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),
+);
+
+export const newHazard = reportFields.safeExtend({ id: madeId.optional(), media: mediaKeys });
 export type NewHazard = z.output<typeof newHazard>;
 
 export const attemptFields = z.object({ note: text(2000).default(''), costYuan: yuan.default(0) });

@@ -4,6 +4,7 @@ import { deviceApi } from '@safety/domain/devices/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { refused } from '../../__tests__/support/expectations';
 import { createPlant, type Plant } from '../../__tests__/support/plant';
 import { startServer, type TestServer } from '../../__tests__/support/server';
 import { insert } from '../../platform/db/writes';
@@ -187,4 +188,13 @@ test('a device in a place that no department owns alerts the admins', async () =
   const device = await addDevice(server, plant, { areaId: null, area: 'North gate' });
   await device.alarm(GAS);
   expect(await texted((await device.alarms())[0])).toEqual(['admin']);
+});
+
+test("a report cannot take an alarm's id, and so pass its photo off as the camera's", async () => {
+  const device = await addDevice(server, plant);
+  await device.alarm(GAS);
+  const [{ id }] = await device.alarms();
+  const body = await plant.reportBody(plant.worker, { id });
+  await refused(plant.worker.call(hazardApi.report, { body }), 400, 'invalid_input');
+  expect((await plant.admin.call(alarmApi.get, { params: { id } })).still).toBeNull();
 });

@@ -101,7 +101,8 @@ export function raiseAlarm(
   now: number,
 ): Write[] {
   const alarm: AlarmRow = {
-    id: randomUUID(),
+    // A phone makes a hazard's id, and may not start it like this.
+    id: `alarm-${randomUUID()}`,
     orgId: device.orgId,
     deviceId: device.id,
     deviceName: device.name,

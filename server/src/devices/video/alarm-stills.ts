@@ -52,7 +52,7 @@ export function alarmStills(services: Services, stopping: AbortSignal): Worker {
       formatInZone(takenAt, organisation.timeZone, "yyyy-MM-dd HH:mm:ss 'UTC'xxx"),
       `${camera.name} · ${alarm.area}`,
       // The id also keeps two alarms that share a picture from making the same file.
-      `${alarm.deviceName} · ${[...new Set([zh, en])].join(' / ')} · ${id.slice(0, 8)}`,
+      `${alarm.deviceName} · ${[...new Set([zh, en])].join(' / ')} · ${id.slice(-8)}`,
       organisation.name,
     ].join('\n');
     const burned = await burnWatermark(shot.picture, watermarkText);
