@@ -1,3 +1,7 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
 import { type Day, dayOf, instantOn, shiftDay } from '../common/time';
 
 export const RECURRENCES = ['daily', 'weekly', 'monthly'] as const;
@@ -25,12 +29,11 @@ export interface Period {
 /** The day, week or month that holds `day`. Nothing is counted on from an earlier one, so none drifts. */
 function calendarPeriod(schedule: Schedule, day: Day): Period & { dueDay: Day } {
   if (schedule.recurrence === 'daily') return { periodStart: day, periodEnd: day, dueDay: day };
-  const date = new Date(day);
-  const monthEnd = new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0));
+  const date = parseISO(day);
   const [position, length, due] =
     schedule.recurrence === 'weekly'
-      ? [date.getUTCDay() || 7, 7, schedule.dueWeekday]
-      : [date.getUTCDate(), monthEnd.getUTCDate(), schedule.dueDayOfMonth];
+      ? [getISODay(date), 7, schedule.dueWeekday]
+      : [date.getDate(), getDaysInMonth(date), schedule.dueDayOfMonth];
   const nth = (place: number): Day => shiftDay(day, Math.min(place, length) - position);
   return { periodStart: nth(1), periodEnd: nth(length), dueDay: nth(due) };
 }
