@@ -86,8 +86,18 @@ test('check 10: set-up is refused with 8 questions; with 2 more, a welder sees 1
   await expect(admin.getByTestId('exam-result')).toContainText('Retake allowed');
   await press(admin, 'edit-exam');
   await admin.getByTestId('field-minutes').fill('45');
-  await press(admin, 'form-submit');
+  await press(admin, 'field-mode-person', 'field-target-ids');
+  await press(admin, `field-target-ids-${plant.head.id}`, 'field-target-ids-done', 'form-submit');
   await expect(admin.getByTestId('edit-exam')).toContainText('45 min');
+  await expect(admin.getByTestId('exam-result').getByText('No longer assigned')).toBeVisible();
+  await expect(admin.getByTestId('exam-result').getByText('Hugh Head')).toBeVisible();
+
+  await author.getByText('Oxygen fittings').click();
+  await author.getByTestId('field-text').fill('Oxygen fittings are kept free of oil.');
+  await press(author, 'answer-0', 'form-submit');
+  await author.getByText('Answer: True').click();
+  await press(author, 'archive', 'confirm-yes');
+  await expect(author.getByTestId('archive')).toHaveText('Restore');
 });
 
 test('an exam resumes after a reload, and is marked on its saved answers when the connection goes', async ({

@@ -1,6 +1,6 @@
 import type { Bilingual } from '../common/language';
 
-export const STANDINGS = ['not_sat', 'sitting', 'passed', 'failed'] as const;
+export const STANDINGS = ['passed', 'failed', 'not_sat', 'sitting'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
 export const STANDING_NAMES: Record<Standing, Bilingual> = {

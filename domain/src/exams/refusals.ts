@@ -34,7 +34,10 @@ export const duplicateQuestion = (): Refusal =>
   new Refusal(
     409,
     'duplicate_question',
-    { zh: '题库中已有这道题', en: 'The bank already has this question' },
+    {
+      zh: '题库中已有这道题（也可能已归档）',
+      en: 'The bank already has this question, in use or archived',
+    },
     'text',
   );
 

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { messageOf } from '@/api/errors';
 import { Screen } from '@/components/common/screen';
+import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -28,6 +29,7 @@ export function Paper({ attempt }: { attempt: ExamAttempt }): ReactNode {
   const language = useLanguage();
   const online = useOnline();
   const sheet = useAnswerSheet(attempt);
+  useLeaveGuard(sheet.stalled);
   const submit = useApiMutation(sittingApi.submit);
   const total = attempt.questions.length;
   const blanks = sheet.answers.flatMap((choices, at) => (choices.length > 0 ? [] : at));

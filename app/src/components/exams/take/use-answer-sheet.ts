@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { SECOND } from '@safety/domain/common/time';
 import { type ExamAttempt, type GivenAnswers, sittingApi } from '@safety/domain/exams/api';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -31,7 +31,8 @@ export function useAnswerSheet({ id, answers, expiresAt }: ExamAttempt): AnswerS
   const [stalled, setStalled] = useState(false);
   const save = useMutation({
     scope: { id },
-    gcTime: MINUTE,
+    // At the default of 0, a save that waits its turn would be swept in a busy loop.
+    gcTime: SECOND,
     mutationFn: (answer: GivenAnswers[number]) =>
       call(sittingApi.answer, { params: { id }, body: { answers: [answer] } }),
     retryDelay: SECOND,
