@@ -3,7 +3,7 @@ import { type HazardFacts, stateAfter, workedOn } from '../hazards/moves';
 import { ownWork } from '../hazards/refusals';
 
 /** What an enterprise may not do to a hazard that a grid officer raised. */
-const GRID_MOVES = ['regrade', 'dismiss'] as const;
+export const GRID_MOVES = ['regrade', 'dismiss'] as const;
 export type GridMove = (typeof GRID_MOVES)[number];
 
 export interface Officer {

@@ -1,0 +1,1 @@
+export { ImportCellsScreen as default } from '@/components/grid/cells/import-cells-screen';

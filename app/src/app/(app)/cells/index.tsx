@@ -1,0 +1,1 @@
+export { CellsScreen as default } from '@/components/grid/cells/cells-screen';
