@@ -45,7 +45,7 @@ test('check 12: a cell lists its enterprises and their open major hazards only',
   await showScreen(page, 'grid-cell');
   await shown(page, /^hazard-H-/).click();
   await expect(shown(page, 'hazard-state')).toHaveText('Assigned');
-  await expect(shown(page, 'evidence').locator('img').first()).toHaveAttribute('src', /^blob:/);
+  await expect(shown(page, 'evidence-0').locator('img').first()).toHaveAttribute('src', /^blob:/);
   await expect(shown(page, /^move-/)).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Riverside Works' }).filter({ visible: true }).click();

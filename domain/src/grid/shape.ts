@@ -30,8 +30,8 @@ export function polygonsOf(shape: Shape): number[][][][] {
 }
 
 export const NOT_AN_AREA: Bilingual = {
-  zh: '边界必须是一个 GeoJSON Polygon 或 MultiPolygon',
-  en: 'The shape must be one GeoJSON Polygon or MultiPolygon',
+  zh: '边界必须是一个 GeoJSON Polygon 或 MultiPolygon，坐标须为数字',
+  en: 'The shape must be one GeoJSON Polygon or MultiPolygon, with numbers as coordinates',
 };
 
 function isOnEarth([lng, lat]: number[]): boolean {
