@@ -1,4 +1,4 @@
-import type { EventWording } from '../audit/wording';
+import type { DetailField, EventWording } from '../audit/wording';
 
 export const userEvents = {
   invite: { zh: '邀请了', en: 'invited' },
@@ -11,5 +11,12 @@ export const userEvents = {
   sign_in: { zh: '登录', en: 'signed in', alone: true },
   sign_out: { zh: '退出登录', en: 'signed out', alone: true },
   deactivate: { zh: '停用了', en: 'deactivated' },
+  invitation_end: { zh: '结束了到期的机构邀请：', en: 'ended the expired invitation of' },
   reactivate: { zh: '重新启用了', en: 'reactivated' },
 } satisfies EventWording;
+
+export const userFields: Record<string, DetailField> = {
+  successor: { zh: '接手人', en: 'Successor' },
+  handedOverBy: { zh: '移交自', en: 'Handed over from' },
+  lastDay: { zh: '邀请截止日期', en: 'Invited until' },
+};

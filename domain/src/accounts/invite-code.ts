@@ -20,3 +20,7 @@ export function canonicalInviteCode(typed: string): string {
     .replace(/[IL]/g, '1')
     .replace(/[^0-9A-Z]/g, '');
 }
+
+export function joinLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/join?code=${code}`;
+}

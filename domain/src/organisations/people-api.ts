@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { ROLES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
-import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { MEMBER_STATUSES } from './directory';
 
-const person = z.object({
+export const person = z.object({
   id,
   name: z.string(),
   phone: z.string().nullable(),
@@ -16,7 +16,10 @@ const person = z.object({
   jobTypeIds: z.array(id),
   status: z.enum(MEMBER_STATUSES),
   agencyName: z.string().nullable(),
-  endsAt: instant.nullable(),
+  /** The last day of an agency's invitation. */
+  lastDay: day.nullable(),
+  /** Can be given a hazard to rectify or a round to walk. */
+  assignable: z.boolean(),
 });
 export type Person = z.output<typeof person>;
 
@@ -30,7 +33,7 @@ const personFields = z.object({
 });
 export type PersonFields = z.output<typeof personFields>;
 
-const issuedCode = z.object({ inviteCode: z.string(), expiresAt: instant });
+export const issuedCode = z.object({ inviteCode: z.string(), expiresAt: instant });
 
 export const peopleApi = {
   list: endpoint({
@@ -77,6 +80,15 @@ export const peopleApi = {
     summary: 'A fresh invite code or, once they have joined, a password reset code',
     access: 'organisation.manage',
     response: issuedCode,
+    secret: true,
+  }),
+  codeSheet: endpoint({
+    method: 'POST',
+    path: '/invite-sheets',
+    summary: 'Replace the codes of all who have not joined, and give them as a PDF in Base64',
+    access: 'organisation.manage',
+    body: z.object({ departmentId: id.nullish() }),
+    response: z.object({ count: z.number(), pdf: z.string() }),
     secret: true,
   }),
 };

@@ -3,6 +3,7 @@ import { statusOf } from '@safety/domain/organisations/directory';
 import { auditEvent, type NewEvent } from '../audit/events';
 import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
+import { accountsWith, contactsOfLogin } from './logins';
 
 export type MembershipRow = Row<'memberships'>;
 
@@ -15,6 +16,19 @@ export function membershipsOf(db: Database, userId: string): Promise<MembershipR
     .orderBy('createdAt')
     .orderBy('orgId')
     .execute();
+}
+
+/** The membership that a code for this sign-in is issued through: one in force, else one waiting. */
+export async function membershipOfLogin(
+  db: Database,
+  login: string,
+  now: number,
+): Promise<MembershipRow | undefined> {
+  const [account] = await accountsWith(db, contactsOfLogin(login));
+  const memberships = account ? await membershipsOf(db, account.id) : [];
+  return (['active', 'invited'] as const).flatMap((status) =>
+    memberships.filter((each) => statusOf(each, now) === status),
+  )[0];
 }
 
 /** Records something that a person did to their own account. */

@@ -12,6 +12,7 @@ import { OPEN_STATES } from '@safety/domain/hazards/model';
 import {
   type ChainStep,
   departmentName,
+  type Directory,
   holdersOf,
   type Member,
   memberName,
@@ -46,29 +47,38 @@ function chainView({ directory, now }: Caller, steps: readonly ChainStep[]): Cha
   };
 }
 
-function setChain({ caller, body: { steps } }: Call<typeof chainApi.set>): Outcome<Chain> {
-  const { directory, orgId, now } = caller;
-  steps.forEach(({ userId }, index) =>
-    chosenMember(directory, userId, `steps.${index}.userId`, now),
-  );
+/** Replaces the chain. There is nothing to write if it is the same. */
+export function chainWrites(
+  author: Author,
+  directory: Directory,
+  steps: readonly ChainStep[],
+): Write[] {
+  const { orgId } = author;
   const audited = (chain: readonly ChainStep[]): Record<string, unknown> => ({
     chainSteps: chain.map((step) => ({ ...step, name: memberName(directory, step.userId) })),
   });
   const detail = changesBetween(audited(directory.chain), audited(steps));
-  const answer = chainView(caller, steps);
-  if (!detail) return { writes: [], answer };
+  if (!detail) return [];
   const subject = directory.organisation.name;
+  return [
+    remove('escalationSteps', { orgId }),
+    ...steps.map((step, index) =>
+      insert('escalationSteps', { orgId, position: index + 1, ...step }),
+    ),
+    retimeHazards(author),
+    auditEvent(author, { entity: 'chain', entityId: orgId, action: 'update', subject, detail }),
+  ];
+}
+
+function setChain({ caller, body: { steps } }: Call<typeof chainApi.set>): Outcome<Chain> {
+  const { directory, now } = caller;
+  steps.forEach(({ userId }, index) =>
+    chosenMember(directory, userId, `steps.${index}.userId`, now),
+  );
+  const writes = chainWrites(caller, directory, steps);
   return {
-    writes: [
-      unchanged(directory),
-      remove('escalationSteps', { orgId }),
-      ...steps.map((step, index) =>
-        insert('escalationSteps', { orgId, position: index + 1, ...step }),
-      ),
-      retimeHazards(caller),
-      auditEvent(caller, { entity: 'chain', entityId: orgId, action: 'update', subject, detail }),
-    ],
-    answer,
+    writes: writes.length > 0 ? [unchanged(directory), ...writes] : [],
+    answer: chainView(caller, steps),
   };
 }
 

@@ -1,6 +1,71 @@
-import type { Services } from './directories';
-import type { Feature } from '../platform/feature';
+import { changedMeanwhile } from '@safety/domain/common/refusal';
+import {
+  emergencyApi,
+  type EmergencyContact,
+  type EmergencyPage,
+} from '@safety/domain/emergency/api';
 
-export function emergencyFeature(_services: Services): Feature {
-  return { routes: [] };
+import { auditEvent, changesBetween } from '../audit/events';
+import type { Database } from '../platform/db/tables';
+import { insert, type Outcome, update } from '../platform/db/writes';
+import type { Feature } from '../platform/feature';
+import { type Call, decide, respond } from '../platform/http/routes';
+import type { Services } from './directories';
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    /** `id` is the organisation's. */
+    emergencyPages: { id: string; contacts: string; plan: string; version: number };
+  }
+}
+
+async function readPage(db: Database, orgId: string): Promise<EmergencyPage> {
+  const stored = db.selectFrom('emergencyPages').selectAll().where('id', '=', orgId);
+  const { contacts = '[]', plan = '', version = 0 } = (await stored.executeTakeFirst()) ?? {};
+  return { contacts: JSON.parse(contacts), plan, version };
+}
+
+/** The part of the page that an enterprise's grid officers see too. */
+export async function emergencyContactsOf(
+  db: Database,
+  orgId: string,
+): Promise<EmergencyContact[]> {
+  return (await readPage(db, orgId)).contacts;
+}
+
+function audited({ contacts, plan }: EmergencyPage): Record<string, unknown> {
+  const emergencyContacts = contacts.map(({ name, phone }) => `${name} ${phone}`);
+  return { emergencyContacts, emergencyText: plan };
+}
+
+async function savePage(
+  db: Database,
+  { caller, body }: Call<typeof emergencyApi.set>,
+): Promise<Outcome<EmergencyPage>> {
+  const id = caller.orgId;
+  const was = await readPage(db, id);
+  const detail = changesBetween(audited(was), audited(body));
+  if (!detail) return { writes: [], answer: was };
+  if (body.version !== was.version) throw changedMeanwhile();
+  const answer = { ...body, version: was.version + 1 };
+  const row = { ...answer, contacts: JSON.stringify(body.contacts) };
+  const subject = caller.directory.organisation.name;
+  return {
+    writes: [
+      was.version === 0
+        ? insert('emergencyPages', { id, ...row })
+        : update('emergencyPages', { id, version: was.version }, row),
+      auditEvent(caller, { entity: 'emergency', entityId: id, action: 'update', subject, detail }),
+    ],
+    answer,
+  };
+}
+
+export function emergencyFeature({ db }: Services): Feature {
+  return {
+    routes: [
+      respond(emergencyApi.get, ({ caller }) => readPage(db, caller.orgId)),
+      decide(emergencyApi.set, (call) => savePage(db, call)),
+    ],
+  };
 }

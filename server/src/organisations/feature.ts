@@ -10,7 +10,9 @@ import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
+import { agencyRoutes } from './agencies';
 import { retimeHazards } from './chain';
+import { codeSheetRoute } from './code-sheet';
 import { type Services, unchanged } from './directories';
 import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
@@ -74,6 +76,8 @@ export function organisationsFeature(services: Services): Feature {
       decide(organisationApi.update, editOrganisation),
       ...structureRoutes(),
       ...peopleRoutes(services),
+      ...agencyRoutes(services),
+      codeSheetRoute(services),
     ],
   };
 }

@@ -7,6 +7,7 @@ import { DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
 import type { Directory } from '@safety/domain/organisations/directory';
 import { setupClosed } from '@safety/domain/organisations/refusals';
 
+import type { IssuedCode } from '../accounts/codes';
 import { readContacts } from '../accounts/logins';
 import { hashPassword } from '../accounts/passwords';
 import { openSession } from '../accounts/sessions';
@@ -69,10 +70,11 @@ export async function foundOrganisation(
   { db, keys }: Platform,
   fields: NewOrganisation,
   founder: Founder,
-): Promise<Outcome<{ orgId: string; inviteCode: string }>> {
+): Promise<Outcome<{ orgId: string } & IssuedCode>> {
   const { author, directory, writes } = establish(fields, founder);
   const admin = invite(keys, author, directory, await firstAdmin(db, fields));
-  const answer = { orgId: author.orgId, inviteCode: admin.answer.inviteCode };
+  const { inviteCode, expiresAt } = admin.answer;
+  const answer = { orgId: author.orgId, inviteCode, expiresAt };
   return { writes: [...writes, ...admin.writes], answer };
 }
 

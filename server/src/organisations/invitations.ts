@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { can } from '@safety/domain/accounts/access';
 import { alreadyAMember, loginTaken } from '@safety/domain/accounts/refusals';
-import { rolesOfferedBy } from '@safety/domain/accounts/roles';
-import { toIso } from '@safety/domain/common/time';
+import { AGENCY_ROLES, type Role, rolesOfferedBy } from '@safety/domain/accounts/roles';
+import { dayOf } from '@safety/domain/common/time';
 import {
+  actorOf,
   departmentName,
   type Directory,
   type Member,
   statusOf,
 } from '@safety/domain/organisations/directory';
 import type { Person, PersonFields } from '@safety/domain/organisations/people-api';
+import { agencyRolesOnly } from '@safety/domain/organisations/people-refusals';
 import { roleNotOffered } from '@safety/domain/organisations/refusals';
 
 import { firstCode, type IssuedCode } from '../accounts/codes';
@@ -35,7 +38,8 @@ export function personView(directory: Directory, member: Member, now: number): P
     jobTypeIds,
     status: statusOf(member, now),
     agencyName,
-    endsAt: toIso(member.endsAt),
+    lastDay: member.endsAt === null ? null : dayOf(member.endsAt - 1, directory.organisation.timeZone),
+    assignable: can(actorOf(directory, member), 'hazard.report'),
   };
 }
 
@@ -55,6 +59,10 @@ export function checkPlacement(
 ): void {
   const offered = rolesOfferedBy(directory.organisation.type);
   if (fields.roles?.some((role) => !offered.includes(role))) throw roleNotOffered();
+  const agencyRoles: readonly Role[] = AGENCY_ROLES;
+  if (was?.agencyName && fields.roles?.some((role) => !agencyRoles.includes(role))) {
+    throw agencyRolesOnly();
+  }
   if (fields.departmentId && fields.departmentId !== was?.departmentId) {
     chosen(directory.departments, fields.departmentId, 'departmentId');
   }
@@ -115,6 +123,8 @@ export function invite(
   };
   const member = memberOf(membership);
   const code = firstCode(keys, membership, now);
+  const person = personView(directory, member, now);
+  const term = agency && { agency: agency.name, lastDay: person.lastDay };
   return {
     writes: [
       ...(accountId ? [] : [insert('users', account)]),
@@ -126,9 +136,9 @@ export function invite(
         action: 'invite',
         subject: name,
         departmentId: member.departmentId,
-        detail: { ...personDetail(directory, member), name: undefined, agency: agency?.name },
+        detail: { ...personDetail(directory, member), name: undefined, ...term },
       }),
     ],
-    answer: { ...personView(directory, member, now), ...code.answer },
+    answer: { ...person, ...code.answer },
   };
 }

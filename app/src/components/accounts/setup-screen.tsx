@@ -1,4 +1,3 @@
-import { ORGANISATION_TYPE_NAMES, ORGANISATION_TYPES } from '@safety/domain/accounts/roles';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -11,17 +10,16 @@ import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useApi } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { useLanguage } from '@/lib/i18n';
 import { beginSession } from '@/stores/session';
 
 import { Entrance, Failure } from './entrance';
 import { NewPasswordField } from './new-password-field';
+import { useTypeOptions } from './use-type-options';
 
 const schema = organisationApi.setUp.body.omit({ token: true });
 
 function SetupForm({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const form = useZodForm(schema, {
     banner: true,
     defaultValues: {
@@ -40,10 +38,7 @@ function SetupForm({ token }: { token: string }): ReactNode {
     await beginSession(await call(organisationApi.setUp, { body: { ...values, token } }));
     router.replace('/admin', { withAnchor: true });
   });
-  const types = ORGANISATION_TYPES.map((value) => ({
-    value,
-    label: ORGANISATION_TYPE_NAMES[value][language],
-  }));
+  const types = useTypeOptions();
 
   return (
     <>

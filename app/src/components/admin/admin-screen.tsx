@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/screen';
 import { NoChainWarning } from '@/components/inbox/no-chain-warning';
 import { Banner } from '@/components/ui/banner';
 import { Row, Section } from '@/components/ui/section';
+import { useMembership } from '@/hooks/use-membership';
 import { useStructure } from '@/hooks/use-structure';
 
 import { ADMIN_GROUPS, ADMIN_SECTIONS } from './sections';
@@ -13,6 +14,8 @@ import { ADMIN_GROUPS, ADMIN_SECTIONS } from './sections';
 export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
   const { data: structure } = useStructure();
+  const { orgType } = useMembership();
+  const sections = ADMIN_SECTIONS.filter(({ only = orgType }) => only === orgType);
   return (
     <Screen testID="admin-screen" title={t('navigation:admin')} width="form">
       {structure?.departments.length === 0 ? (
@@ -21,7 +24,7 @@ export function AdminScreen(): ReactNode {
       <NoChainWarning />
       {ADMIN_GROUPS.map((group) => (
         <Section key={group} title={t(`admin:groups.${group}`)}>
-          {ADMIN_SECTIONS.filter((section) => section.group === group).map(
+          {sections.filter((section) => section.group === group).map(
             ({ href, title, icon, summary }) => (
               <Row
                 key={href}

@@ -1,3 +1,4 @@
+import { joinLink } from '@safety/domain/accounts/invite-code';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
@@ -18,15 +19,18 @@ interface IssuedCodeProps {
   name: string;
   inviteCode: string;
   expiresAt: string;
+  /** When it is not the current organisation. */
+  orgName?: string;
 }
 
 /** An invite or reset code, to be read out, scanned or pasted into a message. */
-export function IssuedCode({ name, inviteCode: code, expiresAt }: IssuedCodeProps): ReactNode {
+export function IssuedCode({ name, inviteCode: code, expiresAt, orgName }: IssuedCodeProps): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
-  const organisation = useMembership().orgName;
+  const current = useMembership().orgName;
+  const organisation = orgName ?? current;
   const server = useSession((session) => session.server);
-  const link = `${server}/join?code=${code}`;
+  const link = joinLink(server, code);
 
   async function copy(): Promise<void> {
     const message = t('admin:code.message', { name, organisation, code, link });

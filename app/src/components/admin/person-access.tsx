@@ -15,7 +15,8 @@ import { IssuedCode } from './issued-code';
 import { PersonStatus } from './person-status';
 
 /** Whether the person can get in, and the code that lets them. */
-export function PersonAccess({ person: { id, name, status } }: { person: Person }): ReactNode {
+export function PersonAccess({ person }: { person: Person }): ReactNode {
+  const { id, name, status, agencyName: agency, lastDay } = person;
   const { t } = useTranslation();
   const issue = useApiMutation(peopleApi.issueCode);
   const invited = status === 'invited';
@@ -25,6 +26,7 @@ export function PersonAccess({ person: { id, name, status } }: { person: Person 
   return (
     <>
       <Card title={name} action={<PersonStatus status={status} />} className="gap-3">
+        {agency ? <Text>{t('admin:agency.term', { agency, lastDay })}</Text> : null}
         <Text variant="secondary">{t(`admin:people.access.${status}`)}</Text>
         {status === 'deactivated' ? null : (
           <Button

@@ -1,4 +1,4 @@
-import { ROLE_NAMES, rolesOfferedBy } from '@safety/domain/accounts/roles';
+import { AGENCY_ROLES, rolesOfferedBy } from '@safety/domain/accounts/roles';
 import type { PersonFields } from '@safety/domain/organisations/people-api';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -11,16 +11,18 @@ import { MultiPickerField } from '@/components/ui/multi-picker-field';
 import { TextField } from '@/components/ui/text-field';
 import { useMembership } from '@/hooks/use-membership';
 import { useStructure } from '@/hooks/use-structure';
-import { useLanguage } from '@/lib/i18n';
 
-export function PersonCards({ control }: { control: Control<PersonFields> }): ReactNode {
+import { useRoleOptions } from './use-role-options';
+
+interface PersonCardsProps {
+  control: Control<PersonFields>;
+  fromAgency?: boolean;
+}
+
+export function PersonCards({ control, fromAgency }: PersonCardsProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const roles = rolesOfferedBy(useMembership().orgType).map((value) => ({
-    value,
-    label: ROLE_NAMES[value][language],
-    detail: t(`admin:roles.${value}`),
-  }));
+  const { orgType } = useMembership();
+  const roles = useRoleOptions(fromAgency ? AGENCY_ROLES : rolesOfferedBy(orgType));
   const held = useWatch({ control, name: 'jobTypeIds' });
   const jobTypes = (useStructure().data?.jobTypes ?? [])
     .filter(({ id, archived }) => !archived || held?.includes(id))

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryLink } from '@/components/audit/history-link';
 import { localPhone } from '@/components/people/describe';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -10,6 +11,7 @@ import { useZodForm } from '@/hooks/use-zod-form';
 import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
 import { PersonCards } from './person-cards';
+import { PersonStanding } from './person-standing';
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +30,9 @@ export function PersonScreen(): ReactNode {
       save={(body) => update.mutateAsync({ params: { id }, body })}
     >
       {person ? <PersonAccess person={person} /> : null}
-      <PersonCards control={form.control} />
+      <PersonCards control={form.control} fromAgency={!!person?.agencyName} />
+      <HistoryLink personId={id} />
+      {person ? <PersonStanding person={person} /> : null}
     </EditorScreen>
   );
 }

@@ -5,6 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Cctv from 'lucide-react-native/icons/cctv';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import type { OrganisationType } from '@safety/domain/accounts/roles';
 import type { OrganisationStructure } from '@safety/domain/organisations/api';
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
@@ -14,6 +15,9 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Network from 'lucide-react-native/icons/network';
 import Tags from 'lucide-react-native/icons/tags';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Printer from 'lucide-react-native/icons/printer';
+import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
 
 export const ADMIN_GROUPS = ['structure', 'alerting', 'training', 'organisation'] as const;
@@ -23,6 +27,7 @@ interface AdminSection {
   href: Href & string;
   title: ParseKeys<['common', 'admin']>;
   icon: LucideIcon;
+  only?: OrganisationType;
   /** Shown at the right of the row. */
   summary?: (structure: OrganisationStructure) => string | number;
 }
@@ -34,6 +39,8 @@ function inUse(things: readonly { archived: boolean }[]): number {
 export const ADMIN_SECTIONS: readonly AdminSection[] = [
   { group: 'structure', href: '/admin/people', title: 'admin:people.title', icon: Users },
   { group: 'structure', href: '/import/staff', title: 'admin:links.staffImport', icon: FileUp },
+  { group: 'structure', href: '/admin/codes', title: 'admin:sheet.title', icon: Printer },
+  { group: 'structure', href: '/admin/agency', title: 'admin:agency.title', icon: Handshake, only: 'enterprise' },
   {
     group: 'structure',
     href: '/admin/departments',
@@ -64,6 +71,7 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     icon: MessageSquare,
   },
   { group: 'alerting', href: '/devices', title: 'admin:links.devices', icon: Cctv },
+  { group: 'alerting', href: '/admin/emergency', title: 'admin:links.emergency', icon: Siren },
   { group: 'training', href: '/questions', title: 'admin:links.questions', icon: BookOpen },
   { group: 'training', href: '/exam-setup', title: 'admin:links.exams', icon: GraduationCap },
   {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { SendingFooter } from '@/components/hazards/sending-footer';
+import type { ButtonVariant } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import type { ZodForm } from '@/hooks/use-zod-form';
@@ -13,12 +14,13 @@ interface FormSheetProps<In extends FieldValues, Out> {
   form: ZodForm<In, Out>;
   save: (values: Out) => Promise<unknown>;
   onClose: () => void;
+  variant?: ButtonVariant;
   testID: string;
   children: ReactNode;
 }
 
 export function FormSheet<In extends FieldValues, Out>(props: FormSheetProps<In, Out>): ReactNode {
-  const { done, form, save, ...sheet } = props;
+  const { done, form, save, variant, ...sheet } = props;
   const { isDirty } = useFormState({ control: form.control });
   const submit = form.submit(async (values) => {
     await save(values);
@@ -30,7 +32,7 @@ export function FormSheet<In extends FieldValues, Out>(props: FormSheetProps<In,
       {...sheet}
       open
       dirty={isDirty}
-      footer={<SendingFooter form={form} submitLabel={sheet.title} onSubmit={submit} />}
+      footer={<SendingFooter form={form} variant={variant} submitLabel={sheet.title} onSubmit={submit} />}
     />
   );
 }

@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
+import ServerCog from 'lucide-react-native/icons/server-cog';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
@@ -27,7 +28,7 @@ import { PasswordSheet } from './password-sheet';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { phone, email } = useMe();
+  const { phone, email, isOperator } = useMe();
   const { name, orgName } = useMembership();
   const server = useSession((session) => session.server);
   const { language, setLanguage, theme, setTheme } = usePreferences();
@@ -73,6 +74,9 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('settings:about')}>
         <Row icon={Server} label={t('accounts:server.title')} detail={server} />
+        {isOperator ? (
+          <Row testID="settings-operator" icon={ServerCog} label={t('operator:title')} onPress={() => router.push('/operator')} />
+        ) : null}
         <Row icon={Info} label={t('settings:version')} value={Constants.expoConfig?.version} />
       </Section>
       <Section>

@@ -22,7 +22,7 @@ export function ReassignSheet(props: MoveProps): ReactNode {
         control={form.control}
         name="assigneeId"
         label={t('hazards:move.reassign.assignee')}
-        offer={({ id }) => id !== props.hazard.assigneeId}
+        offer={({ id, assignable }) => assignable && id !== props.hazard.assigneeId}
       />
       <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} />
     </MoveSheet>

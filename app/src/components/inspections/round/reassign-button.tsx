@@ -42,7 +42,7 @@ export function ReassignButton({ task }: { task: Task }): ReactNode {
           name="assigneeId"
           label={t('inspections:field.assigneeId')}
           hint={t('inspections:reassign.hint')}
-          offer={({ id }) => id !== task.assigneeId}
+          offer={({ id, assignable }) => assignable && id !== task.assigneeId}
         />
       </Sheet>
     </>

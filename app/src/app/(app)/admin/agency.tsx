@@ -1,0 +1,1 @@
+export { AgencyScreen as default } from '@/components/admin/agency-screen';

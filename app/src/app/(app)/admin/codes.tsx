@@ -1,0 +1,1 @@
+export { CodeSheetScreen as default } from '@/components/admin/code-sheet-screen';

@@ -1,0 +1,1 @@
+export { EmergencyEditor as default } from '@/components/emergency/emergency-editor';

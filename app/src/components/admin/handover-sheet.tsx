@@ -1,0 +1,67 @@
+import {
+  handoverApi,
+  HOLDING_KINDS,
+  needsSuccessor,
+} from '@safety/domain/organisations/handover-api';
+import type { Person } from '@safety/domain/organisations/people-api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/query-view';
+import { FormSheet } from '@/components/devices/form-sheet';
+import { PersonField } from '@/components/people/person-field';
+import { Row, Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useZodForm } from '@/hooks/use-zod-form';
+
+export interface PersonSheetProps {
+  person: Person;
+  title: string;
+  onClose: () => void;
+}
+
+export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { name } = person;
+  const params = { id: person.id };
+  const holdings = useApi(handoverApi.holdings, { params, staleTime: 0 });
+  const { mutateAsync } = useApiMutation(handoverApi.deactivate);
+  const form = useZodForm(handoverApi.deactivate.body, {
+    banner: true,
+    defaultValues: { successorId: null },
+  });
+  return (
+    <FormSheet
+      {...sheet}
+      testID="handover-sheet"
+      variant="danger"
+      done={t('admin:leaving.done', { name })}
+      form={form}
+      save={(body) => mutateAsync({ params, body })}
+    >
+      <Text>{t('admin:leaving.effect', { name })}</Text>
+      <QueryView query={holdings}>
+        {(held) =>
+          needsSuccessor(held) ? (
+            <>
+              <Section testID="holdings" title={t('admin:leaving.holds')}>
+                {HOLDING_KINDS.filter((kind) => held[kind] > 0).map((kind) => (
+                  <Row key={kind} label={t(`admin:leaving.kinds.${kind}`)} value={`${held[kind]}`} />
+                ))}
+              </Section>
+              <PersonField
+                control={form.control}
+                name="successorId"
+                label={t('admin:leaving.successor')}
+                offer={({ id, assignable }) => assignable && id !== person.id}
+              />
+            </>
+          ) : (
+            <Text variant="secondary">{t('admin:leaving.nothing')}</Text>
+          )
+        }
+      </QueryView>
+    </FormSheet>
+  );
+}

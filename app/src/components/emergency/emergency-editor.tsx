@@ -1,0 +1,111 @@
+import { emergencyApi, MOST_CONTACTS } from '@safety/domain/emergency/api';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EditorScreen } from '@/components/admin/editor-screen';
+import { Banner } from '@/components/ui/banner';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useZodForm } from '@/hooks/use-zod-form';
+
+export function EmergencyEditor(): ReactNode {
+  const { t } = useTranslation();
+  const page = useApi(emergencyApi.get);
+  const save = useApiMutation(emergencyApi.set);
+  const form = useZodForm(emergencyApi.set.body, {
+    defaultValues: { contacts: [], plan: '', version: 0 },
+  });
+  const { control, reset, setValue } = form;
+  const { isDirty } = form.formState;
+  const { fields, append, remove, swap } = useFieldArray({ control, name: 'contacts' });
+  const stored = page.data;
+  const version = useWatch({ control, name: 'version' });
+
+  useEffect(() => {
+    if (stored && !isDirty) reset(stored);
+  }, [isDirty, reset, stored]);
+
+  function contactCard(key: string, index: number): ReactNode {
+    const number = index + 1;
+    const buttons = (
+      <View className="-my-3 -mr-3 flex-row">
+        {index > 0 ? (
+          <IconButton
+            icon={ArrowUp}
+            size={20}
+            label={t('emergency:moveUp', { number })}
+            onPress={() => swap(index, index - 1)}
+          />
+        ) : null}
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="error"
+          label={t('emergency:remove', { number })}
+          onPress={() => remove(index)}
+        />
+      </View>
+    );
+    const field = { control, autoComplete: 'off' } as const;
+    return (
+      <Card key={key} title={t('emergency:contact', { number })} action={buttons}>
+        <TextField {...field} name={`contacts.${index}.name`} label={t('emergency:name')} />
+        <TextField
+          {...field}
+          name={`contacts.${index}.phone`}
+          kind="phone"
+          label={t('emergency:phone')}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t('admin:links.emergency')}
+      form={form}
+      query={page}
+      save={(body) => save.mutateAsync({ body })}
+    >
+      {stored && isDirty && !save.isSuccess && stored.version !== version ? (
+        <Banner
+          tone="warning"
+          message={t('emergency:overtaken')}
+          action={{
+            label: t('emergency:replace'),
+            onPress: () => setValue('version', stored.version),
+          }}
+        />
+      ) : null}
+      <Text variant="secondary">{t('emergency:shared')}</Text>
+      {fields.map(({ id }, index) => contactCard(id, index))}
+      {fields.length < MOST_CONTACTS ? (
+        <Button
+          testID="add-contact"
+          variant="outline"
+          icon={Plus}
+          label={t('emergency:add')}
+          onPress={() => append({ name: '', phone: '' })}
+        />
+      ) : null}
+      <Card>
+        <TextField
+          optional
+          multiline
+          numberOfLines={12}
+          control={control}
+          name="plan"
+          label={t('emergency:plan')}
+        />
+      </Card>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { id } from '../common/fields';
+import { person } from './people-api';
+
+/** How many of each thing would pass to a successor. */
+const holdings = z.object({
+  hazards: z.number(),
+  templates: z.number(),
+  rounds: z.number(),
+  departments: z.number(),
+  chainSteps: z.number(),
+});
+export type Holdings = z.output<typeof holdings>;
+export const HOLDING_KINDS = holdings.keyof().options;
+
+export function needsSuccessor(held: Holdings): boolean {
+  return HOLDING_KINDS.some((kind) => held[kind] > 0);
+}
+
+export const handoverApi = {
+  holdings: endpoint({
+    method: 'GET',
+    path: '/users/:id/holdings',
+    summary: 'What a person would have to hand over',
+    access: 'organisation.manage',
+    response: holdings,
+  }),
+  deactivate: endpoint({
+    method: 'POST',
+    path: '/users/:id/deactivate',
+    summary: 'End their access or revoke their agency invitation, and hand over what they hold',
+    access: 'organisation.manage',
+    body: z.object({ successorId: id.nullish() }),
+    response: person,
+  }),
+  reactivate: endpoint({
+    method: 'POST',
+    path: '/users/:id/reactivate',
+    summary: 'Give their access back. What was handed over stays where it is',
+    access: 'organisation.manage',
+    response: person,
+  }),
+};

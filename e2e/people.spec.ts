@@ -1,0 +1,87 @@
+import { hazardApi } from '@safety/domain/hazards/api';
+
+import { createAgency } from '../server/src/organisations/__tests__/agency-support';
+import { expect, test } from './support/fixtures';
+import { showScreen } from './support/screens';
+
+test('an admin follows a set-up step to the emergency page, which a worker reads offline', async ({
+  open,
+  plant,
+}) => {
+  const page = await open(plant.admin, '/tasks');
+  await expect(page.getByTestId('setup-steps')).toContainText('escalation, first round, who to call');
+  await showScreen(page, 'setup-steps');
+  await page.getByTestId('open-steps').click();
+  await page.getByTestId('step-emergency').click();
+  await page.getByTestId('add-contact').click();
+  await page.getByLabel('Name or post').fill('Gatehouse');
+  await page.getByLabel('Phone').fill('ask Wang');
+  await page.getByTestId('field-plan').fill('Meet at the south gate.');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByText('Give a number that can be dialled')).toBeVisible();
+  await showScreen(page, 'emergency-editor');
+  await page.getByLabel('Phone').fill('8001');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByTestId('setup-steps')).not.toContainText('who to call');
+  await page.getByTestId('open-steps').click();
+  await page.getByTestId('hide-steps').click();
+  await expect(page.getByTestId('setup-steps')).toBeHidden();
+
+  const worker = await open(plant.worker, '/tasks', { locale: 'zh-CN' });
+  await worker.waitForFunction(() => JSON.stringify(localStorage).includes('south gate'));
+  await worker.route('**/api/**', (route) => route.abort());
+  await worker.goto('/emergency');
+  await expect(worker.getByTestId('emergency-contact')).toContainText('8001');
+  await expect(worker.getByText('Meet at the south gate.')).toBeVisible();
+  await showScreen(worker, 'emergency-zh');
+});
+
+test('an admin hands over a leaver’s work, invites an inspector, prints codes and founds a body', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const { id } = await plant.hazard('assigned');
+  const page = await open(plant.admin, `/admin/people/${plant.rectifier.id}`);
+  await page.getByTestId('deactivate').click();
+  await expect(page.getByTestId('holdings')).toContainText('Open hazards1');
+  await page.getByTestId('field-successor-id').click();
+  await expect(page.getByRole('radio', { name: /Bo Bystander/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Quinn Author/ })).toBeHidden();
+  await page.getByRole('radio', { name: /Bo Bystander/ }).click();
+  await showScreen(page, 'handover');
+  await page.getByTestId('handover-sheet').getByTestId('form-submit').click();
+  await page.getByTestId('reactivate').click();
+  await expect(page.getByTestId('deactivate')).toBeVisible();
+  const hazard = await plant.admin.call(hazardApi.get, { params: { id } });
+  expect(hazard.assigneeId).toBe(plant.bystander.id);
+
+  await page.goto('/admin');
+  await page.getByTestId('admin-agency').click();
+  await page.getByTestId('field-login').fill((await createAgency(server)).phone);
+  await page.getByTestId('field-last-day').fill('2027-06-30');
+  await showScreen(page, 'agency');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByText('From Safe Hands, through 2027-06-30')).toBeVisible();
+  await page.getByTestId('code-done').click();
+
+  await page.getByTestId('admin-codes').click();
+  await page.getByTestId('print-codes').click();
+  const download = page.waitForEvent('download');
+  await page.getByTestId('confirm-yes').click();
+  expect((await download).suggestedFilename()).toBe('Print invite codes.pdf');
+  await expect(page.getByText('New codes in the file: 1.')).toBeVisible();
+
+  await page.goto('/settings');
+  await page.getByTestId('settings-operator').click();
+  await page.getByTestId('add').click();
+  await page.getByTestId('field-name').fill('Township');
+  await page.getByTestId('field-type-government').click();
+  await page.getByTestId('field-admin-name').fill('Gao');
+  await page.getByTestId('field-admin-phone').fill('13900000077');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByTestId('invite-code')).toHaveText(/^\w{4}-\w{4}$/);
+  await page.getByTestId('sheet-close').last().click();
+  await expect(page.getByTestId('organisation').filter({ hasText: 'Township' })).toBeVisible();
+  await showScreen(page, 'operator');
+});

@@ -1,0 +1,94 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+
+import { INVITE_LIFETIME, joinLink } from '@safety/domain/accounts/invite-code';
+import type { AnswerOf } from '@safety/domain/common/endpoint';
+import type { Bilingual } from '@safety/domain/common/language';
+import { formatInZone } from '@safety/domain/common/time';
+import { departmentName, statusOf } from '@safety/domain/organisations/directory';
+import { peopleApi } from '@safety/domain/organisations/people-api';
+import { nobodyWaitsForACode, tooManyCodes } from '@safety/domain/organisations/people-refusals';
+
+import { firstCode } from '../accounts/codes';
+import { type Outcome, remove } from '../platform/db/writes';
+import { fontPath } from '../platform/font';
+import { type Call, decide, type Route } from '../platform/http/routes';
+import type { Platform } from '../platform/services';
+import { personEvent } from './people';
+
+const MOST_CODES = 1000;
+// In points: eight slips down an A4 page, to be cut apart.
+const [SLIPS, WIDTH, HEIGHT, MARGIN, PADDING, QR_SIDE] = [8, 535, 97, 30, 10, 77];
+
+interface Slip {
+  name: string;
+  /** Tells namesakes apart. */
+  about: string;
+  code: string;
+  link: string;
+}
+
+function instruction(address: string, expiry: string): Bilingual {
+  return {
+    zh: `扫码，或打开 ${address} 输入邀请码。仅限本人使用一次，${expiry} 前有效。`,
+    en: `Scan, or enter the code at ${address}. For you alone, once, until ${expiry}.`,
+  };
+}
+
+async function drawSlips(slips: Slip[], footnote: string): Promise<Buffer> {
+  const [{ default: Pdf }, { encode }] = await Promise.all([import('pdfkit'), import('uqr')]);
+  const pdf = new Pdf({ size: 'A4', margin: 0, font: fontPath() });
+  const qrLeft = WIDTH - PADDING - QR_SIDE;
+  const write = (text: string, y: number, height: number, size: number): void => {
+    const box = { width: qrLeft - 2 * PADDING, height, ellipsis: true };
+    pdf.fontSize(size).text(text, PADDING, y, box);
+  };
+  for (const [index, { name, about, code, link }] of slips.entries()) {
+    if (index > 0 && index % SLIPS === 0) pdf.addPage();
+    pdf.save().translate(MARGIN, MARGIN + (index % SLIPS) * HEIGHT);
+    pdf.rect(0, 0, WIDTH, HEIGHT).lineWidth(0.5).dash(3, { space: 3 }).stroke('gray');
+    write(name, 5, 20, 13);
+    write(about, 24, 14, 9);
+    write(code, 37, 30, 20);
+    write(footnote, 69, 26, 8);
+    const modules = encode(link, { border: 0 }).data;
+    pdf.translate(qrLeft, PADDING).scale(QR_SIDE / modules.length);
+    modules.forEach((row, y) => row.forEach((dark, x) => dark && pdf.rect(x, y, 1, 1)));
+    pdf.fill('black').restore();
+    await setImmediate();
+  }
+  pdf.end();
+  return buffer(pdf);
+}
+
+/** The file is drawn before anything is stored, so a failure voids nobody's code. */
+async function issueSheet(
+  { keys, publicUrl }: Platform,
+  { caller, body, language, now }: Call<typeof peopleApi.codeSheet>,
+): Promise<Outcome<AnswerOf<typeof peopleApi.codeSheet>>> {
+  const { directory, orgId } = caller;
+  const { name: organisation, timeZone } = directory.organisation;
+  const waiting = [...directory.members.values()]
+    .filter((member) => statusOf(member, now) === 'invited')
+    .filter(({ departmentId }) => !body.departmentId || departmentId === body.departmentId)
+    .sort((a, b) => (a.departmentId ?? '').localeCompare(b.departmentId ?? ''));
+  if (waiting.length === 0) throw nobodyWaitsForACode();
+  if (waiting.length > MOST_CODES) throw tooManyCodes(MOST_CODES);
+
+  const writes = [remove('inviteCodes', { orgId, userId: waiting.map(({ userId }) => userId) })];
+  const slips = waiting.map((member) => {
+    const { userId, name, departmentId, phone, email } = member;
+    const { writes: stored, answer } = firstCode(keys, { orgId, userId }, now);
+    writes.push(...stored, personEvent(caller, member, 'reinvite'));
+    const about = [phone ?? email, departmentName(directory, departmentId), organisation];
+    const code = answer.inviteCode;
+    return { name, about: about.filter(Boolean).join(' · '), code, link: joinLink(publicUrl(), code) };
+  });
+  const expiry = formatInZone(now + INVITE_LIFETIME, timeZone);
+  const pdf = await drawSlips(slips, instruction(`${publicUrl()}/join`, expiry)[language]);
+  return { writes, answer: { count: slips.length, pdf: pdf.toString('base64') } };
+}
+
+export function codeSheetRoute(platform: Platform): Route {
+  return decide(peopleApi.codeSheet, (call) => issueSheet(platform, call));
+}
