@@ -9,7 +9,9 @@ test('an admin follows a set-up step to the emergency page, which a worker reads
   plant,
 }) => {
   const page = await open(plant.admin, '/tasks');
-  await expect(page.getByTestId('setup-steps')).toContainText('escalation, first round, who to call');
+  await expect(page.getByTestId('setup-steps')).toContainText(
+    'escalation, first round, who to call',
+  );
   await showScreen(page, 'setup-steps');
   await page.getByTestId('open-steps').click();
   await page.getByTestId('step-emergency').click();

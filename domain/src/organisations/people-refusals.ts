@@ -57,7 +57,10 @@ export const lastDayNeeded = (): Refusal =>
   new Refusal(
     400,
     'last_day_needed',
-    { zh: '请为邀请选择今天或以后的截止日期。', en: 'Give the invitation a last day from today on.' },
+    {
+      zh: '请为邀请选择今天或以后的截止日期。',
+      en: 'Give the invitation a last day from today on.',
+    },
     'lastDay',
   );
 

@@ -55,7 +55,7 @@ function passHeadships({ author, directory, leaver, successor }: Departure): Wri
     after: { head: successor?.name ?? null, headUserId },
   };
   return departmentsHeadedBy(directory, leaver.userId).flatMap(({ id, name }) => [
-    update('departments', { id }, { headUserId }),
+    update('departments', { id, orgId: author.orgId }, { headUserId }),
     auditEvent(author, {
       entity: 'department',
       entityId: id,

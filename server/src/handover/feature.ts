@@ -107,6 +107,8 @@ export function handoverFeature(services: Services): Feature {
       decide(handoverApi.deactivate, (call) => deactivate(db, call)),
       decide(handoverApi.reactivate, reactivate),
     ],
-    workers: [{ name: 'invitations', everyMs: MINUTE, run: (now) => endInvitations(services, now) }],
+    workers: [
+      { name: 'invitations', everyMs: MINUTE, run: (now) => endInvitations(services, now) },
+    ],
   };
 }

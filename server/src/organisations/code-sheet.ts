@@ -82,7 +82,12 @@ async function issueSheet(
     writes.push(...stored, personEvent(caller, member, 'reinvite'));
     const about = [phone ?? email, departmentName(directory, departmentId), organisation];
     const code = answer.inviteCode;
-    return { name, about: about.filter(Boolean).join(' · '), code, link: joinLink(publicUrl(), code) };
+    return {
+      name,
+      about: about.filter(Boolean).join(' · '),
+      code,
+      link: joinLink(publicUrl(), code),
+    };
   });
   const expiry = formatInZone(now + INVITE_LIFETIME, timeZone);
   const pdf = await drawSlips(slips, instruction(`${publicUrl()}/join`, expiry)[language]);

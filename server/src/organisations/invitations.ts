@@ -38,7 +38,8 @@ export function personView(directory: Directory, member: Member, now: number): P
     jobTypeIds,
     status: statusOf(member, now),
     agencyName,
-    lastDay: member.endsAt === null ? null : dayOf(member.endsAt - 1, directory.organisation.timeZone),
+    lastDay:
+      member.endsAt === null ? null : dayOf(member.endsAt - 1, directory.organisation.timeZone),
     assignable: can(actorOf(directory, member), 'hazard.report'),
   };
 }

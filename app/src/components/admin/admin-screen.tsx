@@ -24,8 +24,9 @@ export function AdminScreen(): ReactNode {
       <NoChainWarning />
       {ADMIN_GROUPS.map((group) => (
         <Section key={group} title={t(`admin:groups.${group}`)}>
-          {sections.filter((section) => section.group === group).map(
-            ({ href, title, icon, summary }) => (
+          {sections
+            .filter((section) => section.group === group)
+            .map(({ href, title, icon, summary }) => (
               <Row
                 key={href}
                 testID={href.slice(1).replaceAll('/', '-')}
@@ -34,8 +35,7 @@ export function AdminScreen(): ReactNode {
                 value={structure && summary ? String(summary(structure)) : null}
                 onPress={() => router.push(href)}
               />
-            ),
-          )}
+            ))}
         </Section>
       ))}
     </Screen>

@@ -47,7 +47,13 @@ export function CodeSheetScreen(): ReactNode {
       title={title}
       width="form"
       footer={
-        <Button testID="print-codes" icon={Printer} {...{ label }} loading={isPending} onPress={print} />
+        <Button
+          testID="print-codes"
+          icon={Printer}
+          {...{ label }}
+          loading={isPending}
+          onPress={print}
+        />
       }
     >
       <Text variant="secondary">{t('admin:sheet.intro')}</Text>

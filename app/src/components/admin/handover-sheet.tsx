@@ -47,7 +47,11 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
             <>
               <Section testID="holdings" title={t('admin:leaving.holds')}>
                 {HOLDING_KINDS.filter((kind) => held[kind] > 0).map((kind) => (
-                  <Row key={kind} label={t(`admin:leaving.kinds.${kind}`)} value={`${held[kind]}`} />
+                  <Row
+                    key={kind}
+                    label={t(`admin:leaving.kinds.${kind}`)}
+                    value={`${held[kind]}`}
+                  />
                 ))}
               </Section>
               <PersonField

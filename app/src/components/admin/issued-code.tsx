@@ -24,7 +24,12 @@ interface IssuedCodeProps {
 }
 
 /** An invite or reset code, to be read out, scanned or pasted into a message. */
-export function IssuedCode({ name, inviteCode: code, expiresAt, orgName }: IssuedCodeProps): ReactNode {
+export function IssuedCode({
+  name,
+  inviteCode: code,
+  expiresAt,
+  orgName,
+}: IssuedCodeProps): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const current = useMembership().orgName;

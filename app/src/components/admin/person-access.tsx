@@ -1,4 +1,4 @@
-import { peopleApi,type Person } from '@safety/domain/organisations/people-api';
+import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

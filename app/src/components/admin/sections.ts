@@ -16,6 +16,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Network from 'lucide-react-native/icons/network';
 import Tags from 'lucide-react-native/icons/tags';
 import Handshake from 'lucide-react-native/icons/handshake';
+import MapIcon from 'lucide-react-native/icons/map';
 import Printer from 'lucide-react-native/icons/printer';
 import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
@@ -40,7 +41,13 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
   { group: 'structure', href: '/admin/people', title: 'admin:people.title', icon: Users },
   { group: 'structure', href: '/import/staff', title: 'admin:links.staffImport', icon: FileUp },
   { group: 'structure', href: '/admin/codes', title: 'admin:sheet.title', icon: Printer },
-  { group: 'structure', href: '/admin/agency', title: 'admin:agency.title', icon: Handshake, only: 'enterprise' },
+  {
+    group: 'structure',
+    href: '/admin/agency',
+    title: 'admin:agency.title',
+    icon: Handshake,
+    only: 'enterprise',
+  },
   {
     group: 'structure',
     href: '/admin/departments',
@@ -62,6 +69,7 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     icon: HardHat,
     summary: ({ jobTypes }) => inUse(jobTypes),
   },
+  { group: 'structure', href: '/cells', title: 'admin:links.cells', icon: MapIcon, only: 'government' },
   { group: 'structure', href: '/labels', title: 'admin:links.labels', icon: QrCode },
   { group: 'alerting', href: '/admin/chain', title: 'admin:links.chain', icon: ChevronsUp },
   {

@@ -69,7 +69,11 @@ function StepsLeft({ onHide }: { onHide: () => void }): ReactNode {
         testID="setup-steps"
         icon={ListChecks}
         message={t('admin:steps.left', { steps })}
-        action={{ testID: 'open-steps', label: t('admin:steps.open'), onPress: () => setOpen(true) }}
+        action={{
+          testID: 'open-steps',
+          label: t('admin:steps.open'),
+          onPress: () => setOpen(true),
+        }}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={t('admin:steps.title')}>
         <Section>
@@ -82,7 +86,12 @@ function StepsLeft({ onHide }: { onHide: () => void }): ReactNode {
             />
           ))}
         </Section>
-        <Button testID="hide-steps" variant="ghost" label={t('admin:steps.hide')} onPress={onHide} />
+        <Button
+          testID="hide-steps"
+          variant="ghost"
+          label={t('admin:steps.hide')}
+          onPress={onHide}
+        />
       </Sheet>
     </>
   );

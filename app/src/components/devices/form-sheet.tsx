@@ -32,7 +32,9 @@ export function FormSheet<In extends FieldValues, Out>(props: FormSheetProps<In,
       {...sheet}
       open
       dirty={isDirty}
-      footer={<SendingFooter form={form} variant={variant} submitLabel={sheet.title} onSubmit={submit} />}
+      footer={
+        <SendingFooter form={form} variant={variant} submitLabel={sheet.title} onSubmit={submit} />
+      }
     />
   );
 }

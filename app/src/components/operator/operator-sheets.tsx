@@ -34,10 +34,22 @@ export function NewOrganisationSheet({ onIssued, onClose }: IssuingProps): React
       save={async (body) => onIssued(await mutateAsync({ body }))}
     >
       <TextField {...field} name="name" label={t('accounts:setup.name')} />
-      <ChoiceField inline control={control} name="type" label={t('accounts:setup.type')} options={types} />
+      <ChoiceField
+        inline
+        control={control}
+        name="type"
+        label={t('accounts:setup.type')}
+        options={types}
+      />
       <TextField {...field} name="adminName" label={t('operator:adminName')} />
       <TextField {...field} name="adminPhone" kind="phone" label={t('operator:adminPhone')} />
-      <TextField {...field} optional name="adminEmail" kind="email" label={t('operator:adminEmail')} />
+      <TextField
+        {...field}
+        optional
+        name="adminEmail"
+        kind="email"
+        label={t('operator:adminEmail')}
+      />
     </FormSheet>
   );
 }

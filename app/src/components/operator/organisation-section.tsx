@@ -26,7 +26,10 @@ interface OrganisationSectionProps {
   onIssued: (code: AddressedCode) => void;
 }
 
-export function OrganisationSection({ organisation, onIssued }: OrganisationSectionProps): ReactNode {
+export function OrganisationSection({
+  organisation,
+  onIssued,
+}: OrganisationSectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const me = useMe();

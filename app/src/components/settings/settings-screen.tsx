@@ -75,7 +75,12 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('settings:about')}>
         <Row icon={Server} label={t('accounts:server.title')} detail={server} />
         {isOperator ? (
-          <Row testID="settings-operator" icon={ServerCog} label={t('operator:title')} onPress={() => router.push('/operator')} />
+          <Row
+            testID="settings-operator"
+            icon={ServerCog}
+            label={t('operator:title')}
+            onPress={() => router.push('/operator')}
+          />
         ) : null}
         <Row icon={Info} label={t('settings:version')} value={Constants.expoConfig?.version} />
       </Section>

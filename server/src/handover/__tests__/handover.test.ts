@@ -90,7 +90,10 @@ describe('deactivation', () => {
   test('never leaves a hazard that nobody can accept', async () => {
     const plant = await createPlant(server);
     const { admin, rectifier, officer } = plant;
-    const [begun, done] = [await plant.hazard('assigned'), await plant.hazard('awaiting_acceptance')];
+    const [begun, done] = [
+      await plant.hazard('assigned'),
+      await plant.hazard('awaiting_acceptance'),
+    ];
     await deactivate(plant, plant.leader);
     await deactivate(plant, plant.head, officer);
     await admin.call(hazardApi.reassign, {
@@ -154,7 +157,9 @@ describe("an agency's inspector", () => {
     const inspector = await hireInspector(server, plant.admin);
     const promotion = { ...of(inspector), body: { roles: ['safety_officer', 'leader'] } };
     await refused(plant.admin.call(peopleApi.update, promotion), 400, 'agency_roles_only');
-    const hazard = await inspector.call(hazardApi.report, { body: await plant.reportBody(inspector) });
+    const hazard = await inspector.call(hazardApi.report, {
+      body: await plant.reportBody(inspector),
+    });
     const [event] = await eventsAbout(hazard, 'report');
     expect(JSON.parse(event.detail).agency).toBe('Safe Hands');
 
@@ -170,7 +175,10 @@ describe("an agency's inspector", () => {
   test('leaves as the last day ends, and what they held goes to an admin, once', async () => {
     const inspector = await hireInspector(server, plant.admin, { lastDay: '2027-03-10' });
     const hazard = await plant.hazard();
-    await plant.officer.call(hazardApi.assign, { ...of(hazard), body: { assigneeId: inspector.id } });
+    await plant.officer.call(hazardApi.assign, {
+      ...of(hazard),
+      body: { assigneeId: inspector.id },
+    });
     await createTemplate(plant, { assigneeId: inspector.id });
     await setChain(plant, inspector);
     await setLastDay(inspector, '2027-03-11');

@@ -23,7 +23,12 @@ export function AssignSheet(props: MoveProps): ReactNode {
   const { mutateAsync } = useApiMutation(hazardApi.assign);
   return (
     <MoveSheet {...props} move="assign" form={form} send={mutateAsync}>
-      <PersonField control={control} name="assigneeId" label={t('hazards:field.assignee')} offer={({ assignable }) => assignable} />
+      <PersonField
+        control={control}
+        name="assigneeId"
+        label={t('hazards:field.assignee')}
+        offer={({ assignable }) => assignable}
+      />
       <DateField
         control={control}
         name="deadline"

@@ -104,7 +104,12 @@ function DutyFields({ form }: TemplateFormProps): ReactNode {
         label={t('inspections:field.departmentId')}
         hint={areas?.length === 0 ? t('inspections:editor.noDepartments') : undefined}
       />
-      <PersonField control={control} name="assigneeId" label={t('inspections:field.assigneeId')} offer={({ assignable }) => assignable} />
+      <PersonField
+        control={control}
+        name="assigneeId"
+        label={t('inspections:field.assigneeId')}
+        offer={({ assignable }) => assignable}
+      />
     </Card>
   );
 }
