@@ -1,3 +1,4 @@
+import { userFields } from '../accounts/events';
 import { type Role, ROLE_NAMES } from '../accounts/roles';
 import { chainFields } from '../alerts/chain-events';
 import { deliveryFields } from '../alerts/events';
@@ -20,6 +21,7 @@ const showCategory: DetailField['show'] = (value, language) =>
 /** Keyed as in an event's detail. A key means the same thing in every kind of event. */
 export const DETAIL_FIELDS: Record<string, DetailField> = {
   ...PLAN_PART_NAMES,
+  ...userFields,
   ...emergencyFields,
   ...gridFields,
   ...examFields,

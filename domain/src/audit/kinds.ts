@@ -15,6 +15,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   stand_in: { zh: '代班', en: 'Stand-ins' },
   exam: { zh: '考试', en: 'Exams' },
   question: { zh: '试题', en: 'Questions' },
+  emergency: { zh: '应急联系人与预案', en: 'Emergency page' },
   grid_cell: { zh: '网格', en: 'Grid cells' },
   department: { zh: '部门', en: 'Departments' },
   area: { zh: '区域', en: 'Areas' },
