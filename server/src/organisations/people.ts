@@ -136,8 +136,9 @@ export async function issueCode(
   const status = statusOf(member, now);
   if (status === 'deactivated') throw notFound();
   const isReset = status === 'active';
+  const memberships = isReset ? await membershipsOf(db, userId) : [];
   if (isReset) {
-    const joined = (await membershipsOf(db, userId)).filter(({ joinedAt }) => joinedAt !== null);
+    const joined = memberships.filter(({ joinedAt }) => joinedAt !== null);
     const { operator } = await accountById(db, userId);
     // The operator's own code comes from the command line, where no user is the author.
     const allowed = operator ? author.userId === null : joined.length === 1 || author.isOperator;
@@ -145,7 +146,13 @@ export async function issueCode(
   }
   const code = replacementCode(keys, { orgId, userId }, now, isReset ? 'reset' : 'join');
   const event = personEvent(author, member, isReset ? 'issue_reset' : 'reinvite');
-  return { writes: [...code.writes, event], answer: code.answer };
+  // Joining voids only the codes that are stored by then, so a later one must be decided again.
+  const stillNotJoined = memberships
+    .filter(({ joinedAt }) => joinedAt === null)
+    .map((other) =>
+      update('memberships', { orgId: other.orgId, userId, joinedAt: null }, { userId }),
+    );
+  return { writes: [...stillNotJoined, ...code.writes, event], answer: code.answer };
 }
 
 export function peopleRoutes(platform: Platform): Route[] {

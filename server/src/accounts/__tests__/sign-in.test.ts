@@ -243,4 +243,11 @@ describe('at the same moment', () => {
     });
     expect((await me(intruder)).memberships.map(({ orgId }) => orgId)).toEqual([admin.orgId]);
   });
+
+  test('no reset code is issued for someone who is joining another organisation', async () => {
+    const person = await worker();
+    const { inviteCode: code } = await invite(operator, person.phone);
+    before('inviteCodes', () => person.call(accountApi.join, { body: { code } }));
+    await refused(newCode(admin, person), 403, 'only_operator_resets');
+  });
 });
