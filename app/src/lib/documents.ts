@@ -11,4 +11,10 @@ export const documents: Documents = {
     await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
   },
   pick: async (type) => (await File.pickFileAsync({ mimeTypes: [type] })).result,
+  async pickUpload(mimeTypes) {
+    const { result } = await File.pickFileAsync({ mimeTypes });
+    if (!result) return null;
+    const { uri, name, type } = result;
+    return { name, file: { uri, name, type: type || 'application/octet-stream' } };
+  },
 };

@@ -2,6 +2,15 @@ import { MINUTE } from '@safety/domain/common/time';
 
 import type { Documents } from './documents-type';
 
+function pick(accept: string): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.onchange = () => resolve(input.files?.[0] ?? null);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
 export const documents: Documents = {
   async save({ name, type, content }) {
     const href = URL.createObjectURL(new Blob([content], { type }));
@@ -9,11 +18,9 @@ export const documents: Documents = {
     // The browser may ask where to save it before reading it.
     setTimeout(() => URL.revokeObjectURL(href), MINUTE);
   },
-  pick: (accept) =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-      input.onchange = () => resolve(input.files?.[0] ?? null);
-      input.oncancel = () => resolve(null);
-      input.click();
-    }),
+  pick,
+  async pickUpload(types) {
+    const file = await pick(types.join(','));
+    return file && { name: file.name, file };
+  },
 };

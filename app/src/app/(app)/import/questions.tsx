@@ -1,0 +1,1 @@
+export { QuestionImportScreen as default } from '@/components/imports/import-screen';

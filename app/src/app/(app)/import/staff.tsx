@@ -1,0 +1,1 @@
+export { StaffImportScreen as default } from '@/components/imports/import-screen';

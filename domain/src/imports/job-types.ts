@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { organisationApi } from '../organisations/api';
+import { checked, type Column, listIn } from './table';
+
+export const JOB_TYPES_COLUMN: Column = {
+  title: { zh: '工种', en: 'Job types' },
+  aliases:
+    '岗位|岗位名称|岗位/工种|工种/岗位|工种名称|工作岗位|适合岗位|适用岗位|适用工种|作业种类|作业类别|job type|job|jobs|job title|position|post|trade',
+};
+
+const names = z.array(organisationApi.createJobType.body.shape.name).max(50);
+
+export function jobTypesIn(cell: string): string[] {
+  return checked(names, listIn(cell), JOB_TYPES_COLUMN.title);
+}

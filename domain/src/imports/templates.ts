@@ -1,0 +1,30 @@
+import type { Language } from '../common/language';
+import type { ImportKind } from './api';
+
+/** A header and examples, all of which import as they stand. */
+export const TEMPLATES: Record<ImportKind, Record<Language, string[][]>> = {
+  staff: {
+    zh: [
+      ['姓名', '手机号', '邮箱', '部门', '工种', '角色'],
+      ['示例（请替换）', '13800138000', '', '生产部/一车间', '焊工、电工', '员工'],
+    ],
+    en: [
+      ['Name', 'Phone', 'E-mail', 'Department', 'Job types', 'Roles'],
+      ['Example (replace)', '13800138000', '', 'Production/Line 1', 'Welder, Fitter', 'Worker'],
+    ],
+  },
+  questions: {
+    zh: [
+      ['题型', '题目', '选项A', '选项B', '选项C', '选项D', '答案', '工种'],
+      ['单选题', '火警电话是（）。', '110', '119', '120', '122', 'B', ''],
+      ['多选题', '燃烧的必要条件有（）。', '可燃物', '助燃物', '点火源', '水', 'ABC', '焊工'],
+      ['判断题', '疏散通道内可以临时堆放货物。', '', '', '', '', '错', ''],
+    ],
+    en: [
+      ['Type', 'Question', 'Option A', 'Option B', 'Option C', 'Option D', 'Answer', 'Job types'],
+      ['Single choice', 'Which number reports a fire?', '110', '119', '120', '122', 'B', ''],
+      ['Multiple choice', 'What does fire need?', 'Fuel', 'Air', 'Heat', 'Water', 'ABC', 'Welder'],
+      ['True or false', 'Goods may stand in an escape route.', '', '', '', '', 'False', ''],
+    ],
+  },
+};

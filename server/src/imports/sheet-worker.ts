@@ -1,0 +1,69 @@
+/**
+ * The thread that opens a workbook, where its memory and time can be bounded. It is kept as
+ * source text so that it runs alike from the bundle, tsx and the tests.
+ */
+export const SHEET_WORKER = `
+const { parentPort, workerData } = require('node:worker_threads');
+const zlib = require('node:zlib');
+const { library, source, limits } = workerData;
+const XLSX = require(library);
+
+// A zip can lie about its sizes, so what it really unpacks to is counted.
+let unpackable = limits.unpackedBytes;
+XLSX.CFB.utils.use_zlib({
+  InflateRaw: class extends zlib.InflateRaw {
+    constructor() {
+      super({ maxOutputLength: Math.max(unpackable, 1) });
+    }
+    get bytesRead() {
+      return this.bytesWritten;
+    }
+    _processChunk(...chunk) {
+      const unpacked = super._processChunk(...chunk);
+      unpackable -= unpacked.length;
+      return unpacked;
+    }
+  },
+});
+
+function textOf(cell) {
+  if (!cell) return '';
+  if (cell.t !== 'n' || cell.v < 1e10) return String(cell.w ?? cell.v ?? '');
+  // A long number is read in full, unless it has no more digits than survive rounding.
+  return cell.v % 1e5 === 0 ? cell.v.toExponential() : String(cell.v);
+}
+
+let characters = 0;
+function rowsOf(sheet) {
+  const rows = Array.from((sheet['!data'] ?? []).slice(0, limits.rows), (row = []) =>
+    Array.from(row.slice(0, limits.columns), textOf),
+  );
+  // A cell merged downwards, such as a department, speaks for each of its rows.
+  for (const { s, e } of sheet['!merges'] ?? []) {
+    if (s.c >= limits.columns) continue;
+    for (const row of rows.slice(s.r + 1, e.r + 1)) {
+      while (row.length <= s.c) row.push('');
+      row[s.c] = rows[s.r][s.c] ?? '';
+    }
+  }
+  // Shared strings and merges let a small file repeat a long text without end.
+  for (const row of rows) for (const cell of row) characters += cell.length + 1;
+  if (characters > limits.characters) throw Object.assign(new Error(), { code: 'TOO_LARGE' });
+  return rows;
+}
+
+const isText = typeof source === 'string';
+const book = XLSX.read(isText ? source : Buffer.from(source), {
+  type: isText ? 'string' : 'buffer',
+  raw: true,
+  dense: true,
+  sheetRows: limits.rows,
+  cellFormula: false,
+  cellHTML: false,
+});
+parentPort.postMessage(
+  book.SheetNames.filter((name, at) => !book.Workbook?.Sheets?.[at]?.Hidden)
+    .slice(0, limits.sheets)
+    .map((name) => ({ name, rows: rowsOf(book.Sheets[name] ?? {}) })),
+);
+`;
