@@ -1,4 +1,5 @@
 import { SECOND } from '@safety/domain/common/time';
+import { emergencyApi } from '@safety/domain/emergency/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi } from '@safety/domain/inspections/api';
 import { organisationApi } from '@safety/domain/organisations/api';
@@ -77,7 +78,13 @@ function save(scope: string): void {
 }
 
 // A phone may update overnight and next be opened in a basement.
-const NEEDED_OFFLINE = [organisationApi.structure, taskApi.agenda, hazardApi.list, hazardApi.get];
+const NEEDED_OFFLINE = [
+  emergencyApi.get,
+  organisationApi.structure,
+  taskApi.agenda,
+  hazardApi.list,
+  hazardApi.get,
+];
 
 function isStillReadable({ queryKey, state: { data } }: StoredQuery): boolean {
   const shape = NEEDED_OFFLINE.find(({ path }) => path === queryKey[1])?.response;

@@ -1,24 +1,24 @@
-import FileUp from 'lucide-react-native/icons/file-up';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import Cctv from 'lucide-react-native/icons/cctv';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import type { OrganisationType } from '@safety/domain/accounts/roles';
 import type { OrganisationStructure } from '@safety/domain/organisations/api';
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Network from 'lucide-react-native/icons/network';
-import Tags from 'lucide-react-native/icons/tags';
+import Cctv from 'lucide-react-native/icons/cctv';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import FileUp from 'lucide-react-native/icons/file-up';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Handshake from 'lucide-react-native/icons/handshake';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Network from 'lucide-react-native/icons/network';
 import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Siren from 'lucide-react-native/icons/siren';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 
 export const ADMIN_GROUPS = ['structure', 'alerting', 'training', 'organisation'] as const;
@@ -69,7 +69,13 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     icon: HardHat,
     summary: ({ jobTypes }) => inUse(jobTypes),
   },
-  { group: 'structure', href: '/cells', title: 'admin:links.cells', icon: MapIcon, only: 'government' },
+  {
+    group: 'structure',
+    href: '/cells',
+    title: 'admin:links.cells',
+    icon: MapIcon,
+    only: 'government',
+  },
   { group: 'structure', href: '/labels', title: 'admin:links.labels', icon: QrCode },
   { group: 'alerting', href: '/admin/chain', title: 'admin:links.chain', icon: ChevronsUp },
   {
