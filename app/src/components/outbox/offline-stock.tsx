@@ -1,3 +1,4 @@
+import { emergencyApi } from '@safety/domain/emergency/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
@@ -21,6 +22,7 @@ function Detail({ hazard: { id, version }, listedAt }: { hazard: Hazard; listedA
 export function OfflineStock(): ReactNode {
   const me = useMe();
   useStructure();
+  useApi(emergencyApi.get);
   useApi(taskApi.agenda);
   useApiList(hazardApi.list, { query: {} });
   useApiList(hazardApi.list, { query: { mine: true } });
