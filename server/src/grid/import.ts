@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 
 import type { AnswerOf, BodyOf } from '@safety/domain/common/endpoint';
-import { type Bilingual } from '@safety/domain/common/language';
+import type { Bilingual } from '@safety/domain/common/language';
 import { invalidInput, Refusal } from '@safety/domain/common/refusal';
 import { parseInput } from '@safety/domain/common/validation';
 import { cellApi } from '@safety/domain/grid/cells-api';
