@@ -106,3 +106,14 @@ export const onlyOperatorResets = (): Refusal =>
     zh: '此账号还属于其他单位或是系统运维人，只能由系统运维人重置密码。',
     en: "This account also belongs to another organisation, or is the operator's. Only the operator can reset it.",
   });
+
+export const inviteAfresh = (): Refusal =>
+  new Refusal(
+    409,
+    'invite_afresh',
+    {
+      zh: '此邀请已与原手机号或邮箱绑定。请停用此人，再用正确的信息重新添加。',
+      en: 'This invitation is tied to the earlier phone or e-mail. Deactivate it, and add the person again.',
+    },
+    'phone',
+  );

@@ -6,7 +6,7 @@ import {
   wrongPassword,
 } from '@safety/domain/accounts/refusals';
 
-import type { Row } from '../platform/db/tables';
+import type { Database, Row } from '../platform/db/tables';
 import { type Outcome, update, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
@@ -23,6 +23,7 @@ import {
   stillSignedIn,
 } from './sessions';
 import { throttle } from './throttle';
+import { setWechat } from './wechat';
 
 async function setPassword({ id, passwordHash }: Row<'users'>, password: string): Promise<Write> {
   return update('users', { id, passwordHash }, { passwordHash: await hashPassword(password) });
@@ -49,6 +50,16 @@ async function signIn(
   return commit({ writes: [stillTheirs, ...writes, guesses.forgive(), ...events], answer });
 }
 
+/** Whoever held the account before may have bound their own WeChat, and would go on hearing. */
+async function afterReset(
+  db: Database,
+  { id: userId, wechatOpenid }: Row<'users'>,
+  now: number,
+): Promise<Write[]> {
+  const events = await ownEvents(db, userId, 'reset_password', now);
+  return wechatOpenid ? [...(await setWechat(db, userId, null, now)), ...events] : events;
+}
+
 async function redeemWithPassword(
   platform: Platform,
   { body, request, language, now }: Call<typeof accountApi.redeemInvite>,
@@ -66,7 +77,7 @@ async function redeemWithPassword(
       endSessions({ userId: account.id }, now),
       throttle(platform, 'password', account.id, now).forgive(),
       ...session.writes,
-      ...(purpose === 'reset' ? await ownEvents(db, account.id, 'reset_password', now) : []),
+      ...(purpose === 'reset' ? await afterReset(db, account, now) : []),
     ],
     answer: session.answer,
   };

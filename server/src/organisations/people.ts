@@ -1,4 +1,4 @@
-import { loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
+import { inviteAfresh, loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
 import type { Page } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
 import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
@@ -71,7 +71,12 @@ async function loginCorrection(
 ): Promise<Write[]> {
   const account = await accountById(db, userId);
   const shared = account.operator !== null || (await membershipsOf(db, userId)).length > 1;
-  if (shared && userId !== caller.userId) return [];
+  if (shared && userId !== caller.userId) {
+    const stillTheirs = (await accountsWith(db, contacts)).some(({ id }) => id === userId);
+    // A mistyped number invited a stranger's account, which the code would go on leading to.
+    if (!stillTheirs && !caller.directory.members.get(userId)?.joinedAt) throw inviteAfresh();
+    return [];
+  }
   const rival = (await accountsWith(db, contacts)).find(({ id }) => id !== userId);
   if (rival) throw loginTaken(rival.phone && rival.phone === contacts.phone ? 'phone' : 'email');
   return [update('users', { id: userId }, contacts)];

@@ -14,6 +14,7 @@ import {
 } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { apiClient } from '../../client/api-client';
+import { setWechat } from '../wechat';
 
 let server, operator, admin;
 beforeAll(async () => {
@@ -173,6 +174,13 @@ describe('invite codes', () => {
     await refused(unnamed, 400, 'organisation_needed');
   });
 
+  test("that went to a stranger's account by a typing slip are not corrected into place", async () => {
+    const { id } = await invite(operator, (await worker()).phone);
+    const edit = (body) => operator.call(peopleApi.update, { params: { id }, body });
+    await refused(edit({ phone: nextPhone() }), 409, 'invite_afresh');
+    await edit({ email: 'same.person@example.com' });
+  });
+
   test('cannot be guessed for long', async () => {
     const { inviteCode } = await invite(admin);
     await Promise.allSettled(Array.from({ length: 200 }, (_, i) => useCode(`WRONG${i}`)));
@@ -188,6 +196,16 @@ describe('resetting a password', () => {
     await useCode((await newCode(admin, person)).inviteCode, 'a new one!');
     await refused(me(person.tokens), 401, 'unauthenticated');
     await signIn(person.phone, 'a new one!');
+  });
+
+  test('unbinds whichever WeChat was hearing its alerts', async () => {
+    const person = await worker();
+    const { commit, directoryOf, db } = server.services;
+    const bound = async () => (await directoryOf(admin.orgId)).members.get(person.id).wechatOpenid;
+    await commit(await setWechat(db, person.id, 'someone-else', server.clock.now()));
+    expect(await bound()).toBe('someone-else');
+    await useCode((await newCode(admin, person)).inviteCode);
+    expect(await bound()).toBeNull();
   });
 
   test('passes to the operator once the account joins another organisation', async () => {

@@ -3,11 +3,9 @@ import { randomBytes } from 'node:crypto';
 import { notConnected, wechatFailed } from '@safety/domain/alerts/channel-refusals';
 import { wechatApi as api } from '@safety/domain/alerts/channels-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
-import { statusOf } from '@safety/domain/organisations/directory';
 
 import { accountById } from '../../accounts/logins';
-import { membershipsOf } from '../../accounts/memberships';
-import { auditEvent } from '../../audit/events';
+import { setWechat } from '../../accounts/wechat';
 import type { Database } from '../../platform/db/tables';
 import { insert, remove, update, type Write } from '../../platform/db/writes';
 import { decide, respond, type Route } from '../../platform/http/routes';
@@ -20,31 +18,6 @@ const CODE_LIFETIME = 10 * MINUTE;
 const CODES_AN_HOUR = 20;
 const PURPOSE = 'wechat-scene';
 
-async function setOpenid(
-  db: Database,
-  userId: string,
-  wechatOpenid: string | null,
-  now: number,
-): Promise<Write[]> {
-  const writes = [update('users', { id: userId }, { wechatOpenid })];
-  const action = wechatOpenid ? 'bind_wechat' : 'unbind_wechat';
-  for (const membership of await membershipsOf(db, userId)) {
-    const { orgId, name, departmentId } = membership;
-    // Touching the membership renews its organisation's directory, which holds the openid.
-    writes.push(update('memberships', { orgId, userId }, { userId }));
-    if (statusOf(membership, now) !== 'active') continue;
-    const event = {
-      entity: 'alert',
-      entityId: userId,
-      action,
-      subject: name,
-      departmentId,
-    } as const;
-    writes.push(auditEvent({ ...membership, now }, event));
-  }
-  return writes;
-}
-
 /** Ends the binding of whichever account has this openid. */
 export async function release(db: Database, openid: string, now: number): Promise<Write[]> {
   const holder = await db
@@ -52,7 +25,7 @@ export async function release(db: Database, openid: string, now: number): Promis
     .select('id')
     .where('wechatOpenid', '=', openid)
     .executeTakeFirst();
-  return holder ? setOpenid(db, holder.id, null, now) : [];
+  return holder ? setWechat(db, holder.id, null, now) : [];
 }
 
 /** One WeChat belongs to one account, so a scan takes it from any other. */
@@ -72,7 +45,7 @@ export async function bindByScene(
   return [
     update('wechatCodes', code, { expiresAt: 0 }),
     ...(await release(db, openid, now)),
-    ...(await setOpenid(db, code.id, openid, now)),
+    ...(await setWechat(db, code.id, openid, now)),
   ];
 }
 
@@ -104,7 +77,7 @@ export function bindingRoutes(
 
     decide(api.unbind, async ({ caller, now }) => {
       const { id, wechatOpenid } = await accountById(db, caller.userId);
-      return { writes: wechatOpenid ? await setOpenid(db, id, null, now) : [], answer: {} };
+      return { writes: wechatOpenid ? await setWechat(db, id, null, now) : [], answer: {} };
     }),
   ];
 }

@@ -1,0 +1,32 @@
+import { statusOf } from '@safety/domain/organisations/directory';
+
+import { auditEvent } from '../audit/events';
+import type { Database } from '../platform/db/tables';
+import { update, type Write } from '../platform/db/writes';
+import { membershipsOf } from './memberships';
+
+/** Binds the account to a WeChat, or with null to none. */
+export async function setWechat(
+  db: Database,
+  userId: string,
+  wechatOpenid: string | null,
+  now: number,
+): Promise<Write[]> {
+  const writes = [update('users', { id: userId }, { wechatOpenid })];
+  const action = wechatOpenid ? 'bind_wechat' : 'unbind_wechat';
+  for (const membership of await membershipsOf(db, userId)) {
+    const { orgId, name, departmentId } = membership;
+    // Touching the membership renews its organisation's directory, which holds the openid.
+    writes.push(update('memberships', { orgId, userId }, { userId }));
+    if (statusOf(membership, now) !== 'active') continue;
+    const event = {
+      entity: 'alert',
+      entityId: userId,
+      action,
+      subject: name,
+      departmentId,
+    } as const;
+    writes.push(auditEvent({ ...membership, now }, event));
+  }
+  return writes;
+}
