@@ -11,7 +11,7 @@ const BLANK = /[(（]\s*[)）]|__/;
 const BRACKETED = /(?<![A-Za-z])([(（])([^()（）]{1,30})([)）])/g;
 
 function compact(written: string): string {
-  return written.normalize('NFKC').replace(/[\s,、;/|.。\ufe0f]/g, '');
+  return written.normalize('NFKC').replace(/[\s,、;/|.。]|\p{Variation_Selector}/gu, '');
 }
 
 function positionsIn(written: string): number[] | null {

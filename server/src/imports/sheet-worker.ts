@@ -34,6 +34,7 @@ function textOf(cell) {
 }
 
 let characters = 0;
+let lines = 0;
 function rowsOf(sheet) {
   const rows = Array.from((sheet['!data'] ?? []).slice(0, limits.rows), (row = []) =>
     Array.from(row.slice(0, limits.columns), textOf),
@@ -48,7 +49,10 @@ function rowsOf(sheet) {
   }
   // Shared strings and merges let a small file repeat a long text without end.
   for (const row of rows) for (const cell of row) characters += cell.length + 1;
-  if (characters > limits.characters) throw Object.assign(new Error(), { code: 'TOO_LARGE' });
+  lines += rows.length;
+  if (characters > limits.characters || lines > limits.rowsInAll) {
+    throw Object.assign(new Error(), { code: 'TOO_LARGE' });
+  }
   return rows;
 }
 

@@ -11,11 +11,14 @@ import { SHEET_WORKER } from './sheet-worker';
 const LIMITS = {
   // Leaves room for a title, and for a blank row after each one.
   rows: 2 * MOST_ROWS + 100,
+  rowsInAll: 10 * MOST_ROWS,
   columns: 200,
   sheets: 100,
   characters: 12_000_000,
   unpackedBytes: 40 * 1024 * 1024,
 };
+/** Offered every encoding, chardet takes a few Chinese names for Latin-1 or Big5. */
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'];
 const MOST_HEAP_MB = 512;
 const MOST_MILLISECONDS = 20_000;
 const PAST_A_LIMIT = ['TOO_LARGE', 'ERR_BUFFER_TOO_LARGE', 'ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
@@ -29,7 +32,10 @@ async function sourceOf(content: Buffer): Promise<Buffer | string> {
   ]);
   const type = await fileTypeFromBuffer(content);
   if (['xlsx', 'xlsm', 'ods', 'zip', 'cfb'].includes(type?.ext ?? '')) return content;
-  return iconv.decode(content, chardet.detect(content.subarray(0, 256 * 1024)) ?? 'utf8');
+  const likeliest = chardet
+    .analyse(content.subarray(0, 256 * 1024))
+    .find(({ name }) => ENCODINGS.includes(name));
+  return iconv.decode(content, likeliest?.name ?? 'UTF-8');
 }
 
 async function open(source: Buffer | string): Promise<Sheet[]> {

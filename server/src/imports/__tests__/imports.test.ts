@@ -70,6 +70,19 @@ test.each([
   });
 });
 
+test.each(['Name,Phone', '姓名,手机号'])(
+  'two lines of GB18030 under %s are read',
+  async (header) => {
+    const result = await preview(iconv.encode(`${header}\n张三,13912340009`, 'gb18030'));
+    expect(result.preview).toMatchObject([{ title: '张三' }]);
+  },
+);
+
+test('a name in Latin-1 is skipped as garbled', async () => {
+  const { skipped } = await preview(iconv.encode('Name,Phone\nJosé,13912340009', 'latin1'));
+  expect(skipped).toEqual([{ row: 2, reason: expect.stringContaining('garbled') }]);
+});
+
 test('a roster sent twice at once is added once, and another employer shares the accounts', async () => {
   const [first, second] = [await newAdmin(), await newAdmin()];
   const results = await Promise.all([send(first, csv(ROSTER)), send(first, csv(ROSTER))]);
@@ -138,6 +151,12 @@ test('a small file that unpacks to a huge sheet is refused', async () => {
   zip.addBuffer(Buffer.alloc(50 * 1024 * 1024, ' '), 'xl/worksheets/sheet1.xml');
   zip.end();
   await refused(preview(await buffer(zip.outputStream)), 413, 'table_too_large');
+});
+
+test('a small workbook whose many sheets reach far down is refused', async () => {
+  const rows = Object.assign([['Name', 'Phone']], { 19_999: ['Ada'] });
+  const sheets = Object.fromEntries([...'ABCDEF'].map((name) => [name, rows]));
+  await refused(preview(workbook('xlsx', sheets)), 413, 'table_too_large');
 });
 
 test('damaged files are read or refused, and a refusal stores nothing', async () => {
