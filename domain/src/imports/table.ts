@@ -38,7 +38,7 @@ const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL)!|NAME\?|##+)$/;
 
 /** A word as it is compared: without case, width, spaces, punctuation or a note in brackets. */
-export function plainWord(word: string): string {
+function plainWord(word: string): string {
   const bare = word.slice(0, 200).normalize('NFKC').toLowerCase();
   return bare.replace(/(?<=.)[([【].*/s, '').replace(/[^\p{L}\p{N}]/gu, '');
 }
