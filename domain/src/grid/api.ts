@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id, pageOf, pageQuery } from '../common/fields';
+import { emergencyContact } from '../emergency/api';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard, hazardDetail } from '../hazards/views';
 import { organisationApi } from '../organisations/api';
@@ -35,9 +36,10 @@ export const gridApi = {
   enterprise: endpoint({
     method: 'GET',
     path: '/grid/enterprises/:id',
-    summary: "An enterprise in the officer's cells, with the places that a report chooses from",
+    summary: "An enterprise in the officer's cells, its emergency contacts, and a report's choices",
     access: 'grid.use',
     response: enterprise.extend({
+      contacts: z.array(emergencyContact),
       places: organisationApi.structure.response.pick({
         areas: true,
         departments: true,

@@ -15,6 +15,7 @@ import { reportHazard } from '../hazards/report';
 import { factsOf, type HazardRow } from '../hazards/views';
 import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cells';
 import type { Services } from '../organisations/directories';
+import { emergencyContactsOf } from '../organisations/emergency';
 import type { Database } from '../platform/db/tables';
 import { mapDecision, type Outcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -100,7 +101,8 @@ export function officerRoutes(services: Services): Route[] {
         })),
         categories: organisation.categories,
       };
-      return { ...(await enterpriseView(services, enterprise, watched, now)), places };
+      const contacts = await emergencyContactsOf(db, enterprise.id);
+      return { ...(await enterpriseView(services, enterprise, watched, now)), contacts, places };
     }),
     decide(gridApi.raise, async ({ caller, params, body }) => {
       const { id, revision, cellId } = await enterpriseInCellOf(db, caller, params.id);

@@ -1,4 +1,5 @@
 import type { AlertEvent } from '@safety/domain/alerts/routing';
+import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import { isOpen } from '@safety/domain/hazards/model';
 import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
 import { overtaken } from '@safety/domain/hazards/refusals';
@@ -22,7 +23,7 @@ export interface Effect {
   alert?: AlertEvent;
 }
 
-export type Mover = Author & { name: string; directory: Directory };
+export type Mover = Author & { directory: Directory };
 
 /** The state after the move. Refuses one made on a hazard that has since moved on. */
 export function checkTurn(
@@ -53,7 +54,7 @@ export function applyMove(
   const set = {
     ...effect.set,
     lastAction: move,
-    lastActorName: mover.name,
+    lastActorName: mover.name ?? SYSTEM_NAME.zh,
     version: version + 1,
   };
   const is = { ...was, ...set };

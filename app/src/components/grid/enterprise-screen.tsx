@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { EmergencyContacts } from '@/components/emergency/emergency-contacts';
 import { HazardCard } from '@/components/hazards/list/hazard-card';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -36,8 +37,9 @@ export function EnterpriseScreen({ id }: { id: string }): ReactNode {
       }
     >
       <QueryView query={query}>
-        {({ hazards }) => (
+        {({ hazards, contacts }) => (
           <>
+            <EmergencyContacts contacts={contacts} />
             <Text role="heading" variant="strong">
               {t('grid:openMajor')}
             </Text>

@@ -1,4 +1,5 @@
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
+import { emergencyApi } from '@safety/domain/emergency/api';
 import { gridSubjectId } from '@safety/domain/grid/alerts';
 import { gridApi } from '@safety/domain/grid/api';
 import { cellApi } from '@safety/domain/grid/cells-api';
@@ -66,6 +67,16 @@ test('an officer sees open major hazards of their own cells, with evidence, and 
   await hidden(gail.call(hazardApi.get, { params: seen }));
   await hidden(gail.call(gridApi.enterprise, { params: { id: neighbour.orgId } }));
   await hidden(raise(gail, neighbour));
+});
+
+test("an enterprise's emergency contacts show to its officers, and its plan does not", async () => {
+  const contacts = [{ name: 'Gatehouse', phone: '0510 8888 0000' }];
+  await plant.admin.call(emergencyApi.set, {
+    body: { contacts, plan: 'Muster at gate two', version: 0 },
+  });
+  const enterprise = await gail.call(gridApi.enterprise, { params: { id: plant.orgId } });
+  expect(enterprise.contacts).toEqual(contacts);
+  expect(JSON.stringify(enterprise)).not.toContain('Muster');
 });
 
 test('officers hear of a major hazard coming and going, in their own organisation', async () => {

@@ -16,19 +16,11 @@ import { Choices } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { documents } from '@/lib/documents';
+import type { PickedUpload } from '@/lib/documents-type';
 
 import { useDatumOptions } from './datum-options';
 
-type UploadFile = Parameters<typeof upload>[1]['file'];
-
-async function pickFile(): Promise<UploadFile | null> {
-  // Few systems know a media type for .geojson, and asking for one would hide the file.
-  const file = await documents.pick('*/*');
-  if (file instanceof Blob) return file;
-  return file && 'uri' in file
-    ? { uri: String(file.uri), name: 'cells.geojson', type: 'application/geo+json' }
-    : null;
-}
+type UploadFile = PickedUpload['file'];
 
 export function ImportCellsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -52,10 +44,11 @@ export function ImportCellsScreen(): ReactNode {
   const failure = store.error ?? preview.error;
 
   async function choose(): Promise<void> {
-    const file = await pickFile();
-    if (!file) return;
+    // Few systems know a media type for .geojson, and asking for one would hide the file.
+    const picked = await documents.pickUpload(['*/*']);
+    if (!picked) return;
     store.reset();
-    preview.mutate(file);
+    preview.mutate(picked.file);
   }
 
   return (
