@@ -11,7 +11,7 @@ export const cellNameTaken = (): Refusal =>
     409,
     'name_taken',
     {
-      zh: '已有同名网格（含已归档的）',
+      zh: '已有同名网格（含已停用的）',
       en: 'A cell has this name already, perhaps an archived one',
     },
     'name',
