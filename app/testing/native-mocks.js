@@ -28,3 +28,10 @@ jest.mock('expo-secure-store', () => {
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 // Expo's fetch is native. Screens are tested with no stream, as behind a proxy that passes none.
 jest.mock('expo/fetch', () => ({ fetch: jest.fn(async () => ({ ok: false })) }));
+
+// A toast's timer outlives its component, and would fire after the test file has ended.
+jest.mock('react-native-flash-message', () => {
+  const library = jest.requireActual('react-native-flash-message');
+  const showMessage = (message) => library.showMessage({ ...message, autoHide: false });
+  return { __esModule: true, ...library, showMessage };
+});

@@ -4,6 +4,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ChoiceField } from '../choices';
 import { DateField } from '../date-field';
@@ -23,7 +24,11 @@ function show(Component, props, initial = null) {
     Object.assign(seen, form, { value: () => form.getValues('answer') });
     return <Component control={form.control} name="answer" label="Answer" {...props} />;
   }
-  render(<Form />);
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <Form />
+    </SafeAreaInsetsContext>,
+  );
   return seen;
 }
 
