@@ -1,5 +1,6 @@
 import { dayOf } from '../common/time';
-import { roundOf, stateAt, TASK_STATES } from './model';
+import { stateAt, TASK_STATES } from './model';
+import { roundOf } from './round';
 import { periodsBegun } from './schedule';
 import type { Agenda, Task } from './views';
 

@@ -1,7 +1,6 @@
 import type { Bilingual } from '../common/language';
-import { type Day, HOUR, toIso } from '../common/time';
-import type { DuePeriod, Recurrence, Schedule } from './schedule';
-import type { Task, TaskTemplate } from './views';
+import type { Day } from '../common/time';
+import type { Recurrence, Schedule } from './schedule';
 
 export const TASK_STATES = ['pending', 'overdue', 'done'] as const;
 export type TaskState = (typeof TASK_STATES)[number];
@@ -53,31 +52,4 @@ export function partsOfTaskId(id: string): { templateId: string; periodStart: Da
 export function stateAt(task: { done: boolean; overdueAt: number }, now: number): TaskState {
   if (task.done) return 'done';
   return now >= task.overdueAt ? 'overdue' : 'pending';
-}
-
-/** A template's round for one period, as it begins: a copy that later edits leave alone. */
-export function roundOf(template: TaskTemplate, period: DuePeriod): Task {
-  return {
-    id: taskIdOf(template.id, period.periodStart),
-    templateId: template.id,
-    templateVersion: template.version,
-    title: template.title,
-    departmentId: template.departmentId,
-    departmentName: template.departmentName,
-    areaId: template.areaId,
-    area: template.area,
-    checkPoints: template.checkPoints,
-    assigneeId: template.assigneeId,
-    assigneeName: template.assigneeName,
-    recurrence: template.recurrence,
-    periodStart: period.periodStart,
-    periodEnd: period.periodEnd,
-    dueAt: toIso(period.dueAt),
-    overdueAt: toIso(period.dueAt + template.graceHours * HOUR),
-    state: 'pending',
-    late: false,
-    completedAt: null,
-    results: [],
-    run: null,
-  };
 }

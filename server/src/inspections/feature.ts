@@ -16,6 +16,7 @@ import {
   isSuperseded,
   loadTemplate,
   olderThan,
+  pageOfTasks,
   visibleTasks,
 } from './queries';
 import { loadWalk, refuseIfDone, submitRun } from './runs';
@@ -57,21 +58,9 @@ function taskRoutes(services: Services): Route[] {
   const { db } = services;
   return [
     respond(taskApi.agenda, ({ caller }) => agendaOf(db, caller)),
-    respond(taskApi.list, async ({ caller, query, now }) => {
-      const rows = await filteredTasks(db, caller, query)
-        .selectAll()
-        .where(olderThan('dueAt', query.cursor))
-        .orderBy('dueAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(query.limit + 1)
-        .execute();
-      return pageFrom(
-        rows,
-        query.limit,
-        ({ dueAt, id }) => `${dueAt}.${id}`,
-        (row) => taskView(caller.directory, row, now),
-      );
-    }),
+    respond(taskApi.list, ({ caller, query }) =>
+      pageOfTasks(filteredTasks(db, caller, query), caller, query),
+    ),
     respond(taskApi.get, async ({ caller, params, now }) => {
       const { superseded, ...row } = found(
         await visibleTasks(db, caller)

@@ -1,10 +1,11 @@
 import { scopeOf } from '@safety/domain/accounts/access';
+import type { Page } from '@safety/domain/common/fields';
 import { found } from '@safety/domain/common/refusal';
 import { DAY, endOfDay, instantOn } from '@safety/domain/common/time';
 import { offeredAt } from '@safety/domain/inspections/agenda';
 import type { TaskFilter } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
-import type { Agenda } from '@safety/domain/inspections/views';
+import type { Agenda, Task } from '@safety/domain/inspections/views';
 import {
   type Expression,
   expressionBuilder,
@@ -15,7 +16,7 @@ import {
 
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { badCursor } from '../platform/http/paging';
+import { badCursor, pageFrom } from '../platform/http/paging';
 import { taskView, type TemplateRow, templateView } from './views';
 
 type Condition = Expression<SqlBool>;
@@ -87,6 +88,27 @@ export function olderThan(column: 'dueAt' | 'createdAt', cursor: string | undefi
   const [, instant, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
   if (!id) throw badCursor();
   return sql`(${sql.ref(column)}, id) < (${Number(instant)}, ${id})`;
+}
+
+/** Latest due first. */
+export async function pageOfTasks(
+  tasks: TaskQuery,
+  { directory, now }: Caller,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Task>> {
+  const rows = await tasks
+    .selectAll()
+    .where(olderThan('dueAt', cursor))
+    .orderBy('dueAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return pageFrom(
+    rows,
+    limit,
+    ({ dueAt, id }) => `${dueAt}.${id}`,
+    (row) => taskView(directory, row, now),
+  );
 }
 
 export async function agendaOf(db: Database, caller: Caller): Promise<Agenda> {

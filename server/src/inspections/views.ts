@@ -1,6 +1,7 @@
 import { toIso } from '@safety/domain/common/time';
 import type { TemplateFields } from '@safety/domain/inspections/api';
-import { roundOf, stateAt } from '@safety/domain/inspections/model';
+import { stateAt } from '@safety/domain/inspections/model';
+import { roundOf } from '@safety/domain/inspections/round';
 import type { DuePeriod } from '@safety/domain/inspections/schedule';
 import type { Task, TaskTemplate } from '@safety/domain/inspections/views';
 import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
