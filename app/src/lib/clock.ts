@@ -1,5 +1,6 @@
 import { SECOND } from '@safety/domain/common/time';
 
+import { log } from './logging';
 import { storage } from './storage';
 
 const KEY = 'clock-offset';
@@ -16,5 +17,10 @@ export function serverNow(): number {
 export function noteServerTime(at: number): void {
   if (!Number.isFinite(at) || Math.abs(at - serverNow()) < JITTER) return;
   offset = at - Date.now();
-  storage.set(KEY, offset);
+  try {
+    storage.set(KEY, offset);
+  } catch {
+    // The answer that brought the time must still reach whoever asked.
+    log.warn("No room to keep the clock's offset");
+  }
 }

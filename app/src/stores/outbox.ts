@@ -11,6 +11,8 @@ interface Outbox {
   /** Those of whoever is signed in, in the chosen organisation. Storage holds the truth. */
   items: OutboxItem[];
   sending: { id: string; progress: number } | null;
+  /** The last try at sending stopped because its outcome could not be stored. */
+  storageFull: boolean;
 }
 
 export const currentScope = (): string => selectScope(useSession.getState());
@@ -18,6 +20,7 @@ export const currentScope = (): string => selectScope(useSession.getState());
 export const useOutbox = create<Outbox>(() => ({
   items: shelfOf(currentScope()).all(),
   sending: null,
+  storageFull: false,
 }));
 
 export function reloadOutbox(): void {

@@ -19,7 +19,9 @@ export function OutboxBanner(): ReactNode {
   const { t } = useTranslation();
   const items = useOutbox((outbox) => outbox.items);
   const refused = items.filter(isRefused).length;
-  const tone = refused > 0 ? 'error' : 'warning';
+  const storageFull = useOutbox((outbox) => outbox.storageFull);
+  const troubled = refused > 0 || storageFull;
+  const tone = troubled ? 'error' : 'warning';
   return items.length > 0 ? (
     <Tappable
       testID="outbox-banner"
@@ -27,7 +29,7 @@ export function OutboxBanner(): ReactNode {
       onPress={() => router.push('/outbox')}
     >
       <Column className="min-h-12 flex-row items-center gap-3 py-2">
-        <Icon as={refused > 0 ? CircleAlert : CloudUpload} color={tone} />
+        <Icon as={troubled ? CircleAlert : CloudUpload} color={tone} />
         <View aria-live="polite" className="flex-1">
           <Text variant="label" className={cn('font-bold', TONES[tone].text)}>
             {t('outbox:waiting', { count: items.length })}
@@ -35,6 +37,11 @@ export function OutboxBanner(): ReactNode {
           {refused > 0 ? (
             <Text variant="secondary" className="text-heading">
               {t('outbox:refused', { count: refused })}
+            </Text>
+          ) : null}
+          {storageFull ? (
+            <Text variant="secondary" className="text-heading">
+              {t('outbox:storageFull')}
             </Text>
           ) : null}
         </View>

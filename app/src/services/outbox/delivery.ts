@@ -2,6 +2,7 @@ import { Refusal } from '@safety/domain/common/refusal';
 
 import { ApiError, hasCode, messageOf } from '@/api/errors';
 import type { Capture } from '@/lib/evidence/capture';
+import { log } from '@/lib/logging';
 import { type Failure, isRefused, isStuck, type OutboxItem, sendable } from '@/lib/outbox/item';
 import type { Shelf } from '@/lib/outbox/shelf';
 
@@ -33,6 +34,18 @@ function amend(shelf: Shelf, id: string, change: Partial<OutboxItem>): void {
   if (item) shelf.put({ ...item, ...change });
 }
 
+/**
+ * Sending is what frees a full device, so it goes on without the note. The same file gets the same
+ * key again, so all that is risked is a second upload.
+ */
+function noteKeys(shelf: Shelf, id: string, keys: OutboxItem['keys']): void {
+  try {
+    amend(shelf, id, { keys });
+  } catch {
+    log.warn('No room to note which files have arrived');
+  }
+}
+
 /** A request takes the name of whoever is signed in when it begins. */
 function ensureOwner({ signal }: Link): void {
   if (signal.aborted) throw new Error('The owner of this Outbox has left');
@@ -49,8 +62,7 @@ async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unk
       ensureOwner(link);
       advance(0);
       keys[capture.id] = await link.upload(capture, advance);
-      // Kept before the request goes: only with the same keys is a repeat the same request.
-      amend(shelf, item.id, { keys: { ...keys } });
+      noteKeys(shelf, item.id, { ...keys });
     }
     done += capture.bytes;
   }
@@ -75,7 +87,10 @@ async function deliver(item: OutboxItem, shelf: Shelf, link: Link): Promise<void
   }
 }
 
-/** Sends in order, with whatever is queued meanwhile, until the shelf is done or the link fails. */
+/**
+ * Sends in order, with whatever is queued meanwhile, until the shelf is done or the link fails.
+ * Rejects when storage will not take an outcome.
+ */
 export async function deliverAll(shelf: Shelf, link: Link): Promise<void> {
   const passedOver = new Set<string>();
   while (!link.signal.aborted) {

@@ -59,7 +59,11 @@ async function sendAsCurrentPerson(): Promise<void> {
 async function run(): Promise<void> {
   do {
     askedAgain = false;
-    await host.exclusively(sendAsCurrentPerson).catch(() => log.warn('The Outbox was interrupted'));
+    const storageFull = await host.exclusively(sendAsCurrentPerson).then(
+      () => false,
+      () => true,
+    );
+    useOutbox.setState({ storageFull });
   } while (askedAgain && hasWork());
   running = null;
   if (!hasWork()) return;

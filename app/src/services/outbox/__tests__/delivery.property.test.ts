@@ -54,7 +54,6 @@ function world() {
   const broken = [];
   const check = (holds, what) => holds || broken.push(what);
   let person = PEOPLE[0];
-  let uploads = 0;
 
   function queue({ photos = 1, bad = false, refers = false }) {
     const id = `item-${made.length}`;
@@ -114,8 +113,9 @@ function world() {
         check(mockDisk.has(id), 'a file left the phone too soon');
         check(!real.all().some(({ keys }) => keys[id]), 'a file was sent again');
         return exchange(() => {
-          receipts.set(`key-${++uploads}`, id);
-          return `key-${uploads}`;
+          // As on the real server, the same file always gets the same key.
+          receipts.set(`key-${id}`, id);
+          return `key-${id}`;
         });
       },
       send: (item, body) => exchange(() => accept(item, body)),

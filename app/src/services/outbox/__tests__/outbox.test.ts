@@ -182,6 +182,23 @@ test('a write that storage refuses is thrown, and nothing is sent', async () => 
   expect([arrived, waiting()]).toEqual([[], []]);
 });
 
+test('a device that has filled up says so, and still sends what it holds', async () => {
+  answer = () => OFFLINE;
+  enqueue(REPORT, entry('a', { photos: 2 }));
+  const writing = jest.spyOn(storage, 'set').mockImplementation(() => {
+    throw new Error('No space');
+  });
+  await pass();
+  const stalled = useOutbox.getState();
+  answer = () => null;
+  await pass(MINUTE);
+  writing.mockRestore();
+
+  expect(stalled).toMatchObject({ storageFull: true, items: [{ id: 'a' }] });
+  expect(arrived).toEqual(['a']);
+  expect(useOutbox.getState()).toMatchObject({ storageFull: false, items: [] });
+});
+
 test('a form gets the answer, or its refusal back with no file sent twice', async () => {
   answer = refusing('bad', REFUSED);
   await expect(submit(REPORT, entry('a', { title: 'bad', photos: 2 }))).rejects.toMatchObject({
