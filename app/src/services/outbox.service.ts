@@ -78,6 +78,14 @@ function settled(id: string): Promise<void> {
   });
 }
 
+/** Keeps a form's work in one place at a time: its draft, or the Outbox. */
+export interface DraftHandover {
+  /** The Outbox holds the work now. */
+  handOver: () => void;
+  /** The server refused it at once, so it is a draft again. */
+  takeBack: () => void;
+}
+
 interface Submitted<Answer> {
   queued: boolean;
   /** Missing while it is queued, and when another browser tab sent it. */
@@ -91,13 +99,13 @@ interface Submitted<Answer> {
 export async function submit<E extends Endpoint>(
   endpoint: E,
   entry: Entry<E>,
-  onQueued?: () => void,
+  draft?: DraftHandover,
 ): Promise<Submitted<AnswerOf<E>>> {
   const shelf = currentShelf();
   const correcting = shelf.get(entry.id) !== undefined;
   let answer: AnswerOf<E> | undefined;
   enqueue(endpoint, entry);
-  onQueued?.();
+  draft?.handOver();
   answerListeners.set(entry.id, (given) => (answer = given as AnswerOf<E>));
   await settled(entry.id);
   answerListeners.delete(entry.id);
@@ -105,6 +113,7 @@ export async function submit<E extends Endpoint>(
   const left = shelf.get(entry.id);
   if (!left?.failure?.refused) return { queued: left !== undefined, answer };
   if (!correcting) shelf.remove(entry.id);
+  draft?.takeBack();
   handedBack = left;
   const { status, code, message, field } = left.failure;
   throw new ApiError(status, code, message, field);

@@ -3,7 +3,7 @@ import { readJson, storage, writeJson } from '@/lib/storage';
 
 export const REPORT_DRAFT_PREFIX = 'report-draft|';
 
-/** The half-written report of one person, organisation and origin. */
+/** The half-written report or rectification of one person, organisation and origin. */
 export interface DraftSlot<Values> {
   read: () => Values | undefined;
   /** Throws when storage is full. */

@@ -28,7 +28,7 @@ export const photos = z
   .custom<Capture[]>()
   .refine(
     (captures) => captures.length > 0,
-    saying({ zh: '请至少拍一张照片', en: 'Take at least one photo' }),
+    saying({ zh: '请至少拍一张照片或一段视频', en: 'Take at least one photo or a video' }),
   );
 
 export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): ReactNode {

@@ -31,6 +31,8 @@ interface MoveSheetProps<In extends FieldValues, Out> extends MoveProps {
   submitLabel?: string;
   variant?: ButtonVariant;
   progress?: number;
+  /** It opened with a kept draft, which closing would give up. */
+  restored?: boolean;
   children: ReactNode;
 }
 
@@ -42,7 +44,7 @@ const isOvertaken = (error: unknown): boolean =>
  * Only after being told that someone else acted can the person decide again on the newer one.
  */
 export function MoveSheet<In extends FieldValues, Out>(props: MoveSheetProps<In, Out>): ReactNode {
-  const { move, hazard, form, send, onClose, submitLabel, children, ...footer } = props;
+  const { move, hazard, form, send, onClose, submitLabel, restored, children, ...footer } = props;
   const { t } = useTranslation();
   const params = { id: hazard.id };
   const { refetch } = useApi(hazardApi.get, { params, enabled: false });
@@ -71,7 +73,7 @@ export function MoveSheet<In extends FieldValues, Out>(props: MoveSheetProps<In,
       open
       testID={`${move}-sheet`}
       title={title}
-      dirty={isDirty || isSubmitting}
+      dirty={isDirty || isSubmitting || restored}
       onClose={onClose}
       footer={
         <SendingFooter

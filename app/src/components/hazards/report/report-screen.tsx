@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { useKeptDraft } from '@/hooks/use-kept-draft';
 import { useProgress } from '@/hooks/use-queued';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { firstPosition } from '@/lib/evidence/capture';
@@ -18,6 +19,7 @@ import { enqueue, type Entry, submit } from '@/services/outbox.service';
 import { currentScope, currentShelf } from '@/stores/outbox';
 import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
+import { DraftNotices } from '../draft-notices';
 import { SendingFooter } from '../sending-footer';
 import { originOf, type ReportOrigin } from './origins';
 import { PlaceFields } from './place-fields';
@@ -30,7 +32,6 @@ import {
   type ReportValues,
   valuesOf,
 } from './report-form';
-import { useKeptDraft } from './use-kept-draft';
 
 function entryOf(
   id: string,
@@ -71,7 +72,9 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   });
   const { isDirty, errors, submitCount } = form.formState;
   const saved = useLeaveGuard(isDirty || restored !== undefined);
-  const draft = useKeptDraft(form, slot);
+  const draft = useKeptDraft(form, slot, ({ title, description, area }) =>
+    Boolean(title || description || area),
+  );
   const progress = useProgress(id) ?? 0;
 
   async function send(report: Report): Promise<void> {
@@ -87,12 +90,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       else goBack();
       return;
     }
-    const { queued, answer } = await submit(origin.endpoint, entry, draft.handOver).catch(
-      (refusal: unknown) => {
-        draft.takeBack();
-        throw refusal;
-      },
-    );
+    const { queued, answer } = await submit(origin.endpoint, entry, draft);
     if (answer) toast.success(t('hazards:report.sent', { number: answer.number }));
     saved();
     router.replace(queued ? `/outbox/${id}` : entry.showAt);
@@ -123,10 +121,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       {refused?.failure && submitCount === 0 ? (
         <Banner testID="why-refused" tone="error" message={refused.failure.message} />
       ) : null}
-      {restored ? <Banner testID="draft-restored" message={t('hazards:report.restored')} /> : null}
-      {draft.notKept ? (
-        <Banner testID="draft-not-kept" tone="warning" message={t('hazards:report.notKept')} />
-      ) : null}
+      <DraftNotices restored={restored !== undefined} notKept={draft.notKept} />
       <Card>
         <PhotosField control={form.control} name="media" label={t('evidence:photos')} />
       </Card>

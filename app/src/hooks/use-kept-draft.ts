@@ -1,31 +1,29 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
-import { useDraftFiles } from '@/hooks/use-draft-files';
+import type { Capture } from '@/lib/evidence/capture';
+import { discardCaptures } from '@/services/capture.service';
+import type { DraftHandover } from '@/services/outbox.service';
 import { currentScope } from '@/stores/outbox';
 import type { DraftSlot } from '@/stores/report-drafts';
 
-import type { ReportForm, ReportValues } from './report-form';
-
-interface KeptDraft {
+interface KeptDraft extends DraftHandover {
   /** The last change could not be written. */
   notKept: boolean;
-  /** The Outbox holds the report now. */
-  handOver: () => void;
-  /** The server refused it at once, so it is a draft again. */
-  takeBack: () => void;
 }
 
 /**
- * Writes each change to the slot, so the report outlives the app. Leaving the screen gives it up,
- * files and all, unless it was the sign-in that ended.
+ * Writes each change to the slot, so the work outlives the app. Leaving the form gives it up, with
+ * those of its files that the Outbox does not hold, unless it was the sign-in that ended.
  */
-export function useKeptDraft(form: ReportForm, slot: DraftSlot<ReportValues> | null): KeptDraft {
-  const { getValues, watch } = form;
+export function useKeptDraft<Values extends { media: Capture[] }>(
+  { getValues, watch }: Pick<UseFormReturn<Values>, 'getValues' | 'watch'>,
+  slot: DraftSlot<Values> | null,
+  hasText: (values: Values) => boolean,
+): KeptDraft {
   const [scope] = useState(currentScope);
   const [notKept, setNotKept] = useState(false);
   const handedOver = useRef(false);
-
-  const isGivenUp = (): boolean => currentScope() === scope;
 
   function keep(): void {
     if (handedOver.current) return;
@@ -38,14 +36,15 @@ export function useKeptDraft(form: ReportForm, slot: DraftSlot<ReportValues> | n
   }
 
   const onChange = useEffectEvent(() => {
-    const { media, title, description, area } = getValues();
-    if (media.length > 0 || title || description || area) keep();
+    const values = getValues();
+    if (values.media.length > 0 || hasText(values)) keep();
     else slot?.clear();
   });
   const onLeave = useEffectEvent(() => {
-    if (isGivenUp()) slot?.clear();
+    if (currentScope() !== scope) return;
+    slot?.clear();
+    discardCaptures(getValues().media);
   });
-  useDraftFiles(() => (isGivenUp() ? getValues('media') : []));
   useEffect(() => {
     const changes = watch((_values, { name }) => (name ? onChange() : undefined));
     return () => {
