@@ -28,6 +28,20 @@ async function queueReport(page: Page, title: string) {
   await page.getByTestId('receipt-done').click();
 }
 
+/** How many pictures from the server the browser holds for use offline. */
+const copiesOn = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise<number>((resolve) => {
+        const opening = indexedDB.open('safety-copies');
+        opening.onupgradeneeded = () => opening.result.createObjectStore('files');
+        opening.onsuccess = () => {
+          const count = opening.result.transaction('files').objectStore('files').count();
+          count.onsuccess = () => resolve(count.result);
+        };
+      }),
+  );
+
 /** The SHA-256 of each file in the browser's durable store. */
 async function filesOn(page: Page) {
   const files = await page.evaluate(
@@ -104,6 +118,57 @@ test('check 3, fault 6: started offline with a wrong clock, a report waits and t
     );
   await page.reload();
   await expect(page.getByText('A new release')).toBeVisible();
+});
+
+test('offline, a rectifier sees the photo, and a filmed draft outlives the app and arrives', async ({
+  open,
+  plant,
+  server,
+}) => {
+  await server.workforce.stop();
+  const hazard = await plant.hazard('rectifying');
+  const page = await open(plant.rectifier, '/', { serviceWorkers: 'allow' });
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  await untilCached(page, 'rectifications');
+  // The list's cover, and the detail's photo.
+  await expect.poll(() => copiesOn(page)).toBe(2);
+  await page.context().setOffline(true);
+  await page.goto(`/hazards/${hazard.id}`);
+  await expect(page.getByTestId('evidence-0').locator('img')).toBeVisible();
+
+  await page.getByTestId('move-rectify').click();
+  await page.getByTestId('take-photo').click();
+  await page.getByTestId('camera-mode-video').click();
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await expect(page.getByTestId('camera-countdown')).toHaveText(/^2[0-8] s left$/);
+  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await expect(page.getByTestId('photo-0').locator('video')).toBeVisible();
+  await page.getByTestId('field-note').fill('Guard refitted');
+  await page.getByTestId('field-cost-yuan').fill('12.5');
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  await page.getByTestId('move-rectify').click();
+  await expect(page.getByTestId('draft-restored')).toBeVisible();
+  await showScreen(page, 'outbox-rectification-draft');
+  await page.getByTestId('sheet-close').click();
+  await page.getByTestId('confirm-no').click();
+  await submit(page);
+  await expect(page.getByTestId('rectify-sheet')).toBeHidden();
+  await page.reload();
+  await expect(shown(page, 'outbox-item')).toBeVisible();
+  const [sha256] = await filesOn(page);
+
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('hazard-state')).toHaveText('Awaiting acceptance');
+  expect((await detailOf(plant.officer, hazard)).rectifications).toMatchObject([
+    { note: 'Guard refitted', costYuan: 12.5, media: [{ kind: 'video', sha256 }] },
+  ]);
+  await expect.poll(() => filesOn(page)).toEqual([]);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('draft|');
+
+  await page.goto('/settings');
+  await page.getByTestId('sign-out').click();
+  await expect.poll(() => copiesOn(page)).toBe(0);
 });
 
 test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost, in two tabs', async ({

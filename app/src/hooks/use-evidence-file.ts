@@ -9,9 +9,35 @@ import { fileStore } from '@/lib/evidence/file-store';
 import type { LocalFile } from '@/lib/evidence/file-store-type';
 import { selectScope, useSession } from '@/stores/session';
 
-/** A file on the server, by the address that an answer gave, or one still on this device. */
-export type EvidenceSource = (Pick<Evidence, 'url'> & Partial<Evidence>) | Capture;
+/** By the address that an answer gave. */
+type ServerFile = Pick<Evidence, 'url'> & Partial<Evidence>;
+export type EvidenceSource = ServerFile | Capture;
 export type EvidenceSize = 'thumbnail' | 'full' | 'original';
+
+// A video's poster changes once, when its watermarked copy is made.
+const nameOf = ({ url, copySha256 }: ServerFile, size: EvidenceSize): string =>
+  `${url}|${size}${copySha256 ?? ''}`;
+
+function fetchFile(
+  { url }: ServerFile,
+  size: EvidenceSize,
+  signal: AbortSignal,
+): ReturnType<typeof download> {
+  // A list's `thumbnailUrl` names a size already.
+  return download(url.replace(/\?.*/, ''), { query: { size }, signal });
+}
+
+/** One at a time, to leave the link to what the person is waiting for. */
+export async function stockThumbnails(
+  scope: string,
+  files: ServerFile[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const file of files) {
+    const name = `${scope}|${nameOf(file, 'thumbnail')}`;
+    await fileStore.stock(name, () => fetchFile(file, 'thumbnail', signal));
+  }
+}
 
 /** An object URL lasts exactly as long as the component that shows it. */
 function useAddress(file: LocalFile | null | undefined): string | undefined {
@@ -33,17 +59,14 @@ export function useEvidenceFile(
   size: EvidenceSize,
 ): { uri: string | undefined; failed: boolean; retry: () => void } {
   const scope = useSession(selectScope);
-  // A video's poster changes once, when its watermarked copy is made.
-  const name = 'url' in source ? `${source.url}|${size}${source.copySha256 ?? ''}` : source.id;
+  const name = 'url' in source ? nameOf(source, size) : source.id;
   const { data, isError, refetch } = useQuery({
     queryKey: [scope, 'evidence', name],
     queryFn: ({ signal }) => {
       if (!('url' in source)) return fileStore.open(source);
-      // A list's `thumbnailUrl` names a size already.
-      const path = source.url.replace(/\?.*/, '');
       return fileStore.cached(
         `${scope}|${name}`,
-        () => download(path, { query: { size }, signal }),
+        () => fetchFile(source, size, signal),
         source.kind === 'video' && size !== 'thumbnail',
       );
     },

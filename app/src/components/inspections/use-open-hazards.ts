@@ -5,8 +5,10 @@ import type { Task } from '@safety/domain/inspections/views';
 
 import { useApi } from '@/hooks/use-api';
 
+export type RoundPlace = Pick<Task, 'areaId' | 'departmentId'>;
+
 /** What is already open where a round goes, from the cache when there is no signal. */
-export function useOpenHazards({ areaId, departmentId }: Task): Hazard[] {
+export function useOpenHazards({ areaId, departmentId }: RoundPlace): Hazard[] {
   const place = areaId ? { areaId } : { departmentId };
   const query = { ...place, state: 'open', limit: 20 } as const;
   return useApi(hazardApi.list, { query, staleTime: MINUTE }).data?.items ?? [];

@@ -4,30 +4,68 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
 import { type ReactNode, useEffect } from 'react';
 
+import { type RoundPlace, useOpenHazards } from '@/components/inspections/use-open-hazards';
 import { useApi, useApiList } from '@/hooks/use-api';
+import { stockThumbnails } from '@/hooks/use-evidence-file';
 import { useMe } from '@/hooks/use-membership';
 import { useStructure } from '@/hooks/use-structure';
+import { fileStore } from '@/lib/evidence/file-store';
+import { log } from '@/lib/logging';
+import { currentScope } from '@/stores/outbox';
+import { selectScope, useSession } from '@/stores/session';
 
 /** Fetched again only when the list shows a newer version, not whenever anything changes. */
-function Detail({ hazard: { id, version }, listedAt }: { hazard: Hazard; listedAt: number }): null {
+function Detail({ hazard, listedAt }: { hazard: Hazard; listedAt: number }): null {
+  const { id, version, thumbnailUrl } = hazard;
   const { data, refetch } = useApi(hazardApi.get, { params: { id }, enabled: false });
   const behind = (data?.version ?? 0) < version;
   useEffect(() => {
     if (behind) void refetch({ cancelRefetch: false });
   }, [behind, listedAt, refetch]);
+  useEffect(() => {
+    if (!data) return undefined;
+    const leaving = new AbortController();
+    const files = [
+      ...(thumbnailUrl ? [{ url: thumbnailUrl }] : []),
+      ...[data, ...data.rectifications].flatMap(({ media }) => media),
+    ];
+    // What is missed is tried again when the list next loads.
+    stockThumbnails(currentScope(), files, leaving.signal).catch(() => undefined);
+    return () => leaving.abort();
+  }, [data, thumbnailUrl, listedAt]);
+  return null;
+}
+
+/** So that a round links a hazard that is already open, rather than report it a second time. */
+function OpenHazards({ place }: { place: RoundPlace }): null {
+  useOpenHazards(place);
   return null;
 }
 
 /** Keeps in the cache what a person needs with no signal, whether or not they have opened it. */
 export function OfflineStock(): ReactNode {
   const me = useMe();
+  const scope = useSession(selectScope);
+  useEffect(
+    () => () => {
+      // The next person at this device has no right to these pictures.
+      if (currentScope() === scope) return;
+      fileStore.dropCopies().catch(() => log.warn('Copies of evidence could not be removed'));
+    },
+    [scope],
+  );
   useStructure();
   useApi(emergencyApi.get);
-  useApi(taskApi.agenda);
+  const { items = [], templates = [] } = useApi(taskApi.agenda).data ?? {};
   useApiList(hazardApi.list, { query: {} });
   useApiList(hazardApi.list, { query: { mine: true } });
   const waiting = useApiList(hazardApi.list, { query: { waiting: true } });
-  return waiting.items
-    .filter(({ assigneeId }) => assigneeId === me.id)
-    .map((hazard) => <Detail key={hazard.id} hazard={hazard} listedAt={waiting.dataUpdatedAt} />);
+  return [
+    ...waiting.items
+      .filter(({ assigneeId }) => assigneeId === me.id)
+      .map((hazard) => <Detail key={hazard.id} hazard={hazard} listedAt={waiting.dataUpdatedAt} />),
+    ...[...items.filter(({ run }) => !run), ...templates].map((place) => (
+      <OpenHazards key={place.id} place={place} />
+    )),
+  ];
 }

@@ -6,6 +6,8 @@ export type LocalFile = Blob | { uri: string; name: string; type: string };
 
 export type Stored = Pick<Capture, 'id' | 'type'>;
 
+type FetchFile = () => Promise<{ bytes: ArrayBuffer; type: string }>;
+
 export interface FileStore {
   /** Keeps the bytes until `remove`, across restarts. */
   write: (file: Stored, bytes: Bytes) => Promise<void>;
@@ -17,9 +19,9 @@ export interface FileStore {
   /** Frees a picture that the camera or the image manipulator made along the way. */
   removeScratch: (uri: string) => void;
   /** A file from the server, fetched only if no copy is at hand. The system may drop copies. */
-  cached: (
-    name: string,
-    fetchFile: () => Promise<{ bytes: ArrayBuffer; type: string }>,
-    isVideo?: boolean,
-  ) => Promise<LocalFile>;
+  cached: (name: string, fetchFile: FetchFile, isVideo?: boolean) => Promise<LocalFile>;
+  /** Makes sure of a copy that `cached` will find with no connection. */
+  stock: (name: string, fetchFile: FetchFile) => Promise<unknown>;
+  /** Removes every copy from the server, and nothing that was captured here. */
+  dropCopies: () => Promise<void>;
 }

@@ -45,4 +45,9 @@ export const fileStore: FileStore = {
     if (!file.exists) store(file, new Uint8Array((await fetchFile()).bytes));
     return described(file, 'application/octet-stream');
   },
+  stock: (name, fetchFile) => fileStore.cached(name, fetchFile),
+  async dropCopies() {
+    const folder = new Directory(Paths.cache, 'evidence');
+    if (folder.exists) folder.delete();
+  },
 };

@@ -21,16 +21,9 @@ import { useToday } from '@/hooks/use-today';
 
 import { ScanButton } from '../scan-button';
 import { TaskCard } from '../task-card';
-import { useOpenHazards } from '../use-open-hazards';
 import { useRounds } from '../use-rounds';
 
 const GROUPS = ['overdue', 'today', 'later', 'done'] as const;
-
-/** Fetches, while there is still a signal, what the round will need where there is none. */
-function UpcomingCard({ task }: { task: Task }): ReactNode {
-  useOpenHazards(task);
-  return <TaskCard task={task} />;
-}
 
 function NoTasks(): ReactNode {
   const { t } = useTranslation();
@@ -97,14 +90,13 @@ export function TasksScreen(): ReactNode {
 
   const groups = GROUPS.map((name) => {
     const tasks = rounds.filter((task) => groupOf(task) === name);
-    const Item = name === 'done' ? TaskCard : UpcomingCard;
     return tasks.length > 0 ? (
       <View key={name} testID={`group-${name}`} className="gap-3">
         <Text role="heading" variant="label" className="px-1 text-muted">
           {t(`inspections:groups.${name}`)} · {tasks.length}
         </Text>
         {tasks.map((task) => (
-          <Item key={task.id} task={task} />
+          <TaskCard key={task.id} task={task} />
         ))}
       </View>
     ) : null;
