@@ -182,7 +182,7 @@ test('what was loaded is still there when the server cannot be reached', async (
     .toContain('Bo Bystander');
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
-  await expect(page.getByTestId('stale-banner')).toBeVisible();
+  await expect(page.getByTestId('stale-banner').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('Bo Bystander')).toBeVisible();
 });
 

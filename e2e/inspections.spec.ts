@@ -86,6 +86,49 @@ test("check 2: a daily template's round appears each day, and is overdue after i
   await expect(officer.getByText('This round was missed')).toBeVisible();
 });
 
+test('a due day is picked, and a round is passed on and then found by its new inspector', async ({
+  open,
+  plant,
+}) => {
+  const template = await createTemplate(plant);
+  const [round] = await roundsOf(plant, template);
+  await createTemplate(plant, { title: 'Crane round' });
+  const officer = await open(plant.officer, `/tasks/${round.id}`);
+  await officer.getByTestId('reassign-round').click();
+  await officer.getByTestId('field-assignee-id').click();
+  await officer.getByRole('radio', { name: 'Ray Rectifier' }).click();
+  await showScreen(officer, 'round-reassign');
+  await officer.getByTestId('form-submit').click();
+  await expect(officer.getByTestId('form-submit')).toBeHidden();
+
+  await officer.goto('/tasks/all');
+  await expect(cards(officer)).toHaveCount(2);
+  await officer.getByTestId('open-filter').click();
+  await officer.getByTestId('field-from').fill('2027-03-10');
+  await officer.getByTestId('field-assignee-id').click();
+  await officer.getByRole('radio', { name: 'Ray Rectifier' }).click();
+  await showScreen(officer, 'tasks-filter');
+  await officer.getByTestId('form-submit').click();
+  await expect(cards(officer)).toHaveText([/Fire round.*Ray Rectifier/]);
+  await expect(officer.getByTestId('pill-part')).toHaveCount(2);
+
+  await officer.goto('/tasks');
+  await officer.getByTestId('open-templates').click();
+  const card = officer.getByTestId('template').filter({ hasText: 'Fire round' });
+  for (const [recurrence, day, described] of [
+    ['weekly', 'Friday', 'Every Friday by 17:00'],
+    ['monthly', /30/, 'Monthly, day 30 by 17:00'],
+  ] as const) {
+    await card.click();
+    await officer.getByTestId(`field-recurrence-${recurrence}`).click();
+    await officer.getByTestId('field-due-day').click();
+    await showScreen(officer, `template-${recurrence}`);
+    await officer.getByRole('option', { name: day }).click();
+    await officer.getByTestId('form-submit').click();
+    await expect(card).toContainText(described);
+  }
+});
+
 test('a printed label opens the round due there, or else a report for that area', async ({
   open,
   plant,
@@ -173,6 +216,21 @@ test('a round is walked offline past midnight, and arrives though its template w
   await worker.getByRole('button', { name: 'Open H-2027-0001' }).click();
   await expect(worker.getByTestId('round-origin')).toContainText('Exits are clear');
   await showScreen(worker, 'round-origin');
+});
+
+test('a hazard that is already open can be linked offline, though Tasks was never opened', async ({
+  open,
+  plant,
+}) => {
+  await createTemplate(plant);
+  const known = await plant.hazard();
+  const worker = await open(plant.worker, '/settings');
+  await worker.waitForFunction(() => Object.values(localStorage).join().includes('"limit":20'));
+  await worker.route('**/api/**', (route) => route.abort());
+  await worker.goto(`/scan/${plant.area.id}`);
+  await worker.getByTestId('point-0-hazard').click();
+  await worker.getByRole('radio', { name: known.number }).click();
+  await expect(shown(worker, 'point-0')).toContainText(known.number);
 });
 
 test('someone whose round a colleague finished first is told so, in Chinese', async ({
