@@ -1,4 +1,3 @@
-import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import { stateAfter } from '@safety/domain/hazards/moves';
 import type { ChainStep, Directory, Member } from '@safety/domain/organisations/directory';
 
@@ -76,7 +75,7 @@ async function passHazards(
   if (!successor) return plan;
   const canBeAccepted = acceptanceCheck(after, author.now);
   const assigneeId = successor.userId;
-  const mover = { ...author, name: author.name ?? SYSTEM_NAME.zh, directory: after };
+  const mover = { ...author, directory: after };
   for (const hazard of await hazardsHeldBy(db, author.orgId, leaver.userId)) {
     const restarted = stateAfter('reassign', hazard.state);
     if (!canBeAccepted({ ...hazard, assigneeId })) {

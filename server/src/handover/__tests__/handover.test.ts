@@ -195,6 +195,6 @@ describe("an agency's inspector", () => {
     expect(await held(plant, inspector)).toEqual(NOTHING);
     expect(await held(plant, plant.admin)).toEqual({ ...holdings, rounds: holdings.rounds + 1 });
     expect(await eventsAbout(inspector, 'invitation_end')).toHaveLength(1);
-    expect(await eventsAbout(hazard, 'reassign')).toMatchObject([{ actorId: null }]);
+    expect(await eventsAbout(hazard, 'reassign')).toMatchObject([{ actorName: null }]);
   });
 });
