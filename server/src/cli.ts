@@ -53,9 +53,11 @@ program
 program
   .command('verify')
   .description('check the audit record and its evidence for tampering')
+  .argument('[pack]', 'check this evidence pack instead, with no database')
+  .option('--fingerprint <hex>', 'of the key that the pack must be signed with')
   .option('--org <id>', 'only this organisation')
   .option('--checkpoint <file>', 'also compare with a checkpoint saved earlier')
-  .action(async (options) => (await import('./cli/verify')).verify(options));
+  .action(async (pack, options) => (await import('./cli/verify')).verify(options, pack));
 
 program
   .command('camera-networks')

@@ -22,6 +22,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   job_type: { zh: '工种', en: 'Job types' },
   organisation: { zh: '单位设置', en: 'Organisation settings' },
   record: { zh: '记录校验', en: 'Checks of the record' },
+  export: { zh: '导出', en: 'Exports' },
 };
 
 /** What can happen to one kind of thing, by action, worded to stand in a list. */

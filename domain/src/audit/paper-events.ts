@@ -1,5 +1,31 @@
+import type { Bilingual } from '../common/language';
+import type { ExportKind } from './paper-api';
 import type { DetailField, EventWording } from './wording';
 
-export const paperCatalogue = {} satisfies Record<string, EventWording>;
+export const PAPER_NAMES: Record<ExportKind, Bilingual> = {
+  dossier: { zh: '隐患档案', en: 'Hazard dossier' },
+  notice: { zh: '整改通知单', en: 'Rectification notice' },
+  acceptance: { zh: '整改验收单', en: 'Acceptance form' },
+  pack: { zh: '证据包', en: 'Evidence pack' },
+  ledger: { zh: '隐患排查治理台账', en: 'Hazard ledger' },
+  events: { zh: '审计记录', en: 'Audit record' },
+  statistics: { zh: '隐患排查治理统计表', en: 'Hazard statistics' },
+};
 
-export const paperFields: Record<string, DetailField> = {};
+export const paperCatalogue = {
+  export: {
+    dossier: { zh: '导出了隐患档案：', en: 'exported the dossier of' },
+    notice: { zh: '导出了整改通知单：', en: 'exported the rectification notice of' },
+    acceptance: { zh: '导出了整改验收单：', en: 'exported the acceptance form of' },
+    pack: { zh: '导出了证据包：', en: 'exported the evidence pack of' },
+    ledger: { zh: '导出了隐患台账', en: 'exported the hazard ledger', alone: true },
+    events: { zh: '导出了审计记录', en: 'exported the audit record', alone: true },
+    statistics: { zh: '导出了统计表：', en: 'exported the statistics for' },
+  },
+} satisfies Record<string, EventWording<ExportKind>>;
+
+export const paperFields: Record<string, DetailField> = {
+  exportedFrom: { zh: '起始日期', en: 'From' },
+  exportedTo: { zh: '截止日期', en: 'To' },
+  exportedWords: { zh: '搜索词', en: 'Searched for' },
+};

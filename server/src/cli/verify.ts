@@ -12,6 +12,7 @@ import { signingKey } from '../audit/seals';
 import { fingerprintOf } from '../audit/signing';
 import type { Database } from '../platform/db/tables';
 import { SetupError } from '../platform/settings';
+import { checkPack, PackFault } from '../records/paper/check-pack';
 import { verifyRecord } from '../records/verify/record';
 import { withServices } from './task';
 
@@ -21,6 +22,7 @@ const EXIT_TAMPERED = 2;
 interface Options {
   org?: string;
   checkpoint?: string;
+  fingerprint?: string;
 }
 
 async function readCheckpoint(path: string): Promise<Checkpoint> {
@@ -46,7 +48,28 @@ function verdictOn({ finding, checkpoint, ...sound }: IntegrityReport): string {
   return `intact. ${counts.join(', ')}.${checkpoint ? ` Matches checkpoint ${checkpoint}.` : ''}`;
 }
 
-export async function verify(options: Options): Promise<void> {
+/** Anyone can sign a pack with a key of their own, so a check with no fingerprint proves nothing. */
+async function verifyPack(path: string, options: Options): Promise<void> {
+  const fingerprint = options.fingerprint?.replace(/[\s:]/g, '').toLowerCase() ?? '';
+  if (options.org || options.checkpoint || !/^[\da-f]{64}$/.test(fingerprint)) {
+    throw new SetupError('A pack takes one option, --fingerprint: the 64 hex digits on the Integrity tab of the audit log.');
+  }
+  try {
+    const { manifest, events } = await checkPack(path, fingerprint);
+    const { hazard, organisation, files, madeAt } = manifest;
+    const counts = `${events} events, ${Object.keys(files).length} files`;
+    console.log(`${hazard.number} of ${organisation.name}: intact. ${counts}, signed ${madeAt}.`);
+  } catch (error) {
+    const { message } = error as Error;
+    if (!(error instanceof PackFault)) throw new SetupError(`The pack could not be read: ${message}`);
+    console.log(`FAILED. ${message}`);
+    process.exitCode = EXIT_TAMPERED;
+  }
+}
+
+export async function verify(options: Options, pack?: string): Promise<void> {
+  if (pack) return verifyPack(pack, options);
+  if (options.fingerprint) throw new SetupError('--fingerprint needs a pack to check.');
   const checkpoint = options.checkpoint ? await readCheckpoint(options.checkpoint) : undefined;
   const only = options.org ?? checkpoint?.orgId;
   if (checkpoint && checkpoint.orgId !== only) throw foreignCheckpoint();

@@ -6,7 +6,7 @@ import type { StoredEvent } from '../../audit/stored-event';
 import { aboutEvent, type Inspection } from './inspection';
 
 /** Null when there is no such file. */
-async function hashOfFile(path: string): Promise<string | null> {
+export async function hashOfFile(path: string): Promise<string | null> {
   const hash = createHash('sha256');
   try {
     await pipeline(createReadStream(path), hash);
@@ -17,7 +17,7 @@ async function hashOfFile(path: string): Promise<string | null> {
   }
 }
 
-function hashesIn({ detail }: StoredEvent): string[] {
+export function hashesIn({ detail }: StoredEvent): string[] {
   return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
 }
 

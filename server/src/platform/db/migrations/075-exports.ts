@@ -1,3 +1,20 @@
-import type { Schema } from '../schema-builder';
+import { createTable, type Schema } from '../schema-builder';
 
-export async function up(_db: Schema): Promise<void> {}
+export async function up(db: Schema): Promise<void> {
+  await createTable(db, 'exports', {
+    columns: {
+      id: 'text',
+      orgId: 'text',
+      askerId: 'text',
+      request: 'text',
+      language: 'text',
+      name: 'text',
+      runAt: 'bigint?',
+      tries: 'bigint',
+      progress: 'double precision?',
+      failure: 'text?',
+      expiresAt: 'bigint?',
+    },
+    indexes: [['runAt'], ['askerId']],
+  });
+}

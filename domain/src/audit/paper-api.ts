@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { endpoint } from '../common/endpoint';
+import { id } from '../common/fields';
+import { LANGUAGES } from '../common/language';
+import { Refusal } from '../common/refusal';
+import { hazardFilter } from '../hazards/api';
+import type { HazardDetail } from '../hazards/views';
+import { auditFilter } from './api';
+
+export const HAZARD_PAPERS = ['dossier', 'notice', 'acceptance', 'pack'] as const;
+export type HazardPaper = (typeof HAZARD_PAPERS)[number];
+
+export const MOST_ROWS = 200_000;
+
+/** `language` defaults to the request's own. */
+const written = z.object({ language: z.enum(LANGUAGES).optional() });
+
+const exportRequest = z.discriminatedUnion('kind', [
+  written.extend({ kind: z.enum(HAZARD_PAPERS), hazardId: id }),
+  written.extend({ kind: z.literal('ledger'), filter: hazardFilter.default({}) }),
+  written.extend({ kind: z.literal('events'), filter: auditFilter.default({}) }),
+  written.extend({
+    kind: z.literal('statistics'),
+    year: z.number().int().min(2000).max(2200),
+    /** Left out for the whole year. */
+    quarter: z.number().int().min(1).max(4).optional(),
+  }),
+]);
+export type ExportRequest = z.output<typeof exportRequest>;
+export type ExportKind = ExportRequest['kind'];
+
+const exportJob = z.object({
+  id,
+  /** The name to save the file under. */
+  name: z.string(),
+  state: z.enum(['working', 'ready', 'failed']),
+  /** From 0 to 1. Null while the size of the work is unknown. */
+  progress: z.number().nullable(),
+  failure: z.string().nullable(),
+});
+export type ExportJob = z.output<typeof exportJob>;
+
+export const paperApi = {
+  start: endpoint({
+    method: 'POST',
+    path: '/exports',
+    summary: "Start making a hazard's papers or a spreadsheet, within the caller's scope",
+    access: 'records.read',
+    body: exportRequest,
+    response: exportJob,
+    creates: true,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/exports/:id',
+    summary: "How far one of the caller's own exports has come",
+    access: 'records.read',
+    response: exportJob,
+  }),
+  file: endpoint({
+    method: 'GET',
+    path: '/exports/:id/file',
+    summary: "One of the caller's own exports, for an hour after it was finished",
+    access: 'records.read',
+    produces: 'application/octet-stream',
+  }),
+};
+
+/** A notice needs someone to receive it, and an acceptance form something to accept. */
+export function papersOf(hazard: Pick<HazardDetail, 'assigneeId' | 'rectifications'>): HazardPaper[] {
+  const due = { notice: hazard.assigneeId !== null, acceptance: hazard.rectifications.length > 0 };
+  return HAZARD_PAPERS.filter((paper) => paper === 'dossier' || paper === 'pack' || due[paper]);
+}
+
+export const paperNotDue = (): Refusal =>
+  new Refusal(409, 'paper_not_due', {
+    zh: '指派后才有整改通知单，提交整改后才有验收单。',
+    en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification.',
+  });
+
+export const tooManyRows = (): Refusal =>
+  new Refusal(422, 'too_many_rows', {
+    zh: `一次最多导出 ${MOST_ROWS} 行，请缩小日期范围后分次导出。`,
+    en: `An export holds at most ${MOST_ROWS} rows. Choose a shorter range of dates.`,
+  });
+
+export const tooManyExports = (): Refusal =>
+  new Refusal(429, 'too_many_exports', {
+    zh: '您已有多份文件正在生成，请等它们完成。',
+    en: 'Several of your exports are still being made. Wait for them to finish.',
+  });
+
+export const exportNotReady = (): Refusal =>
+  new Refusal(409, 'export_not_ready', { zh: '文件尚未生成。', en: 'The file has not been made.' });
+
+export const exportFailed = (): Refusal =>
+  new Refusal(500, 'export_failed', {
+    zh: '文件未能生成。请重试；如仍失败，请联系管理员查看服务器日志。',
+    en: 'The file could not be made. Try again, then ask your admin to check the server’s log.',
+  });
+
+export const recordInDoubt = (): Refusal =>
+  new Refusal(409, 'record_in_doubt', {
+    zh: '此隐患的记录或文件与封存时不符，无法签发证据包。请在审计日志中校验完整性。',
+    en: 'This hazard’s events or files differ from what was sealed, so no pack was signed. Check integrity in the audit log.',
+  });

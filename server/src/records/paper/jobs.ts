@@ -1,0 +1,98 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { exportFailed } from '@safety/domain/audit/paper-api';
+import { Refusal } from '@safety/domain/common/refusal';
+import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
+
+import type { Services } from '../../organisations/directories';
+import { callerIn } from '../../organisations/gate';
+import { unlessOvertaken } from '../../platform/db/committer';
+import type { Row } from '../../platform/db/tables';
+import { LostRace, remove, update } from '../../platform/db/writes';
+import { leaseDue } from '../../platform/jobs/lease';
+import type { Worker } from '../../platform/jobs/workers';
+import type { Platform } from '../../platform/services';
+
+const LEASE = MINUTE;
+const KEPT_FOR = HOUR;
+const PROGRESS_EVERY = SECOND / 2;
+const MOST_TRIES = 3;
+/** So that one long ledger does not keep a dossier waiting. */
+const AT_ONCE = 2;
+
+export type Job = Row<'exports'>;
+
+function folderOf({ settings }: Platform, { id }: Pick<Job, 'id'>): string {
+  return join(settings.DATA_DIR, 'cache', 'exports', id);
+}
+
+/** Each try has a file of its own, in case a process that lost its lease is still writing. */
+export function fileOf(platform: Platform, job: Job): string {
+  return join(folderOf(platform, job), String(job.tries));
+}
+
+async function write(services: Services, job: Job, signal: AbortSignal): Promise<void> {
+  const { clock, commit } = services;
+  const { id, tries, language } = job;
+  if (tries > MOST_TRIES) throw exportFailed();
+  const account = { userId: job.askerId, sessionId: '', isOperator: false };
+  const caller = callerIn(await services.directoryOf(job.orgId), account, clock());
+  let toldAt = clock();
+  async function pause(progress: number | null): Promise<void> {
+    await nextTurn();
+    signal.throwIfAborted();
+    if (clock() - toldAt < PROGRESS_EVERY) return;
+    toldAt = clock();
+    await commit([update('exports', { id, tries }, { progress, runAt: toldAt + LEASE })]);
+  }
+  await mkdir(folderOf(services, job), { recursive: true, mode: 0o700 });
+  const { make } = await import('./make');
+  const content = await make({ platform: services, caller, language, pause }, JSON.parse(job.request));
+  await pipeline(content, createWriteStream(fileOf(services, job), { flush: true }), { signal });
+}
+
+async function run(services: Services, leased: Job, signal: AbortSignal): Promise<void> {
+  const { clock, commit, log } = services;
+  const { id } = leased;
+  const tries = leased.tries + 1;
+  await commit([update('exports', { id, tries: leased.tries }, { tries })]);
+  let failure = null;
+  try {
+    await write(services, { ...leased, tries }, signal);
+  } catch (error) {
+    // One that is cut short starts again when its lease ends.
+    if (signal.aborted || error instanceof LostRace) return;
+    if (!(error instanceof Refusal)) log.error({ err: error, id }, 'an export failed');
+    failure = (error instanceof Refusal ? error : exportFailed()).text[leased.language];
+  }
+  const ending = { runAt: null, progress: 1, failure, expiresAt: clock() + KEPT_FOR };
+  await commit([update('exports', { id, tries }, ending)]);
+}
+
+export function exportWorkers(services: Services, signal: AbortSignal): Worker[] {
+  const { db, clock, commit } = services;
+  async function drain(): Promise<void> {
+    while (!signal.aborted) {
+      const [job] = await leaseDue(db, 'exports', { now: clock(), forMs: LEASE, limit: 1 });
+      if (!job) return;
+      await unlessOvertaken(run(services, job, signal));
+    }
+  }
+  async function clear(now: number): Promise<void> {
+    for (const job of await db.selectFrom('exports').select('id').where('expiresAt', '<=', now).execute()) {
+      await rm(folderOf(services, job), { recursive: true, force: true });
+      await commit([remove('exports', { id: job.id })]);
+    }
+  }
+  const exporters = Array.from({ length: AT_ONCE }, (_, lane): Worker => ({
+    name: `exporter-${lane + 1}`,
+    everyMs: LEASE,
+    wakeOn: ['exports'],
+    run: drain,
+  }));
+  return [...exporters, { name: 'export-clearer', everyMs: MINUTE, run: clear }];
+}

@@ -1,0 +1,102 @@
+import type { Readable } from 'node:stream';
+
+import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
+import { toYuan } from '@safety/domain/common/money';
+import { dayOf } from '@safety/domain/common/time';
+import type { HazardFilter } from '@safety/domain/hazards/api';
+import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '@safety/domain/hazards/model';
+import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
+import { categoryName } from '@safety/domain/organisations/categories';
+import { departmentName, memberName } from '@safety/domain/organisations/directory';
+
+import { filteredHazards } from '../../hazards/queries';
+import type { HazardRow } from '../../hazards/views';
+import type { Database, Row } from '../../platform/db/tables';
+import type { Caller } from '../../platform/http/caller';
+import { imprint, type Making } from './making';
+import { labelsIn } from './words';
+import { type Cell, workbook } from './workbook';
+
+const BATCH = 100;
+
+interface Entry extends HazardRow {
+  parts: Plan;
+  last: Row<'rectifications'> | undefined;
+}
+
+async function countLedger(db: Database, caller: Caller, filter: HazardFilter): Promise<number> {
+  const counting = filteredHazards(db, caller, filter).select(db.fn.countAll<number>().as('rows'));
+  return (await counting.executeTakeFirstOrThrow()).rows;
+}
+
+/** The matching hazards, oldest first, a batch at a time, each batch with its attempts in order. */
+export async function* hazardBatches(
+  { platform: { db }, caller, pause }: Making,
+  filter: HazardFilter,
+): AsyncGenerator<[HazardRow[], Row<'rectifications'>[]]> {
+  const total = await countLedger(db, caller, filter);
+  for (let after = 0, done = 0; ; ) {
+    const hazards = await filteredHazards(db, caller, filter)
+      .selectAll()
+      .where('ordinal', '>', after)
+      .orderBy('ordinal')
+      .limit(BATCH)
+      .execute();
+    const last = hazards.at(-1);
+    if (!last) return;
+    const ids = hazards.map(({ id }) => id);
+    const attempts = db.selectFrom('rectifications').selectAll().where('hazardId', 'in', ids);
+    yield [hazards, await attempts.orderBy('attempt').execute()];
+    after = last.ordinal;
+    done += hazards.length;
+    await pause(done / Math.max(total, done));
+  }
+}
+
+function columnsOf({ caller: { directory }, language }: Making): [string, number, (entry: Entry) => Cell][] {
+  const label = labelsIn(language);
+  const day = (at?: number | null): Cell => (at ? dayOf(at, directory.organisation.timeZone) : null);
+  return [
+    [label.number, 15, (it) => it.number],
+    [label.found, 12, (it) => day(it.createdAt)],
+    [label.source, 12, (it) => SOURCE_NAMES[it.source][language]],
+    [label.reporter, 12, (it) => it.reporterName],
+    [label.department, 16, (it) => departmentName(directory, it.departmentId)],
+    [label.location, 18, (it) => it.area],
+    [label.description, 44, (it) => `${it.title}\n${it.description}`.trim()],
+    [label.category, 14, (it) => categoryName(it.category)[language]],
+    [label.level, 9, (it) => LEVEL_NAMES[it.level][language]],
+    [PLAN_PART_NAMES.cause[language], 24, (it) => it.parts.cause],
+    [PLAN_PART_NAMES.measures[language], 30, (it) => it.parts.measures || it.last?.note],
+    [PLAN_PART_NAMES.interimMeasures[language], 24, (it) => it.parts.interimMeasures],
+    [label.rectifier, 12, (it) => memberName(directory, it.assigneeId)],
+    [label.deadline, 12, (it) => it.deadline],
+    [label.cost, 15, (it) => ({ yuan: toYuan(it.costFen) })],
+    [label.completed, 12, ({ last }) => (last?.verdict === 'failed' ? null : day(last?.submittedAt))],
+    [label.acceptor, 12, (it) => it.last?.verdictByName],
+    [label.accepted, 12, (it) => day(it.last?.verdictAt)],
+    [label.result, 12, ({ last }) => last && VERDICT_NAMES[last.verdict][language]],
+    [label.state, 12, (it) => STATE_NAMES[it.state][language]],
+  ];
+}
+
+export function ledger(making: Making, filter: HazardFilter): Readable {
+  const columns = columnsOf(making);
+  async function* batches(): AsyncGenerator<Cell[][]> {
+    for await (const [hazards, attempts] of hazardBatches(making, filter)) {
+      const latest = new Map(attempts.map((attempt) => [attempt.hazardId, attempt]));
+      yield hazards.map((hazard) => {
+        const entry = { ...hazard, parts: JSON.parse(hazard.plan), last: latest.get(hazard.id) };
+        return columns.map(([, , cell]) => cell(entry));
+      });
+    }
+  }
+  const name = PAPER_NAMES.ledger[making.language];
+  const period = filter.from || filter.to ? `${filter.from ?? '…'} – ${filter.to ?? '…'} · ` : '';
+  return workbook({
+    name,
+    above: [`${making.caller.directory.organisation.name} ${name}`, period + imprint(making)],
+    columns: columns.map(([heading, width]) => [heading, width]),
+    batches: batches(),
+  });
+}

@@ -1,0 +1,75 @@
+import type { Language } from '@safety/domain/common/language';
+
+const LABELS = {
+  number: ['编号', 'Number'],
+  found: ['排查日期', 'Date found'],
+  source: ['隐患来源', 'Source'],
+  reporter: ['排查人', 'Reporter'],
+  department: ['责任部门', 'Department'],
+  location: ['隐患部位', 'Location'],
+  description: ['隐患描述', 'Description'],
+  category: ['类别', 'Category'],
+  level: ['等级', 'Level'],
+  rectifier: ['整改责任人', 'Rectifier'],
+  deadline: ['整改期限', 'Deadline'],
+  originalDeadline: ['原定期限', 'First deadline'],
+  cost: ['整改资金（元）', 'Cost (yuan)'],
+  completed: ['完成日期', 'Completed'],
+  acceptor: ['验收人', 'Acceptor'],
+  accepted: ['验收日期', 'Date of verdict'],
+  result: ['验收结果', 'Result'],
+  state: ['状态', 'State'],
+  position: ['坐标', 'Position'],
+  facts: ['基本情况', 'Facts'],
+  plan: ['原因与措施', 'Cause and measures'],
+  instructions: ['整改要求', 'Instructions'],
+  standardInstructions: [
+    '请在整改期限内消除上述隐患，拍照提交验收。',
+    'Remove the hazard by the deadline, then submit photos for acceptance.',
+  ],
+  issuer: ['签发人', 'Issued by'],
+  issued: ['签发日期', 'Date issued'],
+  issuerSigns: ['签发人（签字）', 'Issuer’s signature'],
+  recipientSigns: ['接收人（签字）', 'Recipient’s signature'],
+  signature: ['验收人签字', 'Acceptor’s signature'],
+  date: ['日期', 'Date'],
+  before: ['整改前', 'Before'],
+  after: ['整改后', 'After'],
+  attempt: ['整改记录', 'Rectification'],
+  work: ['整改情况', 'Work done'],
+  opinion: ['验收意见', 'Opinion'],
+  video: ['视频', 'Video'],
+  unreadable: ['图片无法显示', 'Cannot be shown'],
+  alerts: ['通知记录', 'Who was alerted'],
+  opened: ['已查看', 'Opened'],
+  timeline: ['处理过程', 'Timeline'],
+  hashes: ['文件校验值（SHA-256）', 'File hashes (SHA-256)'],
+  key: ['签名密钥指纹', 'Signing key'],
+  time: ['时间', 'Time'],
+  kind: ['类型', 'Kind'],
+  actor: ['操作人', 'Person'],
+  event: ['事件', 'Event'],
+  details: ['详情', 'Details'],
+  total: ['合计', 'Total'],
+  foundCount: ['排查数', 'found'],
+  fixedCount: ['已整改', 'fixed'],
+  rate: ['整改率', 'rate'],
+  underPlan: ['未整改重大隐患中已列入治理方案', 'Open major hazards under a plan'],
+  ownScope: ['仅含导出人负责的部门', 'Only the departments that they head'],
+  basis: [
+    '统计本期排查的隐患，不含已撤销的；整改数和资金截至期末。',
+    'Hazards found in the period, less those dismissed. Fixes and costs are as at its end.',
+  ],
+  directorSigns: [
+    '主要负责人（签字）：____________________    日期：______________',
+    'Director’s signature: ____________________    Date: ______________',
+  ],
+} as const;
+
+export type Labels = Record<keyof typeof LABELS, string>;
+
+/** The words that are only ever printed. */
+export function labelsIn(language: Language): Labels {
+  const entries = Object.entries(LABELS).map(([key, [zh, en]]) => [key, { zh, en }[language]]);
+  return Object.fromEntries(entries);
+}
