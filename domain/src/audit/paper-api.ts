@@ -68,7 +68,9 @@ export const paperApi = {
 };
 
 /** A notice needs someone to receive it, and an acceptance form something to accept. */
-export function papersOf(hazard: Pick<HazardDetail, 'assigneeId' | 'rectifications'>): HazardPaper[] {
+export function papersOf(
+  hazard: Pick<HazardDetail, 'assigneeId' | 'rectifications'>,
+): HazardPaper[] {
   const due = { notice: hazard.assigneeId !== null, acceptance: hazard.rectifications.length > 0 };
   return HAZARD_PAPERS.filter((paper) => paper === 'dossier' || paper === 'pack' || due[paper]);
 }

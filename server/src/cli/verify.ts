@@ -52,7 +52,9 @@ function verdictOn({ finding, checkpoint, ...sound }: IntegrityReport): string {
 async function verifyPack(path: string, options: Options): Promise<void> {
   const fingerprint = options.fingerprint?.replace(/[\s:]/g, '').toLowerCase() ?? '';
   if (options.org || options.checkpoint || !/^[\da-f]{64}$/.test(fingerprint)) {
-    throw new SetupError('A pack takes one option, --fingerprint: the 64 hex digits on the Integrity tab of the audit log.');
+    throw new SetupError(
+      'A pack takes one option, --fingerprint: the 64 hex digits on the Integrity tab of the audit log.',
+    );
   }
   try {
     const { manifest, events } = await checkPack(path, fingerprint);
@@ -61,7 +63,8 @@ async function verifyPack(path: string, options: Options): Promise<void> {
     console.log(`${hazard.number} of ${organisation.name}: intact. ${counts}, signed ${madeAt}.`);
   } catch (error) {
     const { message } = error as Error;
-    if (!(error instanceof PackFault)) throw new SetupError(`The pack could not be read: ${message}`);
+    if (!(error instanceof PackFault))
+      throw new SetupError(`The pack could not be read: ${message}`);
     console.log(`FAILED. ${message}`);
     process.exitCode = EXIT_TAMPERED;
   }

@@ -12,7 +12,9 @@ export const cases: AccessCase[] = [
   {
     endpoint: paperApi.start,
     allowed: [...OVERSEERS, 'head'],
-    request: async ({ plant }) => ({ body: { kind: 'dossier', hazardId: (await plant.hazard()).id } }),
+    request: async ({ plant }) => ({
+      body: { kind: 'dossier', hazardId: (await plant.hazard()).id },
+    }),
     triedElsewhere: 'It starts a job, which paper.test.ts follows to its end.',
   },
   { endpoint: paperApi.get, allowed: ['officer'], request: officersExport },

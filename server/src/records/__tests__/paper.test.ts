@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
 import { read, utils } from '@e965/xlsx';
 import { auditApi } from '@safety/domain/audit/api';
@@ -9,6 +10,7 @@ import { paperApi } from '@safety/domain/audit/paper-api';
 import { recordsApi } from '@safety/domain/audit/records-api';
 import { HOUR } from '@safety/domain/common/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import yauzl from 'yauzl';
 import { ZipFile } from 'yazl';
 
 import { command } from '../../__tests__/support/command';
@@ -47,13 +49,23 @@ function saved(name, content) {
   return path;
 }
 
+function unzipped(path) {
+  return new Promise<[string, Buffer][]>((resolve) =>
+    yauzl.open(path, (_, zip) => {
+      const read = (entry) => promisify(zip.openReadStream.bind(zip))(entry).then(buffer);
+      const files = [];
+      zip.on('entry', (entry) => files.push(Promise.all([entry.fileName, read(entry)])));
+      zip.on('end', () => resolve(Promise.all(files)));
+    }),
+  );
+}
+
 test.each([
   ['dossier', 'zh', ['隐患档案', '火灾风险', 'A-9', '通知记录', '处理过程', '验收人签字']],
-  ['notice', 'en', ['Rectification notice', 'Olive Officer', 'Recipient’s signature']],
+  ['notice', 'en', ['Rectification notice', 'Olive Officer', 'Signature of recipient']],
   ['acceptance', 'en', ['Acceptance form', 'Pallets moved', '¥120.50']],
 ])('the %s prints', async (kind, language, words) => {
   const input = await exported({ kind, language, hazardId: hazard.id });
-  writeFileSync(`/tmp/paper-${kind}.pdf`, input); // LOOK
   const text = execFileSync('pdftotext', ['-', '-'], { input }).toString();
   for (const word of words) expect(text).toContain(word);
 });
@@ -76,25 +88,33 @@ test('a pack verifies offline, holds no other hazard, and fails once changed', a
   const { fingerprint } = await plant.leader.call(recordsApi.integrity);
   const path = saved('pack.zip', pack);
   const result = await command(['verify', path, '--fingerprint', fingerprint], {}).finished;
-  expect(result).toMatchObject({ status: 0, stdout: expect.stringContaining('5 events, 13 files') });
+  expect(result).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('5 events, 13 files'),
+  });
   await expect(checkPack(path, '0'.repeat(64))).rejects.toThrow('another key');
 
-  const { CFB } = await import('@e965/xlsx');
-  const zipped = CFB.read(pack, { type: 'buffer' });
-  const files = zipped.FileIndex.flatMap(({ name, content }) =>
-    name.includes('.') ? [[/^[AB]/.test(name) ? `evidence/${name}` : name, Buffer.from(content)]] : [],
-  );
+  const files = await unzipped(path);
   expect(Buffer.concat(files.map(([, content]) => content)).includes(other.number)).toBe(false);
-  for (const [name, fault] of [['evidence/A-1.jpeg', 'was changed'], ['manifest.sig', 'signature'], ['extra.txt', 'was added']]) {
+  for (const [name, fault] of [
+    ['evidence/A-1.jpeg', 'was changed'],
+    ['manifest.sig', 'signature'],
+    ['extra.txt', 'was added'],
+  ]) {
     const zip = new ZipFile();
-    for (const [entry, content] of new Map<string, Buffer>([...files, [name, Buffer.from('x')]])) zip.addBuffer(content, entry);
+    for (const [entry, content] of new Map<string, Buffer>([...files, [name, Buffer.from('x')]]))
+      zip.addBuffer(content, entry);
     zip.end();
-    await expect(checkPack(saved('changed.zip', await buffer(zip.outputStream)), fingerprint)).rejects.toThrow(fault);
+    await expect(
+      checkPack(saved('changed.zip', await buffer(zip.outputStream)), fingerprint),
+    ).rejects.toThrow(fault);
   }
 });
 
 test('a form that is not due is refused, and an export is cleared after an hour', async () => {
-  const early = plant.officer.call(paperApi.start, { body: { kind: 'notice', hazardId: other.id } });
+  const early = plant.officer.call(paperApi.start, {
+    body: { kind: 'notice', hazardId: other.id },
+  });
   await expect(early).rejects.toMatchObject({ code: 'paper_not_due' });
   await exported({ kind: 'ledger' });
   server.clock.advance(HOUR);

@@ -18,7 +18,12 @@ export interface Case {
 export async function loadCase({ platform: { db }, caller }: Making, id: string): Promise<Case> {
   const hazard = await hazardDetail(db, caller, await loadHazard(db, caller, id), []);
   const rows = await evidenceOf(db, caller.orgId, id);
-  const groups = [hazard.media, ...hazard.rectifications.map(({ media, signature }) => (signature ? [...media, signature] : media))];
+  const groups = [
+    hazard.media,
+    ...hazard.rectifications.map(({ media, signature }) =>
+      signature ? [...media, signature] : media,
+    ),
+  ];
   const files = groups.flatMap((group, attempt) =>
     group.flatMap((shown, index) => {
       const label = `${attempt === 0 ? 'A' : `B${attempt}`}-${index + 1}`;

@@ -19,7 +19,9 @@ type Contents = Map<string, { hash: string; text: string }>;
 
 /** Nothing is unpacked to disk, and only the three small texts are kept in memory. */
 async function readPack(path: string): Promise<Contents> {
-  const zip = await promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open)(path, { lazyEntries: true });
+  const zip = await promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open)(path, {
+    lazyEntries: true,
+  });
   const open = promisify<yauzl.Entry, Readable>(zip.openReadStream.bind(zip));
   const contents: Contents = new Map();
   const entries = on(zip, 'entry', { close: ['end'] });
@@ -27,14 +29,17 @@ async function readPack(path: string): Promise<Contents> {
   for await (const [entry] of entries as AsyncIterable<[yauzl.Entry]>) {
     const name = entry.fileName;
     if (contents.has(name)) throw new PackFault(`${JSON.stringify(name)} is in the pack twice.`);
-    const keep = [PACK.manifest, PACK.signature, PACK.events].includes(name) && entry.uncompressedSize <= LARGEST_TEXT;
+    const keep =
+      [PACK.manifest, PACK.signature, PACK.events].includes(name) &&
+      entry.uncompressedSize <= LARGEST_TEXT;
     const hash = createHash('sha256');
     const chunks: Buffer[] = [];
     for await (const chunk of await open(entry)) {
       hash.update(chunk);
       if (keep) chunks.push(chunk);
     }
-    if (!name.endsWith('/')) contents.set(name, { hash: hash.digest('hex'), text: Buffer.concat(chunks).toString() });
+    if (!name.endsWith('/'))
+      contents.set(name, { hash: hash.digest('hex'), text: Buffer.concat(chunks).toString() });
     zip.readEntry();
   }
   return contents;
@@ -49,12 +54,16 @@ function manifestOf(text: string): Manifest {
 }
 
 /** Needs only the file. Throws a PackFault for the first thing that is wrong. */
-export async function checkPack(path: string, fingerprint: string): Promise<{ manifest: Manifest; events: number }> {
+export async function checkPack(
+  path: string,
+  fingerprint: string,
+): Promise<{ manifest: Manifest; events: number }> {
   const contents = await readPack(path);
   const textOf = (name: string): string => contents.get(name)?.text ?? '';
   const manifest = manifestOf(textOf(PACK.manifest));
   const { publicKey, files } = manifest;
-  if (fingerprintOf(publicKey) !== fingerprint) throw new PackFault('It was signed with another key.');
+  if (fingerprintOf(publicKey) !== fingerprint)
+    throw new PackFault('It was signed with another key.');
   if (!(await isSignedBy(publicKey, PACK_PURPOSE, textOf(PACK.manifest), textOf(PACK.signature)))) {
     throw new PackFault(`${PACK.manifest} does not match its signature.`);
   }

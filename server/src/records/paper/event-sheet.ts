@@ -26,20 +26,22 @@ export function detailText({ detail }: AuditEvent, language: Language): string[]
 export function eventSheet(making: Making, filter: AuditFilter): Readable {
   const { platform, caller, language } = making;
   async function* batches(): AsyncGenerator<Cell[][]> {
-    for (let below = Number.MAX_SAFE_INTEGER, rows = 0; ; ) {
+    for (let below = Number.MAX_SAFE_INTEGER, rows = 0; ;) {
       const events = await searchRecord(platform.db, caller, filter, { below, limit: BATCH });
       const last = events.at(-1);
       if (!last) return;
       rows += events.length;
       if (rows > MOST_ROWS) throw tooManyRows();
-      yield events.map(eventView).map((event) => [
-        event.id,
-        localTime(making, event.at),
-        event.actorName ?? SYSTEM_NAME[language],
-        KIND_NAMES[event.entity]?.[language] ?? event.entity,
-        sentenceOf(event.actorName, phraseFor(event), event.subject, language),
-        detailText(event, language).join('\n'),
-      ]);
+      yield events
+        .map(eventView)
+        .map((event) => [
+          event.id,
+          localTime(making, event.at),
+          event.actorName ?? SYSTEM_NAME[language],
+          KIND_NAMES[event.entity]?.[language] ?? event.entity,
+          sentenceOf(event.actorName, phraseFor(event), event.subject, language),
+          detailText(event, language).join('\n'),
+        ]);
       below = last.id;
       await making.pause(null);
     }
@@ -49,7 +51,14 @@ export function eventSheet(making: Making, filter: AuditFilter): Readable {
   return workbook({
     name,
     above: [`${caller.directory.organisation.name} ${name}`, imprint(making)],
-    columns: [[label.number, 10], [label.time, 18], [label.actor, 14], [label.kind, 14], [label.event, 56], [label.details, 56]],
+    columns: [
+      [label.number, 10],
+      [label.time, 18],
+      [label.actor, 14],
+      [label.kind, 14],
+      [label.event, 56],
+      [label.details, 56],
+    ],
     batches: batches(),
   });
 }

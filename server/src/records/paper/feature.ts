@@ -2,7 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
-import { type ExportJob, type ExportKind, exportNotReady, type ExportRequest, MOST_ROWS, paperApi, paperNotDue, papersOf, tooManyExports, tooManyRows } from '@safety/domain/audit/paper-api';
+import {
+  type ExportJob,
+  type ExportKind,
+  exportNotReady,
+  type ExportRequest,
+  MOST_ROWS,
+  paperApi,
+  paperNotDue,
+  papersOf,
+  tooManyExports,
+  tooManyRows,
+} from '@safety/domain/audit/paper-api';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
@@ -21,7 +32,10 @@ import { exportWorkers, fileOf, type Job } from './jobs';
 const MOST_UNFINISHED = 3;
 
 const PDF = { extension: 'pdf', type: 'application/pdf' };
-const XLSX = { extension: 'xlsx', type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' };
+const XLSX = {
+  extension: 'xlsx',
+  type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 const FORMATS: Record<ExportKind, typeof PDF> = {
   dossier: PDF,
   notice: PDF,
@@ -33,7 +47,9 @@ const FORMATS: Record<ExportKind, typeof PDF> = {
 };
 
 /** `tag` ends the file's name, and is never text that a user typed. */
-type Subject = Pick<NewEvent<'export'>, 'subject' | 'departmentId' | 'areaId' | 'detail'> & { tag: string };
+type Subject = Pick<NewEvent<'export'>, 'subject' | 'departmentId' | 'areaId' | 'detail'> & {
+  tag: string;
+};
 
 /** Refuses at once whatever can be refused without making the file. */
 async function subjectFor(db: Database, caller: Caller, request: ExportRequest): Promise<Subject> {
@@ -43,11 +59,20 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
   }
   if ('hazardId' in request) {
     const row = await loadHazard(db, caller, request.hazardId);
-    if (!papersOf(await hazardDetail(db, caller, row, [])).includes(request.kind)) throw paperNotDue();
-    return { tag: row.number, subject: subjectOf(row), departmentId: row.departmentId, areaId: row.areaId };
+    if (!papersOf(await hazardDetail(db, caller, row, [])).includes(request.kind))
+      throw paperNotDue();
+    return {
+      tag: row.number,
+      subject: subjectOf(row),
+      departmentId: row.departmentId,
+      areaId: row.areaId,
+    };
   }
   if (request.kind === 'ledger') {
-    const beyond = filteredHazards(db, caller, request.filter).select('ordinal').limit(1).offset(MOST_ROWS);
+    const beyond = filteredHazards(db, caller, request.filter)
+      .select('ordinal')
+      .limit(1)
+      .offset(MOST_ROWS);
     if (await beyond.executeTakeFirst()) throw tooManyRows();
   }
   const { from, to, q } = request.filter;
@@ -74,14 +99,16 @@ export function paperFeature(services: Services): Feature {
       .where((eb) => eb.and({ ...only, orgId, askerId: userId }))
       .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', now))
       .execute();
-  const ownJob = async (caller: Caller, id: string): Promise<Job> => found((await ownJobs(caller, { id }))[0]);
+  const ownJob = async (caller: Caller, id: string): Promise<Job> =>
+    found((await ownJobs(caller, { id }))[0]);
 
   return {
     routes: [
       decide(paperApi.start, async ({ caller, body, language: asked, now }) => {
         const { kind, language = asked } = body;
         const { tag, detail, ...about } = await subjectFor(db, caller, body);
-        if ((await ownJobs(caller, { expiresAt: null })).length >= MOST_UNFINISHED) throw tooManyExports();
+        if ((await ownJobs(caller, { expiresAt: null })).length >= MOST_UNFINISHED)
+          throw tooManyExports();
         const job: Job = {
           id: randomUUID(),
           orgId: caller.orgId,
@@ -95,7 +122,13 @@ export function paperFeature(services: Services): Feature {
           failure: null,
           expiresAt: null,
         };
-        const event = auditEvent(caller, { ...about, entity: 'export', entityId: job.id, action: kind, detail: { ...detail, request: body } });
+        const event = auditEvent(caller, {
+          ...about,
+          entity: 'export',
+          entityId: job.id,
+          action: kind,
+          detail: { ...detail, request: body },
+        });
         return { writes: [insert('exports', job), event], answer: jobView(job) };
       }),
       respond(paperApi.get, async ({ caller, params }) => jobView(await ownJob(caller, params.id))),
@@ -109,7 +142,10 @@ export function paperFeature(services: Services): Feature {
         return reply
           .type(FORMATS[kind].type)
           .header('content-length', size)
-          .header('content-disposition', `attachment; filename*=UTF-8''${encodeURIComponent(job.name)}`)
+          .header(
+            'content-disposition',
+            `attachment; filename*=UTF-8''${encodeURIComponent(job.name)}`,
+          )
           .header('cache-control', 'no-store')
           .send(createReadStream(path));
       }),

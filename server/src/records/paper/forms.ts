@@ -5,7 +5,12 @@ import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 import { formatYuan } from '@safety/domain/common/money';
 import { HAZARD_STEP_NAMES } from '@safety/domain/hazards/events';
-import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '@safety/domain/hazards/model';
+import {
+  LEVEL_NAMES,
+  SOURCE_NAMES,
+  STATE_NAMES,
+  VERDICT_NAMES,
+} from '@safety/domain/hazards/model';
 import { PLAN_PART_NAMES, PLAN_PARTS } from '@safety/domain/hazards/plan';
 import type { Rectification } from '@safety/domain/hazards/views';
 import { categoryName } from '@safety/domain/organisations/categories';
@@ -22,21 +27,36 @@ import { labelsIn } from './words';
 
 const PRINTED_SIDE = 1000;
 const SIGNATURE_HEIGHT = 60;
+const SIGNED_BLOCK_HEIGHT = 220;
 
-async function picturesOf(making: Making, { files }: Case, shown: { id: string }[]): Promise<Picture[]> {
+async function picturesOf(
+  making: Making,
+  { files }: Case,
+  shown: { id: string }[],
+): Promise<Picture[]> {
   const { platform, language } = making;
   const label = labelsIn(language);
   const pictures = [];
   for (const file of files.filter(({ id }) => shown.some((one) => one.id === id))) {
     const jpeg = await stillPath(platform, file)
       .then(openImage)
-      .then((image) => image.resize(PRINTED_SIDE, PRINTED_SIDE, { fit: 'inside', withoutEnlargement: true }).flatten({ background: 'white' }).jpeg({ quality: 78 }).toBuffer())
+      .then((image) =>
+        image
+          .resize(PRINTED_SIDE, PRINTED_SIDE, { fit: 'inside', withoutEnlargement: true })
+          .flatten({ background: 'white' })
+          .jpeg({ quality: 78 })
+          .toBuffer(),
+      )
       .catch((error: unknown) => {
         platform.log.warn({ err: error, sha256: file.sha256 }, 'a picture cannot be printed');
         return null;
       });
     const kind = { video: label.video, signature: label.signature }[file.kind as string];
-    const caption = [file.label, kind ?? localTime(making, file.takenAt), jpeg ? '' : label.unreadable];
+    const caption = [
+      file.label,
+      kind ?? localTime(making, file.takenAt),
+      jpeg ? '' : label.unreadable,
+    ];
     pictures.push({ jpeg, caption: caption.filter(Boolean).join(' · ') });
     await making.pause(null);
   }
@@ -48,7 +68,11 @@ async function opening(making: Making, subject: Case, paper: HazardPaper): Promi
   const { caller, language } = making;
   const { hazard } = subject;
   const label = labelsIn(language);
-  const pages = new Pages(caller.directory.organisation.name, PAPER_NAMES[paper][language], hazard.number);
+  const pages = new Pages(
+    caller.directory.organisation.name,
+    PAPER_NAMES[paper][language],
+    hazard.number,
+  );
   pages.heading(label.facts);
   pages.facts([
     [label.description, `${hazard.title}\n${hazard.description}`.trim()],
@@ -61,7 +85,10 @@ async function opening(making: Making, subject: Case, paper: HazardPaper): Promi
     [label.found, localTime(making, hazard.createdAt)],
     [label.rectifier, hazard.assigneeName],
     [label.deadline, hazard.deadline],
-    [label.originalDeadline, hazard.originalDeadline === hazard.deadline ? null : hazard.originalDeadline],
+    [
+      label.originalDeadline,
+      hazard.originalDeadline === hazard.deadline ? null : hazard.originalDeadline,
+    ],
     [label.state, STATE_NAMES[hazard.state][language]],
   ]);
   pages.heading(label.before, true);
@@ -72,7 +99,12 @@ async function opening(making: Making, subject: Case, paper: HazardPaper): Promi
   return pages;
 }
 
-async function addAttempt(pages: Pages, making: Making, subject: Case, attempt: Rectification): Promise<void> {
+async function addAttempt(
+  pages: Pages,
+  making: Making,
+  subject: Case,
+  attempt: Rectification,
+): Promise<void> {
   const label = labelsIn(making.language);
   pages.facts([
     [label.rectifier, attempt.byName],
@@ -104,7 +136,9 @@ export async function dossier(making: Making, subject: Case): Promise<Buffer> {
   if (told.length > 0) pages.heading(label.alerts);
   pages.facts(
     told.map(({ name, createdAt, openedAt, channels }) => {
-      const fates = channels.map(({ channel, state, at }) => `${CHANNEL_NAMES[channel][language]} ${ALERT_STATE_NAMES[state][language]} ${time(at)}`.trim());
+      const fates = channels.map(({ channel, state, at }) =>
+        `${CHANNEL_NAMES[channel][language]} ${ALERT_STATE_NAMES[state][language]} ${time(at)}`.trim(),
+      );
       const opened = openedAt ? [`${label.opened} ${time(openedAt)}`] : [];
       return [time(createdAt), [name, ...fates, ...opened].join(' · ')];
     }),
@@ -121,7 +155,13 @@ export async function dossier(making: Making, subject: Case): Promise<Buffer> {
   );
   const { publicKey } = await signingKey(making.platform);
   pages.heading(label.hashes);
-  pages.facts([...files.map((file): Fact => [file.label, file.sha256]), [label.key, fingerprintOf(publicKey)]], 9);
+  pages.facts(
+    [
+      ...files.map((file): Fact => [file.label, file.sha256]),
+      [label.key, fingerprintOf(publicKey)],
+    ],
+    9,
+  );
   return pages.finish(imprint(making));
 }
 
@@ -131,6 +171,8 @@ export async function notice(making: Making, subject: Case): Promise<Buffer> {
   const issuing = timeline.findLast(({ action }) => action === 'assign' || action === 'reassign');
   const note = timeline.find(({ action }) => action === 'assign')?.detail.note;
   const pages = await opening(making, subject, 'notice');
+  // Nobody should sign a sheet that holds nothing else.
+  pages.need(SIGNED_BLOCK_HEIGHT);
   pages.heading(label.instructions);
   pages.facts([
     [label.instructions, String(note || label.standardInstructions)],

@@ -51,7 +51,10 @@ async function write(services: Services, job: Job, signal: AbortSignal): Promise
   }
   await mkdir(folderOf(services, job), { recursive: true, mode: 0o700 });
   const { make } = await import('./make');
-  const content = await make({ platform: services, caller, language, pause }, JSON.parse(job.request));
+  const content = await make(
+    { platform: services, caller, language, pause },
+    JSON.parse(job.request),
+  );
   await pipeline(content, createWriteStream(fileOf(services, job), { flush: true }), { signal });
 }
 
@@ -83,7 +86,11 @@ export function exportWorkers(services: Services, signal: AbortSignal): Worker[]
     }
   }
   async function clear(now: number): Promise<void> {
-    for (const job of await db.selectFrom('exports').select('id').where('expiresAt', '<=', now).execute()) {
+    for (const job of await db
+      .selectFrom('exports')
+      .select('id')
+      .where('expiresAt', '<=', now)
+      .execute()) {
       await rm(folderOf(services, job), { recursive: true, force: true });
       await commit([remove('exports', { id: job.id })]);
     }

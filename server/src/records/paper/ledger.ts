@@ -4,7 +4,12 @@ import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { toYuan } from '@safety/domain/common/money';
 import { dayOf } from '@safety/domain/common/time';
 import type { HazardFilter } from '@safety/domain/hazards/api';
-import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '@safety/domain/hazards/model';
+import {
+  LEVEL_NAMES,
+  SOURCE_NAMES,
+  STATE_NAMES,
+  VERDICT_NAMES,
+} from '@safety/domain/hazards/model';
 import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
 import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, memberName } from '@safety/domain/organisations/directory';
@@ -35,7 +40,7 @@ export async function* hazardBatches(
   filter: HazardFilter,
 ): AsyncGenerator<[HazardRow[], Row<'rectifications'>[]]> {
   const total = await countLedger(db, caller, filter);
-  for (let after = 0, done = 0; ; ) {
+  for (let after = 0, done = 0; ;) {
     const hazards = await filteredHazards(db, caller, filter)
       .selectAll()
       .where('ordinal', '>', after)
@@ -53,9 +58,13 @@ export async function* hazardBatches(
   }
 }
 
-function columnsOf({ caller: { directory }, language }: Making): [string, number, (entry: Entry) => Cell][] {
+function columnsOf({
+  caller: { directory },
+  language,
+}: Making): [string, number, (entry: Entry) => Cell][] {
   const label = labelsIn(language);
-  const day = (at?: number | null): Cell => (at ? dayOf(at, directory.organisation.timeZone) : null);
+  const day = (at?: number | null): Cell =>
+    at ? dayOf(at, directory.organisation.timeZone) : null;
   return [
     [label.number, 15, (it) => it.number],
     [label.found, 12, (it) => day(it.createdAt)],
@@ -72,7 +81,11 @@ function columnsOf({ caller: { directory }, language }: Making): [string, number
     [label.rectifier, 12, (it) => memberName(directory, it.assigneeId)],
     [label.deadline, 12, (it) => it.deadline],
     [label.cost, 15, (it) => ({ yuan: toYuan(it.costFen) })],
-    [label.completed, 12, ({ last }) => (last?.verdict === 'failed' ? null : day(last?.submittedAt))],
+    [
+      label.completed,
+      12,
+      ({ last }) => (last?.verdict === 'failed' ? null : day(last?.submittedAt)),
+    ],
     [label.acceptor, 12, (it) => it.last?.verdictByName],
     [label.accepted, 12, (it) => day(it.last?.verdictAt)],
     [label.result, 12, ({ last }) => last && VERDICT_NAMES[last.verdict][language]],

@@ -10,7 +10,10 @@ import { statistics } from './statistics';
 
 const HAZARD_PAPERS = { dossier, notice, acceptance: acceptanceForm, pack: evidencePack };
 
-export async function make(making: Making, request: ExportRequest): Promise<AsyncIterable<Buffer> | Buffer[]> {
+export async function make(
+  making: Making,
+  request: ExportRequest,
+): Promise<AsyncIterable<Buffer> | Buffer[]> {
   if (request.kind === 'ledger') return ledger(making, request.filter);
   if (request.kind === 'events') return eventSheet(making, request.filter);
   if (request.kind === 'statistics') return statistics(making, request);

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 /** The layout of an evidence pack. docs/paper.md specifies it. */
-export const PACK = { manifest: 'manifest.json', signature: 'manifest.sig', events: 'events.json', dossier: 'dossier.pdf' };
+export const PACK = {
+  manifest: 'manifest.json',
+  signature: 'manifest.sig',
+  events: 'events.json',
+  dossier: 'dossier.pdf',
+};
 export const PACK_PURPOSE = 'evidence pack';
 
 export const manifestSchema = z.object({

@@ -28,7 +28,11 @@ export async function evidencePack(making: Making, subject: Case): Promise<Reada
   const { platform, caller } = making;
   const { hazard } = subject;
   const key = await signingKey(platform);
-  const proofs = await proveEvents(platform, caller.orgId, hazard.timeline.map(({ id }) => id));
+  const proofs = await proveEvents(
+    platform,
+    caller.orgId,
+    hazard.timeline.map(({ id }) => id),
+  );
   const holding = await Promise.all(proofs.map((proof) => proofHolds(proof, key.publicKey)));
   if (holding.filter(Boolean).length !== hazard.timeline.length) throw recordInDoubt();
 

@@ -28,9 +28,19 @@ export class Pages {
   private readonly pdf: PDFKit.PDFDocument;
   private readonly width: number;
 
-  constructor(organisation: string, title: string, private readonly number: string) {
+  constructor(
+    organisation: string,
+    title: string,
+    private readonly number: string,
+  ) {
     const info = { Title: `${title} ${number}` };
-    this.pdf = new PDFDocument({ size: 'A4', margin: MARGIN, font: fontPath(), bufferPages: true, info });
+    this.pdf = new PDFDocument({
+      size: 'A4',
+      margin: MARGIN,
+      font: fontPath(),
+      bufferPages: true,
+      info,
+    });
     this.width = this.pdf.page.width - 2 * MARGIN;
     const centred = { align: 'center' } as const;
     this.type(11, GREY).text(printable(organisation), centred);
@@ -42,13 +52,17 @@ export class Pages {
     return this.pdf.fontSize(size).fillColor(colour);
   }
 
-  private need(height: number): void {
+  need(height: number): void {
     if (this.pdf.y + height > this.pdf.page.maxY()) this.pdf.addPage();
   }
 
   private rule(colour: string, weight: number): void {
     const { pdf } = this;
-    pdf.moveTo(MARGIN, pdf.y).lineTo(MARGIN + this.width, pdf.y).lineWidth(weight).stroke(colour);
+    pdf
+      .moveTo(MARGIN, pdf.y)
+      .lineTo(MARGIN + this.width, pdf.y)
+      .lineWidth(weight)
+      .stroke(colour);
   }
 
   /** `overPictures` keeps it on one page with their first row. */
@@ -84,9 +98,18 @@ export class Pages {
       const top = this.pdf.y + GAP;
       pictures.slice(first, first + PICTURES_ACROSS).forEach(({ jpeg, caption }, index) => {
         const left = MARGIN + index * (width + GAP);
-        if (jpeg) this.pdf.image(jpeg, left, top, { fit: [width, height], align: 'center', valign: 'center' });
+        if (jpeg)
+          this.pdf.image(jpeg, left, top, {
+            fit: [width, height],
+            align: 'center',
+            valign: 'center',
+          });
         this.pdf.rect(left, top, width, height).lineWidth(0.4).stroke(RULE);
-        this.type(7.5, GREY).text(printable(caption), left, top + height + 3, { width, height: 23, ellipsis: true });
+        this.type(7.5, GREY).text(printable(caption), left, top + height + 3, {
+          width,
+          height: 23,
+          ellipsis: true,
+        });
       });
       this.pdf.y = top + height + 20;
     }
@@ -99,7 +122,11 @@ export class Pages {
     const y = this.pdf.y + 52;
     labels.forEach((label, index) => {
       const left = MARGIN + index * width;
-      this.pdf.moveTo(left, y).lineTo(left + width - 2 * GAP, y).lineWidth(0.5).stroke(INK);
+      this.pdf
+        .moveTo(left, y)
+        .lineTo(left + width - 2 * GAP, y)
+        .lineWidth(0.5)
+        .stroke(INK);
       this.type(9, GREY).text(label, left, y + 4, { width });
     });
   }
@@ -112,8 +139,16 @@ export class Pages {
       pdf.switchToPage(index);
       const y = pdf.page.height - 40;
       // A height keeps text beneath the margin from starting a new page.
-      this.type(8, GREY).text(printable(imprint), MARGIN, y, { width: width - 120, height: 14, ellipsis: true });
-      pdf.text(`${this.number} · ${index + 1} / ${count}`, MARGIN, y, { width, height: 14, align: 'right' });
+      this.type(8, GREY).text(printable(imprint), MARGIN, y, {
+        width: width - 120,
+        height: 14,
+        ellipsis: true,
+      });
+      pdf.text(`${this.number} · ${index + 1} / ${count}`, MARGIN, y, {
+        width,
+        height: 14,
+        align: 'right',
+      });
     }
     pdf.end();
     return buffer(pdf);

@@ -60,7 +60,9 @@ export async function statistics(making: Making, period: Period): Promise<Readab
       departments.set(departmentId, department);
       const fixed = closedAt !== null && closedAt < end;
       const planned = level === 'major' && missingPlanParts(level, JSON.parse(plan)).length === 0;
-      const paid = attempts.filter(({ hazardId, submittedAt }) => hazardId === id && submittedAt < end);
+      const paid = attempts.filter(
+        ({ hazardId, submittedAt }) => hazardId === id && submittedAt < end,
+      );
       for (const tally of [department, total]) {
         tally[level].found++;
         if (fixed) tally[level].fixed++;

@@ -69,7 +69,10 @@ async function* sheetXml({ above, below = [], columns, batches }: Sheet): AsyncG
   yield `<sheetViews><sheetView workbookViewId="0">${frozen}</sheetView></sheetViews>`;
   yield `<cols>${widths.join('')}</cols><sheetData>`;
   yield above.map((text, index) => line(text, index === 0 ? STYLE.title : STYLE.note)).join('');
-  yield row(columns.map(([heading]) => heading), STYLE.heading);
+  yield row(
+    columns.map(([heading]) => heading),
+    STYLE.heading,
+  );
   for await (const batch of batches) yield batch.map((cells) => row(cells)).join('');
   yield below.map((text) => line(text, STYLE.note)).join('');
   yield `</sheetData><mergeCells>${merged.join('')}</mergeCells>`;
@@ -85,7 +88,16 @@ function stylesXml(): string {
   const style = (format: number, fontId = 0, fillId = 0, borderId = 1): string =>
     `<xf numFmtId="${format}" fontId="${fontId}" fillId="${fillId}" borderId="${borderId}" applyNumberFormat="1" applyAlignment="1"><alignment vertical="center" wrapText="1"/></xf>`;
   // In the order of STYLE. The built-in formats: 49 is text, 4 is 1,234.50 and 10 is 12.50%.
-  const styles = [style(0, 0, 0, 0), style(49), style(49, 1, 2), style(49, 2, 0, 0), style(4), style(10), style(1), style(49, 0, 0, 0)];
+  const styles = [
+    style(0, 0, 0, 0),
+    style(49),
+    style(49, 1, 2),
+    style(49, 2, 0, 0),
+    style(4),
+    style(10),
+    style(1),
+    style(49, 0, 0, 0),
+  ];
   return `<styleSheet ${MAIN}>
     <fonts>${font(11)}${font(11, '<b/>')}${font(16, '<b/>')}</fonts>
     <fills>${fill('none')}${fill('gray125')}${fill('solid', '<fgColor rgb="FFE2E8F0"/>')}</fills>
@@ -96,7 +108,8 @@ function stylesXml(): string {
 
 function relationsXml(targets: Record<string, string>): string {
   const relations = Object.entries(targets).map(
-    ([type, target]) => `<Relationship Id="${type}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+    ([type, target]) =>
+      `<Relationship Id="${type}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
   );
   return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${relations.join('')}</Relationships>`;
 }
@@ -111,7 +124,10 @@ function fixedParts(name: string): Record<string, string> {
       ${override('workbook', 'sheet.main')}${override('styles', 'styles')}
       ${override('worksheets/sheet1', 'worksheet')}</Types>`,
     '_rels/.rels': relationsXml({ officeDocument: 'xl/workbook.xml' }),
-    'xl/_rels/workbook.xml.rels': relationsXml({ worksheet: 'worksheets/sheet1.xml', styles: 'styles.xml' }),
+    'xl/_rels/workbook.xml.rels': relationsXml({
+      worksheet: 'worksheets/sheet1.xml',
+      styles: 'styles.xml',
+    }),
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets><sheet name="${escaped(name)}" sheetId="1" r:id="worksheet"/></sheets></workbook>`,
     'xl/styles.xml': stylesXml(),
   };
