@@ -8,6 +8,8 @@ import type { CameraTarget } from './address';
 const LONGEST_SILENCE_MS = 6000;
 const MOST_HANDSHAKE_CHARACTERS = 64 * 1024;
 const REDIRECT = /(?<!\ncontent-)location:/i;
+/** As ffmpeg reads it: a line with a second carriage return is not empty, and headers go on. */
+const END_OF_HEAD = /\n\r?\n/;
 
 export interface Conduit {
   /** What ffmpeg opens in place of the camera's address. */
@@ -31,7 +33,8 @@ export async function openConduit({ url, ip, port }: CameraTarget): Promise<Cond
   /** False when what the camera has said must not reach ffmpeg. */
   function vet(handshake: string): boolean {
     const status = [...handshake.matchAll(/(?:RTSP|HTTP)\/\d\.\d (\d{3})/g)].at(-1)?.[1];
-    if (REDIRECT.test(handshake)) fault = 'camera_redirects';
+    // ffmpeg skips a carriage return anywhere in an RTSP header.
+    if (REDIRECT.test(handshake.replaceAll('\r', ''))) fault = 'camera_redirects';
     else if (status === '401' || status === '403') fault = 'camera_password_wrong';
     else fault = status === '404' ? 'camera_path_wrong' : 'camera_no_video';
     return fault !== 'camera_redirects' && handshake.length < MOST_HANDSHAKE_CHARACTERS;
@@ -53,8 +56,8 @@ export async function openConduit({ url, ip, port }: CameraTarget): Promise<Cond
     camera.on('timeout', () => cutter.abort());
     camera.on('data', (answer) => {
       if (handshake === null) return;
-      const said = handshake + answer.toString('latin1').replaceAll('\r', '');
-      const endOfHead = url.protocol === 'http:' ? said.indexOf('\n\n') : -1;
+      const said = handshake + answer.toString('latin1');
+      const endOfHead = url.protocol === 'http:' ? said.search(END_OF_HEAD) : -1;
       handshake = endOfHead < 0 ? said : null;
       if (vet(handshake ?? said.slice(0, endOfHead))) return;
       reader.destroy();

@@ -69,11 +69,16 @@ test('and with an MJPEG address', async () => {
   expect(await verdict(`http://${host}/`)).toBe('camera_no_video');
 });
 
-test.each(['rtsp', 'http'])('a redirect over %s is not followed', async (scheme) => {
+test.each([
+  ['rtsp', 'Location'],
+  ['rtsp', 'Loca\rtion'],
+  ['http', 'Location'],
+  ['http', '\r\r\nLocation'],
+])('a redirect over %s, written as %j, is not followed', async (scheme, header) => {
   let visits = 0;
   const elsewhere = await hostOf(createServer((socket) => (visits++, socket.destroy())));
   const version = scheme === 'rtsp' ? 'RTSP/1.0' : 'HTTP/1.1';
-  const answer = `${version} 302 Found\r\nCSeq: 1\r\nLocation: ${scheme}://${elsewhere}/a\r\n\r\n`;
+  const answer = `${version} 302 Found\r\nCSeq: 1\r\n${header}: ${scheme}://${elsewhere}/a\r\n\r\n`;
   const host = await hostOf(
     createServer((socket) => socket.once('data', () => socket.end(answer))),
   );
