@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { hazardApi } from '@safety/domain/hazards/api';
@@ -135,6 +135,36 @@ test('an alarm climbs the chain until someone on it acknowledges', async () => {
   expect(seen).toMatchObject({ canOpenDevice: false, cameraId: null });
   await acknowledge(own.bystander, seen, 'checking');
   expect(await after(2 * HOUR)).toMatchObject(climbed);
+});
+
+test('an alarm that went quiet with nobody acknowledging it still climbs, once to each step', async () => {
+  const own = await createPlant(server);
+  const steps = [own.officer, own.leader].map(({ id: userId }, position) =>
+    insert('escalationSteps', { orgId: own.orgId, position, userId, afterHours: 1 }),
+  );
+  await server.services.commit(steps);
+  const device = await addDevice(server, own);
+  await device.alarm({ type: 'smoke' });
+  await acknowledge(own.head, (await device.alarms())[0]);
+  await device.alarm(GAS);
+  async function after(time) {
+    server.clock.advance(time);
+    await device.beat();
+    await server.sweep();
+    const alarms = await device.alarms();
+    return Promise.all(alarms.map(async ({ id }) => (await textedAbout(server, own, id)).sort()));
+  }
+
+  expect(await after(11 * MINUTE)).toEqual([['head'], ['head']]);
+  expect(await device.alarms()).toMatchObject([{ clearCause: 'quiet' }, { clearCause: 'quiet' }]);
+  const climbed = [['head', 'leader', 'officer'], ['head']];
+  expect(await after(HOUR)).toEqual(climbed);
+  expect(await after(2 * DAY)).toEqual(climbed);
+
+  await own.admin.call(deviceApi.retire, { params: device.params, body: {} });
+  server.clock.advance(HOUR);
+  await server.sweep();
+  expect(await device.alarms()).toHaveLength(2);
 });
 
 test('maintenance records alarms without alerting, and alerts for what is still wrong at its end', async () => {

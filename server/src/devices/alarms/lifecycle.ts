@@ -61,7 +61,11 @@ export function announce(
   if (alarm.alertedAt === null) {
     return [alarmEvent(author, alarm, action, { ...facts, silenced: true })];
   }
-  const { zh, en } = alarmTitle(alarm);
+  const title = alarmTitle(alarm);
+  const { zh, en } =
+    alarm.clearedAt === null
+      ? title
+      : { zh: `${title.zh}，已解除`, en: `${title.en}, since cleared` };
   const occurrence: Occurrence = {
     event: alarm.source === 'silence' ? 'device_offline' : 'device_alarm',
     subject: { kind: 'alarm', id, path: `/alarms/${id}` },

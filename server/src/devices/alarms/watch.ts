@@ -1,23 +1,24 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { nextEscalation, rungsOf } from '@safety/domain/alerts/escalation';
-import { SECOND } from '@safety/domain/common/time';
+import { DAY, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import { unlessOvertaken } from '../../platform/db/committer';
-import type { Database } from '../../platform/db/tables';
+import type { Database, Tables } from '../../platform/db/tables';
 import { update, type Write } from '../../platform/db/writes';
 import type { Worker } from '../../platform/jobs/workers';
 import { hasGoneQuiet } from '../feed/messages';
 import type { AlarmRow, DeviceRow } from '../tables';
 import { announce, clearAlarm, raiseAlarm } from './lifecycle';
-import { activeAlarms } from './queries';
 
 const DEVICES_AT_A_TIME = 100;
+const CLIMBS_AFTER_CLEARING = 7 * DAY;
 
 interface Review {
   directory: Directory;
@@ -26,7 +27,18 @@ interface Review {
   startedAt: number;
 }
 
-/** Devices with an active alarm, and those that have fallen silent. */
+/** Those that are active, and those that have cleared with nobody acknowledging them. */
+function unsettledAlarms(db: Database, now: number): SelectQueryBuilder<Tables, 'alarms', object> {
+  return db
+    .selectFrom('alarms')
+    .where((eb) =>
+      eb('clearedAt', 'is', null).or(
+        eb('clearedAt', '>', now - CLIMBS_AFTER_CLEARING).and('waiting', '=', 1),
+      ),
+    );
+}
+
+/** Devices with an unsettled alarm, and those that have fallen silent. */
 async function devicesToReview(db: Database, now: number): Promise<string[]> {
   const limit = now - OFFLINE_AFTER;
   const rows = await db
@@ -34,17 +46,19 @@ async function devicesToReview(db: Database, now: number): Promise<string[]> {
     .select('id')
     .where('retiredAt', 'is', null)
     .where((eb) => eb('sensorSeenAt', '<=', limit).or('cameraSeenAt', '<=', limit))
-    .union(db.selectFrom('alarms').select('deviceId as id').where('clearedAt', 'is', null))
+    .union(unsettledAlarms(db, now).select('deviceId as id'))
     .execute();
   return rows.map(({ id }) => id);
 }
 
 function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): Write[] {
-  const { id, escalationLevel, escalatedAt } = alarm;
+  const { id, escalationLevel, escalatedAt, clearedAt } = alarm;
   const ladder = rungsOf(directory, now);
   const neglect = { level: escalationLevel, escalatedAt, waitingSince: alertedAt };
   const next = nextEscalation({ ...neglect, overdueFrom: null }, ladder);
   if (!next || next.at > now) return [];
+  // Each step hears once of a danger that has passed.
+  if (next.isReminder && clearedAt !== null) return [];
   const firstStep = escalationLevel === 0 ? ladder[0].userIds : [];
   const parties = { chain: [...firstStep, ...next.rung.userIds] };
   const set = { escalationLevel: next.level, escalatedAt: now };
@@ -52,13 +66,17 @@ function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): 
     ? (['remind', 'reminder'] as const)
     : (['escalate', 'escalated'] as const);
   return [
-    update('alarms', { id, escalatedAt, waiting: 1, clearedAt: null }, set),
+    update('alarms', { id, escalatedAt, waiting: 1, clearedAt }, set),
     ...announce(directory, { ...alarm, ...set }, action, now, { event, parties }),
   ];
 }
 
 function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
   const { directory, device, now, startedAt } = review;
+  if (alarm.clearedAt !== null) {
+    const isExcused = inMaintenance(device, now);
+    return isExcused || alarm.alertedAt === null ? [] : climb(review, alarm, alarm.alertedAt);
+  }
   const author = system(alarm.orgId, now);
   if (hasGoneQuiet(alarm, startedAt, now)) return clearAlarm(author, alarm, 'quiet');
   if (alarm.source === 'silence' && isBack(device, alarm.type, now)) {
@@ -77,13 +95,13 @@ function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
   ];
 }
 
-function reviewSilence(review: Review, active: AlarmRow[]): Write[] {
+function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
   const { directory, device, now, startedAt } = review;
   const { id, version, sensorSeenAt, cameraSeenAt, watchedFrom } = device;
   const type = silenceOf(device, now);
   const excusedUntil = Math.max(startedAt + OFFLINE_AFTER, watchedFrom);
   if (!type || now < excusedUntil || inMaintenance(device, now)) return [];
-  if (active.some((alarm) => alarm.type === type)) return [];
+  if (alarms.some((alarm) => alarm.activeType === type)) return [];
   const signal = { type, source: 'silence', severity: 'warning', value: null, unit: null } as const;
   // Loses its race if the part has been heard from since it was read.
   const asRead = type === 'offline' ? { sensorSeenAt, cameraSeenAt } : { cameraSeenAt };
@@ -98,8 +116,16 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
   const { db, commit, directoryOf } = services;
 
   async function reviewDevices(ids: string[], now: number): Promise<void> {
-    const alarms = await activeAlarms(db, ids);
-    const devices = await db.selectFrom('devices').selectAll().where('id', 'in', ids).execute();
+    const alarms = await unsettledAlarms(db, now)
+      .selectAll()
+      .where('deviceId', 'in', ids)
+      .execute();
+    const devices = await db
+      .selectFrom('devices')
+      .selectAll()
+      .where('id', 'in', ids)
+      .where('retiredAt', 'is', null)
+      .execute();
     const directories = new Map<string, Directory>();
     const decisions: Write[][] = [];
     for (const device of devices) {
