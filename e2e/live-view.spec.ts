@@ -70,6 +70,31 @@ test('an H.265 camera plays, in a browser with no HLS of its own too', async ({
   await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
 });
 
+test('an admin tests a camera, opens it from the list, and reads its history', async ({
+  open,
+  plant,
+  install,
+}) => {
+  const camera = await startCamera();
+  const { id } = await install(camera);
+  const page = await open(plant.admin, '/devices');
+  await page.route(`**/api/devices/${id}`, () => undefined);
+  await page.getByTestId('device-card').click();
+  await expect(page.getByTestId('live-view').getByTestId('camera-still')).toBeVisible();
+  await page.unroute(`**/api/devices/${id}`);
+  await page.getByTestId('history-link').click();
+  await expect(page).toHaveURL(new RegExp(`/audit\\?entityId=${id}`));
+
+  await page.goto(`/devices/${id}/edit`);
+  await page.getByTestId('test-camera').click();
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeVisible(PATIENTLY);
+  await showScreen(page, 'camera-test');
+  await page.getByTestId('field-camera-url').fill(`${camera.url}x`);
+  await expect(page.getByTestId('camera-verdict')).toBeHidden();
+  await page.getByTestId('test-camera').click();
+  await expect(page.getByTestId('camera-verdict')).toContainText('path', PATIENTLY);
+});
+
 test('the player says why there is no picture', async ({
   open,
   server,

@@ -1,4 +1,3 @@
-import { deviceApi } from '@safety/domain/devices/api';
 import { KIND_NAMES } from '@safety/domain/devices/model';
 import type { Device } from '@safety/domain/devices/views';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -6,6 +5,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { LiveView } from '@/components/live/live-view';
@@ -13,7 +13,6 @@ import { useOfflineText } from '@/components/live/use-offline-text';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { LabelledValue } from '@/components/ui/labelled-value';
-import { useApi } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
@@ -21,10 +20,10 @@ import { AlarmCard } from '../alarms/alarm-card';
 import { Columns } from '../columns';
 import { DeviceStatus } from '../device-status';
 import { soundingAlarm } from '../looks';
-import { usePolling } from '../use-polling';
 import { AlarmHistory } from './alarm-history';
 import { DeviceActions } from './device-actions';
 import { ReadingsCard } from './readings-card';
+import { useDevice } from './use-device';
 
 /** Where there is a player, it says that the device is offline. */
 function Notices({ device }: { device: Device }): ReactNode {
@@ -92,6 +91,7 @@ function Cards({ device }: { device: Device }): ReactNode {
           <Facts device={device} />
           {device.retiredAt ? null : <DeviceActions device={device} />}
           <AlarmHistory device={device} />
+          <HistoryLink entityId={device.id} />
         </>
       }
     />
@@ -100,7 +100,7 @@ function Cards({ device }: { device: Device }): ReactNode {
 
 export function DeviceScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useApi(deviceApi.get, { params: { id }, ...usePolling(5) });
+  const query = useDevice(id);
   return (
     <Screen
       testID="device-screen"
