@@ -1,17 +1,7 @@
-import { readdirSync } from 'node:fs';
-import { basename } from 'node:path';
-
 import { defineConfig } from 'tsdown';
 
-const workers = readdirSync('server/src', { recursive: true }).filter((file) =>
-  file.endsWith('.worker.ts'),
-);
-
 export default defineConfig({
-  // Flat, so that any module finds the workers and `web` beside itself.
-  entry: Object.fromEntries(
-    ['cli.ts', ...workers].map((file) => [basename(file, '.ts'), `server/src/${file}`]),
-  ),
+  entry: 'server/src/cli.ts',
   tsconfig: 'server/tsconfig.json',
   platform: 'node',
   fixedExtension: false,

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { freePort } from './ports';
 
-export const CAMERA_PASSWORD = 'p@ss#w0rd';
+const CAMERA_PASSWORD = 'p@ss#w0rd';
 /** The top eighth of each frame is a barcode of the time, in hundredths of a second. */
 export const CLOCK_BITS = 24;
 

@@ -50,7 +50,7 @@ async function copyTables(from: Database, to: Database): Promise<void> {
   await sql`analyze`.execute(to);
 }
 
-export async function requireEmpty(db: Database): Promise<void> {
+async function requireEmpty(db: Database): Promise<void> {
   if (await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) {
     throw new SetupError('The database at DATABASE_URL is in use. Give an empty one.');
   }

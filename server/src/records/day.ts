@@ -11,8 +11,7 @@ import {
 
 import { historiesOf } from '../audit/events';
 import type { HazardRow } from '../hazards/views';
-import { olderThan, overdueAtInstant } from '../inspections/queries';
-import { taskView } from '../inspections/views';
+import { overdueAtInstant, pageOfTasks } from '../inspections/queries';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
@@ -93,21 +92,9 @@ export function dayRoutes(db: Database): Route[] {
       const view = await viewerAsOf(db, caller, closeOf(caller, query), rows);
       return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
     }),
-    respond(recordsApi.overdueRounds, async ({ caller, query, now }) => {
-      const rows = await overdueRounds(db, caller, query)
-        .selectAll()
-        .where(olderThan('dueAt', query.cursor))
-        .orderBy('dueAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(query.limit + 1)
-        .execute();
-      return pageFrom(
-        rows,
-        query.limit,
-        ({ dueAt, id }) => `${dueAt}.${id}`,
-        (row) => taskView(caller.directory, row, now),
-      );
-    }),
+    respond(recordsApi.overdueRounds, ({ caller, query }) =>
+      pageOfTasks(overdueRounds(db, caller, query), caller, query),
+    ),
     respond(recordsApi.dayTotals, async ({ caller, query }) => {
       const hazards = await openHazards(db, caller, query).select(total).executeTakeFirstOrThrow();
       const tasks = await overdueRounds(db, caller, query).select(total).executeTakeFirstOrThrow();
