@@ -29,6 +29,13 @@ test('a roster is refused, corrected, previewed and imported once', async ({ ope
   await choose(page, roster);
   await expect(page.getByText('This file has nothing to add.')).toBeVisible();
   await expect(page.getByTestId('import-confirm')).toBeHidden();
+
+  await choose(page, csv(`姓名,手机\n李秀英,${nextPhone()}`));
+  await page.getByTestId('import-confirm').click();
+  await page.getByTestId('import-next').click();
+  await page.getByTestId('print-codes').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByText('New codes in the file: 2.')).toBeVisible();
 });
 
 test('the question template imports into the bank', async ({ open, plant }) => {

@@ -14,6 +14,17 @@ export const tableTooLarge = (): Refusal =>
     en: `This table is too large. Split it into files of at most ${MOST_ROWS} rows, without sheets and columns that are not needed.`,
   });
 
+export interface FarRow {
+  sheet: string;
+  row: number;
+}
+
+export const rowTooFarDown = ({ sheet, row }: FarRow): Refusal =>
+  new Refusal(413, 'row_too_far_down', {
+    zh: `工作表“${sheet}”第 ${row} 行有内容，已超出可读取的范围。请删除其上方的空行，或拆分文件，每次最多 ${MOST_ROWS} 行。`,
+    en: `Row ${row} of “${sheet}” is too far down to be read. Delete the blank rows above it, or split the table into files of at most ${MOST_ROWS} rows.`,
+  });
+
 export const tooManyNewNames = (most: number): Refusal =>
   new Refusal(413, 'too_many_new_names', {
     zh: `此文件将新建超过 ${most} 个部门和工种。请检查这两列，或拆分文件。`,

@@ -74,8 +74,8 @@ export function staffIn(cells: Record<StaffColumn, string>): StaffRow {
   const { name, phone, email, department, jobTypes, roles } = cells;
   if (ROUNDED_NUMBER.test(phone)) {
     throw skip(
-      '手机号已被表格软件四舍五入。请将该列设为“文本”格式后重新输入。',
-      'The spreadsheet rounded this phone number. Format the column as text and type it again.',
+      '手机号疑似被表格软件四舍五入。请将该列设为“文本”格式后重新输入。',
+      'This phone number looks rounded by the spreadsheet. Format the column as text and type it again.',
     );
   }
   if ([name, department, jobTypes].some((cell) => ID_NUMBER.test(cell.normalize('NFKC')))) {

@@ -33,10 +33,22 @@ function textOf(cell) {
   return cell.v % 1e5 === 0 ? cell.v.toExponential() : String(cell.v);
 }
 
+function refuse(why = { code: 'TOO_LARGE' }) {
+  throw Object.assign(new Error(), why);
+}
+
+const isFilled = (cell) => textOf(cell).trim() !== '';
+
 let characters = 0;
 let lines = 0;
-function rowsOf(sheet) {
-  const rows = Array.from((sheet['!data'] ?? []).slice(0, limits.rows), (row = []) =>
+function rowsOf(name, sheet) {
+  // Only empty cells are cut off: spreadsheets save formatting far beyond a table's edge.
+  const data = sheet['!data'] ?? [];
+  data.forEach((row, at) => {
+    if (at >= limits.rows && row.some(isFilled)) refuse({ farRow: { sheet: name, row: at + 1 } });
+    if (row.slice(limits.columns).some(isFilled)) refuse();
+  });
+  const rows = Array.from(data.slice(0, limits.rows), (row = []) =>
     Array.from(row.slice(0, limits.columns), textOf),
   );
   // A cell merged downwards, such as a department, speaks for each of its rows.
@@ -50,24 +62,20 @@ function rowsOf(sheet) {
   // Shared strings and merges let a small file repeat a long text without end.
   for (const row of rows) for (const cell of row) characters += cell.length + 1;
   lines += rows.length;
-  if (characters > limits.characters || lines > limits.rowsInAll) {
-    throw Object.assign(new Error(), { code: 'TOO_LARGE' });
-  }
+  if (characters > limits.characters || lines > limits.rowsInAll) refuse();
   return rows;
 }
 
 const isText = typeof source === 'string';
+if (isText && source.split(/\\r\\n?|\\n/, limits.rowsInAll + 1).length > limits.rowsInAll) refuse();
 const book = XLSX.read(isText ? source : Buffer.from(source), {
   type: isText ? 'string' : 'buffer',
   raw: true,
   dense: true,
-  sheetRows: limits.rows,
   cellFormula: false,
   cellHTML: false,
 });
-parentPort.postMessage(
-  book.SheetNames.filter((name, at) => !book.Workbook?.Sheets?.[at]?.Hidden)
-    .slice(0, limits.sheets)
-    .map((name) => ({ name, rows: rowsOf(book.Sheets[name] ?? {}) })),
-);
+const names = book.SheetNames.filter((name, at) => !book.Workbook?.Sheets?.[at]?.Hidden);
+if (names.length > limits.sheets) refuse();
+parentPort.postMessage(names.map((name) => ({ name, rows: rowsOf(name, book.Sheets[name] ?? {}) })));
 `;

@@ -3,7 +3,13 @@ import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 
 import { MOST_ROWS } from '@safety/domain/imports/api';
-import { tableTooLarge, unclosedQuote, unreadableTable } from '@safety/domain/imports/refusals';
+import {
+  type FarRow,
+  rowTooFarDown,
+  tableTooLarge,
+  unclosedQuote,
+  unreadableTable,
+} from '@safety/domain/imports/refusals';
 import type { Sheet } from '@safety/domain/imports/table';
 
 import { SHEET_WORKER } from './sheet-worker';
@@ -66,7 +72,8 @@ let turn: Promise<unknown> = Promise.resolve();
 export async function readSheets(content: Buffer): Promise<Sheet[]> {
   const reading = turn.then(async () => open(await sourceOf(content)));
   turn = Promise.allSettled([reading]).then(() => undefined);
-  const sheets = await reading.catch(({ code }: { code?: string }) => {
+  const sheets = await reading.catch(({ code, farRow }: { code?: string; farRow?: FarRow }) => {
+    if (farRow) throw rowTooFarDown(farRow);
     throw PAST_A_LIMIT.includes(code ?? '') ? tableTooLarge() : unreadableTable();
   });
   sheets.forEach(checkQuotesClosed);

@@ -146,6 +146,41 @@ test.each([
   await expect(preview(file())).rejects.toMatchObject({ code, message });
 });
 
+const SHORT = [
+  ['Name', 'Phone'],
+  ['Ada', '13912340007'],
+];
+const withRow = (at, cells) => Object.assign([...SHORT], { [at - 1]: cells });
+const FORMATS = [
+  ['CSV', (rows) => csv(Array.from(rows, (row = []) => row))],
+  ['.xlsx', (rows) => workbook('xlsx', { rows })],
+  ['.xls', (rows) => workbook('biff8', { rows })],
+];
+
+test.each(FORMATS)('nothing far out in a %s is dropped unsaid, bar blanks', async (_, save) => {
+  await expect(preview(save(withRow(20_101, ['Bo', '13912340008'])))).rejects.toMatchObject({
+    code: 'row_too_far_down',
+    message: expect.stringContaining('Row 20101'),
+  });
+  const wide = withRow(1, Object.assign(['Name', 'Phone'], { 200: 'Department' }));
+  await refused(preview(save(wide)), 413, 'table_too_large');
+  expect(await preview(save(withRow(20_101, ['', ' '])))).toMatchObject({ imported: 1 });
+});
+
+test('a sheet past the hundredth, or a flood of lines, is refused', async () => {
+  const blanks = Object.fromEntries(Array.from({ length: 99 }, (_, at) => [`S${at}`, []]));
+  const book = workbook('xlsx', { first: SHORT, ...blanks, last: SHORT });
+  await refused(preview(book), 413, 'table_too_large');
+  await refused(preview('a\n'.repeat(2_000_000)), 413, 'table_too_large');
+});
+
+test('a phone number that ends in five zeros is read from a text cell', async () => {
+  const { preview: added } = await preview(
+    workbook('xlsx', { rows: withRow(2, ['Ada', '13912300000']) }),
+  );
+  expect(added).toMatchObject([{ detail: '+8613912300000 · Worker' }]);
+});
+
 test('a small file that unpacks to a huge sheet is refused', async () => {
   const zip = new ZipFile();
   zip.addBuffer(Buffer.alloc(50 * 1024 * 1024, ' '), 'xl/worksheets/sheet1.xml');
