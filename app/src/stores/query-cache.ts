@@ -12,6 +12,7 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import { AppState } from 'react-native';
 
 import { isTransient } from '@/api/errors';
 import { log } from '@/lib/logging';
@@ -108,14 +109,17 @@ function enter(scope: string): void {
 /** Keeps the cache on disk, and in step with who is signed in. Returns a function that stops. */
 export function persistQueries(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  function saveNow(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    const session = useSession.getState();
+    if (session.orgId) save(selectScope(session));
+  }
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated') return;
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      const session = useSession.getState();
-      if (session.orgId) save(selectScope(session));
-    }, SECOND / 2);
+    if (event.type === 'updated') timer ??= setTimeout(saveNow, SECOND / 2);
   });
+  // An app that leaves the screen may never run again, and would reopen on what it knew before.
+  const leaving = AppState.addEventListener('change', () => (timer ? saveNow() : undefined));
   const stopFollowing = useSession.subscribe((now, before) => {
     if (selectScope(now) !== selectScope(before) || now.status !== before.status) {
       enter(selectScope(now));
@@ -124,6 +128,7 @@ export function persistQueries(): () => void {
   return () => {
     clearTimeout(timer);
     stopSaving();
+    leaving.remove();
     stopFollowing();
   };
 }

@@ -1,3 +1,4 @@
+import { toast } from '@/components/ui/toast';
 import { taskApi } from '@safety/domain/inspections/api';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +30,10 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   // Once a colleague has finished it, a half-done draft has nowhere to go.
   const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
   useEffect(() => {
-    if (overtaken) keeping(() => dropDraft(id));
-  }, [overtaken, id]);
+    if (!overtaken) return;
+    keeping(() => dropDraft(id));
+    toast.info(t('inspections:overtaken'));
+  }, [overtaken, id, t]);
 
   // A refusal may mean that a colleague has finished it.
   const { refetch } = query;
