@@ -3,8 +3,8 @@ import { HOUR, SECOND } from '@safety/domain/common/time';
 import { termList, tidyTermIndex } from '../platform/db/term-index';
 import { insertedInto } from '../platform/db/writes';
 import type { Worker } from '../platform/jobs/workers';
-import type { Platform } from '../platform/services';
 import { tagTerm, textTerms } from '../platform/search-text';
+import type { Platform } from '../platform/services';
 import type { StoredEvent } from './stored-event';
 
 const QUOTED_ID = /(?<=")[0-9a-f]{8}-[0-9a-f-]{27}(?=")/g;

@@ -63,10 +63,12 @@ export function IntegrityView(): ReactNode {
               <LabelledValue
                 label={t('audit:checkpoint.sealed')}
                 value={
-                  sealed ? t('audit:checkpoint.upTo', {
-                    events: sealed.events,
-                    at: format.dateTime(sealed.sealedAt),
-                  }) : null
+                  sealed
+                    ? t('audit:checkpoint.upTo', {
+                        events: sealed.events,
+                        at: format.dateTime(sealed.sealedAt),
+                      })
+                    : null
                 }
               />
               <LabelledValue

@@ -1,23 +1,23 @@
-import Table from 'lucide-react-native/icons/table';
-import Siren from 'lucide-react-native/icons/siren';
-import MapIcon from 'lucide-react-native/icons/map';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useWaitingExams } from '@/components/exams/use-waiting-exams';
-import Cctv from 'lucide-react-native/icons/cctv';
-import { useWaitingAlarms } from '@/components/devices/use-waiting-alarms';
-import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
 import type { Verb } from '@safety/domain/accounts/access';
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
+import Cctv from 'lucide-react-native/icons/cctv';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
+import Siren from 'lucide-react-native/icons/siren';
+import Table from 'lucide-react-native/icons/table';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { useWaitingAlarms } from '@/components/devices/use-waiting-alarms';
+import { useWaitingExams } from '@/components/exams/use-waiting-exams';
+import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
 import { useApi } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';
 

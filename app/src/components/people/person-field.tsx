@@ -1,4 +1,4 @@
-import { peopleApi,type Person } from '@safety/domain/organisations/people-api';
+import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';

@@ -1,4 +1,3 @@
-import * as exportJobs from './migrations/075-exports';
 import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -14,6 +13,7 @@ import * as evidence from './migrations/040-evidence';
 import * as alerts from './migrations/050-alerts';
 import * as hazards from './migrations/060-hazards';
 import * as inspections from './migrations/070-inspections';
+import * as exportJobs from './migrations/075-exports';
 import * as devices from './migrations/080-devices';
 import * as liveView from './migrations/085-live-view';
 import * as exams from './migrations/090-exams';

@@ -1,14 +1,14 @@
-import { SetupSteps } from '@/components/admin/setup-steps';
-import { ChannelWarning } from '@/components/channels/channel-warning';
-import { OutboxBanner } from '@/components/outbox/outbox-banner';
-import { NotificationsWarning } from '@/components/inbox/notifications-warning';
-import { Bell } from '@/components/inbox/bell';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { SetupSteps } from '@/components/admin/setup-steps';
+import { ChannelWarning } from '@/components/channels/channel-warning';
 import { ScreenSurroundings } from '@/components/common/screen';
+import { Bell } from '@/components/inbox/bell';
+import { NotificationsWarning } from '@/components/inbox/notifications-warning';
 import { MenuButton } from '@/components/navigation/menu-button';
 import { TabBar } from '@/components/navigation/tab-bar';
+import { OutboxBanner } from '@/components/outbox/outbox-banner';
 import { useWide } from '@/hooks/use-wide';
 
 export const unstable_settings = { anchor: 'tasks' };

@@ -1,15 +1,15 @@
-import { HazardHistoryLink } from '@/components/audit/history-link';
-import { HazardPapers } from '@/components/paper/hazard-papers';
-import { AlertedCard } from '@/components/inbox/alerted-card';
-import { AlarmOrigin } from '@/components/devices/alarm-origin';
-import { RoundOrigin } from '@/components/inspections/round-origin';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HazardHistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { AlarmOrigin } from '@/components/devices/alarm-origin';
+import { AlertedCard } from '@/components/inbox/alerted-card';
+import { RoundOrigin } from '@/components/inspections/round-origin';
+import { HazardPapers } from '@/components/paper/hazard-papers';
 import { useApi } from '@/hooks/use-api';
 import { useQueuedMoves } from '@/hooks/use-hazard-work';
 import { useWide } from '@/hooks/use-wide';

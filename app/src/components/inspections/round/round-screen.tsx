@@ -1,4 +1,3 @@
-import { toast } from '@/components/ui/toast';
 import { taskApi } from '@safety/domain/inspections/api';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { toast } from '@/components/ui/toast';
 import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
