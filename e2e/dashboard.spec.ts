@@ -39,6 +39,10 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   await workshop.getByTestId('hazards-major').click();
   await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
 
+  const head = await open(plant.head, '/tasks/all?group=overseen&state=done');
+  await expect(head.getByTestId('pill-part')).toHaveText('Departments I oversee');
+  await expect(head.getByText('Fire round').filter({ visible: true })).toHaveCount(3);
+
   await page.getByTestId('nav-dashboard').click();
   await switchLanguage(page, 'zh');
   await page.getByTestId('custom-range').click();

@@ -15,6 +15,7 @@ import {
 } from '../common/fields';
 import { saying } from '../common/validation';
 import { mediaKey, mediaKeys } from '../evidence/api';
+import { departmentGroup } from '../organisations/department-groups';
 import { HAZARD_LEVELS, HAZARD_STATES } from './model';
 import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
@@ -57,6 +58,7 @@ export const hazardFilter = z.object({
   level: z.enum(HAZARD_LEVELS).optional(),
   /** That department alone, without those beneath it. */
   departmentId: id.optional(),
+  group: departmentGroup.optional(),
   areaId: id.optional(),
   /** Reported by, or assigned to, the caller. */
   mine: flag.optional(),

@@ -5,6 +5,7 @@ import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '.
 import { saying } from '../common/validation';
 import { newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
+import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
 import { PERIOD_END, RECURRENCES } from './schedule';
 import { agenda, task, taskTemplate } from './views';
@@ -87,6 +88,7 @@ export const taskFilter = z.object({
   state: z.enum(TASK_STATES).optional(),
   /** That department alone, without those beneath it. */
   departmentId: id.optional(),
+  group: departmentGroup.optional(),
   templateId: id.optional(),
   assigneeId: id.optional(),
   /** The first and last day that they are due on. */

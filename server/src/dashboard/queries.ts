@@ -1,11 +1,11 @@
-import { scopeOf } from '@safety/domain/accounts/access';
 import type { Period } from '@safety/domain/dashboard/figures';
 import { TASK_STATES, type TaskState } from '@safety/domain/inspections/model';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import { filteredHazards, pastDeadline } from '../hazards/queries';
 import type { HazardRow } from '../hazards/views';
 import { filteredTasks, taskIsIn } from '../inspections/queries';
+import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 
@@ -15,11 +15,6 @@ const PRESSING_SHOWN = 3;
 
 type ByDepartment<Counts extends string> = { departmentId: string | null } & Record<Counts, number>;
 
-function inScope(caller: Caller): Expression<SqlBool> {
-  const scope = scopeOf(caller);
-  return scope === 'all' ? sql`1 = 1` : sql`"departmentId" in (${sql.join(scope)})`;
-}
-
 export function roundCounts(
   db: Database,
   caller: Caller,
@@ -27,7 +22,7 @@ export function roundCounts(
 ): Promise<(ByDepartment<TaskState> & { assigneeId: string })[]> {
   const count = db.fn.countAll<number>();
   return filteredTasks(db, caller, period)
-    .where(inScope(caller))
+    .where(inGroup(caller, 'overseen'))
     .select(['departmentId', 'assigneeId'])
     .select(TASK_STATES.map((state) => count.filterWhere(taskIsIn(state, caller.now)).as(state)))
     .groupBy(['departmentId', 'assigneeId'])
@@ -39,7 +34,7 @@ export function openCounts(
   caller: Caller,
 ): Promise<ByDepartment<'open' | 'openMajor' | 'openOverdue'>[]> {
   return filteredHazards(db, caller, { state: 'open' })
-    .where(inScope(caller))
+    .where(inGroup(caller, 'overseen'))
     .select(({ fn }) => [
       'departmentId',
       fn.countAll<number>().as('open'),
@@ -56,7 +51,7 @@ export function reportedCounts(
   period: Period,
 ): Promise<ByDepartment<'reported' | 'costFen'>[]> {
   return filteredHazards(db, caller, period)
-    .where(inScope(caller))
+    .where(inGroup(caller, 'overseen'))
     .select(({ fn }) => [
       'departmentId',
       fn.countAll<number>().as('reported'),
@@ -69,7 +64,7 @@ export function reportedCounts(
 export function pressingHazards(db: Database, caller: Caller): Promise<HazardRow[]> {
   const place = sql<number>`row_number() over (partition by "departmentId" order by deadline, ordinal)`;
   const ranked = filteredHazards(db, caller, { state: 'open' })
-    .where(inScope(caller))
+    .where(inGroup(caller, 'overseen'))
     .select(['id', place.as('place')]);
   return db
     .selectFrom(ranked.as('ranked'))

@@ -14,6 +14,7 @@ import {
 
 import { subjectsAlertedTo } from '../alerts/queue';
 import { candidateIds, findEvents, mentioning } from '../audit/search';
+import { inGroup } from '../organisations/department-groups';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import type { HazardRow } from './views';
@@ -100,6 +101,7 @@ export function filteredHazards(db: Database, caller: Caller, filter: HazardFilt
     state && state !== 'open' && eb('state', '=', state),
     level && eb('level', '=', level),
     departmentId && eb('departmentId', '=', departmentId),
+    filter.group && inGroup(caller, filter.group),
     areaId && eb('areaId', '=', areaId),
     mine && eb.or({ reporterId: userId, assigneeId: userId }),
     waiting && waitingOn(db, caller),

@@ -14,6 +14,7 @@ import {
   type SqlBool,
 } from 'kysely';
 
+import { inGroup } from '../organisations/department-groups';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { badCursor, pageFrom } from '../platform/http/paging';
@@ -74,6 +75,7 @@ export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter):
   const conditions = [
     state && taskIsIn(state, caller.now),
     departmentId && eb('departmentId', '=', departmentId),
+    filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),
     assigneeId && eb('assigneeId', '=', assigneeId),
     from && eb('dueAt', '>=', instantOn(from, timeZone)),

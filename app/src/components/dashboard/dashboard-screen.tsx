@@ -1,6 +1,7 @@
 import { dayOf } from '@safety/domain/common/time';
 import { dashboardApi } from '@safety/domain/dashboard/api';
 import { monthOf, type Period } from '@safety/domain/dashboard/figures';
+import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { useApi } from '@/hooks/use-api';
 import { useCan, useMembership } from '@/hooks/use-membership';
 import { useWide } from '@/hooks/use-wide';
 import { serverNow } from '@/lib/clock';
+import { useLanguage } from '@/lib/i18n';
 
 import { TallyCard } from './tally-card';
 
@@ -48,6 +50,7 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMembership();
   const seesAll = useCan('scope.all');
+  const language = useLanguage();
   const wide = useWide();
   const [range, setRange] = useState<Period | null>(null);
   const query = useApi(dashboardApi.get, { query: range ?? {} });
@@ -93,17 +96,17 @@ export function DashboardScreen(): ReactNode {
                   title={t('dashboard:total')}
                   tally={total}
                   period={{ from, to }}
-                  within={seesAll ? {} : null}
+                  within={seesAll ? {} : { group: 'overseen' }}
                 />
               ) : null}
               <View className={wide ? '-m-1.5 flex-row flex-wrap' : 'gap-3'}>
                 {departments.map((tally) => (
                   <View key={tally.id} className={wide ? 'w-1/2 p-1.5' : undefined}>
                     <TallyCard
-                      title={tally.name ?? t('dashboard:noDepartment')}
+                      title={tally.name ?? DEPARTMENT_GROUP_NAMES.none[language]}
                       tally={tally}
                       period={{ from, to }}
-                      within={tally.id ? { departmentId: tally.id } : null}
+                      within={tally.id ? { departmentId: tally.id } : { group: 'none' }}
                     />
                   </View>
                 ))}

@@ -1,7 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
@@ -12,16 +11,15 @@ interface FigureProps {
   /** Drawn in red unless it is zero. */
   alarming?: boolean;
   /** The list that it counts. */
-  href: Href | null;
+  href: Href;
   testID: string;
 }
 
 export function Figure({ label, value, alarming, href, testID }: FigureProps): ReactNode {
-  const Frame = href ? Tappable : View;
   return (
-    <Frame
+    <Tappable
       testID={testID}
-      onPress={href ? () => router.push(href) : undefined}
+      onPress={() => router.push(href)}
       className="min-h-16 flex-1 items-center justify-center rounded-lg bg-inset px-1 py-2"
     >
       <Text variant="title" className={cn(alarming && value > 0 ? 'text-error' : null)}>
@@ -30,6 +28,6 @@ export function Figure({ label, value, alarming, href, testID }: FigureProps): R
       <Text variant="meta" className="text-center text-body">
         {label}
       </Text>
-    </Frame>
+    </Tappable>
   );
 }

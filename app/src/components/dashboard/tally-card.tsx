@@ -1,6 +1,7 @@
 import { formatYuan } from '@safety/domain/common/money';
 import type { DepartmentTally, Tally } from '@safety/domain/dashboard/api';
 import { completionPercent, type Period } from '@safety/domain/dashboard/figures';
+import type { HazardFilter } from '@safety/domain/hazards/api';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { type Href, router } from 'expo-router';
@@ -24,8 +25,8 @@ interface TallyCardProps {
   title: string;
   tally: Tally & Partial<DepartmentTally>;
   period: Period;
-  /** What narrows a list to this card. Null when no list holds exactly what it counts. */
-  within: { departmentId?: string } | null;
+  /** What narrows a list to this card. */
+  within: Pick<HazardFilter, 'departmentId' | 'group'>;
 }
 
 function PressingHazard({ hazard }: { hazard: Hazard }): ReactNode {
@@ -56,10 +57,10 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
   const percent = completionPercent(tally);
   const tone = percent === null ? 'neutral' : tally.overdue > 0 ? 'warning' : 'success';
   const completion = t('dashboard:completion', { share: percent === null ? '—' : `${percent}%` });
-  const list = (pathname: '/tasks/all' | '/hazards', params: object): Href | null =>
-    within && { pathname, params: { ...within, ...params } };
-  const opener = (href: Href | null): (() => void) | undefined =>
-    href ? () => router.push(href) : undefined;
+  const list = (pathname: '/tasks/all' | '/hazards', params: object): Href => ({
+    pathname,
+    params: { ...within, ...params },
+  });
 
   return (
     <Card
@@ -118,7 +119,9 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
             trailing={
               <Badge tone="error" label={t('dashboard:roundsOverdue', { rounds: count })} />
             }
-            onPress={opener(list('/tasks/all', { ...period, state: 'overdue', assigneeId }))}
+            onPress={() =>
+              router.push(list('/tasks/all', { ...period, state: 'overdue', assigneeId }))
+            }
           />
         ))}
         {tally.pressing?.map((hazard) => (
@@ -130,7 +133,7 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
           label={t('dashboard:cost')}
           detail={t('dashboard:reported', { hazards: tally.reported })}
           value={formatYuan(tally.costYuan)}
-          onPress={opener(list('/hazards', period))}
+          onPress={() => router.push(list('/hazards', period))}
         />
       </View>
     </Card>

@@ -101,6 +101,36 @@ test('totals equal a plain recount, for any period and scope', async () => {
   );
 });
 
+test('a head’s total and the row of no department each have a list of just what they count', async () => {
+  const own = await createPlant(server);
+  const inWarehouse = { departmentId: own.warehouse.id, areaId: null, area: 'Dock' };
+  await createTemplate(own, { recurrence: 'monthly' });
+  await createTemplate(own, { ...inWarehouse, recurrence: 'monthly', assigneeId: own.head.id });
+  const { id, areaId } = await own.hazard('reported');
+  await own.otherHead.call(hazardApi.report, {
+    body: await own.reportBody(own.otherHead, { areaId }),
+  });
+  // As for a hazard reported before the organisation had any department.
+  await server.services.db
+    .updateTable('hazards')
+    .set({ departmentId: null })
+    .where('id', '=', id)
+    .execute();
+  const count = async (by, list, group) => (await by.call(list, { query: { group } })).items.length;
+
+  const { total } = await own.head.call(dashboardApi.get);
+  expect([total.pending, await count(own.head, taskApi.list, 'overseen')]).toEqual([1, 1]);
+  expect(await count(own.head, taskApi.list)).toBe(2);
+  expect([total.open, await count(own.head, hazardApi.list, 'overseen')]).toEqual([1, 1]);
+  expect(await count(own.otherHead, hazardApi.list)).toBe(1);
+  expect(await count(own.otherHead, hazardApi.list, 'overseen')).toBe(0);
+  expect(await count(own.worker, hazardApi.list, 'overseen')).toBe(0);
+
+  const { departments } = await own.leader.call(dashboardApi.get);
+  expect(departments.at(-1)).toMatchObject({ id: null, open: 1 });
+  expect(await count(own.leader, hazardApi.list, 'none')).toBe(1);
+});
+
 test('it defaults to this month, and shows the nearest deadlines first', async () => {
   const { from, to, departments } = await plant.head.call(dashboardApi.get);
   expect([from, to]).toEqual(['2027-04-01', '2027-04-30']);

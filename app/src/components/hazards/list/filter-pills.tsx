@@ -1,5 +1,6 @@
 import { hazardApi, type HazardFilter } from '@safety/domain/hazards/api';
 import { LEVEL_NAMES, STATE_NAMES } from '@safety/domain/hazards/model';
+import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +38,7 @@ function usePartNames({ state, level, ...filter }: HazardFilter): Partial<Record
     state: state === 'open' ? t('hazards:list.open') : state && STATE_NAMES[state][language],
     level: level && LEVEL_NAMES[level][language],
     departmentId: department?.name ?? t('hazards:field.department'),
+    group: filter.group && DEPARTMENT_GROUP_NAMES[filter.group][language],
     areaId: area?.name ?? t('hazards:field.area'),
     mine: t('hazards:filter.mine'),
     waiting: t('hazards:list.waiting'),

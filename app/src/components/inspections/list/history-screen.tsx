@@ -1,5 +1,6 @@
 import { taskApi, type TaskFilter, taskFilter } from '@safety/domain/inspections/api';
 import { TASK_STATE_NAMES, TASK_STATES } from '@safety/domain/inspections/model';
+import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
@@ -19,7 +20,7 @@ import { useLanguage } from '@/lib/i18n';
 import { TaskCard } from '../task-card';
 import { HistoryFilterSheet } from './history-filter-sheet';
 
-const PARTS = ['departmentId', 'templateId', 'assigneeId', 'from', 'to'] as const;
+const PARTS = ['departmentId', 'group', 'templateId', 'assigneeId', 'from', 'to'] as const;
 
 /** Every round that the person may see. Other screens link here with a filter in the address. */
 export function HistoryScreen(): ReactNode {
@@ -33,6 +34,7 @@ export function HistoryScreen(): ReactNode {
   const parts = PARTS.filter((key) => filter[key]);
   const names = {
     departmentId: departments?.find(({ id }) => id === filter.departmentId)?.name,
+    group: DEPARTMENT_GROUP_NAMES[filter.group ?? 'none'][language],
     templateId: sample?.title,
     assigneeId: sample?.assigneeName,
     from: t('hazards:filter.from', { day: filter.from }),
@@ -57,7 +59,7 @@ export function HistoryScreen(): ReactNode {
               selected
               testID="pill-part"
               icon={X}
-              label={names[key] ?? t(`inspections:field.${key}`)}
+              label={key === 'group' ? names.group : (names[key] ?? t(`inspections:field.${key}`))}
               onPress={() => setFilter({ ...filter, [key]: undefined })}
             />
           ))}
