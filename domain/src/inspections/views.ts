@@ -53,7 +53,7 @@ const run = z.object({
 });
 export type Run = z.output<typeof run>;
 
-/** One round: the spec's TaskInstance. */
+/** One round, which the API calls a task. */
 export const task = copied.extend({
   templateId: id,
   templateVersion: z.number(),
