@@ -40,7 +40,8 @@ test('check 12: a cell lists its enterprises and their open major hazards only',
   const contacts = [{ name: 'Gatehouse', phone: '0510 8888 0000' }];
   await plant.admin.call(emergencyApi.set, { body: { contacts, plan: '', version: 0 } });
 
-  const page = await open(gail, '/grid');
+  const page = await open(gail, '/report');
+  await page.getByTestId('own-organisation').getByRole('button', { name: 'Grid' }).click();
   await expect(shown(page, /^marker-/)).toHaveCount(2);
   await showScreen(page, 'grid');
   await shown(page, `cell-${cell.id}`).click();

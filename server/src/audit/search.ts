@@ -59,7 +59,8 @@ function matching(
 function termsFor(orgId: string, criteria: Criteria): TermQuery {
   const { q, entity, action, actorId, personId, departmentIds, areaId, during } = criteria;
   const tags = [
-    entity && TAGS.entity(entity),
+    // An action narrows nearly as much alone, and its kind would be one more long list to walk.
+    entity && !action && TAGS.entity(entity),
     action && TAGS.action(action),
     actorId && TAGS.actor(actorId),
     personId && TAGS.involving(personId),

@@ -5,7 +5,7 @@
 export const SHEET_WORKER = `
 const { parentPort, workerData } = require('node:worker_threads');
 const zlib = require('node:zlib');
-const { library, source, limits } = workerData;
+const { library, source, limits, holdsPhones } = workerData;
 const XLSX = require(library);
 
 // A zip can lie about its sizes, so what it really unpacks to is counted.
@@ -29,8 +29,8 @@ XLSX.CFB.utils.use_zlib({
 function textOf(cell) {
   if (!cell) return '';
   if (cell.t !== 'n' || cell.v < 1e10) return String(cell.w ?? cell.v ?? '');
-  // A long number is read in full, unless it has no more digits than survive rounding.
-  return cell.v % 1e5 === 0 ? cell.v.toExponential() : String(cell.v);
+  // A long number is read in full, but a phone with no more digits than survive rounding is suspect.
+  return holdsPhones && cell.v % 1e5 === 0 ? cell.v.toExponential() : String(cell.v);
 }
 
 function refuse(why = { code: 'TOO_LARGE' }) {

@@ -38,7 +38,7 @@ export async function importStaff(
   call: ImportCall,
 ): Promise<Outcome<ImportResult>> {
   const { caller, language } = call;
-  const table = tableIn(await readSheets(call.file.content), STAFF_LAYOUT);
+  const table = tableIn(await readSheets(call.file.content, { holdsPhones: true }), STAFF_LAYOUT);
   const accounts = await accountsByLogin(
     db,
     table.rows.flatMap(({ cells }) =>

@@ -212,6 +212,18 @@ test('damaged files are read or refused, and a refusal stores nothing', async ()
   }
 });
 
+test('a round number in a question is kept as it is', async () => {
+  const by = await newAdmin();
+  const rows = [
+    ['Question', 'Option A', 'Option B', 'Answer'],
+    ['How many?', 10_000_000_000, 5, 'A'],
+  ];
+  await send(by, workbook('xlsx', { rows }), { kind: 'questions' });
+  expect((await by.call(questionApi.list)).items).toMatchObject([
+    { options: ['10000000000', '5'] },
+  ]);
+});
+
 test('questions are added once, with their job types', async () => {
   const by = await newAdmin();
   const file = csv([

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useKeptDraft } from '@/hooks/use-kept-draft';
+import { useCan } from '@/hooks/use-membership';
 import { useProgress } from '@/hooks/use-queued';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { firstPosition } from '@/lib/evidence/capture';
@@ -57,6 +58,7 @@ function entryOf(
 export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
+  const isGridOfficer = useCan('grid.use');
   const origin = props.origin ?? originOf(params);
   const [{ id, refused, slot, restored }] = useState(() => {
     const item = currentShelf().get(String(params.correct));
@@ -120,6 +122,13 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
     >
       {refused?.failure && submitCount === 0 ? (
         <Banner testID="why-refused" tone="error" message={refused.failure.message} />
+      ) : null}
+      {isGridOfficer && !props.origin ? (
+        <Banner
+          testID="own-organisation"
+          message={t('grid:ownOrganisation')}
+          action={{ label: t('navigation:grid'), onPress: () => router.dismissTo('/grid') }}
+        />
       ) : null}
       <DraftNotices restored={restored !== undefined} notKept={draft.notKept} />
       <Card>
