@@ -215,8 +215,8 @@ test('damaged files are read or refused, and a refusal stores nothing', async ()
 test('a round number in a question is kept as it is', async () => {
   const by = await newAdmin();
   const rows = [
-    ['Question', 'Option A', 'Option B', 'Answer'],
-    ['How many?', 10_000_000_000, 5, 'A'],
+    ['Type', 'Question', 'Option A', 'Option B', 'Answer'],
+    ['single', 'How many?', 10_000_000_000, 5, 'A'],
   ];
   await send(by, workbook('xlsx', { rows }), { kind: 'questions' });
   expect((await by.call(questionApi.list)).items).toMatchObject([
