@@ -130,8 +130,8 @@ test('an exam resumes after a reload, and is marked on its saved answers when th
   await expect(progress).toHaveText('已答 2/4 · 已保存');
 
   const [minutes, seconds] = (await page.getByTestId('exam-timer').innerText()).split(':');
-  await passTime(Number(minutes) * MINUTE + (Number(seconds) - 59) * SECOND);
   await page.context().setOffline(true);
+  await passTime(Number(minutes) * MINUTE + (Number(seconds) - 59) * SECOND);
   await press(page, 'next-question', 'answer-1');
   await expect(page.getByTestId('exam-timer')).toHaveText(/^0:\d\d$/);
   await expect(page.getByTestId('paper-offline')).toBeVisible();

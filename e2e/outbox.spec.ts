@@ -206,8 +206,10 @@ test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost
   await expect.poll(() => titlesOf(plant.officer)).toEqual(['Cracked beam']);
   expect(await filesOn(page)).toEqual(files);
 
+  // Left first, so that no tab is cut off between the answer and clearing its files.
+  await page.goto('about:blank');
   link.answers = true;
-  await page.reload();
+  await page.goto('/outbox');
   await expect(second.getByText('Everything has been sent')).toBeVisible();
   const [hazard, ...doubles] = await hazardsOf(plant.officer);
   const { media, timeline } = await detailOf(plant.officer, hazard);

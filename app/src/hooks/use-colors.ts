@@ -2,13 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
 
 import { COLORS, type Colors, type Scheme } from '@/lib/theme/colors';
+import { watchSystemScheme } from '@/lib/theme/watch';
 import { usePreferences } from '@/stores/preferences';
-
-// react-native-web's useColorScheme subscribes anew at each render, and so can miss a change.
-function watchSystem(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
 
 function systemScheme(): Scheme {
   return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
@@ -16,7 +11,7 @@ function systemScheme(): Scheme {
 
 export function useScheme(): Scheme {
   const choice = usePreferences((preferences) => preferences.theme);
-  const system = useSyncExternalStore(watchSystem, systemScheme);
+  const system = useSyncExternalStore(watchSystemScheme, systemScheme);
   return choice === 'system' ? system : choice;
 }
 
