@@ -14,7 +14,7 @@ export function tallyJest({ numTotalTests, numPassedTests: passed, numFailedTest
  * @returns {Tally}
  */
 export function tallyPlaywright({ stats }) {
-  return { passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped };
+  return { passed: stats.expected + stats.flaky, failed: stats.unexpected, skipped: stats.skipped };
 }
 
 /**
