@@ -94,7 +94,7 @@ test('a leader saves a checkpoint, verifies against it, and is told of a swapped
   await showScreen(page, 'audit-intact');
 
   const { media } = await plant.leader.call(hazardApi.get, { params: { id } });
-  await writeFile(server.services.files.pathOf(media[0].sha256), 'another picture');
+  await writeFile(await server.services.files.localPath(media[0].sha256), 'another picture');
   await page.getByTestId('verify').click();
   await expect(result).toContainText(/H-2027-0001.*evidence file that was changed/);
   await switchLanguage(page, 'zh');

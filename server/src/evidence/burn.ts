@@ -8,12 +8,11 @@ import { HOUR, MINUTE } from '@safety/domain/common/time';
 import { auditEvent, historyOf, system } from '../audit/events';
 import type { Row } from '../platform/db/tables';
 import { insert, update, updateAll } from '../platform/db/writes';
-import type { IncomingFile } from '../platform/files';
+import type { IncomingFile } from '../platform/files/store';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
 import type { Platform } from '../platform/services';
 import type { EvidenceRow } from './attach';
-import { incomingFolder } from './folders';
 import { thumbnailPath } from './previews';
 import { burnCopy, COPY_TYPE, LONGEST_BURN } from './video';
 
@@ -28,8 +27,8 @@ async function storeCopy(
   signal: AbortSignal,
 ): Promise<IncomingFile> {
   const { env, files } = platform;
-  const original = { path: files.pathOf(sha256), sha256, text: watermarkText ?? '' };
-  const folder = await mkdtemp(join(incomingFolder(platform), 'burn-'));
+  const original = { path: await files.localPath(sha256), sha256, text: watermarkText ?? '' };
+  const folder = await mkdtemp(join(files.incoming, 'burn-'));
   try {
     const path = await burnCopy(env, original, folder, signal);
     return await files.put(createReadStream(path), (file) => file);

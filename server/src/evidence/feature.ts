@@ -9,7 +9,7 @@ import { blankSignature, hashMismatch, wrongFileType } from '@safety/domain/evid
 import { fileTypeFromBuffer } from 'file-type';
 
 import type { Feature } from '../platform/feature';
-import type { IncomingFile } from '../platform/files';
+import type { IncomingFile } from '../platform/files/store';
 import { respond } from '../platform/http/routes';
 import { openUpload } from '../platform/http/upload';
 import type { Platform } from '../platform/services';

@@ -47,7 +47,7 @@ async function cached(
 /** A picture's own file, or a video's poster, which has the watermark once the copy does. */
 export async function stillPath(platform: Platform, file: Shown): Promise<string> {
   const sha256 = file.copySha256 ?? file.sha256;
-  const path = platform.files.pathOf(sha256);
+  const path = await platform.files.localPath(sha256);
   if (file.kind !== 'video') return path;
   return cached(platform, 'posters', sha256, () => firstFrame(platform.env, path));
 }

@@ -21,11 +21,11 @@ async function locate(
     return { path: await thumbnailPath(platform, file), type: 'image/jpeg' };
   if (size === 'full' && file.kind === 'video') {
     if (!file.copySha256) throw videoProcessing();
-    return { path: platform.files.pathOf(file.copySha256), type: COPY_TYPE };
+    return { path: await platform.files.localPath(file.copySha256), type: COPY_TYPE };
   }
   // A picture too large or damaged for a thumbnail is not handed to a phone to draw either.
   if (size === 'full') await thumbnailPath(platform, file);
-  return { path: platform.files.pathOf(file.sha256), type: file.mediaType };
+  return { path: await platform.files.localPath(file.sha256), type: file.mediaType };
 }
 
 /** Sends one file of an owner that the caller has been found to see. */

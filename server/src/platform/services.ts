@@ -1,10 +1,13 @@
+import { join } from 'node:path';
+
 import { type Logger, pino } from 'pino';
 
 import type { Clock } from './clock';
 import { type Committer, createCommitter } from './db/committer';
 import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
-import { type FileStore, openFileStore } from './files';
+import { openFolderStore } from './files/folder';
+import type { FileStore } from './files/store';
 import { type Keyring, openKeyring } from './keyring';
 import { coreSettings, type Environment, readSettings, type Settings } from './settings';
 
@@ -50,7 +53,7 @@ export async function openPlatform(
   const log = createLogger(settings);
   const db = await openDatabase(settings, log, sqlitePath);
   const keys = await openKeyring(settings.DATA_DIR);
-  const files = await openFileStore(settings.DATA_DIR);
+  const files = await openFolderStore(join(settings.DATA_DIR, 'evidence'));
   const publicUrl = (): string => settings.PUBLIC_URL ?? listeningUrl();
   return { env, settings, clock, log, db, keys, files, publicUrl, ...createCommitter(db, log) };
 }

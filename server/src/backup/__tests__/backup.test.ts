@@ -123,6 +123,6 @@ test('nothing in use is overwritten', async () => {
 
 test('a backup says which evidence was already damaged', async () => {
   const [{ sha256 }] = await server.db.selectFrom('evidence').select('sha256').execute();
-  rmSync(server.services.files.pathOf(sha256));
+  rmSync(await server.services.files.localPath(sha256));
   expect((await backUp('incomplete')).damaged).toEqual([sha256]);
 });

@@ -10,7 +10,6 @@ import { refused } from '../../__tests__/support/expectations';
 import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
-import { incomingFolder } from '../folders';
 
 test('only week-old uploads that nothing names are cleared, and can be sent again', async () => {
   const server = await startServer({ now: Date.now() - 30 * DAY });
@@ -22,12 +21,12 @@ test('only week-old uploads that nothing names are cleared, and can be sent agai
     const request = uploadForm(await photoBytes());
     const { key } = await plant.worker.call(evidenceApi.upload, request);
     if (used) await report(key);
-    const path = server.services.files.pathOf(request.form.fields.sha256);
+    const path = await server.services.files.localPath(request.form.fields.sha256);
     await age(path, days);
     return { key, path, request };
   }
   async function leftover(days) {
-    const path = join(incomingFolder(server.services), `half-written-${days}`);
+    const path = join(server.services.files.incoming, `half-written-${days}`);
     await writeFile(path, 'x');
     await age(path, days);
     return { path };

@@ -102,7 +102,7 @@ test('a key works only for its author, unaltered, while its file is there', asyn
   await refused(report([await plant.worker.signature()]), 400, 'wrong_media');
   const request = uploadForm(await photoBytes());
   const { key } = await plant.worker.call(evidenceApi.upload, request);
-  await rm(server.services.files.pathOf(request.form.fields.sha256));
+  await rm(await server.services.files.localPath(request.form.fields.sha256));
   await refused(report([key]), 400, 'unknown_media');
 });
 

@@ -70,7 +70,7 @@ test('the original is kept, and its copy has a hash of its own in the sealed rec
   const findings = async () => JSON.stringify(await verifyRecord(server.services, plant.orgId));
   await server.sweep();
   expect(await verifyRecord(server.services, plant.orgId)).toMatchObject({ finding: null });
-  const path = server.services.files.pathOf(sha256(copy));
+  const path = await server.services.files.localPath(sha256(copy));
   await rename(path, `${path}.away`);
   expect(await findings()).toContain('file_missing');
   await rename(`${path}.away`, path);

@@ -229,8 +229,10 @@ describe('with the guards dropped', () => {
   });
 });
 
-function swapPhoto() {
-  const [path, other] = photos.map(({ sha256 }) => server.services.files.pathOf(sha256));
+async function swapPhoto() {
+  const [path, other] = await Promise.all(
+    photos.map(({ sha256 }) => server.services.files.localPath(sha256)),
+  );
   const original = readFileSync(path);
   onTestFinished(() => writeFileSync(path, original));
   copyFileSync(other, path);
@@ -253,7 +255,7 @@ test('the command reports each organisation, and its exit code tells the result'
   expect(intact.stdout).toMatch(/Riverside Works .*: intact\. .* 5 files.* Matches checkpoint 3/);
   expect(intact.status).toBe(0);
 
-  swapPhoto();
+  await swapPhoto();
   const [swapped, foreign] = await Promise.all([
     run(),
     run('--checkpoint', file, '--org', rival.orgId),

@@ -7,7 +7,8 @@ import { ZipFile } from 'yazl';
 import { proofHolds } from '../../audit/chain';
 import { proveEvents, signingKey } from '../../audit/seals';
 import { sha256 } from '../../audit/signing';
-import { hashesIn, hashOfFile } from '../verify/references';
+import { storedHash } from '../../platform/files/store';
+import { hashesIn } from '../verify/references';
 import type { Case } from './case';
 import { dossier } from './forms';
 import type { Making } from './making';
@@ -42,7 +43,7 @@ export async function evidencePack(making: Making, subject: Case): Promise<Reada
   if (!sealed.every((hash) => hashes.includes(hash))) throw recordInDoubt();
   if (!subject.files.every((file) => sealed.includes(file.sha256))) throw recordInDoubt();
   for (const hash of hashes) {
-    if ((await hashOfFile(platform.files.pathOf(hash))) !== hash) throw recordInDoubt();
+    if ((await storedHash(platform.files, hash)) !== hash) throw recordInDoubt();
     await making.pause(null);
   }
 
@@ -67,7 +68,7 @@ export async function evidencePack(making: Making, subject: Case): Promise<Reada
   zip.addBuffer(printed, PACK.dossier);
   zip.addBuffer(events, PACK.events);
   for (const [path, hash] of Object.entries(evidence)) {
-    zip.addFile(platform.files.pathOf(hash), path, { compress: false });
+    zip.addFile(await platform.files.localPath(hash), path, { compress: false });
   }
   zip.end();
   return output;

@@ -2,7 +2,7 @@ import type { Finding, IntegrityReport } from '@safety/domain/audit/integrity';
 
 import type { StoredEvent } from '../../audit/stored-event';
 import type { Database } from '../../platform/db/tables';
-import type { FileStore } from '../../platform/files';
+import type { FileStore } from '../../platform/files/store';
 
 /** One run over one organisation's record. */
 export interface Inspection {

@@ -1,21 +1,6 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-
 import type { StoredEvent } from '../../audit/stored-event';
+import { storedHash } from '../../platform/files/store';
 import { aboutEvent, type Inspection } from './inspection';
-
-/** Null when there is no such file. */
-export async function hashOfFile(path: string): Promise<string | null> {
-  const hash = createHash('sha256');
-  try {
-    await pipeline(createReadStream(path), hash);
-    return hash.digest('hex');
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
-}
 
 export function hashesIn({ detail }: StoredEvent): string[] {
   return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
@@ -38,7 +23,7 @@ async function checkFiles(inspection: Inspection, events: StoredEvent[]): Promis
   const owners = new Map(rows.map(({ sha256, ownerId }) => [sha256, ownerId]));
   for (const { event, sha256 } of sealed) {
     const clue = `${event.subject}, ${sha256}`;
-    const actual = await hashOfFile(files.pathOf(sha256));
+    const actual = await storedHash(files, sha256);
     if (actual !== sha256) throw aboutEvent(actual ? 'file_changed' : 'file_missing', event, clue);
     if (owners.get(sha256) !== event.entityId) throw aboutEvent('evidence_differs', event, clue);
     inspection.sound.files++;

@@ -163,7 +163,7 @@ test("an alarm keeps a picture from its area's camera, or the last one if that h
   await own.stop();
   const kept = await stillOf('fire');
   expect(kept.takenAt).toBe(lastStillAt);
-  const burned = await sharp(server.services.files.pathOf(kept.sha256)).stats();
+  const burned = await sharp(await server.services.files.localPath(kept.sha256)).stats();
   const plain = await sharp(join(installation.env.DATA_DIR, `stills/${devices[0].id}.jpg`)).stats();
   expect(burned.channels[0].mean).toBeLessThan(plain.channels[0].mean - 5);
 });

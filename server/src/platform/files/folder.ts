@@ -4,38 +4,20 @@ import { mkdir, rename, rm, utimes } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { syncFolder } from './durable';
+import { syncFolder } from '../durable';
+import { shelvedPath, shelvesIn } from './shelves';
+import type { FileStore, IncomingFile } from './store';
 
 const HEAD_BYTES = 4096;
 // Few large writes cost much less than one for each chunk from the network.
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
-export interface IncomingFile {
-  sha256: string;
-  bytes: number;
-  /** Its first bytes, which tell its type. */
-  head: Buffer;
-  path: string;
-}
-
-/** Files named by their SHA-256, so none can be replaced unnoticed. */
-export interface FileStore {
-  /** Hashes while writing. The file is kept, and flushed to disk, only if `vet` does not throw. */
-  put<Verdict>(
-    content: AsyncIterable<Buffer> | Iterable<Buffer>,
-    vet: (file: IncomingFile) => Verdict | Promise<Verdict>,
-  ): Promise<Verdict>;
-  pathOf(sha256: string): string;
-  /** Marks the file as wanted, so that no clean-up takes it. False when it is gone. */
-  hold(sha256: string): Promise<boolean>;
-}
-
-export async function openFileStore(dataDir: string): Promise<FileStore> {
-  const root = join(dataDir, 'evidence');
+/** A store in a folder, which processes may share. */
+export async function openFolderStore(root: string): Promise<FileStore> {
   const incoming = join(root, 'incoming');
   await mkdir(incoming, { recursive: true, mode: 0o700 });
   const shelves = new Set<string>();
-  const pathOf = (sha256: string): string => join(root, sha256.slice(0, 2), sha256);
+  const pathOf = (sha256: string): string => shelvedPath(root, sha256);
 
   async function shelve({ path, sha256 }: IncomingFile): Promise<void> {
     const shelf = dirname(pathOf(sha256));
@@ -49,7 +31,7 @@ export async function openFileStore(dataDir: string): Promise<FileStore> {
   }
 
   return {
-    pathOf,
+    ...shelvesIn(root, incoming),
     async put(content, vet) {
       const path = join(incoming, randomUUID());
       const hash = createHash('sha256');
