@@ -240,7 +240,7 @@ async function swapPhoto() {
 }
 
 test('a swapped photo and a lost one are caught', async () => {
-  const path = swapPhoto();
+  const path = await swapPhoto();
   const clue = expect.stringContaining(photos[0].sha256);
   expect((await check()).finding).toMatchObject({ problem: 'file_changed', clue });
   rmSync(path);
