@@ -5,7 +5,7 @@ import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
 import { accountsWith, contactsOfLogin } from './logins';
 
-export type MembershipRow = Row<'memberships'>;
+export type MembershipRow = Omit<Row<'memberships'>, 'lastEntrusted'>;
 
 /** Oldest first, whatever their status. */
 export function membershipsOf(db: Database, userId: string): Promise<MembershipRow[]> {

@@ -29,6 +29,8 @@ declare module '../platform/db/tables' {
       endsAt: number | null;
       /** A `StandIn` as JSON. */
       standIn: string | null;
+      /** Changes whenever they are given work. It is no part of the directory. */
+      lastEntrusted: string | null;
     };
     inviteCodes: {
       hash: string;

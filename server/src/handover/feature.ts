@@ -9,6 +9,7 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 import { system } from '../audit/events';
 import { chosenMember } from '../organisations/choices';
 import { type Services, unchanged } from '../organisations/directories';
+import { givenNothingMore } from '../organisations/entrusting';
 import { personView } from '../organisations/invitations';
 import { checkAdminRemains, personEvent } from '../organisations/people';
 import type { Database } from '../platform/db/tables';
@@ -36,6 +37,7 @@ async function deactivate(
   if (leaver.deactivatedAt !== null) throw changedMeanwhile();
   checkAdminRemains(caller, leaver);
   const successor = successorId ? chosenSuccessor(caller, leaver, successorId) : undefined;
+  const asRead = await givenNothingMore(db, caller.orgId, leaver.userId);
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
     throw refuse.successorNeeded(leaver.name);
   }
@@ -43,7 +45,7 @@ async function deactivate(
   const [stranded] = plan.stranded;
   if (stranded) throw refuse.nobodyCouldAccept(stranded.number);
   const answer = personView(directory, { ...leaver, deactivatedAt: now }, now);
-  return { writes: plan.writes, answer };
+  return { writes: [...plan.writes, asRead], answer };
 }
 
 function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>): Outcome<Person> {
@@ -70,6 +72,7 @@ async function handToAnAdmin(services: Services, author: Author, userId: string)
   const leaver = found(directory.members.get(userId));
   // It was extended, or another process has dealt with it.
   if (leaver.deactivatedAt !== null || statusOf(leaver, now) !== 'deactivated') return;
+  const asRead = await givenNothingMore(services.db, orgId, userId);
   const holds = needsSuccessor(await holdingsOf(services.db, directory, userId));
   const admins = holdersOf(directory, 'admin', now).filter(({ joinedAt }) => joinedAt !== null);
   let best: DeparturePlan | undefined;
@@ -78,7 +81,7 @@ async function handToAnAdmin(services: Services, author: Author, userId: string)
     if (!best || plan.stranded.length < best.stranded.length) best = plan;
     if (best.stranded.length === 0) break;
   }
-  await services.commit(found(best).writes);
+  await services.commit([...found(best).writes, asRead]);
 }
 
 async function endInvitations(services: Services, now: number): Promise<void> {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { can } from '@safety/domain/accounts/access';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { toFen } from '@safety/domain/common/money';
 import { idReused } from '@safety/domain/common/refusal';
@@ -9,11 +8,10 @@ import type { hazardApi } from '@safety/domain/hazards/api';
 import { defaultDeadline, type Verdict } from '@safety/domain/hazards/model';
 import { type HazardMove, workedOn } from '@safety/domain/hazards/moves';
 import * as refuse from '@safety/domain/hazards/refusals';
-import { actorOf, managersOf } from '@safety/domain/organisations/directory';
-import { unknownChoice } from '@safety/domain/organisations/refusals';
+import { managersOf, memberName } from '@safety/domain/organisations/directory';
 
 import { attachMedia, attachSignature, type Placement } from '../evidence/attach';
-import { chosenMember } from '../organisations/choices';
+import { entrust } from '../organisations/entrusting';
 import { insert, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
@@ -32,18 +30,18 @@ function todayFor({ directory, now }: Caller): Day {
   return dayOf(now, directory.organisation.timeZone);
 }
 
-function handTo(caller: Caller, hazard: HazardRow, assigneeId: string): Partial<HazardRow> {
+function handTo(caller: Caller, hazard: HazardRow, assigneeId: string): Effect {
   const { directory, now } = caller;
-  const assignee = chosenMember(directory, assigneeId, 'assigneeId', now);
-  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
-  if (assigneeId === hazard.assigneeId) throw refuse.sameAssignee(assignee.name);
+  const writes = [entrust(caller, assigneeId)];
+  const name = memberName(directory, assigneeId) ?? '';
+  if (assigneeId === hazard.assigneeId) throw refuse.sameAssignee(name);
   const facts = { ...factsOf(hazard), assigneeId };
   if (
     managersOf(directory, hazard.departmentId, now).every(({ userId }) => workedOn(facts, userId))
   ) {
-    throw refuse.nobodyLeftToAccept(assignee.name);
+    throw refuse.nobodyLeftToAccept(name);
   }
-  return { assigneeId, assignerId: caller.userId };
+  return { set: { assigneeId, assignerId: caller.userId }, writes, alert: 'hazard_assigned' };
 }
 
 function placement(
@@ -73,10 +71,11 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     if (deadline < today) throw refuse.deadlineInThePast();
     // A deadline that was already missed stays on show.
     const originalDeadline = isLate ? hazard.originalDeadline : deadline;
+    const handing = handTo(caller, hazard, body.assigneeId);
     return {
-      set: { ...handTo(caller, hazard, body.assigneeId), deadline, originalDeadline },
+      ...handing,
+      set: { ...handing.set, deadline, originalDeadline },
       detail: { note: body.note },
-      alert: 'hazard_assigned',
     };
   },
 
@@ -137,9 +136,8 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
   },
 
   reassign: ({ caller, hazard, body }) => ({
-    set: handTo(caller, hazard, body.assigneeId),
+    ...handTo(caller, hazard, body.assigneeId),
     detail: { reason: body.reason },
-    alert: 'hazard_assigned',
   }),
 
   extend({ caller, hazard, body: { deadline, reason } }) {

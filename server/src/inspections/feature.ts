@@ -4,6 +4,7 @@ import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { reportHazard } from '../hazards/report';
 import type { Services } from '../organisations/directories';
+import { entrust } from '../organisations/entrusting';
 import type { Database } from '../platform/db/tables';
 import type { Feature } from '../platform/feature';
 import { pageFrom } from '../platform/http/paging';
@@ -21,7 +22,7 @@ import {
 } from './queries';
 import { loadWalk, refuseIfDone, submitRun } from './runs';
 import { sweepRounds } from './sweep';
-import { checkInspector, createTemplate, editTemplate } from './templates';
+import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
 
 function templateRoutes(db: Database): Route[] {
@@ -81,11 +82,13 @@ function taskRoutes(services: Services): Route[] {
     decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
       const task = found((await loadWalk(db, caller, params.id)).stored);
       refuseIfDone(caller, task);
-      checkInspector(caller, assigneeId);
       const { directory } = caller;
+      const writes = [
+        entrust(caller, assigneeId),
+        ...reassignRound(directory, caller, task, assigneeId),
+      ];
       return {
-        writes:
-          assigneeId === task.assigneeId ? [] : reassignRound(directory, caller, task, assigneeId),
+        writes: assigneeId === task.assigneeId ? [] : writes,
         answer: taskView(directory, { ...task, assigneeId }, now),
       };
     }),

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { can } from '@safety/domain/accounts/access';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { changedMeanwhile } from '@safety/domain/common/refusal';
 import { dayOf, shiftDay } from '@safety/domain/common/time';
@@ -8,11 +7,11 @@ import type { templateApi, TemplateFields } from '@safety/domain/inspections/api
 import { placeNeeded } from '@safety/domain/inspections/refusals';
 import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/schedule';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
-import { actorOf, type Directory } from '@safety/domain/organisations/directory';
-import { unknownChoice } from '@safety/domain/organisations/refusals';
+import type { Directory } from '@safety/domain/organisations/directory';
 
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
-import { chosen, chosenMember } from '../organisations/choices';
+import { chosen } from '../organisations/choices';
+import { entrust } from '../organisations/entrusting';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
@@ -22,19 +21,13 @@ import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views'
 
 type Action = NewEvent<'task_template'>['action'];
 
-export function checkInspector({ directory, now }: Caller, assigneeId: string): void {
-  const assignee = chosenMember(directory, assigneeId, 'assigneeId', now);
-  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
-}
-
-/** Only what is new is checked, so a template whose area or inspector has gone can still be paused. */
+/** Only what is new is checked, so a template whose area has gone can still be paused. */
 function checkChoices(caller: Caller, fields: TemplateFields, was?: TemplateFields): void {
   const { departments, areas } = caller.directory;
-  const { departmentId, areaId, assigneeId } = fields;
+  const { departmentId, areaId } = fields;
   if (departmentId !== was?.departmentId) chosen(departments, departmentId, 'departmentId');
   if (areaId && areaId !== was?.areaId) chosen(areas, areaId, 'areaId');
   if (!areaId && !fields.area) throw placeNeeded();
-  if (assigneeId !== was?.assigneeId) checkInspector(caller, assigneeId);
 }
 
 function describe(template: TaskTemplate): Record<string, unknown> {
@@ -109,8 +102,11 @@ function save(
     : null;
   const { rounds, nextPeriod } = roundsOwed(directory, { ...row, nextPeriod: first }, now);
   const is = { ...row, nextPeriod };
+  const isRestored = row.archivedAt === null && was?.archivedAt !== null;
+  const isNewWork = row.assigneeId !== was?.assigneeId || isRestored;
   return {
     writes: [
+      ...(isNewWork ? [entrust(caller, row.assigneeId)] : []),
       ...versionWrites(directory, caller, was, is, first),
       ...[...unstored, ...rounds].map((round) => insert('tasks', round)),
     ],

@@ -19,6 +19,9 @@ import * as liveView from './migrations/085-live-view';
 import * as exams from './migrations/090-exams';
 import * as grid from './migrations/100-grid';
 import * as emergency from './migrations/110-emergency';
+import * as entrusting from './migrations/150-entrusting';
+import * as cameraPasswords from './migrations/151-camera-passwords';
+import * as outages from './migrations/152-outages';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -36,6 +39,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '090-exams': exams,
   '100-grid': grid,
   '110-emergency': emergency,
+  '150-entrusting': entrusting,
+  '151-camera-passwords': cameraPasswords,
+  '152-outages': outages,
 };
 
 export const SQLITE_FILE = 'safety.db';

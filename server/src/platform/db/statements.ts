@@ -22,7 +22,7 @@ const DIRECTORY_TABLES = new Set([
 function revisedOrganisation(write: Write): string[] {
   const values = write.kind === 'insert' ? write.row : write.where;
   if (write.table === ('organisations' as string)) return [values.id as string];
-  if (!DIRECTORY_TABLES.has(write.table)) return [];
+  if (!DIRECTORY_TABLES.has(write.table) || 'keepsRevision' in write) return [];
   if (typeof values.orgId !== 'string') throw new Error(`A write to ${write.table} needs an orgId`);
   return [values.orgId];
 }

@@ -17,6 +17,7 @@ export interface Amendment {
   where: Values;
   set?: Values;
   mustMatch: boolean;
+  keepsRevision?: true;
 }
 
 /** A change to the database as plain data, for the committer to store. */
@@ -57,6 +58,11 @@ export function updateAll<T extends TableName>(
 
 export function remove<T extends TableName>(table: T, where: Match<T>): Write {
   return { kind: 'delete', table, where, mustMatch: false };
+}
+
+/** For an update of a directory's row in columns that no directory holds. */
+export function keepingRevision(write: Write): Write {
+  return write.kind === 'update' ? { ...write, keepsRevision: true } : write;
 }
 
 /** The rows that these writes add to one table. */

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { can } from '@safety/domain/accounts/access';
+import { actorOf } from '@safety/domain/organisations/directory';
+import { unknownChoice } from '@safety/domain/organisations/refusals';
+
+import type { Database } from '../platform/db/tables';
+import { keepingRevision, update, type Write } from '../platform/db/writes';
+import type { Caller } from '../platform/http/caller';
+import { chosenMember } from './choices';
+
+/**
+ * Checks that someone can be given a hazard, a template or a round, and returns the write that
+ * must go with it. Of this write and that person's departure, whichever is second loses its race.
+ */
+export function entrust({ directory, orgId, now }: Caller, userId: string): Write {
+  const assignee = chosenMember(directory, userId, 'assigneeId', now);
+  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+  return keepingRevision(
+    update('memberships', { orgId, userId, deactivatedAt: null }, { lastEntrusted: randomUUID() }),
+  );
+}
+
+/** Loses its race if they are given anything after this call, so make it before reading their work. */
+export async function givenNothingMore(
+  db: Database,
+  orgId: string,
+  userId: string,
+): Promise<Write> {
+  const { lastEntrusted } = await db
+    .selectFrom('memberships')
+    .select('lastEntrusted')
+    .where((eb) => eb.and({ orgId, userId }))
+    .executeTakeFirstOrThrow();
+  return update('memberships', { orgId, userId, lastEntrusted }, { lastEntrusted });
+}

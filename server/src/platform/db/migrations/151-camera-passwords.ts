@@ -1,0 +1,5 @@
+import type { Schema } from '../schema-builder';
+
+export async function up(db: Schema): Promise<void> {
+  await db.schema.alterTable('devices').addColumn('passwordRefusedAt', 'bigint').execute();
+}
