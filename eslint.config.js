@@ -34,6 +34,13 @@ export default defineConfig(
       // A zod schema and its type share a name.
       '@typescript-eslint/no-redeclare': 'off',
       'react/jsx-no-leaked-render': ['error', { validStrategies: ['ternary', 'coerce'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='invalidateQueries'][arguments.length=0]",
+          message: 'Call refreshAfterWrite(): this alone keeps a stale first answer.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         ...['lucide-react-native', 'date-fns'].map((name) => ({

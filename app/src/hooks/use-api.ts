@@ -7,7 +7,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
@@ -21,6 +20,7 @@ import {
 } from '@/api/client';
 import { ApiError, isTransient } from '@/api/errors';
 import { newId } from '@/lib/ids';
+import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 
 interface Reading {
@@ -79,7 +79,6 @@ export function useApiList<E extends Endpoint>(
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
 ): UseMutationResult<AnswerOf<E>, Error, Input<E>> {
-  const queryClient = useQueryClient();
   // The write whose outcome is unknown. Sending it again must not store it twice.
   const unanswered = useRef<{ input: string; idempotencyKey: string } | null>(null);
   return useMutation({
@@ -94,7 +93,7 @@ export function useApiMutation<E extends Endpoint>(
     onSettled: (_answer, error) => {
       if (!isTransient(error)) unanswered.current = null;
       if (!error || (error instanceof ApiError && error.status === 409)) {
-        void queryClient.invalidateQueries();
+        refreshAfterWrite();
       }
     },
   });

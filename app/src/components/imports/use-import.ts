@@ -4,12 +4,13 @@ import {
   type ImportResult,
   XLSX_TYPE,
 } from '@safety/domain/imports/api';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { upload } from '@/api/client';
 import { documents } from '@/lib/documents';
 import type { PickedUpload } from '@/lib/documents-type';
 import { newId } from '@/lib/ids';
+import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 // Android has its own name for CSV.
 const TABLE_TYPES = [
@@ -31,7 +32,6 @@ export function useImport(kind: ImportKind): {
   preview: Step;
   confirm: Step;
 } {
-  const queryClient = useQueryClient();
   const endpoint = importApi[kind];
   const preview = useMutation({
     mutationFn: ({ file }: Chosen) =>
@@ -40,7 +40,7 @@ export function useImport(kind: ImportKind): {
   const confirm = useMutation({
     mutationFn: ({ file, idempotencyKey }: Chosen) =>
       upload(endpoint, { fields: {}, file, query: {}, idempotencyKey }),
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: refreshAfterWrite,
   });
 
   async function choose(): Promise<void> {

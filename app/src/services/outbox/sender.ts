@@ -6,7 +6,7 @@ import { log } from '@/lib/logging';
 import { host } from '@/lib/outbox/host';
 import { sendable } from '@/lib/outbox/item';
 import { currentScope, currentShelf, reloadOutbox, useOutbox } from '@/stores/outbox';
-import { queryClient } from '@/stores/query-cache';
+import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 
 import { discardCaptures, uploadCapture } from '../capture.service';
@@ -47,7 +47,7 @@ async function sendAsCurrentPerson(): Promise<void> {
         pause = FIRST_PAUSE;
         answerListeners.get(id)?.(answer);
         discardCaptures(media);
-        void queryClient.invalidateQueries();
+        refreshAfterWrite();
       },
     });
   } finally {
@@ -95,7 +95,7 @@ export function keepOutboxMoving(): () => void {
       const before = useOutbox.getState().items.length;
       reloadOutbox();
       const now = useOutbox.getState().items.length;
-      if (now < before) void queryClient.invalidateQueries();
+      if (now < before) refreshAfterWrite();
       // The tab that queued it may be closed before it has been sent.
       resume(now > before);
     }),

@@ -7,6 +7,7 @@ import { call } from '@/api/client';
 import { isTransient, messageOf } from '@/api/errors';
 import { toast } from '@/components/ui/toast';
 import { serverNow } from '@/lib/clock';
+import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 type ByIndex = Record<number, number[]>;
 
@@ -54,7 +55,7 @@ export function useAnswerSheet({ id, answers, expiresAt }: ExamAttempt): AnswerS
     onError: (error) => {
       if (isTransient(error)) return;
       toast.error(messageOf(error));
-      void queryClient.invalidateQueries();
+      refreshAfterWrite();
     },
   });
   return {

@@ -1,6 +1,6 @@
 import { cellApi } from '@safety/domain/grid/cells-api';
 import type { Datum } from '@safety/domain/grid/shape';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { documents } from '@/lib/documents';
 import type { PickedUpload } from '@/lib/documents-type';
+import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 import { useDatumOptions } from './datum-options';
 
@@ -24,7 +25,6 @@ type UploadFile = PickedUpload['file'];
 
 export function ImportCellsScreen(): ReactNode {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const datums = useDatumOptions();
   const [datum, setDatum] = useState<Datum>('wgs84');
   const preview = useMutation({
@@ -35,7 +35,7 @@ export function ImportCellsScreen(): ReactNode {
     mutationFn: (file: UploadFile) =>
       upload(cellApi.import, { fields: {}, file, query: { datum } }),
     onSuccess({ imported }) {
-      void queryClient.invalidateQueries();
+      refreshAfterWrite();
       toast.success(t('grid:import.done', { n: imported }));
       goBack();
     },
