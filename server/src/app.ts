@@ -30,7 +30,7 @@ import { mountRoutes } from './platform/http/mount';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/service-routes';
 import { housekeeping } from './platform/jobs/housekeeping';
-import { employ, type Workforce } from './platform/jobs/workers';
+import { employ, type Worker, type Workforce } from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
@@ -70,6 +70,7 @@ export interface RunningServer {
   url: string;
   services: Services;
   endpoints: Endpoint[];
+  workers: Worker[];
   http: FastifyInstance;
   /** Wakes on commits from the start. Its timers run only once they are started. */
   workforce: Workforce;
@@ -110,6 +111,7 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     url,
     services,
     http,
+    workers,
     workforce,
     endpoints: routes.map(({ endpoint }) => endpoint),
     setupLink: async () =>
