@@ -51,6 +51,12 @@ program
   .action(async (login) => (await import('./cli/accounts')).resetPassword(login));
 
 program
+  .command('set-operator')
+  .description('make someone the operator, in place of whoever is now')
+  .argument('<login>', 'their phone number or e-mail address')
+  .action(async (login) => (await import('./cli/accounts')).setOperator(login));
+
+program
   .command('verify')
   .description('check the audit record and its evidence for tampering')
   .argument('[pack]', 'check this evidence pack instead, with no database')

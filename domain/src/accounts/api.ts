@@ -7,7 +7,7 @@ import { VERBS } from './access';
 import { ORGANISATION_TYPES, ROLES } from './roles';
 
 export const newPassword = z.string().min(8).max(128);
-const typedPassword = z.string().min(1).max(128);
+export const typedPassword = z.string().min(1).max(128);
 const inviteCode = requiredText(40);
 
 export const tokens = z.object({
@@ -47,7 +47,12 @@ export const accountApi = {
     path: '/auth/login',
     summary: 'Sign in with a phone number or e-mail address',
     access: 'public',
-    body: z.object({ login: requiredText(254), password: typedPassword }),
+    body: z.object({
+      login: requiredText(254),
+      password: typedPassword,
+      /** From the account's authenticator app, if it has one. */
+      code: text(20).optional(),
+    }),
     response: tokens,
     secret: true,
     unaudited: 'An account with no membership has no record to write to',
@@ -57,7 +62,12 @@ export const accountApi = {
     path: '/auth/invite',
     summary: 'Set a password with an invite or reset code, and sign in',
     access: 'public',
-    body: z.object({ code: inviteCode, password: newPassword }),
+    body: z.object({
+      code: inviteCode,
+      password: newPassword,
+      /** The app always asks for this. A script that sets up accounts answers for its own choice. */
+      refuseGuessable: z.boolean().optional(),
+    }),
     response: tokens,
     secret: true,
   }),

@@ -23,6 +23,34 @@ export const wrongPassword = (): Refusal =>
     'currentPassword',
   );
 
+export const guessablePassword = (): Refusal =>
+  new Refusal(
+    400,
+    'guessable_password',
+    {
+      zh: '此密码太容易被猜到。请勿使用常见密码、简单重复或本人的手机号、邮箱。',
+      en: 'This is too easy to guess. Avoid common passwords, repeats and your own phone or e-mail.',
+    },
+    'password',
+  );
+
+export const authenticatorNeeded = (): Refusal =>
+  new Refusal(401, 'authenticator_needed', {
+    zh: '请同时输入验证器应用中的 6 位动态码。',
+    en: 'Also enter the 6-digit code from your authenticator app.',
+  });
+
+export const wrongAuthenticatorCode = (): Refusal =>
+  new Refusal(
+    403,
+    'wrong_authenticator_code',
+    {
+      zh: '动态码不正确或已用过。请输入下一个，并检查手机时间是否准确。',
+      en: "This code is wrong or already used. Enter the next one, and check the phone's clock.",
+    },
+    'code',
+  );
+
 export const tooManyGuesses = (minutes: number): Refusal =>
   new Refusal(429, 'too_many_attempts', {
     zh: `尝试次数过多，请 ${minutes} 分钟后再试。`,
@@ -42,8 +70,8 @@ export const badInviteCode = (): Refusal =>
 
 export const signInToJoin = (): Refusal =>
   new Refusal(409, 'sign_in_to_join', {
-    zh: '您已有账号。请先用原密码登录，再使用此邀请码。',
-    en: 'You already have an account. Sign in with its password, then use this code.',
+    zh: '您已有账号。请先用原密码登录，再使用此邀请码。如从未设置过密码，请联系系统运维人。',
+    en: 'You already have an account. Sign in with its password, then use this code. If you never set one, ask the operator.',
   });
 
 export const organisationNeeded = (): Refusal =>
@@ -103,8 +131,8 @@ export const alreadyAMember = (name: string): Refusal =>
 
 export const onlyOperatorResets = (): Refusal =>
   new Refusal(403, 'only_operator_resets', {
-    zh: '此账号还属于其他单位或是系统运维人，只能由系统运维人重置密码。',
-    en: "This account also belongs to another organisation, or is the operator's. Only the operator can reset it.",
+    zh: '此账号还属于其他单位、已开启两步验证或是系统运维人，只能由系统运维人重置密码。',
+    en: "This account also belongs to another organisation, uses two-step sign-in, or is the operator's. Only the operator can reset it.",
   });
 
 export const inviteAfresh = (): Refusal =>

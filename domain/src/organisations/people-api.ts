@@ -2,7 +2,17 @@ import { z } from 'zod';
 
 import { ROLES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
-import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import {
+  day,
+  flag,
+  id,
+  instant,
+  nothing,
+  pageOf,
+  pageQuery,
+  requiredText,
+  text,
+} from '../common/fields';
 import { MEMBER_STATUSES } from './directory';
 
 export const person = z.object({
@@ -81,6 +91,13 @@ export const peopleApi = {
     access: 'organisation.manage',
     response: issuedCode,
     secret: true,
+  }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/users/:id/sign-out',
+    summary: 'End every sign-in of an active member, as when their phone is lost',
+    access: 'organisation.manage',
+    response: nothing,
   }),
   codeSheet: endpoint({
     method: 'POST',

@@ -1,9 +1,13 @@
 import { accountApi } from '@safety/domain/accounts/api';
+import { handoverApi } from '@safety/domain/organisations/handover-api';
+import { operatorApi } from '@safety/domain/organisations/operator-api';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { apiClient } from '../client/api-client';
 import { command } from './support/command';
-import { createInstallation } from './support/server';
+import { refused } from './support/expectations';
+import { addPerson, createOrganisation } from './support/plant';
+import { createInstallation, startServer } from './support/server';
 
 test('org create and reset-password work while serve runs, which stops cleanly', async () => {
   const { env, destroy } = await createInstallation();
@@ -32,4 +36,24 @@ test('org create and reset-password work while serve runs, which stops cleanly',
   expect(status).toBe(0);
   expect(stderr).toContain('"route":"/api/auth/invite","status":200');
   expect(stderr).not.toMatch(/13800138000|long enough/);
+});
+
+test('an operator who has left their organisation can be reset, and replaced', async () => {
+  const installation = await createInstallation();
+  const server = await startServer({ installation, now: Date.now() });
+  onTestFinished(() => server.close().then(installation.destroy));
+  const run = (...args) => command(args, installation.env).finished;
+  const leaver = await createOrganisation(server);
+  const heir = await addPerson(server, leaver, 'Heir', ['admin']);
+  await heir.call(handoverApi.deactivate, { params: { id: leaver.id }, body: {} });
+
+  const { inviteCode: code } = JSON.parse((await run('reset-password', leaver.phone)).stdout);
+  const body = { code, password: 'long enough' };
+  leaver.tokens = await server.anonymous.call(accountApi.redeemInvite, { body });
+  expect((await leaver.call(accountApi.me)).memberships).toEqual([]);
+  await leaver.call(operatorApi.list);
+
+  expect((await run('set-operator', heir.phone)).stdout).toBe('Heir is now the operator.\n');
+  await heir.call(operatorApi.list);
+  await refused(leaver.call(operatorApi.list), 403, 'forbidden');
 });

@@ -89,7 +89,10 @@ export async function redeemCode(
   const membership =
     code && (await membershipsOf(db, code.userId)).find(({ orgId }) => orgId === code.orgId);
   const usable = code?.usedAt === null && code.expiresAt > now;
-  if (!usable || !membership || statusOf(membership, now) === 'deactivated') {
+  // Deactivation voids codes. A reset code issued after it is the operator's.
+  const lapsed =
+    code?.purpose === 'join' && membership && statusOf(membership, now) === 'deactivated';
+  if (!usable || !membership || lapsed) {
     await guesses.count();
     throw badInviteCode();
   }

@@ -1,27 +1,27 @@
 import { accountApi, type Tokens } from '@safety/domain/accounts/api';
-import {
-  badInviteCode,
-  signInToJoin,
-  wrongCredentials,
-  wrongPassword,
-} from '@safety/domain/accounts/refusals';
+import { badInviteCode, signInToJoin, wrongCredentials } from '@safety/domain/accounts/refusals';
 
-import type { Database, Row } from '../platform/db/tables';
+import type { Row } from '../platform/db/tables';
 import { type Outcome, update, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
+import { authenticatorRoutes, removeAuthenticator, secondFactor } from './authenticator';
 import { redeemCode, voidResetCodes } from './codes';
+import { refuseGuessable } from './guessable';
 import { accountById, accountsWith, contactsOfLogin } from './logins';
-import { membershipsOf, ownEvents } from './memberships';
+import { type MembershipRow, membershipsOf, ownEvent, ownEvents } from './memberships';
 import { hashPassword, isPassword } from './passwords';
+import { reauthenticate } from './reauthenticate';
 import {
   endOtherSessions,
   endSessions,
   openSession,
   rotateSession,
+  sessionCleaner,
   stillSignedIn,
 } from './sessions';
+import { signInsRoutes } from './sign-ins';
 import { throttle } from './throttle';
 import { setWechat } from './wechat';
 
@@ -31,7 +31,7 @@ async function setPassword({ id, passwordHash }: Row<'users'>, password: string)
 
 async function signIn(
   platform: Platform,
-  { body, now }: Call<typeof accountApi.signIn>,
+  { body, request, now }: Call<typeof accountApi.signIn>,
 ): Promise<Tokens> {
   const { db, keys, commit } = platform;
   const contacts = contactsOfLogin(body.login);
@@ -42,22 +42,33 @@ async function signIn(
   await guesses.count();
   if (!(await isPassword(body.password, account?.passwordHash)) || !account)
     throw wrongCredentials();
-  const { writes, answer } = openSession(keys, account.id, now);
+  const spent = await secondFactor(platform, account, body.code, now);
+  const { writes, answer } = openSession(keys, account.id, { request, now });
   const events = await ownEvents(db, account.id, 'sign_in', now);
   // A password that is being replaced at this very moment must not open a session.
   const { id, passwordHash } = account;
   const stillTheirs = update('users', { id, passwordHash }, { passwordHash });
-  return commit({ writes: [stillTheirs, ...writes, guesses.forgive(), ...events], answer });
+  return commit({
+    writes: [stillTheirs, ...spent, ...writes, guesses.forgive(), ...events],
+    answer,
+  });
 }
 
-/** Whoever held the account before may have bound their own WeChat, and would go on hearing. */
+/** Whoever held the account before may have given it their own WeChat and authenticator. */
 async function afterReset(
-  db: Database,
-  { id: userId, wechatOpenid }: Row<'users'>,
+  platform: Platform,
+  { id: userId, wechatOpenid, authenticatorKey }: Row<'users'>,
+  through: MembershipRow,
   now: number,
 ): Promise<Write[]> {
+  const { db } = platform;
   const events = await ownEvents(db, userId, 'reset_password', now);
-  return wechatOpenid ? [...(await setWechat(db, userId, null, now)), ...events] : events;
+  return [
+    ...(wechatOpenid ? await setWechat(db, userId, null, now) : []),
+    ...(authenticatorKey ? await removeAuthenticator(platform, userId, now) : []),
+    // The operator may be active nowhere.
+    ...(events.length > 0 ? events : [ownEvent(through, 'reset_password', now)]),
+  ];
 }
 
 async function redeemWithPassword(
@@ -69,7 +80,8 @@ async function redeemWithPassword(
   const { purpose, membership, writes } = await redeemCode(platform, typed, now);
   const account = await accountById(db, membership.userId);
   if (purpose === 'join' && account.passwordHash) throw signInToJoin();
-  const session = openSession(keys, account.id, now);
+  if (body.refuseGuessable) await refuseGuessable(body.password, account);
+  const session = openSession(keys, account.id, { request, now });
   return {
     writes: [
       ...writes,
@@ -77,7 +89,7 @@ async function redeemWithPassword(
       endSessions({ userId: account.id }, now),
       throttle(platform, 'password', account.id, now).forgive(),
       ...session.writes,
-      ...(purpose === 'reset' ? await afterReset(db, account, now) : []),
+      ...(purpose === 'reset' ? await afterReset(platform, account, membership, now) : []),
     ],
     answer: session.answer,
   };
@@ -85,18 +97,18 @@ async function redeemWithPassword(
 
 async function changePassword(
   platform: Platform,
-  { caller, body, now }: Call<typeof accountApi.changePassword>,
+  call: Call<typeof accountApi.changePassword>,
 ): Promise<Write[]> {
   const { db } = platform;
-  const account = await accountById(db, caller.userId);
-  const guesses = throttle(platform, 'password', account.id, now);
-  await guesses.count();
-  if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
+  const { caller, body, now } = call;
+  // First, so that looking for a good password uses up no guesses at the current one.
+  await refuseGuessable(body.password, await accountById(db, caller.userId));
+  const { writes, answer: account } = await reauthenticate(platform, call);
   return [
     await setPassword(account, body.password),
     ...endOtherSessions(caller, now),
     voidResetCodes(account.id),
-    guesses.forgive(),
+    ...writes,
     ...(await ownEvents(db, account.id, 'change_password', now)),
   ];
 }
@@ -104,7 +116,10 @@ async function changePassword(
 export function accountsFeature(platform: Platform): Feature {
   const { db } = platform;
   return {
+    workers: [sessionCleaner(db)],
     routes: [
+      ...signInsRoutes(platform),
+      ...authenticatorRoutes(platform),
       respond(accountApi.signIn, (call) => signIn(platform, call)),
       respond(accountApi.refresh, ({ body, now }) =>
         rotateSession(platform, body.refreshToken, now),

@@ -18,7 +18,10 @@ export function membershipsOf(db: Database, userId: string): Promise<MembershipR
     .execute();
 }
 
-/** The membership that a code for this sign-in is issued through: one in force, else one waiting. */
+/**
+ * The membership that a code for this sign-in is issued through: one in force, else one waiting.
+ * The operator's account outlives its memberships, so for them one that has ended comes second.
+ */
 export async function membershipOfLogin(
   db: Database,
   login: string,
@@ -26,7 +29,8 @@ export async function membershipOfLogin(
 ): Promise<MembershipRow | undefined> {
   const [account] = await accountsWith(db, contactsOfLogin(login));
   const memberships = account ? await membershipsOf(db, account.id) : [];
-  return (['active', 'invited'] as const).flatMap((status) =>
+  const second = account?.operator ? 'deactivated' : 'invited';
+  return ['active', second].flatMap((status) =>
     memberships.filter((each) => statusOf(each, now) === status),
   )[0];
 }

@@ -2,16 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@safety/domain/accounts/api';
 import { notSignedIn, refreshRefused } from '@safety/domain/accounts/refusals';
-import { DAY, MINUTE } from '@safety/domain/common/time';
+import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
+import type { FastifyRequest } from 'fastify';
 
-import type { Row } from '../platform/db/tables';
+import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Account } from '../platform/http/caller';
+import type { Worker } from '../platform/jobs/workers';
 import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
+import { deviceName } from './device-name';
 
 const TOKEN_LIFETIME = 15 * MINUTE;
 const IDLE_LIFETIME = 90 * DAY;
+const WHOLE_LIFETIME = 365 * DAY;
 
 type AccessClaims = [sessionId: string, expiresAt: number];
 type RefreshClaims = [sessionId: string, generation: number];
@@ -23,13 +27,21 @@ function tokensFor(keys: Keyring, sessionId: string, generation: number, now: nu
   };
 }
 
-export function openSession(keys: Keyring, userId: string, now: number): Outcome<Tokens> {
+export function openSession(
+  keys: Keyring,
+  userId: string,
+  { request, now }: { request: FastifyRequest; now: number },
+): Outcome<Tokens> {
   const id = randomUUID();
-  const session = { id, userId, generation: 0, expiresAt: now + IDLE_LIFETIME, endedAt: null };
+  const times = { startedAt: now, renewedAt: now, expiresAt: now + IDLE_LIFETIME, endedAt: null };
+  const session = { id, userId, generation: 0, device: deviceName(request), ...times };
   return { writes: [insert('sessions', session)], answer: tokensFor(keys, id, 0, now) };
 }
 
-export function endSessions(which: { id: string } | { userId: string }, now: number): Write {
+export function endSessions(
+  which: { id: string } | { userId: string; id?: string },
+  now: number,
+): Write {
   return updateAll('sessions', { ...which, endedAt: null }, { endedAt: now });
 }
 
@@ -78,7 +90,19 @@ export async function rotateSession(
     await commit([endSessions({ id }, now)]);
     throw refreshRefused();
   }
-  const next = { generation: generation + 1, expiresAt: now + IDLE_LIFETIME };
+  const expiresAt = Math.min(now + IDLE_LIFETIME, session.startedAt + WHOLE_LIFETIME);
+  const next = { generation: generation + 1, renewedAt: now, expiresAt };
   await commit([updateAll('sessions', { id, generation: session.generation }, next)]);
   return tokensFor(keys, id, next.generation, now);
+}
+
+/** Streams and live-view links ask only whether a session is there, so this ends theirs too. */
+export function sessionCleaner(db: Database): Worker {
+  return {
+    name: 'sessions',
+    everyMs: HOUR,
+    async run(now) {
+      await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+    },
+  };
 }

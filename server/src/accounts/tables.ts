@@ -10,6 +10,10 @@ declare module '../platform/db/tables' {
       /** 1 for the one operator, else null, so that a unique index keeps it to one. */
       operator: 1 | null;
       wechatOpenid: string | null;
+      /** Sealed. Null unless signing in also takes a code from an authenticator app. */
+      authenticatorKey: string | null;
+      /** The 30-second step of the last code used, so that none works twice. */
+      authenticatorStep: number | null;
       createdAt: number;
     };
     memberships: {
@@ -45,6 +49,10 @@ declare module '../platform/db/tables' {
       userId: string;
       /** How many times its refresh token has rotated. */
       generation: number;
+      /** Such as `Chrome · Windows`. */
+      device: string | null;
+      startedAt: number;
+      renewedAt: number;
       expiresAt: number;
       endedAt: number | null;
     };

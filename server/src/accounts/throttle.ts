@@ -9,6 +9,8 @@ const WINDOW = 15 * MINUTE;
 export const GUESSES = {
   /** For one account, from anywhere. */
   password: 10,
+  /** For one account, by someone who knows its password. */
+  authenticator: 10,
   /** For one address, behind which a whole plant may be mistyping its codes. */
   code: 200,
 };

@@ -1,11 +1,14 @@
 import { parseInput } from '@safety/domain/common/validation';
 import { newOrganisation } from '@safety/domain/organisations/api';
+import { statusOf } from '@safety/domain/organisations/directory';
 
+import { voidResetCodes } from '../accounts/codes';
 import { membershipOfLogin } from '../accounts/memberships';
 import { system } from '../audit/events';
 import { memberOf } from '../organisations/directories';
 import { foundOrganisation } from '../organisations/founding';
-import { issueCode } from '../organisations/people';
+import { issueCode, personEvent } from '../organisations/people';
+import { update, updateAll } from '../platform/db/writes';
 import { SetupError } from '../platform/settings';
 import { withServices } from './task';
 
@@ -27,4 +30,22 @@ export async function resetPassword(login: string): Promise<void> {
     return commit(await issueCode(services, author, memberOf(membership)));
   });
   console.log(JSON.stringify(code));
+}
+
+export async function setOperator(login: string): Promise<void> {
+  const name = await withServices(async ({ db, clock, commit }) => {
+    const member = await membershipOfLogin(db, login, clock());
+    if (!member || statusOf(member, clock()) !== 'active') {
+      throw new SetupError(`No active member signs in as ${login}.`);
+    }
+    await commit([
+      updateAll('users', { operator: 1 }, { operator: null }),
+      update('users', { id: member.userId }, { operator: 1 }),
+      // An admin who could reset this account so far must not become the operator by it.
+      voidResetCodes(member.userId),
+      personEvent(system(member.orgId, clock()), member, 'make_operator'),
+    ]);
+    return member.name;
+  });
+  console.log(`${name} is now the operator.`);
 }

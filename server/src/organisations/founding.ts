@@ -8,6 +8,7 @@ import type { Directory } from '@safety/domain/organisations/directory';
 import { setupClosed } from '@safety/domain/organisations/refusals';
 
 import type { IssuedCode } from '../accounts/codes';
+import { refuseGuessable } from '../accounts/guessable';
 import { readContacts } from '../accounts/logins';
 import { hashPassword } from '../accounts/passwords';
 import { openSession } from '../accounts/sessions';
@@ -89,17 +90,18 @@ export async function needsSetup(db: Database): Promise<boolean> {
 /** The first organisation. Its admin is the operator, and needs no code. */
 export async function setUp(
   { db, keys }: Platform,
-  { body, language, now }: Call<typeof organisationApi.setUp>,
+  { body, language, request, now }: Call<typeof organisationApi.setUp>,
 ): Promise<Outcome<Tokens>> {
   if (!sameSecret(body.token, setupToken(keys)) || !(await needsSetup(db))) throw setupClosed();
   const admin = await firstAdmin(db, body);
   if (admin.accountId) throw loginTaken('phone');
+  await refuseGuessable(body.password, admin);
   const userId = randomUUID();
   const { author, directory, writes } = establish(body, { userId, name: admin.name, now });
   const invitation = invite(keys, author, directory, { ...admin, accountId: userId });
   const passwordHash = await hashPassword(body.password);
   const { phone, email } = admin;
-  const session = openSession(keys, userId, now);
+  const session = openSession(keys, userId, { request, now });
   return {
     writes: [
       ...writes,

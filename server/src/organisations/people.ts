@@ -8,6 +8,7 @@ import { lastAdmin } from '@safety/domain/organisations/refusals';
 import { type IssuedCode, replacementCode } from '../accounts/codes';
 import { accountById, accountsWith, type Contacts, readContacts } from '../accounts/logins';
 import { membershipsOf } from '../accounts/memberships';
+import { endSessions } from '../accounts/sessions';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
 import { type Outcome, update, type Write } from '../platform/db/writes';
@@ -139,14 +140,16 @@ export async function issueCode(
   const { orgId, now } = author;
   const { userId } = member;
   const status = statusOf(member, now);
-  if (status === 'deactivated') throw notFound();
-  const isReset = status === 'active';
+  const { operator, authenticatorKey } = await accountById(db, userId);
+  // The operator's own code comes from the command line, where no user is the author.
+  const fromCommandLine = author.userId === null;
+  if (status === 'deactivated' && !(operator && fromCommandLine)) throw notFound();
+  const isReset = status !== 'invited';
   const memberships = isReset ? await membershipsOf(db, userId) : [];
   if (isReset) {
     const joined = memberships.filter(({ joinedAt }) => joinedAt !== null);
-    const { operator } = await accountById(db, userId);
-    // The operator's own code comes from the command line, where no user is the author.
-    const allowed = operator ? author.userId === null : joined.length === 1 || author.isOperator;
+    const adminMay = joined.length === 1 && authenticatorKey === null;
+    const allowed = operator ? fromCommandLine : adminMay || author.isOperator;
     if (!allowed) throw onlyOperatorResets();
   }
   const code = replacementCode(keys, { orgId, userId }, now, isReset ? 'reset' : 'join');
@@ -157,7 +160,9 @@ export async function issueCode(
     .map((other) =>
       update('memberships', { orgId: other.orgId, userId, joinedAt: null }, { userId }),
     );
-  return { writes: [...stillNotJoined, ...code.writes, event], answer: code.answer };
+  const stillSoGuarded = update('users', { id: userId, authenticatorKey }, { id: userId });
+  const writes = [stillSoGuarded, ...stillNotJoined, ...code.writes, event];
+  return { writes, answer: code.answer };
 }
 
 export function peopleRoutes(platform: Platform): Route[] {
@@ -175,6 +180,13 @@ export function peopleRoutes(platform: Platform): Route[] {
       return invite(keys, caller, caller.directory, { ...body, ...contacts, accountId });
     }),
     decide(peopleApi.update, (call) => editPerson(db, call)),
+    decide(peopleApi.signOut, ({ caller, params, now }) => {
+      const member = found(caller.directory.members.get(params.id));
+      // Any admin can invite any number, which must give no hold over its account.
+      if (statusOf(member, now) !== 'active') throw notFound();
+      const ending = endSessions({ userId: member.userId }, now);
+      return { writes: [ending, personEvent(caller, member, 'force_sign_out')], answer: {} };
+    }),
     decide(peopleApi.issueCode, ({ caller, params }) =>
       issueCode(platform, caller, found(caller.directory.members.get(params.id))),
     ),

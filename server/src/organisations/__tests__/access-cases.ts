@@ -39,4 +39,7 @@ export const cases: AccessCase[] = [
   ),
   byAdmin(peopleApi.update, bystander),
   byAdmin(peopleApi.issueCode, bystander),
+  byAdmin(peopleApi.signOut, async ({ plant }) => ({
+    params: { id: (await plant.add(unique('Name'), ['worker'])).id },
+  })),
 ];

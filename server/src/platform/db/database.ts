@@ -19,6 +19,7 @@ import * as liveView from './migrations/085-live-view';
 import * as exams from './migrations/090-exams';
 import * as grid from './migrations/100-grid';
 import * as emergency from './migrations/110-emergency';
+import * as signIns from './migrations/140-sign-ins';
 import * as entrusting from './migrations/150-entrusting';
 import * as cameraPasswords from './migrations/151-camera-passwords';
 import * as outages from './migrations/152-outages';
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '090-exams': exams,
   '100-grid': grid,
   '110-emergency': emergency,
+  '140-sign-ins': signIns,
   '150-entrusting': entrusting,
   '151-camera-passwords': cameraPasswords,
   '152-outages': outages,

@@ -1,0 +1,21 @@
+import { wrongPassword } from '@safety/domain/accounts/refusals';
+
+import type { Row } from '../platform/db/tables';
+import type { Outcome } from '../platform/db/writes';
+import type { Account } from '../platform/http/caller';
+import type { Platform } from '../platform/services';
+import { accountById } from './logins';
+import { isPassword } from './passwords';
+import { throttle } from './throttle';
+
+/** A phone left unlocked is not enough to change how its account is guarded. */
+export async function reauthenticate(
+  platform: Platform,
+  { caller, body, now }: { caller: Account; body: { currentPassword: string }; now: number },
+): Promise<Outcome<Row<'users'>>> {
+  const account = await accountById(platform.db, caller.userId);
+  const guesses = throttle(platform, 'password', account.id, now);
+  await guesses.count();
+  if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
+  return { writes: [guesses.forgive()], answer: account };
+}
