@@ -1,11 +1,27 @@
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 
-/** A loopback port that was free a moment ago, for programs that cannot choose their own. */
+// Below those that the system hands to outgoing connections and to servers that ask for port 0.
+const [FIRST, LAST] = [20_000, 32_000];
+
+/**
+ * A loopback port for a program that cannot choose its own, or that restarts. This process keeps
+ * the UDP port of the same number, which tells tests in other processes that it is taken.
+ */
 export async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
+  const port = randomInt(FIRST, LAST);
+  const claim = createSocket('udp4').unref();
+  try {
+    await once(claim.bind(port, '127.0.0.1'), 'listening');
+    const probe = createServer().listen(port, '127.0.0.1');
+    await once(probe, 'listening');
+    await once(probe.close(), 'close');
+    return port;
+  } catch (error) {
+    claim.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return freePort();
+  }
 }

@@ -6,13 +6,14 @@ const CLI = fileURLToPath(new URL('../../cli.ts', import.meta.url));
 
 /** Runs `workplace-safety` from source, in a process of its own. */
 export function command(args: string[], env: Record<string, string>, wrapper: string[] = []) {
-  const [program, ...rest] = [...wrapper, process.execPath, '--import', 'tsx', CLI, ...args];
-  const child = spawn(program, rest, {
-    env: { PATH: process.env.PATH, ...env },
-  });
+  return startProcess([...wrapper, process.execPath, '--import', 'tsx', CLI, ...args], env);
+}
+
+export function startProcess([program, ...args]: string[], env: object, cwd?: string) {
+  const child = spawn(program, args, { cwd, env: { PATH: process.env.PATH, ...env } });
   const output = { stdout: '', stderr: '' };
-  child.stdout.on('data', (text) => (output.stdout += text));
-  child.stderr.on('data', (text) => (output.stderr += text));
+  child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
+  child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
   const finished = once(child, 'close').then(([status]) => ({ status, ...output }));
   return {
     pid: child.pid,
