@@ -7,6 +7,7 @@ export default defineConfig({
     // A busy two-core machine must not turn a slow test into a failing one.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/src/**/__tests__/*.test.ts'] } },
       {

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { utimes } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 import { DAY } from '@safety/domain/common/time';
@@ -218,6 +220,43 @@ test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost
   expect(media.map(({ sha256 }) => sha256).sort()).toEqual(files);
   expect(link.uploads).toBe(9);
   await expect.poll(() => filesOn(page)).toEqual([]);
+});
+
+test.describe(() => {
+  // The server tells an upload's age by its file, and so by the real clock.
+  test.use({ serverOptions: { now: Date.now() - 31 * DAY } });
+
+  test('a report still arrives after a month offline, though its upload was cleared', async ({
+    open,
+    plant,
+    server,
+    passTime,
+  }) => {
+    const page = await open(plant.worker);
+    const context = page.context();
+    await context.route('**/api/hazards', (route) =>
+      route.request().method() === 'GET' ? route.continue() : route.abort(),
+    );
+    await fillReport(page, 'Cracked beam');
+    await submit(page);
+    await expect(shown(page, 'outbox-item')).toContainText('cannot be reached');
+    const [sha256] = await filesOn(page);
+    await page.goto('about:blank');
+
+    const upload = await server.services.files.localPath(sha256);
+    const uploadedAt = new Date(server.clock.now());
+    await utimes(upload, uploadedAt, uploadedAt);
+    await passTime(30 * DAY);
+    await server.sweep();
+    expect(existsSync(upload)).toBe(false);
+
+    await context.unroute('**/api/hazards');
+    await page.goto('/outbox');
+    await expect.poll(() => titlesOf(plant.officer)).toEqual(['Cracked beam']);
+    const { media } = await detailOf(plant.officer, (await hazardsOf(plant.officer))[0]);
+    expect(media).toMatchObject([{ sha256, clockFlagged: false }]);
+    expect(Date.parse(media[0].takenAt)).toBeLessThan(uploadedAt.getTime());
+  });
 });
 
 test('fault 3: reports behind a slow and refused one arrive, and it is corrected', async ({

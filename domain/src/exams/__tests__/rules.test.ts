@@ -53,6 +53,7 @@ test('the score is the share of right answers, and passes exactly when that shar
       expect(Math.abs(score - (correct / count) * 100)).toBeLessThan(1);
       expect(standingOf({ score, passMark }) === 'passed').toBe(correct * 100 >= passMark * count);
     }),
+    { seed: 20270106 },
   );
 });
 

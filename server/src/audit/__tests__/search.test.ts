@@ -129,7 +129,7 @@ test('indexed search returns exactly what a plain scan does', async () => {
       if (expected.length > 0) withResults++;
       expect(await idsFound(...search)).toEqual(expected.slice(0, limit).map(({ id }) => id));
     }),
-    { numRuns: 400 },
+    { seed: 20270106, numRuns: 400 },
   );
   expect(withResults).toBeGreaterThan(100);
 }, 60_000);

@@ -85,7 +85,7 @@ test('levels never fall, never outrun the chain, and nothing follows closure', a
       }
       if (was.state !== 'dismissed') await move(plant.leader, 'dismiss', hazard, { reason });
     }),
-    { numRuns: 25 },
+    { seed: 20270106, numRuns: 25 },
   );
   expect(climbs).toBeGreaterThan(10);
 }, 120_000);

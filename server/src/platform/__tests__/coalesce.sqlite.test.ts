@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { coalesce } from '../coalesce';
 
@@ -8,10 +8,10 @@ test('callers share a look-up, but never one that began before they asked', asyn
     (keys) => new Promise((resolve, reject) => lookUps.push({ keys, resolve, reject })),
   );
   const early = Promise.allSettled([ask('a'), ask('b'), ask('a')]);
-  await vi.waitFor(() => expect(lookUps).toHaveLength(1));
+  await expect.poll(() => lookUps).toHaveLength(1);
   const late = ask('a');
   lookUps[0].reject(new Error('down'));
-  await vi.waitFor(() => expect(lookUps).toHaveLength(2));
+  await expect.poll(() => lookUps).toHaveLength(2);
   lookUps[1].resolve('fresh');
 
   expect(lookUps.map(({ keys }) => keys)).toEqual([['a', 'b'], ['a']]);

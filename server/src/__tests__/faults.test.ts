@@ -58,13 +58,11 @@ test('a stop signal lets a request that is under way finish', async () => {
   await once(sending, 'continue');
   const stopped = serving.stop();
   await expect
-    .poll(
-      () =>
-        fetch(`${url}/api/health`).then(
-          ({ ok }) => ok,
-          () => false,
-        ),
-      { timeout: 15_000 },
+    .poll(() =>
+      fetch(`${url}/api/health`).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
     )
     .toBe(false);
   const [response] = await once(sending.end('{"name":"Late"}'), 'response');
