@@ -10,8 +10,6 @@ import { switchLanguage } from './support/app-storage';
 import { expect, test as base } from './support/fixtures';
 import { showScreen } from './support/screens';
 
-const PATIENTLY = { timeout: 40_000 };
-
 const test = base.extend({
   /** Registers a camera that the test has started, and stops it afterwards. */
   install: async ({ server, plant }, provide) => {
@@ -27,15 +25,14 @@ const test = base.extend({
   },
 });
 
-const expectLive = (page: Page) =>
-  expect(page.getByTestId('live-badge')).toHaveText(/LIVE|直播/, PATIENTLY);
+const expectLive = (page: Page) => expect(page.getByTestId('live-badge')).toHaveText(/LIVE|直播/);
 
 /** The clock that the camera draws must move on by a second, as seen in the player's pixels. */
 async function expectAdvancingFrames(page: Page) {
   await expectLive(page);
   const clock = () => page.evaluate(readClock, CLOCK_BITS);
   await expect.poll(clock).not.toBeNull();
-  await expect.poll(clock, PATIENTLY).toBeGreaterThan((await clock()) + 1000);
+  await expect.poll(clock).toBeGreaterThan((await clock()) + 1000);
 }
 
 test('an H.264 camera plays, and comes back after its server restarts', async ({
@@ -48,7 +45,7 @@ test('an H.264 camera plays, and comes back after its server restarts', async ({
   await expectAdvancingFrames(page);
 
   await camera.stop();
-  await expect(page.getByTestId('live-failed')).toContainText('cannot be reached', PATIENTLY);
+  await expect(page.getByTestId('live-failed')).toContainText('cannot be reached');
   await showScreen(page, 'live-failed');
   await camera.start();
   await expectAdvancingFrames(page);
@@ -87,12 +84,12 @@ test('an admin tests a camera, opens it from the list, and reads its history', a
 
   await page.goto(`/devices/${id}/edit`);
   await page.getByTestId('test-camera').click();
-  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeVisible(PATIENTLY);
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeVisible();
   await showScreen(page, 'camera-test');
   await page.getByTestId('field-camera-url').fill(`${camera.url}x`);
   await expect(page.getByTestId('camera-verdict')).toBeHidden();
   await page.getByTestId('test-camera').click();
-  await expect(page.getByTestId('camera-verdict')).toContainText('path', PATIENTLY);
+  await expect(page.getByTestId('camera-verdict')).toContainText('path');
 });
 
 test('the player says why there is no picture', async ({
@@ -138,7 +135,7 @@ test('the player says why there is no picture', async ({
 
   await test.step('a dead camera', async () => {
     await camera.stop();
-    await expect(page.getByTestId('live-retry')).toBeVisible(PATIENTLY);
+    await expect(page.getByTestId('live-retry')).toBeVisible();
     await switchLanguage(page, 'zh');
     await expect(page.getByTestId('live-failed')).toContainText('无法连接摄像头');
     await showScreen(page, 'live-failed-zh');

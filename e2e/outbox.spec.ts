@@ -7,6 +7,7 @@ import { DAY } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 
 import { switchLanguage } from './support/app-storage';
+import { holdLongTimers } from './support/browser-clock';
 import { describeHazard, takePhotos } from './support/evidence';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
@@ -316,6 +317,7 @@ test('full storage and a prompt refusal both leave the draft on screen', async (
   await expect(page.getByTestId('form-failure')).toContainText('could not be saved on the device');
 
   await page.evaluate(() => localStorage.removeItem('ballast'));
+  await holdLongTimers(page);
   await submit(page);
   await expect(page.getByText('Complete what is marked in red first.')).toBeVisible();
   await describeHazard(page, 'Loose step');

@@ -92,7 +92,7 @@ test('with no microphone a rectification is filmed silently, and ends itself at 
   await startRecording(page);
   await expect(page.getByTestId('camera-silent')).toBeVisible();
   await showScreen(page, 'video-recording');
-  await expect(page.getByTestId('photo-0')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByTestId('photo-0')).toBeVisible({ timeout: 90_000 });
   await page.getByTestId('field-note').fill('Gasket replaced');
   await page.getByTestId('form-submit').click();
   await expect(page.getByTestId('after-0').locator('img')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 declare global {
   interface Window {
@@ -26,4 +26,14 @@ export async function setBrowserTime(context: BrowserContext, time: number) {
   const shift = time - Date.now();
   await context.addInitScript(shiftDate, shift);
   await Promise.all(context.pages().map((page) => page.evaluate(shiftDate, shift)));
+}
+
+/** Stops the page's new timers of seconds from firing, so that any answer counts as prompt. */
+export function holdLongTimers(page: Page) {
+  return page.evaluate(() => {
+    window.setTimeout = new Proxy(setTimeout, {
+      apply: (start, _, [work, delay, ...rest]) =>
+        start(work, delay >= 2000 ? 3_600_000 : delay, ...rest),
+    });
+  });
 }

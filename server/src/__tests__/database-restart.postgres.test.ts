@@ -21,4 +21,4 @@ test('a database crash under load gives a clear error, and the server recovers b
   await postgres.start();
   await load.more(10);
   await expectAllKept(server, plant, await load.stop());
-}, 120_000);
+});

@@ -61,11 +61,11 @@ test('the demo keeps to its own folder, and prints a sign-in with something to s
   );
   const devices = async () => (await people[0].call(deviceApi.list)).items;
   await expect
-    .poll(devices, { timeout: 60_000 })
+    .poll(devices)
     .toMatchObject([
       { status: 'online', camera: {}, latestAlarm: { type: 'gas', waiting: true } },
       { status: 'online' },
       { status: 'online' },
     ]);
   expect(existsSync(DATA_DIR)).toBe(false);
-}, 240_000);
+});

@@ -57,4 +57,4 @@ test('three processes behind nginx lose and double nothing when one is killed', 
   const sent = [...new Map(gateway.messages.map(({ id, to, text }) => [id, to + text])).values()];
   expect(sent.length).toBeGreaterThan(0);
   expect(new Set(sent).size).toBe(sent.length);
-}, 180_000);
+});

@@ -19,7 +19,8 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `workplace-safety://${path}`,
 }));
 
-configure({ asyncUtilTimeout: 30_000 });
+// On a cold cache, a wait also covers compiling the screens that it is the first to reach.
+configure({ asyncUtilTimeout: 120_000 });
 
 // The timers that sweep the cache would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -1,12 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
-const CLI = fileURLToPath(new URL('../../cli.ts', import.meta.url));
+import { CLI } from '../../../../scripts/lib/build.js';
 
-/** Runs `workplace-safety` from source, in a process of its own. */
+/** Runs the built `workplace-safety` in a process of its own. */
 export function command(args: string[], env: Record<string, string>, wrapper: string[] = []) {
-  return startProcess([...wrapper, process.execPath, '--import', 'tsx', CLI, ...args], env);
+  return startProcess([...wrapper, process.execPath, CLI, ...args], env);
 }
 
 export function startProcess([program, ...args]: string[], env: object, cwd?: string) {

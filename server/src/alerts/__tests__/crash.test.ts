@@ -30,7 +30,7 @@ test('after an hour without a gateway and a kill in mid-send, every alert goes o
   Object.assign(sms, { attempts: [], answer: () => new Promise(() => {}) });
   const doomed = command(['serve'], { ...installation.env, ...sms.env, LOG_LEVEL: 'debug' });
   onTestFinished(() => doomed.stop('SIGKILL'));
-  await expect.poll(() => sms.attempts, { timeout: 60_000 }).toHaveLength(ids.length);
+  await expect.poll(() => sms.attempts).toHaveLength(ids.length);
   const { stderr } = await doomed.stop('SIGKILL');
   expect(stderr).not.toContain(plant.head.phone);
 
@@ -39,4 +39,4 @@ test('after an hour without a gateway and a kill in mid-send, every alert goes o
   onTestFinished(after.close);
   for (const hazard of hazards) expect((await messageAbout(after, hazard)).state).toBe('sent');
   expect(sms.messages.map(({ id }) => id).sort()).toEqual(ids);
-}, 120_000);
+});

@@ -22,13 +22,10 @@ test('a long Chinese SMS passes through Kannel whole, and its receipt marks it d
     '二号车间东侧配电箱门损坏，带电部位裸露 & 100%无遮挡+积水，附近堆放易燃纸箱，夜班人员经常由此通行';
   const hazard = await plant.hazard('reported', { title });
 
-  const patiently = { timeout: 20_000 };
-  await expect
-    .poll(async () => (await messageAbout(server, hazard)).state, patiently)
-    .toBe('delivered');
+  await expect.poll(async () => (await messageAbout(server, hazard)).state).toBe('delivered');
   const link = `${server.url}/hazards/${hazard.id}?org=${plant.orgId.slice(0, 8)}`;
   await expect
-    .poll(() => kannel.partsFor(plant.head.phone).join(''), patiently)
+    .poll(() => kannel.partsFor(plant.head.phone).join(''))
     .toBe(`【江畔化工】[一般] ${hazard.number} Workshop\n新隐患：${title}\n${link}`);
   expect(kannel.partsFor(plant.head.phone).length).toBeGreaterThan(2);
-}, 90_000);
+});

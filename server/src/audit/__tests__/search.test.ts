@@ -132,7 +132,7 @@ test('indexed search returns exactly what a plain scan does', async () => {
     { seed: 20270106, numRuns: 400 },
   );
   expect(withResults).toBeGreaterThan(100);
-}, 60_000);
+});
 
 test('a word that is in every event is paged to the end with none lost', async () => {
   const found = [];

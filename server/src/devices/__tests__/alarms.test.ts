@@ -40,7 +40,7 @@ test('500 repeats give one alarm and one alert; another type, or the same once c
   expect(first).toMatchObject({ id: gas.id, clearCause: 'device', waiting: true });
   expect(again).toMatchObject({ type: 'gas', count: 1, clearedAt: null });
   expect([await texted(smoke), await texted(again)]).toEqual([['head'], ['head']]);
-}, 60_000);
+});
 
 test('ten quiet minutes end an alarm, whether the sweep or the next report comes first', async () => {
   const [swept, unswept] = [await addDevice(server, plant), await addDevice(server, plant)];

@@ -137,7 +137,7 @@ test('a flood of one kind of message is cut off for the minute, and shuts out no
   await device.beat();
   server.clock.advance(MINUTE);
   await clear();
-}, 60_000);
+});
 
 test('old readings are thinned to each hour, keeping their extremes', async () => {
   const device = await addDevice(server, plant);

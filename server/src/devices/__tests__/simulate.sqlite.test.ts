@@ -28,10 +28,10 @@ test('the simulate command brings a sensor and its camera online, and names a wr
   await allowLoopback(server, plant);
   await plant.admin.call(deviceApi.edit, { params, body: { cameraUrl } });
   await server.sweep();
-  await expect.poll(view, { timeout: 20_000 }).toMatchObject({
+  await expect.poll(view).toMatchObject({
     kind: 'both',
     sensor: { status: 'online' },
     camera: { status: 'online' },
     readings: [{ type: 'gas' }, { type: 'temperature' }],
   });
-}, 60_000);
+});

@@ -88,4 +88,4 @@ test('levels never fall, never outrun the chain, and nothing follows closure', a
     { seed: 20270106, numRuns: 25 },
   );
   expect(climbs).toBeGreaterThan(10);
-}, 120_000);
+});

@@ -31,7 +31,7 @@ beforeAll(async () => {
   await reminders(hazards[0], 1200, '氨');
   hazards.push(await plant.hazard('reported', { title: 'e 氨 酸' }));
   await reminders(hazards[0], 6100, '酸');
-}, 120_000);
+});
 afterAll(() => server.close());
 
 test.each(['氨', '酸'])('a search for %s pages in the order of the list', async (q) => {

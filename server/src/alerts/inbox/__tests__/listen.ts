@@ -1,7 +1,7 @@
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { expect } from 'vitest';
 
-export const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 20 });
+export const eventually = (read) => expect.poll(read, { interval: 20 });
 
 /** Opens a client's event stream and gathers what comes. */
 export async function listen(client) {
