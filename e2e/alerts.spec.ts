@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { accountApi } from '@safety/domain/accounts/api';
-import { HOUR, MINUTE } from '@safety/domain/common/time';
+import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 
 import { createOrganisation } from '../server/src/__tests__/support/plant';
 import { startSmsReceiver } from '../server/src/alerts/__tests__/support/sms-receiver';
 import { switchLanguage } from './support/app-storage';
+import { holdTimers } from './support/browser-clock';
 import { describeHazard, takePhotos } from './support/evidence';
 import { expect, test as base } from './support/fixtures';
 import { showScreen } from './support/screens';
@@ -20,6 +21,7 @@ const test = base.extend<{ sms: Awaited<ReturnType<typeof startSmsReceiver>> }>(
 });
 
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+const keepAlertsUntilTapped = (page: Page) => holdTimers(page, 6 * SECOND);
 const textsTo = (sms, { phone }) => sms.messages.filter(({ to }) => to.endsWith(phone));
 
 async function choose(page: Page, field: string, name: string) {
@@ -106,6 +108,7 @@ test('check 5: unassigned for over four hours, it reaches level 1 and step 2 is 
 
   const leader = await open(plant.leader, '/tasks');
   await expect(shown(leader, 'bell')).toBeVisible();
+  await keepAlertsUntilTapped(leader);
   const hazard = await plant.hazard();
   await passTime(4 * HOUR + MINUTE);
   await server.sweep();
@@ -134,6 +137,7 @@ test('a link and a tap each open the right organisation, and tabs share one stre
   await visitor.call(accountApi.join, { body: { code: inviteCode } });
   const atAgency = await open(visitor, '/settings', { orgId: visitor.orgId });
   await expect(atAgency.getByTestId('settings-organisation')).toContainText('Agency');
+  await keepAlertsUntilTapped(atAgency);
   await plant.hazard('reported', { level: 'major', title: 'Gas leak' });
   await atAgency.getByTestId('toast').click();
   await expect(shown(atAgency, 'hazard-screen')).toContainText('Gas leak');

@@ -3,11 +3,11 @@ import { existsSync } from 'node:fs';
 import { utimes } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import { DAY } from '@safety/domain/common/time';
+import { DAY, SECOND } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 
 import { switchLanguage } from './support/app-storage';
-import { holdLongTimers } from './support/browser-clock';
+import { holdTimers } from './support/browser-clock';
 import { describeHazard, takePhotos } from './support/evidence';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
@@ -317,7 +317,8 @@ test('full storage and a prompt refusal both leave the draft on screen', async (
   await expect(page.getByTestId('form-failure')).toContainText('could not be saved on the device');
 
   await page.evaluate(() => localStorage.removeItem('ballast'));
-  await holdLongTimers(page);
+  // The form's patience, so that the refusal counts as prompt on any machine.
+  await holdTimers(page, 3 * SECOND);
   await submit(page);
   await expect(page.getByText('Complete what is marked in red first.')).toBeVisible();
   await describeHazard(page, 'Loose step');

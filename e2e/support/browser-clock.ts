@@ -28,12 +28,12 @@ export async function setBrowserTime(context: BrowserContext, time: number) {
   await Promise.all(context.pages().map((page) => page.evaluate(shiftDate, shift)));
 }
 
-/** Stops the page's new timers of seconds from firing, so that any answer counts as prompt. */
-export function holdLongTimers(page: Page) {
-  return page.evaluate(() => {
+/** From now until it reloads, the page's timers of just this length never fire. */
+export function holdTimers(page: Page, length: number) {
+  return page.evaluate((length) => {
     window.setTimeout = new Proxy(setTimeout, {
       apply: (start, _, [work, delay, ...rest]) =>
-        start(work, delay >= 2000 ? 3_600_000 : delay, ...rest),
+        start(work, delay === length ? 2 ** 30 : delay, ...rest),
     });
-  });
+  }, length);
 }
