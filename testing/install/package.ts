@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
-import { run } from '../../scripts/lib/run.js';
+import { ROOT, run } from '../../scripts/lib/run.js';
 
 /** An empty folder with no checkout above it, deleted after the test. */
 export function folderOutside() {
@@ -19,9 +19,9 @@ const PATH = process.env.PATH.replaceAll(/[^:]*node_modules[^:]*:/g, '');
 export const npm = (args: string[], cwd: string) =>
   run(['npm', ...args], { cwd, env: { PATH }, capture: true });
 
-/** The path of what `npm pack` makes of a checkout. */
-export async function pack(checkout: string) {
+/** The path of what `npm pack` makes of this checkout. */
+export async function pack() {
   const folder = folderOutside();
-  await npm(['pack', '--pack-destination', folder], checkout);
+  await npm(['pack', '--pack-destination', folder], ROOT);
   return join(folder, readdirSync(folder)[0]);
 }

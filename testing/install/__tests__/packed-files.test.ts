@@ -9,7 +9,7 @@ import { expectWorking } from '../working';
 
 test('the packed files work outside the checkout, with only their declared packages', async () => {
   const folder = folderOutside();
-  await run(['tar', '-xzf', await pack(ROOT), '-C', folder, '--strip-components=1']);
+  await run(['tar', '-xzf', await pack(), '-C', folder, '--strip-components=1']);
   const { bin, dependencies } = JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
   for (const name of Object.keys(dependencies)) {
     const link = join(folder, 'node_modules', name);

@@ -12,10 +12,9 @@ const TOOLCHAIN = /^(@expo$|expo|@?react|metro)/;
 const commit = (await run(['git', 'rev-parse', 'HEAD'], { capture: true })).trim();
 const gitUrl = `git+${pathToFileURL(ROOT)}#${commit}`;
 
-test('a fresh clone packs, and the package installs with none of the app’s toolchain', async () => {
-  const [clone, prefix] = [folderOutside(), folderOutside()];
-  await run(['git', 'clone', ROOT, clone], { capture: true });
-  await npm(['install', '--global', '--prefix', prefix, await pack(clone)], prefix);
+test('the package installs with none of the app’s toolchain', async () => {
+  const prefix = folderOutside();
+  await npm(['install', '--global', '--prefix', prefix, await pack()], prefix);
   const packages = readdirSync(prefix, { recursive: true, encoding: 'utf8' })
     .filter((path) => basename(dirname(path)) === 'node_modules')
     .map((path) => basename(path));
@@ -24,7 +23,7 @@ test('a fresh clone packs, and the package installs with none of the app’s too
   await expectWorking(join(prefix, 'bin/workplace-safety'));
 });
 
-test('a project installs it by its git URL', async () => {
+test('a project installs the last commit by its git URL', async () => {
   const project = folderOutside();
   await npm(['init', '--yes'], project);
   await npm(['install', gitUrl], project);
