@@ -32,7 +32,7 @@ export async function installDependencies() {
   if (isInstalled()) return;
   await step('Installing npm packages (a few minutes)', () =>
     // `npm run -s` would otherwise hand down its silence, and hide why an install failed.
-    run(['npm', 'ci', '--include=dev', '--no-dry-run', '--no-audit', '--loglevel=error'], {
+    run(['npm', 'ci', '--include=dev', '--no-audit', '--loglevel=error'], {
       env: { [BUILD_LATER]: '1' },
     }),
   );

@@ -33,6 +33,6 @@ test('a project installs the last commit by its git URL', async () => {
 test('a global install by git URL, which npm cannot build, says what to do instead', async () => {
   const prefix = folderOutside();
   await expect(npm(['install', '--global', '--prefix', prefix, gitUrl], prefix)).rejects.toThrow(
-    'Run "npm pack" on it',
+    'run "npm pack URL"',
   );
 });
