@@ -7,8 +7,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: process.env.CI === 'true',
-  // A second try is reported as flaky, so that a slow machine shows but does not block.
-  retries: process.env.CI === 'true' ? 1 : 0,
   workers: Number(process.env.E2E_WORKERS ?? 2),
   reporter: 'list',
   // A busy two-core machine must not turn a slow test into a failing one.

@@ -10,11 +10,11 @@ export function tallyJest({ numTotalTests, numPassedTests: passed, numFailedTest
 }
 
 /**
- * @param {{ stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number> }} report
+ * @param {{ stats: Record<'expected' | 'unexpected' | 'skipped', number> }} report
  * @returns {Tally}
  */
 export function tallyPlaywright({ stats }) {
-  return { passed: stats.expected + stats.flaky, failed: stats.unexpected, skipped: stats.skipped };
+  return { passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped };
 }
 
 /**
