@@ -32,7 +32,12 @@ export function Copyable({ label, text, hint, testID }: CopyableProps): ReactNod
         <Text selectable testID={testID} className="min-w-0 flex-1 py-3 text-xs" style={MONOSPACE}>
           {text}
         </Text>
-        <IconButton icon={Copy} size={18} label={t('common:copy.label', { label })} onPress={copy} />
+        <IconButton
+          icon={Copy}
+          size={18}
+          label={t('common:copy.label', { label })}
+          onPress={copy}
+        />
       </View>
     </Field>
   );
