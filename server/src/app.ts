@@ -25,6 +25,7 @@ import { organisationsFeature } from './organisations/feature';
 import { needsSetup, setupToken } from './organisations/founding';
 import { createGate } from './organisations/gate';
 import { operatorFeature } from './organisations/operator';
+import { standInsFeature } from './organisations/stand-ins';
 import type { Feature } from './platform/feature';
 import { mountRoutes } from './platform/http/mount';
 import { createHttpServer } from './platform/http/server';
@@ -46,6 +47,7 @@ const FEATURES: ((services: Services) => Feature)[] = [
   devicesFeature,
   inboxFeature,
   chainFeature,
+  standInsFeature,
   liveViewFeature,
   escalationFeature,
   paperFeature,

@@ -3,7 +3,7 @@ import type { Page } from '@safety/domain/common/fields';
 import { toIso } from '@safety/domain/common/time';
 
 import type { Database } from '../platform/db/tables';
-import { badCursor, pageFrom } from '../platform/http/paging';
+import { olderThan, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { ownEvents } from './memberships';
@@ -14,15 +14,12 @@ async function listSignIns(
   db: Database,
   { caller, query: { cursor, limit }, now }: Call<typeof api.list>,
 ): Promise<Page<SignIn>> {
-  const [, at, id = ''] = /^(\d{1,15}):(.+)$/.exec(cursor ?? '') ?? [];
-  if (cursor && !id) throw badCursor();
-  const before = Number(at ?? Number.MAX_SAFE_INTEGER);
   const rows = await db
     .selectFrom('sessions')
     .selectAll()
     .where((eb) => eb.and({ userId: caller.userId, endedAt: null }))
     .where('expiresAt', '>', now)
-    .where((eb) => eb(eb.refTuple('startedAt', 'id'), '<', eb.tuple(before, id)))
+    .where(olderThan('startedAt', cursor))
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
@@ -30,7 +27,7 @@ async function listSignIns(
   return pageFrom(
     rows,
     limit,
-    (row) => `${row.startedAt}:${row.id}`,
+    (row) => `${row.startedAt}.${row.id}`,
     (row) => ({
       id: row.id,
       device: row.device,

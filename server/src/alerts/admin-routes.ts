@@ -17,12 +17,11 @@ import {
   memberName,
   presentMember,
 } from '@safety/domain/organisations/directory';
-import { sql } from 'kysely';
 
 import type { Services } from '../organisations/directories';
 import type { NewRow } from '../platform/db/tables';
 import { insert, update } from '../platform/db/writes';
-import { badCursor, pageFrom } from '../platform/http/paging';
+import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { type Gateways, isConnected } from './gateway';
 import { faultView, healthOf, outgoing } from './health';
@@ -92,13 +91,8 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
     })),
 
     respond(api.messages, async ({ caller, query: { cursor, limit, failing } }) => {
-      let messages = outgoing(db, caller.orgId);
+      let messages = outgoing(db, caller.orgId).where(olderThan('createdAt', cursor));
       if (failing) messages = messages.where('fault', 'is not', null).where('resentAt', 'is', null);
-      if (cursor) {
-        const [, at, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
-        if (!id) throw badCursor();
-        messages = messages.where(sql<boolean>`("createdAt", id) < (${Number(at)}, ${id})`);
-      }
       const rows = await messages
         .selectAll()
         .orderBy('createdAt', 'desc')

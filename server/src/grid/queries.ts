@@ -6,7 +6,7 @@ import type { HazardRow } from '../hazards/views';
 import { enterprisesOf } from '../organisations/cells';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { badCursor } from '../platform/http/paging';
+import { olderThan } from '../platform/http/paging';
 
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', HazardRow>;
 
@@ -42,7 +42,7 @@ export async function loadGridHazard(
 }
 
 export function raisedCursor({ createdAt, id }: HazardRow): string {
-  return `${createdAt}:${id}`;
+  return `${createdAt}.${id}`;
 }
 
 export function newestRaised(
@@ -50,14 +50,10 @@ export function newestRaised(
   officer: Caller,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<HazardRow[]> {
-  const newest = raisedHazards(db, officer)
+  return raisedHazards(db, officer)
+    .where(olderThan('createdAt', cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit);
-  if (!cursor) return newest.execute();
-  const [, at, id] = /^(\d{1,15}):(.+)$/.exec(cursor) ?? [];
-  if (!id) throw badCursor();
-  return newest
-    .where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(Number(at), id)))
+    .limit(limit)
     .execute();
 }

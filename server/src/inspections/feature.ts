@@ -7,7 +7,7 @@ import type { Services } from '../organisations/directories';
 import { entrust } from '../organisations/entrusting';
 import type { Database } from '../platform/db/tables';
 import type { Feature } from '../platform/feature';
-import { pageFrom } from '../platform/http/paging';
+import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { reassignRound } from './handover';
 import { labelSheet } from './labels';
@@ -16,7 +16,6 @@ import {
   filteredTasks,
   isSuperseded,
   loadTemplate,
-  olderThan,
   pageOfTasks,
   visibleTasks,
 } from './queries';

@@ -17,7 +17,7 @@ import {
 import { inGroup } from '../organisations/department-groups';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { badCursor, pageFrom } from '../platform/http/paging';
+import { olderThan, pageFrom } from '../platform/http/paging';
 import { taskView, type TemplateRow, templateView } from './views';
 
 type Condition = Expression<SqlBool>;
@@ -82,14 +82,6 @@ export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter):
     to && eb('dueAt', '<', endOfDay(to, timeZone)),
   ];
   return visibleTasks(db, caller).where(eb.and(conditions.filter((each) => !!each) as Condition[]));
-}
-
-/** For a list that runs back in time, whose cursor is an instant, a dot and an id. */
-export function olderThan(column: 'dueAt' | 'createdAt', cursor: string | undefined): Condition {
-  if (!cursor) return sql`1 = 1`;
-  const [, instant, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
-  if (!id) throw badCursor();
-  return sql`(${sql.ref(column)}, id) < (${Number(instant)}, ${id})`;
 }
 
 /** Latest due first. */

@@ -9,7 +9,7 @@ import { membershipsOf } from '../../accounts/memberships';
 import type { Services } from '../../organisations/directories';
 import type { Database, Row, Tables } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
-import { badCursor, pageFrom } from '../../platform/http/paging';
+import { olderThan, pageFrom } from '../../platform/http/paging';
 
 const PENDING_FOR = 7 * DAY;
 
@@ -51,15 +51,8 @@ export async function listInbox(
   caller: Caller,
   { cursor, limit, unread }: QueryOf<typeof inboxApi.list>,
 ): Promise<Page<Notice>> {
-  let inbox = inboxOf(db, caller);
+  let inbox = inboxOf(db, caller).where(olderThan('createdAt', cursor));
   if (unread) inbox = inbox.where('readAt', 'is', null);
-  if (cursor) {
-    const [, createdAt, id] = /^(\d{1,15})\.([\w-]+)$/.exec(cursor) ?? [];
-    if (!id) throw badCursor();
-    inbox = inbox.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('createdAt', 'id'), '<', tuple(Number(createdAt), id)),
-    );
-  }
   return pageFrom(
     await newest(inbox, limit + 1),
     limit,

@@ -1,5 +1,6 @@
 import { accountApi } from '@safety/domain/accounts/api';
-import { chainApi, standInApi } from '@safety/domain/alerts/chain-api';
+import { chainApi } from '@safety/domain/alerts/chain-api';
+import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { agencyApi } from '@safety/domain/organisations/agency-api';
 import { organisationApi } from '@safety/domain/organisations/api';

@@ -1,5 +1,6 @@
-import { chainApi, standInApi } from '@safety/domain/alerts/chain-api';
+import { chainApi } from '@safety/domain/alerts/chain-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
+import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { DAY, HOUR, MINUTE, toIso } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { organisationApi } from '@safety/domain/organisations/api';
