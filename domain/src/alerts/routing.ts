@@ -13,7 +13,7 @@ import { type Channel, CHANNELS } from './notifier';
 /** People whom only the alert's subject can name. */
 type Party =
   'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted' | 'gridOfficers';
-type Audience = Party | 'head' | 'safetyOfficers' | 'firstStep';
+type Audience = Party | 'head' | 'safetyOfficers' | 'admins' | 'firstStep';
 
 interface Routing {
   headline: Bilingual;
@@ -44,6 +44,10 @@ const ROUTING = {
   hazard_assigned: {
     headline: { zh: '请您整改', en: 'Yours to rectify' },
     tell: { rectifier: ALL },
+  },
+  hazard_passed_on: {
+    headline: { zh: '已改派他人', en: 'Reassigned to someone else' },
+    tell: { rectifier: PUSH },
   },
   hazard_due_tomorrow: {
     headline: { zh: '明天到期', en: 'Due tomorrow' },
@@ -127,6 +131,7 @@ function membersOf(
 ): Member[] {
   if (audience === 'head') return answerableFor(directory, departmentId, now);
   if (audience === 'safetyOfficers') return holdersOf(directory, 'safety_officer', now);
+  if (audience === 'admins') return holdersOf(directory, 'admin', now);
   const userIds =
     audience === 'firstStep' ? rungsOf(directory, now)[0].userIds : parties?.[audience];
   return (userIds ?? []).flatMap((userId) => presentMember(directory, userId, now) ?? []);
@@ -153,8 +158,9 @@ export function recipientsOf(
   now: number,
 ): Recipient[] {
   const recipients = new Map<Member, Recipient>();
-  const tell = Object.entries(ROUTING[occurrence.event].tell) as [Audience, readonly Channel[]][];
-  for (const [audience, channels] of tell) {
+  const { tell }: Routing = ROUTING[occurrence.event];
+
+  function add(audience: Audience, channels: readonly Channel[]): void {
     const told = new Map<Member, string | null>(
       membersOf(audience, directory, occurrence, now).map((member) => [member, null]),
     );
@@ -171,6 +177,11 @@ export function recipientsOf(
       if (standIn && !told.has(standIn)) told.set(standIn, standsInFor ?? member.userId);
     }
   }
+
+  for (const [audience, channels] of Object.entries(tell)) add(audience as Audience, channels);
+  // Someone who has yet to join cannot act, and with no gateway or no phone does not even hear.
+  const nobodyCanAct = [...recipients.keys()].every(({ joinedAt }) => joinedAt === null);
+  if ((tell.head || tell.chain) && nobodyCanAct) add('admins', PUSH);
   return [...recipients.values()];
 }
 

@@ -51,6 +51,14 @@ export function defaultDeadline(level: HazardLevel, today: Day): Day {
   return shiftDay(today, DAYS_TO_RECTIFY[level]);
 }
 
+/** What Assign proposes: the deadline as it stands, or a fresh one if that has been missed. */
+export function deadlineAtAssignment(
+  hazard: { level: HazardLevel; deadline: Day },
+  today: Day,
+): Day {
+  return hazard.deadline < today ? defaultDeadline(hazard.level, today) : hazard.deadline;
+}
+
 /** A deadline ends with its day. */
 export function isOverdue(hazard: { state: HazardState; deadline: Day }, today: Day): boolean {
   return isOpen(hazard.state) && hazard.deadline < today;

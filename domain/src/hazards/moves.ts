@@ -1,5 +1,6 @@
 import { type Actor, can, oversees } from '../accounts/access';
 import type { Refusal } from '../common/refusal';
+import { type Directory, managersOf, type Member } from '../organisations/directory';
 import { type HazardLevel, type HazardSource, type HazardState, OPEN_STATES } from './model';
 import * as refuse from './refusals';
 
@@ -44,6 +45,13 @@ const notTheAssignee: Guard = (hazard, actor) =>
 
 export function workedOn(hazard: HazardFacts, userId: string): boolean {
   return hazard.assigneeId === userId || hazard.rectifierIds.includes(userId);
+}
+
+/** Everyone who could accept or reject the hazard's work right now. */
+export function acceptorsOf(directory: Directory, hazard: HazardFacts, now: number): Member[] {
+  return managersOf(directory, hazard.departmentId, now).filter(
+    ({ userId }) => !workedOn(hazard, userId),
+  );
 }
 
 const independent: Guard = (hazard, actor) =>

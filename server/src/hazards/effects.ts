@@ -5,10 +5,10 @@ import { toFen } from '@safety/domain/common/money';
 import { idReused } from '@safety/domain/common/refusal';
 import { type Day, dayOf } from '@safety/domain/common/time';
 import type { hazardApi } from '@safety/domain/hazards/api';
-import { defaultDeadline, type Verdict } from '@safety/domain/hazards/model';
-import { type HazardMove, workedOn } from '@safety/domain/hazards/moves';
+import { deadlineAtAssignment, defaultDeadline, type Verdict } from '@safety/domain/hazards/model';
+import { acceptorsOf, type HazardMove } from '@safety/domain/hazards/moves';
 import * as refuse from '@safety/domain/hazards/refusals';
-import { managersOf, memberName } from '@safety/domain/organisations/directory';
+import { memberName } from '@safety/domain/organisations/directory';
 
 import { attachMedia, attachSignature, type Placement } from '../evidence/attach';
 import { entrust } from '../organisations/entrusting';
@@ -16,6 +16,7 @@ import { insert, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
+import { hazardAlerts } from './notices';
 import { visibleHazards } from './queries';
 import { factsOf, type HazardRow } from './views';
 
@@ -30,15 +31,16 @@ function todayFor({ directory, now }: Caller): Day {
   return dayOf(now, directory.organisation.timeZone);
 }
 
-function handTo(caller: Caller, hazard: HazardRow, assigneeId: string): Effect {
+function handTo(
+  caller: Caller,
+  hazard: HazardRow,
+  assigneeId: string,
+): Effect & { writes: Write[] } {
   const { directory, now } = caller;
   const writes = [entrust(caller, assigneeId)];
   const name = memberName(directory, assigneeId) ?? '';
   if (assigneeId === hazard.assigneeId) throw refuse.sameAssignee(name);
-  const facts = { ...factsOf(hazard), assigneeId };
-  if (
-    managersOf(directory, hazard.departmentId, now).every(({ userId }) => workedOn(facts, userId))
-  ) {
+  if (acceptorsOf(directory, { ...factsOf(hazard), assigneeId }, now).length === 0) {
     throw refuse.nobodyLeftToAccept(name);
   }
   return { set: { assigneeId, assignerId: caller.userId }, writes, alert: 'hazard_assigned' };
@@ -65,12 +67,10 @@ function judge(caller: Caller, hazard: HazardRow, verdict: Verdict, reason: stri
 export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Promise<Effect> } = {
   assign({ caller, hazard, body }) {
     const today = todayFor(caller);
-    const isLate = hazard.deadline < today;
-    const deadline =
-      body.deadline ?? (isLate ? defaultDeadline(hazard.level, today) : hazard.deadline);
+    const deadline = body.deadline ?? deadlineAtAssignment(hazard, today);
     if (deadline < today) throw refuse.deadlineInThePast();
     // A deadline that was already missed stays on show.
-    const originalDeadline = isLate ? hazard.originalDeadline : deadline;
+    const originalDeadline = hazard.deadline < today ? hazard.originalDeadline : deadline;
     const handing = handTo(caller, hazard, body.assigneeId);
     return {
       ...handing,
@@ -135,10 +135,12 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     };
   },
 
-  reassign: ({ caller, hazard, body }) => ({
-    ...handTo(caller, hazard, body.assigneeId),
-    detail: { reason: body.reason },
-  }),
+  reassign({ caller, hazard, body }) {
+    const handing = handTo(caller, hazard, body.assigneeId);
+    // Given the hazard as it was, this goes to the person who loses it.
+    const release = hazardAlerts(caller.directory, caller, hazard, 'hazard_passed_on');
+    return { ...handing, writes: [...handing.writes, ...release], detail: { reason: body.reason } };
+  },
 
   extend({ caller, hazard, body: { deadline, reason } }) {
     if (deadline < todayFor(caller)) throw refuse.deadlineInThePast();

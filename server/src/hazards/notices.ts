@@ -2,26 +2,26 @@ import { agendaOf } from '@safety/domain/alerts/hazard-agenda';
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
-import {
-  answerableFor,
-  type Directory,
-  presentMember,
-} from '@safety/domain/organisations/directory';
+import { acceptorsOf } from '@safety/domain/hazards/moves';
+import { answerableFor, type Directory, holdersOf } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../alerts/queue';
 import type { Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
-import type { HazardRow } from './views';
+import { factsOf, type HazardRow } from './views';
 
-/** Whoever assigned it hears of the result, unless they have left or did the work themselves. */
-function awaitingResult(directory: Directory, hazard: HazardRow, now: number): (string | null)[] {
-  const { assignerId, assigneeId, departmentId } = hazard;
-  if (assignerId !== assigneeId && presentMember(directory, assignerId, now)) return [assignerId];
-  return (
-    [departmentId, null]
-      .map((id) => answerableFor(directory, id, now).map(({ userId }) => userId))
-      .find((userIds) => userIds.some((userId) => userId !== assigneeId)) ?? []
-  );
+/** Whoever assigned it hears of the result. If they cannot accept it, the nearest who can do. */
+function awaitingResult(directory: Directory, hazard: HazardRow, now: number): string[] {
+  const acceptors = acceptorsOf(directory, factsOf(hazard), now);
+  const answerable = answerableFor(directory, hazard.departmentId, now);
+  const nearest = [
+    acceptors.filter(({ userId }) => userId === hazard.assignerId),
+    acceptors.filter((member) => answerable.includes(member)),
+    acceptors.filter(({ roles }) => roles.includes('safety_officer')),
+    acceptors,
+  ].find((members) => members.length > 0);
+  // With nobody left to accept it, the admins are the ones who can appoint somebody.
+  return (nearest ?? holdersOf(directory, 'admin', now)).map(({ userId }) => userId);
 }
 
 /**

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { alertsAbout, move, rowOf, setChain } from './escalation-support';
+import { alertsAbout, move, rowOf, setChain } from './support';
 
 const ZONE = 'Asia/Shanghai';
 const reason = 'Because';

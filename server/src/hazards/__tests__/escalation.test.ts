@@ -11,7 +11,7 @@ import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
 import { update } from '../../platform/db/writes';
 import { escalationFeature } from '../escalation';
-import { alertsAbout, move, rowOf, setChain } from './escalation-support';
+import { alertsAbout, move, rowOf, setChain } from './support';
 
 // A general hazard reported at START is due on 17 March, which ends at this instant in Shanghai.
 const OVERDUE = Date.parse('2027-03-17T16:00:00Z') - START;

@@ -1,4 +1,5 @@
 import { hazardApi } from '@safety/domain/hazards/api';
+import { deadlineAtAssignment } from '@safety/domain/hazards/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +15,13 @@ import { type MoveProps, MoveSheet } from './move-sheet';
 export function AssignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { deadline } = props.hazard;
   const form = useZodForm(hazardApi.assign.body, {
     banner: true,
-    defaultValues: { assigneeId: '', deadline: deadline < today ? today : deadline, note: '' },
+    defaultValues: {
+      assigneeId: '',
+      deadline: deadlineAtAssignment(props.hazard, today),
+      note: '',
+    },
   });
   const { control } = form;
   const { mutateAsync } = useApiMutation(hazardApi.assign);

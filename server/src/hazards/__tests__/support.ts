@@ -4,6 +4,14 @@ import { hazardApi } from '@safety/domain/hazards/api';
 export const move = (person, name, { id }, body = {}) =>
   person.call(hazardApi[name], { params: { id }, body });
 
+export const detail = (person, { id }) => person.call(hazardApi.get, { params: { id } });
+
+export const rectify = async (person, hazard, costYuan = 0) =>
+  move(person, 'rectify', hazard, { note: 'Done', costYuan, media: [await person.photo()] });
+
+export const accept = async (person, hazard, more = {}) =>
+  move(person, 'accept', hazard, { signatureKey: await person.signature(), ...more });
+
 export const setChain = (plant, ...steps) =>
   plant.admin.call(chainApi.set, {
     body: { steps: steps.map(([{ id }, afterHours]) => ({ userId: id, afterHours })) },
