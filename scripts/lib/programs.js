@@ -75,6 +75,12 @@ export const PROGRAMS = [
     conda: 'mediamtx',
     brew: 'mediamtx',
   },
+  {
+    provides: ['weed'],
+    neededFor: 'the tests of an S3-compatible store',
+    conda: 'seaweedfs',
+    brew: 'seaweedfs',
+  },
 ];
 
 /** Shared by every checkout. Root's is outside its home, where PostgreSQL's user can read it. */

@@ -92,6 +92,16 @@ program
   .description("copy DATA_DIR's SQLite database into the empty one at DATABASE_URL")
   .action(async () => (await import('./cli/backup')).moveToPostgres());
 
+program
+  .command('move-to-s3')
+  .description("copy DATA_DIR's evidence into the empty bucket at S3_BUCKET_URL")
+  .action(async () => (await import('./cli/backup')).moveToS3());
+
+program
+  .command('adopt')
+  .description('after losing the keys or the evidence, carry on with those that the settings name')
+  .action(async () => (await import('./cli/backup')).adopt());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
-import { basename, dirname, join, relative } from 'node:path';
+import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
 
 import { toIso } from '@safety/domain/common/time';
 import { sql } from 'kysely';
@@ -8,11 +9,14 @@ import { sql } from 'kysely';
 import { openDatabase, SQLITE_FILE } from '../platform/db/database';
 import { isPostgres } from '../platform/db/dialect';
 import { syncFolder } from '../platform/durable';
+import { readIfThere } from '../platform/files/shelves';
+import { evidenceName } from '../platform/files/store';
 import type { Platform } from '../platform/services';
 import { SetupError } from '../platform/settings';
 import { VERSION } from '../platform/version';
 import { copyDatabase } from './copy-database';
-import { copyAndHash, MANIFEST, type Manifest } from './manifest';
+import { MARK_FILE } from './installation';
+import { copyAndHash, MANIFEST, type Manifest, SEVERAL_AT_ONCE } from './manifest';
 
 export async function requireVacant(folder: string): Promise<void> {
   const entries = existsSync(folder) ? await readdir(folder) : [];
@@ -33,18 +37,6 @@ async function snapshot({ db, settings, log }: Platform, path: string): Promise<
   await copyDatabase(db, copy).finally(() => copy.destroy());
 }
 
-async function storedFiles(dataDir: string): Promise<string[]> {
-  const paths = [];
-  for (const folder of ['keys', 'evidence']) {
-    const entries = await readdir(join(dataDir, folder), { recursive: true, withFileTypes: true });
-    for (const entry of entries) {
-      const path = relative(dataDir, join(entry.parentPath, entry.name)).replaceAll('\\', '/');
-      if (entry.isFile() && !path.startsWith('evidence/incoming/')) paths.push(path);
-    }
-  }
-  return paths;
-}
-
 export interface BackupResult {
   files: number;
   /** Evidence that the record names, but that is missing or changed in the installation itself. */
@@ -56,29 +48,35 @@ export async function createBackup(platform: Platform, folder: string): Promise<
   const { settings, db, clock } = platform;
   await requireVacant(folder);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const named = await db.selectFrom('evidence').select('sha256').distinct().execute();
+  const files: Manifest['files'] = {};
+  async function add(path: string, content: Readable | null): Promise<void> {
+    // An upload that never became evidence can be cleared away meanwhile.
+    if (content) files[path] = await copyAndHash(content, join(folder, path));
+  }
+
   const draft = join(folder, 'snapshot');
   await snapshot(platform, draft);
-  const files: Manifest['files'] = {
-    [SQLITE_FILE]: await copyAndHash(draft, join(folder, SQLITE_FILE)),
-  };
+  await add(SQLITE_FILE, await readIfThere(draft));
   await rm(draft);
-
-  for (const path of await storedFiles(settings.DATA_DIR)) {
-    const source = join(settings.DATA_DIR, path);
-    // An upload that never became evidence can be cleared away meanwhile.
-    if (existsSync(source)) files[path] = await copyAndHash(source, join(folder, path));
+  for (const name of await readdir(join(settings.DATA_DIR, 'keys'))) {
+    await add(`keys/${name}`, await readIfThere(join(settings.DATA_DIR, 'keys', name)));
   }
+  await add(MARK_FILE, (await platform.namedFiles.read(MARK_FILE))?.content ?? null);
+
+  const rows = await db.selectFrom('evidence').select('sha256').distinct().execute();
+  const named = rows.map(({ sha256 }) => sha256);
+  const stored = new Set(named);
+  for await (const sha256 of platform.files.list()) stored.add(sha256);
+  await Readable.from(stored).forEach(
+    async (sha256: string) => add(evidenceName(sha256), await platform.files.read(sha256)),
+    SEVERAL_AT_ONCE,
+  );
+
   await syncFoldersOf(folder, Object.keys(files));
   const manifest: Manifest = { format: 1, version: VERSION, createdAt: toIso(clock()), files };
   await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 1), { flush: true });
   await syncFolder(folder);
 
-  const sound = new Set(
-    Object.keys(files)
-      .filter((path) => files[path] === basename(path))
-      .map((path) => basename(path)),
-  );
-  const damaged = named.map(({ sha256 }) => sha256).filter((sha256) => !sound.has(sha256));
+  const damaged = named.filter((sha256) => files[evidenceName(sha256)] !== sha256);
   return { files: Object.keys(files).length, damaged };
 }

@@ -37,6 +37,8 @@ async function copyTables(from: Database, to: Database): Promise<void> {
   // PostgreSQL's list, since SQLite's includes the tables of its search index.
   const tables = await (isPostgres(from) ? from : to).introspection.getTables();
   const names = tables.map(({ name }) => name).filter((name) => name !== 'unsealedEvents');
+  // A server that was once started on the empty database has left its mark there.
+  await to.deleteFrom('installation').execute();
   for (const table of [...names, 'unsealedEvents']) {
     // Inserting the events has queued them all, and only those that were waiting belong there.
     if (table === 'unsealedEvents') await to.deleteFrom(table).execute();

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { z } from 'zod';
@@ -9,6 +10,8 @@ import { z } from 'zod';
 import { SetupError } from '../platform/settings';
 
 export const MANIFEST = 'backup.json';
+/** Copying a small file is mostly waiting, for a flush or for the store. */
+export const SEVERAL_AT_ONCE = { concurrency: 8 };
 
 const manifest = z.object({
   format: z.literal(1),
@@ -28,10 +31,10 @@ export async function readManifest(folder: string): Promise<Manifest> {
 }
 
 /** Copies a file durably, and returns the SHA-256 of what was copied. */
-export async function copyAndHash(from: string, to: string): Promise<string> {
+export async function copyAndHash(from: Readable, to: string): Promise<string> {
   await mkdir(dirname(to), { recursive: true, mode: 0o700 });
   const hash = createHash('sha256');
-  const reading = createReadStream(from).on('data', (chunk) => hash.update(chunk));
+  const reading = from.on('data', (chunk) => hash.update(chunk));
   await pipeline(reading, createWriteStream(to, { mode: 0o600, flush: true }));
   return hash.digest('hex');
 }

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -6,6 +5,8 @@ import type { Logger } from 'pino';
 
 import { openDatabase, SQLITE_FILE } from '../platform/db/database';
 import { syncFolder } from '../platform/durable';
+import { bucketOf } from '../platform/files/open';
+import { readIfThere } from '../platform/files/shelves';
 import { type Settings, SetupError } from '../platform/settings';
 import { requireVacant, syncFoldersOf } from './backup';
 import { copyDatabase } from './copy-database';
@@ -23,6 +24,13 @@ export async function adoptSqlite(settings: Settings, log: Logger, path: string)
   }
 }
 
+/** In the original's bucket, a restored copy would clear all newer evidence as unused. */
+async function requireVacantBucket(settings: Settings, log: Logger): Promise<void> {
+  for await (const { key } of (await bucketOf(settings, log))?.list('evidence/') ?? []) {
+    throw new SetupError(`The bucket at S3_BUCKET_URL is in use (${key}). Give an empty one.`);
+  }
+}
+
 /** Everything is checked aside first, so a damaged backup leaves the data folder empty. */
 export async function restoreBackup(
   settings: Settings,
@@ -32,11 +40,12 @@ export async function restoreBackup(
   const { DATA_DIR, DATABASE_URL } = settings;
   const { files } = await readManifest(folder);
   await requireVacant(DATA_DIR);
+  await requireVacantBucket(settings, log);
   const staging = join(DATA_DIR, 'restoring');
   try {
     for (const path of new Set([SQLITE_FILE, ...Object.keys(files)])) {
-      const source = join(folder, path);
-      const hash = existsSync(source) && (await copyAndHash(source, join(staging, path)));
+      const source = await readIfThere(join(folder, path));
+      const hash = source && (await copyAndHash(source, join(staging, path)));
       if (hash !== files[path]) {
         throw new SetupError(`The backup is damaged: ${path} is ${hash ? 'changed' : 'missing'}.`);
       }

@@ -1,22 +1,28 @@
 import { existsSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 import { createBackup } from '../backup/backup';
+import { adoptAsFound } from '../backup/installation';
+import { moveFilesToBucket } from '../backup/move-files';
 import { adoptSqlite, restoreBackup } from '../backup/restore';
 import { SQLITE_FILE } from '../platform/db/database';
 import { isOpenElsewhere } from '../platform/db/sqlite';
-import { createLogger } from '../platform/services';
+import { createLogger, withPlatform } from '../platform/services';
 import { coreSettings, readSettings, SetupError } from '../platform/settings';
 import { withServices } from './task';
 
 const EXIT_DAMAGED = 2;
 
-export async function backup(folder: string): Promise<void> {
+function requireInstallation(): void {
   const { DATA_DIR } = readSettings(coreSettings, process.env);
   if (!existsSync(join(DATA_DIR, 'keys'))) {
     throw new SetupError(`There is no installation in ${DATA_DIR}. Check DATA_DIR.`);
   }
+}
+
+export async function backup(folder: string): Promise<void> {
+  requireInstallation();
   const { files, damaged } = await withServices((services) =>
     createBackup(services, resolve(folder)),
   );
@@ -30,6 +36,12 @@ export async function backup(folder: string): Promise<void> {
 export async function restore(folder: string): Promise<void> {
   const settings = readSettings(coreSettings, process.env);
   const files = await restoreBackup(settings, createLogger(settings), resolve(folder));
+  if (settings.S3_BUCKET_URL) {
+    console.log(
+      'Sending the evidence to the bucket. If this is cut short, move-to-s3 finishes it.',
+    );
+    await rm(await withPlatform(process.env, moveFilesToBucket), { recursive: true });
+  }
   console.log(`Restored ${files} files to ${settings.DATA_DIR}. Run verify, then serve.`);
 }
 
@@ -43,4 +55,17 @@ export async function moveToPostgres(): Promise<void> {
   // Left in place, it would be served as current by a start that forgot DATABASE_URL.
   await rename(path, `${path}.moved`);
   console.log(`Moved. Serve with DATABASE_URL from now on. The old database is ${path}.moved.`);
+}
+
+export async function moveToS3(): Promise<void> {
+  const { S3_BUCKET_URL } = readSettings(coreSettings, process.env);
+  if (!S3_BUCKET_URL) throw new SetupError('Set S3_BUCKET_URL to an empty bucket.');
+  requireInstallation();
+  const aside = await withPlatform(process.env, moveFilesToBucket);
+  console.log(`Moved. Serve with S3_BUCKET_URL from now on. Once verify passes, delete ${aside}.`);
+}
+
+export async function adopt(): Promise<void> {
+  await withPlatform(process.env, adoptAsFound);
+  console.log("These keys and files are now the installation's. Give every process the same.");
 }

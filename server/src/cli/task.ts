@@ -1,12 +1,11 @@
+import { checkInstallation } from '../backup/installation';
 import { type Services, withDirectories } from '../organisations/directories';
-import { openPlatform } from '../platform/services';
+import { withPlatform } from '../platform/services';
 
 /** Runs a one-off task on the installation's data, whether or not its server is running. */
-export async function withServices<T>(task: (services: Services) => Promise<T>): Promise<T> {
-  const services = withDirectories(await openPlatform({ env: process.env }));
-  try {
-    return await task(services);
-  } finally {
-    await services.db.destroy();
-  }
+export function withServices<T>(task: (services: Services) => Promise<T>): Promise<T> {
+  return withPlatform(process.env, async (platform) => {
+    await checkInstallation(platform);
+    return task(withDirectories(platform));
+  });
 }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
 import { unreadablePicture } from '@safety/domain/evidence/refusals';
 
+import { replaceFile } from '../platform/durable';
+import { StoreUnavailable } from '../platform/files/store';
 import type { Platform } from '../platform/services';
 import type { EvidenceFile } from './attach';
 import { thumbnailOf } from './images';
@@ -13,13 +13,6 @@ import { firstFrame } from './video';
 type Shown = Pick<EvidenceFile, 'kind' | 'sha256' | 'copySha256'>;
 
 const underWay = new Map<string, Promise<void>>();
-
-async function store(path: string, picture: Buffer): Promise<void> {
-  const draft = `${path}.${randomUUID()}`;
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(draft, picture);
-  await rename(draft, path);
-}
 
 /** Made on first view, once however many ask, in a folder that is safe to empty. */
 async function cached(
@@ -31,13 +24,14 @@ async function cached(
   const path = join(settings.DATA_DIR, 'cache', folder, sha256.slice(0, 2), sha256);
   if (existsSync(path)) return path;
   const refuse = (error: unknown): never => {
+    if (error instanceof StoreUnavailable) throw error;
     log.warn({ err: error, sha256 }, 'a file of evidence cannot be shown');
     throw unreadablePicture();
   };
   const making =
     underWay.get(path) ??
     make()
-      .then((picture) => store(path, picture), refuse)
+      .then((picture) => replaceFile(path, [picture]), refuse)
       .finally(() => underWay.delete(path));
   underWay.set(path, making);
   await making;
@@ -47,9 +41,11 @@ async function cached(
 /** A picture's own file, or a video's poster, which has the watermark once the copy does. */
 export async function stillPath(platform: Platform, file: Shown): Promise<string> {
   const sha256 = file.copySha256 ?? file.sha256;
-  const path = await platform.files.localPath(sha256);
-  if (file.kind !== 'video') return path;
-  return cached(platform, 'posters', sha256, () => firstFrame(platform.env, path));
+  const { env, files } = platform;
+  if (file.kind !== 'video') return files.localPath(sha256);
+  return cached(platform, 'posters', sha256, async () =>
+    firstFrame(env, await files.localPath(sha256)),
+  );
 }
 
 export function thumbnailPath(platform: Platform, file: Shown): Promise<string> {

@@ -1,18 +1,15 @@
-import { join } from 'node:path';
-
 import { type Logger, pino } from 'pino';
 
 import type { Clock } from './clock';
 import { type Committer, createCommitter } from './db/committer';
 import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
-import { openFolderStore } from './files/folder';
-import type { FileStore } from './files/store';
+import { openStores, type Stores } from './files/open';
 import { type Keyring, openKeyring } from './keyring';
 import { coreSettings, type Environment, readSettings, type Settings } from './settings';
 
 /** What every feature is built on. A function takes only the parts that it uses. */
-export interface Platform extends Committer {
+export interface Platform extends Committer, Stores {
   env: Environment;
   settings: Settings;
   clock: Clock;
@@ -20,9 +17,10 @@ export interface Platform extends Committer {
   /** For reading. Changes go through `commit`. */
   db: Database;
   keys: Keyring;
-  files: FileStore;
   /** The address that people and gateways reach this server by. */
   publicUrl(): string;
+  /** The address that the other processes reach this one by. */
+  peerUrl(): string;
 }
 
 export interface PlatformOptions {
@@ -53,7 +51,27 @@ export async function openPlatform(
   const log = createLogger(settings);
   const db = await openDatabase(settings, log, sqlitePath);
   const keys = await openKeyring(settings.DATA_DIR);
-  const files = await openFolderStore(join(settings.DATA_DIR, 'evidence'));
+  const stores = await openStores(settings, log);
   const publicUrl = (): string => settings.PUBLIC_URL ?? listeningUrl();
-  return { env, settings, clock, log, db, keys, files, publicUrl, ...createCommitter(db, log) };
+  const peerUrl = (): string => settings.PEER_URL ?? listeningUrl();
+  return {
+    env,
+    settings,
+    clock,
+    log,
+    db,
+    keys,
+    publicUrl,
+    peerUrl,
+    ...stores,
+    ...createCommitter(db, log),
+  };
+}
+
+export async function withPlatform<T>(
+  env: Environment,
+  task: (platform: Platform) => Promise<T>,
+): Promise<T> {
+  const platform = await openPlatform({ env });
+  return task(platform).finally(() => platform.db.destroy());
 }

@@ -44,6 +44,13 @@ export const videoApi = {
     access: 'public',
     produces: 'application/vnd.apple.mpegurl',
   }),
+  relayed: endpoint({
+    method: 'GET',
+    path: '/relays/:pass/:file',
+    summary: "A relay's files, for the other server processes, which sign the pass",
+    access: 'public',
+    produces: 'application/octet-stream',
+  }),
   test: endpoint({
     method: 'POST',
     path: '/cameras/test',

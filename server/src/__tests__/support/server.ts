@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -38,6 +38,14 @@ export async function createInstallation() {
       rmSync(env.DATA_DIR, { recursive: true, force: true, maxRetries: 3 });
     },
   };
+}
+
+/** The same installation from a data folder that holds only its keys, and is destroyed with it. */
+export function onAnotherMachine(installation: Awaited<ReturnType<typeof createInstallation>>) {
+  const { env } = installation;
+  const DATA_DIR = mkdtempSync(join(env.DATA_DIR, 'machine-'));
+  cpSync(join(env.DATA_DIR, 'keys'), join(DATA_DIR, 'keys'), { recursive: true });
+  return { ...installation, env: { ...env, DATA_DIR } };
 }
 
 export interface TestServerOptions {

@@ -15,14 +15,9 @@ import { cameraShowing } from '../queries';
 import type { AlarmRow, DeviceRow } from '../tables';
 import { cameraOf } from './camera';
 import { takePicture } from './capture';
-import { drain, latestStill } from './stills';
+import { drain, latestStill, type Shot } from './stills';
 
 const EVIDENCE_SIDE = 1920;
-
-interface Shot {
-  picture: Buffer;
-  takenAt: number;
-}
 
 /** Gives each new alarm a picture of its place. The alert never waits for it. */
 export function alarmStills(services: Services, stopping: AbortSignal): Worker {
@@ -36,10 +31,8 @@ export function alarmStills(services: Services, stopping: AbortSignal): Worker {
       return { picture, takenAt: clock() };
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;
-      const takenAt = camera.cameraSeenAt;
-      if (takenAt === null || statusAt(takenAt, clock()) === 'offline') return null;
-      const picture = await latestStill(services, camera.id);
-      return picture && { picture, takenAt };
+      const still = camera.cameraSeenAt === null ? null : await latestStill(services, camera.id);
+      return still && statusAt(still.takenAt, clock()) !== 'offline' ? still : null;
     }
   }
 

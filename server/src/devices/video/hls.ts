@@ -1,9 +1,11 @@
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { unlessAbsent } from '../../platform/durable';
 import type { Platform } from '../../platform/services';
 import { fitWithin, FROM_FIRST_KEYFRAME, words } from './capture';
-import { readIfThere } from './stills';
+
+export const INDEX = 'index.m3u8';
 
 const FRAMES_A_SECOND = 20;
 const SEGMENT_SECONDS = 0.5;
@@ -35,28 +37,26 @@ export function hlsOutput(folder: string, run: string): string[] {
     -hls_segment_type fmp4 -hls_fmp4_init_filename ${run}-init.mp4 -start_number ${firstNumber}
     -hls_flags delete_segments+independent_segments+omit_endlist+temp_file`);
   const segments = join(folder.replaceAll('%', '%%'), `${run}-%d.m4s`);
-  return [...options, '-hls_segment_filename', segments, join(folder, 'index.m3u8')];
+  return [...options, '-hls_segment_filename', segments, join(folder, INDEX)];
 }
 
 /** Null until it lists that many segments: a player given fewer stalls at once. */
-export async function readPlaylist(
-  platform: Platform,
-  run: Run,
-  segments: number,
-): Promise<string | null> {
-  const playlist = String((await readIfThere(join(folderOf(platform, run), 'index.m3u8'))) ?? '');
+export function playable(index: Buffer | null, segments: number): string | null {
+  const playlist = String(index ?? '');
   if (playlist.split('#EXTINF').length <= segments) return null;
   // ffmpeg rounds half a second down to a target of 0, which players refuse.
   return playlist.replace('#EXT-X-TARGETDURATION:0', '#EXT-X-TARGETDURATION:1');
 }
 
-export async function readSegment(
+export const runOfSegment = (name: string): string | undefined => SEGMENT_NAME.exec(name)?.[1];
+
+export async function readRunFile(
   platform: Platform,
-  id: string,
+  run: Run,
   name: string,
 ): Promise<Buffer | null> {
-  const run = SEGMENT_NAME.exec(name)?.[1];
-  return run ? readIfThere(join(folderOf(platform, { id, run }), name)) : null;
+  if (name !== INDEX && !runOfSegment(name)) return null;
+  return unlessAbsent(readFile(join(folderOf(platform, run), name)));
 }
 
 /** Removes what a process that was killed has left behind. */

@@ -12,7 +12,8 @@ import { readSettings } from '../../platform/settings';
 import type { DeviceRow } from '../tables';
 import { cameraOf } from './camera';
 import { LONGEST_WAIT_MS } from './capture';
-import { readPlaylist } from './hls';
+import { INDEX, playable, readRunFile, runOfSegment } from './hls';
+import { fetchFromHolder } from './holder';
 import { LEASE_MS, type Relay, runRelay } from './relay';
 
 const LOOK_EVERY_MS = 40;
@@ -33,15 +34,17 @@ const relaySettings = z.object({
 export interface Relays {
   /** Starts the camera's relay unless some process runs it, and waits for that many segments. */
   playlist(device: DeviceRow, segments: number): Promise<string>;
+  segment(device: DeviceRow, name: string): Promise<Buffer | null>;
   stopAll(): Promise<void>;
 }
 
-/** One relay a camera across all processes: its lease is a row, and its segments are in DATA_DIR. */
+/** One relay a camera across all processes: its lease is a row, and the others ask its holder. */
 export function createRelays(platform: Platform, stopping: AbortSignal): Relays {
-  const { db, keys, env } = platform;
+  const { db, keys, env, log } = platform;
   const { LIVE_MAX_CAMERAS, LIVE_IDLE_SECONDS } = readSettings(relaySettings, env);
   const running = new Map<string, Relay>();
   let lastClaim: Promise<unknown> = Promise.resolve();
+  let unreachedRun = '';
 
   /** The lease in force for the camera's present address. */
   function leaseOn({ id, sealedCameraUrl }: DeviceRow): Promise<Row<'relays'> | undefined> {
@@ -70,6 +73,7 @@ export function createRelays(platform: Platform, stopping: AbortSignal): Relays 
     const lease = {
       sealedCameraUrl: found(device.sealedCameraUrl),
       run: randomBytes(8).toString('hex'),
+      holderUrl: platform.peerUrl(),
       heldUntil: now + LEASE_MS,
       wantedAt: now,
       fault: null,
@@ -112,6 +116,19 @@ export function createRelays(platform: Platform, stopping: AbortSignal): Relays 
     }
   }
 
+  /** A holder that has died gives nothing, until its lease ends and another process takes over. */
+  async function fileOf(lease: Row<'relays'>, name: string): Promise<Buffer | null> {
+    const { id, run, holderUrl } = lease;
+    if (running.get(id)?.run === run) return readRunFile(platform, lease, name);
+    try {
+      return await fetchFromHolder(platform, lease, name);
+    } catch {
+      if (unreachedRun !== run) log.warn({ holderUrl }, 'a relay is not reachable at its PEER_URL');
+      unreachedRun = run;
+      return null;
+    }
+  }
+
   return {
     async playlist(device, segments) {
       const deadline = Date.now() + LONGEST_WAIT_MS;
@@ -119,11 +136,15 @@ export function createRelays(platform: Platform, stopping: AbortSignal): Relays 
         const lease = await leaseOn(device);
         if (lease?.fault) throw new CameraRefusal(lease.fault);
         await (lease ? want(lease) : claimInTurn(device));
-        const playlist = lease && (await readPlaylist(platform, lease, segments));
+        const playlist = lease && playable(await fileOf(lease, INDEX), segments);
         if (playlist) return playlist;
         await sleep(LOOK_EVERY_MS);
       }
       throw new CameraRefusal('camera_no_video');
+    },
+    async segment(device, name) {
+      const lease = await leaseOn(device);
+      return lease && lease.run === runOfSegment(name) ? fileOf(lease, name) : null;
     },
     async stopAll() {
       await lastClaim;

@@ -8,7 +8,7 @@ import { decide, respond, type Route } from '../../platform/http/routes';
 import { loadDevice } from '../queries';
 import { cameraOf } from './camera';
 import { takePicture } from './capture';
-import { readSegment } from './hls';
+import { fileForPeer } from './holder';
 import { deviceBehind, linkPath, PLAYLIST, renewLink, STILL } from './links';
 import { cameraNetworksOf, grantCameraNetworks } from './networks';
 import type { Relays } from './relays';
@@ -44,12 +44,16 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
         return reply.type(videoApi.file.produces).send(playlist);
       }
       if (file === STILL) {
-        const still = found(await latestStill(services, device.id));
+        const still = found(await latestStill(services, device.id)).picture;
         return reply.type('image/jpeg').header('cache-control', 'private, max-age=60').send(still);
       }
-      const segment = found(await readSegment(services, device.id, file));
+      const segment = found(await relays.segment(device, file));
       return reply.type('video/mp4').send(segment);
     }),
+
+    respond(videoApi.relayed, async ({ params: { pass, file }, reply }) =>
+      reply.send(found(await fileForPeer(services, pass, file))),
+    ),
 
     respond(videoApi.test, async ({ caller, body: { cameraUrl = '', deviceId } }) => {
       const camera =

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE } from '@safety/domain/common/time';
@@ -17,21 +15,24 @@ import { takePicture } from './capture';
 export const STILL_SIDE = 640;
 const MOST_STILLS_AT_ONCE = 8;
 
-function stillPath({ settings }: Platform, deviceId: string): string {
-  return join(settings.DATA_DIR, 'stills', `${deviceId}.jpg`);
+export interface Shot {
+  picture: Buffer;
+  takenAt: number;
 }
 
-export async function readIfThere(path: string): Promise<Buffer | null> {
-  try {
-    return await readFile(path);
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
+const stillName = (deviceId: string): string => `stills/${deviceId}`;
+
+/** Its time goes on a line before it, since the camera may be seen later than a still is kept. */
+function keepStill({ namedFiles }: Platform, deviceId: string, shot: Shot): Promise<void> {
+  return namedFiles.write(stillName(deviceId), [Buffer.from(`${shot.takenAt}\n`), shot.picture]);
 }
 
-export function latestStill(platform: Platform, deviceId: string): Promise<Buffer | null> {
-  return readIfThere(stillPath(platform, deviceId));
+export async function latestStill(platform: Platform, deviceId: string): Promise<Shot | null> {
+  const file = await platform.namedFiles.read(stillName(deviceId));
+  if (!file) return null;
+  const still = await buffer(file.content);
+  const start = still.indexOf('\n') + 1;
+  return { takenAt: Number(still.toString('utf8', 0, start)), picture: still.subarray(start) };
 }
 
 /** Works through a queue side by side, so that one dead camera holds up no other. */
@@ -65,12 +66,11 @@ export function periodicStills(platform: Platform, stopping: AbortSignal): Worke
     const options = { side: STILL_SIDE, signal: stopping };
     try {
       const picture = await takePicture(platform, cameraOf(keys, device), options);
-      const path = stillPath(platform, id);
-      const draft = `${path}.${randomUUID()}`;
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(draft, picture);
-      await rename(draft, path);
-      await commit([updateAll('devices', { id, sealedCameraUrl }, { cameraSeenAt: clock() })]);
+      const takenAt = clock();
+      // A full disk or a store that is down must not raise an alarm for every camera.
+      await keepStill(platform, id, { picture, takenAt }).finally(() =>
+        commit([updateAll('devices', { id, sealedCameraUrl }, { cameraSeenAt: takenAt })]),
+      );
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;
       log.info({ deviceId: id, fault: error.fault }, 'camera gave no still');

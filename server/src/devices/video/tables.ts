@@ -10,6 +10,7 @@ declare module '../../platform/db/tables' {
       sealedCameraUrl: string;
       /** Names one run of ffmpeg, and its folder. */
       run: string;
+      holderUrl: string | null;
       heldUntil: number;
       wantedAt: number;
       fault: CameraFault | null;

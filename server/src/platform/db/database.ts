@@ -23,6 +23,7 @@ import * as signIns from './migrations/140-sign-ins';
 import * as entrusting from './migrations/150-entrusting';
 import * as cameraPasswords from './migrations/151-camera-passwords';
 import * as outages from './migrations/152-outages';
+import * as severalMachines from './migrations/170-several-machines';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '150-entrusting': entrusting,
   '151-camera-passwords': cameraPasswords,
   '152-outages': outages,
+  '170-several-machines': severalMachines,
 };
 
 export const SQLITE_FILE = 'safety.db';

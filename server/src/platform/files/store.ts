@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { Refusal } from '@safety/domain/common/refusal';
+
 export interface IncomingFile {
   sha256: string;
   bytes: number;
@@ -38,7 +40,38 @@ export interface FileStore {
   incoming: string;
 }
 
+export interface OpenFile {
+  content: Readable;
+  bytes: number;
+}
+
+/** What one process makes for any other to serve, and is no evidence: stills and exports. */
+export interface NamedFiles {
+  /** A reader gets the file that was there or this one, never a part. */
+  write(
+    name: string,
+    content: AsyncIterable<Buffer> | Iterable<Buffer>,
+    signal?: AbortSignal,
+  ): Promise<void>;
+  read(name: string): Promise<OpenFile | null>;
+  removeFolder(name: string): Promise<void>;
+}
+
+/** People are told to try again. The reason is in `message`, for the operator. */
+export class StoreUnavailable extends Refusal {
+  constructor(reason: string) {
+    super(503, 'file_store_unavailable', {
+      zh: '文件存储暂时不可用，请稍后再试。',
+      en: 'The file store is not available. Try again shortly.',
+    });
+    this.message = `The store at S3_BUCKET_URL cannot be used: ${reason}`;
+  }
+}
+
 export const shelfOf = (sha256: string): string => sha256.slice(0, 2);
+
+/** Where a file is in a data folder, a bucket and a backup alike. */
+export const evidenceName = (sha256: string): string => `evidence/${shelfOf(sha256)}/${sha256}`;
 
 export const isFileName = (name: string): boolean => /^[\da-f]{64}$/.test(name);
 

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 
 import {
   type ExportJob,
@@ -135,19 +133,18 @@ export function paperFeature(services: Services): Feature {
       respond(paperApi.file, async ({ caller, params, reply }) => {
         const job = await ownJob(caller, params.id);
         if (jobView(job).state !== 'ready') throw exportNotReady();
-        const path = fileOf(services, job);
         // The cache may be emptied at any time, and no backup holds it.
-        const { size } = found(await stat(path).catch(() => null));
+        const { content, bytes } = found(await services.namedFiles.read(fileOf(job)));
         const { kind }: ExportRequest = JSON.parse(job.request);
         return reply
           .type(FORMATS[kind].type)
-          .header('content-length', size)
+          .header('content-length', bytes)
           .header(
             'content-disposition',
             `attachment; filename*=UTF-8''${encodeURIComponent(job.name)}`,
           )
           .header('cache-control', 'no-store')
-          .send(createReadStream(path));
+          .send(content);
       }),
     ],
     workers: exportWorkers(services, stopping.signal),

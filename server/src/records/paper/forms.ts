@@ -19,6 +19,7 @@ import { signingKey } from '../../audit/seals';
 import { fingerprintOf } from '../../audit/signing';
 import { openImage } from '../../evidence/images';
 import { stillPath } from '../../evidence/previews';
+import { StoreUnavailable } from '../../platform/files/store';
 import type { Case } from './case';
 import { detailText } from './event-sheet';
 import { imprint, localTime, type Making } from './making';
@@ -48,6 +49,7 @@ async function picturesOf(
           .toBuffer(),
       )
       .catch((error: unknown) => {
+        if (error instanceof StoreUnavailable) throw error;
         platform.log.warn({ err: error, sha256: file.sha256 }, 'a picture cannot be printed');
         return null;
       });

@@ -1,7 +1,3 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { exportFailed } from '@safety/domain/audit/paper-api';
@@ -15,7 +11,6 @@ import type { Row } from '../../platform/db/tables';
 import { LostRace, remove, update } from '../../platform/db/writes';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
-import type { Platform } from '../../platform/services';
 
 const LEASE = MINUTE;
 const KEPT_FOR = HOUR;
@@ -26,14 +21,10 @@ const AT_ONCE = 2;
 
 export type Job = Row<'exports'>;
 
-function folderOf({ settings }: Platform, { id }: Pick<Job, 'id'>): string {
-  return join(settings.DATA_DIR, 'cache', 'exports', id);
-}
+const folderOf = ({ id }: Pick<Job, 'id'>): string => `cache/exports/${id}`;
 
 /** Each try has a file of its own, in case a process that lost its lease is still writing. */
-export function fileOf(platform: Platform, job: Job): string {
-  return join(folderOf(platform, job), String(job.tries));
-}
+export const fileOf = (job: Job): string => `${folderOf(job)}/${job.tries}`;
 
 async function write(services: Services, job: Job, signal: AbortSignal): Promise<void> {
   const { clock, commit } = services;
@@ -49,13 +40,12 @@ async function write(services: Services, job: Job, signal: AbortSignal): Promise
     toldAt = clock();
     await commit([update('exports', { id, tries }, { progress, runAt: toldAt + LEASE })]);
   }
-  await mkdir(folderOf(services, job), { recursive: true, mode: 0o700 });
   const { make } = await import('./make');
   const content = await make(
     { platform: services, caller, language, pause },
     JSON.parse(job.request),
   );
-  await pipeline(content, createWriteStream(fileOf(services, job), { flush: true }), { signal });
+  await services.namedFiles.write(fileOf(job), content, signal);
 }
 
 async function run(services: Services, leased: Job, signal: AbortSignal): Promise<void> {
@@ -91,7 +81,7 @@ export function exportWorkers(services: Services, signal: AbortSignal): Worker[]
       .select('id')
       .where('expiresAt', '<=', now)
       .execute()) {
-      await rm(folderOf(services, job), { recursive: true, force: true });
+      await services.namedFiles.removeFolder(folderOf(job));
       await commit([remove('exports', { id: job.id })]);
     }
   }

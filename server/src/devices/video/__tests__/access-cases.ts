@@ -19,6 +19,10 @@ export const cases: AccessCase[] = [
     triedElsewhere,
   },
   { endpoint: api.file, open: 'The signed link names a session, which is checked for each file.' },
+  {
+    endpoint: api.relayed,
+    open: 'Only server processes can sign its pass, and none hands one out.',
+  },
   { endpoint: api.test, allowed: ['admin'], request: () => ({ body: {} }), triedElsewhere },
   ...[api.networks, api.setNetworks].map((endpoint) => ({
     endpoint,

@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { accountApi } from '@safety/domain/accounts/api';
 import { MINUTE } from '@safety/domain/common/time';
@@ -72,6 +71,11 @@ test('two processes share one relay, which stops when nobody watches', async () 
   expect(runs()).toHaveLength(1);
   expect((await bytesOf(new URL(newest, second.url + streamUrl))).includes('moof')).toBe(true);
   expect(await statusOf(streamUrl.replace('live.m3u8', '..%2F..%2Fkeys%2Fsecret.key'))).toBe(404);
+  const relay = await server.db.selectFrom('relays').select(['id', 'run']).executeTakeFirst();
+  const asPeer = (purpose, file) =>
+    statusOf(`/api/relays/${server.services.keys.sign(purpose, relay)}/${file}`);
+  expect(await asPeer('stream-link', 'index.m3u8')).toBe(404);
+  expect(await asPeer('relay-pass', '..%2F..%2Fkeys%2Fsecret.key')).toBe(404);
   await expect.poll(runs, PATIENTLY).toEqual([]);
 });
 
@@ -164,7 +168,7 @@ test("an alarm keeps a picture from its area's camera, or the last one if that h
   const kept = await stillOf('fire');
   expect(kept.takenAt).toBe(lastStillAt);
   const burned = await sharp(await server.services.files.localPath(kept.sha256)).stats();
-  const plain = await sharp(join(installation.env.DATA_DIR, `stills/${devices[0].id}.jpg`)).stats();
+  const plain = await sharp(await bytesOf(server.url + (await show(devices[0])).stillUrl)).stats();
   expect(burned.channels[0].mean).toBeLessThan(plain.channels[0].mean - 5);
 });
 

@@ -1,0 +1,89 @@
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { signingKey } from '../audit/seals';
+import type { Database, Row } from '../platform/db/tables';
+import type { Platform } from '../platform/services';
+import { SetupError } from '../platform/settings';
+
+/** Beside the evidence, so that it goes wherever that is copied. */
+export const MARK_FILE = 'evidence/installation';
+
+const IF_LOST = 'If they are lost for good, run "workplace-safety adopt".';
+
+type Part = Row<'installation'>['id'];
+
+/** Stands for both keys, and gives away neither. */
+async function markOf(platform: Platform): Promise<string> {
+  return platform.keys.digest('installation', (await signingKey(platform)).publicKey);
+}
+
+async function recorded(db: Database, id: Part): Promise<string | undefined> {
+  const query = db.selectFrom('installation').select('mark').where('id', '=', id);
+  return (await query.executeTakeFirst())?.mark;
+}
+
+/** Of several processes that start together, the first decides. */
+async function record(db: Database, id: Part, mark: string): Promise<string | undefined> {
+  await db
+    .insertInto('installation')
+    .values({ id, mark })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return recorded(db, id);
+}
+
+function storeName({ settings }: Platform): string {
+  return settings.S3_BUCKET_URL ?? join(settings.DATA_DIR, 'evidence');
+}
+
+/** Two installations in one store would each clear the other's evidence as unused. */
+export async function isStoreMarked(platform: Platform): Promise<boolean> {
+  const file = await platform.namedFiles.read(MARK_FILE);
+  if (file && (await text(file.content)) !== (await markOf(platform))) {
+    throw new SetupError(
+      `${storeName(platform)} holds the files of an installation with other keys. Each needs its own.`,
+    );
+  }
+  return file !== null;
+}
+
+export async function markStore(platform: Platform): Promise<void> {
+  const mark = await markOf(platform);
+  await platform.namedFiles.write(MARK_FILE, [Buffer.from(mark)]);
+  await record(platform.db, 'store', mark);
+}
+
+export async function checkKeys(platform: Platform): Promise<void> {
+  const { db, settings } = platform;
+  const mark = await markOf(platform);
+  if (((await recorded(db, 'keys')) ?? (await record(db, 'keys', mark))) === mark) return;
+  throw new SetupError(
+    `The keys in ${join(settings.DATA_DIR, 'keys')} are not those that this database was ` +
+      `written with. Check DATA_DIR, or copy the installation's keys there. ${IF_LOST}`,
+  );
+}
+
+/**
+ * Refuses a database, keys and files that do not belong together. Such a process would sign people
+ * out at random, write seals that do not verify, and keep evidence where no other can find it.
+ */
+export async function checkInstallation(platform: Platform): Promise<void> {
+  // Read before the store, since another process marks the store before it records that.
+  const hasStore = await recorded(platform.db, 'store');
+  if (hasStore) await checkKeys(platform);
+  const isMarked = await isStoreMarked(platform);
+  if (!hasStore) return checkKeys(platform).then(() => markStore(platform));
+  if (isMarked) return;
+  throw new SetupError(
+    `This installation's files are not in ${storeName(platform)}. Check DATA_DIR and ` +
+      `S3_BUCKET_URL; "workplace-safety move-to-s3" moves them to a new bucket. ${IF_LOST}`,
+  );
+}
+
+/** Makes whatever keys and files the settings lead to the installation's own. */
+export async function adoptAsFound(platform: Platform): Promise<void> {
+  await platform.db.deleteFrom('installation').execute();
+  await checkKeys(platform);
+  await markStore(platform);
+}
