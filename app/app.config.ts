@@ -12,6 +12,7 @@ const parsed = z
       .regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Use a reverse domain, like com.example.safety')
       .default('app.workplacesafety'),
     APP_SERVER_URL: z.url({ protocol: /^https?$/ }).optional(),
+    APP_CA_FILE: z.string().optional(),
     APP_MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token (pk.…)').optional(),
   })
   .refine((env) => env.APP_ENV === 'development' || !env.APP_SERVER_URL?.startsWith('http:'), {
@@ -21,8 +22,9 @@ const parsed = z
   .safeParse(process.env);
 if (!parsed.success) throw new Error(`Check the app's settings:\n${z.prettifyError(parsed.error)}`);
 
-const { APP_ENV, APP_ID, APP_SERVER_URL, APP_MAPBOX_TOKEN } = parsed.data;
+const { APP_ENV, APP_ID, APP_SERVER_URL, APP_CA_FILE, APP_MAPBOX_TOKEN } = parsed.data;
 const released = APP_ENV === 'production';
+const inDevelopment = APP_ENV === 'development';
 const id = released ? APP_ID : `${APP_ID}.${APP_ENV}`;
 const suffix = released ? '' : ` (${APP_ENV})`;
 
@@ -39,6 +41,10 @@ const REASONS = {
     zh: '用于在照片和视频的水印中记录拍摄位置。',
     en: 'Your position is written into the watermark of each photo and video.',
   },
+  network: {
+    zh: '用于连接部署在本单位内网的服务器。',
+    en: "The app connects to your organisation's server on its own network.",
+  },
 };
 
 function locale(language: 'zh' | 'en', name: string): object {
@@ -49,6 +55,7 @@ function locale(language: 'zh' | 'en', name: string): object {
       NSCameraUsageDescription: REASONS.camera[language],
       NSMicrophoneUsageDescription: REASONS.microphone[language],
       NSLocationWhenInUseUsageDescription: REASONS.location[language],
+      NSLocalNetworkUsageDescription: REASONS.network[language],
     },
   };
 }
@@ -61,7 +68,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { 'zh-Hans': locale('zh', '安全巡检'), en: locale('en', 'Workplace Safety') },
-  ios: { bundleIdentifier: id, supportsTablet: true },
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: REASONS.network.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: inDevelopment },
+    },
+  },
   android: {
     package: id,
     // Queued evidence and cached records must not be copied to a cloud backup.
@@ -77,6 +91,8 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
     ],
@@ -111,17 +127,19 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         android: {
-          usesCleartextTraffic: APP_ENV === 'development',
+          usesCleartextTraffic: inDevelopment,
           // Notifee ships its core library inside the package. The path starts at android/app.
           extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'],
         },
       },
     ],
+    ['./plugins/with-own-authority.js', { file: APP_CA_FILE, plainHttp: inDevelopment }],
+    ['expo-dev-client', { addGeneratedScheme: inDevelopment }],
     'expo-background-task',
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
   ],
-  extra: { serverUrl: APP_SERVER_URL?.replace(/\/+$/, ''), mapboxToken: APP_MAPBOX_TOKEN },
+  extra: { serverUrl: APP_SERVER_URL?.replace(/\/+$/, ''), mapboxToken: APP_MAPBOX_TOKEN, httpsOnly: !inDevelopment },
 };
 
 export default config;

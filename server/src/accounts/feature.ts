@@ -22,7 +22,7 @@ import {
   stillSignedIn,
 } from './sessions';
 import { signInsRoutes } from './sign-ins';
-import { throttle } from './throttle';
+import { signInThrottle } from './throttle';
 import { setWechat } from './wechat';
 
 async function setPassword({ id, passwordHash }: Row<'users'>, password: string): Promise<Write> {
@@ -37,7 +37,7 @@ async function signIn(
   const contacts = contactsOfLogin(body.login);
   const [account] = await accountsWith(db, contacts);
   const target = account?.id ?? contacts.phone ?? contacts.email ?? body.login;
-  const guesses = throttle(platform, 'password', target, now);
+  const guesses = signInThrottle(platform, { account: target, address: request.ip }, now);
   // Counted first, so that guesses sent all at once gain nothing.
   await guesses.count();
   if (!(await isPassword(body.password, account?.passwordHash)) || !account)
@@ -49,7 +49,7 @@ async function signIn(
   const { id, passwordHash } = account;
   const stillTheirs = update('users', { id, passwordHash }, { passwordHash });
   return commit({
-    writes: [stillTheirs, ...spent, ...writes, guesses.forgive(), ...events],
+    writes: [stillTheirs, ...spent, ...writes, ...guesses.forgive(), ...events],
     answer,
   });
 }
@@ -87,7 +87,7 @@ async function redeemWithPassword(
       ...writes,
       await setPassword(account, body.password),
       endSessions({ userId: account.id }, now),
-      throttle(platform, 'password', account.id, now).forgive(),
+      ...signInThrottle(platform, { account: account.id, address: request.ip }, now).forgive(),
       ...session.writes,
       ...(purpose === 'reset' ? await afterReset(platform, account, membership, now) : []),
     ],

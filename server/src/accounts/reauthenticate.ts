@@ -14,7 +14,7 @@ export async function reauthenticate(
   { caller, body, now }: { caller: Account; body: { currentPassword: string }; now: number },
 ): Promise<Outcome<Row<'users'>>> {
   const account = await accountById(platform.db, caller.userId);
-  const guesses = throttle(platform, 'password', account.id, now);
+  const guesses = throttle(platform, 'currentPassword', caller.sessionId, now);
   await guesses.count();
   if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
   return { writes: [guesses.forgive()], answer: account };

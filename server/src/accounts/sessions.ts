@@ -20,10 +20,15 @@ const WHOLE_LIFETIME = 365 * DAY;
 type AccessClaims = [sessionId: string, expiresAt: number];
 type RefreshClaims = [sessionId: string, generation: number];
 
-function tokensFor(keys: Keyring, sessionId: string, generation: number, now: number): Tokens {
+function tokensFor(
+  keys: Keyring,
+  { id, generation, expiresAt }: Pick<Row<'sessions'>, 'id' | 'generation' | 'expiresAt'>,
+  now: number,
+): Tokens {
+  const until = Math.min(now + TOKEN_LIFETIME, expiresAt);
   return {
-    token: keys.sign('access', [sessionId, now + TOKEN_LIFETIME] satisfies AccessClaims),
-    refreshToken: keys.sign('refresh', [sessionId, generation] satisfies RefreshClaims),
+    token: keys.sign('access', [id, until] satisfies AccessClaims),
+    refreshToken: keys.sign('refresh', [id, generation] satisfies RefreshClaims),
   };
 }
 
@@ -35,7 +40,7 @@ export function openSession(
   const id = randomUUID();
   const times = { startedAt: now, renewedAt: now, expiresAt: now + IDLE_LIFETIME, endedAt: null };
   const session = { id, userId, generation: 0, device: deviceName(request), ...times };
-  return { writes: [insert('sessions', session)], answer: tokensFor(keys, id, 0, now) };
+  return { writes: [insert('sessions', session)], answer: tokensFor(keys, session, now) };
 }
 
 export function endSessions(
@@ -93,7 +98,7 @@ export async function rotateSession(
   const expiresAt = Math.min(now + IDLE_LIFETIME, session.startedAt + WHOLE_LIFETIME);
   const next = { generation: generation + 1, renewedAt: now, expiresAt };
   await commit([updateAll('sessions', { id, generation: session.generation }, next)]);
-  return tokensFor(keys, id, next.generation, now);
+  return tokensFor(keys, { id, ...next }, now);
 }
 
 /** Streams and live-view links ask only whether a session is there, so this ends theirs too. */

@@ -6,9 +6,13 @@ import type { Platform } from '../platform/services';
 
 const WINDOW = 15 * MINUTE;
 
-export const GUESSES = {
-  /** For one account, from anywhere. */
-  password: 10,
+const GUESSES = {
+  /** For one account, from one address. */
+  passwordFromAddress: 10,
+  /** For one account, from anywhere. It is higher, so that one address cannot lock out the rest. */
+  password: 25,
+  /** For one sign-in, so that a stranger's guesses never keep its owner from changing the password. */
+  currentPassword: 10,
   /** For one account, by someone who knows its password. */
   authenticator: 10,
   /** For one address, behind which a whole plant may be mistyping its codes. */
@@ -47,5 +51,23 @@ export function throttle(
       allow(((await counter.executeTakeFirst())?.value ?? 0) + 1);
     },
     forgive: () => remove('counters', { name }),
+  };
+}
+
+/** Guesses at an account's password on signing in. An address that has had its share adds no more. */
+export function signInThrottle(
+  platform: Platform,
+  { account, address }: { account: string; address: string },
+  now: number,
+): { count(): Promise<void>; forgive(): Write[] } {
+  const limits = [
+    throttle(platform, 'passwordFromAddress', `${address} ${account}`, now),
+    throttle(platform, 'password', account, now),
+  ];
+  return {
+    async count() {
+      for (const limit of limits) await limit.count();
+    },
+    forgive: () => limits.map((limit) => limit.forgive()),
   };
 }

@@ -2,6 +2,7 @@ import { basename, dirname } from 'node:path';
 
 import { send } from '@fastify/send';
 import { found } from '@safety/domain/common/refusal';
+import { fileName } from '@safety/domain/evidence/file-name';
 import { videoProcessing } from '@safety/domain/evidence/refusals';
 import type { FastifyReply } from 'fastify';
 
@@ -46,6 +47,7 @@ export async function sendEvidence(
       .code(statusCode)
       .headers(headers)
       .type(type)
+      .header('content-disposition', `inline; filename="${fileName(file.id, type)}"`)
       // A browser may keep it, but must ask again whether this person may still see it.
       .header('cache-control', 'private, no-cache')
       .send(stream)

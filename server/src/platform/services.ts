@@ -6,6 +6,7 @@ import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
 import { openStores, type Stores } from './files/open';
 import { type Keyring, openKeyring } from './keyring';
+import { loggableError } from './loggable-error';
 import { coreSettings, type Environment, readSettings, type Settings } from './settings';
 
 /** What every feature is built on. A function takes only the parts that it uses. */
@@ -35,8 +36,7 @@ export function createLogger(settings: Settings): Logger {
     {
       level: settings.LOG_LEVEL,
       base: undefined,
-      // PostgreSQL quotes the offending row, which can hold a phone number.
-      redact: ['err.detail', 'err.where'],
+      serializers: { err: loggableError },
     },
     pino.destination(2),
   );

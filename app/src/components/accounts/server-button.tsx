@@ -1,4 +1,5 @@
 import { organisationApi } from '@safety/domain/organisations/api';
+import Constants from 'expo-constants';
 import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,10 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
     if (!address) return refuse(t('accounts:server.malformed'));
     // A page may talk only to its own server, and the other one serves this app too.
     if (Platform.OS === 'web') return window.location.assign(address);
+    // The system would drop the request, which looks just like having no signal.
+    if (address.startsWith('http:') && Constants.expoConfig?.extra?.httpsOnly) {
+      return refuse(t('accounts:server.httpsOnly'));
+    }
     try {
       const { method, path } = organisationApi.setupStatus;
       await exchange(address, { method, path });

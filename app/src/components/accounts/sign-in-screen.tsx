@@ -1,11 +1,12 @@
 import { accountApi } from '@safety/domain/accounts/api';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { call } from '@/api/client';
-import { messageOf } from '@/api/errors';
+import { hasCode, messageOf } from '@/api/errors';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
@@ -14,23 +15,34 @@ import { useApi } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { beginSession, joinOrganisation, useSession } from '@/stores/session';
 
+import { AuthenticatorCodeField } from './authenticator-code-field';
 import { Entrance, Failure } from './entrance';
 import { ServerButton } from './server-button';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   // An invite code that waits for its owner to sign in.
-  const { code } = useLocalSearchParams<{ code?: string }>();
+  const { code: inviteCode } = useLocalSearchParams<{ code?: string }>();
   const { status, expired, server } = useSession();
   const setup = useApi(organisationApi.setupStatus, { enabled: server !== '' });
   const form = useZodForm(accountApi.signIn.body, {
     banner: true,
-    defaultValues: { login: '', password: '' },
+    defaultValues: { login: '', password: '', code: '' },
   });
   const { isSubmitting } = form.formState;
-  const signIn = form.submit(async (body) => {
-    await beginSession(await call(accountApi.signIn, { body }));
-    if (code) await joinOrganisation(code).catch((error) => toast.error(messageOf(error)));
+  // On a shared phone, the next login typed may have no second step.
+  const [twoStepLogin, setTwoStepLogin] = useState<string | null>(null);
+  const needsCode = useWatch({ control: form.control, name: 'login' }).trim() === twoStepLogin;
+  const signIn = form.submit(async ({ code, ...credentials }) => {
+    const body = needsCode ? { ...credentials, code } : credentials;
+    try {
+      await beginSession(await call(accountApi.signIn, { body }));
+    } catch (error) {
+      if (needsCode || !hasCode(error, 'authenticator_needed')) throw error;
+      return setTwoStepLogin(body.login);
+    }
+    if (!inviteCode) return;
+    await joinOrganisation(inviteCode).catch((error) => toast.error(messageOf(error)));
   });
 
   if (status === 'signed-in' && !isSubmitting) return <Redirect href="/" />;
@@ -44,7 +56,7 @@ export function SignInScreen(): ReactNode {
         <Banner tone="warning" message={t('accounts:signIn.setupNeeded')} />
       ) : null}
       {expired ? <Banner tone="warning" message={t('accounts:signIn.expired')} /> : null}
-      {code ? <Banner message={t('accounts:signIn.toJoin', { code })} /> : null}
+      {inviteCode ? <Banner message={t('accounts:signIn.toJoin', { code: inviteCode })} /> : null}
       <TextField
         testID="sign-in-login"
         control={form.control}
@@ -67,6 +79,15 @@ export function SignInScreen(): ReactNode {
         hint={t('accounts:signIn.forgot')}
         onSubmitEditing={signIn}
       />
+      {needsCode ? (
+        <AuthenticatorCodeField
+          autoFocus
+          control={form.control}
+          name="code"
+          hint={t('accounts:authenticator.hint')}
+          onSubmitEditing={signIn}
+        />
+      ) : null}
       <Failure message={form.failure} />
       <Button
         testID="sign-in-submit"

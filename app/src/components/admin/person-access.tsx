@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
+import { SignOutMemberButton } from '@/components/accounts/sign-out-member-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
@@ -38,6 +39,7 @@ export function PersonAccess({ person }: { person: Person }): ReactNode {
             onPress={issueCode}
           />
         )}
+        {status === 'active' ? <SignOutMemberButton person={person} /> : null}
       </Card>
       {issue.data ? (
         <Sheet

@@ -6,10 +6,11 @@ import { NewPasswordField } from '@/components/accounts/new-password-field';
 import { FormFooter } from '@/components/common/form-footer';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
+
+import { CurrentPasswordField } from './current-password-field';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -32,12 +33,9 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       footer={<FormFooter loading={change.isPending} onSubmit={save} />}
     >
       <Text variant="secondary">{t('settings:password.note')}</Text>
-      <TextField
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
-        kind="password"
-        autoComplete="current-password"
-        label={t('settings:password.current')}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField control={form.control} name="password" onSubmit={save} />

@@ -2,14 +2,13 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Info from 'lucide-react-native/icons/info';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
 import ServerCog from 'lucide-react-native/icons/server-cog';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import User from 'lucide-react-native/icons/user';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WechatSection } from '@/components/channels/wechat-section';
@@ -24,7 +23,7 @@ import { useSession } from '@/stores/session';
 
 import { ChoiceRow } from './choice-row';
 import { LANGUAGE_OPTIONS } from './language-names';
-import { PasswordSheet } from './password-sheet';
+import { SecuritySection } from './security-section';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +31,6 @@ export function SettingsScreen(): ReactNode {
   const { name, orgName } = useMembership();
   const server = useSession((session) => session.server);
   const { language, setLanguage, theme, setTheme } = usePreferences();
-  const [changingPassword, setChangingPassword] = useState(false);
 
   return (
     <Screen testID="settings-screen" title={t('navigation:settings')} width="form">
@@ -45,13 +43,8 @@ export function SettingsScreen(): ReactNode {
           detail={orgName}
           onPress={() => router.push('/organisations')}
         />
-        <Row
-          testID="change-password"
-          icon={KeyRound}
-          label={t('settings:password.title')}
-          onPress={() => setChangingPassword(true)}
-        />
       </Section>
+      <SecuritySection />
       <WechatSection />
       <StandInSection />
       <Section title={t('settings:display')}>
@@ -93,7 +86,6 @@ export function SettingsScreen(): ReactNode {
           onPress={signOutWithCare}
         />
       </Section>
-      {changingPassword ? <PasswordSheet onClose={() => setChangingPassword(false)} /> : null}
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { authenticatorCode } from './support';
 
 let server, operator, admin;
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer({ env: { TRUST_PROXY: '127.0.0.1' } });
   operator = await createOrganisation(server);
   admin = await createOrganisation(server);
 });
@@ -76,6 +76,41 @@ describe('a new password', () => {
   });
 });
 
+describe("a stranger's guesses", () => {
+  const from = (host) => ({ 'x-forwarded-for': `192.0.2.${host}` });
+  const checkedGuesses = async (person, host) => {
+    const guess = () => signIn(person, { password: 'wrong' }, from(host)).catch(({ code }) => code);
+    const codes = await Promise.all(Array.from({ length: 30 }, guess));
+    return codes.filter((code) => code === 'wrong_credentials').length;
+  };
+
+  test('from one address keep nobody out at another', async () => {
+    const person = await worker();
+    expect(await checkedGuesses(person, 1)).toBe(10);
+    await signIn(person, {}, from(2));
+    await refused(signIn(person, {}, from(1)), 429, 'too_many_attempts');
+  });
+
+  test('from many addresses stop at 25, and never block a change of password or a reset', async () => {
+    const person = await worker();
+    const checked = [];
+    for (const host of [1, 2, 3]) checked.push(await checkedGuesses(person, host));
+    expect(checked).toEqual([10, 10, 5]);
+    await refused(signIn(person), 429, 'too_many_attempts');
+    const body = { currentPassword: PASSWORD, password: 'a new one!' };
+    await person.call(accountApi.changePassword, { body });
+    await useCode(await admin.call(peopleApi.issueCode, { params: { id: person.id } }));
+    await signIn(person);
+  });
+
+  test('on a phone left signed in stop at ten', async () => {
+    const person = await worker();
+    const end = (currentPassword) => person.call(signInsApi.end, { body: { currentPassword } });
+    for (let guess = 0; guess < 10; guess++) await refused(end('wrong'), 403, 'wrong_password');
+    await refused(end(PASSWORD), 429, 'too_many_attempts');
+  });
+});
+
 describe('sign-ins', () => {
   const list = (by, query = {}) => by.call(signInsApi.list, { query });
   const end = (by, more = {}) =>
@@ -133,7 +168,9 @@ describe('sign-ins', () => {
       await busy.call(accountApi.me);
       if (turn === 2) await signedOut(idle);
     }
-    own.clock.advance(DAY);
+    own.clock.advance(DAY - MINUTE);
+    await busy.call(accountApi.me);
+    own.clock.advance(MINUTE);
     await signedOut(busy);
     await own.sweep();
     expect(await own.db.selectFrom('sessions').select('id').execute()).toEqual([]);

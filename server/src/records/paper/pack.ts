@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 
 import { recordInDoubt } from '@safety/domain/audit/paper-api';
 import { toIso } from '@safety/domain/common/time';
+import { fileName } from '@safety/domain/evidence/file-name';
 import { ZipFile } from 'yazl';
 
 import { proofHolds } from '../../audit/chain';
@@ -18,7 +19,7 @@ import { type Manifest, PACK, PACK_PURPOSE } from './manifest';
 function evidencePaths({ files }: Case): Record<string, string> {
   const paths: Record<string, string> = {};
   for (const { label, mediaType, sha256: hash, copySha256 } of files) {
-    paths[`evidence/${label}.${mediaType.split('/')[1]?.replace('quicktime', 'mov')}`] = hash;
+    paths[`evidence/${fileName(label, mediaType)}`] = hash;
     if (copySha256) paths[`evidence/${label}-watermarked.mp4`] = copySha256;
   }
   return paths;

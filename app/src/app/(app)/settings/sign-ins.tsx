@@ -1,0 +1,1 @@
+export { SignInsScreen as default } from '@/components/settings/sign-ins-screen';

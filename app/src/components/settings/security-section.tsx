@@ -1,0 +1,49 @@
+import { authenticatorApi } from '@safety/domain/accounts/security-api';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, Section } from '@/components/ui/section';
+import { useApi } from '@/hooks/use-api';
+
+import { PasswordSheet } from './password-sheet';
+import { TwoStepOffSheet, TwoStepOnSheet } from './two-step-sheets';
+
+export function SecuritySection(): ReactNode {
+  const { t } = useTranslation();
+  const twoStep = useApi(authenticatorApi.status).data;
+  const [sheet, setSheet] = useState<'password' | 'turnOn' | 'turnOff' | null>(null);
+  const close = (): void => setSheet(null);
+
+  return (
+    <>
+      <Section title={t('settings:security')}>
+        <Row
+          testID="change-password"
+          icon={KeyRound}
+          label={t('settings:password.title')}
+          onPress={() => setSheet('password')}
+        />
+        <Row
+          testID="two-step"
+          icon={ShieldCheck}
+          label={t('settings:twoStep.title')}
+          value={twoStep && t(twoStep.on ? 'settings:twoStep.on' : 'settings:twoStep.off')}
+          onPress={twoStep && (() => setSheet(twoStep.on ? 'turnOff' : 'turnOn'))}
+        />
+        <Row
+          testID="sign-ins"
+          icon={MonitorSmartphone}
+          label={t('settings:signIns.title')}
+          onPress={() => router.push('/settings/sign-ins')}
+        />
+      </Section>
+      {sheet === 'password' ? <PasswordSheet onClose={close} /> : null}
+      {sheet === 'turnOn' ? <TwoStepOnSheet onClose={close} /> : null}
+      {sheet === 'turnOff' ? <TwoStepOffSheet onClose={close} /> : null}
+    </>
+  );
+}
