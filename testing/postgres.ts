@@ -89,5 +89,6 @@ export async function startPostgres({
 
   process.once('exit', abandon);
   await start();
-  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, close };
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  return { url, folder, start, stop, close };
 }

@@ -1,30 +1,49 @@
+import { oversees } from '@safety/domain/accounts/access';
 import type { Period } from '@safety/domain/dashboard/figures';
-import { TASK_STATES, type TaskState } from '@safety/domain/inspections/model';
 import { sql } from 'kysely';
 
-import { filteredHazards, pastDeadline } from '../hazards/queries';
+import { filteredHazards, pastDeadline, reportedIn } from '../hazards/queries';
 import type { HazardRow } from '../hazards/views';
-import { filteredTasks, taskIsIn } from '../inspections/queries';
+import { taskIsIn, tasksMatching, visibleTasks } from '../inspections/queries';
 import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 
-/** Each count is built on the query of the list that it drills down to. */
+/** Each count is built on the conditions of the list that it drills down to. */
 
 const PRESSING_SHOWN = 3;
+const UNFINISHED = ['pending', 'overdue'] as const;
 
 type ByDepartment<Counts extends string> = { departmentId: string | null } & Record<Counts, number>;
 
+/** Counted in the index of each department's rounds. Those not `unfinishedCounts` are done. */
 export function roundCounts(
   db: Database,
   caller: Caller,
   period: Period,
-): Promise<(ByDepartment<TaskState> & { assigneeId: string })[]> {
+): Promise<ByDepartment<'rounds'>[]> {
+  const overseen = [...caller.directory.departments.keys()].filter((id) => oversees(caller, id));
+  if (overseen.length === 0) return Promise.resolve([]);
+  return db
+    .selectFrom('tasks')
+    .where('departmentId', 'in', overseen)
+    .where(tasksMatching(caller, period))
+    .select(['departmentId', db.fn.countAll<number>().as('rounds')])
+    .groupBy('departmentId')
+    .execute();
+}
+
+export function unfinishedCounts(
+  db: Database,
+  caller: Caller,
+  period: Period,
+): Promise<(ByDepartment<(typeof UNFINISHED)[number]> & { assigneeId: string })[]> {
   const count = db.fn.countAll<number>();
-  return filteredTasks(db, caller, period)
-    .where(inGroup(caller, 'overseen'))
+  return visibleTasks(db, caller)
+    .where('completedAt', 'is', null)
+    .where(tasksMatching(caller, { ...period, group: 'overseen' }))
     .select(['departmentId', 'assigneeId'])
-    .select(TASK_STATES.map((state) => count.filterWhere(taskIsIn(state, caller.now)).as(state)))
+    .select(UNFINISHED.map((state) => count.filterWhere(taskIsIn(state, caller.now)).as(state)))
     .groupBy(['departmentId', 'assigneeId'])
     .execute();
 }
@@ -50,7 +69,7 @@ export function reportedCounts(
   caller: Caller,
   period: Period,
 ): Promise<ByDepartment<'reported' | 'costFen'>[]> {
-  return filteredHazards(db, caller, period)
+  return reportedIn(db, caller, period)
     .where(inGroup(caller, 'overseen'))
     .select(({ fn }) => [
       'departmentId',

@@ -15,6 +15,7 @@ import {
 import { subjectsAlertedTo } from '../alerts/queue';
 import { candidateIds, findEvents, mentioning } from '../audit/search';
 import { inGroup } from '../organisations/department-groups';
+import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import type { HazardRow } from './views';
@@ -31,29 +32,34 @@ function inDepartments(departmentIds: readonly string[]): Condition {
   return departmentIds.length > 0 ? eb('departmentId', 'in', departmentIds) : sql`1 = 0`;
 }
 
-function attemptedBy(db: Database, userId: string): Condition {
-  return eb(
-    'id',
-    'in',
-    db.selectFrom('rectifications').select('hazardId').where('byId', '=', userId),
-  );
+function ownedBy(userId: string): Condition[] {
+  return [eb('reporterId', '=', userId), eb('assigneeId', '=', userId)];
 }
 
-/** The hazards that the caller may see. Every read of a hazard starts here. */
-export function visibleHazards(db: Database, caller: Caller): HazardQuery {
-  const { orgId, userId, departmentId } = caller;
-  const hazards = db.selectFrom('hazards').where('orgId', '=', orgId);
+function attemptsBy(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'rectifications', { subjectId: string }> {
+  return db.selectFrom('rectifications').select('hazardId as subjectId').where('byId', '=', userId);
+}
+
+/** Any one of these lets the caller see a hazard. Null if they see them all. */
+function claimsOf(db: Database, caller: Caller): Condition[] | null {
+  const { userId, departmentId } = caller;
   const scope = scopeOf(caller);
-  if (scope === 'all') return hazards;
-  return hazards.where(
-    eb.or([
-      inDepartments(departmentId ? [departmentId, ...scope] : scope),
-      eb('reporterId', '=', userId),
-      eb('assigneeId', '=', userId),
-      attemptedBy(db, userId),
-      eb('id', 'in', subjectsAlertedTo(db, caller)),
-    ]),
-  );
+  if (scope === 'all') return null;
+  return [
+    inDepartments(departmentId ? [departmentId, ...scope] : scope),
+    ...ownedBy(userId),
+    eb('id', 'in', attemptsBy(db, userId).unionAll(subjectsAlertedTo(db, caller))),
+  ];
+}
+
+/** The hazards that the caller may see. */
+export function visibleHazards(db: Database, caller: Caller): HazardQuery {
+  const hazards = db.selectFrom('hazards').where('orgId', '=', caller.orgId);
+  const claims = claimsOf(db, caller);
+  return claims ? hazards.where(eb.or(claims)) : hazards;
 }
 
 export async function loadHazard(db: Database, caller: Caller, id: string): Promise<HazardRow> {
@@ -70,7 +76,7 @@ function waitingOn(db: Database, caller: Caller): Condition {
   const toAccept = eb.and([
     eb('state', '=', 'awaiting_acceptance'),
     eb('assigneeId', '!=', userId),
-    eb.not(attemptedBy(db, userId)),
+    eb('id', 'not in', attemptsBy(db, userId)),
   ]);
   const toManage = eb.or([eb('state', '=', 'reported'), toAccept]);
   return eb.or([toRectify, scope === 'all' ? toManage : eb.and([inDepartments(scope), toManage])]);
@@ -92,28 +98,73 @@ function historyMentions(db: Database, q: string): Condition {
   return sql`${step} is not null`;
 }
 
-export function filteredHazards(db: Database, caller: Caller, filter: HazardFilter): HazardQuery {
-  const { state, level, departmentId, areaId, mine, waiting, overdue, from, to } = filter;
-  const { userId, directory } = caller;
+function inPeriod({ directory }: Caller, { from, to }: HazardFilter): Condition[] {
   const { timeZone } = directory.organisation;
+  return [
+    ...(from ? [eb('createdAt', '>=', instantOn(from, timeZone))] : []),
+    ...(to ? [eb('createdAt', '<', endOfDay(to, timeZone))] : []),
+  ];
+}
+
+function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {
+  const { state, level, departmentId, areaId, mine, waiting, overdue } = filter;
   const conditions = [
-    (state === 'open' || overdue || waiting) && eb('state', 'in', OPEN_STATES),
+    (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
     state && state !== 'open' && eb('state', '=', state),
     level && eb('level', '=', level),
     departmentId && eb('departmentId', '=', departmentId),
     filter.group && inGroup(caller, filter.group),
     areaId && eb('areaId', '=', areaId),
-    mine && eb.or({ reporterId: userId, assigneeId: userId }),
+    mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),
     overdue && pastDeadline(caller),
-    from && eb('createdAt', '>=', instantOn(from, timeZone)),
-    to && eb('createdAt', '<', endOfDay(to, timeZone)),
+    ...inPeriod(caller, filter),
     filter.q && historyMentions(db, filter.q),
   ];
-  return conditions.reduce<HazardQuery>(
-    (query, condition) => (condition ? query.where(condition) : query),
-    visibleHazards(db, caller),
+  return eb.and(conditions.flatMap((condition) => condition || []));
+}
+
+export function filteredHazards(db: Database, caller: Caller, filter: HazardFilter): HazardQuery {
+  return visibleHazards(db, caller).where(matching(db, caller, filter));
+}
+
+/** All that the caller's organisation reported in a period, whether or not they may see it. */
+export function reportedIn(db: Database, caller: Caller, period: HazardFilter): HazardQuery {
+  const own = eb('orgId', '=', caller.orgId);
+  return db.selectFrom('hazards').where(eb.and([own, ...inPeriod(caller, period)]));
+}
+
+/** Spares a page the walk through every hazard that came before or after its period. */
+async function numberedIn(db: Database, caller: Caller, period: HazardFilter): Promise<Condition> {
+  // Asked for the plain column's extremes, PostgreSQL would itself make that walk.
+  const { first, last } = await reportedIn(db, caller, period)
+    .select([sql<number>`min(ordinal + 0)`.as('first'), sql<number>`max(ordinal + 0)`.as('last')])
+    .executeTakeFirstOrThrow();
+  return eb.between('ordinal', first, last);
+}
+
+/** Reads no more than it must to fill a page, however much of the history is hidden from the caller. */
+async function newestByIndex(
+  db: Database,
+  caller: Caller,
+  filter: HazardFilter,
+  { below, limit }: { below: number; limit: number },
+): Promise<HazardRow[]> {
+  const { state = 'closed', waiting, overdue, mine, from, to } = filter;
+  const bounds = from || to ? [await numberedIn(db, caller, filter)] : [];
+  const wanted = eb.and([...bounds, eb('ordinal', '<', below), matching(db, caller, filter)]);
+  const newest = (query: HazardQuery): HazardQuery => query.orderBy('ordinal', 'desc').limit(limit);
+
+  const claims = mine ? ownedBy(caller.userId) : claimsOf(db, caller);
+  // Nearly all of a long history is closed, so any other state leaves few to look through.
+  if (!claims || state !== 'closed' || waiting || overdue) {
+    return newest(visibleHazards(db, caller).where(wanted)).selectAll().execute();
+  }
+  const hazards = db.selectFrom('hazards');
+  const branches = claims.map((claim) =>
+    newest(hazards.where(eb.and([alsoInOrganisation(caller.orgId), claim, wanted]))).select('id'),
   );
+  return newest(hazards.where('id', 'in', rowsOfEach(branches))).selectAll().execute();
 }
 
 async function ordinalsOf(db: Database, eventIds: number[]): Promise<number[]> {
@@ -136,12 +187,12 @@ export async function newestHazards(
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
 ): Promise<HazardRow[]> {
+  if (!filter.q) return newestByIndex(db, caller, filter, { below, limit });
   const { orgId } = caller;
   const newest = filteredHazards(db, caller, filter)
     .selectAll()
     .orderBy('ordinal', 'desc')
     .limit(limit);
-  if (!filter.q) return newest.where('ordinal', '<', below).execute();
 
   let page: HazardRow[] = [];
   async function add(rows: Promise<HazardRow[]>): Promise<void> {
@@ -160,7 +211,7 @@ export async function newestHazards(
     seen += steps.length;
     if (seen < MOST_STEPS) continue;
     // The words are so common that trying each remaining hazard is quicker.
-    await add(newest.where('ordinal', '<', Math.min(unseen + 1, below)).execute());
+    await add(newestByIndex(db, caller, filter, { below: Math.min(unseen + 1, below), limit }));
     break;
   }
   return page;

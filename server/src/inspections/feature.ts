@@ -59,7 +59,7 @@ function taskRoutes(services: Services): Route[] {
   return [
     respond(taskApi.agenda, ({ caller }) => agendaOf(db, caller)),
     respond(taskApi.list, ({ caller, query }) =>
-      pageOfTasks(filteredTasks(db, caller, query), caller, query),
+      pageOfTasks(db, filteredTasks(db, caller, query), caller, query),
     ),
     respond(taskApi.get, async ({ caller, params, now }) => {
       const { superseded, ...row } = found(

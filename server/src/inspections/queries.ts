@@ -15,6 +15,7 @@ import {
 } from 'kysely';
 
 import { inGroup } from '../organisations/department-groups';
+import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { olderThan, pageFrom } from '../platform/http/paging';
@@ -30,16 +31,22 @@ export async function loadTemplate(db: Database, orgId: string, id: string): Pro
   return found(await template.where((where) => where.and({ id, orgId })).executeTakeFirst());
 }
 
-/** The rounds that the caller may see: their own, and those of the departments that they oversee. */
+/** Any one of these lets the caller see a round. Null if they see them all. */
+function claimsOf(caller: Caller): Condition[] | null {
+  const { userId } = caller;
+  if (scopeOf(caller) === 'all') return null;
+  return [
+    inGroup(caller, 'overseen'),
+    eb('assigneeId', '=', userId),
+    eb('completedById', '=', userId).and('completedById', '<>', eb.ref('assigneeId')),
+  ];
+}
+
+/** The rounds that the caller may see. */
 export function visibleTasks(db: Database, caller: Caller): TaskQuery {
-  const { orgId, userId } = caller;
-  const tasks = db.selectFrom('tasks').where('orgId', '=', orgId);
-  const scope = scopeOf(caller);
-  if (scope === 'all') return tasks;
-  const own = eb.or({ assigneeId: userId, completedById: userId });
-  if (scope.length > 0) return tasks.where(own.or('departmentId', 'in', scope));
-  // As a subquery, so that finding a few rounds does not walk the whole organisation's by date.
-  return tasks.where('id', 'in', db.selectFrom('tasks').select('id').where(own));
+  const tasks = db.selectFrom('tasks').where('orgId', '=', caller.orgId);
+  const claims = claimsOf(caller);
+  return claims ? tasks.where(eb.or(claims)) : tasks;
 }
 
 /** True to the instant, whenever the sweep last ran. */
@@ -50,9 +57,13 @@ export function taskIsIn(state: TaskState, now: number): Condition {
 
 /** Narrows to the rounds that were overdue at that instant, whether or not they were done later. */
 export function overdueAtInstant(tasks: TaskQuery, instant: number): TaskQuery {
+  const notDoneBy = (time: number | Expression<number>): Condition =>
+    eb('completedAt', 'is', null).or('completedAt', '>', time);
+  // The last condition follows from the others, and leads to the index of such rounds.
   return tasks
     .where('overdueAt', '<=', instant)
-    .where(eb('completedAt', 'is', null).or('completedAt', '>', instant));
+    .where(notDoneBy(instant))
+    .where(notDoneBy(eb.ref('overdueAt')));
 }
 
 /** A later round of the same template has fallen overdue, whether or not it was then done. */
@@ -69,7 +80,7 @@ export function isSuperseded(db: Database, now: number): Condition {
   );
 }
 
-export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter): TaskQuery {
+export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
   const { state, departmentId, templateId, assigneeId, from, to } = filter;
   const { timeZone } = caller.directory.organisation;
   const conditions = [
@@ -81,22 +92,32 @@ export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter):
     from && eb('dueAt', '>=', instantOn(from, timeZone)),
     to && eb('dueAt', '<', endOfDay(to, timeZone)),
   ];
-  return visibleTasks(db, caller).where(eb.and(conditions.filter((each) => !!each) as Condition[]));
+  return eb.and(conditions.flatMap((condition) => condition || []));
+}
+
+/** The matching rounds that the caller may see, in parts that each have an index to be paged by. */
+export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter): TaskQuery[] {
+  const { state = 'done', departmentId, templateId, assigneeId } = filter;
+  const wanted = tasksMatching(caller, filter);
+  const claims = claimsOf(caller);
+  const isNarrowed = claims || departmentId || templateId || assigneeId;
+  // Nearly every round gets done, and the rest have an index of their own.
+  if (state !== 'done' || !isNarrowed) return [visibleTasks(db, caller).where(wanted)];
+  const tasks = db.selectFrom('tasks').where(alsoInOrganisation(caller.orgId)).where(wanted);
+  return claims?.map((claim) => tasks.where(claim)) ?? [tasks];
 }
 
 /** Latest due first. */
 export async function pageOfTasks(
-  tasks: TaskQuery,
+  db: Database,
+  parts: TaskQuery[],
   { directory, now }: Caller,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<Task>> {
-  const rows = await tasks
-    .selectAll()
-    .where(olderThan('dueAt', cursor))
-    .orderBy('dueAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const latest = (tasks: TaskQuery): TaskQuery =>
+    tasks.orderBy('dueAt', 'desc').orderBy('id', 'desc').limit(limit + 1);
+  const ids = parts.map((part) => latest(part.where(olderThan('dueAt', cursor))).select('id'));
+  const rows = await latest(db.selectFrom('tasks').where('id', 'in', rowsOfEach(ids))).selectAll().execute();
   return pageFrom(
     rows,
     limit,

@@ -83,17 +83,25 @@ export function dayRoutes(db: Database): Route[] {
   const total = db.fn.countAll<number>().as('total');
   return [
     respond(recordsApi.openHazards, async ({ caller, query }) => {
-      const rows = await openHazards(db, caller, query)
+      // As a sum, so that the index of dates is read and not every hazard in order.
+      const ordinal = sql<number>`ordinal + 0`;
+      const newest = openHazards(db, caller, query)
+        .select('ordinal')
+        .where(ordinal, '<', numberBelow(query.cursor))
+        .orderBy(ordinal, 'desc')
+        .limit(query.limit + 1);
+      const rows = await db
+        .selectFrom('hazards')
         .selectAll()
-        .where('ordinal', '<', numberBelow(query.cursor))
+        .where('orgId', '=', caller.orgId)
+        .where('ordinal', 'in', newest)
         .orderBy('ordinal', 'desc')
-        .limit(query.limit + 1)
         .execute();
       const view = await viewerAsOf(db, caller, closeOf(caller, query), rows);
       return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
     }),
     respond(recordsApi.overdueRounds, ({ caller, query }) =>
-      pageOfTasks(overdueRounds(db, caller, query), caller, query),
+      pageOfTasks(db, [overdueRounds(db, caller, query)], caller, query),
     ),
     respond(recordsApi.dayTotals, async ({ caller, query }) => {
       const hazards = await openHazards(db, caller, query).select(total).executeTakeFirstOrThrow();

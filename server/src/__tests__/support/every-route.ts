@@ -1,9 +1,15 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { AccessCase } from './access';
 import { addPerson, createOrganisation, createPlant } from './plant';
 
-export const cases: AccessCase[] = Object.values(
-  import.meta.glob('../../**/__tests__/*access-cases.ts', { eager: true, import: 'cases' }),
-).flat();
+const SOURCES = join(import.meta.dirname, '../..');
+
+export const cases: AccessCase[] = [];
+for (const path of readdirSync(SOURCES, { recursive: true, encoding: 'utf8' }).sort()) {
+  if (path.endsWith('access-cases.ts')) cases.push(...(await import(join(SOURCES, path))).cases);
+}
 export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 export const guarded = cases.filter((each) => 'allowed' in each);

@@ -14,7 +14,7 @@ let phones = 0;
 export const nextPhone = () => `138${String(++phones).padStart(8, '0')}`;
 
 /** A signed-in API client that also knows who it is and can make evidence. */
-async function signedIn(server: TestServer, tokens, phone: string) {
+export async function signedIn(server: TestServer, tokens, phone: string) {
   const client = apiClient(server.url, tokens);
   const { id, name, memberships } = await client.call(accountApi.me);
   const takenAt = () => new Date(server.clock.now()).toISOString();
@@ -104,6 +104,17 @@ export async function createPlant(server: TestServer, fields = {}) {
   }
   const { areas } = await admin.call(organisationApi.structure);
   const area = areas.find(({ departmentId }) => departmentId === workshop.id);
+  const people = { admin, leader, officer, head, worker, otherHead, rectifier, bystander, author };
+  return plantOf(server, people, { workshop, warehouse, area });
+}
+
+/** The standing organisation, from people who are signed in to it. */
+export function plantOf<People extends Record<string, TestPerson>>(
+  server: TestServer,
+  people: People,
+  { workshop, warehouse, area },
+) {
+  const { admin, officer, worker, rectifier } = people;
 
   /** The body of a report in the workshop, with a fresh photo. */
   const reportBody = async (by = worker, more = {}) => ({
@@ -137,7 +148,6 @@ export async function createPlant(server: TestServer, fields = {}) {
     return current;
   }
 
-  const people = { admin, leader, officer, head, worker, otherHead, rectifier, bystander, author };
   return {
     ...people,
     people,
@@ -145,7 +155,7 @@ export async function createPlant(server: TestServer, fields = {}) {
     workshop,
     warehouse,
     area,
-    add,
+    add: (name: string, roles, more = {}) => addPerson(server, admin, name, roles, more),
     reportBody,
     hazard,
   };

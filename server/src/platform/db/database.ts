@@ -24,6 +24,7 @@ import * as entrusting from './migrations/150-entrusting';
 import * as cameraPasswords from './migrations/151-camera-passwords';
 import * as outages from './migrations/152-outages';
 import * as severalMachines from './migrations/170-several-machines';
+import * as largePlants from './migrations/180-large-plants';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -46,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '151-camera-passwords': cameraPasswords,
   '152-outages': outages,
   '170-several-machines': severalMachines,
+  '180-large-plants': largePlants,
 };
 
 export const SQLITE_FILE = 'safety.db';
