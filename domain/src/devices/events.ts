@@ -5,7 +5,7 @@ import { type Threshold, thresholdFormula } from './thresholds';
 const alarmEvents = {
   raise: { zh: '发出报警：', en: 'raised an alarm on' },
   worsen: { zh: '提高了报警级别：', en: 'raised the severity of an alarm on' },
-  announce: { zh: '在检修结束后通知了报警：', en: 'sent the held-back alert for an alarm on' },
+  announce: { zh: '补发了报警通知：', en: 'sent the held-back alert for an alarm on' },
   still: { zh: '保存了报警画面：', en: 'kept a picture of an alarm on' },
   acknowledge: { zh: '确认了报警：', en: 'acknowledged an alarm on' },
   report: { zh: '将报警转为隐患：', en: 'reported a hazard from an alarm on' },
@@ -18,7 +18,7 @@ const alarmEvents = {
 export const ALARM_STEP_NAMES: EventWording = {
   raise: { zh: '发出报警', en: 'Raised' },
   worsen: { zh: '级别提高', en: 'Severity rose' },
-  announce: { zh: '检修结束，发出通知', en: 'Alerted after maintenance' },
+  announce: { zh: '仍未解除，补发通知', en: 'Still active, so alerted' },
   still: { zh: '保存现场画面', en: 'Picture kept' },
   acknowledge: { zh: '确认报警', en: 'Acknowledged' },
   report: { zh: '上报隐患', en: 'Hazard reported' },
@@ -65,5 +65,7 @@ export const deviceFields: Record<string, DetailField> = {
   alarmOutcome: { zh: '处理结果', en: 'Outcome', show: namedBy(OUTCOME_NAMES) },
   clearCause: { zh: '解除原因', en: 'Cleared because', show: namedBy(CLEAR_CAUSE_NAMES) },
   linkedHazard: { zh: '关联隐患', en: 'Hazard' },
-  alarmTold: { zh: '已通知', en: 'Alerted' },
+  othersSilent: { zh: '同时离线的其他设备', en: 'Other devices silent' },
+toldWithOthers: { zh: '与同时离线的设备合并通知', en: 'Alerted as part of an outage' },
+alarmTold: { zh: '已通知', en: 'Alerted' },
 };

@@ -39,6 +39,8 @@ export const alarm = z.object({
   waiting: z.boolean(),
   /** Raised during maintenance, so nobody has been alerted. */
   silenced: z.boolean(),
+/** Its device fell silent with many others, and one alert spoke for them all. */
+inOutage: z.boolean(),
   escalationLevel: z.number(),
   hazardId: id.nullable(),
 });
@@ -68,7 +70,7 @@ export const device = z.object({
   /** Offline when its sensor or its camera is. */
   ...part.shape,
   sensor: part.nullable(),
-  camera: part.nullable(),
+  camera: part.extend({ passwordRefused: z.boolean() }).nullable(),
   /** A short-lived HLS address. Null without a camera. */
   streamUrl: z.string().nullable(),
   stillUrl: z.string().nullable(),

@@ -22,7 +22,7 @@ import { sealCameraUrl } from './video/camera';
 
 type Detail = Record<string, unknown>;
 
-const NO_CAMERA = { sealedCameraUrl: null, cameraSeenAt: null, runAt: null };
+const NO_CAMERA = { sealedCameraUrl: null, cameraSeenAt: null, passwordRefusedAt: null, runAt: null };
 const NO_SENSOR = { sensorSeenAt: null, gauges: '[]', thresholds: '[]' };
 
 function deviceEvent(
@@ -68,7 +68,7 @@ async function settingsFrom(
     area: place.area,
     searchText: foldForSearch(`${name}\n${place.area}`),
     ...(thresholds && { thresholds: JSON.stringify(thresholds) }),
-    ...(sealedCameraUrl && { sealedCameraUrl, runAt: now }),
+    ...(sealedCameraUrl && { sealedCameraUrl, passwordRefusedAt: null, runAt: now }),
     ...(kind === 'sensor' && NO_CAMERA),
     ...(kind === 'camera' && device.kind !== kind && NO_SENSOR),
   };

@@ -31,7 +31,9 @@ declare module '../platform/db/tables' {
       gauges: string;
       sensorSeenAt: number | null;
       cameraSeenAt: number | null;
-      /** When its next still is due. */
+      /** Since when every try for a still has been refused for its password. */
+passwordRefusedAt: number | null;
+/** When its next still is due. */
       runAt: number | null;
       /** Silence before this raises no alarm. */
       watchedFrom: number;
@@ -76,6 +78,8 @@ declare module '../platform/db/tables' {
       /** Null while maintenance holds its alert back. */
       alertedAt: number | null;
       waiting: 0 | 1;
+/** Of devices that fell silent together, the one alarm that alerts and climbs for them all. */
+outageId: string | null;
       escalationLevel: number;
       escalatedAt: number | null;
       acknowledgedBy: string | null;

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
@@ -106,4 +106,51 @@ test('after ten minutes down, only the device that stays away is alerted about',
   server.clock.advance(MINUTE);
   await server.sweep();
   expect(await alarms()).toMatchObject([{ deviceId: lost.id, type: 'offline' }, stillSounding]);
+});
+
+test('devices that fall silent together alert once, and again for any that stay away', async () => {
+  const { server, plant } = await setUp();
+  const devices = [];
+  for (let count = 0; count < 7; count++) {
+    devices.push(await addDevice(server, plant));
+    await devices[count].beat();
+    server.clock.advance(10 * SECOND);
+  }
+  const elsewhere = await addDevice(server, plant, { name: 'Dock', areaId: null, area: 'Warehouse' });
+  await elsewhere.beat();
+  const texts = async ({ id }) => {
+    const sms = server.db.selectFrom('alerts').select('body').orderBy('createdAt');
+    const rows = await sms.where((eb) => eb.and({ userId: id, channel: 'sms' })).execute();
+    return rows.map(({ body }) => body);
+  };
+  const waiting = async () =>
+    (await plant.head.call(alarmApi.list, { query: { waiting: true } })).items;
+
+  server.clock.advance(3.5 * MINUTE);
+  for (let sweeps = 0; sweeps < 4; sweeps++) {
+    server.clock.advance(25 * SECOND);
+    await server.sweep();
+  }
+  const outage = 'Device offline: Gas detector and 6 other devices';
+  expect(await texts(plant.head)).toEqual([outage]);
+  expect(await texts(plant.otherHead)).toEqual(['Device offline: Dock']);
+  for (const device of devices) expect(await device.alarms()).toMatchObject([{ inOutage: true }]);
+  const [leading, ...more] = await waiting();
+  expect(more).toEqual([]);
+
+  server.clock.advance(4 * HOUR);
+  await elsewhere.beat();
+  await server.sweep();
+  expect(await texts(plant.admin)).toEqual([
+    'Escalated to you: Device offline (Gas detector and other devices)',
+  ]);
+
+  const broken = devices.find(({ id }) => id !== leading.deviceId);
+  for (const expected of [[outage], [outage], [outage, 'Device offline: Gas detector']]) {
+    await Promise.all(devices.filter((each) => each !== broken).map((each) => each.beat()));
+    await server.sweep();
+    expect(await texts(plant.head)).toEqual(expected);
+    server.clock.advance(3 * MINUTE);
+  }
+  expect(await waiting()).toMatchObject([{ deviceId: broken.id, inOutage: false }]);
 });

@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
-import type { ActionOn } from '@safety/domain/audit/catalogue';
-import {
-  type AlarmOutcome,
-  alarmTitle,
-  type ClearCause,
-  formatValue,
-  SEVERITY_NAMES,
-} from '@safety/domain/devices/model';
+import type { AlarmOutcome, ClearCause } from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { queueAlerts, withdrawReminders } from '../../alerts/queue';
-import { auditEvent, system } from '../../audit/events';
+import { withdrawReminders } from '../../alerts/queue';
+import { alarmEvent, announce } from './announce';
 import { insert, type Outcome, update, type Write } from '../../platform/db/writes';
 import type { Author, Caller } from '../../platform/http/caller';
 import { placeOf } from '../places';
@@ -30,81 +22,14 @@ const UNACKNOWLEDGED = {
   note: '',
 };
 
-export function alarmEvent(
-  author: Author,
-  alarm: AlarmRow,
-  action: ActionOn<'alarm'>,
-  detail: Record<string, unknown> = {},
-): Write {
-  return auditEvent(author, {
-    entity: 'alarm',
-    entityId: alarm.id,
-    action,
-    subject: alarm.deviceName,
-    departmentId: alarm.departmentId,
-    areaId: alarm.areaId,
-    detail: { alarmType: alarm.type, deviceId: alarm.deviceId, ...detail },
-  });
-}
-
-/** An event with the alerts that it causes, or with none while the alarm is silenced. */
-export function announce(
-  directory: Directory,
-  alarm: AlarmRow,
-  action: ActionOn<'alarm'>,
-  now: number,
-  upTheChain?: Pick<Occurrence, 'event' | 'parties'>,
-): Write[] {
-  const { id, severity, value, unit, deviceName, area } = alarm;
-  const author = system(alarm.orgId, now);
-  const facts = { severity, area, reading: value === null ? null : formatValue(value, unit) };
-  if (alarm.alertedAt === null) {
-    return [alarmEvent(author, alarm, action, { ...facts, silenced: true })];
-  }
-  const title = alarmTitle(alarm);
-  const { zh, en } =
-    alarm.clearedAt === null
-      ? title
-      : { zh: `${title.zh}，已解除`, en: `${title.en}, since cleared` };
-  const occurrence: Occurrence = {
-    event: alarm.source === 'silence' ? 'device_offline' : 'device_alarm',
-    subject: { kind: 'alarm', id, path: `/alarms/${id}` },
-    departmentId: alarm.departmentId,
-    urgent: severity === 'critical',
-    level: SEVERITY_NAMES[severity],
-    number: null,
-    place: area,
-    // The headline of an offline alert already says what is wrong.
-    title:
-      alarm.type === 'offline' && !upTheChain
-        ? { zh: deviceName, en: deviceName }
-        : { zh: `${zh}（${deviceName}）`, en: `${en} (${deviceName})` },
-    ...upTheChain,
-  };
-  const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);
-  return [
-    alarmEvent(author, alarm, action, {
-      ...facts,
-      alarmTold,
-      escalationLevel: upTheChain && alarm.escalationLevel,
-    }),
-    ...queueAlerts(directory, occurrence, now),
-  ];
-}
-
 function attention(device: DeviceRow, now: number): Pick<AlarmRow, 'alertedAt' | 'waiting'> {
   return inMaintenance(device, now)
     ? { alertedAt: null, waiting: 0 }
     : { alertedAt: now, waiting: 1 };
 }
 
-export function raiseAlarm(
-  directory: Directory,
-  device: DeviceRow,
-  signal: Signal,
-  now: number,
-): Write[] {
-  const alarm: AlarmRow = {
+export function newAlarm(directory: Directory, device: DeviceRow, signal: Signal, now: number): AlarmRow {
+return {
     // A phone makes a hazard's id, and may not start it like this.
     id: `alarm-${randomUUID()}`,
     orgId: device.orgId,
@@ -118,14 +43,19 @@ export function raiseAlarm(
     count: 1,
     at: now,
     lastAt: now,
-    escalationLevel: 0,
+    outageId: null,
+escalationLevel: 0,
     escalatedAt: null,
     clearedAt: null,
     clearCause: null,
     hazardId: null,
     runAt: signal.source === 'silence' ? null : now,
   };
-  return [insert('alarms', alarm), ...announce(directory, alarm, 'raise', now)];
+  }
+
+export function raiseAlarm(directory: Directory, device: DeviceRow, signal: Signal, now: number): Write[] {
+const alarm = newAlarm(directory, device, signal, now);
+return [insert('alarms', alarm), ...announce(directory, alarm, 'raise', now)];
 }
 
 /** A repeat only counts. One that is graver alerts again, and needs acknowledging again. */

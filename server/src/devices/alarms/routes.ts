@@ -15,7 +15,8 @@ import type { Caller } from '../../platform/http/caller';
 import { numberBelow, pageFrom } from '../../platform/http/paging';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import type { AlarmRow } from '../tables';
-import { acknowledgeAlarm, alarmEvent } from './lifecycle';
+import { alarmEvent } from './announce';
+import { acknowledgeAlarm } from './lifecycle';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
 

@@ -11,17 +11,23 @@ import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import { unlessOvertaken } from '../../platform/db/committer';
 import type { Database, Tables } from '../../platform/db/tables';
-import { update, type Write } from '../../platform/db/writes';
+import { insert, update, type Write } from '../../platform/db/writes';
 import type { Worker } from '../../platform/jobs/workers';
 import { hasGoneQuiet } from '../feed/messages';
 import type { AlarmRow, DeviceRow } from '../tables';
-import { announce, clearAlarm, raiseAlarm } from './lifecycle';
+import { announce } from './announce';
+import { clearAlarm, newAlarm } from './lifecycle';
+import { type Outages, surveyOutages } from './outages';
 
 const DEVICES_AT_A_TIME = 100;
 const CLIMBS_AFTER_CLEARING = 7 * DAY;
 
-interface Review {
-  directory: Directory;
+interface Site {
+directory: Directory;
+outages: Outages;
+}
+
+interface Review extends Site {
   device: DeviceRow;
   now: number;
   startedAt: number;
@@ -67,13 +73,13 @@ function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): 
     : (['escalate', 'escalated'] as const);
   return [
     update('alarms', { id, escalatedAt, waiting: 1, clearedAt }, set),
-    ...announce(directory, { ...alarm, ...set }, action, now, { event, parties }),
+    ...announce(directory, { ...alarm, ...set }, action, now, { upTheChain: { event, parties } }),
   ];
 }
 
 function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
-  const { directory, device, now, startedAt } = review;
-  if (alarm.clearedAt !== null) {
+  const { directory, outages, device, now, startedAt } = review;
+if (alarm.clearedAt !== null) {
     const isExcused = inMaintenance(device, now);
     return isExcused || alarm.alertedAt === null ? [] : climb(review, alarm, alarm.alertedAt);
   }
@@ -83,20 +89,20 @@ function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
     return clearAlarm(author, alarm, 'returned');
   }
   if (alarm.acknowledgedAt !== null || inMaintenance(device, now)) return [];
-  if (alarm.alertedAt !== null) return climb(review, alarm, alarm.alertedAt);
-  const told = { alertedAt: now, waiting: 1 } as const;
+  const { id, alertedAt, waiting } = alarm;
+  if (!outages.needsTelling(alarm)) {
+    return waiting && alertedAt !== null ? climb(review, alarm, alertedAt) : [];
+  }
+  const { others, ...standing } = outages.gather(alarm);
+  const told = { ...standing, alertedAt: now };
   return [
-    update(
-      'alarms',
-      { id: alarm.id, alertedAt: null, acknowledgedAt: null, clearedAt: null },
-      told,
-    ),
-    ...announce(directory, { ...alarm, ...told }, 'announce', now),
+    update('alarms', { id, alertedAt, acknowledgedAt: null, clearedAt: null }, told),
+    ...announce(directory, { ...alarm, ...told }, 'announce', now, { others }),
   ];
 }
 
 function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
-  const { directory, device, now, startedAt } = review;
+  const { directory, outages, device, now, startedAt } = review;
   const { id, version, sensorSeenAt, cameraSeenAt, watchedFrom } = device;
   const type = silenceOf(device, now);
   const excusedUntil = Math.max(startedAt + OFFLINE_AFTER, watchedFrom);
@@ -105,9 +111,13 @@ function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
   const signal = { type, source: 'silence', severity: 'warning', value: null, unit: null } as const;
   // Loses its race if the part has been heard from since it was read.
   const asRead = type === 'offline' ? { sensorSeenAt, cameraSeenAt } : { cameraSeenAt };
-  return [
+const alone = newAlarm(directory, device, signal, now);
+const { others, ...standing } = outages.gather(alone);
+const alarm = { ...alone, ...standing };
+return [
     update('devices', { id, version, ...asRead }, { watchedFrom }),
-    ...raiseAlarm(directory, device, signal, now),
+    insert('alarms', alarm),
+...announce(directory, alarm, 'raise', now, { others }),
   ];
 }
 
@@ -115,7 +125,12 @@ function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
 export function alarmWatch(services: Services, startedAt: number): Worker {
   const { db, commit, directoryOf } = services;
 
-  async function reviewDevices(ids: string[], now: number): Promise<void> {
+  async function siteOf(orgId: string, now: number): Promise<Site> {
+const directory = await directoryOf(orgId);
+return { directory, outages: await surveyOutages(db, directory, now) };
+}
+
+async function reviewDevices(ids: string[], sites: Map<string, Site>, now: number): Promise<void> {
     const alarms = await unsettledAlarms(db, now)
       .selectAll()
       .where('deviceId', 'in', ids)
@@ -126,12 +141,12 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
       .where('id', 'in', ids)
       .where('retiredAt', 'is', null)
       .execute();
-    const directories = new Map<string, Directory>();
+    
     const decisions: Write[][] = [];
     for (const device of devices) {
-      const directory = directories.get(device.orgId) ?? (await directoryOf(device.orgId));
-      directories.set(device.orgId, directory);
-      const review = { directory, device, now, startedAt };
+      const site = sites.get(device.orgId) ?? (await siteOf(device.orgId, now));
+sites.set(device.orgId, site);
+const review = { ...site, device, now, startedAt };
       const own = alarms.filter(({ deviceId }) => deviceId === device.id);
       decisions.push(...own.map((alarm) => reviewAlarm(review, alarm)), reviewSilence(review, own));
     }
@@ -143,8 +158,9 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
     everyMs: 15 * SECOND,
     async run(now) {
       const ids = await devicesToReview(db, now);
-      while (ids.length > 0) {
-        await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), now);
+      const sites = new Map<string, Site>();
+while (ids.length > 0) {
+await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), sites, now);
         await setImmediate();
       }
     },

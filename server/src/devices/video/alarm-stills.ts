@@ -13,9 +13,10 @@ import type { Worker } from '../../platform/jobs/workers';
 import { alarmEvent } from '../alarms/lifecycle';
 import { cameraShowing } from '../queries';
 import type { AlarmRow, DeviceRow } from '../tables';
-import { cameraOf } from './camera';
+import { cameraOf, unlessPasswordRefused } from './camera';
 import { takePicture } from './capture';
-import { drain, latestStill, type Shot } from './stills';
+import { drain } from './drain';
+import { latestStill, type Shot } from './stills';
 
 const EVIDENCE_SIDE = 1920;
 
@@ -27,7 +28,8 @@ export function alarmStills(services: Services, stopping: AbortSignal): Worker {
   async function shoot(camera: DeviceRow): Promise<Shot | null> {
     const options = { side: EVIDENCE_SIDE, signal: stopping };
     try {
-      const picture = await takePicture(services, cameraOf(keys, camera), options);
+      const address = cameraOf(keys, unlessPasswordRefused(camera));
+const picture = await takePicture(services, address, options);
       return { picture, takenAt: clock() };
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;

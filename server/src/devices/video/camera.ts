@@ -1,3 +1,4 @@
+import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import { found } from '@safety/domain/common/refusal';
 import type { Device } from '@safety/domain/devices/views';
 
@@ -24,6 +25,12 @@ export async function sealCameraUrl(
 
 export function cameraOf(keys: Keyring, { orgId, sealedCameraUrl }: DeviceRow): Camera {
   return { orgId, url: keys.unseal(PURPOSE, found(sealedCameraUrl)) };
+}
+
+/** Cameras lock an account after a few wrong passwords, so viewers and alarms add none. */
+export function unlessPasswordRefused(device: DeviceRow): DeviceRow {
+  if (device.passwordRefusedAt !== null) throw new CameraRefusal('camera_password_wrong');
+  return device;
 }
 
 /** Where this caller finds a device's pictures. Called for every row of a list. */

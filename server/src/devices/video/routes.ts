@@ -1,3 +1,4 @@
+import { updateAll } from '../../platform/db/writes';
 import { found } from '@safety/domain/common/refusal';
 import { videoApi } from '@safety/domain/devices/video/api';
 import { tooManyTests } from '@safety/domain/devices/video/refusals';
@@ -6,7 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Services } from '../../organisations/directories';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import { loadDevice } from '../queries';
-import { cameraOf } from './camera';
+import { cameraOf, unlessPasswordRefused } from './camera';
 import { takePicture } from './capture';
 import { fileForPeer } from './holder';
 import { deviceBehind, linkPath, PLAYLIST, renewLink, STILL } from './links';
@@ -28,7 +29,7 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
   return [
     respond(videoApi.watch, async ({ caller, params, request }) => {
       const device = await loadDevice(db, caller, params.id);
-      await relays.playlist(device, segmentsToStart(request));
+await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
       return { streamUrl: linkPath(keys, caller, device.id)(PLAYLIST) };
     }),
 
@@ -40,7 +41,7 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
     respond(videoApi.file, async ({ params: { link, file }, now, request, reply }) => {
       const device = await deviceBehind(services, link, now);
       if (file === PLAYLIST) {
-        const playlist = await relays.playlist(device, segmentsToStart(request));
+        const playlist = await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
         return reply.type(videoApi.file.produces).send(playlist);
       }
       if (file === STILL) {
@@ -56,15 +57,17 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
     ),
 
     respond(videoApi.test, async ({ caller, body: { cameraUrl = '', deviceId } }) => {
-      const camera =
-        deviceId && !cameraUrl
-          ? cameraOf(keys, await loadDevice(db, caller, deviceId))
-          : { orgId: caller.orgId, url: cameraUrl };
+      const saved = deviceId && !cameraUrl ? await loadDevice(db, caller, deviceId) : null;
+const camera = saved ? cameraOf(keys, saved) : { orgId: caller.orgId, url: cameraUrl };
       if (testsUnderWay >= MOST_TESTS_AT_ONCE) throw tooManyTests();
       testsUnderWay++;
       try {
         const picture = await takePicture(services, camera, { side: STILL_SIDE, signal: stopping });
-        return { picture: `data:image/jpeg;base64,${picture.toString('base64')}` };
+        // It has been mended at the camera's end, so its next still need not wait.
+if (saved?.passwordRefusedAt) {
+await services.commit([updateAll('devices', { id: saved.id, version: saved.version }, { runAt: caller.now })]);
+}
+return { picture: `data:image/jpeg;base64,${picture.toString('base64')}` };
       } finally {
         testsUnderWay--;
       }

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { drain } from './drain';
 
-import { MINUTE } from '@safety/domain/common/time';
+import { HOUR, MINUTE } from '@safety/domain/common/time';
 import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 
 import { updateAll } from '../../platform/db/writes';
@@ -13,7 +13,7 @@ import { cameraOf } from './camera';
 import { takePicture } from './capture';
 
 export const STILL_SIDE = 640;
-const MOST_STILLS_AT_ONCE = 8;
+
 
 export interface Shot {
   picture: Buffer;
@@ -35,26 +35,11 @@ export async function latestStill(platform: Platform, deviceId: string): Promise
   return { takenAt: Number(still.toString('utf8', 0, start)), picture: still.subarray(start) };
 }
 
-/** Works through a queue side by side, so that one dead camera holds up no other. */
-export async function drain<Job>(
-  lease: (limit: number) => Promise<Job[]>,
-  work: (job: Job) => Promise<void>,
-  { log }: Platform,
-  stopping: AbortSignal,
-): Promise<void> {
-  const underWay = new Set<Promise<unknown>>();
-  while (!stopping.aborted) {
-    for (const job of await lease(MOST_STILLS_AT_ONCE - underWay.size)) {
-      const done: Promise<unknown> = work(job)
-        .catch((error: unknown) => stopping.aborted || log.error({ err: error }, 'still failed'))
-        .finally(() => underWay.delete(done));
-      underWay.add(done);
-    }
-    if (underWay.size === 0) return;
-    // Looks again each second, for jobs that fell due meanwhile.
-    await Promise.race([...underWay, sleep(1000, null, { ref: false })]);
-  }
-  await Promise.all(underWay);
+/** Tries a refused password again after a minute, then after ten, and then hourly. */
+function afterRefusal({ passwordRefusedAt }: DeviceRow, now: number): Partial<DeviceRow> {
+  const since = passwordRefusedAt ?? now;
+  const wait = Math.min(Math.max(10 * (now - since), MINUTE), HOUR);
+  return { passwordRefusedAt: since, runAt: now + wait };
 }
 
 /** A picture a minute from every camera: for lists, for the player's start, and as its heartbeat. */
@@ -64,16 +49,19 @@ export function periodicStills(platform: Platform, stopping: AbortSignal): Worke
   async function refresh(device: DeviceRow): Promise<void> {
     const { id, sealedCameraUrl } = device;
     const options = { side: STILL_SIDE, signal: stopping };
+const note = (set: Partial<DeviceRow>): Promise<void> => commit([updateAll('devices', { id, sealedCameraUrl }, set)]);
     try {
       const picture = await takePicture(platform, cameraOf(keys, device), options);
       const takenAt = clock();
       // A full disk or a store that is down must not raise an alarm for every camera.
       await keepStill(platform, id, { picture, takenAt }).finally(() =>
-        commit([updateAll('devices', { id, sealedCameraUrl }, { cameraSeenAt: takenAt })]),
+        note({ cameraSeenAt: takenAt, passwordRefusedAt: null }),
       );
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;
       log.info({ deviceId: id, fault: error.fault }, 'camera gave no still');
+if (error.fault === 'camera_password_wrong') await note(afterRefusal(device, clock()));
+else if (device.passwordRefusedAt !== null) await note({ passwordRefusedAt: null });
     }
   }
 

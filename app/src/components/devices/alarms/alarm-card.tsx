@@ -40,6 +40,7 @@ function AlarmBadges({ alarm }: { alarm: Alarm }): ReactNode {
       {waiting ? <Badge tone="error" label={t('devices:alarms.waiting')} /> : null}
       {outcome ? <Badge tone="info" label={OUTCOME_NAMES[outcome][language]} /> : null}
       {silenced ? <Badge label={t('devices:alarms.silenced')} /> : null}
+      {alarm.inOutage ? <Badge label={t('devices:alarms.inOutage')} /> : null}
       {level > 0 && waiting ? <Badge label={t('devices:alarms.escalated', { level })} /> : null}
       {count > 1 ? <Badge label={t('devices:alarms.times', { times: count })} /> : null}
     </View>

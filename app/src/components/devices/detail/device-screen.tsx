@@ -42,6 +42,9 @@ function Notices({ device }: { device: Device }): ReactNode {
       {sensor?.status === 'offline' && !camera ? (
         <Banner testID="offline-banner" tone="warning" icon={WifiOff} message={silence} />
       ) : null}
+      {camera?.passwordRefused ? (
+        <Banner tone="warning" message={t('devices:passwordRefused')} />
+      ) : null}
       {maintenance ? (
         <Banner
           testID="maintenance-banner"

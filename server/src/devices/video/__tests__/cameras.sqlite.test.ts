@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer, get } from 'node:http';
+
 import { createServer } from 'node:net';
 
 import { deviceApi } from '@safety/domain/devices/api';
@@ -13,7 +13,7 @@ import { refused } from '../../../__tests__/support/expectations';
 import { createOrganisation } from '../../../__tests__/support/plant';
 import { createInstallation, startServer } from '../../../__tests__/support/server';
 import { startCamera } from '../../../simulator/camera';
-import { allowLoopback } from './support';
+import { allowLoopback, startLockedCamera } from './support';
 
 let installation, server, admin, camera;
 beforeAll(async () => {
@@ -53,20 +53,11 @@ test('Test camera tells apart what can be wrong with an RTSP address', async (co
 });
 
 test('and with an MJPEG address', async () => {
-  const host = await hostOf(
-    createHttpServer((request, response) => {
-      if (request.url === '/') return response.end('<html>Sign in</html>');
-      if (request.headers.authorization !== `Basic ${btoa('admin:se/cret')}`) {
-        return response.writeHead(401, { 'www-authenticate': 'Basic realm="cam"' }).end();
-      }
-      if (request.headers.host !== host) return response.writeHead(404).end();
-      const video = get(camera.url, (frames) => frames.pipe(response));
-      response.on('close', () => video.destroy());
-    }),
-  );
-  expect(await verdict(`http://admin:se%2Fcret@${host}/video`)).toBe(A_JPEG);
-  expect(await verdict(`http://admin:wrong@${host}/video`)).toBe('camera_password_wrong');
-  expect(await verdict(`http://${host}/`)).toBe('camera_no_video');
+  const locked = await startLockedCamera('se/cret');
+  onTestFinished(locked.stop);
+  expect(await verdict(locked.urlWith('se%2Fcret'))).toBe(A_JPEG);
+  expect(await verdict(locked.urlWith('wrong'))).toBe('camera_password_wrong');
+  expect(await verdict(`http://${locked.host}/`)).toBe('camera_no_video');
 });
 
 test.each([

@@ -1,0 +1,91 @@
+import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import { inMaintenance } from '@safety/domain/devices/presence';
+import type { Directory } from '@safety/domain/organisations/directory';
+
+import type { Database } from '../../platform/db/tables';
+import { placeOf } from '../places';
+import type { AlarmRow } from '../tables';
+
+const SMALLEST_OUTAGE = 5;
+/** Each device reports at its own moment, so one cut silences them up to this far apart. */
+const SPREAD = 90 * SECOND;
+/** The spread, and the sweep that follows it. */
+const GATHERS_FOR = 2 * MINUTE;
+const ALONE = { outageId: null, waiting: 1 } as const;
+
+type Telling = Pick<AlarmRow, 'id' | 'outageId' | 'alertedAt'>;
+
+/** One organisation's silent devices at one sweep. An outage is many of one department's. */
+export interface Outages {
+  /** Maintenance held its alert back, or the device that spoke for it has returned alone. */
+  needsTelling(alarm: Telling): boolean;
+  /** Puts an alarm that is about to be told in the outage under way, or at the head of a new one. */
+  gather(alarm: AlarmRow): Pick<AlarmRow, 'outageId' | 'waiting'> & { others?: number };
+}
+
+export function followsAnother({ id, outageId }: Telling): boolean {
+  return outageId !== null && outageId !== id;
+}
+
+export async function surveyOutages(
+  db: Database,
+  directory: Directory,
+  now: number,
+): Promise<Outages> {
+  const orgId = directory.organisation.id;
+  // Those that have just cleared still count, which gives the rest time to come back too.
+  const alarms = await db
+    .selectFrom('alarms')
+    .select(['id', 'deviceId', 'departmentId', 'outageId', 'alertedAt', 'clearedAt'])
+    .where((eb) =>
+      eb.or([
+        eb.and({ clearedAt: null, orgId }),
+        eb('clearedAt', '>', now - OFFLINE_AFTER).and('orgId', '=', orgId),
+      ]),
+    )
+    .where('source', '=', 'silence')
+    .execute();
+  const nearly = now - OFFLINE_AFTER + SPREAD;
+  const fallingSilent = await db
+    .selectFrom('devices')
+    .select(['id', 'areaId', 'area', 'maintenanceUntil'])
+    .where((eb) => eb.and({ orgId, retiredAt: null }))
+    .where((eb) => eb('sensorSeenAt', '<=', nearly).or('cameraSeenAt', '<=', nearly))
+    .execute();
+
+  const leaders = alarms.filter(({ id, outageId }) => id === outageId);
+  const needsTelling = (alarm: Telling): boolean =>
+    followsAnother(alarm)
+      ? !leaders.some(({ id }) => id === alarm.outageId)
+      : alarm.alertedAt === null;
+  const underWay = new Map(
+    leaders
+      .filter(({ clearedAt, alertedAt }) => clearedAt === null && now - (alertedAt ?? 0) <= GATHERS_FOR)
+      .map(({ departmentId, id }) => [departmentId, id]),
+  );
+  const told = new Set(
+    alarms
+      .filter((alarm) => alarm.clearedAt === null && !needsTelling(alarm))
+      .map(({ deviceId }) => deviceId),
+  );
+  const untold = new Map<string | null, number>();
+  for (const device of fallingSilent) {
+    if (told.has(device.id) || inMaintenance(device, now)) continue;
+    const { departmentId } = placeOf(directory, device);
+    untold.set(departmentId, (untold.get(departmentId) ?? 0) + 1);
+  }
+
+  return {
+    needsTelling,
+    gather({ id, source, departmentId }) {
+      if (source !== 'silence') return ALONE;
+const outageId = underWay.get(departmentId);
+if (outageId) return { outageId, waiting: 0 };
+      const size = untold.get(departmentId) ?? 0;
+      if (size < SMALLEST_OUTAGE) return ALONE;
+      underWay.set(departmentId, id);
+      return { outageId: id, waiting: 1, others: size - 1 };
+    },
+  };
+}
