@@ -139,7 +139,11 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
   ],
-  extra: { serverUrl: APP_SERVER_URL?.replace(/\/+$/, ''), mapboxToken: APP_MAPBOX_TOKEN, httpsOnly: !inDevelopment },
+  extra: {
+    serverUrl: APP_SERVER_URL?.replace(/\/+$/, ''),
+    mapboxToken: APP_MAPBOX_TOKEN,
+    httpsOnly: !inDevelopment,
+  },
 };
 
 export default config;

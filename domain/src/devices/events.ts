@@ -66,6 +66,6 @@ export const deviceFields: Record<string, DetailField> = {
   clearCause: { zh: '解除原因', en: 'Cleared because', show: namedBy(CLEAR_CAUSE_NAMES) },
   linkedHazard: { zh: '关联隐患', en: 'Hazard' },
   othersSilent: { zh: '同时离线的其他设备', en: 'Other devices silent' },
-toldWithOthers: { zh: '与同时离线的设备合并通知', en: 'Alerted as part of an outage' },
-alarmTold: { zh: '已通知', en: 'Alerted' },
+  toldWithOthers: { zh: '与同时离线的设备合并通知', en: 'Alerted as part of an outage' },
+  alarmTold: { zh: '已通知', en: 'Alerted' },
 };

@@ -39,8 +39,8 @@ export const alarm = z.object({
   waiting: z.boolean(),
   /** Raised during maintenance, so nobody has been alerted. */
   silenced: z.boolean(),
-/** Its device fell silent with many others, and one alert spoke for them all. */
-inOutage: z.boolean(),
+  /** Its device fell silent with many others, and one alert spoke for them all. */
+  inOutage: z.boolean(),
   escalationLevel: z.number(),
   hazardId: id.nullable(),
 });

@@ -12,9 +12,17 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import { openCounts, pressingHazards, reportedCounts, roundCounts, unfinishedCounts } from './queries';
+import {
+  openCounts,
+  pressingHazards,
+  reportedCounts,
+  roundCounts,
+  unfinishedCounts,
+} from './queries';
 
-type Counts = Partial<Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'costFen', number>>;
+type Counts = Partial<
+  Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'costFen', number>
+>;
 
 function tallyOf(rows: Counts[]): Tally {
   const sum = (key: keyof Counts): number =>

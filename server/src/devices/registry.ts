@@ -22,7 +22,12 @@ import { sealCameraUrl } from './video/camera';
 
 type Detail = Record<string, unknown>;
 
-const NO_CAMERA = { sealedCameraUrl: null, cameraSeenAt: null, passwordRefusedAt: null, runAt: null };
+const NO_CAMERA = {
+  sealedCameraUrl: null,
+  cameraSeenAt: null,
+  passwordRefusedAt: null,
+  runAt: null,
+};
 const NO_SENSOR = { sensorSeenAt: null, gauges: '[]', thresholds: '[]' };
 
 function deviceEvent(

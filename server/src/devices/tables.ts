@@ -32,8 +32,8 @@ declare module '../platform/db/tables' {
       sensorSeenAt: number | null;
       cameraSeenAt: number | null;
       /** Since when every try for a still has been refused for its password. */
-passwordRefusedAt: number | null;
-/** When its next still is due. */
+      passwordRefusedAt: number | null;
+      /** When its next still is due. */
       runAt: number | null;
       /** Silence before this raises no alarm. */
       watchedFrom: number;
@@ -78,8 +78,8 @@ passwordRefusedAt: number | null;
       /** Null while maintenance holds its alert back. */
       alertedAt: number | null;
       waiting: 0 | 1;
-/** Of devices that fell silent together, the one alarm that alerts and climbs for them all. */
-outageId: string | null;
+      /** Of devices that fell silent together, the one alarm that alerts and climbs for them all. */
+      outageId: string | null;
       escalationLevel: number;
       escalatedAt: number | null;
       acknowledgedBy: string | null;

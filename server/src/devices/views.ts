@@ -35,7 +35,9 @@ function deviceView(
     departmentName: departmentName(directory, departmentId),
     ...part(lastSeenOf(row)),
     sensor: hasSensor(row) ? part(row.sensorSeenAt) : null,
-    camera: row.sealedCameraUrl ? { ...part(row.cameraSeenAt), passwordRefused: row.passwordRefusedAt !== null } : null,
+    camera: row.sealedCameraUrl
+      ? { ...part(row.cameraSeenAt), passwordRefused: row.passwordRefusedAt !== null }
+      : null,
     ...cameraLinks(services, caller, row),
     readings: gauges.map(({ type, value, unit, at }) => ({ type, value, unit, at: toIso(at) })),
     thresholds: JSON.parse(row.thresholds),

@@ -164,7 +164,9 @@ async function newestByIndex(
   const branches = claims.map((claim) =>
     newest(hazards.where(eb.and([alsoInOrganisation(caller.orgId), claim, wanted]))).select('id'),
   );
-  return newest(hazards.where('id', 'in', rowsOfEach(branches))).selectAll().execute();
+  return newest(hazards.where('id', 'in', rowsOfEach(branches)))
+    .selectAll()
+    .execute();
 }
 
 async function ordinalsOf(db: Database, eventIds: number[]): Promise<number[]> {

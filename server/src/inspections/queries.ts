@@ -115,9 +115,14 @@ export async function pageOfTasks(
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<Task>> {
   const latest = (tasks: TaskQuery): TaskQuery =>
-    tasks.orderBy('dueAt', 'desc').orderBy('id', 'desc').limit(limit + 1);
+    tasks
+      .orderBy('dueAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
   const ids = parts.map((part) => latest(part.where(olderThan('dueAt', cursor))).select('id'));
-  const rows = await latest(db.selectFrom('tasks').where('id', 'in', rowsOfEach(ids))).selectAll().execute();
+  const rows = await latest(db.selectFrom('tasks').where('id', 'in', rowsOfEach(ids)))
+    .selectAll()
+    .execute();
   return pageFrom(
     rows,
     limit,

@@ -31,8 +31,8 @@ export function SecuritySection(): ReactNode {
           testID="two-step"
           icon={ShieldCheck}
           label={t('settings:twoStep.title')}
-          value={twoStep && t(twoStep.on ? 'settings:twoStep.on' : 'settings:twoStep.off')}
-          onPress={twoStep && (() => setSheet(twoStep.on ? 'turnOff' : 'turnOn'))}
+          value={twoStep ? t(twoStep.on ? 'settings:twoStep.on' : 'settings:twoStep.off') : null}
+          onPress={twoStep ? () => setSheet(twoStep.on ? 'turnOff' : 'turnOn') : undefined}
         />
         <Row
           testID="sign-ins"

@@ -116,7 +116,11 @@ test('devices that fall silent together alert once, and again for any that stay 
     await devices[count].beat();
     server.clock.advance(10 * SECOND);
   }
-  const elsewhere = await addDevice(server, plant, { name: 'Dock', areaId: null, area: 'Warehouse' });
+  const elsewhere = await addDevice(server, plant, {
+    name: 'Dock',
+    areaId: null,
+    area: 'Warehouse',
+  });
   await elsewhere.beat();
   const texts = async ({ id }) => {
     const sms = server.db.selectFrom('alerts').select('body').orderBy('createdAt');

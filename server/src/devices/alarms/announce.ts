@@ -37,7 +37,10 @@ export function alarmEvent(
 function devicesNamed({ deviceName, outageId }: AlarmRow, others?: number): Bilingual {
   if (outageId === null) return verbatim(deviceName);
   return others
-    ? { zh: `${deviceName}等 ${others + 1} 台设备`, en: `${deviceName} and ${others} other devices` }
+    ? {
+        zh: `${deviceName}等 ${others + 1} 台设备`,
+        en: `${deviceName} and ${others} other devices`,
+      }
     : { zh: `${deviceName}等多台设备`, en: `${deviceName} and other devices` };
 }
 
@@ -81,7 +84,11 @@ export function announce(
   };
   const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);
   return [
-    record({ alarmTold, othersSilent: others, escalationLevel: upTheChain && alarm.escalationLevel }),
+    record({
+      alarmTold,
+      othersSilent: others,
+      escalationLevel: upTheChain && alarm.escalationLevel,
+    }),
     ...queueAlerts(directory, occurrence, now),
   ];
 }

@@ -5,11 +5,11 @@ import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { withdrawReminders } from '../../alerts/queue';
-import { alarmEvent, announce } from './announce';
 import { insert, type Outcome, update, type Write } from '../../platform/db/writes';
 import type { Author, Caller } from '../../platform/http/caller';
 import { placeOf } from '../places';
 import type { AlarmRow, DeviceRow } from '../tables';
+import { alarmEvent, announce } from './announce';
 
 /** One report that something is wrong. */
 export type Signal = Pick<AlarmRow, 'type' | 'source' | 'severity' | 'value' | 'unit'>;
@@ -28,8 +28,13 @@ function attention(device: DeviceRow, now: number): Pick<AlarmRow, 'alertedAt' |
     : { alertedAt: now, waiting: 1 };
 }
 
-export function newAlarm(directory: Directory, device: DeviceRow, signal: Signal, now: number): AlarmRow {
-return {
+export function newAlarm(
+  directory: Directory,
+  device: DeviceRow,
+  signal: Signal,
+  now: number,
+): AlarmRow {
+  return {
     // A phone makes a hazard's id, and may not start it like this.
     id: `alarm-${randomUUID()}`,
     orgId: device.orgId,
@@ -44,18 +49,23 @@ return {
     at: now,
     lastAt: now,
     outageId: null,
-escalationLevel: 0,
+    escalationLevel: 0,
     escalatedAt: null,
     clearedAt: null,
     clearCause: null,
     hazardId: null,
     runAt: signal.source === 'silence' ? null : now,
   };
-  }
+}
 
-export function raiseAlarm(directory: Directory, device: DeviceRow, signal: Signal, now: number): Write[] {
-const alarm = newAlarm(directory, device, signal, now);
-return [insert('alarms', alarm), ...announce(directory, alarm, 'raise', now)];
+export function raiseAlarm(
+  directory: Directory,
+  device: DeviceRow,
+  signal: Signal,
+  now: number,
+): Write[] {
+  const alarm = newAlarm(directory, device, signal, now);
+  return [insert('alarms', alarm), ...announce(directory, alarm, 'raise', now)];
 }
 
 /** A repeat only counts. One that is graver alerts again, and needs acknowledging again. */

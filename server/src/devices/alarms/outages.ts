@@ -61,7 +61,9 @@ export async function surveyOutages(
       : alarm.alertedAt === null;
   const underWay = new Map(
     leaders
-      .filter(({ clearedAt, alertedAt }) => clearedAt === null && now - (alertedAt ?? 0) <= GATHERS_FOR)
+      .filter(
+        ({ clearedAt, alertedAt }) => clearedAt === null && now - (alertedAt ?? 0) <= GATHERS_FOR,
+      )
       .map(({ departmentId, id }) => [departmentId, id]),
   );
   const told = new Set(
@@ -80,8 +82,8 @@ export async function surveyOutages(
     needsTelling,
     gather({ id, source, departmentId }) {
       if (source !== 'silence') return ALONE;
-const outageId = underWay.get(departmentId);
-if (outageId) return { outageId, waiting: 0 };
+      const outageId = underWay.get(departmentId);
+      if (outageId) return { outageId, waiting: 0 };
       const size = untold.get(departmentId) ?? 0;
       if (size < SMALLEST_OUTAGE) return ALONE;
       underWay.set(departmentId, id);

@@ -36,7 +36,7 @@ export function alarmView(row: AlarmRow): Alarm {
     note: row.note,
     waiting: row.waiting === 1,
     silenced: row.alertedAt === null,
-inOutage: row.outageId !== null,
+    inOutage: row.outageId !== null,
     escalationLevel: row.escalationLevel,
     hazardId: row.hazardId,
   };

@@ -23,8 +23,8 @@ const DEVICES_AT_A_TIME = 100;
 const CLIMBS_AFTER_CLEARING = 7 * DAY;
 
 interface Site {
-directory: Directory;
-outages: Outages;
+  directory: Directory;
+  outages: Outages;
 }
 
 interface Review extends Site {
@@ -79,7 +79,7 @@ function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): 
 
 function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
   const { directory, outages, device, now, startedAt } = review;
-if (alarm.clearedAt !== null) {
+  if (alarm.clearedAt !== null) {
     const isExcused = inMaintenance(device, now);
     return isExcused || alarm.alertedAt === null ? [] : climb(review, alarm, alarm.alertedAt);
   }
@@ -111,13 +111,13 @@ function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
   const signal = { type, source: 'silence', severity: 'warning', value: null, unit: null } as const;
   // Loses its race if the part has been heard from since it was read.
   const asRead = type === 'offline' ? { sensorSeenAt, cameraSeenAt } : { cameraSeenAt };
-const alone = newAlarm(directory, device, signal, now);
-const { others, ...standing } = outages.gather(alone);
-const alarm = { ...alone, ...standing };
-return [
+  const alone = newAlarm(directory, device, signal, now);
+  const { others, ...standing } = outages.gather(alone);
+  const alarm = { ...alone, ...standing };
+  return [
     update('devices', { id, version, ...asRead }, { watchedFrom }),
     insert('alarms', alarm),
-...announce(directory, alarm, 'raise', now, { others }),
+    ...announce(directory, alarm, 'raise', now, { others }),
   ];
 }
 
@@ -126,11 +126,15 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
   const { db, commit, directoryOf } = services;
 
   async function siteOf(orgId: string, now: number): Promise<Site> {
-const directory = await directoryOf(orgId);
-return { directory, outages: await surveyOutages(db, directory, now) };
-}
+    const directory = await directoryOf(orgId);
+    return { directory, outages: await surveyOutages(db, directory, now) };
+  }
 
-async function reviewDevices(ids: string[], sites: Map<string, Site>, now: number): Promise<void> {
+  async function reviewDevices(
+    ids: string[],
+    sites: Map<string, Site>,
+    now: number,
+  ): Promise<void> {
     const alarms = await unsettledAlarms(db, now)
       .selectAll()
       .where('deviceId', 'in', ids)
@@ -141,12 +145,12 @@ async function reviewDevices(ids: string[], sites: Map<string, Site>, now: numbe
       .where('id', 'in', ids)
       .where('retiredAt', 'is', null)
       .execute();
-    
+
     const decisions: Write[][] = [];
     for (const device of devices) {
       const site = sites.get(device.orgId) ?? (await siteOf(device.orgId, now));
-sites.set(device.orgId, site);
-const review = { ...site, device, now, startedAt };
+      sites.set(device.orgId, site);
+      const review = { ...site, device, now, startedAt };
       const own = alarms.filter(({ deviceId }) => deviceId === device.id);
       decisions.push(...own.map((alarm) => reviewAlarm(review, alarm)), reviewSilence(review, own));
     }
@@ -159,8 +163,8 @@ const review = { ...site, device, now, startedAt };
     async run(now) {
       const ids = await devicesToReview(db, now);
       const sites = new Map<string, Site>();
-while (ids.length > 0) {
-await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), sites, now);
+      while (ids.length > 0) {
+        await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), sites, now);
         await setImmediate();
       }
     },

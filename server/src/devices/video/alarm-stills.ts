@@ -10,7 +10,7 @@ import type { Services } from '../../organisations/directories';
 import { updateAll, type Write } from '../../platform/db/writes';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
-import { alarmEvent } from '../alarms/lifecycle';
+import { alarmEvent } from '../alarms/announce';
 import { cameraShowing } from '../queries';
 import type { AlarmRow, DeviceRow } from '../tables';
 import { cameraOf, unlessPasswordRefused } from './camera';
@@ -29,7 +29,7 @@ export function alarmStills(services: Services, stopping: AbortSignal): Worker {
     const options = { side: EVIDENCE_SIDE, signal: stopping };
     try {
       const address = cameraOf(keys, unlessPasswordRefused(camera));
-const picture = await takePicture(services, address, options);
+      const picture = await takePicture(services, address, options);
       return { picture, takenAt: clock() };
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;

@@ -1,5 +1,5 @@
-import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import { found } from '@safety/domain/common/refusal';
+import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import type { Device } from '@safety/domain/devices/views';
 
 import type { Services } from '../../organisations/directories';

@@ -25,4 +25,3 @@ export async function drain<Job>(
   }
   await Promise.all(underWay);
 }
-

@@ -1,10 +1,10 @@
-import { updateAll } from '../../platform/db/writes';
 import { found } from '@safety/domain/common/refusal';
 import { videoApi } from '@safety/domain/devices/video/api';
 import { tooManyTests } from '@safety/domain/devices/video/refusals';
 import type { FastifyRequest } from 'fastify';
 
 import type { Services } from '../../organisations/directories';
+import { updateAll } from '../../platform/db/writes';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import { loadDevice } from '../queries';
 import { cameraOf, unlessPasswordRefused } from './camera';
@@ -29,7 +29,7 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
   return [
     respond(videoApi.watch, async ({ caller, params, request }) => {
       const device = await loadDevice(db, caller, params.id);
-await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
+      await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
       return { streamUrl: linkPath(keys, caller, device.id)(PLAYLIST) };
     }),
 
@@ -41,7 +41,10 @@ await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
     respond(videoApi.file, async ({ params: { link, file }, now, request, reply }) => {
       const device = await deviceBehind(services, link, now);
       if (file === PLAYLIST) {
-        const playlist = await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
+        const playlist = await relays.playlist(
+          unlessPasswordRefused(device),
+          segmentsToStart(request),
+        );
         return reply.type(videoApi.file.produces).send(playlist);
       }
       if (file === STILL) {
@@ -58,16 +61,18 @@ await relays.playlist(unlessPasswordRefused(device), segmentsToStart(request));
 
     respond(videoApi.test, async ({ caller, body: { cameraUrl = '', deviceId } }) => {
       const saved = deviceId && !cameraUrl ? await loadDevice(db, caller, deviceId) : null;
-const camera = saved ? cameraOf(keys, saved) : { orgId: caller.orgId, url: cameraUrl };
+      const camera = saved ? cameraOf(keys, saved) : { orgId: caller.orgId, url: cameraUrl };
       if (testsUnderWay >= MOST_TESTS_AT_ONCE) throw tooManyTests();
       testsUnderWay++;
       try {
         const picture = await takePicture(services, camera, { side: STILL_SIDE, signal: stopping });
         // It has been mended at the camera's end, so its next still need not wait.
-if (saved?.passwordRefusedAt) {
-await services.commit([updateAll('devices', { id: saved.id, version: saved.version }, { runAt: caller.now })]);
-}
-return { picture: `data:image/jpeg;base64,${picture.toString('base64')}` };
+        if (saved?.passwordRefusedAt) {
+          await services.commit([
+            updateAll('devices', { id: saved.id, version: saved.version }, { runAt: caller.now }),
+          ]);
+        }
+        return { picture: `data:image/jpeg;base64,${picture.toString('base64')}` };
       } finally {
         testsUnderWay--;
       }

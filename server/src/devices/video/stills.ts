@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { drain } from './drain';
 
 import { HOUR, MINUTE } from '@safety/domain/common/time';
 import { CameraRefusal } from '@safety/domain/devices/video/refusals';
@@ -11,9 +10,9 @@ import type { Platform } from '../../platform/services';
 import type { DeviceRow } from '../tables';
 import { cameraOf } from './camera';
 import { takePicture } from './capture';
+import { drain } from './drain';
 
 export const STILL_SIDE = 640;
-
 
 export interface Shot {
   picture: Buffer;
@@ -49,7 +48,8 @@ export function periodicStills(platform: Platform, stopping: AbortSignal): Worke
   async function refresh(device: DeviceRow): Promise<void> {
     const { id, sealedCameraUrl } = device;
     const options = { side: STILL_SIDE, signal: stopping };
-const note = (set: Partial<DeviceRow>): Promise<void> => commit([updateAll('devices', { id, sealedCameraUrl }, set)]);
+    const note = (set: Partial<DeviceRow>): Promise<void> =>
+      commit([updateAll('devices', { id, sealedCameraUrl }, set)]);
     try {
       const picture = await takePicture(platform, cameraOf(keys, device), options);
       const takenAt = clock();
@@ -60,8 +60,8 @@ const note = (set: Partial<DeviceRow>): Promise<void> => commit([updateAll('devi
     } catch (error) {
       if (!(error instanceof CameraRefusal)) throw error;
       log.info({ deviceId: id, fault: error.fault }, 'camera gave no still');
-if (error.fault === 'camera_password_wrong') await note(afterRefusal(device, clock()));
-else if (device.passwordRefusedAt !== null) await note({ passwordRefusedAt: null });
+      if (error.fault === 'camera_password_wrong') await note(afterRefusal(device, clock()));
+      else if (device.passwordRefusedAt !== null) await note({ passwordRefusedAt: null });
     }
   }
 

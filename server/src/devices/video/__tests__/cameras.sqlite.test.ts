@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-
 import { createServer } from 'node:net';
 
 import { deviceApi } from '@safety/domain/devices/api';

@@ -26,7 +26,11 @@ test('a camera that refuses its password is tried seldom, until either end is me
 
   expect(await cameraAfter(0)).toMatchObject({ passwordRefused: true });
   const eachTry = camera.wrongPasswords;
-  await refused(plant.head.call(videoApi.watch, { params, body: {} }), 422, 'camera_password_wrong');
+  await refused(
+    plant.head.call(videoApi.watch, { params, body: {} }),
+    422,
+    'camera_password_wrong',
+  );
   await device.alarm({ type: 'motion' });
   const tries = [];
   for (const minutes of [0, 1, 9, 1, 59, 1]) {

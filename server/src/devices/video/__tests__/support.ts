@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer, get } from 'node:http';
-import { startCamera } from '../../../simulator/camera';
+
 import type { Plant } from '../../../__tests__/support/plant';
 import type { TestServer } from '../../../__tests__/support/server';
 import { system } from '../../../audit/events';
+import { startCamera } from '../../../simulator/camera';
 import { grantCameraNetworks } from '../networks';
 
 /** Leaves loopback as the only place where this plant's cameras can be. */
