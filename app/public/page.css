@@ -5,6 +5,16 @@ body,
   margin: 0;
 }
 
+/* Text follows the browser's setting for its size, as a phone's follows the system's. */
+:root {
+  --text-xs: 0.75rem;
+  --text-sm: 0.875rem;
+  --text-base: 1rem;
+  --text-lg: 1.125rem;
+  --text-xl: 1.25rem;
+  --text-2xl: 1.5rem;
+}
+
 body {
   overflow: hidden;
   background: var(--page);

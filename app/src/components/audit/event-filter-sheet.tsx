@@ -35,17 +35,17 @@ export function EventFilterSheet({ filter, onApply, onClose }: EventFilterSheetP
   }
 
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         variant="outline"
         label={t('common:clear')}
-        className="flex-1"
+        needs={80}
         onPress={() => apply({ q: filter.q })}
       />
       <Button
         testID="filter-apply"
         label={t('audit:filter.apply')}
-        className="flex-2"
+        needs={160}
         onPress={() => apply(draft)}
       />
     </View>

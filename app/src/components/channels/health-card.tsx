@@ -54,9 +54,9 @@ export function HealthCard({
 
   return (
     <Card testID={`channel-${channel}`} className={cn('gap-3', className)}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Icon as={CHANNEL_ICONS[channel]} color="neutral" />
-        <Text role="heading" variant="strong" className="flex-1">
+        <Text role="heading" variant="strong" className="grow">
           {CHANNEL_NAMES[channel][language]}
         </Text>
         <Badge

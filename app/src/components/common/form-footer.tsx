@@ -30,11 +30,11 @@ export function FormFooter({
   const closeSheet = use(SheetCloser);
   const cancel = onCancel ?? closeSheet ?? goBack;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         testID="form-cancel"
         variant="outline"
-        className="flex-1"
+        needs={80}
         label={t('common:cancel')}
         disabled={submit.loading}
         onPress={() => cancel()}
@@ -42,7 +42,7 @@ export function FormFooter({
       <Button
         {...submit}
         testID={testID}
-        className="flex-2"
+        needs={160}
         label={submitLabel ?? t('common:save')}
         onPress={() => onSubmit()}
       />

@@ -27,7 +27,7 @@ export function MemberCard({ onLeave }: { onLeave?: () => void }): ReactNode {
     <View testID="member-card" className="rounded-xl bg-inset">
       <View className="flex-row items-center gap-3 p-3">
         <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-primary">
-          <Text variant="strong" allowFontScaling={false} className="text-on-solid">
+          <Text variant="strong" allowFontScaling={false} className="text-[16px] text-on-solid">
             {[...name][0]}
           </Text>
         </View>

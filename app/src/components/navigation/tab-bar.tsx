@@ -18,7 +18,7 @@ function Tab({ destination }: { destination: Destination }): ReactNode {
   return (
     <Tappable
       testID={`nav-${destination.name}`}
-      role={action ? 'button' : 'tab'}
+      role="tab"
       aria-label={spoken}
       aria-selected={current}
       onPress={open}
@@ -38,9 +38,8 @@ function Tab({ destination }: { destination: Destination }): ReactNode {
         />
       </View>
       <Text
-        variant="meta"
+        variant="tight"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
         className={current ? 'font-semibold text-selection' : 'font-medium'}
       >
         {label}

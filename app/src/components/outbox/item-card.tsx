@@ -84,9 +84,9 @@ export function ItemCard({ item, brief, onCorrect }: ItemCardProps): ReactNode {
       stripe={`${tone}-solid`}
       onPress={brief ? () => router.push(`/outbox/${item.id}`) : undefined}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Badge testID="outbox-state" tone={tone} label={t(`outbox:state.${state}`)} />
-        <Text variant="secondary" numberOfLines={1} className="flex-1">
+        <Text variant="secondary" className="grow">
           {item.kindName[language]}
         </Text>
         <Text variant="meta">{format.ago(item.queuedAt)}</Text>

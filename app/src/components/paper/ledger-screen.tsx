@@ -48,9 +48,9 @@ function LedgerCard({ thisYear }: { thisYear: number }): ReactNode {
         label={t('audit:filter.to')}
         min={filter.from}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <PlacePickers
-          className="min-w-0 flex-1"
+          className="min-w-32 max-w-full grow"
           place={draft}
           onChange={(key, id) => setValue(key, id ?? '')}
         />

@@ -58,7 +58,7 @@ function SignInCard({ signIn, onEnd }: SignInCardProps): ReactNode {
   const title = t('settings:signIns.endOn', { device });
   return (
     <Card testID="sign-in-card" className="flex-row flex-wrap items-center gap-3">
-      <View className="grow gap-0.5">
+      <View className="shrink grow gap-0.5">
         <Text variant="strong">{device}</Text>
         <Text variant="secondary" className="text-muted">
           {t('settings:signIns.started', { time: dateTime(signIn.startedAt) })}

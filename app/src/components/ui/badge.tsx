@@ -64,12 +64,7 @@ export function CountBadge({ count, className, testID }: CountBadgeProps): React
         className,
       )}
     >
-      <Text
-        variant="meta"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        className="font-bold text-on-solid"
-      >
+      <Text variant="tight" numberOfLines={1} className="font-bold text-on-solid">
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRoom } from '@/hooks/use-room';
 import type { Tone } from '@/lib/theme/colors';
 
 import { Icon } from './icon';
@@ -49,14 +50,19 @@ export function Banner({
   testID,
 }: BannerProps): ReactNode {
   const look = TONES[tone];
+  const room = useRoom();
   return (
     <View
       testID={testID}
       role={tone === 'error' ? 'alert' : 'status'}
-      className={cn('flex-row items-center gap-3 rounded-lg px-3', look.tint, className)}
+      className={cn(
+        'flex-row flex-wrap items-center justify-end gap-x-3 rounded-lg px-3',
+        look.tint,
+        className,
+      )}
     >
       <Icon as={icon ?? TONE_ICONS[tone]} color={tone} />
-      <View className="flex-1 gap-0.5 py-3">
+      <View className="gap-0.5 py-3" style={room(104)}>
         {title ? (
           <Text variant="label" className={cn('font-bold', look.text)}>
             {title}

@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { useRoom } from '@/hooks/use-room';
 import type { ColorToken } from '@/lib/theme/colors';
 
 import { Icon, Spinner } from './icon';
@@ -23,6 +24,8 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   loading?: boolean;
+  /** The least width that it needs, when it shares a row that wraps. */
+  needs?: number;
 }
 
 export function Button({
@@ -30,14 +33,17 @@ export function Button({
   variant = 'solid',
   icon,
   loading = false,
+  needs,
   disabled,
   className,
   ...props
 }: ButtonProps): ReactNode {
   const look = VARIANTS[variant];
+  const room = useRoom();
   const leading = icon ? <Icon as={icon} color={look.icon} size={18} /> : null;
   return (
     <Tappable
+      style={needs ? room(needs) : undefined}
       {...props}
       disabled={disabled || loading}
       aria-busy={loading}
@@ -48,7 +54,7 @@ export function Button({
       )}
     >
       {loading ? <Spinner color={look.icon} /> : leading}
-      <Text variant="strong" className={cn('shrink text-center', look.text)}>
+      <Text variant="strong" className={cn('min-w-0 shrink text-center', look.text)}>
         {label}
       </Text>
     </Tappable>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
+import { useRoom } from '@/hooks/use-room';
 import type { ColorToken } from '@/lib/theme/colors';
 
 import { Tappable } from './tappable';
@@ -29,6 +30,7 @@ export function Card({
   ...props
 }: CardProps): ReactNode {
   const colors = useColors();
+  const room = useRoom();
   const Frame = props.onPress ? Tappable : View;
   return (
     <Frame
@@ -46,8 +48,8 @@ export function Card({
         />
       ) : null}
       {title ? (
-        <View className="flex-row items-center gap-3">
-          <Text role="heading" variant="strong" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <Text role="heading" variant="strong" style={room(112)}>
             {title}
           </Text>
           {action}

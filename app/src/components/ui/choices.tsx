@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useRoom } from '@/hooks/use-room';
+
 import { type BoundProps, Field, fieldTestID } from './field';
 import { Icon } from './icon';
 import { type Option, OptionText } from './option';
@@ -36,6 +38,7 @@ type ChoicesProps<Value extends string> = Layout<Value> & {
 export function Choices<Value extends string>(props: ChoicesProps<Value>): ReactNode {
   const { options, inline, disabled, label, testID = 'choice' } = props;
   const role = props.multiple ? 'checkbox' : 'radio';
+  const room = useRoom();
   const chosen = props.multiple ? (props.value ?? []) : [props.value].filter((one) => one != null);
 
   function choose(value: Value): void {
@@ -63,8 +66,8 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
             className={cn(
               'min-h-12 flex-row items-center gap-2.5 rounded-lg border px-3 py-2.5',
               checked ? 'border-accent bg-selection-tint' : 'border-input bg-card',
-              inline ? 'grow basis-32' : null,
             )}
+            style={inline ? room(128) : undefined}
           >
             <Icon
               as={MARKS[role][checked ? 'on' : 'off']}

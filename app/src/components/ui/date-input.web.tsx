@@ -23,7 +23,7 @@ export function DateInput({
       max={max}
       value={value ?? ''}
       onChange={(event) => onChange(event.target.value || null)}
-      className={`${inputFrame(invalid)} box-border h-12.5 w-full px-3 font-[system-ui] text-base text-heading focus:border-accent`}
+      className={`${inputFrame(invalid)} box-border min-h-12.5 w-full px-3 font-[system-ui] text-base text-heading focus:border-accent`}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
@@ -27,5 +28,8 @@ interface SpinnerProps {
 }
 
 export function Spinner({ color = 'neutral', size }: SpinnerProps): ReactNode {
-  return <ActivityIndicator size={size} color={useColors()[color]} />;
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator aria-label={t('common:loading')} size={size} color={useColors()[color]} />
+  );
 }

@@ -43,7 +43,7 @@ export function Input({ invalid, leading, trailing, className, ...props }: Input
         }}
         // No line height: iOS would push a single line off centre.
         className={cn(
-          'min-w-0 flex-1 px-3 text-[16px] text-heading',
+          'min-w-0 flex-1 px-3 text-[16px] text-heading web:text-[1rem]',
           props.multiline ? 'min-h-24 py-3' : 'min-h-12 py-2',
         )}
       />

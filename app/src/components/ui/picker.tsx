@@ -1,15 +1,24 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/hooks/use-colors';
 import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
 
+import { DRAWING_ONLY } from './drawing-only';
 import { type BoundProps, Field, fieldTestID } from './field';
 import { Icon } from './icon';
 import { inputFrame } from './input';
@@ -59,6 +68,40 @@ export function PickerButton({
   );
 }
 
+interface Row extends Option {
+  selected: boolean;
+  choose: () => void;
+}
+
+/** Replaces the library's row, which a screen reader takes for plain text. */
+function OptionRow({ item, onLayout }: Pick<ViewProps, 'onLayout'> & { item: Row }): ReactNode {
+  return (
+    <Tappable
+      role="option"
+      aria-selected={item.selected}
+      onLayout={onLayout}
+      onPress={item.choose}
+      className={cn(
+        'min-h-12 flex-row items-center gap-3 px-4 py-2',
+        item.selected ? 'bg-selection-tint' : null,
+      )}
+    >
+      <OptionText option={item} />
+      {item.selected ? <Icon as={Check} color="selection" /> : null}
+    </Tappable>
+  );
+}
+
+// Phones know no such role.
+const LIST_OF_OPTIONS = Platform.select<object>({ web: { role: 'listbox' } });
+
+/** The library takes no name for its dialog, which a browser's screen reader needs. */
+function nameDialogAround(view: View | null, name: string): void {
+  if (Platform.OS === 'web' && view instanceof Element) {
+    view.closest('[aria-modal]')?.setAttribute('aria-label', name);
+  }
+}
+
 interface Choosing<Value extends string> {
   options: readonly Option<Value>[];
   placeholder?: string;
@@ -89,38 +132,56 @@ export function Picker<Value extends string>({
   const { top } = useSafeAreaInsets();
   const keyboard = useKeyboardInset();
   const dropdown = useRef<IDropdownRef>(null!);
-  // Copies, because the dropdown writes to its items.
-  const data = useMemo<Option<Value | ''>[]>(
-    () => [
-      ...(noneLabel ? [{ value: '' as const, label: noneLabel }] : []),
-      ...options.map((option) => ({ ...option })),
-    ],
-    [options, noneLabel],
+  const [search, setSearch] = useState('');
+  const rows = [...(noneLabel ? [{ value: '' as const, label: noneLabel }] : []), ...options]
+    .filter(matching(search))
+    .map((option): Row => ({
+      ...option,
+      selected: option.value === (value ?? ''),
+      choose() {
+        onChange(option.value || null);
+        dropdown.current.close();
+      },
+    }));
+
+  const heading = (
+    <View ref={(view) => nameDialogAround(view, button.label)} className="gap-2 px-3 pb-1 pt-3">
+      <Text role="heading" variant="label" className="px-1 text-muted">
+        {button.label}
+      </Text>
+      {options.length >= SEARCH_FROM ? (
+        <SearchField
+          testID="picker-search"
+          pause={0}
+          placeholder={t('common:search')}
+          onSearch={setSearch}
+        />
+      ) : null}
+      {rows.length > 0 ? null : (
+        <Text className="px-1 py-3 text-muted">{t('common:noMatches')}</Text>
+      )}
+    </View>
   );
 
   return (
     <View>
       {/* The library's own face takes no keyboard focus, so it lies hidden beneath ours. */}
-      <View aria-hidden className="absolute inset-0">
+      <View {...DRAWING_ONLY} className="absolute inset-0">
         <Dropdown
           ref={dropdown}
-          data={data}
-          value={value ?? ''}
+          data={rows}
           labelField="label"
           valueField="value"
-          searchField="value"
           mode="modal"
           dropdownPosition="bottom"
           autoScroll={false}
           inverted={false}
-          search={options.length >= SEARCH_FROM}
-          searchQuery={(text, key) =>
-            data.some((option) => option.value === key && matching(text)(option))
-          }
-          onChange={(option: Option<Value | ''>) => onChange(option.value || null)}
+          search
+          renderInputSearch={() => heading}
+          onChange={({ choose }: Row) => choose()}
+          onBlur={() => setSearch('')}
           style={[StyleSheet.absoluteFill, { opacity: 0 }]}
           backgroundColor={colors.scrim}
-          activeColor={colors['selection-tint']}
           containerStyle={{
             // Near the top, where neither a keyboard nor the window's edge can cut it off.
             position: 'absolute',
@@ -135,32 +196,10 @@ export function Picker<Value extends string>({
             backgroundColor: colors.card,
           }}
           flatListProps={{
-            ListHeaderComponent: (
-              <Text role="heading" variant="label" className="px-4 pb-1 pt-3 text-muted">
-                {button.label}
-              </Text>
-            ),
-            ListEmptyComponent: <Text className="p-4 text-muted">{t('common:noMatches')}</Text>,
+            ...LIST_OF_OPTIONS,
+            accessibilityLabel: button.label,
+            CellRendererComponent: OptionRow,
           }}
-          renderInputSearch={(onSearch) => (
-            <SearchField
-              testID="picker-search"
-              className="mx-3 mt-3"
-              pause={0}
-              placeholder={t('common:search')}
-              onSearch={onSearch}
-            />
-          )}
-          renderItem={(option: Option<Value | ''>, selected) => (
-            <View
-              role="option"
-              aria-selected={selected}
-              className="min-h-12 flex-row items-center gap-3 px-4 py-2"
-            >
-              <OptionText option={option} />
-              {selected ? <Icon as={Check} color="selection" /> : null}
-            </View>
-          )}
         />
       </View>
       <PickerButton

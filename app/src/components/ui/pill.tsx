@@ -19,9 +19,15 @@ interface PillProps {
 }
 
 /** A filter. It is drawn smaller than the 48 points that take the tap. */
-export function Pill({ label, count, selected = false, icon, ...props }: PillProps): ReactNode {
+export function Pill({ label, count, selected, icon, ...props }: PillProps): ReactNode {
   return (
-    <Tappable {...props} aria-selected={selected} className="min-h-12 justify-center">
+    <Tappable
+      {...props}
+      // A browser's button is pressed, where a phone's is selected.
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      className="min-h-12 min-w-12 justify-center"
+    >
       <View
         className={cn(
           'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',

@@ -4,6 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRoom } from '@/hooks/use-room';
+
 import { Card } from './card';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
@@ -67,23 +69,26 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const Frame = props.onPress ? Tappable : View;
+  const room = useRoom();
   return (
     <Frame {...props} className={cn('min-h-14 flex-row items-center gap-3 px-4 py-2.5', className)}>
       {icon ? <Icon as={icon} color={danger ? 'error' : 'neutral'} /> : null}
-      <View className="flex-1">
-        <Text className={danger ? 'font-medium text-error' : undefined}>{label}</Text>
-        {detail ? (
-          <Text variant="secondary" className="text-muted">
-            {detail}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View style={room(112)}>
+          <Text className={danger ? 'font-medium text-error' : undefined}>{label}</Text>
+          {detail ? (
+            <Text variant="secondary" className="text-muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text numberOfLines={2} className="max-w-full text-muted">
+            {value}
           </Text>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <Text numberOfLines={2} className="max-w-[55%] text-right text-muted">
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
       {props.onPress && !danger ? <Icon as={ChevronRight} color="muted" size={18} /> : null}
     </Frame>
   );

@@ -5,6 +5,7 @@ import { Switch as NativeSwitch, View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 
+import { DRAWING_ONLY } from './drawing-only';
 import { type BoundProps, fieldTestID } from './field';
 import { OptionText } from './option';
 import { Tappable } from './tappable';
@@ -40,7 +41,7 @@ export function Switch({
       className={cn('min-h-12 flex-row items-center gap-3', className)}
     >
       <OptionText option={{ value: label, label, detail: hint }} />
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <View {...DRAWING_ONLY} style={{ pointerEvents: 'none' }}>
         <NativeSwitch
           {...thumb}
           value={value}

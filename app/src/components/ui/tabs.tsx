@@ -21,7 +21,7 @@ export function Tabs<Value extends string>({
   testID = 'tabs',
 }: TabsProps<Value>): ReactNode {
   return (
-    <View role="tablist" className="flex-row">
+    <View role="tablist" className="flex-row flex-wrap">
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -32,7 +32,7 @@ export function Tabs<Value extends string>({
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             className={cn(
-              'min-h-12 flex-1 items-center justify-center border-b-2 px-2',
+              'min-h-12 min-w-12 grow items-center justify-center border-b-2 px-2',
               selected ? 'border-accent' : 'border-hairline',
             )}
           >

@@ -11,6 +11,8 @@ const VARIANTS = {
   label: 'text-sm font-medium text-heading',
   secondary: 'text-sm text-body',
   meta: 'text-xs text-muted',
+  /** Where there is no room to spare: it grows with the person's text size by a quarter at most. */
+  tight: 'text-xs text-muted web:text-[length:min(0.75rem,15px)]',
 };
 
 interface TextProps extends NativeTextProps {
@@ -18,5 +20,11 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', className, ...props }: TextProps): ReactNode {
-  return <NativeText {...props} className={cn(VARIANTS[variant], className)} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'tight' ? 1.25 : undefined}
+      {...props}
+      className={cn(VARIANTS[variant], className)}
+    />
+  );
 }

@@ -14,9 +14,10 @@ async function render(
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas');
   draw(context);
-  const file = await new Promise<Blob | null>((done) => canvas.toBlob(done, type, JPEG_QUALITY));
-  if (!file) throw new Error('The browser could not encode the picture');
-  return new Uint8Array(await file.arrayBuffer());
+  // Chromium's toBlob waits for idle moments, which a slow phone with its camera on may not have.
+  const file = canvas.toDataURL(type, JPEG_QUALITY);
+  if (!file.startsWith(`data:${type}`)) throw new Error('The browser could not encode the picture');
+  return new Uint8Array(await (await fetch(file)).arrayBuffer());
 }
 
 export const painter: Painter = {

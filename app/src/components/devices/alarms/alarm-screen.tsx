@@ -68,7 +68,7 @@ function ReportButton({ alarm }: { alarm: AlarmDetail }): ReactNode {
     <Button
       testID="report-from-alarm"
       variant="outline"
-      className="flex-1"
+      needs={128}
       label={t('devices:alarm.report')}
       onPress={() => router.push({ pathname: '/report', params })}
     />
@@ -85,12 +85,12 @@ export function AlarmScreen({ id }: { id: string }): ReactNode {
   const canAcknowledge = alarm && isUndecided(alarm);
   const footer =
     canReport || canAcknowledge ? (
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {canReport ? <ReportButton alarm={alarm} /> : null}
         {canAcknowledge ? (
           <Button
             testID="acknowledge"
-            className="flex-1"
+            needs={128}
             label={t(alarm.outcome ? 'devices:alarm.conclude' : 'devices:alarm.acknowledge')}
             onPress={() => setAcknowledging(true)}
           />

@@ -87,9 +87,8 @@ export function ReadingsChart({ series, thresholds, label }: ReadingsChartProps)
         {ticks.map((tick) => (
           <Text
             key={tick}
-            variant="meta"
+            variant="tight"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
             className="absolute text-right"
             style={{ top: y(tick) - 8, width: AXIS - 6 }}
           >
@@ -99,7 +98,7 @@ export function ReadingsChart({ series, thresholds, label }: ReadingsChartProps)
       </View>
       <View className="flex-row justify-between" style={{ paddingLeft: AXIS }}>
         {[from, (from + to) / 2, to].map((at) => (
-          <Text key={at} variant="meta" maxFontSizeMultiplier={1.1}>
+          <Text key={at} variant="tight">
             {dateTime(at, pattern)}
           </Text>
         ))}

@@ -74,16 +74,16 @@ export function Paper({ attempt }: { attempt: ExamAttempt }): ReactNode {
       ? { testID: 'next-question', label: t('exams:take.next'), onPress: () => turnTo(index + 1) }
       : { testID: 'submit-exam', label: t('exams:take.submit'), onPress: handIn };
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         testID="previous-question"
         variant="outline"
-        className="flex-1"
+        needs={128}
         label={t('exams:take.previous')}
         disabled={index === 0}
         onPress={() => turnTo(index - 1)}
       />
-      <Button {...onward} className="flex-1" loading={submit.isPending} />
+      <Button {...onward} needs={128} loading={submit.isPending} />
     </View>
   );
 

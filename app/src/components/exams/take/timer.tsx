@@ -49,7 +49,7 @@ export function Timer({ attempt }: { attempt: ExamAttempt }): ReactNode {
           <Text
             variant="strong"
             maxFontSizeMultiplier={1.2}
-            className={lastMinute ? 'text-error' : undefined}
+            className={lastMinute ? 'text-[16px] text-error' : 'text-[16px]'}
           >
             {clock}
           </Text>

@@ -42,7 +42,7 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
           facts[name] ? (
             <LabelledValue
               key={name}
-              className={name === 'gps' ? 'w-full px-1' : 'w-1/2 px-1'}
+              className={name === 'gps' ? 'w-full px-1' : 'min-w-1/2 max-w-full px-1'}
               label={t(`hazards:field.${name}`)}
               value={facts[name]}
             />

@@ -22,7 +22,7 @@ export function PlanCard({ hazard, onMove }: DetailCardProps): ReactNode {
     <Button
       testID="move-plan"
       variant="ghost"
-      className="-my-3 -mr-3"
+      className="-mx-3 -my-2"
       label={t(filled.length > 0 ? 'common:edit' : 'hazards:plan.add')}
       onPress={() => onMove('plan')}
     />

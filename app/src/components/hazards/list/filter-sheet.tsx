@@ -65,16 +65,16 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
   }
 
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         variant="outline"
-        className="flex-1"
+        needs={80}
         label={t('common:clear')}
         onPress={() => apply({ q: filter.q })}
       />
       <Button
         testID="filter-apply"
-        className="flex-2"
+        needs={160}
         label={t('hazards:filter.apply')}
         onPress={() => apply(draft)}
       />

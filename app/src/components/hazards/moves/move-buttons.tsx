@@ -59,7 +59,7 @@ export function MoveButtons({ hazard, kind, onMove }: MoveButtonsProps): ReactNo
           {...look}
           key={move}
           testID={`move-${move}`}
-          className="grow basis-32"
+          needs={128}
           label={t(`hazards:move.${move}.action`)}
           onPress={() => onMove(move)}
         />

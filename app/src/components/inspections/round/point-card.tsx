@@ -27,7 +27,7 @@ export function PointCard({ index, text, mark, onOk, onHazard }: PointCardProps)
   return (
     <Card testID={`point-${index}`} className="gap-3">
       <PointHeading index={index} text={text} ok={ok} />
-      <View role="radiogroup" aria-label={text} className="flex-row gap-3">
+      <View role="radiogroup" aria-label={text} className="flex-row flex-wrap gap-3">
         <Button
           testID={`point-${index}-ok`}
           role="radio"
@@ -35,7 +35,8 @@ export function PointCard({ index, text, mark, onOk, onHazard }: PointCardProps)
           variant={ok ? 'positive' : 'outline'}
           icon={Check}
           label={t('inspections:round.ok')}
-          className="min-h-16 flex-1 rounded-lg"
+          className="min-h-16 rounded-lg"
+          needs={112}
           onPress={onOk}
         />
         <Button
@@ -45,7 +46,8 @@ export function PointCard({ index, text, mark, onOk, onHazard }: PointCardProps)
           variant={ok === false ? 'danger' : 'outline'}
           icon={TriangleAlert}
           label={t('inspections:round.hazard')}
-          className="min-h-16 flex-1 rounded-lg"
+          className="min-h-16 rounded-lg"
+          needs={112}
           onPress={onHazard}
         />
       </View>

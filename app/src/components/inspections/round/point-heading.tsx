@@ -22,12 +22,12 @@ export function PointHeading({ index, text, ok, note }: PointHeadingProps): Reac
     <View className="flex-row gap-3">
       <View
         className={cn(
-          'h-7 min-w-7 items-center justify-center rounded-full',
+          'min-h-7 min-w-7 items-center justify-center rounded-full',
           ok === undefined ? 'bg-neutral-tint' : marked,
         )}
       >
         {ok === undefined ? (
-          <Text variant="label" maxFontSizeMultiplier={1.2} className="font-bold text-neutral">
+          <Text variant="label" className="font-bold text-neutral">
             {index + 1}
           </Text>
         ) : (
