@@ -107,7 +107,14 @@ test('photos in every EXIF orientation, and with none, agree with their watermar
   const shots = await Promise.all(ORIENTATIONS.map(({ orientation }) => turnedPhoto(orientation)));
   // A browser's camera writes no EXIF, so these files take the place of its frames.
   await page.evaluate(
-    (files) => void (HTMLCanvasElement.prototype.toDataURL = () => files.shift()),
+    (files) => {
+      const { toDataURL } = HTMLCanvasElement.prototype;
+      let calls = 0;
+      // Each photo is encoded twice: as a frame, and then with its watermark.
+      HTMLCanvasElement.prototype.toDataURL = function (...format) {
+        return calls++ % 2 === 0 ? files.shift() : toDataURL.apply(this, format);
+      };
+    },
     shots.map((shot) => `data:image/jpeg;base64,${shot.toString('base64')}`),
   );
   await page.getByTestId('take-photo').click();
