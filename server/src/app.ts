@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
-import { checkInstallation } from './backup/installation';
+import { checkedForServing } from './backup/installation';
 import { dashboardFeature } from './dashboard/feature';
 import { devicesFeature } from './devices/feature';
 import { liveViewFeature } from './devices/video/feature';
@@ -96,12 +96,8 @@ async function listen(http: FastifyInstance, host: string, port: number): Promis
 
 export async function launchServer(options: ServerOptions): Promise<RunningServer> {
   let url = '';
-  const services = withDirectories(await openPlatform(options, () => url));
+  const services = withDirectories(await checkedForServing(await openPlatform(options, () => url)));
   const { db, keys, settings } = services;
-  await checkInstallation(services).catch(async (error: unknown) => {
-    await db.destroy();
-    throw error;
-  });
   const features = FEATURES.map((create) => create(services));
   const featureRoutes = features.flatMap(({ routes }) => routes);
   const described = featureRoutes.map(({ endpoint }) => endpoint);

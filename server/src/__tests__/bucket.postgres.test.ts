@@ -134,6 +134,23 @@ describe.skipIf(!findProgram('weed'))('with evidence in a bucket', () => {
     expect((await photo.fetch(officer, 'thumbnail')).status).toBe(200);
   });
 
+  test('a server starts while the store is down, and uses it only if it is the right one', async () => {
+    const wrongLine = await lineTo(spare.env.S3_BUCKET_URL);
+    for (const each of [line, wrongLine]) each.cut();
+    onTestFinished(line.mend);
+    const right = await anotherMachine();
+    const wrong = await anotherMachine({ ...spare.env, S3_BUCKET_URL: wrongLine.url });
+    expect((await right.officer.call(hazardApi.get, { params: early })).state).toBe('closed');
+
+    for (const each of [line, wrongLine]) each.mend();
+    const sha256 = await put(right, randomBytes(9));
+    expect(await bucket.has(evidenceName(sha256))).toBe(true);
+    await bucket.remove(evidenceName(sha256));
+    await expect(put(wrong, randomBytes(9))).rejects.toThrow(
+      "This installation's files are not in",
+    );
+  });
+
   test('a changed file is found behind a good local copy, and is not served', async () => {
     const { files, namedFiles } = server.services;
     const photo = await firstFileOf(early);

@@ -1,37 +1,9 @@
-import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { z } from 'zod';
 
+import { asText, awkwardValues } from './support/awkward';
 import { attempt, cases, createCast, eventsByPeople, nameOf } from './support/every-route';
 import { startServer } from './support/server';
-
-const AWKWARD = [
-  ...[null, true, 0, -1, 0.001, 1e21, 2 ** 53, [], [null], [[]], {}, { length: 1 }],
-  ...[
-    '',
-    ' ',
-    '\0',
-    '\ud800',
-    '%_\\\'"<b>',
-    '__proto__',
-    'constructor',
-    '😀'.repeat(30),
-    'x'.repeat(5000),
-  ],
-  ...[
-    '0000-00-00',
-    '2027-02-30',
-    '0001-01-01',
-    '9999-12-31',
-    '0001-01-01T00:00:00Z',
-    '9999-12-31T23:59:59Z',
-  ],
-  ...['99999999999999999999', '1:2', 'a.b', '..', 'NaN', 'no-such-id', ['no-such-id']],
-];
-const awkward = fc.oneof(
-  { weight: 6, arbitrary: fc.constantFrom(...AWKWARD) },
-  fc.jsonValue({ maxDepth: 2 }),
-);
 
 /** Every place in a request that can hold a value: those in the schemas, and those in the example. */
 function placesIn(endpoint, request) {
@@ -74,18 +46,12 @@ test.each(cases.map((each) => [nameOf(each.endpoint), each]))(
     const build = async () => (await each.request?.({ server, plant, people, actor })) ?? {};
     let request = await build();
     const places = placesIn(endpoint, request);
-    const values = fc.sample(awkward, {
-      seed: Number(process.env.SEED ?? 1) + name.length,
-      numRuns: places.length * Number(process.env.TRIES ?? 5),
-    });
+    const values = awkwardValues(name, places.length);
     let events = await eventsByPeople(server, plant);
 
     for (const [index, value] of values.entries()) {
       const place = places[index % places.length];
-      const sent =
-        place[0] === 'body'
-          ? value
-          : (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
+      const sent = place[0] === 'body' ? value : asText(value);
       const { status, text } = await attempt(actor, endpoint, withValue(request, place, sent));
       const what = `${place.join('.')} = ${JSON.stringify(sent).slice(0, 60)}: ${text}`;
       expect(status, what).toBeLessThan(500);

@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { signingKey } from '../audit/seals';
 import type { Database, Row } from '../platform/db/tables';
+import { type FileStore, StoreUnavailable } from '../platform/files/store';
 import type { Platform } from '../platform/services';
 import { SetupError } from '../platform/settings';
 
@@ -79,6 +80,33 @@ export async function checkInstallation(platform: Platform): Promise<void> {
     `This installation's files are not in ${storeName(platform)}. Check DATA_DIR and ` +
       `S3_BUCKET_URL; "workplace-safety move-to-s3" moves them to a new bucket. ${IF_LOST}`,
   );
+}
+
+/**
+ * The same for a server, which must raise alarms and send alerts even while its store is down.
+ * Such a store is checked before any evidence is added to it or cleared from it.
+ */
+export async function checkedForServing(platform: Platform): Promise<Platform> {
+  const { db, files } = platform;
+  let isChecked = false;
+  async function check(): Promise<void> {
+    if (!isChecked) await checkInstallation(platform);
+    isChecked = true;
+  }
+  try {
+    return await check().then(() => platform);
+  } catch (error) {
+    const isDown = error instanceof StoreUnavailable && !error.isRefusing;
+    if (!isDown || !(await recorded(db, 'store'))) {
+      await db.destroy();
+      throw error;
+    }
+  }
+  const checked: Pick<FileStore, 'put' | 'clear'> = {
+    put: (content, vet) => check().then(() => files.put(content, vet)),
+    clear: (unused) => check().then(() => files.clear(unused)),
+  };
+  return { ...platform, files: { ...files, ...checked } };
 }
 
 /** Makes whatever keys and files the settings lead to the installation's own. */

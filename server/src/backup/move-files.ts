@@ -18,13 +18,20 @@ export async function moveFilesToBucket(platform: Platform): Promise<string> {
   if (!existsSync(root)) throw new SetupError(`There is no ${root}. Check DATA_DIR.`);
   await checkKeys(platform);
   await isStoreMarked(platform);
-  const folder = await openFolderStore(root);
-  await Readable.from(folder.list()).forEach(async (sha256: string) => {
-    const content = await folder.read(sha256);
-    if (content) await platform.files.put(content, () => undefined);
-  }, SEVERAL_AT_ONCE);
+  const copied = new Set<string>();
+  async function copyFrom(path: string): Promise<void> {
+    const folder = await openFolderStore(path);
+    await Readable.from(folder.list()).forEach(async (sha256: string) => {
+      const content = copied.has(sha256) ? null : await folder.read(sha256);
+      if (content) await platform.files.put(content, () => copied.add(sha256));
+    }, SEVERAL_AT_ONCE);
+  }
+  await copyFrom(root);
   await markStore(platform);
   // Left in place, it would be served as current by a start that forgot S3_BUCKET_URL.
-  await rename(root, `${root}.moved`);
-  return `${root}.moved`;
+  const aside = `${root}.moved`;
+  await rename(root, aside);
+  // A server that was left running may have taken more meanwhile.
+  await copyFrom(aside);
+  return aside;
 }

@@ -6,23 +6,33 @@ import { createBackup } from '../backup/backup';
 import { adoptAsFound } from '../backup/installation';
 import { moveFilesToBucket } from '../backup/move-files';
 import { adoptSqlite, restoreBackup } from '../backup/restore';
-import { SQLITE_FILE } from '../platform/db/database';
+import { awaitsUpgrade, SQLITE_FILE } from '../platform/db/database';
 import { isOpenElsewhere } from '../platform/db/sqlite';
 import { createLogger, withPlatform } from '../platform/services';
-import { coreSettings, readSettings, SetupError } from '../platform/settings';
+import { coreSettings, readSettings, type Settings, SetupError } from '../platform/settings';
 import { withServices } from './task';
 
 const EXIT_DAMAGED = 2;
 
-function requireInstallation(): void {
-  const { DATA_DIR } = readSettings(coreSettings, process.env);
+function requireStopped({ DATA_DIR }: Settings): void {
+  const path = join(DATA_DIR, SQLITE_FILE);
+  if (existsSync(path) && isOpenElsewhere(path)) throw new SetupError('Stop the server first.');
+}
+
+function requireInstallation({ DATA_DIR }: Settings): void {
   if (!existsSync(join(DATA_DIR, 'keys'))) {
     throw new SetupError(`There is no installation in ${DATA_DIR}. Check DATA_DIR.`);
   }
 }
 
 export async function backup(folder: string): Promise<void> {
-  requireInstallation();
+  const settings = readSettings(coreSettings, process.env);
+  requireInstallation(settings);
+  if (await awaitsUpgrade(settings, createLogger(settings))) {
+    throw new SetupError(
+      'An earlier version wrote this database. Back it up with that version, or upgrade it with serve.',
+    );
+  }
   const { files, damaged } = await withServices((services) =>
     createBackup(services, resolve(folder)),
   );
@@ -50,7 +60,7 @@ export async function moveToPostgres(): Promise<void> {
   const path = join(settings.DATA_DIR, SQLITE_FILE);
   if (!settings.DATABASE_URL) throw new SetupError('Set DATABASE_URL to an empty database.');
   if (!existsSync(path)) throw new SetupError(`There is no ${path}. Check DATA_DIR.`);
-  if (isOpenElsewhere(path)) throw new SetupError('Stop the server first.');
+  requireStopped(settings);
   await adoptSqlite(settings, createLogger(settings), path);
   // Left in place, it would be served as current by a start that forgot DATABASE_URL.
   await rename(path, `${path}.moved`);
@@ -58,9 +68,10 @@ export async function moveToPostgres(): Promise<void> {
 }
 
 export async function moveToS3(): Promise<void> {
-  const { S3_BUCKET_URL } = readSettings(coreSettings, process.env);
-  if (!S3_BUCKET_URL) throw new SetupError('Set S3_BUCKET_URL to an empty bucket.');
-  requireInstallation();
+  const settings = readSettings(coreSettings, process.env);
+  if (!settings.S3_BUCKET_URL) throw new SetupError('Set S3_BUCKET_URL to an empty bucket.');
+  requireInstallation(settings);
+  requireStopped(settings);
   const aside = await withPlatform(process.env, moveFilesToBucket);
   console.log(`Moved. Serve with S3_BUCKET_URL from now on. Once verify passes, delete ${aside}.`);
 }

@@ -12,13 +12,7 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import {
-  openCounts,
-  pressingHazards,
-  reportedCounts,
-  roundCounts,
-  unfinishedCounts,
-} from './queries';
+import { openCounts, pressingHazards, reportedCounts, roundCounts } from './queries';
 
 type Counts = Partial<
   Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'costFen', number>
@@ -45,15 +39,13 @@ async function dashboard(
   period: Period,
 ): Promise<AnswerOf<typeof dashboardApi.get>> {
   const { directory, now } = caller;
-  // Read first, so that a round issued meanwhile cannot make the number done negative.
-  const unfinished = await unfinishedCounts(db, caller, period);
   const [rounds, open, reported, pressing] = await Promise.all([
     roundCounts(db, caller, period),
     openCounts(db, caller),
     reportedCounts(db, caller, period),
     pressingHazards(db, caller),
   ]);
-  const counts = [...rounds, ...unfinished, ...open, ...reported];
+  const counts = [...rounds, ...open, ...reported];
   const view = hazardViewer(directory, now);
 
   function rowFor(id: string | null): DepartmentTally[] {
@@ -62,7 +54,7 @@ async function dashboard(
     const department = id === null ? undefined : directory.departments.get(id);
     const inUse = department && !department.archived && oversees(caller, id);
     if (!inUse && own(counts).length === 0) return [];
-    const overdueBy = own(unfinished)
+    const overdueBy = own(rounds)
       .filter(({ overdue }) => overdue > 0)
       .map(({ assigneeId, overdue }) => ({
         assigneeId,

@@ -16,35 +16,32 @@ const UNFINISHED = ['pending', 'overdue'] as const;
 
 type ByDepartment<Counts extends string> = { departmentId: string | null } & Record<Counts, number>;
 
-/** Counted in the index of each department's rounds. Those not `unfinishedCounts` are done. */
+/**
+ * All of each department's rounds, and each person's unfinished ones: the rest are done. Each has
+ * an index to be counted in, and as one statement they see the same moment.
+ */
 export function roundCounts(
   db: Database,
   caller: Caller,
   period: Period,
-): Promise<ByDepartment<'rounds'>[]> {
+): Promise<(ByDepartment<'rounds' | (typeof UNFINISHED)[number]> & { assigneeId: string })[]> {
   const overseen = [...caller.directory.departments.keys()].filter((id) => oversees(caller, id));
   if (overseen.length === 0) return Promise.resolve([]);
-  return db
+  const [count, none] = [db.fn.countAll<number>(), sql.lit<number>(0)];
+  const all = db
     .selectFrom('tasks')
     .where('departmentId', 'in', overseen)
     .where(tasksMatching(caller, period))
-    .select(['departmentId', db.fn.countAll<number>().as('rounds')])
-    .groupBy('departmentId')
-    .execute();
-}
-
-export function unfinishedCounts(
-  db: Database,
-  caller: Caller,
-  period: Period,
-): Promise<(ByDepartment<(typeof UNFINISHED)[number]> & { assigneeId: string })[]> {
-  const count = db.fn.countAll<number>();
+    .select(['departmentId', sql.lit<string>('').as('assigneeId'), count.as('rounds')])
+    .select(UNFINISHED.map((state) => none.as(state)))
+    .groupBy('departmentId');
   return visibleTasks(db, caller)
     .where('completedAt', 'is', null)
     .where(tasksMatching(caller, { ...period, group: 'overseen' }))
-    .select(['departmentId', 'assigneeId'])
+    .select(['departmentId', 'assigneeId', none.as('rounds')])
     .select(UNFINISHED.map((state) => count.filterWhere(taskIsIn(state, caller.now)).as(state)))
     .groupBy(['departmentId', 'assigneeId'])
+    .unionAll(all)
     .execute();
 }
 

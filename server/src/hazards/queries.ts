@@ -18,7 +18,7 @@ import { inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import type { HazardRow } from './views';
+import { type HazardRow, SHOWN_COLUMNS, type ShownRow } from './views';
 
 type Condition = Expression<SqlBool>;
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', object>;
@@ -149,7 +149,7 @@ async function newestByIndex(
   caller: Caller,
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
-): Promise<HazardRow[]> {
+): Promise<ShownRow[]> {
   const { state = 'closed', waiting, overdue, mine, from, to } = filter;
   const bounds = from || to ? [await numberedIn(db, caller, filter)] : [];
   const wanted = eb.and([...bounds, eb('ordinal', '<', below), matching(db, caller, filter)]);
@@ -158,14 +158,14 @@ async function newestByIndex(
   const claims = mine ? ownedBy(caller.userId) : claimsOf(db, caller);
   // Nearly all of a long history is closed, so any other state leaves few to look through.
   if (!claims || state !== 'closed' || waiting || overdue) {
-    return newest(visibleHazards(db, caller).where(wanted)).selectAll().execute();
+    return newest(visibleHazards(db, caller).where(wanted)).select(SHOWN_COLUMNS).execute();
   }
   const hazards = db.selectFrom('hazards');
   const branches = claims.map((claim) =>
     newest(hazards.where(eb.and([alsoInOrganisation(caller.orgId), claim, wanted]))).select('id'),
   );
   return newest(hazards.where('id', 'in', rowsOfEach(branches)))
-    .selectAll()
+    .select(SHOWN_COLUMNS)
     .execute();
 }
 
@@ -188,16 +188,16 @@ export async function newestHazards(
   caller: Caller,
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
-): Promise<HazardRow[]> {
+): Promise<ShownRow[]> {
   if (!filter.q) return newestByIndex(db, caller, filter, { below, limit });
   const { orgId } = caller;
   const newest = filteredHazards(db, caller, filter)
-    .selectAll()
+    .select(SHOWN_COLUMNS)
     .orderBy('ordinal', 'desc')
     .limit(limit);
 
-  let page: HazardRow[] = [];
-  async function add(rows: Promise<HazardRow[]>): Promise<void> {
+  let page: ShownRow[] = [];
+  async function add(rows: Promise<ShownRow[]>): Promise<void> {
     const byId = new Map([...page, ...(await rows)].map((row) => [row.id, row]));
     page = [...byId.values()].sort((a, b) => b.ordinal - a.ordinal).slice(0, limit);
   }

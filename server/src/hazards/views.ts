@@ -12,6 +12,38 @@ import type { Database, Row } from '../platform/db/tables';
 
 export type HazardRow = Row<'hazards'>;
 
+/** All that a list needs. Reading a page costs by the column. */
+export const SHOWN_COLUMNS = [
+  'id',
+  'ordinal',
+  'number',
+  'title',
+  'description',
+  'level',
+  'category',
+  'state',
+  'source',
+  'sourceId',
+  'departmentId',
+  'areaId',
+  'area',
+  'lat',
+  'lng',
+  'coverId',
+  'reporterId',
+  'reporterName',
+  'assigneeId',
+  'deadline',
+  'originalDeadline',
+  'costFen',
+  'escalationLevel',
+  'createdAt',
+  'closedAt',
+  'version',
+] as const;
+
+export type ShownRow = Pick<HazardRow, (typeof SHOWN_COLUMNS)[number]>;
+
 export function factsOf(row: HazardRow): HazardFacts {
   return { ...row, rectifierIds: JSON.parse(row.rectifierIds) };
 }
@@ -26,7 +58,7 @@ function mediaUrl(hazardId: string, evidenceId: string): string {
 }
 
 /** Shows the rows of one organisation as they stand at `now`. */
-export function hazardViewer(directory: Directory, now: number): (row: HazardRow) => Hazard {
+export function hazardViewer(directory: Directory, now: number): (row: ShownRow) => Hazard {
   const today = dayOf(now, directory.organisation.timeZone);
   return (row) => ({
     id: row.id,

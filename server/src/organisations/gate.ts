@@ -2,10 +2,12 @@ import { can } from '@safety/domain/accounts/access';
 import { notAMember, notSignedIn, organisationNeeded } from '@safety/domain/accounts/refusals';
 import { forbidden } from '@safety/domain/common/refusal';
 import { actorOf, type Directory, statusOf } from '@safety/domain/organisations/directory';
+import { sql } from 'kysely';
 
 import type { MembershipRow } from '../accounts/memberships';
 import { sessionIdOf } from '../accounts/sessions';
 import { coalesce } from '../platform/coalesce';
+import { SAME_PLAN } from '../platform/db/dialect';
 import type { Database } from '../platform/db/tables';
 import { type Account, bearerToken, type Caller, type Gate } from '../platform/http/caller';
 import type { Services } from './directories';
@@ -43,6 +45,7 @@ function liveSessions(db: Database, sessionIds: string[]): Promise<SessionRow[]>
     .select(['m.joinedAt', 'm.deactivatedAt', 'm.endsAt'])
     .where('s.id', 'in', sessionIds)
     .where('s.endedAt', 'is', null)
+    .modifyEnd(sql.raw(SAME_PLAN))
     .execute();
 }
 

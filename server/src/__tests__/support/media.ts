@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
 
@@ -8,6 +9,17 @@ export function photoBytes(side = 32) {
   return sharp(randomBytes(side * side * 3), { raw })
     .jpeg()
     .toBuffer();
+}
+
+/** A small PNG that claims 3,600 megapixels. */
+export async function enormousPicture() {
+  const enormous = await sharp(await photoBytes())
+    .png()
+    .toBuffer();
+  enormous.writeUInt32BE(60_000, 16);
+  enormous.writeUInt32BE(60_000, 20);
+  enormous.writeUInt32BE(crc32(enormous.subarray(12, 29)), 29);
+  return enormous;
 }
 
 export function signatureBytes() {

@@ -20,11 +20,12 @@ const LONGEST_BODY = 32 * 1024;
 const HEADER_BYTES = 20;
 
 const envelope = z.object({ Encrypt: z.string() });
+const identifier = z.string().regex(/^[ -~]{0,128}$/);
 const event = z.object({
-  FromUserName: z.string().min(1),
+  FromUserName: identifier.min(1),
   Event: z.string().default(''),
   EventKey: z.string().default(''),
-  MsgID: z.string().default(''),
+  MsgID: identifier.default(''),
   Status: z.string().default(''),
 });
 

@@ -1,15 +1,19 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { accountApi } from '@safety/domain/accounts/api';
 import { auditApi } from '@safety/domain/audit/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi } from '@safety/domain/inspections/api';
+import Sqlite from 'better-sqlite3';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { command } from '../../__tests__/support/command';
 import { createInstallation, startServer } from '../../__tests__/support/server';
 import { apiClient } from '../../client/api-client';
+import { withPlatform } from '../../platform/services';
 import { coreSettings } from '../../platform/settings';
 import { verifyRecord } from '../../records/verify/record';
 import { restoreBackup } from '../restore';
@@ -36,4 +40,23 @@ test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (re
   expect(await admin.call(taskApi.list)).toMatchObject(then.rounds);
   expect(await admin.call(auditApi.search, { query: { q: '电箱' } })).toMatchObject(then.events);
   expect(await verifyRecord(server.services, then.orgId, {})).toMatchObject({ finding: null });
+});
+
+test('an earlier SQLite database is copied before its upgrade, which a backup never starts', async () => {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'safety-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  cpSync(join(RELEASES, '0.1.0-preview'), DATA_DIR, { recursive: true });
+  function lastMigrationIn(file) {
+    const database = new Sqlite(join(DATA_DIR, file), { fileMustExist: true });
+    const name = database.prepare('select max(name) from kysely_migration').pluck().get();
+    return database.close() && name;
+  }
+
+  const refusal = await command(['backup', join(DATA_DIR, 'copy')], { DATA_DIR }).finished;
+  expect(refusal).toMatchObject({ status: 1, stderr: expect.stringContaining('earlier version') });
+  expect(lastMigrationIn('safety.db')).toBe('110-emergency');
+
+  await withPlatform({ DATA_DIR }, async () => undefined);
+  expect(lastMigrationIn('safety.db')).not.toBe('110-emergency');
+  expect(lastMigrationIn('safety.db.before-140-sign-ins')).toBe('110-emergency');
 });

@@ -108,7 +108,9 @@ test('after ten minutes down, only the device that stays away is alerted about',
   expect(await alarms()).toMatchObject([{ deviceId: lost.id, type: 'offline' }, stillSounding]);
 });
 
-test('devices that fall silent together alert once, and again for any that stay away', async () => {
+const outage = 'Device offline: Gas detector and up to 6 other devices';
+
+async function sevenFallSilent() {
   const { server, plant } = await setUp();
   const devices = [];
   for (let count = 0; count < 7; count++) {
@@ -135,7 +137,11 @@ test('devices that fall silent together alert once, and again for any that stay 
     server.clock.advance(25 * SECOND);
     await server.sweep();
   }
-  const outage = 'Device offline: Gas detector and 6 other devices';
+  return { server, plant, devices, elsewhere, texts, waiting };
+}
+
+test('devices that fall silent together alert once, and again for any that stay away', async () => {
+  const { server, plant, devices, elsewhere, texts, waiting } = await sevenFallSilent();
   expect(await texts(plant.head)).toEqual([outage]);
   expect(await texts(plant.otherHead)).toEqual(['Device offline: Dock']);
   for (const device of devices) expect(await device.alarms()).toMatchObject([{ inOutage: true }]);
@@ -157,4 +163,27 @@ test('devices that fall silent together alert once, and again for any that stay 
     server.clock.advance(3 * MINUTE);
   }
   expect(await waiting()).toMatchObject([{ deviceId: broken.id, inOutage: false }]);
+});
+
+test('when most of an outage ends, a device that stays away beside the first alerts by itself', async () => {
+  const { server, devices, waiting } = await sevenFallSilent();
+  const [leading] = await waiting();
+  const [broken, ...back] = devices.filter(({ id }) => id !== leading.deviceId);
+  for (let sweeps = 0; sweeps < 3; sweeps++) {
+    await Promise.all(back.map((each) => each.beat()));
+    await server.sweep();
+    server.clock.advance(3 * MINUTE);
+  }
+  const unacknowledged = (await waiting()).map(({ deviceId }) => deviceId);
+  expect(unacknowledged.sort()).toEqual([leading.deviceId, broken.id].sort());
+});
+
+test('maintenance on the device that an outage is named after silences no other', async () => {
+  const { server, plant, texts, waiting } = await sevenFallSilent();
+  const [{ deviceId: id }] = await waiting();
+  const body = { minutes: 1440, reason: 'Looking into it' };
+  await plant.admin.call(deviceApi.startMaintenance, { params: { id }, body });
+  await server.sweep();
+  expect(await texts(plant.head)).toContain(outage.replace('6', '5'));
+  expect((await waiting()).filter(({ deviceId }) => deviceId !== id)).toHaveLength(1);
 });

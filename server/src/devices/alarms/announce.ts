@@ -13,7 +13,7 @@ import { followsAnother } from './outages';
 
 interface Circumstances {
   upTheChain?: Pick<Occurrence, 'event' | 'parties'>;
-  /** How many devices fell silent with this one. */
+  /** How many devices are silent with this one, or nearly so. */
   others?: number;
 }
 
@@ -38,8 +38,8 @@ function devicesNamed({ deviceName, outageId }: AlarmRow, others?: number): Bili
   if (outageId === null) return verbatim(deviceName);
   return others
     ? {
-        zh: `${deviceName}等 ${others + 1} 台设备`,
-        en: `${deviceName} and ${others} other devices`,
+        zh: `${deviceName}等至多 ${others + 1} 台设备`,
+        en: `${deviceName} and up to ${others} other devices`,
       }
     : { zh: `${deviceName}等多台设备`, en: `${deviceName} and other devices` };
 }

@@ -18,7 +18,7 @@ type Telling = Pick<AlarmRow, 'id' | 'outageId' | 'alertedAt'>;
 
 /** One organisation's silent devices at one sweep. An outage is many of one department's. */
 export interface Outages {
-  /** Maintenance held its alert back, or the device that spoke for it has returned alone. */
+  /** Maintenance held its alert back, or no outage speaks for it any longer. */
   needsTelling(alarm: Telling): boolean;
   /** Puts an alarm that is about to be told in the outage under way, or at the head of a new one. */
   gather(alarm: AlarmRow): Pick<AlarmRow, 'outageId' | 'waiting'> & { others?: number };
@@ -54,16 +54,22 @@ export async function surveyOutages(
     .where((eb) => eb('sensorSeenAt', '<=', nearly).or('cameraSeenAt', '<=', nearly))
     .execute();
 
-  const leaders = alarms.filter(({ id, outageId }) => id === outageId);
+  const isGathering = ({ alertedAt }: Telling): boolean => now - (alertedAt ?? 0) <= GATHERS_FOR;
+  const isWide = ({ id }: Telling): boolean =>
+    alarms.filter(({ outageId }) => outageId === id).length >= SMALLEST_OUTAGE;
+  const excused = new Set(
+    fallingSilent.filter((each) => inMaintenance(each, now)).map(({ id }) => id),
+  );
+  const leaders = alarms
+    .filter(({ id, outageId, deviceId }) => id === outageId && !excused.has(deviceId))
+    .filter((leader) => isGathering(leader) || isWide(leader));
   const needsTelling = (alarm: Telling): boolean =>
     followsAnother(alarm)
       ? !leaders.some(({ id }) => id === alarm.outageId)
       : alarm.alertedAt === null;
   const underWay = new Map(
     leaders
-      .filter(
-        ({ clearedAt, alertedAt }) => clearedAt === null && now - (alertedAt ?? 0) <= GATHERS_FOR,
-      )
+      .filter((leader) => leader.clearedAt === null && isGathering(leader))
       .map(({ departmentId, id }) => [departmentId, id]),
   );
   const told = new Set(

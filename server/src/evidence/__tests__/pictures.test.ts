@@ -1,10 +1,8 @@
-import { crc32 } from 'node:zlib';
-
 import { hazardApi } from '@safety/domain/hazards/api';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { photoBytes } from '../../__tests__/support/media';
+import { enormousPicture, photoBytes } from '../../__tests__/support/media';
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { thumbnailOf } from '../images';
@@ -30,14 +28,8 @@ test('a damaged or absurdly large picture is kept, but never drawn', async () =>
   const server = await startServer();
   onTestFinished(() => server.close());
   const plant = await createPlant(server);
-  const enormous = await sharp(await photoBytes())
-    .png()
-    .toBuffer();
-  enormous.writeUInt32BE(60_000, 16);
-  enormous.writeUInt32BE(60_000, 20);
-  enormous.writeUInt32BE(crc32(enormous.subarray(12, 29)), 29);
 
-  for (const file of [enormous, (await photoBytes(200)).subarray(0, 2000)]) {
+  for (const file of [await enormousPicture(), (await photoBytes(200)).subarray(0, 2000)]) {
     const fields = { takenAt: '2027-03-10T01:00:00Z', watermarkText: 'Now' };
     const media = [await plant.worker.upload('photo', file, fields)];
     const { id } = await plant.hazard('reported', { media });

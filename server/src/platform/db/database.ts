@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import { Kysely, type Migration, Migrator, sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -62,7 +63,16 @@ async function copyBeforeUpgrade(db: Database, migrator: Migrator, path: string)
   await sql`vacuum into ${copy}`.execute(db);
 }
 
+/** Empty for a new database, and for one that cannot be read, which the migrator then explains. */
+async function migrationsDone(db: Database): Promise<string[]> {
+  const done = sql<{ name: string }>`select name from kysely_migration`;
+  const { rows } = await done.execute(db).catch(() => ({ rows: [] }));
+  return rows.map(({ name }) => name).sort();
+}
+
 async function migrate(db: Database, sqlitePath: string | null): Promise<void> {
+  // Spares an ordinary start the migrator, which reads the shape of every table several times.
+  if (isDeepStrictEqual(await migrationsDone(db), Object.keys(MIGRATIONS))) return;
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const migrator = new Migrator({ db, provider });
   if (sqlitePath) await copyBeforeUpgrade(db, migrator, sqlitePath);
@@ -78,17 +88,32 @@ async function migrate(db: Database, sqlitePath: string | null): Promise<void> {
   );
 }
 
-/** Opens PostgreSQL if it is set, else SQLite, and brings the schema up to date. */
-export async function openDatabase(
+async function connect(
   { DATABASE_URL, DATA_DIR }: Settings,
   log: Logger,
-  sqlitePath = join(DATA_DIR, SQLITE_FILE),
+  sqlitePath: string,
 ): Promise<Database> {
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   const dialect = DATABASE_URL
     ? (await import('./postgres')).postgresDialect(DATABASE_URL, log)
     : (await import('./sqlite')).sqliteDialect(sqlitePath);
-  const db = new Kysely<Tables>({ dialect });
-  await migrate(db, DATABASE_URL ? null : sqlitePath);
+  return new Kysely<Tables>({ dialect });
+}
+
+/** Opens PostgreSQL if it is set, else SQLite, and brings the schema up to date. */
+export async function openDatabase(
+  settings: Settings,
+  log: Logger,
+  sqlitePath = join(settings.DATA_DIR, SQLITE_FILE),
+): Promise<Database> {
+  const db = await connect(settings, log, sqlitePath);
+  await migrate(db, settings.DATABASE_URL ? null : sqlitePath);
   return db;
+}
+
+/** Whether an earlier version wrote the database, so that opening it would upgrade it. */
+export async function awaitsUpgrade(settings: Settings, log: Logger): Promise<boolean> {
+  const db = await connect(settings, log, join(settings.DATA_DIR, SQLITE_FILE));
+  const { length } = await migrationsDone(db).finally(() => db.destroy());
+  return length > 0 && length < Object.keys(MIGRATIONS).length;
 }

@@ -6,6 +6,12 @@ export function isPostgres<T>(db: Kysely<T>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 
+/**
+ * Ends a statement whose best plan is the same whatever its values, so that PostgreSQL may keep
+ * one. A plan kept for a list could suit a small organisation and cripple a large one.
+ */
+export const SAME_PLAN = '/* same plan */';
+
 function codeOf(error: unknown): string {
   return String((error as { code?: unknown } | null)?.code);
 }

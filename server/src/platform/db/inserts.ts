@@ -1,6 +1,6 @@
 import { CompiledQuery } from 'kysely';
 
-import { isDuplicateRow, isPostgres } from './dialect';
+import { isDuplicateRow, isPostgres, SAME_PLAN } from './dialect';
 import type { Database } from './tables';
 
 /** The bulk-insert part of the dialect. The number of statements is what a write costs. */
@@ -37,13 +37,17 @@ function intoPostgres(db: Database, tables: [string, Rows][]): Promise<void> {
     return `t${index} as (insert into "${table}" (${columns})
       select ${columns} from json_populate_recordset(null::"${table}", $${index + 1}))`;
   });
-  const values = tables.map(([, rows]) => JSON.stringify(rows, wellFormed));
-  return run(db, `with ${parts.join(', ')} select 1`, values);
+  const values = tables.map(([, rows]) => toJson(rows));
+  return run(db, `with ${parts.join(', ')} select 1 ${SAME_PLAN}`, values);
 }
 
-/** A text cut in the middle of an emoji would otherwise be JSON that PostgreSQL refuses. */
-function wellFormed(_: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.toWellFormed() : value;
+/** Half of an emoji comes out as an escape that PostgreSQL refuses. Mending every text is slow. */
+function toJson(rows: Rows): string {
+  const json = JSON.stringify(rows);
+  if (!json.includes('\\ud')) return json;
+  return JSON.stringify(rows, (_, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
 }
 
 /** SQLite has no round trips, and runs one cached statement for each row fastest. */

@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
 
-import { isDuplicateRow } from './dialect';
+import { isDuplicateRow, SAME_PLAN } from './dialect';
 import { DuplicateIn, insertRows } from './inserts';
 import type { Database } from './tables';
 import { type Amendment, type Insert, LostRace, type Write } from './writes';
@@ -71,6 +73,28 @@ function covers({ table, where }: Amendment, { table: into, row }: Insert): bool
   );
 }
 
+/** A decision that only changes rows by id, and does not mind if they have gone. */
+function plainUpdate([write, ...more]: readonly Write[] = []): Amendment | null {
+  const isPlain = write?.kind === 'update' && !write.mustMatch && write.where.id && !more.length;
+  return isPlain ? write : null;
+}
+
+/** Makes one of neighbouring decisions that differ only in their row, as a sweep's often do. */
+function joined(decisions: (readonly Write[])[]): (readonly Write[])[] {
+  const withIds = (write: Amendment, id: unknown[]): Write => ({
+    ...write,
+    where: { ...write.where, id },
+  });
+  const fewer: (readonly Write[])[] = [];
+  for (const writes of decisions) {
+    const [last, next] = [plainUpdate(fewer.at(-1)), plainUpdate(writes)];
+    if (last && next && isDeepStrictEqual(withIds(last, []), withIds(next, []))) {
+      fewer[fewer.length - 1] = [withIds(last, [last.where.id, next.where.id].flat())];
+    } else fewer.push(writes);
+  }
+  return fewer;
+}
+
 /**
  * Runs each decision's writes as if one decision followed another, in as few statements as it can:
  * inserts wait for each other, unless a later decision would change one of their rows. Foreign
@@ -82,7 +106,7 @@ export async function applyWrites(
 ): Promise<void> {
   const db = transaction as unknown as Kysely<AnyTables>;
   let waiting: Insert[] = [];
-  for (const writes of decisions) {
+  for (const writes of joined(decisions)) {
     for (const write of writes) {
       if (write.kind === 'insert') continue;
       if (waiting.some((insert) => covers(write, insert))) {
@@ -118,6 +142,7 @@ export async function drawNumbers(
       conflict.column('name').doUpdateSet((eb) => ({ value: eb('counters.value', '+', count) })),
     )
     .returning('value')
+    .modifyEnd(sql.raw(SAME_PLAN))
     .executeTakeFirstOrThrow();
   return value - count + 1;
 }

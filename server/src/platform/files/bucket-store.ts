@@ -87,8 +87,11 @@ export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
 
       for await (const { key, writtenAt } of bucket.list(SET_ASIDE)) {
         if (signal.aborted) return;
-        if (await isNamed(hashIn(key))) await move(key, evidenceName(hashIn(key)));
-        else if (isStale(writtenAt)) await bucket.remove(key);
+        const shelved = evidenceName(hashIn(key));
+        if (await isNamed(hashIn(key))) {
+          // While it is in both places, another process may be about to take it off its shelf.
+          if (isStale(writtenAt) || !(await bucket.has(shelved))) await move(key, shelved);
+        } else if (isStale(writtenAt)) await bucket.remove(key);
       }
       for await (const { key, writtenAt } of bucket.list(SHELVED)) {
         if (signal.aborted) return;

@@ -56,8 +56,8 @@ export function openBucket({ url: base, ...account }: BucketAccess, log: Logger)
   const { request } = base.startsWith('https:') ? https : http;
 
   function unavailable(cause: unknown): StoreUnavailable {
-    const { message, code } = cause as NodeJS.ErrnoException;
-    const failure = new StoreUnavailable(message || String(code));
+    const { message, code, cause: status } = cause as NodeJS.ErrnoException;
+    const failure = new StoreUnavailable(message || String(code), Number(status) < 500);
     log.error(failure.message);
     return failure;
   }
@@ -85,6 +85,7 @@ export function openBucket({ url: base, ...account }: BucketAccess, log: Logger)
       if (statusCode === 404 && (code === 'NoSuchKey' || call.method === 'HEAD')) return null;
       throw new Error(
         `${call.method} was answered ${statusCode} ${code ?? response.statusMessage}`,
+        { cause: statusCode },
       );
     } catch (error) {
       if (pauses.length === 0) throw unavailable(error);

@@ -59,7 +59,11 @@ export interface NamedFiles {
 
 /** People are told to try again. The reason is in `message`, for the operator. */
 export class StoreUnavailable extends Refusal {
-  constructor(reason: string) {
+  constructor(
+    reason: string,
+    /** The store answered, and will not have us. Waiting is no cure. */
+    readonly isRefusing = false,
+  ) {
     super(503, 'file_store_unavailable', {
       zh: '文件存储暂时不可用，请稍后再试。',
       en: 'The file store is not available. Try again shortly.',

@@ -1,3 +1,5 @@
+import { transcode } from 'node:buffer';
+
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import { notFound } from '@safety/domain/common/refusal';
@@ -9,6 +11,11 @@ import { sendError } from './errors';
 import { securityHeaders } from './security-headers';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+
+/** Routes are checked by zod. Given this, Fastify does not load its own compilers, which are large. */
+const noSchemas = () => (): never => {
+  throw new Error('Routes have no JSON schemas');
+};
 
 /** Lets a write that needs no body leave it out, whatever its content type says. */
 function acceptEmptyJson(http: FastifyInstance): void {
@@ -32,6 +39,9 @@ export async function createHttpServer(
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_JSON_BYTES,
     routerOptions: { maxParamLength: 500 },
+    schemaController: {
+      compilersFactory: { buildValidator: noSchemas, buildSerializer: noSchemas },
+    },
     frameworkErrors: sendError,
     // A connection that has sent and received nothing for this long is dead.
     connectionTimeout: 2 * MINUTE,
@@ -58,6 +68,11 @@ export async function createHttpServer(
       reply.header('cache-control', namedByHash ? 'max-age=31536000, immutable' : 'no-cache');
     }
     done();
+  });
+  // Node measures and then encodes a text with Chinese in it, which takes three times as long.
+  http.addHook('onSend', (_, __, payload, done) => {
+    if (typeof payload !== 'string') return done(null, payload);
+    done(null, transcode(Buffer.from(payload.toWellFormed(), 'utf16le'), 'utf16le', 'utf8'));
   });
   // The route's pattern is logged, never the address, which can hold a code or a search.
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
