@@ -8,6 +8,8 @@ export default defineConfig({
     testTimeout: 300_000,
     hookTimeout: 300_000,
     expect: { poll: { timeout: 60_000 } },
+    // Loading the server again for each file would take longer than most files' tests.
+    isolate: false,
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/src/**/__tests__/*.test.ts'] } },
       {

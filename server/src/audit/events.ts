@@ -71,7 +71,7 @@ export function changesBetween(was: Detail, is: Detail): { before: Detail; after
   return { before: pick(was), after: pick(is) };
 }
 
-export function eventView(row: StoredEvent): AuditEvent {
+function outline(row: StoredEvent): Omit<AuditEvent, 'detail'> {
   return {
     id: row.id,
     entity: row.entity,
@@ -83,8 +83,16 @@ export function eventView(row: StoredEvent): AuditEvent {
     departmentId: row.departmentId,
     areaId: row.areaId,
     at: toIso(row.at),
-    detail: JSON.parse(row.detail),
   };
+}
+
+export function eventView(row: StoredEvent): AuditEvent {
+  return { ...outline(row), detail: JSON.parse(row.detail) };
+}
+
+/** The same as JSON. The detail is stored as that, and is the larger part of a page's cost. */
+export function eventJson(row: StoredEvent): string {
+  return `${JSON.stringify(outline(row)).slice(0, -1)},"detail":${row.detail}}`;
 }
 
 /** One thing's events, oldest first. The caller has checked who may see it. */

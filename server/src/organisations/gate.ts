@@ -2,7 +2,7 @@ import { can } from '@safety/domain/accounts/access';
 import { notAMember, notSignedIn, organisationNeeded } from '@safety/domain/accounts/refusals';
 import { forbidden } from '@safety/domain/common/refusal';
 import { actorOf, type Directory, statusOf } from '@safety/domain/organisations/directory';
-import { sql } from 'kysely';
+import { type CompiledQuery, sql } from 'kysely';
 
 import type { MembershipRow } from '../accounts/memberships';
 import { sessionIdOf } from '../accounts/sessions';
@@ -34,8 +34,8 @@ type SessionRow = Pick<MembershipRow, 'userId' | 'joinedAt' | 'deactivatedAt' | 
   revision: number | null;
 };
 
-/** A row for each membership of each session that has not ended. */
-function liveSessions(db: Database, sessionIds: string[]): Promise<SessionRow[]> {
+/** A row for each membership of each session that has not ended. Its parameters are their ids. */
+function liveSessions(db: Database, count: number): CompiledQuery<SessionRow> {
   return db
     .selectFrom('sessions as s')
     .innerJoin('users as u', 'u.id', 's.userId')
@@ -43,15 +43,19 @@ function liveSessions(db: Database, sessionIds: string[]): Promise<SessionRow[]>
     .leftJoin('organisations as o', 'o.id', 'm.orgId')
     .select(['s.id', 's.userId', 'u.operator', 'm.orgId', 'o.revision'])
     .select(['m.joinedAt', 'm.deactivatedAt', 'm.endsAt'])
-    .where('s.id', 'in', sessionIds)
+    .where('s.id', 'in', Array<string>(count).fill(''))
     .where('s.endedAt', 'is', null)
     .modifyEnd(sql.raw(SAME_PLAN))
-    .execute();
+    .compile();
 }
 
 /** Reads the session on every request, so signing out or losing access takes effect at once. */
 export function createGate({ db, keys, directoryOf }: Services): Gate {
-  const readSessions = coalesce((sessionIds: string[]) => liveSessions(db, sessionIds));
+  const byCount: CompiledQuery<SessionRow>[] = [];
+  const readSessions = coalesce(async (parameters: string[]) => {
+    const query = (byCount[parameters.length] ??= liveSessions(db, parameters.length));
+    return (await db.executeQuery<SessionRow>({ ...query, parameters })).rows;
+  });
   return async (access, request, now) => {
     if (access === 'public') return null;
     const sessionId = sessionIdOf(keys, bearerToken(request), now);

@@ -1,6 +1,6 @@
 import { auditApi } from '@safety/domain/audit/api';
 
-import { eventView } from '../audit/events';
+import { eventJson } from '../audit/events';
 import { indexTidier } from '../audit/indexing';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
@@ -16,10 +16,12 @@ export function recordsFeature(services: Services): Feature {
   return {
     ...integrity,
     routes: [
-      respond(auditApi.search, async ({ caller, query }) => {
+      respond(auditApi.search, async ({ caller, query, reply }) => {
         const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
         const events = await searchRecord(db, caller, query, page);
-        return pageFrom(events, query.limit, ({ id }) => id, eventView);
+        const { items, next } = pageFrom(events, query.limit, ({ id }) => id, eventJson);
+        const json = `{"items":[${items.join()}],"next":${JSON.stringify(next)}}`;
+        return reply.type('application/json; charset=utf-8').send(json);
       }),
       ...dayRoutes(db),
       ...integrity.routes,

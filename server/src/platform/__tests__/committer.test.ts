@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startServer } from '../../__tests__/support/server';
-import { insert, LostRace, remove, update } from '../db/writes';
+import { insert, LostRace, remove, update, updateAll } from '../db/writes';
 
 let server;
 beforeAll(async () => {
@@ -64,4 +64,21 @@ test('writes that share a transaction act as if one followed another', async () 
     commit([counter('d3')]),
   ]);
   expect(await stored('d')).toEqual(['d2', 'd3']);
+});
+
+test('updates that are joined keep their conditions and their order', async () => {
+  const { commit, db } = server.services;
+  const row = (id) => insert('wechatReceipts', { id, fault: null, at: 0, runAt: null });
+  await commit([...'abcd'].map(row));
+  const move = (id, from, to) =>
+    commit([updateAll('wechatReceipts', { id, at: from }, { at: to })]);
+  await Promise.all([
+    move('a', 0, 1),
+    move('b', 0, 1),
+    move('a', 1, 2),
+    move('c', 1, 2),
+    move('c', 0, 1),
+  ]);
+  const rows = await db.selectFrom('wechatReceipts').select('at').orderBy('id').execute();
+  expect(rows.map(({ at }) => at)).toEqual([2, 1, 1, 0]);
 });

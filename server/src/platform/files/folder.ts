@@ -1,16 +1,28 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm, utimes } from 'node:fs/promises';
+import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { syncFolder } from '../durable';
 import { shelvedPath, shelvesIn } from './shelves';
 import type { FileStore, IncomingFile } from './store';
 
 const HEAD_BYTES = 4096;
-// Few large writes cost much less than one for each chunk from the network.
-const WRITE_BUFFER_BYTES = 1024 * 1024;
+const WRITE_BYTES = 512 * 1024;
+
+/** Few large writes cost much less than one for each chunk from the network. */
+async function* inLargePieces(
+  content: AsyncIterable<Buffer> | Iterable<Buffer>,
+): AsyncGenerator<Buffer> {
+  const held: Buffer[] = [];
+  let bytes = 0;
+  for await (const chunk of content) {
+    held.push(chunk);
+    if ((bytes += chunk.length) < WRITE_BYTES) continue;
+    bytes = 0;
+    yield Buffer.concat(held.splice(0));
+  }
+  yield Buffer.concat(held);
+}
 
 /** A store in a folder, which processes may share. */
 export async function openFolderStore(root: string): Promise<FileStore> {
@@ -35,19 +47,18 @@ export async function openFolderStore(root: string): Promise<FileStore> {
     async put(content, vet) {
       const path = join(incoming, randomUUID());
       const hash = createHash('sha256');
-      let head = Buffer.alloc(0);
+      let head: Buffer = Buffer.alloc(0);
       let bytes = 0;
       async function* measured(): AsyncGenerator<Buffer> {
-        for await (const chunk of content) {
-          if (bytes < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES)]);
+        for await (const chunk of inLargePieces(content)) {
+          if (bytes === 0) head = chunk.subarray(0, HEAD_BYTES);
           bytes += chunk.length;
           hash.update(chunk);
           yield chunk;
         }
       }
       try {
-        const options = { flush: true, highWaterMark: WRITE_BUFFER_BYTES };
-        await pipeline(measured, createWriteStream(path, options));
+        await writeFile(path, measured(), { flush: true });
         const file = { sha256: hash.digest('hex'), bytes, head, path };
         const verdict = await vet(file);
         await shelve(file);

@@ -22,8 +22,8 @@ export interface DecidingCall<E extends Endpoint = Endpoint> extends Call<E> {
   file: E['upload'] extends object ? { name: string; content: Buffer } : undefined;
 }
 
-/** An endpoint with no `response` schema answers with bytes, a stream or the reply itself. */
-type Sent<E extends Endpoint> = E['response'] extends object ? AnswerOf<E> : unknown;
+/** Any route may send the reply itself. One with no `response` schema gives bytes or a stream. */
+type Sent<E extends Endpoint> = E['response'] extends object ? AnswerOf<E> | FastifyReply : unknown;
 type Awaitable<T> = T | Promise<T>;
 
 export type Route =
