@@ -125,14 +125,24 @@ export function actorOf(directory: Directory, member: Member): Actor {
   };
 }
 
+const officeHolders = new WeakMap<Directory, Member[]>();
+
+/** Everyone but the plain workers, who are nearly everyone and need not be looked through. */
+function inOffice(directory: Directory): Member[] {
+  const known = officeHolders.get(directory);
+  if (known) return known;
+  const heads = new Set([...directory.departments.values()].map(({ headUserId }) => headUserId));
+  const members = [...directory.members.values()].filter(
+    ({ userId, roles }) => heads.has(userId) || roles.some((role) => role !== 'worker'),
+  );
+  officeHolders.set(directory, members);
+  return members;
+}
+
 export function holdersOf(directory: Directory, role: Role, now: number): Member[] {
-  const holders: Member[] = [];
-  for (const member of directory.members.values()) {
-    if (member.roles.includes(role) && statusOf(member, now) !== 'deactivated') {
-      holders.push(member);
-    }
-  }
-  return holders;
+  return (role === 'worker' ? [...directory.members.values()] : inOffice(directory)).filter(
+    (member) => member.roles.includes(role) && statusOf(member, now) !== 'deactivated',
+  );
 }
 
 function headsAbove(directory: Directory, departmentId: string | null, now: number): Member[] {
@@ -158,7 +168,7 @@ export function managersOf(
   now: number,
 ): Member[] {
   const heads = headsAbove(directory, departmentId, now);
-  return [...directory.members.values()].filter(
+  return inOffice(directory).filter(
     (member) =>
       statusOf(member, now) === 'active' &&
       (can({ roles: member.roles, headOf: [] }, 'scope.all') ||

@@ -58,7 +58,6 @@ export async function resultsOf(db: Database, caller: Caller, exam: Exam): Promi
   const { directory, now } = caller;
   const sittings = await sittingsOf(db, caller, { examId: exam.id });
   const latest = new Map(sittings.map((sitting) => [sitting.userId, sitting]));
-  const { compare } = new Intl.Collator('zh');
   return [...directory.members.values()]
     .map((member) => ({
       userId: member.userId,
@@ -67,8 +66,7 @@ export async function resultsOf(db: Database, caller: Caller, exam: Exam): Promi
       assigned: statusOf(member, now) !== 'deactivated' && isExaminee(exam, member),
       ...outcomeOf(latest.get(member.userId)),
     }))
-    .filter(({ assigned, attempts }) => assigned || attempts > 0)
-    .sort((a, b) => compare(a.name, b.name) || compare(a.userId, b.userId));
+    .filter(({ assigned, attempts }) => assigned || attempts > 0);
 }
 
 export async function allowRetake(

@@ -150,14 +150,15 @@ async function newestByIndex(
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
 ): Promise<ShownRow[]> {
-  const { state = 'closed', waiting, overdue, mine, from, to } = filter;
+  const { state = 'closed', waiting, overdue, mine, areaId, group, from, to } = filter;
   const bounds = from || to ? [await numberedIn(db, caller, filter)] : [];
   const wanted = eb.and([...bounds, eb('ordinal', '<', below), matching(db, caller, filter)]);
   const newest = (query: HazardQuery): HazardQuery => query.orderBy('ordinal', 'desc').limit(limit);
 
-  const claims = mine ? ownedBy(caller.userId) : claimsOf(db, caller);
-  // Nearly all of a long history is closed, so any other state leaves few to look through.
-  if (!claims || state !== 'closed' || waiting || overdue) {
+  const unplaced = group === 'none' ? [inGroup(caller, group)] : null;
+  const claims = mine ? ownedBy(caller.userId) : (claimsOf(db, caller) ?? unplaced);
+  // Nearly all of a long history is closed, so any other state leaves few, as one area does.
+  if (!claims || state !== 'closed' || waiting || overdue || areaId) {
     return newest(visibleHazards(db, caller).where(wanted)).select(SHOWN_COLUMNS).execute();
   }
   const hazards = db.selectFrom('hazards');

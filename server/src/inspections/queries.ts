@@ -34,9 +34,10 @@ export async function loadTemplate(db: Database, orgId: string, id: string): Pro
 /** Any one of these lets the caller see a round. Null if they see them all. */
 function claimsOf(caller: Caller): Condition[] | null {
   const { userId } = caller;
-  if (scopeOf(caller) === 'all') return null;
+  const scope = scopeOf(caller);
+  if (scope === 'all') return null;
   return [
-    inGroup(caller, 'overseen'),
+    ...(scope.length > 0 ? [inGroup(caller, 'overseen')] : []),
     eb('assigneeId', '=', userId),
     eb('completedById', '=', userId).and('completedById', '<>', eb.ref('assigneeId')),
   ];

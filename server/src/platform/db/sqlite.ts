@@ -16,6 +16,8 @@ function open(path: string): Sqlite.Database {
   // The library's default can lose acknowledged writes in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // In KiB. It fills only as pages are read, and holds a large plant's open work.
+  database.pragma('cache_size = -131072');
   return database;
 }
 

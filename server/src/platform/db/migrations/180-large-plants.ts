@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 
+import { isPostgres } from '../dialect';
 import type { Schema } from '../schema-builder';
 
 const REPLACED = [
@@ -12,7 +13,6 @@ const REPLACED = [
 
 /** A name starts with its table's. Trailing columns let a query filter or count without the rows. */
 const INDEXES: Record<string, [columns: string, where?: string]> = {
-  hazards_open: ['orgId ordinal', '"closedAt" is null'],
   hazards_inArea: ['orgId areaId ordinal'],
   hazards_byDate: ['orgId createdAt closedAt ordinal departmentId areaId costFen'],
   rectifications_byPerson: ['byId hazardId'],
@@ -28,7 +28,10 @@ const INDEXES: Record<string, [columns: string, where?: string]> = {
 
 export async function up(db: Schema): Promise<void> {
   for (const name of REPLACED) await db.schema.dropIndex(name).execute();
-  for (const [name, [columns, where]] of Object.entries(INDEXES)) {
+  // SQLite prefers the index with more columns to match. PostgreSQL could not page by that one.
+  const open = isPostgres(db) ? 'orgId ordinal' : 'orgId closedAt ordinal';
+  const indexes: typeof INDEXES = { ...INDEXES, hazards_open: [open, '"closedAt" is null'] };
+  for (const [name, [columns, where]] of Object.entries(indexes)) {
     const [table = ''] = name.split('_');
     const index = db.schema.createIndex(name).on(table).columns(columns.split(' '));
     await (where ? index.where(sql.raw<SqlBool>(where)) : index).execute();
