@@ -47,8 +47,13 @@ async function copyTables(from: Database, to: Database): Promise<void> {
     }
   }
   if (!isPostgres(to)) return;
-  await sql`select setval(pg_get_serial_sequence('"auditEvents"', 'id'), max(id))
-    from "auditEvents"`.execute(to);
+  // PostgreSQL's own numbering takes no notice of rows that came with their numbers.
+  for (const { name: table, columns } of tables) {
+    for (const { name } of columns.filter(({ isAutoIncrementing }) => isAutoIncrementing)) {
+      await sql`select setval(pg_get_serial_sequence(${`"${table}"`}, ${name}), max(${sql.ref(name)}))
+        from ${sql.table(table)}`.execute(to);
+    }
+  }
   await sql`analyze`.execute(to);
 }
 
