@@ -1,15 +1,13 @@
 import { emergencyApi, MOST_CONTACTS } from '@safety/domain/emergency/api';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EditorScreen } from '@/components/admin/editor-screen';
+import { OrderButtons } from '@/components/common/order-buttons';
 import { Banner } from '@/components/ui/banner';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -36,23 +34,14 @@ export function EmergencyEditor(): ReactNode {
   function contactCard(key: string, index: number): ReactNode {
     const number = index + 1;
     const buttons = (
-      <View className="-my-3 -mr-3 flex-row">
-        {index > 0 ? (
-          <IconButton
-            icon={ArrowUp}
-            size={20}
-            label={t('emergency:moveUp', { number })}
-            onPress={() => swap(index, index - 1)}
-          />
-        ) : null}
-        <IconButton
-          icon={Trash}
-          size={20}
-          color="error"
-          label={t('emergency:remove', { number })}
-          onPress={() => remove(index)}
-        />
-      </View>
+      <OrderButtons
+        up={
+          index > 0
+            ? { label: t('emergency:moveUp', { number }), onPress: () => swap(index, index - 1) }
+            : null
+        }
+        remove={{ label: t('emergency:remove', { number }), onPress: () => remove(index) }}
+      />
     );
     const field = { control, autoComplete: 'off' } as const;
     return (

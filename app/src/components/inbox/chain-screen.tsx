@@ -1,17 +1,15 @@
 import { chainApi, MOST_STEPS } from '@safety/domain/alerts/chain-api';
 import { DEFAULT_AFTER_HOURS } from '@safety/domain/alerts/escalation';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EditorScreen } from '@/components/admin/editor-screen';
+import { OrderButtons } from '@/components/common/order-buttons';
 import { PersonField } from '@/components/people/person-field';
 import { Banner } from '@/components/ui/banner';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -43,23 +41,14 @@ export function ChainScreen(): ReactNode {
     const waits =
       index === 0 || step < fields.length || !!formState.errors.steps?.[index]?.afterHours;
     const buttons = (
-      <View className="-my-3 -mr-3 flex-row">
-        {index > 0 ? (
-          <IconButton
-            icon={ArrowUp}
-            size={20}
-            label={t('inbox:chain.moveUp', { step })}
-            onPress={() => swap(index, index - 1)}
-          />
-        ) : null}
-        <IconButton
-          icon={Trash}
-          size={20}
-          color="error"
-          label={t('inbox:chain.remove', { step })}
-          onPress={() => remove(index)}
-        />
-      </View>
+      <OrderButtons
+        up={
+          index > 0
+            ? { label: t('inbox:chain.moveUp', { step }), onPress: () => swap(index, index - 1) }
+            : null
+        }
+        remove={{ label: t('inbox:chain.remove', { step }), onPress: () => remove(index) }}
+      />
     );
     return (
       <Card key={key} title={t('inbox:chain.step', { step })} action={buttons}>

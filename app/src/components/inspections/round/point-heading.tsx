@@ -22,7 +22,7 @@ export function PointHeading({ index, text, ok, note }: PointHeadingProps): Reac
     <View className="flex-row gap-3">
       <View
         className={cn(
-          'min-h-7 min-w-7 items-center justify-center rounded-full',
+          'min-h-7 min-w-7 items-center justify-center self-start rounded-full',
           ok === undefined ? 'bg-neutral-tint' : marked,
         )}
       >
