@@ -24,7 +24,8 @@ type Condition = Expression<SqlBool>;
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', object>;
 
 const STEPS_A_ROUND = 500;
-const MOST_STEPS = 6000;
+/** The index ranges over every hazard, so it is sooner given up for someone who sees few. */
+const MOST_STEPS = { seeingAll: 6000, seeingSome: 1000 };
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
@@ -205,6 +206,7 @@ export async function newestHazards(
   // The index gives matching steps, newest first. A hazard that it has not yet named was reported
   // before the oldest of them, so the page is settled once it is full of later ones.
   const criteria = { q: filter.q, entity: 'hazard' };
+  const mostSteps = MOST_STEPS[scopeOf(caller) === 'all' ? 'seeingAll' : 'seeingSome'];
   let seen = 0;
   for await (const steps of candidateIds(db, orgId, criteria, STEPS_A_ROUND)) {
     const ordinals = (await ordinalsOf(db, steps)).filter((ordinal) => ordinal < below);
@@ -212,7 +214,7 @@ export async function newestHazards(
     const unseen = await lastReportedBefore(db, orgId, Math.min(...steps));
     if ((page[limit - 1]?.ordinal ?? 0) > unseen) break;
     seen += steps.length;
-    if (seen < MOST_STEPS) continue;
+    if (seen < mostSteps) continue;
     // The words are so common that trying each remaining hazard is quicker.
     await add(newestByIndex(db, caller, filter, { below: Math.min(unseen + 1, below), limit }));
     break;
