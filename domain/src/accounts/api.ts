@@ -62,12 +62,7 @@ export const accountApi = {
     path: '/auth/invite',
     summary: 'Set a password with an invite or reset code, and sign in',
     access: 'public',
-    body: z.object({
-      code: inviteCode,
-      password: newPassword,
-      /** The app always asks for this. A script that sets up accounts answers for its own choice. */
-      refuseGuessable: z.boolean().optional(),
-    }),
+    body: z.object({ code: inviteCode, password: newPassword }),
     response: tokens,
     secret: true,
   }),

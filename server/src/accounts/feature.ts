@@ -80,7 +80,7 @@ async function redeemWithPassword(
   const { purpose, membership, writes } = await redeemCode(platform, typed, now);
   const account = await accountById(db, membership.userId);
   if (purpose === 'join' && account.passwordHash) throw signInToJoin();
-  if (body.refuseGuessable) await refuseGuessable(body.password, account);
+  await refuseGuessable(body.password, account);
   const session = openSession(keys, account.id, { request, now });
   return {
     writes: [

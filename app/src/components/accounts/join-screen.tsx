@@ -22,7 +22,7 @@ export function JoinScreen(): ReactNode {
   const { me, server } = useSession();
   const form = useZodForm(accountApi.redeemInvite.body, {
     banner: true,
-    defaultValues: { code, password: '', refuseGuessable: true },
+    defaultValues: { code, password: '' },
   });
   const { isSubmitting } = form.formState;
   const redeem = form.submit(async (body) => {
