@@ -2,6 +2,7 @@ import { unlessOvertaken } from '../platform/db/committer';
 import { contains } from '../platform/db/dialect';
 import type { Database } from '../platform/db/tables';
 import { insert, remove } from '../platform/db/writes';
+import { eachRow } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 import type { Platform } from '../platform/services';
 import {
@@ -124,7 +125,10 @@ export function sealer(platform: Platform): Worker {
         .select('orgId')
         .distinct()
         .execute();
-      await Promise.all(waiting.map(({ orgId }) => sealPending(platform, orgId)));
+      await eachRow(
+        waiting.map(({ orgId }) => orgId),
+        (orgId) => sealPending(platform, orgId),
+      );
     },
   };
 }

@@ -1,11 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { HOUR, MINUTE, SECOND, toIso } from '@safety/domain/common/time';
 import { RAW_READINGS_KEPT, THINNED_READINGS_KEPT } from '@safety/domain/devices/model';
 import type { Series } from '@safety/domain/devices/views';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../platform/db/tables';
+import { eachRow } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 
 const POINTS = 120;
@@ -73,11 +72,11 @@ export function thinning(db: Database): Worker {
         .orderBy('thinnedTo')
         .limit(DEVICES_A_RUN)
         .execute();
-      for (const { id } of due) {
-        await db.transaction().execute((transaction) => thin(transaction, id, before));
-        // SQLite never yields by itself, and requests are waiting.
-        await setImmediate();
-      }
+      await eachRow(
+        due,
+        ({ id }) => db.transaction().execute((transaction) => thin(transaction, id, before)),
+        1,
+      );
     },
   };
 }

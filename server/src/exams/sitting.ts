@@ -14,10 +14,10 @@ import {
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { unlessOvertaken } from '../platform/db/committer';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
+import { drainRows } from '../platform/jobs/each-row';
 import {
   asOf,
   attemptEvent,
@@ -29,8 +29,6 @@ import {
 } from './attempts';
 import { bankOf, questionView } from './questions';
 import { examView, loadExam } from './setup';
-
-const ROWS_PER_BATCH = 100;
 
 async function questionsInOrder(db: Database, ids: string[]): Promise<Question[]> {
   const rows = await db.selectFrom('questions').selectAll().where('id', 'in', ids).execute();
@@ -128,14 +126,11 @@ export async function markExpired(services: Services, now: number): Promise<void
     .selectFrom('examAttempts')
     .selectAll()
     .where('submittedAt', 'is', null)
-    .where('expiresAt', '<=', now)
-    .limit(ROWS_PER_BATCH);
+    .where('expiresAt', '<=', now);
   const mark = async (was: AttemptRow): Promise<void> => {
     const [is, directory] = [asOf(was, now), await services.directoryOf(was.orgId)];
     const event = attemptEvent(system(was.orgId, now), directory, is, 'expire');
-    await unlessOvertaken(services.commit([advance(was, is), event]));
+    await services.commit([advance(was, is), event]);
   };
-  for (let rows = await expired.execute(); rows.length > 0; rows = await expired.execute()) {
-    await Promise.all(rows.map(mark));
-  }
+  await drainRows((limit) => expired.limit(limit).execute(), mark);
 }

@@ -13,10 +13,11 @@ import { givenNothingMore } from '../organisations/entrusting';
 import { personView } from '../organisations/invitations';
 import { checkAdminRemains, personEvent } from '../organisations/people';
 import type { Database } from '../platform/db/tables';
-import { LostRace, type Outcome, update } from '../platform/db/writes';
+import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Author, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
+import { eachRow } from '../platform/jobs/each-row';
 import { type DeparturePlan, planDeparture } from './departure';
 import { holdingsOf } from './holdings';
 
@@ -87,17 +88,11 @@ async function handToAnAdmin(services: Services, author: Author, userId: string)
 async function endInvitations(services: Services, now: number): Promise<void> {
   const ended = await services.db
     .selectFrom('memberships')
-    .select(['orgId', 'userId'])
+    .select(['orgId', 'userId as id'])
     .where('endsAt', '<=', now)
     .where('deactivatedAt', 'is', null)
     .execute();
-  for (const { orgId, userId } of ended) {
-    await handToAnAdmin(services, system(orgId, now), userId).catch((error: unknown) => {
-      // Either way the next run tries again, and the other invitations do not wait for it.
-      if (error instanceof LostRace) return;
-      services.log.error({ err: error, orgId, userId }, 'an invitation could not be handed over');
-    });
-  }
+  await eachRow(ended, ({ orgId, id }) => handToAnAdmin(services, system(orgId, now), id), 1);
 }
 
 export function handoverFeature(services: Services): Feature {

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { agendaOf, type Duty, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
 import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
@@ -8,17 +6,15 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 import { noticesAbout, tellingsOf } from '../alerts/inbox/proof';
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { unlessOvertaken } from '../platform/db/committer';
 import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
+import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
 import { hazardAlerts } from './notices';
 import { loadHazard } from './queries';
 import { type HazardRow, subjectOf } from './views';
-
-const HAZARDS_AT_A_TIME = 100;
 
 function namesOf(directory: Directory, { userIds }: Duty): string[] {
   return userIds.flatMap((userId) => memberName(directory, userId) ?? []);
@@ -67,7 +63,7 @@ function review(directory: Directory, was: HazardRow, past: PastNotice[], now: n
 }
 
 async function reviewAll(services: Services, ids: string[], now: number): Promise<void> {
-  const { db, commit, directoryOf, log } = services;
+  const { db, commit } = services;
   // The hazards come first: whatever changes after this read makes their update lose.
   const hazards = await db
     .selectFrom('hazards')
@@ -76,19 +72,11 @@ async function reviewAll(services: Services, ids: string[], now: number): Promis
     .where('reviewAt', '<=', now)
     .execute();
   const notices = await noticesAbout(db, ids);
-  const directories = new Map<string, Promise<Directory>>();
-  await Promise.all(
-    hazards.map(async (hazard) => {
-      const directory = directories.get(hazard.orgId) ?? directoryOf(hazard.orgId);
-      directories.set(hazard.orgId, directory);
-      const past = notices.filter(({ subjectId }) => subjectId === hazard.id);
-      try {
-        await unlessOvertaken(commit(review(await directory, hazard, past, now)));
-      } catch (error) {
-        log.error({ err: error, hazardId: hazard.id }, 'a hazard could not be reviewed');
-      }
-    }),
-  );
+  const directoryOf = oncePerKey(services.directoryOf);
+  await eachRow(hazards, async (hazard) => {
+    const past = notices.filter(({ subjectId }) => subjectId === hazard.id);
+    await commit(review(await directoryOf(hazard.orgId), hazard, past, now));
+  });
 }
 
 async function sweep(services: Services, now: number): Promise<void> {
@@ -99,10 +87,7 @@ async function sweep(services: Services, now: number): Promise<void> {
     .orderBy('reviewAt')
     .execute();
   const ids = due.map(({ id }) => id);
-  while (ids.length > 0) {
-    await reviewAll(services, ids.splice(0, HAZARDS_AT_A_TIME), now);
-    await setImmediate();
-  }
+  await eachRow(inBatches(ids), (batch) => reviewAll(services, batch, now), 1);
 }
 
 async function alertsOf(db: Database, caller: Caller, id: string): Promise<HazardAlerts> {

@@ -6,12 +6,11 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 import { queueAlerts } from '../alerts/queue';
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { unlessOvertaken } from '../platform/db/committer';
 import { insert, update, type Write } from '../platform/db/writes';
+import { drainRows, eachRow, oncePerKey } from '../platform/jobs/each-row';
 import { isSuperseded } from './queries';
 import { aboutTask, newTaskRow, type TaskRow, type TemplateRow, templateView } from './views';
 
-const ROWS_PER_BATCH = 100;
 const PERIODS_PER_BATCH = 31;
 
 /** The rounds that have begun since a template last issued one, and its `nextPeriod` after them. */
@@ -35,20 +34,20 @@ export function moveOn(was: TemplateRow, set: Partial<TemplateRow>): Write {
 }
 
 /** Commits each row's writes on their own, a batch at a time, until `load` finds no more. */
-async function drain<R extends { orgId: string }>(
-  { commit, directoryOf }: Services,
-  load: () => Promise<R[]>,
+function drain<R extends { id: string; orgId: string }>(
+  services: Services,
+  load: (limit: number) => Promise<R[]>,
   writesFor: (directory: Directory, row: R) => Write[],
 ): Promise<void> {
-  for (let rows = await load(); rows.length > 0; rows = await load()) {
-    const changes: Write[][] = [];
-    for (const orgId of new Set(rows.map((row) => row.orgId))) {
-      const directory = await directoryOf(orgId);
-      const own = rows.filter((row) => row.orgId === orgId);
-      changes.push(...own.map((row) => writesFor(directory, row)));
-    }
-    await Promise.all(changes.map((writes) => unlessOvertaken(commit(writes))));
-  }
+  let directoryOf = services.directoryOf;
+  return drainRows(
+    (limit) => {
+      // Each batch reads the directories afresh, so that a row that lost a race is decided anew.
+      directoryOf = oncePerKey(services.directoryOf);
+      return load(limit);
+    },
+    async (row) => services.commit(writesFor(await directoryOf(row.orgId), row)),
+  );
 }
 
 function issueRounds(services: Services, timeZone: string, now: number): Promise<void> {
@@ -58,11 +57,10 @@ function issueRounds(services: Services, timeZone: string, now: number): Promise
     .selectAll('taskTemplates')
     .where('nextPeriod', '<=', dayOf(now, timeZone))
     .where('timeZone', '=', timeZone)
-    .orderBy('nextPeriod')
-    .limit(ROWS_PER_BATCH);
+    .orderBy('nextPeriod');
   return drain(
     services,
-    () => owing.execute(),
+    (limit) => owing.limit(limit).execute(),
     (directory, template) => {
       const { rounds, nextPeriod } = roundsOwed(directory, template, now, PERIODS_PER_BATCH);
       return [moveOn(template, { nextPeriod }), ...rounds.map((round) => insert('tasks', round))];
@@ -95,11 +93,10 @@ function markOverdue(services: Services, now: number): Promise<void> {
     .select((eb) => eb.parens(isSuperseded(services.db, now)).as('superseded'))
     .where('state', '=', 'pending')
     .where('overdueAt', '<=', now)
-    .orderBy('overdueAt')
-    .limit(ROWS_PER_BATCH);
+    .orderBy('overdueAt');
   return drain(
     services,
-    () => missed.execute(),
+    (limit) => missed.limit(limit).execute(),
     (directory, task) => {
       const { id, orgId, assigneeId, area, dueAt } = task;
       const due = formatInZone(dueAt, directory.organisation.timeZone);
@@ -117,6 +114,12 @@ function markOverdue(services: Services, now: number): Promise<void> {
 /** Issues the rounds whose period has begun, then marks those whose time is up. */
 export async function sweepRounds(services: Services, now: number): Promise<void> {
   const zones = services.db.selectFrom('organisations').select('timeZone').distinct();
-  for (const { timeZone } of await zones.execute()) await issueRounds(services, timeZone, now);
-  await markOverdue(services, now);
+  const steps = [
+    ...(await zones.execute()).map(({ timeZone }) => ({
+      id: timeZone,
+      run: () => issueRounds(services, timeZone, now),
+    })),
+    { id: 'overdue', run: () => markOverdue(services, now) },
+  ];
+  await eachRow(steps, ({ run }) => run(), 1);
 }

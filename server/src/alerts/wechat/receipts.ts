@@ -1,15 +1,14 @@
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 
 import type { Services } from '../../organisations/directories';
-import { unlessOvertaken } from '../../platform/db/committer';
 import type { Row } from '../../platform/db/tables';
 import { insert, remove, type Write } from '../../platform/db/writes';
+import { drainRows } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
 import { receiptWrites } from '../record';
 
 const EVERY = 2 * SECOND;
-const BATCH = 200;
 /** One that matches nothing by then is for a message that another system sent. */
 const PATIENCE = 10 * MINUTE;
 
@@ -35,19 +34,17 @@ export function receiptMatcher(services: Services): Worker {
       .executeTakeFirst();
     if (!alert && now - receipt.at < PATIENCE) return;
     const writes = alert ? await receiptWrites(services, alert, receipt) : [];
-    await unlessOvertaken(commit([...writes, remove('wechatReceipts', { id })]));
+    await commit([...writes, remove('wechatReceipts', { id })]);
   }
 
   return {
     name: 'wechat receipts',
     everyMs: EVERY,
     wakeOn: ['wechatReceipts'],
-    async run(now) {
-      for (;;) {
-        const due = await leaseDue(db, 'wechatReceipts', { now, forMs: EVERY, limit: BATCH });
-        await Promise.all(due.map((receipt) => match(receipt, now)));
-        if (due.length < BATCH) return;
-      }
-    },
+    run: (now) =>
+      drainRows(
+        (limit) => leaseDue(db, 'wechatReceipts', { now, forMs: EVERY, limit }),
+        (receipt) => match(receipt, now),
+      ),
   };
 }

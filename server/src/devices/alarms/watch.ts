@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { nextEscalation, rungsOf } from '@safety/domain/alerts/escalation';
 import { DAY, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
@@ -9,9 +7,9 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
-import { unlessOvertaken } from '../../platform/db/committer';
 import type { Database, Tables } from '../../platform/db/tables';
 import { insert, update, type Write } from '../../platform/db/writes';
+import { eachRow, inBatches, oncePerKey } from '../../platform/jobs/each-row';
 import type { Worker } from '../../platform/jobs/workers';
 import { hasGoneQuiet } from '../feed/messages';
 import type { AlarmRow, DeviceRow } from '../tables';
@@ -19,7 +17,6 @@ import { announce } from './announce';
 import { clearAlarm, newAlarm } from './lifecycle';
 import { type Outages, surveyOutages } from './outages';
 
-const DEVICES_AT_A_TIME = 100;
 const CLIMBS_AFTER_CLEARING = 7 * DAY;
 
 interface Site {
@@ -132,7 +129,7 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
 
   async function reviewDevices(
     ids: string[],
-    sites: Map<string, Site>,
+    sites: (orgId: string) => Promise<Site>,
     now: number,
   ): Promise<void> {
     const alarms = await unsettledAlarms(db, now)
@@ -146,15 +143,13 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
       .where('retiredAt', 'is', null)
       .execute();
 
-    const decisions: Write[][] = [];
-    for (const device of devices) {
-      const site = sites.get(device.orgId) ?? (await siteOf(device.orgId, now));
-      sites.set(device.orgId, site);
-      const review = { ...site, device, now, startedAt };
+    await eachRow(devices, async (device) => {
+      const review = { ...(await sites(device.orgId)), device, now, startedAt };
       const own = alarms.filter(({ deviceId }) => deviceId === device.id);
-      decisions.push(...own.map((alarm) => reviewAlarm(review, alarm)), reviewSilence(review, own));
-    }
-    await Promise.all(decisions.map((writes) => unlessOvertaken(commit(writes))));
+      await eachRow([...own, device], async (row) =>
+        commit('deviceId' in row ? reviewAlarm(review, row) : reviewSilence(review, own)),
+      );
+    });
   }
 
   return {
@@ -162,11 +157,8 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
     everyMs: 15 * SECOND,
     async run(now) {
       const ids = await devicesToReview(db, now);
-      const sites = new Map<string, Site>();
-      while (ids.length > 0) {
-        await reviewDevices(ids.splice(0, DEVICES_AT_A_TIME), sites, now);
-        await setImmediate();
-      }
+      const sites = oncePerKey((orgId) => siteOf(orgId, now));
+      await eachRow(inBatches(ids), (batch) => reviewDevices(batch, sites, now), 1);
     },
   };
 }

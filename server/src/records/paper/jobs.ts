@@ -9,6 +9,7 @@ import { callerIn } from '../../organisations/gate';
 import { unlessOvertaken } from '../../platform/db/committer';
 import type { Row } from '../../platform/db/tables';
 import { LostRace, remove, update } from '../../platform/db/writes';
+import { eachRow } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
 
@@ -76,14 +77,15 @@ export function exportWorkers(services: Services, signal: AbortSignal): Worker[]
     }
   }
   async function clear(now: number): Promise<void> {
-    for (const job of await db
+    const expired = await db
       .selectFrom('exports')
       .select('id')
       .where('expiresAt', '<=', now)
-      .execute()) {
+      .execute();
+    await eachRow(expired, async (job) => {
       await services.namedFiles.removeFolder(folderOf(job));
       await commit([remove('exports', { id: job.id })]);
-    }
+    });
   }
   const exporters = Array.from({ length: AT_ONCE }, (_, lane): Worker => ({
     name: `exporter-${lane + 1}`,
