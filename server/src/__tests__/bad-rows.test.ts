@@ -17,7 +17,7 @@ test('a template that cannot be read stops no other round, and leaves none unmar
   const [bad, good] = [await createTemplate(broken), await createTemplate(sound)];
   await server.db
     .updateTable('taskTemplates')
-    .set({ checkPoints: '{' })
+    .set({ definition: '{' })
     .where('id', '=', bad.id)
     .execute();
   server.clock.advance(DAY);
