@@ -70,6 +70,7 @@ export function replayHazard(history: readonly AuditEvent[]): RecordedHazard | n
     }
     const [latest, verdict] = [hazard.attempts.at(-1), VERDICT_OF[action]];
     if (latest && verdict) Object.assign(latest, { verdict, verdictById: actorId });
+    if (action === 'dismiss' && latest?.verdict === 'pending') latest.verdict = 'void';
     const attemptId = rectificationId ?? null;
     hazard.evidence.push(...evidence.map((sha256) => ({ attemptId, sha256 })));
   }

@@ -1,5 +1,5 @@
 import type { Bilingual } from '../common/language';
-import { type Day, shiftDay } from '../common/time';
+import { DAY, type Day, shiftDay } from '../common/time';
 
 export const HAZARD_LEVELS = ['general', 'major'] as const;
 export type HazardLevel = (typeof HAZARD_LEVELS)[number];
@@ -32,17 +32,27 @@ export const SOURCE_NAMES: Record<HazardSource, Bilingual> = {
   grid: { zh: '网格员检查', en: 'Grid officer' },
 };
 
-export const VERDICTS = ['pending', 'passed', 'failed'] as const;
+/** An attempt is `void` when its hazard was dismissed before anyone judged it. */
+export const VERDICTS = ['pending', 'passed', 'failed', 'void'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export const VERDICT_NAMES: Record<Verdict, Bilingual> = {
   pending: { zh: '待验收', en: 'Awaiting acceptance' },
   passed: { zh: '验收通过', en: 'Accepted' },
   failed: { zh: '已驳回', en: 'Rejected' },
+  void: { zh: '已作废', en: 'Void' },
 };
 
 export function isOpen(state: HazardState): boolean {
   return state !== 'closed' && state !== 'dismissed';
+}
+
+const LONGEST_OFFLINE = 90 * DAY;
+
+/** The report's first capture. One from the future or the distant past shows only a wrong clock. */
+export function foundAtOf(captures: readonly { takenAt: number }[], receivedAt: number): number {
+  const times = captures.map(({ takenAt }) => takenAt);
+  return Math.min(receivedAt, ...times.filter((at) => at >= receivedAt - LONGEST_OFFLINE));
 }
 
 const DAYS_TO_RECTIFY: Record<HazardLevel, number> = { general: 7, major: 3 };

@@ -35,6 +35,9 @@ export const hazard = z.object({
   overdue: z.boolean(),
   escalationLevel: z.number(),
   costYuan: z.number(),
+  /** When its first photo or video was taken. */
+  foundAt: instant,
+  /** When the server received it. Deadlines and escalation count from this. */
   createdAt: instant,
   closedAt: instant.nullable(),
   thumbnailUrl: z.string(),

@@ -9,7 +9,7 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 import { withdrawReminders } from '../alerts/queue';
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { type Outcome, update, type Write } from '../platform/db/writes';
+import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { gridAlerts } from './grid-notices';
 import { hazardAlerts, nextReview } from './notices';
@@ -42,6 +42,10 @@ function audited(directory: Directory, hazard: HazardRow): Record<string, unknow
   return { state, level, assignee, assigneeId, deadline, ...JSON.parse(hazard.plan) };
 }
 
+function voidPendingAttempt(hazardId: string): Write {
+  return updateAll('rectifications', { hazardId, verdict: 'pending' }, { verdict: 'void' });
+}
+
 /** The only way that people change a hazard: the row, its audit event and its alerts together. */
 export function applyMove(
   mover: Mover,
@@ -68,6 +72,7 @@ export function applyMove(
         { ...set, reviewAt: nextReview(directory, is, now) },
       ),
       ...(effect.writes ?? []),
+      ...(move === 'dismiss' ? [voidPendingAttempt(id)] : []),
       auditEvent(mover, {
         entity: 'hazard',
         entityId: id,

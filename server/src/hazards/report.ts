@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { idReused } from '@safety/domain/common/refusal';
-import { dayOf } from '@safety/domain/common/time';
+import { dayOf, toIso } from '@safety/domain/common/time';
 import type { NewHazard } from '@safety/domain/hazards/api';
-import { defaultDeadline, hazardNumber, type HazardSource } from '@safety/domain/hazards/model';
+import {
+  defaultDeadline,
+  foundAtOf,
+  hazardNumber,
+  type HazardSource,
+} from '@safety/domain/hazards/model';
 import { departmentNeeded } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
@@ -109,6 +114,7 @@ export async function reportHazard(
         escalationLevel: 0,
         escalatedAt: null,
         reviewAt: null,
+        foundAt: foundAtOf(media.rows, now),
         createdAt: now,
         closedAt: null,
         lastAction: 'report',
@@ -130,7 +136,15 @@ export async function reportHazard(
             subject: subjectOf(row),
             departmentId: place.departmentId,
             areaId: place.areaId,
-            detail: { ...facts, source, lat: row.lat, lng: row.lng, evidence: media.hashes },
+            detail: {
+              ...facts,
+              source,
+              sourceId,
+              lat: row.lat,
+              lng: row.lng,
+              foundAt: toIso(row.foundAt),
+              evidence: media.hashes,
+            },
           }),
           ...hazardAlerts(directory, author, row, event),
           ...tellGrid(row),

@@ -38,6 +38,8 @@ declare module '../platform/db/tables' {
       escalatedAt: number | null;
       /** When the escalation sweep next has to look at it. */
       reviewAt: number | null;
+      /** The first capture, which is before `createdAt` when the report waited offline. */
+      foundAt: number;
       createdAt: number;
       closedAt: number | null;
       lastAction: LastMove['lastAction'];

@@ -26,6 +26,7 @@ import * as cameraPasswords from './migrations/151-camera-passwords';
 import * as outages from './migrations/152-outages';
 import * as severalMachines from './migrations/170-several-machines';
 import * as largePlants from './migrations/180-large-plants';
+import * as hazardFacts from './migrations/240-hazard-facts';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -49,6 +50,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '152-outages': outages,
   '170-several-machines': severalMachines,
   '180-large-plants': largePlants,
+  '240-hazard-facts': hazardFacts,
 };
 
 export const SQLITE_FILE = 'safety.db';

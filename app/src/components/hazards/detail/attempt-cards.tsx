@@ -23,6 +23,7 @@ const VERDICT_TONES: Record<Verdict, Tone> = {
   pending: 'selection',
   passed: 'success',
   failed: 'error',
+  void: 'neutral',
 };
 
 function Side({ side, media }: { side: 'before' | 'after'; media: Evidence[] }): ReactNode {
