@@ -13,7 +13,7 @@ import {
 import { FfmpegFailed, FfmpegMissing, runFfmpeg, runFfprobe } from '../platform/ffmpeg';
 import type { Platform } from '../platform/services';
 import type { Environment } from '../platform/settings';
-import { openImage } from './images';
+import { decodeImage } from './images';
 import { watermarkBand } from './watermark';
 
 export const COPY_TYPE = 'video/mp4';
@@ -106,7 +106,9 @@ export async function burnCopy(
   signal: AbortSignal,
 ): Promise<string> {
   const [band, copy] = [join(folder, 'band.png'), join(folder, 'copy.mp4')];
-  const { width, height } = await (await openImage(await firstFrame(env, path))).metadata();
+  const { width, height } = await decodeImage(await firstFrame(env, path), (image) =>
+    image.metadata(),
+  );
   // The text goes in as a picture, because ffmpeg's own drawtext reads % and quotes as commands.
   await writeFile(band, await watermarkBand(text, width, height));
   const graph = [

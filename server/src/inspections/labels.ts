@@ -8,8 +8,6 @@ import { labelLink } from '@safety/domain/inspections/labels';
 import { labelCount } from '@safety/domain/inspections/refusals';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 
-import { fontPath } from '../platform/font';
-
 const MOST_LABELS = 600;
 // In points. Six labels of 9 by 9 cm fit on A4, and a code of 5 cm reads at arm's length.
 const [COLUMNS, ROWS, SIDE, CODE, PADDING] = [2, 3, 258, 140, 12];
@@ -56,8 +54,8 @@ export async function labelSheet(
   );
   if (areas.length === 0 || areas.length > MOST_LABELS) throw labelCount(MOST_LABELS);
 
-  const [{ default: Pdf }, { encode }] = await Promise.all([import('pdfkit'), import('uqr')]);
-  const pdf = new Pdf({ size: 'A4', margin: 0, font: fontPath() });
+  const [{ Pdf }, { encode }] = await Promise.all([import('../platform/print/pdf'), import('uqr')]);
+  const pdf = new Pdf({ size: 'A4', margin: 0 });
   const left = (pdf.page.width - COLUMNS * SIDE) / 2;
   const top = (pdf.page.height - ROWS * SIDE) / 2;
   for (const [index, area] of areas.entries()) {

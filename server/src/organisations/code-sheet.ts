@@ -11,7 +11,6 @@ import { nobodyWaitsForACode, tooManyCodes } from '@safety/domain/organisations/
 
 import { firstCode } from '../accounts/codes';
 import { type Outcome, remove } from '../platform/db/writes';
-import { fontPath } from '../platform/font';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { personEvent } from './people';
@@ -36,8 +35,8 @@ function instruction(address: string, expiry: string): Bilingual {
 }
 
 async function drawSlips(slips: Slip[], footnote: string): Promise<Buffer> {
-  const [{ default: Pdf }, { encode }] = await Promise.all([import('pdfkit'), import('uqr')]);
-  const pdf = new Pdf({ size: 'A4', margin: 0, font: fontPath() });
+  const [{ Pdf }, { encode }] = await Promise.all([import('../platform/print/pdf'), import('uqr')]);
+  const pdf = new Pdf({ size: 'A4', margin: 0 });
   const qrLeft = WIDTH - PADDING - QR_SIDE;
   const write = (text: string, y: number, height: number, size: number): void => {
     const box = { width: qrLeft - 2 * PADDING, height, ellipsis: true };

@@ -17,7 +17,7 @@ import { categoryName } from '@safety/domain/organisations/categories';
 
 import { signingKey } from '../../audit/seals';
 import { fingerprintOf } from '../../audit/signing';
-import { openImage } from '../../evidence/images';
+import { shrunkTo } from '../../evidence/images';
 import { stillPath } from '../../evidence/previews';
 import { StoreUnavailable } from '../../platform/files/store';
 import type { Case } from './case';
@@ -40,14 +40,7 @@ async function picturesOf(
   const pictures = [];
   for (const file of files.filter(({ id }) => shown.some((one) => one.id === id))) {
     const jpeg = await stillPath(platform, file)
-      .then(openImage)
-      .then((image) =>
-        image
-          .resize(PRINTED_SIDE, PRINTED_SIDE, { fit: 'inside', withoutEnlargement: true })
-          .flatten({ background: 'white' })
-          .jpeg({ quality: 78 })
-          .toBuffer(),
-      )
+      .then((path) => shrunkTo(PRINTED_SIDE, path))
       .catch((error: unknown) => {
         if (error instanceof StoreUnavailable) throw error;
         platform.log.warn({ err: error, sha256: file.sha256 }, 'a picture cannot be printed');

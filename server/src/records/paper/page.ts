@@ -1,8 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
-
-import { fontPath } from '../../platform/font';
+import { Pdf } from '../../platform/print/pdf';
 
 const MARGIN = 56;
 const INK = '#1e293b';
@@ -34,10 +32,9 @@ export class Pages {
     private readonly number: string,
   ) {
     const info = { Title: `${title} ${number}` };
-    this.pdf = new PDFDocument({
+    this.pdf = new Pdf({
       size: 'A4',
       margin: MARGIN,
-      font: fontPath(),
       bufferPages: true,
       info,
     });
