@@ -1,5 +1,5 @@
 import type { Bilingual, Language } from '../common/language';
-import { DETAIL_FIELDS } from './fields';
+import { detailField } from './fields';
 import type { DetailField } from './wording';
 
 const YES: Bilingual = { zh: '是', en: 'Yes' };
@@ -20,11 +20,14 @@ export interface DetailLine {
 }
 
 /** An event's detail as lines for people, on screen and on paper. */
-export function detailLines(detail: Record<string, unknown>, language: Language): DetailLine[] {
+export function detailLines(
+  { entity, detail }: { entity: string; detail: Record<string, unknown> },
+  language: Language,
+): DetailLine[] {
   const { before, after, ...facts } = detail;
   const earlier = (before ?? {}) as Record<string, unknown>;
   return Object.entries({ ...(after as object | undefined), ...facts }).flatMap(([key, value]) => {
-    const field = DETAIL_FIELDS[key];
+    const field = detailField(entity, key);
     if (!field) return [];
     const was = show(field, earlier[key], language);
     const is = show(field, value, language);

@@ -13,24 +13,12 @@ import { inspectionFields } from '../inspections/events';
 import { categoryName } from '../organisations/categories';
 import { paperFields } from './paper-events';
 import { recordFields } from './record-events';
-import { type DetailField, namedBy } from './wording';
+import { type DetailField, type DetailFields, mergeFields, namedBy } from './wording';
 
 const showCategory: DetailField['show'] = (value, language) =>
   categoryName(String(value))[language];
 
-/** Keyed as in an event's detail. A key means the same thing in every kind of event. */
-export const DETAIL_FIELDS: Record<string, DetailField> = {
-  ...PLAN_PART_NAMES,
-  ...userFields,
-  ...emergencyFields,
-  ...gridFields,
-  ...examFields,
-  ...paperFields,
-  ...recordFields,
-  ...deviceFields,
-  ...inspectionFields,
-  ...chainFields,
-  ...deliveryFields,
+const sharedFields: DetailFields = {
   name: { zh: '名称', en: 'Name' },
   description: { zh: '描述', en: 'Description' },
   note: { zh: '说明', en: 'Note' },
@@ -56,3 +44,28 @@ export const DETAIL_FIELDS: Record<string, DetailField> = {
   archived: { zh: '已归档', en: 'Archived' },
   agency: { zh: '所属机构', en: 'Agency' },
 };
+
+/** Keyed as in an event's detail. A key means the same thing in every kind of event. */
+const DETAIL_FIELDS = mergeFields([
+  sharedFields,
+  PLAN_PART_NAMES,
+  userFields,
+  emergencyFields,
+  gridFields,
+  examFields,
+  paperFields,
+  recordFields,
+  deviceFields,
+  inspectionFields,
+  chainFields,
+  deliveryFields,
+]);
+
+/** Sealed events cannot change, so an exam keeps this key, which a hazard's plan also uses. */
+const EXCEPTIONS: Record<string, DetailFields> = {
+  exam: { timeLimit: { zh: '限时（分钟）', en: 'Time limit (minutes)' } },
+};
+
+export function detailField(entity: string, key: string): DetailField | undefined {
+  return EXCEPTIONS[entity]?.[key] ?? DETAIL_FIELDS[key];
+}

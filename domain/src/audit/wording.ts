@@ -26,6 +26,18 @@ export interface DetailField extends Bilingual {
   show?: (value: unknown, language: Language) => string;
 }
 
+export type DetailFields = Record<string, DetailField>;
+
+/** Throws if two groups define one key, since the later would relabel the other's events. */
+export function mergeFields(groups: readonly DetailFields[]): DetailFields {
+  const merged: DetailFields = {};
+  for (const [key, field] of groups.flatMap((group) => Object.entries(group))) {
+    if (key in merged) throw new Error(`The audit field "${key}" is defined twice`);
+    merged[key] = field;
+  }
+  return merged;
+}
+
 export function namedBy(names: Record<string, Bilingual>): DetailField['show'] {
   return (value, language) => names[String(value)]?.[language] ?? String(value);
 }

@@ -29,7 +29,6 @@ export const examFields: Record<string, DetailField> = {
   examinee: { zh: '考生', en: 'Examinee' },
   questionCount: { zh: '题数', en: 'Questions' },
   passMark: { zh: '合格分', en: 'Pass mark' },
-  timeLimit: { zh: '限时（分钟）', en: 'Time limit (minutes)' },
   score: { zh: '得分', en: 'Score' },
   passed: { zh: '合格', en: 'Passed' },
 };

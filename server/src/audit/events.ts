@@ -54,7 +54,7 @@ export function auditEvent<E extends Entity>(author: Author, event: NewEvent<E>)
   // Whatever a reader of either language sees in the event finds it.
   const words = LANGUAGES.flatMap((language) => [
     phraseFor(event)[language],
-    ...detailLines(detail, language).map(({ value }) => value),
+    ...detailLines({ entity: event.entity, detail }, language).map(({ value }) => value),
   ]);
   const searchText = searchable([...new Set([event.subject, author.name, ...words])].join('\n'));
   return insert('auditEvents', { ...row, searchText, terms: termsOf(row, searchText) });

@@ -18,7 +18,7 @@ interface EventDetailsProps {
 /** An event's notes and changed values, a line each. */
 export function EventDetails({ event, omit = [], q }: EventDetailsProps): ReactNode {
   const language = useLanguage();
-  const lines = detailLines(event.detail, language).filter(({ key }) => !omit.includes(key));
+  const lines = detailLines(event, language).filter(({ key }) => !omit.includes(key));
   return lines.map(({ key, label, value }) => (
     <Text key={key} variant="secondary">
       <Text variant="secondary" className="text-muted">

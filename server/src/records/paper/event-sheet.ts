@@ -17,9 +17,9 @@ import { type Cell, workbook } from './workbook';
 
 const BATCH = 200;
 
-export function detailText({ detail }: AuditEvent, language: Language): string[] {
+export function detailText(event: AuditEvent, language: Language): string[] {
   const colon = language === 'zh' ? '：' : ': ';
-  return detailLines(detail, language).map(({ label, value }) => label + colon + value);
+  return detailLines(event, language).map(({ label, value }) => label + colon + value);
 }
 
 /** A search's whole result. The index cannot count it beforehand, so there is no percentage. */
