@@ -90,6 +90,7 @@ export const taskFilter = z.object({
   departmentId: id.optional(),
   group: departmentGroup.optional(),
   templateId: id.optional(),
+  /** Whoever walked it, missed it, or holds it while it is pending. */
   assigneeId: id.optional(),
   /** The first and last day that they are due on. */
   from: day.optional(),

@@ -26,6 +26,7 @@ export const inspectionFields: Record<string, DetailField> = {
   active: { zh: '启用', en: 'Active' },
   due: { zh: '应完成于', en: 'Due' },
   finished: { zh: '完成于', en: 'Finished' },
+  missedBy: { zh: '未按时巡检人', en: 'Missed by' },
   late: { zh: '逾期完成', en: 'Late' },
   scanned: { zh: '现场扫码', en: 'Label scanned' },
   findings: { zh: '发现的隐患', en: 'Hazards found' },

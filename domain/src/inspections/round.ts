@@ -24,6 +24,8 @@ export function roundOf(template: TaskTemplate, period: DuePeriod): Task {
     overdueAt: toIso(period.dueAt + template.graceHours * HOUR),
     state: 'pending',
     late: false,
+    missedById: null,
+    missedByName: null,
     completedAt: null,
     results: [],
     run: null,

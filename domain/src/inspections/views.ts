@@ -64,6 +64,9 @@ export const task = copied.extend({
   overdueAt: instant,
   state: z.enum(TASK_STATES),
   late: z.boolean(),
+  /** Who held it when it fell overdue. Null unless it is overdue or was done late. */
+  missedById: id.nullable(),
+  missedByName: z.string().nullable(),
   completedAt: instant.nullable(),
   /** The points as they were walked. */
   results: z.array(result),

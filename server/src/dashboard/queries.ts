@@ -28,6 +28,7 @@ export function roundCounts(
   const overseen = [...caller.directory.departments.keys()].filter((id) => oversees(caller, id));
   if (overseen.length === 0) return Promise.resolve([]);
   const [count, none] = [db.fn.countAll<number>(), sql.lit<number>(0)];
+  const answerable = sql<string>`coalesce("missedById", "assigneeId")`;
   const all = db
     .selectFrom('tasks')
     .where('departmentId', 'in', overseen)
@@ -38,9 +39,9 @@ export function roundCounts(
   return visibleTasks(db, caller)
     .where('completedAt', 'is', null)
     .where(tasksMatching(caller, { ...period, group: 'overseen' }))
-    .select(['departmentId', 'assigneeId', none.as('rounds')])
+    .select(['departmentId', answerable.as('assigneeId'), none.as('rounds')])
     .select(UNFINISHED.map((state) => count.filterWhere(taskIsIn(state, caller.now)).as(state)))
-    .groupBy(['departmentId', 'assigneeId'])
+    .groupBy(['departmentId', answerable])
     .unionAll(all)
     .execute();
 }

@@ -82,13 +82,11 @@ function taskRoutes(services: Services): Route[] {
       const task = found((await loadWalk(db, caller, params.id)).stored);
       refuseIfDone(caller, task);
       const { directory } = caller;
-      const writes = [
-        entrust(caller, assigneeId),
-        ...reassignRound(directory, caller, task, assigneeId),
-      ];
+      const entrusted = entrust(caller, assigneeId);
+      const { writes, reassigned } = reassignRound(directory, caller, task, assigneeId);
       return {
-        writes: assigneeId === task.assigneeId ? [] : writes,
-        answer: taskView(directory, { ...task, assigneeId }, now),
+        writes: assigneeId === task.assigneeId ? [] : [entrusted, ...writes],
+        answer: taskView(directory, reassigned, now),
       };
     }),
   ];

@@ -2,35 +2,51 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 
 import { auditEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
-import { update, type Write } from '../platform/db/writes';
+import { insert, update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
+import { roundsOwed } from './sweep';
 import { versionWrites } from './templates';
-import { aboutTask, fieldsOf, type TaskRow } from './views';
+import { aboutTask, fieldsOf, missedBy, type TaskRow, type TemplateRow } from './views';
+
+/** If the round is already overdue, the miss stays where it is. */
+function reassignment(
+  directory: Directory,
+  author: Author,
+  task: TaskRow,
+  assigneeId: string,
+): { set: Partial<TaskRow>; event: Write } {
+  const formerAssigneeId = task.assigneeId;
+  const missedById = missedBy(task, author.now);
+  const detail = {
+    assigneeId,
+    formerAssigneeId,
+    missedById,
+    missedBy: memberName(directory, missedById),
+    before: { assignee: memberName(directory, formerAssigneeId) },
+    after: { assignee: memberName(directory, assigneeId) },
+  };
+  const formerAssigneeIds = JSON.stringify([
+    ...JSON.parse(task.formerAssigneeIds),
+    formerAssigneeId,
+  ]);
+  return {
+    set: { assigneeId, formerAssigneeIds, missedById },
+    event: auditEvent(author, { ...aboutTask(task), action: 'reassign', detail }),
+  };
+}
 
 export function reassignRound(
   directory: Directory,
   author: Author,
   task: TaskRow,
-  assigneeId: string,
-): Write[] {
-  const detail = {
-    assigneeId,
-    formerAssigneeId: task.assigneeId,
-    before: { assignee: memberName(directory, task.assigneeId) },
-    after: { assignee: memberName(directory, assigneeId) },
+  to: string,
+): { writes: Write[]; reassigned: TaskRow } {
+  const { id, state, assigneeId } = task;
+  const { set, event } = reassignment(directory, author, task, to);
+  return {
+    writes: [update('tasks', { id, state, assigneeId }, set), event],
+    reassigned: { ...task, ...set },
   };
-  const formerAssigneeIds = JSON.stringify([
-    ...JSON.parse(task.formerAssigneeIds),
-    task.assigneeId,
-  ]);
-  return [
-    update(
-      'tasks',
-      { id: task.id, assigneeId: task.assigneeId, completedAt: null },
-      { assigneeId, formerAssigneeIds },
-    ),
-    auditEvent(author, { ...aboutTask(task), action: 'reassign', detail }),
-  ];
 }
 
 /** Gives one person's templates and unfinished rounds to another, whom the caller has checked. */
@@ -53,15 +69,23 @@ export async function handOverInspections(
     .where((eb) => eb.and(theirs))
     .where('completedAt', 'is', null)
     .execute();
-  return [
-    ...templates.flatMap((was) =>
-      versionWrites(directory, author, was, {
+  const pass = (task: TaskRow): Write[] => reassignRound(directory, author, task, to).writes;
+  const passTemplate = (was: TemplateRow): Write[] => {
+    // Periods that have begun were the leaver's, even if no sweep has seen them.
+    const { rounds, nextPeriod } = roundsOwed(directory, was, author.now);
+    return [
+      ...versionWrites(directory, author, was, {
         ...was,
         assigneeId: to,
         definition: JSON.stringify({ ...fieldsOf(was), assigneeId: to }),
+        nextPeriod,
         version: was.version + 1,
       }),
-    ),
-    ...unfinished.flatMap((task) => reassignRound(directory, author, task, to)),
-  ];
+      ...rounds.flatMap((round) => {
+        const { set, event } = reassignment(directory, author, round, to);
+        return [insert('tasks', { ...round, ...set }), event];
+      }),
+    ];
+  };
+  return [...templates.flatMap(passTemplate), ...unfinished.flatMap(pass)];
 }

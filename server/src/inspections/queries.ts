@@ -31,6 +31,25 @@ export async function loadTemplate(db: Database, orgId: string, id: string): Pro
   return found(await template.where((where) => where.and({ id, orgId })).executeTakeFirst());
 }
 
+const wasMissed = eb('completedAt', 'is', null).or('completedAt', '>=', eb.ref('overdueAt'));
+
+/** Rounds that the person walked or missed, and that somebody else holds. */
+function heldByAnother(userId: string): Condition[] {
+  return [
+    eb('completedById', '=', userId).and('completedById', '<>', eb.ref('assigneeId')),
+    eb('missedById', '=', userId).and(wasMissed),
+  ];
+}
+
+/** Any one of these lists a round under a person: they walked it, missed it or have yet to walk it. */
+function inspectedBy(userId: string): Condition[] {
+  const notPassedOn = eb('missedById', 'is', null).and(wasMissed);
+  return [
+    eb('assigneeId', '=', userId).and(eb('completedById', '=', userId).or(notPassedOn)),
+    ...heldByAnother(userId),
+  ];
+}
+
 /** Any one of these lets the caller see a round. Null if they see them all. */
 function claimsOf(caller: Caller): Condition[] | null {
   const { userId } = caller;
@@ -39,7 +58,7 @@ function claimsOf(caller: Caller): Condition[] | null {
   return [
     ...(scope.length > 0 ? [inGroup(caller, 'overseen')] : []),
     eb('assigneeId', '=', userId),
-    eb('completedById', '=', userId).and('completedById', '<>', eb.ref('assigneeId')),
+    ...heldByAnother(userId),
   ];
 }
 
@@ -89,7 +108,7 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
     departmentId && eb('departmentId', '=', departmentId),
     filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),
-    assigneeId && eb('assigneeId', '=', assigneeId),
+    assigneeId && eb.or(inspectedBy(assigneeId)),
     from && eb('dueAt', '>=', instantOn(from, timeZone)),
     to && eb('dueAt', '<', endOfDay(to, timeZone)),
   ];
@@ -105,7 +124,9 @@ export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter):
   // Nearly every round gets done, and the rest have an index of their own.
   if (state !== 'done' || !isNarrowed) return [visibleTasks(db, caller).where(wanted)];
   const tasks = db.selectFrom('tasks').where(alsoInOrganisation(caller.orgId)).where(wanted);
-  return claims?.map((claim) => tasks.where(claim)) ?? [tasks];
+  if (!assigneeId) return claims?.map((claim) => tasks.where(claim)) ?? [tasks];
+  const visible = claims ? tasks.where(eb.or(claims)) : tasks;
+  return inspectedBy(assigneeId).map((part) => visible.where(part));
 }
 
 /** Latest due first. */

@@ -9,7 +9,14 @@ import type { Services } from '../organisations/directories';
 import { insert, update, type Write } from '../platform/db/writes';
 import { drainRows, eachRow, oncePerKey } from '../platform/jobs/each-row';
 import { isSuperseded } from './queries';
-import { aboutTask, newTaskRow, type TaskRow, type TemplateRow, templateView } from './views';
+import {
+  aboutTask,
+  missedBy,
+  newTaskRow,
+  type TaskRow,
+  type TemplateRow,
+  templateView,
+} from './views';
 
 const PERIODS_PER_BATCH = 31;
 
@@ -100,7 +107,13 @@ function markOverdue(services: Services, now: number): Promise<void> {
     (directory, task) => {
       const { id, orgId, assigneeId, area, dueAt } = task;
       const due = formatInZone(dueAt, directory.organisation.timeZone);
-      const detail = { area, assigneeId, assignee: memberName(directory, assigneeId), due };
+      const missedById = missedBy(task, now);
+      const detail = {
+        area,
+        assigneeId: missedById,
+        assignee: memberName(directory, missedById),
+        due,
+      };
       return [
         update('tasks', { id, assigneeId, state: 'pending' }, { state: 'overdue' }),
         auditEvent(system(orgId, now), { ...aboutTask(task), action: 'overdue', detail }),

@@ -37,6 +37,8 @@ declare module '../platform/db/tables' {
       checkPoints: string;
       assigneeId: string;
       formerAssigneeIds: string;
+      /** Who held it when it fell overdue. Set only if it was reassigned after that. */
+      missedById: string | null;
       recurrence: Recurrence;
       periodStart: string;
       periodEnd: string;

@@ -30,7 +30,13 @@ export function templateView(directory: Directory, row: TemplateRow): TaskTempla
 }
 
 export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePeriod): TaskRow {
-  const { departmentName: _, assigneeName: __, late: ___, ...round } = roundOf(template, period);
+  const {
+    departmentName: _,
+    assigneeName: __,
+    missedByName: ___,
+    late: ____,
+    ...round
+  } = roundOf(template, period);
   return {
     ...round,
     orgId,
@@ -45,6 +51,11 @@ export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePer
   };
 }
 
+/** Who held the round when it fell overdue. Null unless it is overdue or was done late. */
+export function missedBy(row: TaskRow, now: number): string | null {
+  return (row.completedAt ?? now) >= row.overdueAt ? (row.missedById ?? row.assigneeId) : null;
+}
+
 export function taskView(directory: Directory, row: TaskRow, now: number): Task {
   const {
     orgId: _,
@@ -54,10 +65,13 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     overdueAt,
     ...copied
   } = row;
+  const missedById = missedBy(row, now);
   return {
     ...copied,
     departmentName: departmentName(directory, row.departmentId),
     assigneeName: memberName(directory, row.assigneeId),
+    missedById,
+    missedByName: memberName(directory, missedById),
     checkPoints: JSON.parse(row.checkPoints),
     dueAt: toIso(row.dueAt),
     overdueAt: toIso(overdueAt),

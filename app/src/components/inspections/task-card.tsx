@@ -19,6 +19,7 @@ import { useQueuedRuns } from './queued-runs';
 import { RoundProgress } from './round/round-progress';
 import { TaskBadge, toneOf } from './task-badge';
 import { useDueText } from './use-due-text';
+import { usePeopleText } from './use-people-text';
 
 export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
   const draft = useRoundDrafts()[task.id];
   const queued = useQueuedRuns().get(task.id);
   const found = task.results.filter(({ ok }) => !ok).length;
-  const someoneElse = task.assigneeId === me.id ? null : task.assigneeName;
+  const people = usePeopleText(task, me.id);
   const points = t('inspections:points', { number: task.checkPoints.length });
   return (
     <Card
@@ -46,7 +47,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
       <View className="flex-row items-center gap-1.5">
         <Icon as={MapPin} size={16} color="muted" />
         <Text variant="secondary" numberOfLines={2} className="flex-1">
-          {factLine(task.area, someoneElse, points)}
+          {factLine(task.area, people, points)}
         </Text>
       </View>
       {draft && task.state !== 'done' ? <RoundProgress draft={draft} /> : null}

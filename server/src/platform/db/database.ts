@@ -27,6 +27,7 @@ import * as outages from './migrations/152-outages';
 import * as severalMachines from './migrations/170-several-machines';
 import * as largePlants from './migrations/180-large-plants';
 import * as hazardFacts from './migrations/240-hazard-facts';
+import * as figures from './migrations/250-figures';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -51,6 +52,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '170-several-machines': severalMachines,
   '180-large-plants': largePlants,
   '240-hazard-facts': hazardFacts,
+  '250-figures': figures,
 };
 
 export const SQLITE_FILE = 'safety.db';

@@ -1,5 +1,6 @@
 import { taskApi, type TaskFilter, taskFilter } from '@safety/domain/inspections/api';
 import { TASK_STATE_NAMES, TASK_STATES } from '@safety/domain/inspections/model';
+import type { Task } from '@safety/domain/inspections/views';
 import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -22,6 +23,11 @@ import { HistoryFilterSheet } from './history-filter-sheet';
 
 const PARTS = ['departmentId', 'group', 'templateId', 'assigneeId', 'from', 'to'] as const;
 
+function nameOn(task: Task, personId: string | undefined): string | null {
+  if (task.run && task.run.byId === personId) return task.run.byName;
+  return task.missedById === personId ? task.missedByName : task.assigneeName;
+}
+
 /** Every round that the person may see. Other screens link here with a filter in the address. */
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +42,7 @@ export function HistoryScreen(): ReactNode {
     departmentId: departments?.find(({ id }) => id === filter.departmentId)?.name,
     group: DEPARTMENT_GROUP_NAMES[filter.group ?? 'none'][language],
     templateId: sample?.title,
-    assigneeId: sample?.assigneeName,
+    assigneeId: sample && nameOn(sample, filter.assigneeId),
     from: t('hazards:filter.from', { day: filter.from }),
     to: t('hazards:filter.to', { day: filter.to }),
   };

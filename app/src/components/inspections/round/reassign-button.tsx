@@ -41,7 +41,12 @@ export function ReassignButton({ task }: { task: Task }): ReactNode {
           control={form.control}
           name="assigneeId"
           label={t('inspections:field.assigneeId')}
-          hint={t('inspections:reassign.hint')}
+          hint={t(
+            task.state === 'overdue'
+              ? 'inspections:reassign.overdueHint'
+              : 'inspections:reassign.hint',
+            { name: task.missedByName ?? task.assigneeName },
+          )}
           offer={({ id, assignable }) => assignable && id !== task.assigneeId}
         />
       </Sheet>

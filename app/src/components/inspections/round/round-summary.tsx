@@ -10,11 +10,13 @@ import { useFormat } from '@/hooks/use-format';
 
 import { TaskBadge } from '../task-badge';
 import { useDueText } from '../use-due-text';
+import { usePeopleText } from '../use-people-text';
 
 export function RoundSummary({ task, children }: { task: Task; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const department = task.departmentName === task.area ? null : task.departmentName;
+  const people = usePeopleText(task);
   const inGrace = task.state === 'pending' && task.overdueAt !== task.dueAt;
   return (
     <Card testID="round-summary">
@@ -28,7 +30,7 @@ export function RoundSummary({ task, children }: { task: Task; children?: ReactN
         <Text role="heading" variant="title">
           {task.title}
         </Text>
-        <Text variant="secondary">{factLine(task.area, department, task.assigneeName)}</Text>
+        <Text variant="secondary">{factLine(task.area, department, people)}</Text>
         {inGrace ? (
           <Text variant="meta">
             {t('inspections:round.overdueFrom', { time: dateTime(task.overdueAt) })}
