@@ -1,4 +1,6 @@
+import { emergencyApi } from '@safety/domain/emergency/api';
 import { hazardApi } from '@safety/domain/hazards/api';
+import { peopleApi } from '@safety/domain/organisations/people-api';
 
 import { createAgency } from '../server/src/organisations/__tests__/agency-support';
 import { expect, test } from './support/fixtures';
@@ -86,4 +88,37 @@ test('an admin hands over a leaver’s work, invites an inspector, prints codes 
   await page.getByTestId('sheet-close').last().click();
   await expect(page.getByTestId('organisation').filter({ hasText: 'Township' })).toBeVisible();
   await showScreen(page, 'operator');
+});
+
+test("a stale form keeps what was typed, and does not undo another admin's change", async ({
+  open,
+  plant,
+}) => {
+  const { admin } = plant;
+  const params = { id: (await plant.add('Dee Deputy', ['admin', 'worker'])).id };
+  const page = await open(admin, `/admin/people/${params.id}`);
+  const save = () => page.getByTestId('form-submit').click();
+  await page.getByTestId('field-name').fill('Dee Renamed');
+  await page.getByRole('checkbox', { name: /^Leader/ }).click();
+  await admin.call(peopleApi.update, { params, body: { roles: ['worker'] } });
+  await save();
+  await expect(page.getByTestId('form-notice')).toContainText('their changes and yours');
+  await expect(page.getByRole('checkbox', { name: /^Admin/ })).not.toBeChecked();
+  await showScreen(page, 'stale-form');
+  await save();
+  await expect
+    .poll(() => admin.call(peopleApi.get, { params }))
+    .toMatchObject({ name: 'Dee Renamed', roles: ['worker', 'leader'] });
+
+  const other = await open(admin, '/admin/emergency');
+  await other.getByTestId('field-plan').fill('Meet at the south gate.');
+  const contacts = [{ name: 'Gatehouse', phone: '8001' }];
+  await admin.call(emergencyApi.set, { body: { contacts, plan: 'Meet at the north gate.' } });
+  await other.getByTestId('form-submit').click();
+  await expect(other.getByText('Someone else changed this too')).toBeVisible();
+  await expect(other.getByLabel('Name or post')).toHaveValue('Gatehouse');
+  await other.getByTestId('form-submit').click();
+  await expect
+    .poll(() => admin.call(emergencyApi.get))
+    .toMatchObject({ contacts, plan: 'Meet at the south gate.' });
 });

@@ -76,8 +76,12 @@ export type Target<E extends Endpoint> = { query?: QueryInput<E> } & ([keyof Par
   ? { params?: undefined }
   : { params: ParamsOf<E> });
 
+/** Other programs may leave an edit's version out. The app may not: see `useEditForm`. */
+type Versioned<Body> =
+  Required<Body> extends { version: number } ? Body & { version: number | undefined } : Body;
+
 export type Input<E extends Endpoint> = Target<E> &
-  (E extends { body: object } ? { body: BodyInput<E> } : { body?: undefined });
+  (E extends { body: object } ? { body: Versioned<BodyInput<E>> } : { body?: undefined });
 
 /** An argument list whose one member may be left out when nothing in it is required. */
 export type OptionsArgument<T> = object extends T ? [options?: T] : [options: T];

@@ -22,7 +22,11 @@ export type ZodForm<In extends FieldValues, Out> = UseFormReturn<In, unknown, Ou
   failure: string | null;
 };
 
-interface Options<In extends FieldValues, Out> extends UseFormProps<In, unknown, Out> {
+export interface ZodFormOptions<In extends FieldValues, Out> extends UseFormProps<
+  In,
+  unknown,
+  Out
+> {
   /** The screen shows `failure` itself, so no toast is raised. */
   banner?: boolean;
   /** Fields that the server refuses under another name: its name, then the form's. */
@@ -32,12 +36,10 @@ interface Options<In extends FieldValues, Out> extends UseFormProps<In, unknown,
 /** Give every field a default value: a refusal goes beside a field only if the form has it. */
 export function useZodForm<In extends FieldValues, Out extends FieldValues>(
   schema: z.ZodType<Out, In>,
-  { banner, refusedAs, ...options }: Options<NoInfer<In>, NoInfer<Out>> = {},
+  { banner, refusedAs, ...options }: Omit<ZodFormOptions<NoInfer<In>, NoInfer<Out>>, 'values'> = {},
 ): ZodForm<In, Out> {
   const error = validationMessages(useLanguage());
   const form = useForm<In, unknown, Out>({
-    // When `values` are fetched again, what has been typed stays.
-    resetOptions: 'values' in options ? { keepDirtyValues: true } : undefined,
     ...options,
     resolver: zodResolver(schema, { error }),
   });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
 import { saying } from '../common/validation';
+import { versioned, versionRead } from '../common/version';
 
 export const MOST_STEPS = 10;
 
@@ -24,6 +25,7 @@ const chain = z.object({
   steps: z.array(step.extend({ name: z.string(), hasLeft: z.boolean() })),
   /** They stand in for an empty chain, and for a step whose person has left. */
   adminNames: z.array(z.string()),
+  ...versioned,
 });
 export type Chain = z.output<typeof chain>;
 
@@ -40,7 +42,7 @@ export const chainApi = {
     path: '/escalation-chain',
     summary: 'Replace the escalation chain. Open hazards follow the new one',
     access: 'organisation.manage',
-    body: z.object({ steps }),
+    body: z.object({ ...versionRead, steps }),
     response: chain,
   }),
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { id, nothing, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { saying } from '../common/validation';
+import { versionRead } from '../common/version';
 import { DEVICE_KINDS, MAX_TYPES } from './model';
 import { threshold } from './thresholds';
 import { device, keyedDevice, series } from './views';
@@ -24,7 +25,7 @@ export const newDevice = deviceParts.refine(
   saying({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
 );
 
-const deviceChanges = deviceParts.partial();
+const deviceChanges = deviceParts.partial().extend(versionRead);
 export type DeviceChanges = z.output<typeof deviceChanges>;
 
 const deviceFilter = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { auditEvent } from '../audit/api';
 import { id, instant } from '../common/fields';
+import { versioned } from '../common/version';
 import { evidence } from '../evidence/api';
 import {
   ALARM_SOURCES,
@@ -83,6 +84,7 @@ export const device = z.object({
   latestAlarm: alarm.nullable(),
   maintenance: z.object({ until: instant, reason: z.string() }).nullable(),
   retiredAt: instant.nullable(),
+  ...versioned,
 });
 export type Device = z.output<typeof device>;
 

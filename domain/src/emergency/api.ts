@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { requiredText, text } from '../common/fields';
 import { saying } from '../common/validation';
+import { versioned, versionRead } from '../common/version';
 
 export const MOST_CONTACTS = 50;
 
@@ -24,8 +25,7 @@ export type EmergencyContact = z.output<typeof emergencyContact>;
 const page = z.object({
   contacts: z.array(emergencyContact).max(MOST_CONTACTS),
   plan: text(20_000),
-  /** Counts edits. A save names the version that it began from. */
-  version: z.number().int().min(0),
+  ...versioned,
 });
 export type EmergencyPage = z.output<typeof page>;
 
@@ -42,7 +42,7 @@ export const emergencyApi = {
     path: '/emergency',
     summary: 'Replace the emergency contacts and plan',
     access: 'organisation.manage',
-    body: page,
+    body: page.extend(versionRead),
     response: page,
   }),
 };

@@ -11,6 +11,7 @@ import {
   requiredText,
   text,
 } from '../common/fields';
+import { versioned, versionRead } from '../common/version';
 import { STANDINGS } from './marking';
 import { EXAM_MODES } from './matching';
 import { choices, questionFields, questionParts } from './question';
@@ -31,9 +32,7 @@ export const examSettings = z.object({
 });
 export type ExamSettings = z.output<typeof examSettings>;
 
-const kept = { id: z.string(), archived: z.boolean(), version: z.number() };
-/** The version that was edited, so that a colleague's change is not overwritten. */
-const edited = { version: z.number().int().optional() };
+const kept = { id: z.string(), archived: z.boolean(), ...versioned };
 const shelving = z.object({ archived: z.boolean() });
 const shelf = pageQuery.extend({ archived: flag.optional() });
 
@@ -122,7 +121,7 @@ export const questionApi = {
     path: '/questions/:id',
     summary: 'Edit a question. Papers already drawn keep their copy',
     access: 'question.manage',
-    body: questionFields.safeExtend(edited),
+    body: questionFields.safeExtend(versionRead),
     response: question,
   }),
   shelve: endpoint({
@@ -168,7 +167,7 @@ export const examApi = {
     path: '/exams/:id',
     summary: 'Edit an exam. Attempts already begun keep their terms',
     access: 'exam.manage',
-    body: examSettings.extend(edited),
+    body: examSettings.extend(versionRead),
     response: exam,
   }),
   shelve: endpoint({

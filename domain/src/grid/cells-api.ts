@@ -11,12 +11,19 @@ import {
   pageQuery,
   requiredText,
 } from '../common/fields';
+import { versioned, versionRead } from '../common/version';
 import { cellShape, DATUMS, geometry } from './shape';
 
 const datum = z.enum(DATUMS).default('wgs84');
 const officer = z.object({ id, name: z.string() });
 
-const cell = z.object({ id, name: z.string(), officers: z.array(officer), archived: z.boolean() });
+const cell = z.object({
+  id,
+  name: z.string(),
+  officers: z.array(officer),
+  archived: z.boolean(),
+  ...versioned,
+});
 export type Cell = z.output<typeof cell>;
 
 export const cellFields = z.object({
@@ -63,7 +70,7 @@ export const cellApi = {
     path: '/grid-cells/:id',
     summary: 'Edit, archive or restore a cell. What is left out stays',
     access: 'grid.manage',
-    body: cellFields.extend({ archived: z.boolean() }).partial(),
+    body: cellFields.extend({ archived: z.boolean(), ...versionRead }).partial(),
     response: cell,
   }),
   import: endpoint({
@@ -88,6 +95,7 @@ const placement = z.object({
   cellId: id.nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  ...versioned,
 });
 
 export const placementApi = {
@@ -114,7 +122,7 @@ export const placementApi = {
     path: '/placements/:orgId',
     summary: 'Place an enterprise in a cell, or with null in none',
     access: 'operator',
-    body: z.object({ lat: latitude, lng: longitude, cellId: id.nullable() }),
+    body: z.object({ lat: latitude, lng: longitude, cellId: id.nullable(), ...versionRead }),
     response: placement,
   }),
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { saying } from '../common/validation';
+import { versionRead } from '../common/version';
 import { newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
 import { departmentGroup } from '../organisations/department-groups';
@@ -128,7 +129,7 @@ export const templateApi = {
     path: '/task-templates/:id',
     summary: 'Edit, pause or archive a template. Rounds that have begun stay as they are',
     access: 'template.manage',
-    body: templateFields.extend({ archived: z.boolean(), version: z.number().int() }).partial(),
+    body: templateFields.extend({ archived: z.boolean(), ...versionRead }).partial(),
     response: taskTemplate,
   }),
 };

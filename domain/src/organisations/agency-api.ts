@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { AGENCY_ROLES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
 import { day, requiredText } from '../common/fields';
+import { versionRead } from '../common/version';
 import { issuedCode, person } from './people-api';
 
 export const agencyApi = {
@@ -26,7 +27,7 @@ export const agencyApi = {
     path: '/agency-invitations/:id',
     summary: "Move the last day of a person's invitation, or renew one that has ended",
     access: 'organisation.manage',
-    body: z.object({ lastDay: day }),
+    body: z.object({ lastDay: day, ...versionRead }),
     response: person,
   }),
 };

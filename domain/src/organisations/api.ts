@@ -6,6 +6,7 @@ import { endpoint } from '../common/endpoint';
 import { id, pageOf, requiredText, text } from '../common/fields';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../common/time';
 import { saying } from '../common/validation';
+import { versioned, versionRead } from '../common/version';
 
 const name = requiredText(80);
 const timeZone = requiredText(64).refine(
@@ -13,7 +14,7 @@ const timeZone = requiredText(64).refine(
   saying({ zh: '不是有效的时区', en: 'This is not a time zone' }),
 );
 
-const named = z.object({ id, name: z.string(), archived: z.boolean() });
+const named = z.object({ id, name: z.string(), archived: z.boolean(), ...versioned });
 const department = named.extend({
   parentId: id.nullable(),
   headUserId: id.nullable(),
@@ -21,6 +22,8 @@ const department = named.extend({
 });
 const area = named.extend({ departmentId: id });
 export type DepartmentView = z.output<typeof department>;
+export type AreaView = z.output<typeof area>;
+export type JobTypeView = z.output<typeof named>;
 
 const profile = z.object({
   id,
@@ -28,6 +31,7 @@ const profile = z.object({
   type: z.enum(ORGANISATION_TYPES),
   timeZone: z.string(),
   categories: z.array(z.string()),
+  ...versioned,
 });
 
 const structure = profile.extend({
@@ -49,7 +53,7 @@ export type NewOrganisation = z.output<typeof newOrganisation>;
 
 const departmentFields = z.object({ name, parentId: id.nullish(), headUserId: id.nullish() });
 const areaFields = z.object({ name, departmentId: id });
-const archivable = { archived: z.boolean().optional() };
+const archivable = { archived: z.boolean().optional(), ...versionRead };
 
 export const organisationApi = {
   setupStatus: endpoint({
@@ -83,7 +87,8 @@ export const organisationApi = {
     access: 'organisation.manage',
     body: z
       .object({ name, timeZone, categories: z.array(requiredText(40)).min(1).max(100) })
-      .partial(),
+      .partial()
+      .extend(versionRead),
     response: profile,
   }),
   departments: endpoint({

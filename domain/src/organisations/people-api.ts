@@ -13,6 +13,7 @@ import {
   requiredText,
   text,
 } from '../common/fields';
+import { versioned, versionRead } from '../common/version';
 import { MEMBER_STATUSES } from './directory';
 
 export const person = z.object({
@@ -30,6 +31,7 @@ export const person = z.object({
   lastDay: day.nullable(),
   /** Can be given a hazard to rectify or a round to walk. */
   assignable: z.boolean(),
+  ...versioned,
 });
 export type Person = z.output<typeof person>;
 
@@ -81,7 +83,7 @@ export const peopleApi = {
     path: '/users/:id',
     summary: 'Change their name, contacts, roles, department or job types',
     access: 'organisation.manage',
-    body: personFields.partial(),
+    body: personFields.partial().extend(versionRead),
     response: person,
   }),
   issueCode: endpoint({

@@ -1,3 +1,4 @@
+import { checkVersion } from '@safety/domain/common/version';
 import { deviceApi } from '@safety/domain/devices/api';
 import type { Device, KeyedDevice } from '@safety/domain/devices/views';
 
@@ -17,7 +18,7 @@ import {
   startMaintenance,
 } from './registry';
 import type { DeviceRow } from './tables';
-import { deviceViewer } from './views';
+import { deviceViewer, settingsVersion } from './views';
 
 type Change = Outcome<DeviceRow> | Promise<Outcome<DeviceRow>>;
 
@@ -56,9 +57,11 @@ export function deviceRoutes(services: Services, mqttPort: () => number | null):
     respond(deviceApi.get, async ({ caller, params }) =>
       view(caller, await loadDevice(db, caller, params.id)),
     ),
-    decide(deviceApi.edit, async ({ caller, params, body }) =>
-      shown(caller, editDevice(services, caller, await loadDevice(db, caller, params.id), body)),
-    ),
+    decide(deviceApi.edit, async ({ caller, params, body }) => {
+      const device = await loadDevice(db, caller, params.id);
+      checkVersion(body.version, settingsVersion(device));
+      return shown(caller, editDevice(services, caller, device, body));
+    }),
     decide(deviceApi.replaceKey, async ({ caller, params }) => {
       const device = await loadDevice(db, caller, params.id);
       return keyed(caller, (keyHash) => changeDevice(caller, device, 'replace_key', { keyHash }));

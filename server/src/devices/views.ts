@@ -5,12 +5,19 @@ import type { Device } from '@safety/domain/devices/views';
 import { departmentName } from '@safety/domain/organisations/directory';
 
 import type { Services } from '../organisations/directories';
+import { contentVersion } from '../platform/content-version';
 import type { Caller } from '../platform/http/caller';
 import { latestAlarms } from './alarms/queries';
 import { alarmView } from './alarms/views';
 import { placeOf } from './places';
 import type { AlarmRow, DeviceRow } from './tables';
 import { cameraLinks } from './video/camera';
+
+/** Of its settings alone: the row's own counter also moves with what the device reports. */
+export function settingsVersion(row: DeviceRow): number {
+  const { name, kind, areaId, area, thresholds, sealedCameraUrl } = row;
+  return contentVersion({ name, kind, areaId, area, thresholds, sealedCameraUrl });
+}
 
 function deviceView(
   services: Services,
@@ -44,6 +51,7 @@ function deviceView(
     latestAlarm: latestAlarm ? alarmView(latestAlarm) : null,
     maintenance: until ? { until, reason: row.maintenanceReason } : null,
     retiredAt: toIso(row.retiredAt),
+    version: settingsVersion(row),
   };
 }
 

@@ -1,7 +1,7 @@
 // What questions and exams share: both are listed newest first, edited by version, and archived.
 import { randomUUID } from 'node:crypto';
 
-import { changedMeanwhile } from '@safety/domain/common/refusal';
+import { checkVersion } from '@safety/domain/common/version';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Author } from '../platform/http/caller';
@@ -30,11 +30,11 @@ export interface Revision<Fields> {
 
 export function revise(
   was: Shelved,
-  { archived, version = was.version }: Revision<unknown>,
+  { archived, version }: Revision<unknown>,
   now: number,
 ): Pick<Shelved, 'archivedAt' | 'version'> & { action: 'update' | 'archive' | 'restore' } {
-  if (version !== was.version) throw changedMeanwhile();
-  const next = { version: version + 1, archivedAt: was.archivedAt };
+  checkVersion(version, was.version);
+  const next = { version: was.version + 1, archivedAt: was.archivedAt };
   if (archived === undefined || archived === (was.archivedAt !== null)) {
     return { ...next, action: 'update' };
   }

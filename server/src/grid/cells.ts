@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import type { AnswerOf, BodyOf } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
+import { checkVersion } from '@safety/domain/common/version';
 import { type Cell, cellApi } from '@safety/domain/grid/cells-api';
 import { cellInUse, cellNameTaken, governmentOnly } from '@safety/domain/grid/refusals';
 import type { Shape } from '@safety/domain/grid/shape';
@@ -18,7 +19,7 @@ import { decide, respond, type Route } from '../platform/http/routes';
 import { storedShape } from './geometry';
 
 type CellRow = Row<'gridCells'>;
-type Summary = Pick<CellRow, 'id' | 'name' | 'archivedAt'>;
+type Summary = Pick<CellRow, 'id' | 'name' | 'archivedAt' | 'version'>;
 
 /** An enterprise's admin holds the same verb, but has no cells. */
 export function governmentOf({ directory: { organisation } }: Caller): string {
@@ -30,8 +31,8 @@ function officerView({ userId, name }: Member): Cell['officers'][number] {
   return { id: userId, name };
 }
 
-function cellView({ id, name, archivedAt }: Summary, officers: Member[]): Cell {
-  return { id, name, archived: archivedAt !== null, officers: officers.map(officerView) };
+function cellView({ id, name, archivedAt, version }: Summary, officers: Member[]): Cell {
+  return { id, name, archived: archivedAt !== null, officers: officers.map(officerView), version };
 }
 
 function audited(cell: CellRow, officers: Member[]): Record<string, unknown> {
@@ -110,6 +111,7 @@ async function editCell(
   body: BodyOf<typeof cellApi.update>,
 ): Promise<Outcome<Cell>> {
   const { cell: was, officers: before } = await loadCell(db, caller, id);
+  checkVersion(body.version, was.version);
   const { name = was.name, archived = was.archivedAt !== null, datum = 'wgs84' } = body;
   if (name !== was.name) await refuseTakenName(db, was.orgId, name);
   const placed = db.selectFrom('placements').select('orgId').where('cellId', '=', id).limit(1);
@@ -124,7 +126,7 @@ async function editCell(
   const is = { ...was, ...set };
   const answer = cellView(is, officers);
   const changes = changesBetween(audited(was, before), audited(is, officers));
-  if (!changes) return { writes: [], answer };
+  if (!changes) return { writes: [], answer: cellView(was, before) };
   return {
     writes: [
       update('gridCells', { id, version: was.version }, set),
@@ -147,7 +149,7 @@ export function cellRoutes(db: Database): Route[] {
     respond(cellApi.list, async ({ caller, query: { cursor = '', limit } }) => {
       const cells = await db
         .selectFrom('gridCells')
-        .select(['id', 'name', 'archivedAt'])
+        .select(['id', 'name', 'archivedAt', 'version'])
         .where('orgId', '=', governmentOf(caller))
         .where('name', '>', cursor)
         .orderBy('name')

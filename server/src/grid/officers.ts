@@ -16,6 +16,7 @@ import { factsOf, type HazardRow } from '../hazards/views';
 import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cells';
 import type { Services } from '../organisations/directories';
 import { emergencyContactsOf } from '../organisations/emergency';
+import { withVersion } from '../platform/content-version';
 import type { Database } from '../platform/db/tables';
 import { mapDecision, type Outcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -93,9 +94,9 @@ export function officerRoutes(services: Services): Route[] {
         enterprise.revision,
       );
       const places = {
-        areas: [...areas.values()],
+        areas: [...areas.values()].map(withVersion),
         departments: [...departments.values()].map((each) => ({
-          ...each,
+          ...withVersion(each),
           headUserId: null,
           headName: null,
         })),

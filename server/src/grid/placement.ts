@@ -1,5 +1,6 @@
 import type { AnswerOf } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
+import { checkVersion } from '@safety/domain/common/version';
 import { placementApi } from '@safety/domain/grid/cells-api';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 import type { SelectQueryBuilder } from 'kysely';
@@ -14,11 +15,8 @@ type Placement = AnswerOf<typeof placementApi.place>;
 type Choice = AnswerOf<typeof placementApi.suggest>['items'][number];
 type CellFacts = Pick<Row<'gridCells'>, 'id' | 'orgId' | 'name' | 'version'>;
 
-async function loadPlacement(
-  db: Database,
-  orgId: string,
-): Promise<Placement & { version: number | null }> {
-  return found(
+async function loadPlacement(db: Database, orgId: string): Promise<Placement> {
+  const placement = found(
     await db
       .selectFrom('organisations')
       .leftJoin('placements', 'placements.orgId', 'organisations.id')
@@ -27,6 +25,7 @@ async function loadPlacement(
       .where('type', '=', 'enterprise')
       .executeTakeFirst(),
   );
+  return { ...placement, version: placement.version ?? 0 };
 }
 
 function choices(db: Database): SelectQueryBuilder<Tables, 'gridCells' | 'organisations', Choice> {
@@ -52,12 +51,18 @@ async function cellInUse(db: Database, id: string | null): Promise<CellFacts | u
 
 async function place(
   db: Database,
-  { caller: { userId }, params: { orgId }, body, now }: Call<typeof placementApi.place>,
+  {
+    caller: { userId },
+    params: { orgId },
+    body: { version: read, ...body },
+    now,
+  }: Call<typeof placementApi.place>,
 ): Promise<Outcome<Placement>> {
-  const { version, ...was } = await loadPlacement(db, orgId);
-  const answer = { ...was, ...body };
+  const was = await loadPlacement(db, orgId);
+  const { version } = was;
+  checkVersion(read, version);
   if (was.cellId === body.cellId && was.lat === body.lat && was.lng === body.lng) {
-    return { writes: [], answer };
+    return { writes: [], answer: was };
   }
   const [from, to, { name }] = await Promise.all([
     cellInUse(db, was.cellId === body.cellId ? null : was.cellId),
@@ -83,7 +88,7 @@ async function place(
     );
   return {
     writes: [
-      version === null
+      version === 0
         ? insert('placements', { orgId, ...body, version: 1 })
         : update('placements', { orgId, version }, { ...body, version: version + 1 }),
       ...(to
@@ -93,14 +98,14 @@ async function place(
       ...(to ? record('place', to) : []),
       ...(from || to ? [] : record('locate', { id: orgId, orgId, name: was.name })),
     ],
-    answer,
+    answer: { ...was, ...body, version: version + 1 },
   };
 }
 
 export function placementRoutes(db: Database): Route[] {
   return [
     respond(placementApi.get, async ({ params }) => {
-      const { version: _, ...placement } = await loadPlacement(db, params.orgId);
+      const placement = await loadPlacement(db, params.orgId);
       return { ...placement, cells: await choices(db).execute() };
     }),
     respond(placementApi.suggest, async ({ query }) => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BodyOf } from '@safety/domain/common/endpoint';
-import { changedMeanwhile } from '@safety/domain/common/refusal';
 import { dayOf, shiftDay } from '@safety/domain/common/time';
+import { checkVersion } from '@safety/domain/common/version';
 import type { templateApi, TemplateFields } from '@safety/domain/inspections/api';
 import { placeNeeded } from '@safety/domain/inspections/refusals';
 import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/schedule';
@@ -137,7 +137,7 @@ export async function editTemplate(
 ): Promise<Outcome<TaskTemplate>> {
   const { orgId, directory, now } = caller;
   const was = await loadTemplate(db, orgId, id);
-  if ((version ?? was.version) !== was.version) throw changedMeanwhile();
+  checkVersion(version, was.version);
   const fields = { ...fieldsOf(was), ...edits };
   checkChoices(caller, fields, fieldsOf(was));
   const row = {

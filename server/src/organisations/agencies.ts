@@ -1,5 +1,6 @@
 import { found, notFound } from '@safety/domain/common/refusal';
 import { type Day, endOfDay } from '@safety/domain/common/time';
+import { checkVersion } from '@safety/domain/common/version';
 import { agencyApi } from '@safety/domain/organisations/agency-api';
 import { statusOf } from '@safety/domain/organisations/directory';
 import type { Person } from '@safety/domain/organisations/people-api';
@@ -15,7 +16,7 @@ import type { Caller } from '../platform/http/caller';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { unchanged } from './directories';
-import { checkContactsFree, invite, personView } from './invitations';
+import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
 
 /** Their membership of an agency, which is where the agency's name on the record comes from. */
@@ -68,11 +69,12 @@ async function inviteInspector(
 
 async function setLastDay(
   db: Database,
-  { caller, params, body, now }: Call<typeof agencyApi.setLastDay>,
+  { caller, params, body: { version, ...body }, now }: Call<typeof agencyApi.setLastDay>,
 ): Promise<Outcome<Person>> {
   const { directory, orgId } = caller;
   const was = found(directory.members.get(params.id));
   if (was.agencyName === null) throw notFound();
+  checkVersion(version, personVersion(was));
   const { userId } = was;
   const renewing = statusOf(was, now) === 'deactivated';
   const set = {

@@ -1,4 +1,5 @@
 import { type Chain, chainApi } from '@safety/domain/alerts/chain-api';
+import { checkVersion } from '@safety/domain/common/version';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import {
   type ChainStep,
@@ -9,6 +10,7 @@ import {
 } from '@safety/domain/organisations/directory';
 
 import { auditEvent, changesBetween } from '../audit/events';
+import { contentVersion } from '../platform/content-version';
 import { insert, type Outcome, remove, updateAll, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Author, Caller } from '../platform/http/caller';
@@ -29,6 +31,7 @@ function chainView({ directory, now }: Caller, steps: readonly ChainStep[]): Cha
       hasLeft: !presentMember(directory, step.userId, now),
     })),
     adminNames: holdersOf(directory, 'admin', now).map(({ name }) => name),
+    version: contentVersion({ steps }),
   };
 }
 
@@ -55,8 +58,9 @@ export function chainWrites(
   ];
 }
 
-function setChain({ caller, body: { steps } }: Call<typeof chainApi.set>): Outcome<Chain> {
+function setChain({ caller, body: { steps, version } }: Call<typeof chainApi.set>): Outcome<Chain> {
   const { directory, now } = caller;
+  checkVersion(version, chainView(caller, directory.chain).version);
   steps.forEach(({ userId }, index) =>
     chosenMember(directory, userId, `steps.${index}.userId`, now),
   );

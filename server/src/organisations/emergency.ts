@@ -1,4 +1,4 @@
-import { changedMeanwhile } from '@safety/domain/common/refusal';
+import { checkVersion } from '@safety/domain/common/version';
 import {
   emergencyApi,
   type EmergencyContact,
@@ -33,7 +33,7 @@ export async function emergencyContactsOf(
   return (await readPage(db, orgId)).contacts;
 }
 
-function audited({ contacts, plan }: EmergencyPage): Record<string, unknown> {
+function audited({ contacts, plan }: Omit<EmergencyPage, 'version'>): Record<string, unknown> {
   const emergencyContacts = contacts.map(({ name, phone }) => `${name} ${phone}`);
   return { emergencyContacts, emergencyText: plan };
 }
@@ -46,7 +46,7 @@ async function savePage(
   const was = await readPage(db, id);
   const detail = changesBetween(audited(was), audited(body));
   if (!detail) return { writes: [], answer: was };
-  if (body.version !== was.version) throw changedMeanwhile();
+  checkVersion(body.version, was.version);
   const answer = { ...body, version: was.version + 1 };
   const row = { ...answer, contacts: JSON.stringify(body.contacts) };
   const subject = caller.directory.organisation.name;

@@ -1,11 +1,13 @@
 import { verbsOf } from '@safety/domain/accounts/access';
 import { accountApi, type Me, type Membership } from '@safety/domain/accounts/api';
+import { checkVersion } from '@safety/domain/common/version';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { type Organisation, statusOf } from '@safety/domain/organisations/directory';
 
 import { accountById } from '../accounts/logins';
 import { membershipsOf } from '../accounts/memberships';
 import { auditEvent, changesBetween } from '../audit/events';
+import { contentVersion, withVersion } from '../platform/content-version';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
@@ -47,12 +49,13 @@ async function describeAccount(services: Services, account: Account, now: number
 
 function editOrganisation({
   caller,
-  body,
-}: Call<typeof organisationApi.update>): Outcome<Organisation> {
+  body: { version, ...body },
+}: Call<typeof organisationApi.update>): Outcome<Organisation & { version: number }> {
   const was = caller.directory.organisation;
+  checkVersion(version, contentVersion(was));
   const is = { ...was, ...body, categories: [...new Set(body.categories ?? was.categories)] };
   const detail = changesBetween({ ...was }, is);
-  if (!detail) return { writes: [], answer: is };
+  if (!detail) return { writes: [], answer: withVersion(is) };
   const { id, name, timeZone } = is;
   const categories = JSON.stringify(is.categories);
   const event = { entityId: id, action: 'update', subject: name, detail } as const;
@@ -63,7 +66,7 @@ function editOrganisation({
       ...(timeZone === was.timeZone ? [] : [retimeHazards(caller)]),
       auditEvent(caller, { entity: 'organisation', ...event }),
     ],
-    answer: is,
+    answer: withVersion(is),
   };
 }
 

@@ -18,12 +18,19 @@ import { roleNotOffered } from '@safety/domain/organisations/refusals';
 import { firstCode, type IssuedCode } from '../accounts/codes';
 import { accountsWith, type Contacts } from '../accounts/logins';
 import { auditEvent } from '../audit/events';
+import { contentVersion } from '../platform/content-version';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import type { Keyring } from '../platform/keyring';
 import { chosen } from './choices';
 import { memberOf } from './directories';
+
+export function personVersion(member: Member): number {
+  const { name, phone, email, roles, departmentId, jobTypeIds, endsAt, deactivatedAt } = member;
+  const access = { roles, endsAt, deactivatedAt };
+  return contentVersion({ name, phone, email, departmentId, jobTypeIds, ...access });
+}
 
 export function personView(directory: Directory, member: Member, now: number): Person {
   const { userId, name, phone, email, roles, departmentId, jobTypeIds, agencyName } = member;
@@ -41,6 +48,7 @@ export function personView(directory: Directory, member: Member, now: number): P
     lastDay:
       member.endsAt === null ? null : dayOf(member.endsAt - 1, directory.organisation.timeZone),
     assignable: can(actorOf(directory, member), 'hazard.report'),
+    version: personVersion(member),
   };
 }
 

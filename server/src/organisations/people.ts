@@ -1,6 +1,7 @@
 import { inviteAfresh, loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
 import type { Page } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
+import { checkVersion } from '@safety/domain/common/version';
 import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
 import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import { lastAdmin } from '@safety/domain/organisations/refusals';
@@ -24,6 +25,7 @@ import {
   existingAccountId,
   invite,
   personDetail,
+  personVersion,
   personView,
 } from './invitations';
 
@@ -98,6 +100,7 @@ async function editPerson(
   const { directory, orgId } = caller;
   const was = found(directory.members.get(params.id));
   const { userId } = was;
+  checkVersion(body.version, personVersion(was));
   checkPlacement(directory, body, was);
   const contacts = readContacts({ ...was, ...body });
   const roles = [...new Set(body.roles ?? was.roles)];

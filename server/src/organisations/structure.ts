@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { found } from '@safety/domain/common/refusal';
-import { type DepartmentView, organisationApi } from '@safety/domain/organisations/api';
+import { checkVersion } from '@safety/domain/common/version';
+import {
+  type AreaView,
+  type DepartmentView,
+  type JobTypeView,
+  organisationApi,
+} from '@safety/domain/organisations/api';
 import {
   type Area,
   type Department,
@@ -15,6 +21,7 @@ import {
 import { departmentInUse, departmentLoop, nameTaken } from '@safety/domain/organisations/refusals';
 
 import { auditEvent, changesBetween } from '../audit/events';
+import { contentVersion, withVersion } from '../platform/content-version';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { decide, respond, type Route } from '../platform/http/routes';
@@ -94,7 +101,7 @@ function save<T extends Named>(kind: Kind<T>, caller: Caller, item: T): Write[] 
 }
 
 function departmentView(directory: Directory, department: Department): DepartmentView {
-  return { ...department, headName: memberName(directory, department.headUserId) };
+  return { ...withVersion(department), headName: memberName(directory, department.headUserId) };
 }
 
 function checkEmpty({ directory, now }: Caller, id: string): void {
@@ -140,15 +147,25 @@ export function saveDepartment(caller: Caller, department: Department): Outcome<
   };
 }
 
-function saveArea(caller: Caller, area: Area): Outcome<Area> {
+function saveArea(caller: Caller, area: Area): Outcome<AreaView> {
   const { departments } = caller.directory;
   if (area.archived) found(departments.get(area.departmentId));
   else chosen(departments, area.departmentId, 'departmentId');
-  return { writes: save(AREAS, caller, area), answer: area };
+  return { writes: save(AREAS, caller, area), answer: withVersion(area) };
 }
 
-export function saveJobType(caller: Caller, jobType: Named): Outcome<Named> {
-  return { writes: save(JOB_TYPES, caller, jobType), answer: jobType };
+export function saveJobType(caller: Caller, jobType: Named): Outcome<JobTypeView> {
+  return { writes: save(JOB_TYPES, caller, jobType), answer: withVersion(jobType) };
+}
+
+/** The stored item with an editor's changes. */
+function edited<T extends Named>(
+  stored: T | undefined,
+  { version, ...changes }: NoInfer<Partial<T>> & { version?: number },
+): T {
+  const was = found(stored);
+  checkVersion(version, contentVersion(was));
+  return { ...was, ...changes };
 }
 
 function exclusively<T>(caller: Caller, { writes, answer }: Outcome<T>): Outcome<T> {
@@ -164,35 +181,35 @@ export function structureRoutes(): Route[] {
   const fresh = (): Omit<Named, 'name'> => ({ id: randomUUID(), archived: false });
   return [
     respond(api.structure, ({ caller: { directory } }) => ({
-      ...directory.organisation,
+      ...withVersion(directory.organisation),
       departments: departmentsOf(directory),
-      areas: [...directory.areas.values()],
-      jobTypes: [...directory.jobTypes.values()],
+      areas: [...directory.areas.values()].map(withVersion),
+      jobTypes: [...directory.jobTypes.values()].map(withVersion),
     })),
     respond(api.departments, ({ caller }) => ({
       items: departmentsOf(caller.directory),
       next: null,
     })),
     respond(api.areas, ({ caller }) => ({
-      items: [...caller.directory.areas.values()],
+      items: [...caller.directory.areas.values()].map(withVersion),
       next: null,
     })),
     decide(api.createDepartment, ({ caller, body }) =>
       saveDepartment(caller, { ...fresh(), parentId: null, headUserId: null, ...body }),
     ),
     decide(api.updateDepartment, ({ caller, params, body }) => {
-      const was = found(caller.directory.departments.get(params.id));
-      return exclusively(caller, saveDepartment(caller, { ...was, ...body }));
+      const is = edited(caller.directory.departments.get(params.id), body);
+      return exclusively(caller, saveDepartment(caller, is));
     }),
     decide(api.createArea, ({ caller, body }) => saveArea(caller, { ...fresh(), ...body })),
     decide(api.updateArea, ({ caller, params, body }) => {
-      const was = found(caller.directory.areas.get(params.id));
-      return exclusively(caller, saveArea(caller, { ...was, ...body }));
+      const is = edited(caller.directory.areas.get(params.id), body);
+      return exclusively(caller, saveArea(caller, is));
     }),
     decide(api.createJobType, ({ caller, body }) => saveJobType(caller, { ...fresh(), ...body })),
     decide(api.updateJobType, ({ caller, params, body }) => {
-      const was = found(caller.directory.jobTypes.get(params.id));
-      return exclusively(caller, saveJobType(caller, { ...was, ...body }));
+      const is = edited(caller.directory.jobTypes.get(params.id), body);
+      return exclusively(caller, saveJobType(caller, is));
     }),
   ];
 }

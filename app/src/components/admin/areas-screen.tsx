@@ -1,22 +1,22 @@
-import { organisationApi } from '@safety/domain/organisations/api';
-import type { Area } from '@safety/domain/organisations/directory';
+import { type AreaView, organisationApi } from '@safety/domain/organisations/api';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DepartmentField } from '@/components/people/department-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
-import { useZodForm } from '@/hooks/use-zod-form';
 
 import { StructureList } from './structure-list';
 import { type EditorProps, StructureSheet } from './structure-sheet';
 
-function AreaEditor(editor: EditorProps<Area>): ReactNode {
+function AreaEditor(editor: EditorProps<AreaView>): ReactNode {
   const { t } = useTranslation();
-  const { name = '', departmentId = '' } = editor.item ?? {};
-  const form = useZodForm(organisationApi.createArea.body, {
-    defaultValues: { name, departmentId },
+  const { name = '', departmentId = '', version } = editor.item ?? {};
+  const form = useEditForm(organisationApi.createArea.body, {
+    values: { name, departmentId },
+    version,
   });
   const create = useApiMutation(organisationApi.createArea).mutateAsync;
   const update = useApiMutation(organisationApi.updateArea).mutateAsync;

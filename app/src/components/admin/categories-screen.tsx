@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
-import { useZodForm } from '@/hooks/use-zod-form';
 import { useLanguage } from '@/lib/i18n';
 
 import { EditorScreen } from './editor-screen';
@@ -23,7 +23,11 @@ export function CategoriesScreen(): ReactNode {
   const language = useLanguage();
   const structure = useStructure();
   const stored = structure.data?.categories ?? [];
-  const form = useZodForm(schema, { values: { categories: stored, own: '' } });
+  const form = useEditForm(schema, {
+    values: { categories: stored, own: '' },
+    version: structure.data?.version,
+    sets: ['categories'],
+  });
   const update = useApiMutation(organisationApi.update);
   const [added, setAdded] = useState<string[]>([]);
   const offered = [...new Set([...DEFAULT_CATEGORIES, ...stored, ...added])];
@@ -48,7 +52,9 @@ export function CategoriesScreen(): ReactNode {
       form={form}
       query={structure}
       save={(values) =>
-        update.mutateAsync({ body: { categories: including(values.categories, values.own) } })
+        update.mutateAsync({
+          body: form.versioned({ categories: including(values.categories, values.own) }),
+        })
       }
     >
       <Card>

@@ -7,7 +7,7 @@ import { DepartmentField } from '@/components/people/department-field';
 import { factLine } from '@/components/people/describe';
 import { PersonField } from '@/components/people/person-field';
 import { useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { inTreeOrder, pathAbove, type PlacedDepartment } from '@/lib/department-tree';
 
 import { StructureList } from './structure-list';
@@ -15,9 +15,10 @@ import { type EditorProps, StructureSheet } from './structure-sheet';
 
 function DepartmentEditor(editor: EditorProps<PlacedDepartment>): ReactNode {
   const { t } = useTranslation();
-  const { id, name = '', parentId = null, headUserId = null } = editor.item ?? {};
-  const form = useZodForm(organisationApi.createDepartment.body, {
-    defaultValues: { name, parentId, headUserId },
+  const { id, name = '', parentId = null, headUserId = null, version } = editor.item ?? {};
+  const form = useEditForm(organisationApi.createDepartment.body, {
+    values: { name, parentId, headUserId },
+    version,
   });
   const create = useApiMutation(organisationApi.createDepartment).mutateAsync;
   const update = useApiMutation(organisationApi.updateDepartment).mutateAsync;

@@ -39,7 +39,15 @@ export function EditorScreen<In extends FieldValues, Out>({
     <Screen
       title={title}
       width="form"
-      footer={query.data ? <FormFooter loading={isSubmitting} onSubmit={submit} /> : null}
+      footer={
+        query.data ? (
+          <FormFooter
+            notice={form.formState.errors.root?.message}
+            loading={isSubmitting}
+            onSubmit={submit}
+          />
+        ) : null
+      }
     >
       <QueryView query={query}>{() => children}</QueryView>
     </Screen>

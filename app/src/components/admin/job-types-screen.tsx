@@ -1,17 +1,17 @@
-import { organisationApi } from '@safety/domain/organisations/api';
-import type { Named } from '@safety/domain/organisations/directory';
+import { type JobTypeView, organisationApi } from '@safety/domain/organisations/api';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactNode } from 'react';
 
 import { useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 import { StructureList } from './structure-list';
 import { type EditorProps, StructureSheet } from './structure-sheet';
 
-function JobTypeEditor(editor: EditorProps<Named>): ReactNode {
-  const form = useZodForm(organisationApi.createJobType.body, {
-    defaultValues: { name: editor.item?.name ?? '' },
+function JobTypeEditor(editor: EditorProps<JobTypeView>): ReactNode {
+  const form = useEditForm(organisationApi.createJobType.body, {
+    values: { name: editor.item?.name ?? '' },
+    version: editor.item?.version,
   });
   const create = useApiMutation(organisationApi.createJobType).mutateAsync;
   const update = useApiMutation(organisationApi.updateJobType).mutateAsync;

@@ -5,23 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
-import { useZodForm } from '@/hooks/use-zod-form';
 
 import { EditorScreen } from './editor-screen';
 
 export function OrganisationScreen(): ReactNode {
   const { t } = useTranslation();
   const structure = useStructure();
-  const { name = '', timeZone = '' } = structure.data ?? {};
-  const form = useZodForm(organisationApi.update.body, { values: { name, timeZone } });
+  const { name = '', timeZone = '', version } = structure.data ?? {};
+  const form = useEditForm(organisationApi.update.body, { values: { name, timeZone }, version });
   const update = useApiMutation(organisationApi.update);
   return (
     <EditorScreen
       title={t('admin:organisation.title')}
       form={form}
       query={structure}
-      save={(body) => update.mutateAsync({ body })}
+      save={(body) => update.mutateAsync({ body: form.versioned(body) })}
     >
       <Card>
         <TextField control={form.control} name="name" label={t('accounts:setup.name')} />

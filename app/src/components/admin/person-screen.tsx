@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { HistoryLink } from '@/components/audit/history-link';
 import { localPhone } from '@/components/people/describe';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
@@ -19,15 +19,24 @@ export function PersonScreen(): ReactNode {
   const query = useApi(peopleApi.get, { params: { id } });
   const update = useApiMutation(peopleApi.update);
   const person = query.data;
-  const form = useZodForm(peopleApi.invite.body, {
-    values: person && { ...person, phone: localPhone(person.phone), email: person.email ?? '' },
+  const form = useEditForm(peopleApi.invite.body, {
+    values: person && {
+      name: person.name,
+      phone: localPhone(person.phone),
+      email: person.email ?? '',
+      departmentId: person.departmentId,
+      jobTypeIds: person.jobTypeIds,
+      roles: person.roles,
+    },
+    version: person?.version,
+    sets: ['roles', 'jobTypeIds'],
   });
   return (
     <EditorScreen
       title={t('admin:people.edit')}
       form={form}
       query={query}
-      save={(body) => update.mutateAsync({ params: { id }, body })}
+      save={(body) => update.mutateAsync({ params: { id }, body: form.versioned(body) })}
     >
       {person ? <PersonAccess person={person} /> : null}
       <PersonCards control={form.control} fromAgency={!!person?.agencyName} />

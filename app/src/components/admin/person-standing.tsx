@@ -12,7 +12,7 @@ import { FormSheet } from '@/components/devices/form-sheet';
 import { Row, Section } from '@/components/ui/section';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 import { HandoverSheet, type PersonSheetProps } from './handover-sheet';
 import { LastDayField } from './last-day-field';
@@ -20,9 +20,10 @@ import { LastDayField } from './last-day-field';
 function LastDaySheet({ person, ...sheet }: PersonSheetProps): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync } = useApiMutation(agencyApi.setLastDay);
-  const form = useZodForm(agencyApi.setLastDay.body, {
+  const form = useEditForm(agencyApi.setLastDay.body, {
     banner: true,
-    defaultValues: { lastDay: person.lastDay ?? '' },
+    values: { lastDay: person.lastDay ?? '' },
+    version: person.version,
   });
   return (
     <FormSheet
@@ -30,7 +31,7 @@ function LastDaySheet({ person, ...sheet }: PersonSheetProps): ReactNode {
       testID="last-day-sheet"
       done={t('common:saved')}
       form={form}
-      save={(body) => mutateAsync({ params: { id: person.id }, body })}
+      save={(body) => mutateAsync({ params: { id: person.id }, body: form.versioned(body) })}
     >
       <LastDayField control={form.control} name="lastDay" />
     </FormSheet>

@@ -39,7 +39,7 @@ export function StructureList<Item extends Named>({
   const structure = useStructure();
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
-  const [editing, setEditing] = useState<{ item?: Item } | null>(null);
+  const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const add = { label: t(`admin:${kind}.add`), onPress: () => setEditing({}) };
 
   const items = structure.data ? itemsOf(structure.data) : [];
@@ -58,7 +58,7 @@ export function StructureList<Item extends Named>({
             key={item.id}
             label={item.name}
             detail={detailOf?.(item)}
-            onPress={() => setEditing({ item })}
+            onPress={() => setEditing({ id: item.id })}
           />
         ))}
       </Section>
@@ -104,7 +104,9 @@ export function StructureList<Item extends Named>({
           )
         }
       </QueryView>
-      {editing ? <Editor item={editing.item} onClose={() => setEditing(null)} /> : null}
+      {editing ? (
+        <Editor item={items.find(({ id }) => id === editing.id)} onClose={() => setEditing(null)} />
+      ) : null}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
-import type { ZodForm } from '@/hooks/use-zod-form';
+import type { EditForm } from '@/hooks/use-edit-form';
 
 export type StructureKind = 'departments' | 'areas' | 'jobTypes';
 
@@ -23,11 +23,11 @@ export interface EditorProps<Item extends Named> {
 
 interface StructureSheetProps<In extends FieldValues, Out> extends EditorProps<Named> {
   kind: StructureKind;
-  form: ZodForm<In, Out>;
+  form: EditForm<In, Out>;
   create: (input: { body: Out }) => Promise<unknown>;
   update: (input: {
     params: { id: string };
-    body: Out & { archived: boolean };
+    body: Out & { archived: boolean; version: number | undefined };
   }) => Promise<unknown>;
   /** The fields after the name. */
   children?: ReactNode;
@@ -47,7 +47,7 @@ export function StructureSheet<In extends { name: string }, Out>({
   const saveAs = (archived: boolean): Promise<void> =>
     form.submit(async (body) => {
       await (item
-        ? update({ params: { id: item.id }, body: { ...body, archived } })
+        ? update({ params: { id: item.id }, body: form.versioned({ ...body, archived }) })
         : create({ body }));
       toast.success(t('common:saved'));
       onClose();
@@ -66,7 +66,13 @@ export function StructureSheet<In extends { name: string }, Out>({
       onClose={onClose}
       title={t(`admin:${kind}.${item ? 'edit' : 'add'}`)}
       dirty={isDirty}
-      footer={<FormFooter loading={isSubmitting} onSubmit={save} />}
+      footer={
+        <FormFooter
+          notice={form.formState.errors.root?.message}
+          loading={isSubmitting}
+          onSubmit={save}
+        />
+      }
     >
       <TextField
         control={form.control}

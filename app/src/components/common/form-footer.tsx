@@ -2,6 +2,7 @@ import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonVariant } from '@/components/ui/button';
 import { SheetCloser } from '@/components/ui/sheet';
 
@@ -13,6 +14,8 @@ interface FormFooterProps {
   onSubmit: () => unknown;
   /** Defaults to closing the surrounding sheet, or else going back. */
   onCancel?: () => void;
+  /** A warning to read before submitting. */
+  notice?: string;
   variant?: ButtonVariant;
   loading?: boolean;
   disabled?: boolean;
@@ -23,6 +26,7 @@ export function FormFooter({
   submitLabel,
   onSubmit,
   onCancel,
+  notice,
   testID = 'form-submit',
   ...submit
 }: FormFooterProps): ReactNode {
@@ -31,6 +35,11 @@ export function FormFooter({
   const cancel = onCancel ?? closeSheet ?? goBack;
   return (
     <View className="flex-row flex-wrap gap-3">
+      {notice ? (
+        <View className="w-full">
+          <Banner testID="form-notice" tone="warning" message={notice} />
+        </View>
+      ) : null}
       <Button
         testID="form-cancel"
         variant="outline"

@@ -1,35 +1,30 @@
 import { emergencyApi, MOST_CONTACTS } from '@safety/domain/emergency/api';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/admin/editor-screen';
 import { OrderButtons } from '@/components/common/order-buttons';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 export function EmergencyEditor(): ReactNode {
   const { t } = useTranslation();
   const page = useApi(emergencyApi.get);
   const save = useApiMutation(emergencyApi.set);
-  const form = useZodForm(emergencyApi.set.body, {
-    defaultValues: { contacts: [], plan: '', version: 0 },
-  });
-  const { control, reset, setValue } = form;
-  const { isDirty } = form.formState;
-  const { fields, append, remove, swap } = useFieldArray({ control, name: 'contacts' });
   const stored = page.data;
-  const version = useWatch({ control, name: 'version' });
-
-  useEffect(() => {
-    if (stored && !isDirty) reset(stored);
-  }, [isDirty, reset, stored]);
+  const form = useEditForm(emergencyApi.set.body, {
+    defaultValues: { contacts: [], plan: '' },
+    values: stored && { contacts: stored.contacts, plan: stored.plan },
+    version: stored?.version,
+  });
+  const { control } = form;
+  const { fields, append, remove, swap } = useFieldArray({ control, name: 'contacts' });
 
   function contactCard(key: string, index: number): ReactNode {
     const number = index + 1;
@@ -62,18 +57,8 @@ export function EmergencyEditor(): ReactNode {
       title={t('admin:links.emergency')}
       form={form}
       query={page}
-      save={(body) => save.mutateAsync({ body })}
+      save={(body) => save.mutateAsync({ body: form.versioned(body) })}
     >
-      {stored && isDirty && !save.isSuccess && stored.version !== version ? (
-        <Banner
-          tone="warning"
-          message={t('emergency:overtaken')}
-          action={{
-            label: t('emergency:replace'),
-            onPress: () => setValue('version', stored.version),
-          }}
-        />
-      ) : null}
       <Text variant="secondary">{t('emergency:shared')}</Text>
       {fields.map(({ id }, index) => contactCard(id, index))}
       {fields.length < MOST_CONTACTS ? (

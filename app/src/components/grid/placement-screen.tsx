@@ -15,11 +15,11 @@ import { PickerField } from '@/components/ui/picker';
 import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 type Placement = AnswerOf<typeof placementApi.get>;
 
-const fields = placementApi.place.body;
+const fields = placementApi.place.body.omit({ version: true });
 const position = fields.omit({ cellId: true });
 // An empty number field holds null, which the route's own rules then refuse.
 const placementForm = z.custom<Pick<Placement, 'lat' | 'lng' | 'cellId'>>().pipe(fields);
@@ -59,15 +59,15 @@ function Suggestions({ at, chosenId, onChoose }: SuggestionsProps): ReactNode {
 
 function PlacementForm({ orgId, placement }: { orgId: string; placement: Placement }): ReactNode {
   const { t } = useTranslation();
-  const { name, cells, ...defaultValues } = placement;
-  const form = useZodForm(placementForm, { defaultValues });
+  const { name, cells, version, ...values } = placement;
+  const form = useEditForm(placementForm, { values, version });
   const { control, setValue, formState } = form;
   const [lat, lng, cellId] = useWatch({ control, name: ['lat', 'lng', 'cellId'] });
   const at = position.safeParse({ lat, lng }).data;
   const saved = useLeaveGuard(formState.isDirty);
   const { mutateAsync } = useApiMutation(placementApi.place);
   const save = form.submit(async (body) => {
-    await mutateAsync({ params: { orgId }, body });
+    await mutateAsync({ params: { orgId }, body: form.versioned(body) });
     toast.success(t('common:saved'));
     saved();
     goBack();
@@ -77,7 +77,13 @@ function PlacementForm({ orgId, placement }: { orgId: string; placement: Placeme
       testID="placement-screen"
       width="form"
       title={t('grid:placement.title')}
-      footer={<FormFooter loading={formState.isSubmitting} onSubmit={save} />}
+      footer={
+        <FormFooter
+          notice={form.formState.errors.root?.message}
+          loading={formState.isSubmitting}
+          onSubmit={save}
+        />
+      }
     >
       <Card title={name}>
         {/* The decimal keypad has no minus sign. */}

@@ -31,6 +31,7 @@ export function SendingFooter<In extends FieldValues, Out>({
     <>
       {form.failure ? <Banner testID="form-failure" tone="error" message={form.failure} /> : null}
       <FormFooter
+        notice={form.formState.errors.root?.message}
         {...button}
         loading={isSubmitting}
         submitLabel={uploading ? t('hazards:sending', { percent }) : submitLabel}

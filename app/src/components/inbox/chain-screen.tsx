@@ -1,7 +1,7 @@
 import { chainApi, MOST_STEPS } from '@safety/domain/alerts/chain-api';
 import { DEFAULT_AFTER_HOURS } from '@safety/domain/alerts/escalation';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 import { ChainTimetable } from './chain-timetable';
 
@@ -22,17 +22,15 @@ export function ChainScreen(): ReactNode {
   const { t } = useTranslation();
   const chain = useApi(chainApi.get);
   const save = useApiMutation(chainApi.set);
-  const form = useZodForm(chainApi.set.body, { defaultValues: { steps: [] } });
-  const { control, reset, formState } = form;
+  const stored = chain.data?.steps;
+  const form = useEditForm(chainApi.set.body, {
+    values: { steps: stored?.map(({ userId, afterHours }) => ({ userId, afterHours })) ?? [] },
+    version: chain.data?.version,
+  });
+  const { control, formState } = form;
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'steps' });
   const steps = useWatch({ control, name: 'steps' });
-  const stored = chain.data?.steps;
   const refusal = formState.errors.steps?.message;
-
-  useEffect(() => {
-    if (!stored || formState.isDirty) return;
-    reset({ steps: stored.map(({ userId, afterHours }) => ({ userId, afterHours })) });
-  }, [formState.isDirty, reset, stored]);
 
   function stepCard(key: string, index: number): ReactNode {
     const step = index + 1;
@@ -80,7 +78,7 @@ export function ChainScreen(): ReactNode {
       title={t('admin:links.chain')}
       form={form}
       query={chain}
-      save={(body) => save.mutateAsync({ body })}
+      save={(body) => save.mutateAsync({ body: form.versioned(body) })}
     >
       <Text variant="secondary">{t('inbox:chain.intro')}</Text>
       {refusal ? <Banner tone="error" message={refusal} /> : null}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/admin/editor-screen';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 
 import { DeviceFields } from './device-fields';
 import { deviceForm } from './device-form';
@@ -14,7 +14,7 @@ export function EditDeviceScreen({ id }: { id: string }): ReactNode {
   const params = { id };
   const query = useApi(deviceApi.get, { params });
   const device = query.data;
-  const form = useZodForm(deviceForm, {
+  const form = useEditForm(deviceForm, {
     values: device && {
       name: device.name,
       kind: device.kind,
@@ -23,6 +23,7 @@ export function EditDeviceScreen({ id }: { id: string }): ReactNode {
       cameraUrl: '',
       thresholds: device.thresholds,
     },
+    version: device?.version,
   });
   const { mutateAsync } = useApiMutation(deviceApi.edit);
   return (
@@ -30,7 +31,7 @@ export function EditDeviceScreen({ id }: { id: string }): ReactNode {
       title={t('devices:form.edit')}
       form={form}
       query={query}
-      save={(body) => mutateAsync({ params, body })}
+      save={(body) => mutateAsync({ params, body: form.versioned(body) })}
     >
       <DeviceFields control={form.control} device={device} />
     </EditorScreen>

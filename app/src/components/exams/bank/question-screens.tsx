@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/admin/editor-screen';
 import { Section } from '@/components/ui/section';
 import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useZodForm } from '@/hooks/use-zod-form';
 
@@ -44,14 +45,17 @@ export function QuestionScreen({ id }: { id: string }): ReactNode {
   const query = useApi(questionApi.get, { params: { id } });
   const update = useApiMutation(questionApi.update);
   const question = query.data;
-  const form = useZodForm(questionForm, { defaultValues: BLANK, values: question });
+  const form = useEditForm(questionForm, {
+    defaultValues: BLANK,
+    values: question,
+    version: question?.version,
+    sets: ['jobTypeIds'],
+  });
   return (
     <EditorScreen
       title={t('exams:bank.edit')}
       {...{ form, query }}
-      save={(fields) =>
-        update.mutateAsync({ params: { id }, body: { ...fields, version: question?.version } })
-      }
+      save={(fields) => update.mutateAsync({ params: { id }, body: form.versioned(fields) })}
     >
       <QuestionForm form={form} />
       {question ? (

@@ -13,6 +13,7 @@ import { Field } from '@/components/ui/field';
 import { MultiPickerField } from '@/components/ui/multi-picker-field';
 import { TextField } from '@/components/ui/text-field';
 import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useZodForm, type ZodForm } from '@/hooks/use-zod-form';
 
@@ -94,13 +95,16 @@ export function EditExamScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(examApi.get, { params: { id } });
   const update = useApiMutation(examApi.update);
-  const form = useZodForm(examSettings, { defaultValues: BLANK, values: query.data });
-  const version = query.data?.version;
+  const form = useEditForm(examSettings, {
+    defaultValues: BLANK,
+    values: query.data,
+    version: query.data?.version,
+  });
   return (
     <EditorScreen
       title={t('exams:setup.edit')}
       {...{ form, query }}
-      save={(settings) => update.mutateAsync({ params: { id }, body: { ...settings, version } })}
+      save={(settings) => update.mutateAsync({ params: { id }, body: form.versioned(settings) })}
     >
       <Banner message={t('exams:setup.attemptsKeep')} />
       <ExamForm form={form} />

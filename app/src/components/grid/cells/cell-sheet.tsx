@@ -21,7 +21,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { documents } from '@/lib/documents';
 
 import { useDatumOptions } from './datum-options';
@@ -38,9 +38,11 @@ function shapeIn(text: string): Shape {
 export function CellSheet({ cell, onClose }: { cell?: Cell; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const officerIds = cell?.officers.map(({ id }) => id) ?? [];
-  const form = useZodForm(cellForm, {
+  const form = useEditForm(cellForm, {
     banner: true,
-    defaultValues: { name: cell?.name ?? '', shape: '', datum: 'wgs84', officerIds },
+    values: { name: cell?.name ?? '', shape: '', datum: 'wgs84', officerIds },
+    version: cell?.version,
+    sets: ['officerIds'],
   });
   const { control, formState } = form;
   const hasShape = useWatch({ control, name: 'shape' }) !== '';
@@ -54,7 +56,11 @@ export function CellSheet({ cell, onClose }: { cell?: Cell; onClose: () => void 
       await (cell
         ? update.mutateAsync({
             params: { id: cell.id },
-            body: { ...fields, archived, shape: shape ? shapeIn(shape) : undefined },
+            body: form.versioned({
+              ...fields,
+              archived,
+              shape: shape ? shapeIn(shape) : undefined,
+            }),
           })
         : create.mutateAsync({ body: { ...fields, shape: shapeIn(shape) } }));
       toast.success(t('common:saved'));
@@ -87,7 +93,11 @@ export function CellSheet({ cell, onClose }: { cell?: Cell; onClose: () => void 
       footer={
         <>
           {form.failure ? <Banner tone="error" message={form.failure} /> : null}
-          <FormFooter loading={formState.isSubmitting} onSubmit={save} />
+          <FormFooter
+            notice={form.formState.errors.root?.message}
+            loading={formState.isSubmitting}
+            onSubmit={save}
+          />
         </>
       }
     >

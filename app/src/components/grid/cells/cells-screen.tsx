@@ -64,7 +64,12 @@ export function CellsScreen(): ReactNode {
           action: { label: importLabel, onPress: openImport },
         }}
       />
-      {editing ? <CellSheet cell={editing.cell} onClose={() => setEditing(null)} /> : null}
+      {editing ? (
+        <CellSheet
+          cell={query.items.find(({ id }) => id === editing.cell?.id) ?? editing.cell}
+          onClose={() => setEditing(null)}
+        />
+      ) : null}
     </Screen>
   );
 }

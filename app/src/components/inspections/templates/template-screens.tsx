@@ -17,6 +17,7 @@ import { Row, Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useZodForm } from '@/hooks/use-zod-form';
 
@@ -50,7 +51,11 @@ export function NewTemplateScreen(): ReactNode {
   );
 }
 
-function TemplateActions({ template: { id, archived } }: { template: TaskTemplate }): ReactNode {
+function TemplateActions({
+  template: { id, archived, version },
+}: {
+  template: TaskTemplate;
+}): ReactNode {
   const { t } = useTranslation();
   const update = useApiMutation(templateApi.update);
   const label = t(archived ? 'inspections:editor.restore' : 'inspections:archive.confirm');
@@ -60,7 +65,7 @@ function TemplateActions({ template: { id, archived } }: { template: TaskTemplat
     const question = { title, message: t('inspections:archive.message'), confirmLabel: label };
     if (!archived && !(await confirm({ ...question, danger: true }))) return;
     update.mutate(
-      { params: { id }, body: { archived: !archived } },
+      { params: { id }, body: { archived: !archived, version } },
       {
         onSuccess: () => toast.success(t('common:saved')),
         onError: (error) => toast.error(messageOf(error)),
@@ -101,15 +106,17 @@ export function TemplateScreen({ id }: { id: string }): ReactNode {
       },
     [template],
   );
-  const form = useZodForm(templateForm, { defaultValues: BLANK, values });
+  const form = useEditForm(templateForm, {
+    defaultValues: BLANK,
+    values,
+    version: template?.version,
+  });
   return (
     <EditorScreen
       title={t('inspections:editor.title')}
       form={form}
       query={query}
-      save={(fields) =>
-        update.mutateAsync({ params: { id }, body: { ...fields, version: template?.version } })
-      }
+      save={(fields) => update.mutateAsync({ params: { id }, body: form.versioned(fields) })}
     >
       <Banner
         tone={template?.archived ? 'warning' : 'info'}

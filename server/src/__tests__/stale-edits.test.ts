@@ -1,0 +1,103 @@
+import { chainApi } from '@safety/domain/alerts/chain-api';
+import { standInApi } from '@safety/domain/alerts/stand-in-api';
+import { deviceApi } from '@safety/domain/devices/api';
+import { emergencyApi } from '@safety/domain/emergency/api';
+import { examApi, questionApi } from '@safety/domain/exams/api';
+import { cellApi, placementApi } from '@safety/domain/grid/cells-api';
+import { templateApi } from '@safety/domain/inspections/api';
+import { agencyApi } from '@safety/domain/organisations/agency-api';
+import { organisationApi } from '@safety/domain/organisations/api';
+import { peopleApi } from '@safety/domain/organisations/people-api';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { unique } from './support/access';
+import { cases, createCast, nameOf } from './support/every-route';
+import { refused } from './support/expectations';
+import { startServer } from './support/server';
+
+let server, plant, people;
+beforeAll(async () => {
+  server = await startServer();
+  ({ plant, people } = await createCast(server));
+});
+afterAll(() => server.close());
+
+const named = () => ({ name: unique('Edited') });
+const titled = () => ({ title: unique('Edited') });
+
+/** Every route that edits, where its version is read, and the nth of a run of distinct edits. */
+const EDITORS = [
+  { edit: organisationApi.update, read: organisationApi.structure, change: named },
+  { edit: organisationApi.updateDepartment, list: 'departments', change: named },
+  { edit: organisationApi.updateArea, list: 'areas', change: named },
+  { edit: organisationApi.updateJobType, list: 'jobTypes', change: named },
+  { edit: peopleApi.update, read: peopleApi.get, change: named },
+  {
+    edit: agencyApi.setLastDay,
+    read: peopleApi.get,
+    change: (n) => ({ lastDay: `2031-01-0${n}` }),
+  },
+  { edit: emergencyApi.set, read: emergencyApi.get, change: (n) => ({ plan: `Plan ${n}` }) },
+  {
+    edit: chainApi.set,
+    read: chainApi.get,
+    change: (n) => ({ steps: [{ userId: plant.leader.id, afterHours: n }] }),
+  },
+  { edit: standInApi.set, read: standInApi.get, change: (n) => ({ to: `2031-01-0${n}` }) },
+  { edit: templateApi.update, read: templateApi.get, change: titled },
+  { edit: deviceApi.edit, read: deviceApi.get, change: named },
+  { edit: questionApi.update, read: questionApi.get, change: (n) => ({ text: `Question ${n}` }) },
+  { edit: examApi.update, read: examApi.get, change: titled },
+  { edit: cellApi.update, read: cellApi.get, change: named },
+  { edit: placementApi.place, read: placementApi.get, change: (n) => ({ lat: 30 + n }) },
+];
+
+const UNVERSIONED = {
+  'PATCH /me': "One choice of the caller's own",
+  'PATCH /questions/:id': 'Archives or restores, and carries nothing that was read',
+  'PATCH /exams/:id': 'Archives or restores, and carries nothing that was read',
+  'PUT /organisations/:id/camera-networks': 'No form edits it',
+};
+
+test('every PUT and PATCH is tried below, or says why it needs no version', () => {
+  const editing = server.endpoints.filter(({ method }) => ['PUT', 'PATCH'].includes(method));
+  expect([...EDITORS.map(({ edit }) => nameOf(edit)), ...Object.keys(UNVERSIONED)].sort()).toEqual(
+    editing.map(nameOf).sort(),
+  );
+});
+
+test.each(EDITORS.map((editor) => [nameOf(editor.edit), editor]))(
+  '%s refuses an older version, and takes the current one or none',
+  async (_, { edit, read, list, change }) => {
+    const { allowed, request } = cases.find(({ endpoint }) => endpoint === edit);
+    const actor = people[allowed[0]];
+    const { params, body } = await request({ server, plant, people, actor });
+    const save = (n, version?) =>
+      actor.call(edit, { params, body: { ...body, ...change(n), version } });
+    async function storedVersion() {
+      if (read) return (await actor.call(read, { params })).version;
+      const structure = await actor.call(organisationApi.structure);
+      return structure[list].find(({ id }) => id === params.id).version;
+    }
+
+    const opened = await storedVersion();
+    const { version } = await save(1, opened);
+    await refused(save(2, opened), 409, 'conflict');
+    expect(await storedVersion()).toBe(version);
+
+    const racing = await Promise.allSettled([save(3, version), save(4, version)]);
+    expect(racing.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+
+    expect((await save(5)).version).toBe(await storedVersion());
+  },
+);
+
+test('a form opened before the admin role was taken away cannot give it back', async () => {
+  const { id } = await plant.add('Dee Deputy', ['admin', 'worker']);
+  const params = { id };
+  const { roles, version } = await plant.admin.call(peopleApi.get, { params });
+  await plant.admin.call(peopleApi.update, { params, body: { roles: ['worker'] } });
+  const body = { name: 'Dee D.', roles, version };
+  await refused(plant.admin.call(peopleApi.update, { params, body }), 409, 'conflict');
+  expect((await plant.admin.call(peopleApi.get, { params })).roles).toEqual(['worker']);
+});
