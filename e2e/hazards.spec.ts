@@ -225,6 +225,35 @@ test('the list is narrowed by pills, search, the filter sheet and links', async 
   await expect(cards(page)).toHaveCount(2);
 });
 
+test('more time for a major hazard needs a reason, and instructions keep their author', async ({
+  open,
+  plant,
+}) => {
+  const { id } = await plant.hazard('reported', { level: 'major' });
+  const page = await open(plant.head, `/hazards/${id}`);
+  await page.getByTestId('move-assign').click();
+  await choosePerson(page, 'Ray Rectifier');
+  await page.getByTestId('field-deadline').fill('2027-12-31');
+  await page.getByTestId('field-note').fill('Move the pallets');
+  await submit(page);
+  await expect(page.getByText('Say why this major hazard needs longer')).toBeVisible();
+  await showScreen(page, 'assign-later');
+  await page.getByTestId('field-reason').fill('The racks come from abroad');
+  await submit(page);
+  await expect(page.getByTestId('hazard-facts')).toContainText('Default deadline2027-03-13');
+
+  const other = await open(plant.leader, `/hazards/${id}`);
+  await other.getByTestId('move-reassign').click();
+  await expect(other.getByTestId('field-note')).toHaveValue('Move the pallets');
+  await choosePerson(other, 'Bo Bystander');
+  await other.getByTestId('field-reason').fill('Ray is away');
+  await showScreen(other, 'reassign');
+  await submit(other);
+  await expect(other.getByTestId('reassign-sheet')).toBeHidden();
+  await expect(other.getByText('Instructions from Hugh Head')).toBeVisible();
+  await showScreen(other, 'hazard-reassigned');
+});
+
 test('a leader reassigns, extends, regrades, plans and dismisses', async ({ open, plant }) => {
   const original = await plant.hazard('reported', { title: 'Exit blocked by pallets' });
   const { id, deadline } = await plant.hazard('assigned');
@@ -245,9 +274,10 @@ test('a leader reassigns, extends, regrades, plans and dismisses', async ({ open
   await page.getByTestId('move-extend').click();
   await page.getByTestId('field-deadline').fill('2027-04-01');
   await finish('extend');
-  await expect(facts).toContainText(`Deadline2027-04-01Original deadline${deadline}`);
+  await expect(facts).toContainText(`Deadline2027-04-01Default deadline${deadline}`);
 
   await page.getByTestId('move-regrade').click();
+  await expect(page.getByTestId('regrade-sheet')).toContainText('from 2027-04-01 to 2027-03-13');
   await finish('regrade');
   await expect(page.getByTestId('plan-missing')).toContainText('Interim measures');
 

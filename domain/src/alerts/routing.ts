@@ -98,6 +98,10 @@ const ROUTING = {
 
 export type AlertEvent = keyof typeof ROUTING;
 
+export function headlineOf(event: string): Bilingual {
+  return ROUTING[event as AlertEvent].headline;
+}
+
 /** These press for action, so they must never go out once their subject is settled. */
 export const REMINDERS: readonly AlertEvent[] = [
   'escalated',

@@ -67,18 +67,24 @@ export const paperApi = {
   }),
 };
 
-/** A notice needs someone to receive it, and an acceptance form something to accept. */
+/**
+ * A notice needs someone to receive it, and an acceptance form something to accept.
+ * A dismissed hazard has nothing to sign.
+ */
 export function papersOf(
-  hazard: Pick<HazardDetail, 'assigneeId' | 'rectifications'>,
+  hazard: Pick<HazardDetail, 'state' | 'assigneeId' | 'rectifications'>,
 ): HazardPaper[] {
   const due = { notice: hazard.assigneeId !== null, acceptance: hazard.rectifications.length > 0 };
-  return HAZARD_PAPERS.filter((paper) => paper === 'dossier' || paper === 'pack' || due[paper]);
+  return HAZARD_PAPERS.filter(
+    (paper) =>
+      paper === 'dossier' || paper === 'pack' || (due[paper] && hazard.state !== 'dismissed'),
+  );
 }
 
 export const paperNotDue = (): Refusal =>
   new Refusal(409, 'paper_not_due', {
-    zh: '指派后才有整改通知单，提交整改后才有验收单。',
-    en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification.',
+    zh: '指派后才有整改通知单，提交整改后才有验收单；已撤销的隐患两者都没有。',
+    en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification. A dismissed hazard has neither.',
   });
 
 export const tooManyRows = (): Refusal =>

@@ -21,6 +21,7 @@ import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
 
 const reason = requiredText(1000);
+const instructions = text(1000).optional();
 
 /** Everything in a report but its media, which a form holds as files and not yet as keys. */
 export const reportFields = z
@@ -144,7 +145,13 @@ export const hazardApi = {
   assign: move(
     'assign',
     'Name the rectifier, and optionally change the deadline',
-    seen.extend({ assigneeId: id, deadline: day.optional(), note: text(1000).optional() }),
+    seen.extend({
+      assigneeId: id,
+      deadline: day.optional(),
+      /** Needed for a major hazard's deadline past the default. */
+      reason: text(1000).optional(),
+      note: instructions,
+    }),
   ),
   start: move('start', 'The assignee has opened it. Safe to repeat', seen),
   rectify: move(
@@ -158,7 +165,11 @@ export const hazardApi = {
     'Sign off the rectification and close the hazard',
     seen.extend({ signatureKey: mediaKey, opinion: text(1000).optional() }),
   ),
-  reassign: move('reassign', 'Name another rectifier', seen.extend({ assigneeId: id, reason })),
+  reassign: move(
+    'reassign',
+    'Name another rectifier. A note replaces the instructions, which otherwise stay',
+    seen.extend({ assigneeId: id, reason, note: instructions }),
+  ),
   extend: move('extend', 'Move the deadline later', seen.extend({ deadline: day, reason })),
   regrade: move(
     'regrade',
@@ -167,7 +178,7 @@ export const hazardApi = {
   ),
   dismiss: move(
     'dismiss',
-    'End it as a false report or, with duplicateOfId, as a duplicate',
+    'End it as a false report or, with duplicateOfId, as the duplicate of an open hazard',
     seen.extend({ reason, duplicateOfId: id.nullish() }),
   ),
   plan: move(

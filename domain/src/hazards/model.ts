@@ -69,6 +69,21 @@ export function deadlineAtAssignment(
   return hazard.deadline < today ? defaultDeadline(hazard.level, today) : hazard.deadline;
 }
 
+/** An upgraded hazard gets no longer than a major one reported today. A downgrade gives no time. */
+export function deadlineAtRegrade(deadline: Day, level: HazardLevel, today: Day): Day {
+  const latest = defaultDeadline(level, today);
+  return level === 'major' && latest < deadline ? latest : deadline;
+}
+
+/** A major hazard is given more time than the default only with a reason. */
+export function deadlineNeedsReason(
+  hazard: { level: HazardLevel; deadline: Day },
+  chosen: Day,
+  today: Day,
+): boolean {
+  return hazard.level === 'major' && chosen > deadlineAtAssignment(hazard, today);
+}
+
 /** A deadline ends with its day. */
 export function isOverdue(hazard: { state: HazardState; deadline: Day }, today: Day): boolean {
   return isOpen(hazard.state) && hazard.deadline < today;

@@ -92,6 +92,39 @@ export const deadlineNotLater = (current: string): Refusal =>
     'deadline',
   );
 
+export const ownDeadline = (latest: string): Refusal =>
+  new Refusal(
+    400,
+    'own_deadline',
+    {
+      zh: `指派给自己时，期限不能晚于默认期限 ${latest}。如需更多时间，请由其他管理人员延期。`,
+      en: `You cannot give yourself longer than the default, ${latest}. Another manager can extend it.`,
+    },
+    'deadline',
+  );
+
+export const ownExtension = (latest: string): Refusal =>
+  new Refusal(
+    400,
+    'own_deadline',
+    {
+      zh: `您把期限定在了默认期限 ${latest} 之后，不能再改派给自己。请由其他管理人员改派。`,
+      en: `You set its deadline past the default, ${latest}, so only another manager can give it to you.`,
+    },
+    'assigneeId',
+  );
+
+export const deadlineUnexplained = (latest: string): Refusal =>
+  new Refusal(
+    400,
+    'reason_needed',
+    {
+      zh: `重大隐患的期限晚于默认期限 ${latest} 时，请说明理由。`,
+      en: `Say why this major hazard needs longer than the default, ${latest}.`,
+    },
+    'reason',
+  );
+
 export const departmentNeeded = (): Refusal =>
   new Refusal(
     400,
@@ -104,6 +137,6 @@ export const badDuplicate = (): Refusal =>
   new Refusal(
     400,
     'bad_duplicate',
-    { zh: '请选择另一条未撤销的隐患。', en: 'Name another hazard that has not been dismissed.' },
+    { zh: '请选择另一条尚未闭环或撤销的隐患。', en: 'Name another hazard that is still open.' },
     'duplicateOfId',
   );

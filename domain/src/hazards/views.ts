@@ -30,7 +30,7 @@ export const hazard = z.object({
   assigneeId: id.nullable(),
   assigneeName: z.string().nullable(),
   deadline: day,
-  /** Differs from `deadline` once that has been moved. */
+  /** The deadline at assignment, or the earlier one if that had been missed by then. */
   originalDeadline: day,
   overdue: z.boolean(),
   escalationLevel: z.number(),
@@ -68,6 +68,14 @@ export const hazardDetail = hazard.extend({
   media: z.array(evidence),
   /** Oldest first. */
   rectifications: z.array(rectification),
+  /** What the rules gave, whatever a manager then chose. */
+  defaultDeadline: day,
+  /** Those that had passed when they were replaced, oldest first. */
+  missedDeadlines: z.array(day),
+  /** What the assignee was told to do, with who wrote it. */
+  instructions: z
+    .object({ text: z.string(), byName: z.string().nullable(), at: instant })
+    .nullable(),
   plan: z.partialRecord(z.enum(PLAN_PARTS), z.string()),
   duplicateOf: z.object({ id, number: z.string() }).nullable(),
   /** Oldest first. */

@@ -1,15 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AuditEvent } from '@safety/domain/audit/api';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { toFen } from '@safety/domain/common/money';
 import { idReused } from '@safety/domain/common/refusal';
 import { type Day, dayOf } from '@safety/domain/common/time';
 import type { hazardApi } from '@safety/domain/hazards/api';
-import { deadlineAtAssignment, defaultDeadline, type Verdict } from '@safety/domain/hazards/model';
+import { deadlineChanges, deadlineHistory, instructionsIn } from '@safety/domain/hazards/history';
+import {
+  deadlineAtAssignment,
+  deadlineAtRegrade,
+  deadlineNeedsReason,
+  OPEN_STATES,
+  type Verdict,
+} from '@safety/domain/hazards/model';
 import { acceptorsOf, type HazardMove } from '@safety/domain/hazards/moves';
 import * as refuse from '@safety/domain/hazards/refusals';
 import { memberName } from '@safety/domain/organisations/directory';
 
+import { historyOf } from '../audit/events';
 import { attachMedia, attachSignature, type Placement } from '../evidence/attach';
 import { entrust } from '../organisations/entrusting';
 import { insert, update, type Write } from '../platform/db/writes';
@@ -46,6 +55,17 @@ function handTo(
   return { set: { assigneeId, assignerId: caller.userId }, writes, alert: 'hazard_assigned' };
 }
 
+/** Giving a colleague more time and then taking the work over would be giving it to oneself. */
+function refuseOwnExtension(caller: Caller, hazard: HazardRow, timeline: AuditEvent[]): void {
+  const { timeZone } = caller.directory.organisation;
+  const { defaultDeadline } = deadlineHistory(timeline, hazard, timeZone);
+  // A regrade only ever brings the deadline in.
+  const granting = deadlineChanges(timeline).findLast(({ action }) => action !== 'regrade');
+  if (hazard.deadline > defaultDeadline && granting?.actorId === caller.userId) {
+    throw refuse.ownExtension(defaultDeadline);
+  }
+}
+
 function placement(
   { orgId, userId, now }: Caller,
   hazard: HazardRow,
@@ -67,15 +87,20 @@ function judge(caller: Caller, hazard: HazardRow, verdict: Verdict, reason: stri
 export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Promise<Effect> } = {
   assign({ caller, hazard, body }) {
     const today = todayFor(caller);
-    const deadline = body.deadline ?? deadlineAtAssignment(hazard, today);
+    const byDefault = deadlineAtAssignment(hazard, today);
+    const { assigneeId, deadline = byDefault, reason, note } = body;
     if (deadline < today) throw refuse.deadlineInThePast();
+    if (deadline > byDefault && assigneeId === caller.userId) throw refuse.ownDeadline(byDefault);
+    if (deadlineNeedsReason(hazard, deadline, today) && !reason) {
+      throw refuse.deadlineUnexplained(byDefault);
+    }
     // A deadline that was already missed stays on show.
     const originalDeadline = hazard.deadline < today ? hazard.originalDeadline : deadline;
-    const handing = handTo(caller, hazard, body.assigneeId);
+    const handing = handTo(caller, hazard, assigneeId);
     return {
       ...handing,
       set: { ...handing.set, deadline, originalDeadline },
-      detail: { note: body.note },
+      detail: { note, reason: reason || undefined },
     };
   },
 
@@ -135,11 +160,19 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     };
   },
 
-  reassign({ caller, hazard, body }) {
-    const handing = handTo(caller, hazard, body.assigneeId);
+  async reassign({ platform, caller, hazard, body: { assigneeId, reason, note } }) {
+    const handing = handTo(caller, hazard, assigneeId);
+    const timeline = await historyOf(platform.db, hazard.orgId, 'hazard', hazard.id);
+    if (assigneeId === caller.userId) refuseOwnExtension(caller, hazard, timeline);
+    // Words that are sent back unchanged stay their author's.
+    const isKept = note === (instructionsIn(timeline)?.text ?? '');
     // Given the hazard as it was, this goes to the person who loses it.
     const release = hazardAlerts(caller.directory, caller, hazard, 'hazard_passed_on');
-    return { ...handing, writes: [...handing.writes, ...release], detail: { reason: body.reason } };
+    return {
+      ...handing,
+      writes: [...handing.writes, ...release],
+      detail: { reason, note: isKept ? undefined : note },
+    };
   },
 
   extend({ caller, hazard, body: { deadline, reason } }) {
@@ -151,8 +184,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
   regrade({ caller, hazard, body: { level, reason } }) {
     if (level === hazard.level) throw refuse.overtaken(hazard);
     if (level === 'general') return { set: { level }, detail: { reason } };
-    // It now gets no longer than a major hazard found today would.
-    const [deadline] = [hazard.deadline, defaultDeadline(level, todayFor(caller))].sort();
+    const deadline = deadlineAtRegrade(hazard.deadline, level, todayFor(caller));
     return { set: { level, deadline }, detail: { reason }, alert: 'hazard_upgraded' };
   },
 
@@ -161,14 +193,18 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       duplicateOfId === null
         ? null
         : await visibleHazards(platform.db, caller)
-            .select('number')
+            .select(['id', 'number'])
             .where('id', '=', duplicateOfId)
             .where('id', '!=', hazard.id)
-            .where('state', '!=', 'dismissed')
+            .where('state', 'in', OPEN_STATES)
             .executeTakeFirst();
     if (original === undefined) throw refuse.badDuplicate();
     return {
       set: { closedAt: caller.now, duplicateOfId },
+      // Changes nothing, but loses the race if the original has ended meanwhile.
+      writes: original
+        ? [update('hazards', { id: original.id, closedAt: null }, { closedAt: null })]
+        : [],
       detail: { reason, duplicateOf: original?.number },
       alert: 'hazard_dismissed',
     };

@@ -1,6 +1,7 @@
 import { toYuan } from '@safety/domain/common/money';
 import { dayOf, toIso } from '@safety/domain/common/time';
 import type { Evidence } from '@safety/domain/evidence/api';
+import { deadlineHistory, instructionsIn } from '@safety/domain/hazards/history';
 import { isOverdue } from '@safety/domain/hazards/model';
 import type { HazardFacts, HazardMove } from '@safety/domain/hazards/moves';
 import type { Hazard, HazardDetail, Rectification } from '@safety/domain/hazards/views';
@@ -145,6 +146,8 @@ export async function hazardDetail(
     ...hazardViewer(directory, now)(row),
     media: filesOf(null),
     rectifications: attempts.map((attempt) => attemptView(attempt, filesOf(attempt.id))),
+    ...deadlineHistory(timeline, row, directory.organisation.timeZone),
+    instructions: instructionsIn(timeline),
     plan: JSON.parse(row.plan),
     duplicateOf,
     timeline,

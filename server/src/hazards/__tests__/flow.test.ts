@@ -255,6 +255,7 @@ describe('the rest of its life', () => {
     const dismiss = (hazard, { id }) =>
       move(plant.officer, 'dismiss', hazard, { reason, duplicateOfId: id });
     await refused(dismiss(second, second), 400, 'bad_duplicate');
+    await refused(dismiss(second, await plant.hazard('closed')), 400, 'bad_duplicate');
     await dismiss(second, first);
     await refused(dismiss(first, second), 400, 'bad_duplicate');
     expect(await detail(plant.officer, second)).toMatchObject({
@@ -262,6 +263,16 @@ describe('the rest of its life', () => {
       duplicateOf: { id: first.id, number: first.number },
       moves: [],
     });
+  });
+
+  test('two hazards cannot be dismissed as duplicates of each other at once', async () => {
+    const pair = [await plant.hazard(), await plant.hazard()];
+    const results = await Promise.allSettled(
+      pair.map((hazard, index) =>
+        move(plant.officer, 'dismiss', hazard, { reason, duplicateOfId: pair[1 - index].id }),
+      ),
+    );
+    expect(results.flatMap((result) => result.reason?.code ?? [])).toEqual(['bad_duplicate']);
   });
 
   test('plan parts that are left out stay as they were', async () => {

@@ -1,10 +1,13 @@
+import type { Telling } from '@safety/domain/alerts/inbox-api';
 import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
-import type { HazardPaper } from '@safety/domain/audit/paper-api';
+import { headlineOf } from '@safety/domain/alerts/routing';
+import { type HazardPaper, paperNotDue } from '@safety/domain/audit/paper-api';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 import { formatYuan } from '@safety/domain/common/money';
 import { HAZARD_STEP_NAMES } from '@safety/domain/hazards/events';
+import { assignments, deadlineChanges, otherDeadlines } from '@safety/domain/hazards/history';
 import {
   LEVEL_NAMES,
   SOURCE_NAMES,
@@ -12,7 +15,7 @@ import {
   VERDICT_NAMES,
 } from '@safety/domain/hazards/model';
 import { PLAN_PART_NAMES, PLAN_PARTS } from '@safety/domain/hazards/plan';
-import type { Rectification } from '@safety/domain/hazards/views';
+import type { HazardDetail, Rectification } from '@safety/domain/hazards/views';
 import { categoryName } from '@safety/domain/organisations/categories';
 
 import { signingKey } from '../../audit/seals';
@@ -23,12 +26,10 @@ import { StoreUnavailable } from '../../platform/files/store';
 import type { Case } from './case';
 import { detailText } from './event-sheet';
 import { imprint, localTime, type Making } from './making';
-import { type Fact, Pages, type Picture } from './page';
+import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
 import { labelsIn } from './words';
 
 const PRINTED_SIDE = 1000;
-const SIGNATURE_HEIGHT = 60;
-const SIGNED_BLOCK_HEIGHT = 220;
 
 async function picturesOf(
   making: Making,
@@ -59,7 +60,12 @@ async function picturesOf(
 }
 
 /** What every form begins with: the facts, the photos as found, and the plan. */
-async function opening(making: Making, subject: Case, paper: HazardPaper): Promise<Pages> {
+async function opening(
+  making: Making,
+  subject: Case,
+  paper: HazardPaper,
+  moreFacts: Fact[] = [],
+): Promise<Pages> {
   const { caller, language } = making;
   const { hazard } = subject;
   const label = labelsIn(language);
@@ -69,22 +75,25 @@ async function opening(making: Making, subject: Case, paper: HazardPaper): Promi
     hazard.number,
   );
   pages.heading(label.facts);
+  const others = otherDeadlines(hazard);
   pages.facts([
     [label.description, `${hazard.title}\n${hazard.description}`.trim()],
     [label.level, LEVEL_NAMES[hazard.level][language]],
     [label.category, categoryName(hazard.category)[language]],
     [label.department, hazard.departmentName],
     [label.location, hazard.area],
-    [label.position, hazard.lat === null ? null : `${hazard.lat}, ${hazard.lng}`],
-    [label.reporter, `${hazard.reporterName} · ${SOURCE_NAMES[hazard.source][language]}`],
-    [label.found, localTime(making, hazard.createdAt)],
+    [label.reporter, hazard.reporterName],
+    [label.source, SOURCE_NAMES[hazard.source][language]],
+    [label.found, localTime(making, hazard.foundAt)],
+    [label.received, localTime(making, hazard.createdAt)],
     [label.rectifier, hazard.assigneeName],
-    [label.deadline, hazard.deadline],
-    [
-      label.originalDeadline,
-      hazard.originalDeadline === hazard.deadline ? null : hazard.originalDeadline,
-    ],
     [label.state, STATE_NAMES[hazard.state][language]],
+    [label.deadline, hazard.deadline],
+    [label.defaultDeadline, others.defaultDeadline],
+    [label.originalDeadline, others.originalDeadline],
+    [label.missedDeadlines, others.missedDeadlines],
+    [label.position, hazard.lat === null ? null : `${hazard.lat}, ${hazard.lng}`],
+    ...moreFacts,
   ]);
   pages.heading(label.before, true);
   pages.pictures(await picturesOf(making, subject, hazard.media));
@@ -94,28 +103,58 @@ async function opening(making: Making, subject: Case, paper: HazardPaper): Promi
   return pages;
 }
 
-async function addAttempt(
+/** Rejected work was paid for too, so the total names every attempt. */
+function totalCost({ language }: Making, { costYuan, rectifications }: HazardDetail): Fact {
+  const label = labelsIn(language);
+  const parts = rectifications.map(
+    (attempt, index) =>
+      `${label.attempt} ${index + 1} · ${formatYuan(attempt.costYuan)} · ${VERDICT_NAMES[attempt.verdict][language]}`,
+  );
+  return [label.totalCost, [formatYuan(costYuan), ...(parts.length > 1 ? parts : [])].join('\n')];
+}
+
+async function addWork(
   pages: Pages,
   making: Making,
   subject: Case,
   attempt: Rectification,
+  cost: Fact[] = [],
 ): Promise<void> {
   const label = labelsIn(making.language);
   pages.facts([
     [label.rectifier, attempt.byName],
     [label.completed, localTime(making, attempt.submittedAt)],
     [label.work, attempt.note],
-    [label.cost, formatYuan(attempt.costYuan)],
+    ...cost,
   ]);
   pages.pictures(await picturesOf(making, subject, attempt.media));
-  pages.facts([
-    [label.result, VERDICT_NAMES[attempt.verdict][making.language]],
-    [label.opinion, attempt.reason],
-    [label.acceptor, attempt.verdictByName],
-    [label.accepted, localTime(making, attempt.verdictAt)],
-  ]);
-  const signatures = attempt.signature ? [attempt.signature] : [];
-  pages.pictures(await picturesOf(making, subject, signatures), SIGNATURE_HEIGHT);
+}
+
+function verdictOn(making: Making, attempt: Rectification): Statement {
+  const label = labelsIn(making.language);
+  return {
+    heading: label.verdict,
+    words: [[label.opinion, attempt.reason]],
+    decision: [
+      [label.acceptor, attempt.verdictByName],
+      [label.accepted, localTime(making, attempt.verdictAt)],
+      [label.result, VERDICT_NAMES[attempt.verdict][making.language]],
+    ],
+  };
+}
+
+function tellingOf(making: Making, telling: Telling): Fact {
+  const { language } = making;
+  const { name, standsInForName, event, createdAt, openedAt, channels } = telling;
+  const label = labelsIn(language);
+  const time = (at: string | null): string => localTime(making, at);
+  const who = standsInForName ? `${name} (${label.standsInFor} ${standsInForName})` : name;
+  const fates = channels.map(({ channel, state, at }) =>
+    `${CHANNEL_NAMES[channel][language]} ${ALERT_STATE_NAMES[state][language]} ${time(at)}`.trim(),
+  );
+  const opened = openedAt ? [`${label.opened} ${time(openedAt)}`] : [];
+  const about = headlineOf(event)[language];
+  return [time(createdAt), `${who} · ${about}\n${[...fates, ...opened].join(' · ')}`];
 }
 
 export async function dossier(making: Making, subject: Case): Promise<Buffer> {
@@ -123,67 +162,85 @@ export async function dossier(making: Making, subject: Case): Promise<Buffer> {
   const { hazard, told, files } = subject;
   const label = labelsIn(language);
   const time = (at: string | null): string => localTime(making, at);
-  const pages = await opening(making, subject, 'dossier');
+  const total = hazard.rectifications.length > 0 ? [totalCost(making, hazard)] : [];
+  const pages = await opening(making, subject, 'dossier', total);
   for (const [index, attempt] of hazard.rectifications.entries()) {
-    pages.heading(`${label.attempt} ${index + 1}`);
-    await addAttempt(pages, making, subject, attempt);
+    const heading = `${label.attempt} ${index + 1}`;
+    pages.heading(heading);
+    await addWork(pages, making, subject, attempt, [
+      [label.attemptCost, formatYuan(attempt.costYuan)],
+    ]);
+    const verdict = verdictOn(making, attempt);
+    if (attempt.signature) {
+      const signature = await picturesOf(making, subject, [attempt.signature]);
+      pages.signed({ ...verdict, heading: `${heading} · ${verdict.heading}` }, () =>
+        pages.pictures(signature, SIGNATURE_HEIGHT),
+      );
+    } else {
+      pages.facts([...verdict.decision, ...verdict.words]);
+    }
   }
   if (told.length > 0) pages.heading(label.alerts);
-  pages.facts(
-    told.map(({ name, createdAt, openedAt, channels }) => {
-      const fates = channels.map(({ channel, state, at }) =>
-        `${CHANNEL_NAMES[channel][language]} ${ALERT_STATE_NAMES[state][language]} ${time(at)}`.trim(),
-      );
-      const opened = openedAt ? [`${label.opened} ${time(openedAt)}`] : [];
-      return [time(createdAt), [name, ...fates, ...opened].join(' · ')];
-    }),
-    9,
-  );
+  pages.list(told.map((telling) => tellingOf(making, telling)));
   const steps: Record<string, Bilingual> = HAZARD_STEP_NAMES;
   pages.heading(label.timeline);
-  pages.facts(
+  pages.list(
     hazard.timeline.map((event) => {
       const step = `${steps[event.action]?.[language] ?? event.action} · ${event.actorName ?? SYSTEM_NAME[language]}`;
       return [time(event.at), [step, ...detailText(event, language)].join('\n')];
     }),
-    9,
   );
   const { publicKey } = await signingKey(making.platform);
   pages.heading(label.hashes);
-  pages.facts(
-    [
-      ...files.map((file): Fact => [file.label, file.sha256]),
-      [label.key, fingerprintOf(publicKey)],
-    ],
-    9,
-  );
+  pages.list([
+    ...files.map((file): Fact => [file.label, file.sha256]),
+    [label.key, fingerprintOf(publicKey)],
+  ]);
   return pages.finish(imprint(making));
 }
 
 export async function notice(making: Making, subject: Case): Promise<Buffer> {
   const label = labelsIn(making.language);
-  const { timeline } = subject.hazard;
-  const issuing = timeline.findLast(({ action }) => action === 'assign' || action === 'reassign');
-  const note = timeline.find(({ action }) => action === 'assign')?.detail.note;
+  const { timeline, instructions } = subject.hazard;
+  const issuing = assignments(timeline).at(-1);
+  const lastChange = deadlineChanges(timeline).at(-1);
+  // What was decided on another occasion must not pass for the issuer's.
+  const credit = (name: string | null | undefined, at: string | undefined): string | null =>
+    !at || (name === issuing?.actorName && at === issuing?.at)
+      ? null
+      : `${name} · ${localTime(making, at)}`;
   const pages = await opening(making, subject, 'notice');
-  // Nobody should sign a sheet that holds nothing else.
-  pages.need(SIGNED_BLOCK_HEIGHT);
-  pages.heading(label.instructions);
-  pages.facts([
-    [label.instructions, String(note || label.standardInstructions)],
-    [label.issuer, issuing?.actorName],
-    [label.issued, localTime(making, issuing?.at ?? null)],
-  ]);
-  pages.blanks([label.issuerSigns, label.recipientSigns, label.date]);
+  pages.signed(
+    {
+      heading: label.instructions,
+      words: [
+        [label.instructions, instructions?.text ?? label.standardInstructions],
+        [label.instructor, credit(instructions?.byName, instructions?.at)],
+        [label.deadlineSetter, credit(lastChange?.actorName, lastChange?.at)],
+      ],
+      decision: [
+        [label.issuer, issuing?.actorName],
+        [label.issued, localTime(making, issuing?.at ?? null)],
+      ],
+    },
+    () => pages.blanks([label.issuerSigns, label.recipientSigns, label.date]),
+  );
   return pages.finish(imprint(making));
 }
 
 export async function acceptanceForm(making: Making, subject: Case): Promise<Buffer> {
   const label = labelsIn(making.language);
   const latest = subject.hazard.rectifications.at(-1);
+  if (!latest) throw paperNotDue();
   const pages = await opening(making, subject, 'acceptance');
   pages.heading(label.after);
-  if (latest) await addAttempt(pages, making, subject, latest);
-  if (!latest?.signature) pages.blanks([label.signature, label.date]);
+  await addWork(pages, making, subject, latest);
+  const verdict = verdictOn(making, latest);
+  const signature = latest.signature && (await picturesOf(making, subject, [latest.signature]));
+  pages.signed({ ...verdict, words: [totalCost(making, subject.hazard), ...verdict.words] }, () =>
+    signature
+      ? pages.pictures(signature, SIGNATURE_HEIGHT)
+      : pages.blanks([label.signature, label.date]),
+  );
   return pages.finish(imprint(making));
 }

@@ -2,24 +2,38 @@ import { buffer } from 'node:stream/consumers';
 
 import { Pdf } from '../../platform/print/pdf';
 
-const MARGIN = 56;
+const MARGIN = 48;
 const INK = '#1e293b';
 const GREY = '#556274';
 const RULE = '#cbd5e1';
 const LABEL_WIDTH = 104;
 const GAP = 10;
 const PICTURES_ACROSS = 3;
-const PICTURE_HEIGHT = 150;
+const PICTURE_HEIGHT = 128;
+const CAPTION_HEIGHT = 30;
+const HEADING_HEIGHT = 32;
+const UNBROKEN_HEIGHT = 80;
+const TEXT_SIZE = 10;
+const LABEL_COLUMN = { width: LABEL_WIDTH - GAP };
+export const SIGNATURE_HEIGHT = 48;
 
 export type Fact = [label: string, value: string | null | undefined];
+
+type Cell = [label: string, value: string];
+type Row = [Cell, ...Cell[]];
+
+export interface Statement {
+  heading: string;
+  /** Of any length. */
+  words: Fact[];
+  /** What was decided, by whom and when. */
+  decision: Fact[];
+}
 
 export interface Picture {
   jpeg: Buffer | null;
   caption: string;
 }
-
-/** Control characters have no glyph, and would print as boxes. */
-const printable = (text: string): string => text.replace(/(?!\n)\p{Cc}/gu, ' ');
 
 /** A4 sheets that flow from top to bottom, in the few shapes that the forms are set in. */
 export class Pages {
@@ -40,7 +54,7 @@ export class Pages {
     });
     this.width = this.pdf.page.width - 2 * MARGIN;
     const centred = { align: 'center' } as const;
-    this.type(11, GREY).text(printable(organisation), centred);
+    this.type(11, GREY).text(organisation, centred);
     this.type(22).text(title, centred);
     this.type(11, GREY).text(number, centred);
   }
@@ -49,7 +63,7 @@ export class Pages {
     return this.pdf.fontSize(size).fillColor(colour);
   }
 
-  need(height: number): void {
+  private need(height: number): void {
     if (this.pdf.y + height > this.pdf.page.maxY()) this.pdf.addPage();
   }
 
@@ -64,34 +78,90 @@ export class Pages {
 
   /** `overPictures` keeps it on one page with their first row. */
   heading(text: string, overPictures = false): void {
-    this.need(overPictures ? PICTURE_HEIGHT + 90 : 90);
-    this.type(13).text(text, MARGIN, this.pdf.y + 16);
-    this.pdf.y += 3;
+    this.need(HEADING_HEIGHT + (overPictures ? PICTURE_HEIGHT + CAPTION_HEIGHT : UNBROKEN_HEIGHT));
+    const top = this.pdf.y;
+    this.type(13).text(text, MARGIN, top + 11);
+    this.pdf.y = top + HEADING_HEIGHT;
     this.rule(INK, 0.8);
   }
 
-  /** Empty values are left out. A short one stays whole, and a long one runs on to the next page. */
-  facts(facts: Fact[], size = 10): void {
+  /** Empty values are left out. With `paired`, two short ones share a row. */
+  private rowsOf(facts: Fact[], paired: boolean): Row[] {
+    const room = this.width / 2 - LABEL_WIDTH - GAP;
+    const isShort = ([, value]: Cell): boolean =>
+      !value.includes('\n') && this.type(TEXT_SIZE).widthOfString(value) <= room;
+    const rows: Row[] = [];
+    for (const cell of facts.filter((fact): fact is Cell => Boolean(fact[1]))) {
+      const last = rows.at(-1);
+      if (paired && last?.length === 1 && isShort(last[0]) && isShort(cell)) last.push(cell);
+      else rows.push([cell]);
+    }
+    return rows;
+  }
+
+  private valueColumn(row: Row): PDFKit.Mixins.TextOptions {
+    return { width: this.width / row.length - LABEL_WIDTH, lineGap: 1.5 };
+  }
+
+  private heightOf(rows: Row[], size = TEXT_SIZE): number {
+    const heights = rows.map((row) =>
+      Math.max(
+        ...row.flatMap(([label, value]) => [
+          this.type(9).heightOfString(label, LABEL_COLUMN) + 1,
+          this.type(size).heightOfString(value, this.valueColumn(row)),
+        ]),
+      ),
+    );
+    return heights.reduce((sum, height) => sum + height + 5, 0);
+  }
+
+  /** A short row stays whole, and a long one runs on to the next page. */
+  private table(rows: Row[], size = TEXT_SIZE): void {
     const { pdf } = this;
-    const column = { width: this.width - LABEL_WIDTH, lineGap: 1.5 };
-    for (const [label, value] of facts) {
-      if (!value) continue;
-      const text = printable(value);
-      this.need(Math.min(this.type(size).heightOfString(text, column), 80) + 22);
+    for (const row of rows) {
+      const height = this.heightOf([row], size);
+      this.need(Math.min(height, UNBROKEN_HEIGHT));
       const { page, y } = pdf;
-      this.type(9, GREY).text(label, MARGIN, y + 5, { width: LABEL_WIDTH - GAP });
-      const labelEnd = pdf.y;
-      this.type(size).text(text, MARGIN + LABEL_WIDTH, y + 4, column);
-      pdf.y = (pdf.page === page ? Math.max(pdf.y, labelEnd) : pdf.y) + 3;
+      row.forEach(([label, value], index) => {
+        const left = MARGIN + (index * this.width) / 2;
+        this.type(9, GREY).text(label, left, y + 4, LABEL_COLUMN);
+        this.type(size).text(value, left + LABEL_WIDTH, y + 3, this.valueColumn(row));
+      });
+      pdf.y = Math.max(pdf.y + 2, pdf.page === page ? y + height : 0);
       this.rule(RULE, 0.4);
     }
+  }
+
+  facts(facts: Fact[]): void {
+    this.table(this.rowsOf(facts, true));
+  }
+
+  /** Entries to be read in order, one a row in small type. */
+  list(entries: Fact[]): void {
+    this.table(this.rowsOf(entries, false), 9);
+  }
+
+  /**
+   * Keeps a signature on one page with all that it signs. If the words alone are longer than a
+   * page, it stays with the decision.
+   */
+  signed({ heading, words, decision }: Statement, sign: () => void): void {
+    const [above, beside] = [this.rowsOf(words, false), this.rowsOf(decision, true)];
+    const ending = this.heightOf(beside) + SIGNATURE_HEIGHT + CAPTION_HEIGHT + 1;
+    const whole = HEADING_HEIGHT + this.heightOf(above) + ending;
+    if (whole <= this.pdf.page.maxY() - MARGIN) this.need(whole);
+    this.heading(heading);
+    this.table(above);
+    this.need(ending);
+    this.table(beside);
+    sign();
   }
 
   /** Never cropped, since the watermark is at the edge. */
   pictures(pictures: Picture[], height = PICTURE_HEIGHT): void {
     const width = (this.width - GAP * (PICTURES_ACROSS - 1)) / PICTURES_ACROSS;
     for (let first = 0; first < pictures.length; first += PICTURES_ACROSS) {
-      this.need(height + 36);
+      this.need(height + CAPTION_HEIGHT);
       const top = this.pdf.y + GAP;
       pictures.slice(first, first + PICTURES_ACROSS).forEach(({ jpeg, caption }, index) => {
         const left = MARGIN + index * (width + GAP);
@@ -102,7 +172,7 @@ export class Pages {
             valign: 'center',
           });
         this.pdf.rect(left, top, width, height).lineWidth(0.4).stroke(RULE);
-        this.type(7.5, GREY).text(printable(caption), left, top + height + 3, {
+        this.type(7.5, GREY).text(caption, left, top + height + 3, {
           width,
           height: 23,
           ellipsis: true,
@@ -114,9 +184,9 @@ export class Pages {
 
   /** Lines to sign by hand. */
   blanks(labels: string[]): void {
-    this.need(76);
+    this.need(SIGNATURE_HEIGHT + CAPTION_HEIGHT);
     const width = this.width / labels.length;
-    const y = this.pdf.y + 52;
+    const y = this.pdf.y + SIGNATURE_HEIGHT;
     labels.forEach((label, index) => {
       const left = MARGIN + index * width;
       this.pdf
@@ -136,7 +206,7 @@ export class Pages {
       pdf.switchToPage(index);
       const y = pdf.page.height - 40;
       // A height keeps text beneath the margin from starting a new page.
-      this.type(8, GREY).text(printable(imprint), MARGIN, y, {
+      this.type(8, GREY).text(imprint, MARGIN, y, {
         width: width - 120,
         height: 14,
         ellipsis: true,

@@ -81,6 +81,8 @@ const HAZARD = {
   lat: null,
   deadline: '2027-03-13',
   costYuan: 0,
+  missedDeadlines: [],
+  foundAt: '2027-03-10T01:00:00Z',
   createdAt: '2027-03-10T01:00:00Z',
   media: [],
   rectifications: [],

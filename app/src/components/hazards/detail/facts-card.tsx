@@ -1,4 +1,5 @@
 import { formatYuan } from '@safety/domain/common/money';
+import { otherDeadlines } from '@safety/domain/hazards/history';
 import { SOURCE_NAMES } from '@safety/domain/hazards/model';
 import { categoryName } from '@safety/domain/organisations/categories';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
-  const { deadline, originalDeadline, closedAt, lat, lng, state } = hazard;
+  const { deadline, closedAt, lat, lng, state } = hazard;
   const endedAt = closedAt && format.dateTime(closedAt);
   const facts = {
     place: hazard.area,
@@ -25,8 +26,9 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
     assignee: hazard.assigneeName ?? t('hazards:unassigned'),
     cost: formatYuan(hazard.costYuan),
     deadline,
-    originalDeadline: originalDeadline === deadline ? null : originalDeadline,
+    ...otherDeadlines(hazard),
     reporter: hazard.reporterName,
+    foundAt: format.dateTime(hazard.foundAt),
     reportedAt: format.dateTime(hazard.createdAt),
     category: categoryName(hazard.category)[language],
     source: SOURCE_NAMES[hazard.source][language],

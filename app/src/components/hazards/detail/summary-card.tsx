@@ -11,6 +11,7 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { LabelledValue } from '@/components/ui/labelled-value';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
@@ -59,6 +60,7 @@ function Situation({ hazard }: Pick<DetailCardProps, 'hazard'>): ReactNode {
 export function SummaryCard({ hazard }: DetailCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { instructions } = hazard;
   const open = isOpen(hazard.state);
   const look = open ? LEVEL_LOOKS[hazard.level] : ENDED_LOOK;
   return (
@@ -106,6 +108,12 @@ export function SummaryCard({ hazard }: DetailCardProps): ReactNode {
         </View>
         <ProgressSteps state={hazard.state} />
         <Situation hazard={hazard} />
+        {open && instructions ? (
+          <LabelledValue
+            label={t('hazards:detail.instructions', { name: instructions.byName })}
+            value={instructions.text}
+          />
+        ) : null}
       </View>
     </Card>
   );

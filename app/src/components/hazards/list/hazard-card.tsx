@@ -75,7 +75,7 @@ function OpenCard({ hazard, ...props }: CardProps): ReactNode {
           {hazard.number} · {LEVEL_NAMES[hazard.level][language]}
         </Text>
         <Text variant="secondary" className={look.text}>
-          {format.ago(hazard.createdAt)}
+          {format.ago(hazard.foundAt)}
         </Text>
       </View>
       <View className="flex-row gap-3">
@@ -122,7 +122,7 @@ function EndedCard({ hazard, ...props }: CardProps): ReactNode {
         <Text variant="secondary" className="flex-1">
           {hazard.number} · {LEVEL_NAMES[hazard.level][language]}
         </Text>
-        <Text variant="meta">{format.ago(hazard.closedAt ?? hazard.createdAt)}</Text>
+        <Text variant="meta">{format.ago(hazard.closedAt ?? hazard.foundAt)}</Text>
       </View>
       <Text variant="strong" numberOfLines={2}>
         {hazard.title}

@@ -1,6 +1,7 @@
 import { hazardApi } from '@safety/domain/hazards/api';
-import { deadlineAtAssignment } from '@safety/domain/hazards/model';
+import { deadlineAtAssignment, deadlineNeedsReason } from '@safety/domain/hazards/model';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PersonField } from '@/components/people/person-field';
@@ -9,21 +10,30 @@ import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useToday } from '@/hooks/use-today';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { useSession } from '@/stores/session';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
 
 export function AssignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const byDefault = deadlineAtAssignment(props.hazard, today);
   const form = useZodForm(hazardApi.assign.body, {
     banner: true,
     defaultValues: {
       assigneeId: '',
-      deadline: deadlineAtAssignment(props.hazard, today),
+      deadline: byDefault,
+      reason: '',
       note: '',
     },
   });
   const { control } = form;
+  const [assigneeId, deadline, reason] = useWatch({
+    control,
+    name: ['assigneeId', 'deadline', 'reason'],
+  });
+  const isOwn = assigneeId === useSession(({ me }) => me?.id);
+  const needsReason = !isOwn && deadlineNeedsReason(props.hazard, deadline ?? byDefault, today);
   const { mutateAsync } = useApiMutation(hazardApi.assign);
   return (
     <MoveSheet {...props} move="assign" form={form} send={mutateAsync}>
@@ -37,8 +47,20 @@ export function AssignSheet(props: MoveProps): ReactNode {
         control={control}
         name="deadline"
         label={t('hazards:field.deadline')}
+        hint={t(isOwn ? 'hazards:move.assign.ownLimit' : 'hazards:move.assign.byDefault', {
+          day: byDefault,
+        })}
         min={today}
+        max={isOwn ? byDefault : undefined}
       />
+      {needsReason || reason ? (
+        <TextField
+          multiline
+          control={control}
+          name="reason"
+          label={t('hazards:move.assign.reason')}
+        />
+      ) : null}
       <TextField
         optional
         multiline

@@ -24,9 +24,11 @@ function HazardSearch({ except, chosen, onChoose }: HazardSearchProps): ReactNod
   const { t } = useTranslation();
   const language = useLanguage();
   const [q, setQ] = useState('');
-  const list = useApiList(hazardApi.list, { query: { q: q || undefined, limit: 20 } });
+  const list = useApiList(hazardApi.list, {
+    query: { state: 'open', q: q || undefined, limit: 20 },
+  });
   const options = list.items
-    .filter(({ id, state }) => id !== except && state !== 'dismissed')
+    .filter(({ id }) => id !== except)
     .map(({ id, number, title, area, state }) => ({
       value: id,
       label: `${number} ${title}`,
@@ -48,7 +50,7 @@ function HazardSearch({ except, chosen, onChoose }: HazardSearchProps): ReactNod
   );
 }
 
-/** Holds the id of another hazard that has not been dismissed, found by search. */
+/** Holds the id of another open hazard, found by search. */
 export function HazardField<Values extends FieldValues, Output>(
   props: BoundProps<Values, Output> & { except: string },
 ): ReactNode {

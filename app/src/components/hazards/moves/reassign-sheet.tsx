@@ -11,9 +11,10 @@ import { type MoveProps, MoveSheet } from './move-sheet';
 
 export function ReassignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
+  const { instructions } = props.hazard;
   const form = useZodForm(hazardApi.reassign.body, {
     banner: true,
-    defaultValues: { assigneeId: '', reason: '' },
+    defaultValues: { assigneeId: '', reason: '', note: instructions?.text ?? '' },
   });
   const { mutateAsync } = useApiMutation(hazardApi.reassign);
   return (
@@ -25,6 +26,18 @@ export function ReassignSheet(props: MoveProps): ReactNode {
         offer={({ id, assignable }) => assignable && id !== props.hazard.assigneeId}
       />
       <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} />
+      <TextField
+        optional
+        multiline
+        control={form.control}
+        name="note"
+        label={t('hazards:move.assign.note')}
+        hint={
+          instructions
+            ? t('hazards:move.reassign.noteHint', { name: instructions.byName })
+            : undefined
+        }
+      />
     </MoveSheet>
   );
 }

@@ -1,11 +1,12 @@
 import { hazardApi } from '@safety/domain/hazards/api';
-import { LEVEL_NAMES } from '@safety/domain/hazards/model';
+import { deadlineAtRegrade, LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useToday } from '@/hooks/use-today';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { useLanguage } from '@/lib/i18n';
 
@@ -20,14 +21,20 @@ export function RegradeSheet(props: MoveProps): ReactNode {
     defaultValues: { level: props.hazard.level === 'major' ? 'general' : 'major', reason: '' },
   });
   const level = form.getValues('level');
+  const was = props.hazard.deadline;
+  const day = deadlineAtRegrade(was, level, useToday());
   const { mutateAsync } = useApiMutation(hazardApi.regrade);
   return (
     <MoveSheet {...props} move="regrade" form={form} send={mutateAsync}>
       <Banner
         tone={level === 'major' ? 'warning' : 'info'}
-        message={t('hazards:move.regrade.change', {
+        title={t('hazards:move.regrade.change', {
           from: LEVEL_NAMES[props.hazard.level][language],
           to: LEVEL_NAMES[level][language],
+        })}
+        message={t(`hazards:move.regrade.${day === was ? 'deadlineStays' : 'deadlineMoves'}`, {
+          was,
+          day,
         })}
       />
       <TextField multiline control={form.control} name="reason" label={t('hazards:field.reason')} />

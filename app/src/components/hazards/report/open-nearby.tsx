@@ -41,7 +41,7 @@ export function OpenNearby({ areaId }: { areaId: string }): ReactNode {
         </View>
         <Icon as={unfolded ? ChevronUp : ChevronDown} color="body" size={18} />
       </Tappable>
-      {(unfolded ? hazards : []).map(({ id, number, title, createdAt, thumbnailUrl }) => (
+      {(unfolded ? hazards : []).map(({ id, number, title, foundAt, thumbnailUrl }) => (
         <Tappable
           key={id}
           onPress={() => router.push(`/hazards/${id}`)}
@@ -53,7 +53,7 @@ export function OpenNearby({ areaId }: { areaId: string }): ReactNode {
               {title}
             </Text>
             <Text variant="meta" className="text-body">
-              {number} · {format.ago(createdAt)}
+              {number} · {format.ago(foundAt)}
             </Text>
           </View>
           <Icon as={ChevronRight} color="body" size={18} />

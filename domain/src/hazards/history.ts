@@ -1,0 +1,69 @@
+import type { AuditEvent } from '../audit/api';
+import { type Day, dayOf } from '../common/time';
+import { deadlineAtAssignment, deadlineAtRegrade, type HazardLevel } from './model';
+import type { HazardDetail } from './views';
+
+interface Terms {
+  level: HazardLevel;
+  deadline: Day;
+}
+
+const changedBy = ({ detail }: AuditEvent): Partial<Terms> => detail.after ?? {};
+
+/** What became of a hazard's deadline, from its events, oldest first. */
+export function deadlineHistory(
+  timeline: readonly AuditEvent[],
+  current: Terms,
+  timeZone: string,
+): Pick<HazardDetail, 'defaultDeadline' | 'missedDeadlines'> {
+  const report = timeline.find(({ action }) => action === 'report');
+  let terms: Terms = { ...current, ...report?.detail };
+  let defaultDeadline = terms.deadline;
+  const missedDeadlines: Day[] = [];
+  for (const event of timeline) {
+    const today = dayOf(Date.parse(event.at), timeZone);
+    const next = { ...terms, ...changedBy(event) };
+    if (event.action === 'assign') defaultDeadline = deadlineAtAssignment(terms, today);
+    if (event.action === 'regrade') {
+      defaultDeadline = deadlineAtRegrade(defaultDeadline, next.level, today);
+    }
+    if (terms.deadline < today && next.deadline !== terms.deadline) {
+      missedDeadlines.push(terms.deadline);
+    }
+    terms = next;
+  }
+  return { defaultDeadline, missedDeadlines };
+}
+
+/** The deadlines to show beside the current one. Each is null when it would add nothing. */
+export function otherDeadlines({
+  deadline,
+  defaultDeadline,
+  originalDeadline,
+  missedDeadlines,
+}: HazardDetail): Record<
+  'defaultDeadline' | 'originalDeadline' | 'missedDeadlines',
+  string | null
+> {
+  const shown = [deadline, defaultDeadline, ...missedDeadlines];
+  return {
+    defaultDeadline: defaultDeadline === deadline ? null : defaultDeadline,
+    originalDeadline: shown.includes(originalDeadline) ? null : originalDeadline,
+    missedDeadlines: missedDeadlines.join(', ') || null,
+  };
+}
+
+export function deadlineChanges(timeline: readonly AuditEvent[]): AuditEvent[] {
+  return timeline.filter((event) => changedBy(event).deadline);
+}
+
+export function assignments(timeline: readonly AuditEvent[]): AuditEvent[] {
+  return timeline.filter(({ action }) => action === 'assign' || action === 'reassign');
+}
+
+/** The instructions in force. A reassignment that records none keeps the earlier ones. */
+export function instructionsIn(timeline: readonly AuditEvent[]): HazardDetail['instructions'] {
+  const writing = assignments(timeline).findLast(({ detail }) => detail.note !== undefined);
+  if (!writing?.detail.note) return null;
+  return { text: String(writing.detail.note), byName: writing.actorName, at: writing.at };
+}
