@@ -31,6 +31,7 @@ import type { Feature } from './platform/feature';
 import { mountRoutes } from './platform/http/mount';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/service-routes';
+import { withClockWatch } from './platform/jobs/clock-watch';
 import { housekeeping } from './platform/jobs/housekeeping';
 import { employ, type Worker, type Workforce } from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
@@ -105,7 +106,8 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
 
   const http = await createHttpServer(services, options.webDir);
   mountRoutes(http, routes, services, createGate(services));
-  const workers = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
+  const jobs = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
+  const workers = withClockWatch(services, features, jobs);
   const workforce = employ(workers, services);
   url = await listen(http, settings.HOST, settings.PORT);
   for (const feature of features) await feature.start?.();

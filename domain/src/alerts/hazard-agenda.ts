@@ -1,4 +1,4 @@
-import { type Day, endOfDay, instantOn, MINUTE, shiftDay } from '../common/time';
+import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
 import { type HazardLevel, type HazardState, isOpen } from '../hazards/model';
 import type { Directory } from '../organisations/directory';
 import { type Escalation, nextEscalation, rungsOf } from './escalation';
@@ -84,7 +84,11 @@ function dueTomorrow(
   return told || now >= endOfDay(eve, timeZone) ? null : { at, event, userIds: [assigneeId] };
 }
 
-function unopened(hazard: WatchedHazard, past: readonly PastNotice[] | null): Duty | null {
+function unopened(
+  hazard: WatchedHazard,
+  past: readonly PastNotice[] | null,
+  now: number,
+): Duty | null {
   if (hazard.level !== 'major') return null;
   const event = 'hazard_unopened';
   if (!past) return { at: hazard.createdAt + UNOPENED_FOR, event, userIds: [] };
@@ -92,7 +96,9 @@ function unopened(hazard: WatchedHazard, past: readonly PastNotice[] | null): Du
     ['major_hazard_reported', 'hazard_upgraded'].includes(notice.event),
   );
   if (raised.length === 0) return null;
-  const since = Math.max(...raised.map(({ createdAt }) => createdAt));
+  const latest = Math.max(...raised.map(({ createdAt }) => createdAt));
+  // After the clock has gone back, nobody knows how long it has waited.
+  const since = isInFuture(latest, now) ? 0 : latest;
   const notices = past.filter(({ createdAt }) => createdAt >= since);
   if (notices.some((notice) => notice.openedAt !== null || notice.event === event)) return null;
   return { at: since + UNOPENED_FOR, event, userIds: notices.map(({ userId }) => userId) };
@@ -112,7 +118,7 @@ export function agendaOf(
   return [
     climb(directory, hazard, past ?? [], now),
     dueTomorrow(directory, hazard, past ?? [], now),
-    unopened(hazard, past),
+    unopened(hazard, past, now),
   ]
     .filter((duty) => duty !== null)
     .sort((a, b) => a.at - b.at);

@@ -3,6 +3,14 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** How far the clocks of one installation's machines may differ. */
+export const CLOCK_TOLERANCE = MINUTE;
+
+/** True of a time that was stored before the clock was set back, which says nothing about now. */
+export function isInFuture(at: number, now: number): boolean {
+  return at > now + CLOCK_TOLERANCE;
+}
+
 export const DEFAULT_TIME_ZONE = 'Asia/Shanghai';
 
 /** `2027-01-06`. Days in this form sort and compare as text. */

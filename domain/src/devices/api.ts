@@ -4,7 +4,7 @@ import { endpoint } from '../common/endpoint';
 import { id, nothing, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { saying } from '../common/validation';
 import { versionRead } from '../common/version';
-import { DEVICE_KINDS, MAX_TYPES } from './model';
+import { DEVICE_KINDS, MAX_TYPES, typeNamed } from './model';
 import { threshold } from './thresholds';
 import { device, keyedDevice, series } from './views';
 
@@ -115,7 +115,7 @@ export const deviceApi = {
     summary: 'The mean, lowest and highest readings of one type, in steps up to now',
     access: 'records.read',
     query: z.object({
-      type: requiredText(40).toLowerCase(),
+      type: requiredText(40).overwrite(typeNamed),
       hours: z.coerce.number<number>().int().min(1).max(9600).default(1),
     }),
     response: series,

@@ -4,6 +4,7 @@ import { DAY, MINUTE } from '../common/time';
 export const OFFLINE_AFTER = 5 * MINUTE;
 /** An alarm that a device raised and has not repeated for this long is over. */
 export const QUIET_AFTER = 10 * MINUTE;
+export const DEFAULT_STALE_AFTER_MINUTES = 10;
 export const RAW_READINGS_KEPT = 2 * DAY;
 export const THINNED_READINGS_KEPT = 400 * DAY;
 
@@ -36,7 +37,7 @@ export const ALARM_SOURCES = ['device', 'threshold', 'silence'] as const;
 export type AlarmSource = (typeof ALARM_SOURCES)[number];
 
 /** Alarm types that only the server raises. */
-export const SILENCE_TYPES = ['offline', 'camera_offline'] as const;
+const SILENCE_TYPES = ['offline', 'camera_offline'] as const;
 export type SilenceType = (typeof SILENCE_TYPES)[number];
 
 export const CLEAR_CAUSES = [
@@ -89,6 +90,24 @@ const TYPE_NAMES = new Map<string, Bilingual>([
   ['motion', { zh: '人员闯入', en: 'Motion' }],
   ['test', { zh: '测试报警', en: 'Test alarm' }],
 ]);
+
+export function isSilenceType(type: string): type is SilenceType {
+  return (SILENCE_TYPES as readonly string[]).includes(type);
+}
+
+const DEVICE_TYPES = [...TYPE_NAMES.keys()].filter((type) => !isSilenceType(type));
+
+const TYPES_BY_NAME = new Map(
+  DEVICE_TYPES.flatMap((type) =>
+    Object.values(typeName(type)).map((name) => [name.toLowerCase(), type]),
+  ),
+);
+
+/** The type that a text stands for: `可燃气体` and `Gas` are both `gas`. */
+export function typeNamed(text: string): string {
+  const name = text.toLowerCase();
+  return TYPES_BY_NAME.get(name) ?? name;
+}
 
 /** A device may use any type. The common ones are translated. */
 export function typeName(type: string): Bilingual {

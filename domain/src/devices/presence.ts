@@ -1,3 +1,4 @@
+import { isInFuture } from '../common/time';
 import { type DeviceKind, type DeviceStatus, OFFLINE_AFTER, type SilenceType } from './model';
 
 /** When each part was last heard from. A still never vouches for a sensor. */
@@ -8,7 +9,8 @@ export interface Sightings {
 }
 
 export function statusAt(seenAt: number | null, now: number): DeviceStatus {
-  return seenAt !== null && now - seenAt < OFFLINE_AFTER ? 'online' : 'offline';
+  if (seenAt === null || isInFuture(seenAt, now)) return 'offline';
+  return now - seenAt < OFFLINE_AFTER ? 'online' : 'offline';
 }
 
 /** A camera that has begun to send heartbeats is expected to go on. */
@@ -30,7 +32,7 @@ export function silenceOf(device: Sightings, now: number): SilenceType | null {
   if (mainSeenAt === null) return null;
   if (statusAt(mainSeenAt, now) === 'offline') return 'offline';
   // Measured against the sensor, so a power cut that takes both gives one alarm.
-  const cameraAlone = cameraSeenAt !== null && statusAt(cameraSeenAt, mainSeenAt) === 'offline';
+  const cameraAlone = cameraSeenAt !== null && mainSeenAt - cameraSeenAt >= OFFLINE_AFTER;
   return cameraAlone ? 'camera_offline' : null;
 }
 

@@ -3,15 +3,15 @@ import { z } from 'zod';
 import { requiredText } from '../common/fields';
 import { SECOND } from '../common/time';
 import { saying } from '../common/validation';
-import { formatValue, SEVERITIES, type Severity, SILENCE_TYPES } from './model';
+import { formatValue, isSilenceType, SEVERITIES, type Severity, typeNamed } from './model';
 import { statusAt } from './presence';
 
 export const measure = z.number().min(-1e12).max(1e12);
 
 export const signalType = requiredText(40)
-  .toLowerCase()
+  .overwrite(typeNamed)
   .refine(
-    (type) => !(SILENCE_TYPES as readonly string[]).includes(type),
+    (type) => !isSilenceType(type),
     saying({ zh: '此类型由服务器保留', en: 'This type is reserved for the server' }),
   );
 

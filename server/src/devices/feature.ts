@@ -8,6 +8,7 @@ import { alarmWatch } from './alarms/watch';
 import { feedRoutes } from './feed/http';
 import { createIntake } from './feed/intake';
 import type { Broker } from './feed/mqtt';
+import { resetDeviceTimes } from './future-times';
 import { thinning } from './readings';
 import { deviceRoutes } from './routes';
 
@@ -31,6 +32,7 @@ export function devicesFeature(services: Services): Feature {
       ...alarmRoutes(services),
     ],
     workers: [alarmWatch(services, startedAt), thinning(services.db)],
+    resetFutureTimes: (now) => resetDeviceTimes(services.db, now),
     async start() {
       if (MQTT_PORT === undefined) return;
       const { startBroker } = await import('./feed/mqtt');

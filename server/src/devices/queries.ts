@@ -2,6 +2,7 @@ import { scopeOf } from '@safety/domain/accounts/access';
 import type { AnswerOf, QueryOf } from '@safety/domain/common/endpoint';
 import type { Page } from '@safety/domain/common/fields';
 import { found } from '@safety/domain/common/refusal';
+import { CLOCK_TOLERANCE } from '@safety/domain/common/time';
 import type { deviceApi, DeviceFilter } from '@safety/domain/devices/api';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import type { Area } from '@safety/domain/organisations/directory';
@@ -76,10 +77,10 @@ function isAlarming(db: Database, { orgId }: Caller): Condition {
 
 /** `lastSeenOf` and `statusAt` as SQL, for ordering and counting. */
 function isOffline({ now }: Caller): Condition {
-  const limit = now - OFFLINE_AFTER;
+  const silent = sql`not between ${now - OFFLINE_AFTER + 1} and ${now + CLOCK_TOLERANCE}`;
   return sql`(
-    coalesce("sensorSeenAt", case when kind = 'camera' then "cameraSeenAt" end, 0) <= ${limit}
-    or coalesce("cameraSeenAt", ${now}) <= ${limit})`;
+    coalesce("sensorSeenAt", case when kind = 'camera' then "cameraSeenAt" end, 0) ${silent}
+    or coalesce("cameraSeenAt", ${now}) ${silent})`;
 }
 
 function filteredDevices(db: Database, caller: Caller, filter: DeviceFilter): DeviceQuery {

@@ -46,10 +46,14 @@ async function thin(db: Database, id: string, before: number): Promise<void> {
     .executeTakeFirst();
   if (claim.numUpdatedRows === 0n) return;
   const old = sql`readings where "deviceId" = ${id} and at < ${before}`;
+  // A fast clock may have thinned part of an hour already.
   await sql`
-    insert into "hourlyReadings" ("deviceId", at, type, value, low, high)
+    insert into "hourlyReadings" as kept ("deviceId", at, type, value, low, high)
     select "deviceId", ${startOfStep(HOUR)}, type, avg(value), min(value), max(value)
-    from ${old} group by 1, 2, 3 on conflict do nothing`.execute(db);
+    from ${old} group by 1, 2, 3
+    on conflict ("deviceId", at, type) do update set
+      low = case when excluded.low < kept.low then excluded.low else kept.low end,
+      high = case when excluded.high > kept.high then excluded.high else kept.high end`.execute(db);
   await sql`delete from ${old}`.execute(db);
   await db
     .deleteFrom('hourlyReadings')

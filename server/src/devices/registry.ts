@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { formatInZone, MINUTE } from '@safety/domain/common/time';
 import type { DeviceChanges } from '@safety/domain/devices/api';
-import type { DeviceKind } from '@safety/domain/devices/model';
+import { DEFAULT_STALE_AFTER_MINUTES, type DeviceKind } from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import { cameraAddressNeeded, deviceRetired } from '@safety/domain/devices/refusals';
 import type { Threshold } from '@safety/domain/devices/thresholds';
@@ -96,6 +96,8 @@ export async function registerDevice(
     ...NO_CAMERA,
     ...NO_SENSOR,
     watchedFrom: caller.now,
+    staleAfterMinutes: DEFAULT_STALE_AFTER_MINUTES,
+    maintenanceFrom: null,
     maintenanceUntil: null,
     maintenanceReason: '',
     thinnedTo: null,
@@ -169,7 +171,7 @@ export function startMaintenance(
   { minutes, reason }: { minutes: number; reason: string },
 ): Outcome<DeviceRow> {
   const until = caller.now + minutes * MINUTE;
-  const set = { maintenanceUntil: until, maintenanceReason: reason };
+  const set = { maintenanceFrom: caller.now, maintenanceUntil: until, maintenanceReason: reason };
   const silencedUntil = formatInZone(until, caller.directory.organisation.timeZone);
   return changeDevice(caller, device, 'start_maintenance', set, { reason, silencedUntil });
 }

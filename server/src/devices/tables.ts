@@ -29,6 +29,8 @@ declare module '../platform/db/tables' {
       thresholds: string;
       /** The latest reading of each type. */
       gauges: string;
+      /** A reading this old no longer stands for the present. */
+      staleAfterMinutes: number;
       sensorSeenAt: number | null;
       cameraSeenAt: number | null;
       /** Since when every try for a still has been refused for its password. */
@@ -37,6 +39,7 @@ declare module '../platform/db/tables' {
       runAt: number | null;
       /** Silence before this raises no alarm. */
       watchedFrom: number;
+      maintenanceFrom: number | null;
       maintenanceUntil: number | null;
       maintenanceReason: string;
       /** It has no raw readings from before this, or none at all if null. */

@@ -1,7 +1,8 @@
-import { SECOND } from '@safety/domain/common/time';
+import { CLOCK_TOLERANCE, SECOND } from '@safety/domain/common/time';
 import { examApi, questionApi, sittingApi } from '@safety/domain/exams/api';
 import { shortfallsOf } from '@safety/domain/exams/matching';
 import { bankClosed } from '@safety/domain/exams/refusals';
+import { sql } from 'kysely';
 
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
@@ -114,5 +115,12 @@ export function examsFeature(services: Services): Feature {
   return {
     routes: [...questionRoutes(db), ...examRoutes(db), ...sittingRoutes(db)],
     workers: [{ name: 'exams', everyMs: 30 * SECOND, run: (now) => markExpired(services, now) }],
+    resetFutureTimes: (now) =>
+      db
+        .updateTable('examAttempts')
+        .set({ startedAt: now, expiresAt: sql`"expiresAt" - "startedAt" + ${now}` })
+        .where('submittedAt', 'is', null)
+        .where('startedAt', '>', now + CLOCK_TOLERANCE)
+        .execute(),
   };
 }

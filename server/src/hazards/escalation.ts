@@ -12,6 +12,7 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
+import { resetHazardTimes } from './future-times';
 import { hazardAlerts } from './notices';
 import { loadHazard } from './queries';
 import { type HazardRow, subjectOf } from './views';
@@ -110,5 +111,6 @@ export function escalationFeature(services: Services): Feature {
       respond(inboxApi.ofHazard, ({ caller, params }) => alertsOf(services.db, caller, params.id)),
     ],
     workers: [{ name: 'escalation', everyMs: MINUTE, run: (now) => sweep(services, now) }],
+    resetFutureTimes: (now) => resetHazardTimes(services.db, now),
   };
 }

@@ -103,5 +103,13 @@ export function inspectionsFeature(services: Services): Feature {
       }),
     ],
     workers: [{ name: 'rounds', everyMs: MINUTE, run: (now) => sweepRounds(services, now) }],
+    // A round that a fast clock marked overdue has still to alert at its true time.
+    resetFutureTimes: (now) =>
+      services.db
+        .updateTable('tasks')
+        .set({ state: 'pending' })
+        .where('state', '=', 'overdue')
+        .where('overdueAt', '>', now)
+        .execute(),
   };
 }

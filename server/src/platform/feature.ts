@@ -5,6 +5,8 @@ import type { Worker } from './jobs/workers';
 export interface Feature {
   routes: Route[];
   workers?: Worker[];
+  /** Runs when the clock has gone back. Resets the stored times that would now hold work up. */
+  resetFutureTimes?(now: number): Promise<unknown>;
   /** Runs once the server is listening. */
   start?(): Promise<void>;
   /** Ends whatever would outlive the server: streams, sockets, child processes. */

@@ -1,6 +1,6 @@
 import { type Logger, pino } from 'pino';
 
-import type { Clock } from './clock';
+import { type Clock, type WatchedClock, watchedClock } from './clock';
 import { type Committer, createCommitter } from './db/committer';
 import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
@@ -10,10 +10,9 @@ import { loggableError } from './loggable-error';
 import { coreSettings, type Environment, readSettings, type Settings } from './settings';
 
 /** What every feature is built on. A function takes only the parts that it uses. */
-export interface Platform extends Committer, Stores {
+export interface Platform extends Committer, Stores, WatchedClock {
   env: Environment;
   settings: Settings;
-  clock: Clock;
   log: Logger;
   /** For reading. Changes go through `commit`. */
   db: Database;
@@ -57,7 +56,7 @@ export async function openPlatform(
   return {
     env,
     settings,
-    clock,
+    ...watchedClock(clock),
     log,
     db,
     keys,

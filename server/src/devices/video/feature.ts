@@ -7,7 +7,7 @@ import type { Feature } from '../../platform/feature';
 import type { Worker } from '../../platform/jobs/workers';
 import { alarmStills } from './alarm-stills';
 import { removeAbandonedRuns } from './hls';
-import { createRelays } from './relays';
+import { createRelays, endFutureLeases } from './relays';
 import { videoRoutes } from './routes';
 import { periodicStills } from './stills';
 
@@ -34,6 +34,7 @@ export function liveViewFeature(services: Services): Feature {
       alarmStills(services, stopping),
       tidying(services),
     ],
+    resetFutureTimes: () => endFutureLeases(services.db),
     stop() {
       stopper.abort();
       return relays.stopAll();

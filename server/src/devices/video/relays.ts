@@ -3,10 +3,11 @@ import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { found } from '@safety/domain/common/refusal';
+import { CLOCK_TOLERANCE } from '@safety/domain/common/time';
 import { CameraRefusal, tooManyRelays } from '@safety/domain/devices/video/refusals';
 import { z } from 'zod';
 
-import type { Row } from '../../platform/db/tables';
+import type { Database, Row } from '../../platform/db/tables';
 import type { Platform } from '../../platform/services';
 import { readSettings } from '../../platform/settings';
 import type { DeviceRow } from '../tables';
@@ -36,6 +37,16 @@ export interface Relays {
   playlist(device: DeviceRow, segments: number): Promise<string>;
   segment(device: DeviceRow, name: string): Promise<Buffer | null>;
   stopAll(): Promise<void>;
+}
+
+/** Their holders stop, and the next viewer starts afresh. */
+export async function endFutureLeases(db: Database): Promise<void> {
+  const future = Date.now() + CLOCK_TOLERANCE;
+  await db
+    .updateTable('relays')
+    .set({ heldUntil: 0 })
+    .where((eb) => eb('heldUntil', '>', future).or('wantedAt', '>', future))
+    .execute();
 }
 
 /** One relay a camera across all processes: its lease is a row, and the others ask its holder. */

@@ -1,3 +1,4 @@
+import { CLOCK_TOLERANCE } from '@safety/domain/common/time';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { isPostgres } from '../db/dialect';
@@ -7,6 +8,16 @@ import type { Database, Row, TableName } from '../db/tables';
 type QueueTable = {
   [T in TableName]: Row<T> extends { id: string; runAt: number | null } ? T : never;
 }[TableName];
+
+const QUEUES = Object.keys({
+  alarms: true,
+  alerts: true,
+  devices: true,
+  exports: true,
+  verifications: true,
+  videoBurns: true,
+  wechatReceipts: true,
+} satisfies Record<QueueTable, true>);
 
 interface Lease {
   now: number;
@@ -31,4 +42,13 @@ export async function leaseDue<T extends QueueTable>(
     update ${sql.table(table)} set "runAt" = ${now + forMs}
     where id in (select id from due) returning *`.execute(db);
   return rows;
+}
+
+/** Makes all waiting work due, once the clock has gone back and its times mean nothing. */
+export async function releaseQueues(db: Database, now: number): Promise<void> {
+  for (const table of QUEUES) {
+    await sql`
+      update ${sql.table(table)} set "runAt" = ${now}
+      where "runAt" > ${now + CLOCK_TOLERANCE}`.execute(db);
+  }
 }

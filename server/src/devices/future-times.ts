@@ -1,0 +1,54 @@
+import { CLOCK_TOLERANCE, isInFuture } from '@safety/domain/common/time';
+import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import type { Gauge } from '@safety/domain/devices/thresholds';
+import { sql } from 'kysely';
+
+import type { Database } from '../platform/db/tables';
+
+/** A reading from the future counts as taken now, so it grows old like any other. */
+async function resetReadings(db: Database, now: number): Promise<void> {
+  await db
+    .updateTable('readings')
+    .set({ at: now })
+    .where('deviceId', 'in', db.selectFrom('devices').select('id'))
+    .where('at', '>', now + CLOCK_TOLERANCE)
+    .execute();
+  const devices = db.selectFrom('devices').select(['id', 'gauges']).where('gauges', '!=', '[]');
+  for (const { id, gauges } of await devices.execute()) {
+    const stored: Gauge[] = JSON.parse(gauges);
+    if (!stored.some(({ at }) => isInFuture(at, now))) continue;
+    const reset = stored.map((gauge) =>
+      isInFuture(gauge.at, now) ? { ...gauge, at: now, pastSince: {} } : gauge,
+    );
+    await db
+      .updateTable('devices')
+      .set({ gauges: JSON.stringify(reset) })
+      .where((eb) => eb.and({ id, gauges }))
+      .execute();
+  }
+}
+
+export async function resetDeviceTimes(db: Database, now: number): Promise<void> {
+  const future = now + CLOCK_TOLERANCE;
+  const devices = db.updateTable('devices');
+  // A sighting from the future proves nothing. The device gets as long to report as after a start.
+  const watchedFrom = now + OFFLINE_AFTER;
+  for (const seenAt of ['sensorSeenAt', 'cameraSeenAt'] as const) {
+    const unseen = { [seenAt]: now - OFFLINE_AFTER, watchedFrom };
+    await devices.set(unseen).where(seenAt, '>', future).execute();
+  }
+  await devices.set({ watchedFrom }).where('watchedFrom', '>', watchedFrom).execute();
+  await devices.set({ thinnedTo: now }).where('thinnedTo', '>', now).execute();
+  // Maintenance keeps the length that was asked for.
+  await devices
+    .set({
+      maintenanceFrom: now,
+      maintenanceUntil: sql`"maintenanceUntil" - "maintenanceFrom" + ${now}`,
+    })
+    .where('maintenanceFrom', '>', future)
+    .execute();
+  for (const time of ['lastAt', 'alertedAt', 'escalatedAt'] as const) {
+    await db.updateTable('alarms').set(time, now).where(time, '>', future).execute();
+  }
+  await resetReadings(db, now);
+}
