@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@safety/domain/common/time';
+import { taskApi } from '@safety/domain/inspections/api';
 
 import { createTemplate, roundsOf, walk } from '../server/src/inspections/__tests__/support';
 import { switchLanguage } from './support/app-storage';
@@ -19,6 +20,8 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   server.clock.advance(11 * HOUR);
   await server.sweep();
   await plant.hazard('awaiting_acceptance', { level: 'major' });
+  const params = { id: (await roundsOf(plant, template)).at(-1).id };
+  await plant.officer.call(taskApi.reassign, { params, body: { assigneeId: plant.rectifier.id } });
 
   const page = await open(plant.leader, '/dashboard');
   const workshop = page.getByTestId(`tally-${plant.workshop.id}`);
@@ -33,9 +36,19 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   ).toHaveText('Rounds —');
   await showScreen(page, 'dashboard');
 
+  await workshop.getByTestId('overdue-by').click();
+  await expect(page.getByTestId(`task-${params.id}`)).toContainText(
+    'Missed by Wen Worker · Now with Ray Rectifier',
+  );
+  await showScreen(page, 'missed-round');
+  await page.goBack();
   await workshop.getByTestId('rounds-done').click();
   await expect(page.getByText('Fire round').filter({ visible: true })).toHaveCount(3);
   await page.goBack();
+  await expect(workshop.getByTestId('hazards-reported')).toHaveText('1Found');
+  await workshop.getByTestId('hazards-carriedOut').click();
+  await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
+  await page.getByTestId('nav-dashboard').click();
   await workshop.getByTestId('hazards-major').click();
   await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
 
@@ -46,7 +59,9 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   await page.getByTestId('nav-dashboard').click();
   await switchLanguage(page, 'zh');
   await page.getByTestId('custom-range').click();
-  await page.getByTestId('period-to').fill('2027-03-11');
+  await page.getByTestId('field-to').fill('2027-02-11');
+  await expect(page.getByRole('alert').filter({ hasText: '不能早于开始日期' })).toBeVisible();
+  await page.getByTestId('field-to').fill('2027-03-11');
   await expect(workshop.getByTestId('completion')).toHaveText('巡检完成率 100%');
   await showScreen(page, 'dashboard-zh');
 });

@@ -22,5 +22,8 @@ test('an officer saves a dossier, the ledger and the statistics', async ({ open,
   const page = await open(plant.leader, '/ledger');
   expect(await save(page, 'ledger')).toEqual(['Hazard-ledger-2027-03-10.xlsx', 'PK']);
   expect(await save(page, 'statistics')).toEqual(['Hazard-statistics-2027.xlsx', 'PK']);
+  await page.getByTestId('field-to').fill('2026-12-31');
+  await expect(page.getByText('This cannot be before the first day')).toBeVisible();
+  await expect(page.getByTestId('export-ledger')).toBeDisabled();
   await showScreen(page, 'ledger');
 });

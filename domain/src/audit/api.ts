@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
-import { day, id, instant, pageOf, pageQuery, text } from '../common/fields';
+import { id, instant, pageOf, pageQuery, text } from '../common/fields';
+import { periodFilter } from '../common/period';
 
 export const auditEvent = z.object({
   id: z.number(),
@@ -21,7 +22,7 @@ export const auditEvent = z.object({
 });
 export type AuditEvent = z.output<typeof auditEvent>;
 
-export const auditFilter = z.object({
+export const auditFilter = periodFilter.safeExtend({
   /** Words that must all match: Chinese and digits anywhere, English from the start of a word. */
   q: text(100).optional(),
   entity: id.optional(),
@@ -33,8 +34,6 @@ export const auditFilter = z.object({
   /** Includes the departments beneath it. */
   departmentId: id.optional(),
   areaId: id.optional(),
-  from: day.optional(),
-  to: day.optional(),
 });
 export type AuditFilter = z.output<typeof auditFilter>;
 
@@ -44,7 +43,7 @@ export const auditApi = {
     path: '/audit',
     summary: "Search the audit record within the caller's scope, newest first",
     access: 'records.read',
-    query: pageQuery.extend(auditFilter.shape),
+    query: auditFilter.safeExtend(pageQuery.shape),
     response: pageOf(auditEvent),
   }),
 };

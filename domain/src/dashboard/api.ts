@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { day, id } from '../common/fields';
-import { saying } from '../common/validation';
+import { periodFilter } from '../common/period';
 import { hazard } from '../hazards/views';
 
 const tally = z.object({
@@ -14,17 +14,27 @@ const tally = z.object({
   open: z.number(),
   openMajor: z.number(),
   openOverdue: z.number(),
-  /** Hazards reported in the period, and what they have cost. */
+  /** The period's hazards: `carriedIn` + `reported` − `fixed` = `carriedOut`. */
+  carriedIn: z.number(),
+  /** Received in the period, less `dismissed`. */
   reported: z.number(),
+  fixed: z.number(),
+  carriedOut: z.number(),
+  /** Dismissed in the period, whenever they were received. */
+  dismissed: z.number(),
+  /** Of the rectifications submitted in the period. */
   costYuan: z.number(),
 });
 export type Tally = z.output<typeof tally>;
 
+/** Includes the departments beneath it, so only the topmost add up to the total. */
 const departmentTally = tally.extend({
   /** Null for hazards reported before the organisation had any department. */
   id: id.nullable(),
   name: z.string().nullable(),
+  parentId: id.nullable(),
   headName: z.string().nullable(),
+  /** Who missed the overdue rounds, whoever holds them now. */
   overdueBy: z.array(z.object({ assigneeId: id, name: z.string(), count: z.number() })),
   /** The open hazards with the nearest deadlines. */
   pressing: z.array(hazard),
@@ -38,12 +48,7 @@ export const dashboardApi = {
     summary: "Rounds, open hazards and cost for each department in the caller's scope",
     access: 'records.read',
     /** Both days count. They default to this month's first and last. */
-    query: z
-      .object({ from: day.optional(), to: day.optional() })
-      .refine(
-        ({ from, to }) => !from || !to || from <= to,
-        saying({ zh: '不能早于开始日期', en: 'This cannot be before the first day' }, ['to']),
-      ),
+    query: periodFilter,
     response: z.object({ from: day, to: day, total: tally, departments: z.array(departmentTally) }),
   }),
 };

@@ -8,6 +8,8 @@ import { OUTCOMES } from './model';
 import { alarm, alarmDetail, alarmWithStill } from './views';
 
 const alarmFilter = z.object({
+  /** Includes the departments beneath it. */
+  departmentId: id.optional(),
   deviceId: id.optional(),
   active: flag.optional(),
   waiting: flag.optional(),

@@ -30,6 +30,8 @@ export type DeviceChanges = z.output<typeof deviceChanges>;
 
 const deviceFilter = z.object({
   q: text(100).optional(),
+  /** Includes the departments beneath it. */
+  departmentId: id.optional(),
   areaId: id.optional(),
   only: z.enum(['alarming', 'offline', 'retired']).optional(),
 });

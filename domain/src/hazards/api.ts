@@ -13,7 +13,9 @@ import {
   text,
   yuan,
 } from '../common/fields';
+import { periodFilter } from '../common/period';
 import { saying } from '../common/validation';
+import { FIGURES } from '../dashboard/figures';
 import { mediaKey, mediaKeys } from '../evidence/api';
 import { departmentGroup } from '../organisations/department-groups';
 import { HAZARD_LEVELS, HAZARD_STATES } from './model';
@@ -54,10 +56,11 @@ export type NewHazard = z.output<typeof newHazard>;
 
 export const attemptFields = z.object({ note: text(2000).default(''), costYuan: yuan.default(0) });
 
-export const hazardFilter = z.object({
+/** `from` and `to` are the first and last day that the server received them on. */
+export const hazardFilter = periodFilter.safeExtend({
   state: z.enum([...HAZARD_STATES, 'open']).optional(),
   level: z.enum(HAZARD_LEVELS).optional(),
-  /** That department alone, without those beneath it. */
+  /** Includes the departments beneath it. */
   departmentId: id.optional(),
   group: departmentGroup.optional(),
   areaId: id.optional(),
@@ -66,9 +69,8 @@ export const hazardFilter = z.object({
   /** The caller has the next move. */
   waiting: flag.optional(),
   overdue: flag.optional(),
-  /** The first and last day of reporting. */
-  from: day.optional(),
-  to: day.optional(),
+  /** Lists instead the hazards behind that figure of the period. */
+  figure: z.enum(FIGURES).optional(),
   q: text(100).optional(),
 });
 export type HazardFilter = z.output<typeof hazardFilter>;
@@ -108,7 +110,7 @@ export const hazardApi = {
     path: '/hazards',
     summary: 'List the hazards that the caller may see, newest first',
     access: 'member',
-    query: pageQuery.extend(hazardFilter.shape),
+    query: hazardFilter.safeExtend(pageQuery.shape),
     response: pageOf(hazard),
   }),
   counts: endpoint({

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
-import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { periodFilter } from '../common/period';
 import { saying } from '../common/validation';
 import { versionRead } from '../common/version';
 import { newHazard } from '../hazards/api';
@@ -85,17 +86,15 @@ const newRun = z
   );
 export type NewRun = z.output<typeof newRun>;
 
-export const taskFilter = z.object({
+/** `from` and `to` are the first and last day that they are due on. */
+export const taskFilter = periodFilter.safeExtend({
   state: z.enum(TASK_STATES).optional(),
-  /** That department alone, without those beneath it. */
+  /** Includes the departments beneath it. */
   departmentId: id.optional(),
   group: departmentGroup.optional(),
   templateId: id.optional(),
   /** Whoever walked it, missed it, or holds it while it is pending. */
   assigneeId: id.optional(),
-  /** The first and last day that they are due on. */
-  from: day.optional(),
-  to: day.optional(),
 });
 export type TaskFilter = z.output<typeof taskFilter>;
 
@@ -147,7 +146,7 @@ export const taskApi = {
     path: '/tasks',
     summary: 'List the rounds that the caller may see, latest due first',
     access: 'member',
-    query: pageQuery.extend(taskFilter.shape),
+    query: taskFilter.safeExtend(pageQuery.shape),
     response: pageOf(task),
   }),
   get: endpoint({
@@ -192,7 +191,8 @@ export const labelApi = {
   sheet: endpoint({
     method: 'GET',
     path: '/area-labels',
-    summary: 'An A4 sheet of QR labels: for every area in use, for one department, or for one area',
+    summary:
+      'An A4 sheet of QR labels: for every area in use, for a department and those beneath it, or for one area',
     access: 'template.manage',
     query: z.object({ departmentId: id.optional(), areaId: id.optional() }),
     produces: 'application/pdf',

@@ -106,8 +106,11 @@ export function lineageOf(
   return department ? [department, ...lineageOf(departments, department.parentId)] : [];
 }
 
-/** The department and all beneath it. */
-export function branchOf(directory: Directory, departmentId: string): string[] {
+/** The department and all beneath it, which is what a department means in every filter and scope. */
+export function branchOf(
+  directory: Pick<Directory, 'departments'>,
+  departmentId: string,
+): string[] {
   return [...directory.departments.keys()].filter((id) =>
     lineageOf(directory.departments, id).some((above) => above.id === departmentId),
   );

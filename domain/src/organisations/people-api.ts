@@ -56,7 +56,9 @@ export const peopleApi = {
     query: pageQuery.extend({
       /** Part of a name, phone number or e-mail address. */
       q: text(100).optional(),
+      /** Includes the departments beneath it. */
       departmentId: id.optional(),
+
       includeDeactivated: flag.optional(),
     }),
     response: pageOf(person),

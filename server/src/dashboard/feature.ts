@@ -1,10 +1,17 @@
 import { oversees } from '@safety/domain/accounts/access';
 import type { AnswerOf } from '@safety/domain/common/endpoint';
 import { toYuan } from '@safety/domain/common/money';
+import { type Period, periodFilter } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
+import { parseInput } from '@safety/domain/common/validation';
 import { dashboardApi, type DepartmentTally, type Tally } from '@safety/domain/dashboard/api';
-import { monthOf, type Period } from '@safety/domain/dashboard/figures';
-import { memberName } from '@safety/domain/organisations/directory';
+import { monthOf } from '@safety/domain/dashboard/figures';
+import { inTreeOrder, withinDepartment } from '@safety/domain/organisations/department-tree';
+import {
+  type Department,
+  type Directory,
+  memberName,
+} from '@safety/domain/organisations/directory';
 
 import { hazardViewer } from '../hazards/views';
 import type { Database } from '../platform/db/tables';
@@ -12,10 +19,10 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import { openCounts, pressingHazards, reportedCounts, roundCounts } from './queries';
+import { openCounts, periodFigures, PRESSING_SHOWN, pressingHazards, roundCounts } from './queries';
 
 type Counts = Partial<
-  Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'costFen', number>
+  Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'cost', number>
 >;
 
 function tallyOf(rows: Counts[]): Tally {
@@ -28,9 +35,30 @@ function tallyOf(rows: Counts[]): Tally {
     open: sum('open'),
     openMajor: sum('openMajor'),
     openOverdue: sum('openOverdue'),
+    carriedIn: sum('carriedIn'),
     reported: sum('reported'),
-    costYuan: toYuan(sum('costFen')),
+    fixed: sum('fixed'),
+    carriedOut: sum('carriedOut'),
+    dismissed: sum('dismissed'),
+    costYuan: toYuan(sum('cost')),
   };
+}
+
+function overdueByPerson(
+  directory: Directory,
+  rounds: { assigneeId: string; overdue: number }[],
+): DepartmentTally['overdueBy'] {
+  const counts = new Map<string, number>();
+  for (const { assigneeId, overdue } of rounds) {
+    if (overdue > 0) counts.set(assigneeId, overdue + (counts.get(assigneeId) ?? 0));
+  }
+  return [...counts]
+    .map(([assigneeId, count]) => ({
+      assigneeId,
+      name: memberName(directory, assigneeId) ?? '',
+      count,
+    }))
+    .sort((a, b) => b.count - a.count);
 }
 
 async function dashboard(
@@ -39,38 +67,39 @@ async function dashboard(
   period: Period,
 ): Promise<AnswerOf<typeof dashboardApi.get>> {
   const { directory, now } = caller;
-  const [rounds, open, reported, pressing] = await Promise.all([
+  const [rounds, open, figures, pressing] = await Promise.all([
     roundCounts(db, caller, period),
     openCounts(db, caller),
-    reportedCounts(db, caller, period),
+    periodFigures(db, caller, period),
     pressingHazards(db, caller),
   ]);
-  const counts = [...rounds, ...open, ...reported];
+  const counts = [...rounds, ...open, ...figures];
   const view = hazardViewer(directory, now);
 
-  function rowFor(id: string | null): DepartmentTally[] {
-    const own = <T extends { departmentId: string | null }>(rows: T[]): T[] =>
-      rows.filter(({ departmentId }) => departmentId === id);
-    const department = id === null ? undefined : directory.departments.get(id);
-    const inUse = department && !department.archived && oversees(caller, id);
-    if (!inUse && own(counts).length === 0) return [];
-    const overdueBy = own(rounds)
-      .filter(({ overdue }) => overdue > 0)
-      .map(({ assigneeId, overdue }) => ({
-        assigneeId,
-        name: memberName(directory, assigneeId) ?? '',
-        count: overdue,
-      }))
-      .sort((a, b) => b.count - a.count);
-    const headName = memberName(directory, department?.headUserId ?? null);
-    const name = department?.name ?? null;
+  function rowFor(department: Department | null): DepartmentTally[] {
+    const isOwn: ReturnType<typeof withinDepartment> = department
+      ? withinDepartment(directory, department.id)
+      : ({ departmentId }) => departmentId === null;
+    const own = counts.filter(isOwn);
+    if (own.length === 0 && (!department || department.archived)) return [];
+    const { id = null, name = null, parentId = null, headUserId = null } = department ?? {};
     return [
-      { id, name, headName, ...tallyOf(own(counts)), overdueBy, pressing: own(pressing).map(view) },
+      {
+        id,
+        name,
+        parentId,
+        headName: memberName(directory, headUserId),
+        ...tallyOf(own),
+        overdueBy: overdueByPerson(directory, rounds.filter(isOwn)),
+        pressing: pressing.filter(isOwn).slice(0, PRESSING_SHOWN).map(view),
+      },
     ];
   }
 
-  const departments = [...directory.departments.keys(), null].flatMap(rowFor);
-  return { ...period, total: tallyOf(counts), departments };
+  const overseen = inTreeOrder([...directory.departments.values()]).filter(({ id }) =>
+    oversees(caller, id),
+  );
+  return { ...period, total: tallyOf(counts), departments: [...overseen, null].flatMap(rowFor) };
 }
 
 export function dashboardFeature({ db }: Platform): Feature {
@@ -78,7 +107,10 @@ export function dashboardFeature({ db }: Platform): Feature {
     routes: [
       respond(dashboardApi.get, ({ caller, query, now }) => {
         const month = monthOf(dayOf(now, caller.directory.organisation.timeZone));
-        return dashboard(db, caller, { from: query.from ?? month.from, to: query.to ?? month.to });
+        const period = { from: query.from ?? month.from, to: query.to ?? month.to };
+        // One day alone can still fall on the wrong side of the other's default.
+        parseInput(periodFilter, period);
+        return dashboard(db, caller, period);
       }),
     ],
   };

@@ -1,8 +1,15 @@
 import { oversees } from '@safety/domain/accounts/access';
-import type { Period } from '@safety/domain/dashboard/figures';
+import { type Period, spanOf } from '@safety/domain/common/period';
+import {
+  type Figure,
+  type Figures,
+  figuresOf,
+  sumOfFigures,
+} from '@safety/domain/dashboard/figures';
 import { sql } from 'kysely';
 
-import { filteredHazards, pastDeadline, reportedIn } from '../hazards/queries';
+import { hazardsDuring } from '../hazards/figures';
+import { filteredHazards, pastDeadline } from '../hazards/queries';
 import type { HazardRow } from '../hazards/views';
 import { taskIsIn, tasksMatching, visibleTasks } from '../inspections/queries';
 import { inGroup } from '../organisations/department-groups';
@@ -11,7 +18,7 @@ import type { Caller } from '../platform/http/caller';
 
 /** Each count is built on the conditions of the list that it drills down to. */
 
-const PRESSING_SHOWN = 3;
+export const PRESSING_SHOWN = 3;
 const UNFINISHED = ['pending', 'overdue'] as const;
 
 type ByDepartment<Counts extends string> = { departmentId: string | null } & Record<Counts, number>;
@@ -62,22 +69,25 @@ export function openCounts(
     .execute();
 }
 
-export function reportedCounts(
+export async function periodFigures(
   db: Database,
   caller: Caller,
   period: Period,
-): Promise<ByDepartment<'reported' | 'costFen'>[]> {
-  return reportedIn(db, caller, period)
-    .where(inGroup(caller, 'overseen'))
-    .select(({ fn }) => [
-      'departmentId',
-      fn.countAll<number>().as('reported'),
-      fn.sum<number>('costFen').as('costFen'),
-    ])
-    .groupBy('departmentId')
-    .execute();
+): Promise<ByDepartment<Figure>[]> {
+  const span = spanOf(period, caller.directory.organisation.timeZone);
+  const byDepartment = new Map<string | null, Figures[]>();
+  for (const hazard of await hazardsDuring(db, caller, span)) {
+    const parts = byDepartment.get(hazard.departmentId) ?? [];
+    parts.push(figuresOf(hazard, span));
+    byDepartment.set(hazard.departmentId, parts);
+  }
+  return [...byDepartment].map(([departmentId, parts]) => ({
+    departmentId,
+    ...sumOfFigures(parts),
+  }));
 }
 
+/** Each department's own most pressing hazards, nearest deadline first. */
 export function pressingHazards(db: Database, caller: Caller): Promise<HazardRow[]> {
   const place = sql<number>`row_number() over (partition by "departmentId" order by deadline, ordinal)`;
   const ranked = filteredHazards(db, caller, { state: 'open' })
@@ -88,6 +98,7 @@ export function pressingHazards(db: Database, caller: Caller): Promise<HazardRow
     .innerJoin('hazards', 'hazards.id', 'ranked.id')
     .selectAll('hazards')
     .where('place', '<=', PRESSING_SHOWN)
-    .orderBy('place')
+    .orderBy('deadline')
+    .orderBy('ordinal')
     .execute();
 }

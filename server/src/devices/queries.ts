@@ -5,6 +5,7 @@ import { found } from '@safety/domain/common/refusal';
 import { CLOCK_TOLERANCE } from '@safety/domain/common/time';
 import type { deviceApi, DeviceFilter } from '@safety/domain/devices/api';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import type { Area } from '@safety/domain/organisations/directory';
 import {
   type Expression,
@@ -84,11 +85,12 @@ function isOffline({ now }: Caller): Condition {
 }
 
 function filteredDevices(db: Database, caller: Caller, filter: DeviceFilter): DeviceQuery {
-  const { q, areaId, only } = filter;
+  const { q, departmentId, areaId, only } = filter;
   const conditions = [
     eb('retiredAt', only === 'retired' ? 'is not' : 'is', null),
     only === 'alarming' && isAlarming(db, caller),
     only === 'offline' && isOffline(caller),
+    departmentId && inAreas(caller, withinDepartment(caller.directory, departmentId)),
     areaId && eb('areaId', '=', areaId),
     ...searchWords(q).map((word) =>
       eb.or([

@@ -1,7 +1,9 @@
 import { scopeOf } from '@safety/domain/accounts/access';
 import type { AnswerOf } from '@safety/domain/common/endpoint';
+import { type Span, spanOf } from '@safety/domain/common/period';
 import { found } from '@safety/domain/common/refusal';
-import { dayOf, endOfDay, instantOn } from '@safety/domain/common/time';
+import { dayOf } from '@safety/domain/common/time';
+import type { Figure } from '@safety/domain/dashboard/figures';
 import type { hazardApi, HazardFilter } from '@safety/domain/hazards/api';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import {
@@ -14,7 +16,7 @@ import {
 
 import { subjectsAlertedTo } from '../alerts/queue';
 import { candidateIds, findEvents, mentioning } from '../audit/search';
-import { inGroup } from '../organisations/department-groups';
+import { inBranch, inDepartments, inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
@@ -29,10 +31,6 @@ const MOST_STEPS = { seeingAll: 6000, seeingSome: 1000 };
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
-function inDepartments(departmentIds: readonly string[]): Condition {
-  return departmentIds.length > 0 ? eb('departmentId', 'in', departmentIds) : sql`1 = 0`;
-}
-
 function ownedBy(userId: string): Condition[] {
   return [eb('reporterId', '=', userId), eb('assigneeId', '=', userId)];
 }
@@ -42,6 +40,18 @@ function attemptsBy(
   userId: string,
 ): SelectQueryBuilder<Tables, 'rectifications', { subjectId: string }> {
   return db.selectFrom('rectifications').select('hazardId as subjectId').where('byId', '=', userId);
+}
+
+export function attemptsDuring(
+  db: Database,
+  { orgId }: Caller,
+  { start, end }: Span,
+): SelectQueryBuilder<Tables, 'rectifications', object> {
+  return db
+    .selectFrom('rectifications')
+    .where('orgId', '=', orgId)
+    .where('submittedAt', '>=', start)
+    .where('submittedAt', '<', end);
 }
 
 /** Any one of these lets the caller see a hazard. Null if they see them all. */
@@ -99,12 +109,29 @@ function historyMentions(db: Database, q: string): Condition {
   return sql`${step} is not null`;
 }
 
-function inPeriod({ directory }: Caller, { from, to }: HazardFilter): Condition[] {
-  const { timeZone } = directory.organisation;
-  return [
-    ...(from ? [eb('createdAt', '>=', instantOn(from, timeZone))] : []),
-    ...(to ? [eb('createdAt', '<', endOfDay(to, timeZone))] : []),
-  ];
+/** The hazards that `figuresOf` counts towards a figure. With none, all that were received. */
+function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Condition[] {
+  const { from, to, figure } = filter;
+  if (!from && !to && !figure) return [];
+  const { start, end } = spanOf(filter, caller.directory.organisation.timeZone);
+  const during = (column: 'createdAt' | 'closedAt'): Condition =>
+    eb(column, '>=', start).and(column, '<', end);
+  const endsAfter = (at: number): Condition => eb('closedAt', 'is', null).or('closedAt', '>=', at);
+  const lists: Record<Figure, Condition[]> = {
+    carriedIn: [eb('createdAt', '<', start), endsAfter(start)],
+    reported: [during('createdAt'), eb.or([eb('state', '!=', 'dismissed'), endsAfter(end)])],
+    fixed: [during('closedAt'), eb('state', '=', 'closed')],
+    carriedOut: [eb('createdAt', '<', end), endsAfter(end)],
+    dismissed: [during('closedAt'), eb('state', '=', 'dismissed')],
+    cost: [
+      eb(
+        'id',
+        'in',
+        attemptsDuring(db, caller, { start, end }).select('hazardId').where('costFen', '>', 0),
+      ),
+    ],
+  };
+  return figure ? lists[figure] : [during('createdAt')];
 }
 
 function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {
@@ -113,13 +140,13 @@ function matching(db: Database, caller: Caller, filter: HazardFilter): Condition
     (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
     state && state !== 'open' && eb('state', '=', state),
     level && eb('level', '=', level),
-    departmentId && eb('departmentId', '=', departmentId),
+    departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     areaId && eb('areaId', '=', areaId),
     mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),
     overdue && pastDeadline(caller),
-    ...inPeriod(caller, filter),
+    ...inPeriod(db, caller, filter),
     filter.q && historyMentions(db, filter.q),
   ];
   return eb.and(conditions.flatMap((condition) => condition || []));
@@ -129,16 +156,12 @@ export function filteredHazards(db: Database, caller: Caller, filter: HazardFilt
   return visibleHazards(db, caller).where(matching(db, caller, filter));
 }
 
-/** All that the caller's organisation reported in a period, whether or not they may see it. */
-export function reportedIn(db: Database, caller: Caller, period: HazardFilter): HazardQuery {
-  const own = eb('orgId', '=', caller.orgId);
-  return db.selectFrom('hazards').where(eb.and([own, ...inPeriod(caller, period)]));
-}
-
 /** Spares a page the walk through every hazard that came before or after its period. */
 async function numberedIn(db: Database, caller: Caller, period: HazardFilter): Promise<Condition> {
   // Asked for the plain column's extremes, PostgreSQL would itself make that walk.
-  const { first, last } = await reportedIn(db, caller, period)
+  const { first, last } = await db
+    .selectFrom('hazards')
+    .where(eb.and([eb('orgId', '=', caller.orgId), ...inPeriod(db, caller, period)]))
     .select([sql<number>`min(ordinal + 0)`.as('first'), sql<number>`max(ordinal + 0)`.as('last')])
     .executeTakeFirstOrThrow();
   return eb.between('ordinal', first, last);

@@ -6,6 +6,7 @@ import type { Bilingual, Language } from '@safety/domain/common/language';
 import type { labelApi } from '@safety/domain/inspections/api';
 import { labelLink } from '@safety/domain/inspections/labels';
 import { labelCount } from '@safety/domain/inspections/refusals';
+import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 
 const MOST_LABELS = 600;
@@ -46,12 +47,9 @@ export async function labelSheet(
   serverUrl: string,
   language: Language,
 ): Promise<Buffer> {
-  const areas = [...directory.areas.values()].filter(
-    (area) =>
-      !area.archived &&
-      area.id === (areaId ?? area.id) &&
-      area.departmentId === (departmentId ?? area.departmentId),
-  );
+  const areas = [...directory.areas.values()]
+    .filter(withinDepartment(directory, departmentId))
+    .filter((area) => !area.archived && area.id === (areaId ?? area.id));
   if (areas.length === 0 || areas.length > MOST_LABELS) throw labelCount(MOST_LABELS);
 
   const [{ Pdf }, { encode }] = await Promise.all([import('../platform/print/pdf'), import('uqr')]);

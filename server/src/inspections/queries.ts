@@ -14,7 +14,7 @@ import {
   type SqlBool,
 } from 'kysely';
 
-import { inGroup } from '../organisations/department-groups';
+import { inBranch, inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
@@ -105,7 +105,7 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
   const { timeZone } = caller.directory.organisation;
   const conditions = [
     state && taskIsIn(state, caller.now),
-    departmentId && eb('departmentId', '=', departmentId),
+    departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),
     assigneeId && eb.or(inspectedBy(assigneeId)),

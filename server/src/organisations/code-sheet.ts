@@ -5,6 +5,7 @@ import { INVITE_LIFETIME, joinLink } from '@safety/domain/accounts/invite-code';
 import type { AnswerOf } from '@safety/domain/common/endpoint';
 import type { Bilingual } from '@safety/domain/common/language';
 import { formatInZone } from '@safety/domain/common/time';
+import { branchName, withinDepartment } from '@safety/domain/organisations/department-tree';
 import { departmentName, statusOf } from '@safety/domain/organisations/directory';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 import { nobodyWaitsForACode, tooManyCodes } from '@safety/domain/organisations/people-refusals';
@@ -34,7 +35,7 @@ function instruction(address: string, expiry: string): Bilingual {
   };
 }
 
-async function drawSlips(slips: Slip[], footnote: string): Promise<Buffer> {
+async function drawSlips(slips: Slip[], heading: string, footnote: string): Promise<Buffer> {
   const [{ Pdf }, { encode }] = await Promise.all([import('../platform/print/pdf'), import('uqr')]);
   const pdf = new Pdf({ size: 'A4', margin: 0 });
   const qrLeft = WIDTH - PADDING - QR_SIDE;
@@ -44,6 +45,10 @@ async function drawSlips(slips: Slip[], footnote: string): Promise<Buffer> {
   };
   for (const [index, { name, about, code, link }] of slips.entries()) {
     if (index > 0 && index % SLIPS === 0) pdf.addPage();
+    if (index % SLIPS === 0)
+      pdf
+        .fontSize(9)
+        .text(heading, MARGIN, MARGIN / 2, { width: WIDTH, height: MARGIN / 2, ellipsis: true });
     pdf.save().translate(MARGIN, MARGIN + (index % SLIPS) * HEIGHT);
     pdf.rect(0, 0, WIDTH, HEIGHT).lineWidth(0.5).dash(3, { space: 3 }).stroke('gray');
     write(name, 5, 20, 13);
@@ -69,7 +74,7 @@ async function issueSheet(
   const { name: organisation, timeZone } = directory.organisation;
   const waiting = [...directory.members.values()]
     .filter((member) => statusOf(member, now) === 'invited')
-    .filter(({ departmentId }) => !body.departmentId || departmentId === body.departmentId)
+    .filter(withinDepartment(directory, body.departmentId))
     .sort((a, b) => (a.departmentId ?? '').localeCompare(b.departmentId ?? ''));
   if (waiting.length === 0) throw nobodyWaitsForACode();
   if (waiting.length > MOST_CODES) throw tooManyCodes(MOST_CODES);
@@ -89,7 +94,9 @@ async function issueSheet(
     };
   });
   const expiry = formatInZone(now + INVITE_LIFETIME, timeZone);
-  const pdf = await drawSlips(slips, instruction(`${publicUrl()}/join`, expiry)[language]);
+  const department = body.departmentId && branchName(directory, body.departmentId)[language];
+  const heading = [organisation, department].filter(Boolean).join(' · ');
+  const pdf = await drawSlips(slips, heading, instruction(`${publicUrl()}/join`, expiry)[language]);
   return { writes, answer: { count: slips.length, pdf: pdf.toString('base64') } };
 }
 

@@ -2,6 +2,7 @@ import { inviteAfresh, loginTaken, onlyOperatorResets } from '@safety/domain/acc
 import type { Page } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
+import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
 import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import { lastAdmin } from '@safety/domain/organisations/refusals';
@@ -54,10 +55,11 @@ function listPeople({
   const start = everyone.findIndex(({ userId }) => userId === query.cursor) + 1;
   if (query.cursor && start === 0) throw badCursor();
   const words = searchWords(query.q);
+  const isWanted = withinDepartment(directory, query.departmentId);
   const matching: Member[] = [];
   for (const member of everyone.slice(start)) {
     if (!query.includeDeactivated && statusOf(member, now) === 'deactivated') continue;
-    if (query.departmentId && member.departmentId !== query.departmentId) continue;
+    if (!isWanted(member)) continue;
     const text = foldForSearch([member.name, member.phone, member.email].join(' '));
     if (words.every((word) => text.includes(word)) && matching.push(member) > query.limit) break;
   }

@@ -1,4 +1,6 @@
+import type { DepartmentView } from '@safety/domain/organisations/api';
 import { organisationApi } from '@safety/domain/organisations/api';
+import { inTreeOrder, pathAbove, type Placed } from '@safety/domain/organisations/department-tree';
 import Network from 'lucide-react-native/icons/network';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +10,11 @@ import { factLine } from '@/components/people/describe';
 import { PersonField } from '@/components/people/person-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
-import { inTreeOrder, pathAbove, type PlacedDepartment } from '@/lib/department-tree';
 
 import { StructureList } from './structure-list';
 import { type EditorProps, StructureSheet } from './structure-sheet';
 
-function DepartmentEditor(editor: EditorProps<PlacedDepartment>): ReactNode {
+function DepartmentEditor(editor: EditorProps<Placed<DepartmentView>>): ReactNode {
   const { t } = useTranslation();
   const { id, name = '', parentId = null, headUserId = null, version } = editor.item ?? {};
   const form = useEditForm(organisationApi.createDepartment.body, {
@@ -44,7 +45,7 @@ function DepartmentEditor(editor: EditorProps<PlacedDepartment>): ReactNode {
 
 export function DepartmentsScreen(): ReactNode {
   const { t } = useTranslation();
-  const headOf = ({ headName: name }: PlacedDepartment): string =>
+  const headOf = ({ headName: name }: Placed<DepartmentView>): string =>
     name ? t('admin:departments.headIs', { name }) : t('admin:departments.noHead');
   return (
     <StructureList

@@ -1,13 +1,14 @@
 import type { AuditFilter } from '@safety/domain/audit/api';
 import { actionNames, KIND_NAMES } from '@safety/domain/audit/kinds';
+import { isReversed } from '@safety/domain/common/period';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PeriodFields } from '@/components/common/period-fields';
 import { PersonField } from '@/components/people/person-field';
 import { Button } from '@/components/ui/button';
-import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { Picker, PickerField } from '@/components/ui/picker';
 import { Sheet } from '@/components/ui/sheet';
@@ -46,6 +47,7 @@ export function EventFilterSheet({ filter, onApply, onClose }: EventFilterSheetP
         testID="filter-apply"
         label={t('audit:filter.apply')}
         needs={160}
+        disabled={isReversed(draft)}
         onPress={() => apply(draft)}
       />
     </View>
@@ -85,19 +87,11 @@ export function EventFilterSheet({ filter, onApply, onClose }: EventFilterSheetP
         />
       ) : null}
       <PlacePickers place={draft} onChange={(key, id) => setValue(key, id ?? '')} />
-      <DateField
+      <PeriodFields
         optional
-        control={control}
-        name="from"
-        label={t('audit:filter.from')}
-        max={draft.to || undefined}
-      />
-      <DateField
-        optional
-        control={control}
-        name="to"
-        label={t('audit:filter.to')}
-        min={draft.from || undefined}
+        period={draft}
+        labels={{ from: t('audit:filter.from'), to: t('audit:filter.to') }}
+        onChange={setValue}
       />
     </Sheet>
   );

@@ -1,10 +1,10 @@
+import { inTreeOrder, pathAbove } from '@safety/domain/organisations/department-tree';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/field';
 import { Picker } from '@/components/ui/picker';
 import { useStructure } from '@/hooks/use-structure';
-import { inTreeOrder, pathAbove } from '@/lib/department-tree';
 
 interface Place {
   departmentId?: string | null;

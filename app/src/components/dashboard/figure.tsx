@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { useRoom } from '@/hooks/use-room';
 
 interface FigureProps {
   label: string;
@@ -20,7 +21,8 @@ export function Figure({ label, value, alarming, href, testID }: FigureProps): R
     <Tappable
       testID={testID}
       onPress={() => router.push(href)}
-      className="min-h-16 flex-1 items-center justify-center rounded-lg bg-inset px-1 py-2"
+      style={useRoom()(64)}
+      className="min-h-16 items-center justify-center rounded-lg bg-inset px-1 py-2"
     >
       <Text variant="title" className={cn(alarming && value > 0 ? 'text-error' : null)}>
         {value}

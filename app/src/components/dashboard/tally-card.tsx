@@ -1,6 +1,7 @@
 import { formatYuan } from '@safety/domain/common/money';
+import type { Period } from '@safety/domain/common/period';
 import type { DepartmentTally, Tally } from '@safety/domain/dashboard/api';
-import { completionPercent, type Period } from '@safety/domain/dashboard/figures';
+import { BALANCE, completionPercent, FIGURE_NAMES } from '@safety/domain/dashboard/figures';
 import type { HazardFilter } from '@safety/domain/hazards/api';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { Hazard } from '@safety/domain/hazards/views';
@@ -24,6 +25,8 @@ const ROW = '-mx-4 border-t border-hairline';
 interface TallyCardProps {
   title: string;
   tally: Tally & Partial<DepartmentTally>;
+  parentName?: string | null;
+  hasChildren?: boolean;
   period: Period;
   /** What narrows a list to this card. */
   within: Pick<HazardFilter, 'departmentId' | 'group'>;
@@ -52,8 +55,15 @@ function PressingHazard({ hazard }: { hazard: Hazard }): ReactNode {
   );
 }
 
-export function TallyCard({ title, tally, period, within }: TallyCardProps): ReactNode {
+export function TallyCard(props: TallyCardProps): ReactNode {
+  const { title, tally, parentName, hasChildren, period, within } = props;
   const { t } = useTranslation();
+  const language = useLanguage();
+  const about = factLine(
+    tally.headName && t('dashboard:head', { name: tally.headName }),
+    parentName && t('dashboard:partOf', { name: parentName }),
+    hasChildren ? t('dashboard:withChildren') : null,
+  );
   const percent = completionPercent(tally);
   const tone = percent === null ? 'neutral' : tally.overdue > 0 ? 'warning' : 'success';
   const completion = t('dashboard:completion', { share: percent === null ? '—' : `${percent}%` });
@@ -69,13 +79,13 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
       action={<Badge testID="completion" tone={tone} label={completion} />}
       className="gap-3 pb-0"
     >
-      {tally.headName ? (
+      {about ? (
         <Text variant="meta" className="-mt-2">
-          {t('dashboard:head', { name: tally.headName })}
+          {about}
         </Text>
       ) : null}
       <ProgressBar value={(percent ?? 0) / 100} tone={tone} label={completion} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {(['done', 'pending', 'overdue'] as const).map((state) => (
           <Figure
             key={state}
@@ -87,7 +97,7 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
           />
         ))}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Figure
           testID="hazards-open"
           label={t('dashboard:open')}
@@ -109,6 +119,17 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
           href={list('/hazards', { overdue: 'true' })}
         />
       </View>
+      <View className="flex-row flex-wrap gap-2">
+        {BALANCE.map((figure) => (
+          <Figure
+            key={figure}
+            testID={`hazards-${figure}`}
+            label={FIGURE_NAMES[figure][language]}
+            value={tally[figure]}
+            href={list('/hazards', { ...period, figure })}
+          />
+        ))}
+      </View>
       <View>
         {tally.overdueBy?.map(({ assigneeId, name, count }) => (
           <Row
@@ -127,13 +148,23 @@ export function TallyCard({ title, tally, period, within }: TallyCardProps): Rea
         {tally.pressing?.map((hazard) => (
           <PressingHazard key={hazard.id} hazard={hazard} />
         ))}
+        {tally.dismissed > 0 ? (
+          <Row
+            testID="dismissed"
+            className={ROW}
+            label={FIGURE_NAMES.dismissed[language]}
+            detail={t('dashboard:dismissedHint')}
+            value={String(tally.dismissed)}
+            onPress={() => router.push(list('/hazards', { ...period, figure: 'dismissed' }))}
+          />
+        ) : null}
         <Row
           testID="cost"
           className={ROW}
-          label={t('dashboard:cost')}
-          detail={t('dashboard:reported', { hazards: tally.reported })}
+          label={FIGURE_NAMES.cost[language]}
+          detail={t('dashboard:costHint')}
           value={formatYuan(tally.costYuan)}
-          onPress={() => router.push(list('/hazards', period))}
+          onPress={() => router.push(list('/hazards', { ...period, figure: 'cost' }))}
         />
       </View>
     </Card>

@@ -8,7 +8,12 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 
 import { useExport } from './use-export';
 
-export function ExportButton({ request }: { request: ExportRequest }): ReactNode {
+interface ExportButtonProps {
+  request: ExportRequest;
+  disabled?: boolean;
+}
+
+export function ExportButton({ request, disabled }: ExportButtonProps): ReactNode {
   const { t } = useTranslation();
   const { current, start } = useExport();
   return (
@@ -17,6 +22,7 @@ export function ExportButton({ request }: { request: ExportRequest }): ReactNode
         testID={`export-${request.kind}`}
         icon={Download}
         label={current ? t('paper:making') : t('paper:export')}
+        disabled={disabled}
         loading={current !== null}
         onPress={() => start(request)}
       />

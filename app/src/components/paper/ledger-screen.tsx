@@ -1,4 +1,6 @@
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
+import { isReversed } from '@safety/domain/common/period';
+import { FIGURE_NAMES, FIGURES } from '@safety/domain/dashboard/figures';
 import type { HazardFilter } from '@safety/domain/hazards/api';
 import { HAZARD_LEVELS, LEVEL_NAMES } from '@safety/domain/hazards/model';
 import { type ReactNode, useState } from 'react';
@@ -7,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlacePickers } from '@/components/audit/place-pickers';
+import { PeriodFields } from '@/components/common/period-fields';
 import { Screen } from '@/components/common/screen';
 import { Card } from '@/components/ui/card';
-import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { Picker, PickerField } from '@/components/ui/picker';
 import { Text } from '@/components/ui/text';
@@ -34,19 +36,18 @@ function LedgerCard({ thisYear }: { thisYear: number }): ReactNode {
   return (
     <Card title={PAPER_NAMES.ledger[language]} className="gap-3">
       <Text variant="secondary">{t('paper:about.ledger')}</Text>
-      <DateField
+      <PeriodFields
         optional
-        control={control}
-        name="from"
-        label={t('audit:filter.from')}
-        max={filter.to}
+        period={draft}
+        labels={{ from: t('audit:filter.from'), to: t('audit:filter.to') }}
+        onChange={setValue}
       />
-      <DateField
-        optional
+      <PickerField
         control={control}
-        name="to"
-        label={t('audit:filter.to')}
-        min={filter.from}
+        name="figure"
+        label={t('paper:rows')}
+        noneLabel={t('paper:allReceived')}
+        options={FIGURES.map((value) => ({ value, label: FIGURE_NAMES[value][language] }))}
       />
       <View className="flex-row flex-wrap gap-3">
         <PlacePickers
@@ -62,7 +63,7 @@ function LedgerCard({ thisYear }: { thisYear: number }): ReactNode {
         noneLabel={t('audit:filter.any')}
         options={HAZARD_LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value][language] }))}
       />
-      <ExportButton request={{ kind: 'ledger', filter }} />
+      <ExportButton request={{ kind: 'ledger', filter }} disabled={isReversed(filter)} />
     </Card>
   );
 }

@@ -1,10 +1,10 @@
+import { inTreeOrder, pathAbove } from '@safety/domain/organisations/department-tree';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
 import type { BoundProps } from '@/components/ui/field';
 import { PickerField } from '@/components/ui/picker';
 import { type Places, useStructure } from '@/hooks/use-structure';
-import { inTreeOrder, pathAbove } from '@/lib/department-tree';
 
 interface DepartmentFieldProps<Values extends FieldValues, Output> extends BoundProps<
   Values,

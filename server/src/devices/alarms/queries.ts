@@ -4,6 +4,7 @@ import type { AlarmFilter } from '@safety/domain/devices/alarm-api';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { subjectsAlertedTo } from '../../alerts/queue';
+import { inBranch } from '../../organisations/department-groups';
 import type { Database, Tables } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import type { AlarmRow } from '../tables';
@@ -12,8 +13,9 @@ type AlarmQuery = SelectQueryBuilder<Tables, 'alarms', object>;
 
 /** Those of the departments that the caller oversees, and any that they were alerted about. */
 export function visibleAlarms(db: Database, caller: Caller, filter: AlarmFilter = {}): AlarmQuery {
-  const { deviceId, active, waiting } = filter;
+  const { departmentId, deviceId, active, waiting } = filter;
   let alarms = db.selectFrom('alarms').where('orgId', '=', caller.orgId);
+  if (departmentId) alarms = alarms.where(inBranch(caller.directory, departmentId));
   if (deviceId) alarms = alarms.where('deviceId', '=', deviceId);
   if (active !== undefined) alarms = alarms.where('clearedAt', active ? 'is' : 'is not', null);
   if (waiting !== undefined) alarms = alarms.where('waiting', '=', waiting ? 1 : 0);

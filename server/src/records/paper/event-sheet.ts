@@ -11,7 +11,8 @@ import type { Language } from '@safety/domain/common/language';
 
 import { eventView } from '../../audit/events';
 import { searchRecord } from '../search';
-import { imprint, localTime, type Making } from './making';
+import { eventsSubtitle } from './filter-text';
+import { localTime, type Making } from './making';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -23,7 +24,7 @@ export function detailText(event: AuditEvent, language: Language): string[] {
 }
 
 /** A search's whole result. The index cannot count it beforehand, so there is no percentage. */
-export function eventSheet(making: Making, filter: AuditFilter): Readable {
+export async function eventSheet(making: Making, filter: AuditFilter): Promise<Readable> {
   const { platform, caller, language } = making;
   async function* batches(): AsyncGenerator<Cell[][]> {
     for (let below = Number.MAX_SAFE_INTEGER, rows = 0; ;) {
@@ -46,11 +47,16 @@ export function eventSheet(making: Making, filter: AuditFilter): Readable {
       await making.pause(null);
     }
   }
+  const first = { below: Number.MAX_SAFE_INTEGER, limit: 1 };
+  const [newest] = filter.entityId ? await searchRecord(platform.db, caller, filter, first) : [];
   const label = labelsIn(language);
   const name = PAPER_NAMES.events[language];
   return workbook({
     name,
-    above: [`${caller.directory.organisation.name} ${name}`, imprint(making)],
+    above: [
+      `${caller.directory.organisation.name} ${name}`,
+      eventsSubtitle(making, filter, newest?.subject),
+    ],
     columns: [
       [label.number, 10],
       [label.time, 18],

@@ -15,6 +15,7 @@ import {
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
+import { departmentName } from '@safety/domain/organisations/directory';
 
 import { auditEvent, type NewEvent } from '../../audit/events';
 import { filteredHazards, loadHazard } from '../../hazards/queries';
@@ -73,11 +74,16 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
       .offset(MOST_ROWS);
     if (await beyond.executeTakeFirst()) throw tooManyRows();
   }
-  const { from, to, q } = request.filter;
+  const { from, to, q, departmentId = null, areaId = '' } = request.filter;
+  const { directory } = caller;
+  const place = {
+    department: departmentName(directory, departmentId),
+    area: directory.areas.get(areaId)?.name,
+  };
   return {
     tag: dayOf(caller.now, caller.directory.organisation.timeZone),
     subject: '',
-    detail: { exportedFrom: from, exportedTo: to, exportedWords: q },
+    detail: { ...place, exportedFrom: from, exportedTo: to, exportedWords: q },
   };
 }
 

@@ -1,8 +1,10 @@
 import type { Readable } from 'node:stream';
 
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
-import { toYuan } from '@safety/domain/common/money';
+import { formatYuan, toYuan } from '@safety/domain/common/money';
+import { spanOf } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
+import { FIGURE_NAMES, FIGURES, figuresOf, sumOfFigures } from '@safety/domain/dashboard/figures';
 import type { HazardFilter } from '@safety/domain/hazards/api';
 import {
   LEVEL_NAMES,
@@ -14,11 +16,14 @@ import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
 import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, memberName } from '@safety/domain/organisations/directory';
 
+import { hazardsDuring } from '../../hazards/figures';
 import { filteredHazards } from '../../hazards/queries';
 import type { HazardRow } from '../../hazards/views';
 import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
-import { imprint, type Making } from './making';
+import { countByLevel } from './counting';
+import { ledgerSubtitle } from './filter-text';
+import type { Making } from './making';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -35,7 +40,7 @@ async function countLedger(db: Database, caller: Caller, filter: HazardFilter): 
 }
 
 /** The matching hazards, oldest first, a batch at a time, each batch with its attempts in order. */
-export async function* hazardBatches(
+async function* hazardBatches(
   { platform: { db }, caller, pause }: Making,
   filter: HazardFilter,
 ): AsyncGenerator<[HazardRow[], Row<'rectifications'>[]]> {
@@ -67,7 +72,7 @@ function columnsOf({
     at ? dayOf(at, directory.organisation.timeZone) : null;
   return [
     [label.number, 15, (it) => it.number],
-    [label.found, 12, (it) => day(it.createdAt)],
+    [label.found, 12, (it) => day(it.foundAt)],
     [label.source, 12, (it) => SOURCE_NAMES[it.source][language]],
     [label.reporter, 12, (it) => it.reporterName],
     [label.department, 16, (it) => departmentName(directory, it.departmentId)],
@@ -84,16 +89,37 @@ function columnsOf({
     [
       label.completed,
       12,
-      ({ last }) => (last?.verdict === 'failed' ? null : day(last?.submittedAt)),
+      ({ last }) =>
+        last?.verdict === 'passed' || last?.verdict === 'pending' ? day(last.submittedAt) : null,
     ],
     [label.acceptor, 12, (it) => it.last?.verdictByName],
     [label.accepted, 12, (it) => day(it.last?.verdictAt)],
     [label.result, 12, ({ last }) => last && VERDICT_NAMES[last.verdict][language]],
     [label.state, 12, (it) => STATE_NAMES[it.state][language]],
+    [label.receivedOn, 12, (it) => day(it.createdAt)],
   ];
 }
 
-export function ledger(making: Making, filter: HazardFilter): Readable {
+/** The figures of the ledger's period, unless it is filtered by something that changes afterwards. */
+async function figuresLine(making: Making, filter: HazardFilter): Promise<string[]> {
+  const { platform, caller, language } = making;
+  const { from, to, figure: _, level, departmentId, group, areaId, ...changing } = filter;
+  if (!from || Object.values(changing).some(Boolean)) return [];
+  const span = spanOf({ from, to }, caller.directory.organisation.timeZone);
+  const hazards = await hazardsDuring(platform.db, caller, span, { departmentId, group, areaId });
+  const figures = sumOfFigures(
+    level
+      ? (await countByLevel(making, hazards, span)).map((count) => count[level])
+      : hazards.map((hazard) => figuresOf(hazard, span)),
+  );
+  const shown = { ...figures, cost: formatYuan(toYuan(figures.cost)) };
+  return [
+    FIGURES.map((figure) => `${FIGURE_NAMES[figure][language]} ${shown[figure]}`).join(' · '),
+  ];
+}
+
+export async function ledger(making: Making, filter: HazardFilter): Promise<Readable> {
+  const { caller, language } = making;
   const columns = columnsOf(making);
   async function* batches(): AsyncGenerator<Cell[][]> {
     for await (const [hazards, attempts] of hazardBatches(making, filter)) {
@@ -104,12 +130,14 @@ export function ledger(making: Making, filter: HazardFilter): Readable {
       });
     }
   }
-  const name = PAPER_NAMES.ledger[making.language];
-  const period = filter.from || filter.to ? `${filter.from ?? '…'} – ${filter.to ?? '…'} · ` : '';
+  const name = PAPER_NAMES.ledger[language];
+  const department = departmentName(caller.directory, filter.departmentId ?? null);
+  const title = [caller.directory.organisation.name, department, name].filter(Boolean).join(' ');
   return workbook({
     name,
-    above: [`${making.caller.directory.organisation.name} ${name}`, period + imprint(making)],
+    above: [title, ledgerSubtitle(making, filter)],
     columns: columns.map(([heading, width]) => [heading, width]),
     batches: batches(),
+    below: await figuresLine(making, filter),
   });
 }

@@ -1,98 +1,137 @@
 import type { Readable } from 'node:stream';
 
-import { scopeOf } from '@safety/domain/accounts/access';
+import { oversees } from '@safety/domain/accounts/access';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
+import type { Bilingual } from '@safety/domain/common/language';
 import { toYuan } from '@safety/domain/common/money';
-import { type Day, endOfDay } from '@safety/domain/common/time';
+import { type Period, spanOf } from '@safety/domain/common/period';
+import { BALANCE, FIGURE_NAMES, fixedShare, sumOfFigures } from '@safety/domain/dashboard/figures';
 import { HAZARD_LEVELS, LEVEL_NAMES } from '@safety/domain/hazards/model';
-import { missingPlanParts } from '@safety/domain/hazards/plan';
-import { departmentName } from '@safety/domain/organisations/directory';
+import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
+import {
+  branchName,
+  inTreeOrder,
+  withinDepartment,
+} from '@safety/domain/organisations/department-tree';
 
-import { hazardBatches } from './ledger';
-import { imprint, type Making } from './making';
+import { hazardsDuring } from '../../hazards/figures';
+import { type Count, countByLevel } from './counting';
+import { subtitle } from './filter-text';
+import type { Making } from './making';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
 const QUARTER_STARTS = ['01-01', '04-01', '07-01', '10-01'];
 const QUARTER_ENDS = ['03-31', '06-30', '09-30', '12-31'];
+const INDENT = '\u3000';
 
-interface Period {
+const WORDS = {
+  rate: { zh: '整改率', en: 'Rate' },
+  upgraded: { zh: '升为重大', en: 'Upgraded' },
+  downgraded: { zh: '降为一般', en: 'Downgraded' },
+  underPlan: { zh: '结转的重大隐患中已列入治理方案', en: 'Major, carried out under a plan' },
+  itself: { zh: '（本级）', en: ' (itself)' },
+  unfinished: { zh: '本期尚未结束，数据截至导出时', en: 'The period is not over: figures so far' },
+  balance: {
+    zh: '上期结转 + 本期排查 − 本期整改 = 结转下期。整改率 = 本期整改 ÷（上期结转 + 本期排查）。',
+    en: 'Carried in + found − fixed = carried out. The rate is fixed ÷ (carried in + found).',
+  },
+  dates: {
+    zh: '排查按系统收到上报的日期计，整改按验收通过的日期计，资金按提交整改的日期计。',
+    en: 'A hazard counts as found when its report was received, and as fixed when it was accepted. Money counts when the work was submitted.',
+  },
+  corrections: {
+    zh: '撤销和等级调整在发生的当期冲减或转入“本期排查”，不改动往期。合计中每条隐患只计一次。',
+    en: 'A dismissal or a regrade corrects “found” in the period in which it was made, never an earlier one. The total counts each hazard once.',
+  },
+} satisfies Record<string, Bilingual>;
+
+interface YearOrQuarter {
   year: number;
   quarter?: number;
 }
 
-class Tally {
-  general = { found: 0, fixed: 0 };
-  major = { found: 0, fixed: 0 };
-  underPlan = 0;
-  costFen = 0;
-
-  cells(): Cell[] {
-    const levels = HAZARD_LEVELS.flatMap((level) => {
-      const { found, fixed } = this[level];
-      return [found, fixed, found > 0 ? { share: fixed / found } : null];
-    });
-    return [...levels, this.underPlan, { yuan: toYuan(this.costFen) }];
-  }
-}
-
-function daysOf({ year, quarter }: Period): { from: Day; to: Day } {
+function daysOf({ year, quarter }: YearOrQuarter): Period {
   return {
     from: `${year}-${QUARTER_STARTS[(quarter ?? 1) - 1]}`,
     to: `${year}-${QUARTER_ENDS[(quarter ?? 4) - 1]}`,
   };
 }
 
-export async function statistics(making: Making, period: Period): Promise<Readable> {
-  const { caller, language } = making;
+function headings({ language }: Making): [string, number][] {
+  const label = labelsIn(language);
+  const perLevel = [...BALANCE.map((figure) => FIGURE_NAMES[figure]), WORDS.rate];
+  const counts = [
+    ...HAZARD_LEVELS.flatMap((level) =>
+      perLevel.map((name) => `${LEVEL_NAMES[level][language]}\n${name[language]}`),
+    ),
+    ...[FIGURE_NAMES.dismissed, WORDS.upgraded, WORDS.downgraded].map((name) => name[language]),
+  ];
+  return [
+    [label.department, 32],
+    ...counts.map((heading): [string, number] => [heading, 12]),
+    [WORDS.underPlan[language], 20],
+    [label.cost, 16],
+  ];
+}
+
+function rowOf(name: string, counts: Count[]): Cell[] {
+  const levels = HAZARD_LEVELS.map((level) => sumOfFigures(counts.map((count) => count[level])));
+  const { dismissed, cost } = sumOfFigures(levels);
+  const howMany = (key: keyof Count): number => counts.filter((count) => count[key]).length;
+  return [
+    name,
+    ...levels.flatMap((figures) => {
+      const share = fixedShare(figures);
+      return [...BALANCE.map((figure) => figures[figure]), share === null ? null : { share }];
+    }),
+    dismissed,
+    howMany('upgraded'),
+    howMany('downgraded'),
+    howMany('underPlan'),
+    { yuan: toYuan(cost) },
+  ];
+}
+
+/** A department includes those beneath it. What is its own then follows, so that the rows add up. */
+function departmentRows({ caller, language }: Making, counts: Count[]): Cell[][] {
   const { directory } = caller;
-  const days = daysOf(period);
-  const end = endOfDay(days.to, directory.organisation.timeZone);
-  const scope = scopeOf(caller);
-  const total = new Tally();
-  const departments = new Map<string | null, Tally>();
-  for await (const [hazards, attempts] of hazardBatches(making, days)) {
-    for (const { id, state, level, plan, closedAt, departmentId } of hazards) {
-      if (state === 'dismissed') continue;
-      // A head also sees stray hazards of other departments, which would make misleading rows.
-      if (scope !== 'all' && !scope.includes(departmentId ?? '')) continue;
-      const department = departments.get(departmentId) ?? new Tally();
-      departments.set(departmentId, department);
-      const fixed = closedAt !== null && closedAt < end;
-      const planned = level === 'major' && missingPlanParts(level, JSON.parse(plan)).length === 0;
-      const paid = attempts.filter(
-        ({ hazardId, submittedAt }) => hazardId === id && submittedAt < end,
-      );
-      for (const tally of [department, total]) {
-        tally[level].found++;
-        if (fixed) tally[level].fixed++;
-        else if (planned) tally.underPlan++;
-        for (const { costFen } of paid) tally.costFen += costFen;
-      }
-    }
-  }
+  const ownTo = (id: string | null): Count[] =>
+    counts.filter(({ departmentId }) => departmentId === id);
+  const rowIfAny = (name: string, some: Count[]): Cell[][] =>
+    some.length > 0 ? [rowOf(name, some)] : [];
+  const rows = inTreeOrder([...directory.departments.values()]).flatMap(({ id, name, above }) => {
+    if (!oversees(caller, id)) return [];
+    const indent = INDENT.repeat(above.filter((parent) => oversees(caller, parent.id)).length);
+    const [own, branch] = [ownTo(id), counts.filter(withinDepartment(directory, id))];
+    if (own.length === branch.length) return rowIfAny(indent + name, own);
+    return [
+      rowOf(indent + branchName(directory, id)[language], branch),
+      ...rowIfAny(indent + INDENT + name + WORDS.itself[language], own),
+    ];
+  });
+  return [...rows, ...rowIfAny(DEPARTMENT_GROUP_NAMES.none[language], ownTo(null))];
+}
+
+export async function statistics(making: Making, request: YearOrQuarter): Promise<Readable> {
+  const { platform, caller, language } = making;
+  const { organisation } = caller.directory;
+  const period = daysOf(request);
+  const span = spanOf(period, organisation.timeZone);
+  const counts = await countByLevel(making, await hazardsDuring(platform.db, caller, span), span);
 
   const label = labelsIn(language);
   const name = PAPER_NAMES.statistics[language];
-  const rows = [...directory.departments.keys(), null].flatMap((id) => {
-    const tally = departments.get(id);
-    return tally ? [[departmentName(directory, id) ?? '—', ...tally.cells()]] : [];
-  });
-  const counts = HAZARD_LEVELS.flatMap((level) =>
-    [label.foundCount, label.fixedCount, label.rate].map((count): [string, number] => [
-      `${LEVEL_NAMES[level][language]} ${count}`,
-      14,
-    ]),
-  );
-  const notes = [`${days.from} – ${days.to}`, imprint(making)];
+  const unfinished = caller.now < span.end && WORDS.unfinished[language];
+  const notes = [WORDS.balance, WORDS.dates, WORDS.corrections].map((note) => note[language]);
   return workbook({
     name,
     above: [
-      `${directory.organisation.name} ${name}`,
-      (scope === 'all' ? notes : [...notes, label.ownScope]).join(' · '),
+      `${organisation.name} ${name}`,
+      subtitle(making, [`${period.from} – ${period.to}`, unfinished]),
     ],
-    columns: [[label.department, 24], ...counts, [label.underPlan, 20], [label.cost, 16]],
-    batches: [[...rows, [label.total, ...total.cells()]]],
-    below: [label.basis, '', label.directorSigns],
+    columns: headings(making),
+    batches: [[...departmentRows(making, counts), rowOf(label.total, counts)]],
+    below: [...notes, '', label.directorSigns],
   });
 }

@@ -60,15 +60,7 @@ const LABELS = {
   event: ['事件', 'Event'],
   details: ['详情', 'Details'],
   total: ['合计', 'Total'],
-  foundCount: ['排查数', 'found'],
-  fixedCount: ['已整改', 'fixed'],
-  rate: ['整改率', 'rate'],
-  underPlan: ['未整改重大隐患中已列入治理方案', 'Open major hazards under a plan'],
-  ownScope: ['仅含导出人负责的部门', 'Only the departments that they head'],
-  basis: [
-    '统计本期排查的隐患，不含已撤销的；整改数和资金截至期末。',
-    'Hazards found in the period, less those dismissed. Fixes and costs are as at its end.',
-  ],
+  receivedOn: ['上报日期', 'Date received'],
   directorSigns: [
     '主要负责人（签字）：____________________    日期：______________',
     'Director’s signature: ____________________    Date: ______________',

@@ -51,6 +51,7 @@ const letterOf = (column: number): string => String.fromCharCode(65 + column);
 async function* sheetXml({ above, below = [], columns, batches }: Sheet): AsyncGenerator<string> {
   let rows = 0;
   const merged: string[] = [];
+  const sheetWidth = columns.reduce((sum, [, width]) => sum + width, 0);
   function row(cells: Cell[], style = STYLE.text, height = ''): string {
     rows++;
     const xml = cells.map((cell, column) => cellXml(cell, letterOf(column) + rows, style));
@@ -58,7 +59,9 @@ async function* sheetXml({ above, below = [], columns, batches }: Sheet): AsyncG
   }
   function line(text: string, style: number): string {
     merged.push(`<mergeCell ref="A${rows + 1}:${letterOf(columns.length - 1)}${rows + 1}"/>`);
-    return row([text], style, ' ht="28" customHeight="1"');
+    // A merged cell does not grow to fit. No character is wider than its bytes.
+    const lines = Math.ceil(Buffer.byteLength(text) / sheetWidth);
+    return row([text], style, ` ht="${Math.max(28, 15 * lines)}" customHeight="1"`);
   }
   const frozen = `<pane ySplit="${above.length + 1}" topLeftCell="A${above.length + 2}" activePane="bottomLeft" state="frozen"/>`;
   const widths = columns.map(

@@ -1,3 +1,4 @@
+import { FIGURE_NAMES } from '@safety/domain/dashboard/figures';
 import { hazardApi, type HazardFilter } from '@safety/domain/hazards/api';
 import { LEVEL_NAMES, STATE_NAMES } from '@safety/domain/hazards/model';
 import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
@@ -43,6 +44,7 @@ function usePartNames({ state, level, ...filter }: HazardFilter): Partial<Record
     mine: t('hazards:filter.mine'),
     waiting: t('hazards:list.waiting'),
     overdue: t('hazards:list.overdue'),
+    figure: filter.figure && FIGURE_NAMES[filter.figure][language],
     from: t('hazards:filter.from', { day: filter.from }),
     to: t('hazards:filter.to', { day: filter.to }),
   };

@@ -1,5 +1,6 @@
 import { labelApi } from '@safety/domain/inspections/api';
 import { labelLink } from '@safety/domain/inspections/labels';
+import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
@@ -29,10 +30,10 @@ export function LabelsScreen(): ReactNode {
   const structure = useStructure();
   const [query, setQuery] = useState<{ departmentId?: string; areaId?: string }>({});
   const { areas = [], departments = [] } = structure.data ?? {};
-  const offered = areas.filter(
-    ({ archived, departmentId }) =>
-      !archived && departmentId === (query.departmentId ?? departmentId),
-  );
+  const tree = { departments: new Map(departments.map((one) => [one.id, one])) };
+  const areasIn = (departmentId?: string): typeof areas =>
+    areas.filter(withinDepartment(tree, departmentId)).filter(({ archived }) => !archived);
+  const offered = areasIn(query.departmentId);
   const chosen = offered.filter(({ id }) => id === (query.areaId ?? id));
   const [sample] = chosen;
   const sheet = useMutation({
@@ -67,9 +68,7 @@ export function LabelsScreen(): ReactNode {
       />
     </>
   );
-  const inUse = departments.filter(({ id }) =>
-    areas.some(({ departmentId, archived }) => departmentId === id && !archived),
-  );
+  const inUse = departments.filter(({ id }) => areasIn(id).length > 0);
 
   return (
     <Screen title={t('inspections:labels.title')} width="form" footer={sample ? footer : null}>

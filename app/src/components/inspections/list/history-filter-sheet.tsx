@@ -1,12 +1,13 @@
+import { isReversed } from '@safety/domain/common/period';
 import type { TaskFilter } from '@safety/domain/inspections/api';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormFooter } from '@/components/common/form-footer';
+import { PeriodFields } from '@/components/common/period-fields';
 import { DepartmentField } from '@/components/people/department-field';
 import { PersonField } from '@/components/people/person-field';
-import { DateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useCan } from '@/hooks/use-membership';
 
@@ -19,8 +20,10 @@ interface HistoryFilterSheetProps {
 export function HistoryFilterSheet({ filter, ...props }: HistoryFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const oversees = useCan('people.read');
-  const { control, handleSubmit } = useForm({ defaultValues: filter });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: filter });
+  const draft = useWatch({ control });
   const apply = handleSubmit((chosen) => {
+    if (isReversed(chosen)) return;
     props.onApply(chosen);
     props.onClose();
   });
@@ -32,8 +35,12 @@ export function HistoryFilterSheet({ filter, ...props }: HistoryFilterSheetProps
       onClose={props.onClose}
       footer={<FormFooter submitLabel={t('inspections:history.show')} onSubmit={apply} />}
     >
-      <DateField optional control={control} name="from" label={t('inspections:field.from')} />
-      <DateField optional control={control} name="to" label={t('inspections:field.to')} />
+      <PeriodFields
+        optional
+        period={draft}
+        labels={{ from: t('inspections:field.from'), to: t('inspections:field.to') }}
+        onChange={setValue}
+      />
       {oversees ? (
         <>
           <DepartmentField

@@ -10,7 +10,7 @@ const INDEXES: Record<string, [columns: string, where?: string]> = {
     'orgId dueAt id overdueAt completedAt departmentId areaId assigneeId completedById missedById',
     '"completedAt" is null or "completedAt" > "overdueAt"',
   ],
-  hazards_ended: ['orgId closedAt createdAt departmentId state', '"closedAt" is not null'],
+  hazards_ended: ['orgId closedAt createdAt departmentId state id', '"closedAt" is not null'],
   rectifications_byDate: ['orgId submittedAt hazardId costFen'],
 };
 
