@@ -77,7 +77,7 @@ test('a head sees an alarm with its readings, takes it on, and turns it into a h
 }) => {
   const thresholds = [{ type: 'gas', raiseAt: 25, clearAt: 10 }];
   const device = await addDevice(server, plant, { thresholds });
-  for (const value of [3, 4, 3, 5, 4, 9, 16, 23, 31, 34]) {
+  for (const value of [3, 4, 3, 5, 4, 9, 16, 23, 31, 34, 27]) {
     server.clock.advance(4 * MINUTE);
     await device.read({ type: 'gas', value, unit: '%LEL' });
   }
@@ -85,7 +85,7 @@ test('a head sees an alarm with its readings, takes it on, and turns it into a h
   await keepStill(server, plant, (await device.alarms())[0].id);
 
   const page = await open(plant.head, '/devices');
-  await expect(page.getByTestId('device-card').first()).toContainText('Gas 34 %LEL');
+  await expect(page.getByTestId('device-card').first()).toContainText('Gas peak 34 %LEL');
   await expect(page.getByTestId('waiting-alarms')).toContainText('1');
   await showScreen(page, 'devices');
   await page.getByTestId('device-card').first().click();
@@ -93,6 +93,7 @@ test('a head sees an alarm with its readings, takes it on, and turns it into a h
   await showScreen(page, 'device');
 
   await shown(page, 'alarm-card').first().click();
+  await expect(page.getByTestId('alarm-values')).toContainText(/First.*31.*Peak.*34.*Latest.*27/);
   await page.getByTestId('acknowledge').click();
   await page.getByTestId('field-outcome-checking').click();
   await submit(page);
@@ -100,7 +101,9 @@ test('a head sees an alarm with its readings, takes it on, and turns it into a h
   await showScreen(page, 'alarm');
 
   await page.getByTestId('report-from-alarm').click();
-  await expect(page.getByTestId('field-title')).toHaveValue('Workshop: Gas 34 %LEL');
+  await expect(page.getByTestId('field-title')).toHaveValue('Workshop: Gas peak 34 %LEL');
+  const course = /Gas peak 34 %LEL at 2027-03-10 09:40, first 31, latest 27/;
+  await expect(page.getByTestId('field-description')).toHaveValue(course);
   await takePhotos(page);
   await page.getByTestId('field-category').click();
   await page.getByRole('option').first().click();
@@ -109,7 +112,38 @@ test('a head sees an alarm with its readings, takes it on, and turns it into a h
 
   const worker = await open(plant.worker, `/hazards/${(await device.alarms())[0].hazardId}`);
   const origin = worker.getByTestId('alarm-origin');
-  await expect(origin).toContainText('Gas 34 %LEL');
+  await expect(origin).toContainText(course);
   await expect(origin.getByTestId('alarm-still-0').locator('img')).toBeVisible();
   await showScreen(worker, 'hazard-from-alarm');
+});
+
+test('an alarm that is no longer reported reads as unknown until a person clears it', async ({
+  open,
+  passTime,
+  plant,
+  server,
+}) => {
+  const device = await addDevice(server, plant);
+  await device.alarm({ type: 'gas', value: 30, unit: '%LEL' });
+  await passTime(11 * MINUTE);
+  await device.alarm({ type: 'smoke' });
+  await server.sweep();
+  const [smoke, gas] = await device.alarms();
+
+  const page = await open(plant.head, `/alarms/${gas.id}`);
+  await expect(shown(page, 'alarm-card')).toContainText('No longer reported: state unknown');
+  await showScreen(page, 'alarm-unknown');
+  await page.getByTestId('acknowledge').click();
+  await page.getByTestId('field-outcome-resolved').click();
+  await expect(page.getByText('This outcome also clears it')).toBeVisible();
+  await submit(page);
+  await expect(shown(page, 'alarm-card')).toContainText('Cleared');
+
+  await page.goto(`/alarms/${smoke.id}`);
+  await page.getByTestId('acknowledge').click();
+  await page.getByTestId('field-outcome-false-alarm').click();
+  await submit(page);
+  await page.getByTestId('clear-alarm').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('alarm-timeline')).toContainText('A person confirmed');
 });

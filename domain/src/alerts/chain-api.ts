@@ -21,8 +21,12 @@ const steps = z
     context.addIssue({ code: 'custom', ...saying(words), path: [repeat, 'userId'] });
   });
 
+/** How long each step has to acknowledge a critical alarm. */
+const criticalMinutes = z.number().int().min(1).max(60);
+
 const chain = z.object({
   steps: z.array(step.extend({ name: z.string(), hasLeft: z.boolean() })),
+  criticalMinutes,
   /** They stand in for an empty chain, and for a step whose person has left. */
   adminNames: z.array(z.string()),
   ...versioned,
@@ -40,9 +44,9 @@ export const chainApi = {
   set: endpoint({
     method: 'PUT',
     path: '/escalation-chain',
-    summary: 'Replace the escalation chain. Open hazards follow the new one',
+    summary: 'Replace the escalation chain. Open hazards and alarms follow the new one',
     access: 'organisation.manage',
-    body: z.object({ ...versionRead, steps }),
+    body: z.object({ ...versionRead, steps, criticalMinutes: criticalMinutes.optional() }),
     response: chain,
   }),
 };

@@ -20,6 +20,7 @@ export const chainFields: Record<string, DetailField> = {
       return language === 'zh' ? `${name}（${afterHours} 小时）` : `${name} (${afterHours} h)`;
     },
   },
+  criticalMinutes: { zh: '紧急报警上报间隔（分钟）', en: 'Minutes a step for a critical alarm' },
   escalationLevel: { zh: '上报级别', en: 'Escalation level' },
   escalatedTo: { zh: '已通知', en: 'Told' },
   awayFrom: { zh: '开始日期', en: 'First day' },

@@ -1,7 +1,9 @@
-import { DAY, HOUR } from '../common/time';
+import { DAY, HOUR, MINUTE } from '../common/time';
+import type { Severity } from '../devices/model';
 import { type Directory, holdersOf, presentMember } from '../organisations/directory';
 
 export const DEFAULT_AFTER_HOURS = 4;
+export const DEFAULT_CRITICAL_MINUTES = 5;
 
 /** One step of the chain as it stands now. */
 interface Rung {
@@ -18,6 +20,31 @@ export function rungsOf(directory: Directory, now: number): Ladder {
     afterHours,
   }));
   return [first ?? { userIds: admins(), afterHours: DEFAULT_AFTER_HOURS }, ...rest];
+}
+
+/** A hazard of either level, or an alarm by its severity. */
+type Urgency = 'hazard' | Severity;
+
+interface Pace {
+  /** How long a step has before the next one is told. */
+  waitAt(rung: Rung): number;
+  /** How often the last step is reminded. */
+  remindEvery: number;
+}
+
+/** How fast each kind of neglect climbs the chain. */
+export function paceOf(
+  { criticalMinutes }: Pick<Directory, 'criticalMinutes'>,
+  urgency: Urgency,
+): Pace {
+  switch (urgency) {
+    case 'critical':
+      return { waitAt: () => criticalMinutes * MINUTE, remindEvery: 30 * MINUTE };
+    case 'warning':
+      return { waitAt: () => HOUR, remindEvery: DAY };
+    case 'hazard':
+      return { waitAt: ({ afterHours }) => afterHours * HOUR, remindEvery: DAY };
+  }
 }
 
 /** How far something has climbed, and why it may climb further. */
@@ -45,10 +72,10 @@ function rungAt(ladder: Ladder, level: number): Rung {
 }
 
 /** What happens next if nobody acts, for hazards and alarms alike. Null when nothing will. */
-export function nextEscalation(neglect: Neglect, ladder: Ladder): Escalation | null {
+export function nextEscalation(neglect: Neglect, ladder: Ladder, pace: Pace): Escalation | null {
   const { level, escalatedAt, waitingSince, overdueFrom } = neglect;
   const isReminder = level >= Math.max(1, ladder.length - 1);
-  const pause = isReminder ? DAY : rungAt(ladder, level).afterHours * HOUR;
+  const pause = isReminder ? pace.remindEvery : pace.waitAt(rungAt(ladder, level));
   const times: number[] = [];
   if (waitingSince !== null) times.push((escalatedAt ?? waitingSince) + pause);
   if (overdueFrom !== null) {

@@ -1,7 +1,7 @@
 import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
 import { type HazardLevel, type HazardState, isOpen } from '../hazards/model';
 import type { Directory } from '../organisations/directory';
-import { type Escalation, nextEscalation, rungsOf } from './escalation';
+import { type Escalation, nextEscalation, paceOf, rungsOf } from './escalation';
 import type { AlertEvent } from './routing';
 
 const UNOPENED_FOR = 30 * MINUTE;
@@ -45,7 +45,7 @@ function upcomingEscalation(
     waitingSince: hazard.state === 'reported' ? hazard.createdAt : null,
     overdueFrom: endOfDay(hazard.deadline, directory.organisation.timeZone),
   };
-  return nextEscalation(neglect, rungsOf(directory, now));
+  return nextEscalation(neglect, rungsOf(directory, now), paceOf(directory, 'hazard'));
 }
 
 function climb(

@@ -92,6 +92,10 @@ const ROUTING = {
     headline: { zh: '设备报警', en: 'Device alarm' },
     tell: { head: ALL, safetyOfficers: PUSH },
   },
+  critical_alarm: {
+    headline: { zh: '设备报警', en: 'Device alarm' },
+    tell: { head: ALL, firstStep: ALL, safetyOfficers: ALL },
+  },
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
   test: { headline: { zh: '测试消息', en: 'Test message' }, tell: { alerted: ALL } },
 } satisfies Record<string, Routing>;

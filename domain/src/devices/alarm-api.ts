@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
-import { flag, id, pageOf, pageQuery, text } from '../common/fields';
+import { flag, id, nothing, pageOf, pageQuery, text } from '../common/fields';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
 import { OUTCOMES } from './model';
@@ -53,6 +53,14 @@ export const alarmApi = {
     summary: 'Take an alarm on, which stops its climb up the chain',
     access: 'member',
     body: z.object({ outcome: z.enum(OUTCOMES).exclude(['hazard']), note: text(1000).default('') }),
+    response: alarm,
+  }),
+  clear: endpoint({
+    method: 'POST',
+    path: '/alarms/:id/clear',
+    summary: 'Say that a concluded alarm is over, where its device has not',
+    access: 'member',
+    body: nothing,
     response: alarm,
   }),
   reportHazard: endpoint({

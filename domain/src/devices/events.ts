@@ -1,10 +1,18 @@
 import { type DetailField, type EventWording, namedBy } from '../audit/wording';
+import { STATE_UNKNOWN } from './alarm-words';
 import { CLEAR_CAUSE_NAMES, KIND_NAMES, OUTCOME_NAMES, SEVERITY_NAMES, typeName } from './model';
 import { type Threshold, thresholdFormula } from './thresholds';
 
 const alarmEvents = {
   raise: { zh: '发出报警：', en: 'raised an alarm on' },
   worsen: { zh: '提高了报警级别：', en: 'raised the severity of an alarm on' },
+  rise: { zh: '因读数再度恶化而重新报警：', en: 'alerted again, as readings worsened on' },
+  renew: { zh: '再次发出报警：', en: 'alerted again about an alarm on' },
+  ease: { zh: '降低了报警级别：', en: 'lowered the severity of an alarm on' },
+  reopen: { zh: '重新打开了报警：', en: 'reopened an alarm on' },
+  quiet: { zh: '不再收到报警消息，状态不明：', en: 'stopped hearing of an alarm on' },
+  resume: { zh: '重新收到报警消息：', en: 'heard again of an alarm on' },
+  move: { zh: '变更了报警所在区域或部门：', en: 'moved an alarm on' },
   announce: { zh: '补发了报警通知：', en: 'sent the held-back alert for an alarm on' },
   still: { zh: '保存了报警画面：', en: 'kept a picture of an alarm on' },
   acknowledge: { zh: '确认了报警：', en: 'acknowledged an alarm on' },
@@ -18,6 +26,13 @@ const alarmEvents = {
 export const ALARM_STEP_NAMES: EventWording = {
   raise: { zh: '发出报警', en: 'Raised' },
   worsen: { zh: '级别提高', en: 'Severity rose' },
+  rise: { zh: '处置后再度恶化', en: 'Worse again after it was concluded' },
+  renew: { zh: '再次报警', en: 'Alarmed again' },
+  ease: { zh: '级别降低', en: 'Severity fell' },
+  reopen: { zh: '报警复发', en: 'Reopened' },
+  quiet: STATE_UNKNOWN,
+  resume: { zh: '恢复上报', en: 'Reported again' },
+  move: { zh: '区域或部门变更', en: 'Moved' },
   announce: { zh: '仍未解除，补发通知', en: 'Still active, so alerted' },
   still: { zh: '保存现场画面', en: 'Picture kept' },
   acknowledge: { zh: '确认报警', en: 'Acknowledged' },
@@ -60,6 +75,7 @@ export const deviceFields: Record<string, DetailField> = {
     show: (type, language) => typeName(String(type))[language],
   },
   reading: { zh: '读数', en: 'Reading' },
+  peakReading: { zh: '最严重读数', en: 'Worst reading' },
   severity: { zh: '报警级别', en: 'Severity', show: namedBy(SEVERITY_NAMES) },
   alarmCount: { zh: '报警次数', en: 'Times reported' },
   alarmOutcome: { zh: '处理结果', en: 'Outcome', show: namedBy(OUTCOME_NAMES) },

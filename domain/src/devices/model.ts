@@ -2,7 +2,7 @@ import type { Bilingual } from '../common/language';
 import { DAY, MINUTE } from '../common/time';
 
 export const OFFLINE_AFTER = 5 * MINUTE;
-/** An alarm that a device raised and has not repeated for this long is over. */
+/** After this long with no word of an alarm, its state is unknown and a signal alerts afresh. */
 export const QUIET_AFTER = 10 * MINUTE;
 export const DEFAULT_STALE_AFTER_MINUTES = 10;
 export const RAW_READINGS_KEPT = 2 * DAY;
@@ -32,6 +32,10 @@ export const SEVERITY_NAMES: Record<Severity, Bilingual> = {
   critical: { zh: '紧急', en: 'Critical' },
 };
 
+/** The side of a threshold on which the danger lies. */
+export const DIRECTIONS = ['above', 'below'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
 /** Who raised it: the device, a threshold on its readings, or its silence. */
 export const ALARM_SOURCES = ['device', 'threshold', 'silence'] as const;
 export type AlarmSource = (typeof ALARM_SOURCES)[number];
@@ -43,6 +47,9 @@ export type SilenceType = (typeof SILENCE_TYPES)[number];
 export const CLEAR_CAUSES = [
   'device',
   'normal',
+  'reversed',
+  'person',
+  // Only on alarms that release 0.1.0 stored.
   'quiet',
   'returned',
   'unwatched',
@@ -52,6 +59,8 @@ export type ClearCause = (typeof CLEAR_CAUSES)[number];
 export const CLEAR_CAUSE_NAMES: Record<ClearCause, Bilingual> = {
   device: { zh: '设备报告已恢复', en: 'The device said so' },
   normal: { zh: '读数恢复正常', en: 'Readings returned to normal' },
+  reversed: { zh: '读数越过了另一侧的阈值', en: 'Readings crossed the opposite threshold' },
+  person: { zh: '人工确认险情已排除', en: 'A person confirmed that it is over' },
   quiet: { zh: '10 分钟未再报警', en: 'Ten quiet minutes' },
   returned: { zh: '设备重新上线', en: 'It came back online' },
   unwatched: { zh: '阈值已删除', en: 'Its threshold was removed' },
@@ -117,15 +126,4 @@ export function typeName(type: string): Bilingual {
 export function formatValue(value: number, unit: string | null): string {
   const digits = Math.abs(value) < 1 ? value.toPrecision(3) : value.toFixed(2);
   return [String(Number(digits)), unit].filter(Boolean).join(' ');
-}
-
-/** `Gas 32 %LEL` */
-export function alarmTitle(alarm: {
-  type: string;
-  value: number | null;
-  unit: string | null;
-}): Bilingual {
-  const { zh, en } = typeName(alarm.type);
-  const amount = alarm.value === null ? '' : ` ${formatValue(alarm.value, alarm.unit)}`;
-  return { zh: zh + amount, en: en + amount };
 }

@@ -41,3 +41,15 @@ export const alreadyAcknowledged = (name: string): Refusal =>
     zh: `${name} 已确认此报警。`,
     en: `${name} has already acknowledged this alarm.`,
   });
+
+export const notConcluded = (): Refusal =>
+  new Refusal(409, 'not_concluded', {
+    zh: '请先填写处理结果，再解除报警。',
+    en: 'Conclude this alarm with an outcome before clearing it.',
+  });
+
+export const stillReported = (): Refusal =>
+  new Refusal(409, 'still_reported', {
+    zh: '此报警仍在持续，恢复正常后会自动解除。',
+    en: 'This alarm is still going on, and clears by itself when things are back to normal.',
+  });

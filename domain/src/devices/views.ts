@@ -9,6 +9,7 @@ import {
   CLEAR_CAUSES,
   DEVICE_KINDS,
   DEVICE_STATUSES,
+  DIRECTIONS,
   OUTCOMES,
   SEVERITIES,
 } from './model';
@@ -22,13 +23,26 @@ export const alarm = z.object({
   area: z.string(),
   type: z.string(),
   source: z.enum(ALARM_SOURCES),
+  /** As it stands now. Once cleared, the gravest that it reached. */
   severity: z.enum(SEVERITIES),
+  peakSeverity: z.enum(SEVERITIES),
+  /** Which way its values get worse. */
+  direction: z.enum(DIRECTIONS),
+  firstValue: z.number().nullable(),
   /** The latest that was reported. */
   value: z.number().nullable(),
+  /** The worst: the lowest, where the direction is `below`. */
+  peak: z.number().nullable(),
+  peakAt: instant.nullable(),
   unit: z.string().nullable(),
   count: z.number(),
   at: instant,
+  /** Its last signal. */
   lastAt: instant,
+  /** Its last signal, or a later reading that crossed no threshold. */
+  heardAt: instant,
+  /** Since when it is no longer reported, so that its state is unknown. */
+  quietAt: instant.nullable(),
   clearedAt: instant.nullable(),
   clearCause: z.enum(CLEAR_CAUSES).nullable(),
   acknowledgedBy: id.nullable(),
@@ -56,6 +70,8 @@ export const alarmDetail = alarmWithStill.extend({
   hazardNumber: z.string().nullable(),
   /** Oldest first. */
   timeline: z.array(auditEvent),
+  /** How many of a flapping alarm's older ups and downs only the audit log shows. */
+  omittedEvents: z.number(),
 });
 export type AlarmDetail = z.output<typeof alarmDetail>;
 

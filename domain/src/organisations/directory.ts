@@ -66,6 +66,8 @@ export interface Directory {
   areas: ReadonlyMap<string, Area>;
   jobTypes: ReadonlyMap<string, Named>;
   chain: readonly ChainStep[];
+  /** How long each step of the chain has to acknowledge a critical alarm. */
+  criticalMinutes: number;
 }
 
 export const MEMBER_STATUSES = ['invited', 'active', 'deactivated'] as const;

@@ -23,7 +23,7 @@ export function devicesFeature(services: Services): Feature {
     services.env,
   );
   const startedAt = services.clock();
-  const intake = createIntake(services, startedAt);
+  const intake = createIntake(services);
   let broker: Broker | undefined;
   return {
     routes: [

@@ -14,7 +14,7 @@ import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { foldForSearch } from '../platform/search-text';
-import { clearAlarm } from './alarms/lifecycle';
+import { clearAlarm, followDevice } from './alarms/lifecycle';
 import { activeAlarms } from './alarms/queries';
 import { placeFrom, placeOf } from './places';
 import type { DeviceRow } from './tables';
@@ -147,8 +147,11 @@ export async function editDevice(
   // Nothing else could ever clear the alarm of a threshold that is gone.
   const watched = (JSON.parse(edited.thresholds) as Threshold[]).map(({ type }) => type);
   for (const alarm of await activeAlarms(services.db, [device.id])) {
-    if (alarm.source !== 'threshold' || watched.includes(alarm.type)) continue;
-    outcome.writes.push(...clearAlarm(caller, alarm, 'unwatched'));
+    const writes =
+      alarm.source === 'threshold' && !watched.includes(alarm.type)
+        ? clearAlarm(caller, alarm, 'unwatched')
+        : followDevice(caller, caller.directory, edited, alarm).writes;
+    outcome.writes.push(...writes);
   }
   return outcome;
 }

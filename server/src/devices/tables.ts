@@ -3,6 +3,7 @@ import type {
   AlarmSource,
   ClearCause,
   DeviceKind,
+  Direction,
   Severity,
 } from '@safety/domain/devices/model';
 import type { Generated } from 'kysely';
@@ -72,12 +73,29 @@ declare module '../platform/db/tables' {
       /** Its type until it clears. A unique index on this allows one active alarm of a type. */
       activeType: string | null;
       source: AlarmSource;
+      /** As it stands now. Once cleared, the gravest that it reached. */
       severity: Severity;
+      peakSeverity: Severity;
+      /** What people were last alerted to, which sets the pace of its climb. */
+      alertSeverity: Severity;
+      /** Which way its values get worse. */
+      direction: Direction;
+      firstValue: number | null;
+      /** The latest. */
       value: number | null;
+      peak: number | null;
+      peakAt: number | null;
+      /** The safest value since a person concluded it. A rise is measured from this. */
+      bestValue: number | null;
       unit: string | null;
       count: number;
       at: number;
+      /** Its last signal. */
       lastAt: number;
+      /** Its last signal, or a later reading that crossed no threshold. */
+      heardAt: number;
+      /** Since when its state has been unknown, because nothing is heard of it. */
+      quietAt: number | null;
       /** Null while maintenance holds its alert back. */
       alertedAt: number | null;
       waiting: 0 | 1;

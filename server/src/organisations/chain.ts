@@ -23,15 +23,20 @@ export function retimeHazards({ orgId, now }: Author): Write {
   return updateAll('hazards', { orgId, state: OPEN_STATES }, { reviewAt: now });
 }
 
-function chainView({ directory, now }: Caller, steps: readonly ChainStep[]): Chain {
+function chainView(
+  { directory, now }: Caller,
+  steps = directory.chain,
+  criticalMinutes = directory.criticalMinutes,
+): Chain {
   return {
+    criticalMinutes,
     steps: steps.map((step) => ({
       ...step,
       name: memberName(directory, step.userId) ?? '',
       hasLeft: !presentMember(directory, step.userId, now),
     })),
     adminNames: holdersOf(directory, 'admin', now).map(({ name }) => name),
-    version: contentVersion({ steps }),
+    version: contentVersion({ steps, criticalMinutes }),
   };
 }
 
@@ -40,12 +45,16 @@ export function chainWrites(
   author: Author,
   directory: Directory,
   steps: readonly ChainStep[],
+  criticalMinutes = directory.criticalMinutes,
 ): Write[] {
   const { orgId } = author;
   const audited = (chain: readonly ChainStep[]): Record<string, unknown> => ({
     chainSteps: chain.map((step) => ({ ...step, name: memberName(directory, step.userId) })),
   });
-  const detail = changesBetween(audited(directory.chain), audited(steps));
+  const detail = changesBetween(
+    { ...audited(directory.chain), criticalMinutes: directory.criticalMinutes },
+    { ...audited(steps), criticalMinutes },
+  );
   if (!detail) return [];
   const subject = directory.organisation.name;
   return [
@@ -53,28 +62,30 @@ export function chainWrites(
     ...steps.map((step, index) =>
       insert('escalationSteps', { orgId, position: index + 1, ...step }),
     ),
+    updateAll('organisations', { id: orgId }, { criticalMinutes }),
     retimeHazards(author),
     auditEvent(author, { entity: 'chain', entityId: orgId, action: 'update', subject, detail }),
   ];
 }
 
-function setChain({ caller, body: { steps, version } }: Call<typeof chainApi.set>): Outcome<Chain> {
+function setChain({ caller, body }: Call<typeof chainApi.set>): Outcome<Chain> {
   const { directory, now } = caller;
-  checkVersion(version, chainView(caller, directory.chain).version);
+  const { steps, version, criticalMinutes = directory.criticalMinutes } = body;
+  checkVersion(version, chainView(caller).version);
   steps.forEach(({ userId }, index) =>
     chosenMember(directory, userId, `steps.${index}.userId`, now),
   );
-  const writes = chainWrites(caller, directory, steps);
+  const writes = chainWrites(caller, directory, steps, criticalMinutes);
   return {
     writes: writes.length > 0 ? [unchanged(directory), ...writes] : [],
-    answer: chainView(caller, steps),
+    answer: chainView(caller, steps, criticalMinutes),
   };
 }
 
 export function chainFeature(): Feature {
   return {
     routes: [
-      respond(chainApi.get, ({ caller }) => chainView(caller, caller.directory.chain)),
+      respond(chainApi.get, ({ caller }) => chainView(caller)),
       decide(chainApi.set, setChain),
     ],
   };

@@ -56,7 +56,7 @@ function namedIn<R extends Row<'jobTypes'>>(
 
 async function readDirectory(db: Database, orgId: string): Promise<Directory> {
   // Read first: a change that slips in below then leaves this copy marked as outdated.
-  const { id, name, type, timeZone, categories, revision } = found(
+  const { id, name, type, timeZone, categories, criticalMinutes, revision } = found(
     await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
   );
   const [members, departments, areas, jobTypes, chain] = await Promise.all([
@@ -84,6 +84,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     areas: namedIn(areas),
     jobTypes: namedIn(jobTypes),
     chain,
+    criticalMinutes,
   };
   revisions.set(directory, revision);
   return directory;

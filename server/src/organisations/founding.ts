@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@safety/domain/accounts/api';
 import { loginTaken } from '@safety/domain/accounts/refusals';
+import { DEFAULT_CRITICAL_MINUTES } from '@safety/domain/alerts/escalation';
 import type { NewOrganisation, organisationApi } from '@safety/domain/organisations/api';
 import { DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
 import type { Directory } from '@safety/domain/organisations/directory';
@@ -42,6 +43,7 @@ function establish(
   };
   const author = { ...founder, orgId: organisation.id };
   const categories = JSON.stringify(organisation.categories);
+  const criticalMinutes = DEFAULT_CRITICAL_MINUTES;
   const none = new Map<string, never>();
   return {
     author,
@@ -52,9 +54,16 @@ function establish(
       areas: none,
       jobTypes: none,
       chain: [],
+      criticalMinutes,
     },
     writes: [
-      insert('organisations', { ...organisation, categories, revision: 0, createdAt: founder.now }),
+      insert('organisations', {
+        ...organisation,
+        categories,
+        criticalMinutes,
+        revision: 0,
+        createdAt: founder.now,
+      }),
       auditEvent(author, {
         entity: 'organisation',
         entityId: organisation.id,

@@ -15,6 +15,7 @@ declare module '../platform/db/tables' {
       type: OrganisationType;
       timeZone: string;
       categories: string;
+      criticalMinutes: number;
       /** Raised by the committer with every change to the directory. */
       revision: number;
       createdAt: number;

@@ -1,5 +1,5 @@
 import { alarmApi } from '@safety/domain/devices/alarm-api';
-import { alarmTitle } from '@safety/domain/devices/model';
+import { alarmCourse } from '@safety/domain/devices/alarm-words';
 import type { HazardDetail } from '@safety/domain/hazards/views';
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
@@ -28,7 +28,7 @@ export function AlarmOrigin({ hazard }: { hazard: HazardDetail }): ReactNode {
             <Row
               icon={Siren}
               className="px-0"
-              label={alarmTitle(alarm)[language]}
+              label={alarmCourse(alarm, dateTime(alarm.peakAt ?? alarm.at))[language]}
               detail={`${alarm.deviceName} · ${dateTime(alarm.at)}`}
               onPress={alarm.canOpen ? () => router.push(`/alarms/${alarm.id}`) : undefined}
             />

@@ -24,7 +24,10 @@ export function ChainScreen(): ReactNode {
   const save = useApiMutation(chainApi.set);
   const stored = chain.data?.steps;
   const form = useEditForm(chainApi.set.body, {
-    values: { steps: stored?.map(({ userId, afterHours }) => ({ userId, afterHours })) ?? [] },
+    values: {
+      steps: stored?.map(({ userId, afterHours }) => ({ userId, afterHours })) ?? [],
+      criticalMinutes: chain.data?.criticalMinutes,
+    },
     version: chain.data?.version,
   });
   const { control, formState } = form;
@@ -95,6 +98,16 @@ export function ChainScreen(): ReactNode {
         />
       ) : null}
       <ChainTimetable steps={steps} adminNames={chain.data?.adminNames ?? []} />
+      <Card testID="chain-alarms" title={t('inbox:chain.alarms.title')}>
+        <Text variant="secondary">{t('inbox:chain.alarms.intro')}</Text>
+        <TextField
+          control={control}
+          name="criticalMinutes"
+          kind="integer"
+          unit={t('inbox:chain.alarms.minutes')}
+          label={t('inbox:chain.alarms.wait')}
+        />
+      </Card>
     </EditorScreen>
   );
 }

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DAY, HOUR } from '../../common/time';
-import { hoursUntilHeard, nextEscalation } from '../escalation';
+import { hoursUntilHeard, nextEscalation, paceOf } from '../escalation';
 
+const pace = paceOf({ criticalMinutes: 5 }, 'hazard');
 const waits = fc.array(fc.integer({ min: 1, max: 72 }), { minLength: 1, maxLength: 10 });
 const ladderOf = (hours) => hours.map((afterHours, step) => ({ userIds: [step], afterHours }));
 
@@ -13,7 +14,7 @@ test("the editor's timetable is what then happens", () => {
       const ladder = ladderOf(hours);
       const neglect = { level: 0, escalatedAt: null, waitingSince: 0, overdueFrom: null };
       const heard = [];
-      for (let next; !(next = nextEscalation(neglect, ladder)).isReminder;) {
+      for (let next; !(next = nextEscalation(neglect, ladder, pace)).isReminder;) {
         heard[0] ??= next.at / HOUR;
         heard[next.rung.userIds[0]] = next.at / HOUR;
         Object.assign(neglect, { level: next.level, escalatedAt: next.at });
@@ -26,6 +27,12 @@ test("the editor's timetable is what then happens", () => {
 test('a missed deadline raises the level at once, but brings no reminder forward', () => {
   const neglect = { escalatedAt: 0, waitingSince: null, overdueFrom: HOUR };
   const ladder = ladderOf([4, 8, 8]);
-  expect(nextEscalation({ ...neglect, level: 1 }, ladder)).toMatchObject({ at: HOUR, level: 2 });
-  expect(nextEscalation({ ...neglect, level: 2 }, ladder)).toMatchObject({ at: DAY, level: 2 });
+  expect(nextEscalation({ ...neglect, level: 1 }, ladder, pace)).toMatchObject({
+    at: HOUR,
+    level: 2,
+  });
+  expect(nextEscalation({ ...neglect, level: 2 }, ladder, pace)).toMatchObject({
+    at: DAY,
+    level: 2,
+  });
 });

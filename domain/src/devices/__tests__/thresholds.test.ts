@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { MINUTE, SECOND } from '../../common/time';
-import { alarmTitle } from '../model';
+import { alarmTitle } from '../alarm-words';
 import { judgeReading, threshold } from '../thresholds';
 
 function verdicts(limits, readings) {
@@ -38,7 +38,8 @@ test('time spent offline does not count towards a duration', () => {
 });
 
 test('an unknown type keeps its own name, and a small value its digits', () => {
-  expect(alarmTitle({ type: 'constructor', value: 0.00123, unit: 'ppm' }).zh).toBe(
+  const values = { firstValue: 0.00123, value: 0.00123, peak: 0.00123 };
+  expect(alarmTitle({ type: 'constructor', ...values, direction: 'above', unit: 'ppm' }).zh).toBe(
     'constructor 0.00123 ppm',
   );
 });

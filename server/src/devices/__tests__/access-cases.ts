@@ -59,6 +59,15 @@ export const cases: AccessCase[] = [
     request: async (scene) => ({ ...(await alarm(scene)), body: { outcome: 'resolved' } }),
   },
   {
+    endpoint: alarmApi.clear,
+    allowed: WATCHERS,
+    async request(scene) {
+      const { params } = await alarm(scene);
+      await scene.plant.admin.call(alarmApi.acknowledge, { params, body: { outcome: 'resolved' } });
+      return { params, body: {} };
+    },
+  },
+  {
     endpoint: alarmApi.reportHazard,
     allowed: WATCHERS,
     request: async (scene) => ({

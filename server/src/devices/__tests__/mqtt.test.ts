@@ -38,7 +38,11 @@ test('mosquitto_pub sends heartbeats, readings and alarms, which count with thos
   await device.alarm({ type: 'gas', value: 31 });
   await publish(context, device, 'alarms', { type: 'gas', value: 32 }, { qos: '0' });
   await expect.poll(device.alarms).toMatchObject([{ count: 3, value: 32, unit: '%LEL' }]);
-  expect(await textedAbout(server, plant, (await device.alarms())[0].id)).toEqual(['head']);
+  expect(await textedAbout(server, plant, (await device.alarms())[0].id)).toEqual([
+    'admin',
+    'head',
+    'officer',
+  ]);
 });
 
 test('a device is turned away for a wrong key, another’s topic, or a bad message', async (context) => {

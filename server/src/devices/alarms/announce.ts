@@ -1,7 +1,9 @@
-import { type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
+import { type AlertEvent, type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { type Bilingual, verbatim } from '@safety/domain/common/language';
-import { alarmTitle, formatValue, SEVERITY_NAMES } from '@safety/domain/devices/model';
+import { formatInZone } from '@safety/domain/common/time';
+import { alarmCourse, STATE_UNKNOWN } from '@safety/domain/devices/alarm-words';
+import { formatValue, SEVERITY_NAMES } from '@safety/domain/devices/model';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../../alerts/queue';
@@ -9,12 +11,46 @@ import { auditEvent, system } from '../../audit/events';
 import type { Write } from '../../platform/db/writes';
 import type { Author } from '../../platform/http/caller';
 import type { AlarmRow } from '../tables';
+import { columnsOf } from './changes';
 import { followsAnother } from './outages';
 
 interface Circumstances {
   upTheChain?: Pick<Occurrence, 'event' | 'parties'>;
   /** How many devices are silent with this one, or nearly so. */
   others?: number;
+  /** The person who caused it, if one did. */
+  author?: Author;
+}
+
+/** Sealed in each event, for programs. Values and the count may move on until the next event. */
+const FACTS = [
+  'source',
+  'severity',
+  'peakSeverity',
+  'direction',
+  'firstValue',
+  'value',
+  'peak',
+  'peakAt',
+  'unit',
+  'area',
+  'count',
+  'waiting',
+  'outcome',
+  'acknowledgedAt',
+  'escalationLevel',
+  'quietAt',
+  'clearedAt',
+] as const;
+
+function stateShown(alarm: AlarmRow): Record<string, unknown> {
+  const { severity, value, peak, unit } = alarm;
+  return {
+    severity,
+    reading: value === null ? null : formatValue(value, unit),
+    peakReading: peak === null || peak === value ? undefined : formatValue(peak, unit),
+    alarmFacts: columnsOf(alarm, FACTS),
+  };
 }
 
 export function alarmEvent(
@@ -23,6 +59,8 @@ export function alarmEvent(
   action: ActionOn<'alarm'>,
   detail: Record<string, unknown> = {},
 ): Write {
+  // A still is taken from a read that is seconds old, and changes nothing in the alarm.
+  const state = action === 'still' ? null : stateShown(alarm);
   return auditEvent(author, {
     entity: 'alarm',
     entityId: alarm.id,
@@ -30,7 +68,7 @@ export function alarmEvent(
     subject: alarm.deviceName,
     departmentId: alarm.departmentId,
     areaId: alarm.areaId,
-    detail: { alarmType: alarm.type, deviceId: alarm.deviceId, ...detail },
+    detail: { alarmType: alarm.type, deviceId: alarm.deviceId, ...state, ...detail },
   });
 }
 
@@ -44,16 +82,35 @@ function devicesNamed({ deviceName, outageId }: AlarmRow, others?: number): Bili
     : { zh: `${deviceName}等多台设备`, en: `${deviceName} and other devices` };
 }
 
-function summaryOf(alarm: AlarmRow, { upTheChain, others }: Circumstances): Bilingual {
+function stateOf({ quietAt, clearedAt }: AlarmRow): Bilingual {
+  if (quietAt !== null) {
+    return { zh: `，${STATE_UNKNOWN.zh}`, en: `, ${STATE_UNKNOWN.en.toLowerCase()}` };
+  }
+  return clearedAt === null ? verbatim('') : { zh: '，已解除', en: ', since cleared' };
+}
+
+function summaryOf(
+  { organisation }: Directory,
+  alarm: AlarmRow,
+  { upTheChain, others }: Circumstances,
+): Bilingual {
   const devices = devicesNamed(alarm, others);
   // The headline of an offline alert already says what is wrong.
   if (alarm.type === 'offline' && !upTheChain) return devices;
-  const title = alarmTitle(alarm);
-  const { zh, en } =
-    alarm.clearedAt === null
-      ? title
-      : { zh: `${title.zh}，已解除`, en: `${title.en}, since cleared` };
-  return { zh: `${zh}（${devices.zh}）`, en: `${en} (${devices.en})` };
+  const peakTime = formatInZone(alarm.peakAt ?? alarm.at, organisation.timeZone, 'MM-dd HH:mm');
+  const [course, state] = [alarmCourse(alarm, peakTime), stateOf(alarm)];
+  return {
+    zh: `${course.zh}${state.zh}（${devices.zh}）`,
+    en: `${course.en}${state.en} (${devices.en})`,
+  };
+}
+
+function eventOf(alarm: AlarmRow, action: ActionOn<'alarm'>): AlertEvent {
+  if (alarm.source === 'silence') return 'device_offline';
+  // A move is news only to the head who now answers for it.
+  return alarm.alertSeverity === 'critical' && action !== 'move'
+    ? 'critical_alarm'
+    : 'device_alarm';
 }
 
 /** An event with the alerts that it causes: none while it is silenced, or another speaks for it. */
@@ -64,22 +121,20 @@ export function announce(
   now: number,
   circumstances: Circumstances = {},
 ): Write[] {
-  const { id, severity, value, unit, area } = alarm;
-  const { upTheChain, others } = circumstances;
-  const facts = { severity, area, reading: value === null ? null : formatValue(value, unit) };
-  const record = (detail: object): Write =>
-    alarmEvent(system(alarm.orgId, now), alarm, action, { ...facts, ...detail });
+  const { id, alertSeverity, area } = alarm;
+  const { upTheChain, others, author = system(alarm.orgId, now) } = circumstances;
+  const record = (detail: object): Write => alarmEvent(author, alarm, action, { area, ...detail });
   if (alarm.alertedAt === null) return [record({ silenced: true })];
   if (followsAnother(alarm)) return [record({ toldWithOthers: true, outageId: alarm.outageId })];
   const occurrence: Occurrence = {
-    event: alarm.source === 'silence' ? 'device_offline' : 'device_alarm',
+    event: eventOf(alarm, action),
     subject: { kind: 'alarm', id, path: `/alarms/${id}` },
     departmentId: alarm.departmentId,
-    urgent: severity === 'critical',
-    level: SEVERITY_NAMES[severity],
+    urgent: alertSeverity === 'critical',
+    level: SEVERITY_NAMES[alertSeverity],
     number: null,
     place: area,
-    title: summaryOf(alarm, circumstances),
+    title: summaryOf(directory, alarm, circumstances),
     ...upTheChain,
   };
   const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);

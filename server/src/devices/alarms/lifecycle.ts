@@ -1,31 +1,55 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AlarmOutcome, ClearCause } from '@safety/domain/devices/model';
+import { hasGoneQuiet, type Sample, withSample } from '@safety/domain/devices/alarm-rules';
+import {
+  type AlarmOutcome,
+  type ClearCause,
+  type Direction,
+  isUndecided,
+} from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { withdrawReminders } from '../../alerts/queue';
-import { insert, type Outcome, update, type Write } from '../../platform/db/writes';
+import { insert, type Outcome, type Write } from '../../platform/db/writes';
 import type { Author, Caller } from '../../platform/http/caller';
 import { placeOf } from '../places';
 import type { AlarmRow, DeviceRow } from '../tables';
 import { alarmEvent, announce } from './announce';
+import { changeAlarm } from './changes';
 
 /** One report that something is wrong. */
-export type Signal = Pick<AlarmRow, 'type' | 'source' | 'severity' | 'value' | 'unit'>;
+export interface Signal extends Pick<AlarmRow, 'type' | 'source' | 'severity' | 'value' | 'unit'> {
+  direction?: Direction;
+  /** The worst reading while a threshold waited out its duration. */
+  leadUp?: Sample;
+}
 
-const UNACKNOWLEDGED = {
+const UNANSWERED = {
   acknowledgedBy: null,
   acknowledgedByName: null,
   acknowledgedAt: null,
   outcome: null,
   note: '',
+  bestValue: null,
+  escalationLevel: 0,
+  escalatedAt: null,
 };
 
-function attention(device: DeviceRow, now: number): Pick<AlarmRow, 'alertedAt' | 'waiting'> {
+export function withSignal(alarm: AlarmRow, signal: Signal, now: number): AlarmRow {
+  const { value, unit, leadUp } = signal;
+  if (value === null) return { ...alarm, unit: unit ?? alarm.unit };
+  const latest = withSample(alarm, { value, at: now });
+  const { peak, peakAt } = leadUp ? withSample(latest, leadUp) : latest;
+  return { ...latest, peak, peakAt, unit: unit ?? alarm.unit };
+}
+
+/** It needs a new acknowledgement and climbs from the start. Its events keep the earlier one. */
+export function alertedAfresh(device: DeviceRow, alarm: AlarmRow, now: number): AlarmRow {
+  const afresh = { ...alarm, ...UNANSWERED, alertSeverity: alarm.severity };
   return inMaintenance(device, now)
-    ? { alertedAt: null, waiting: 0 }
-    : { alertedAt: now, waiting: 1 };
+    ? { ...afresh, alertedAt: null }
+    : { ...afresh, alertedAt: now, waiting: 1 };
 }
 
 export function newAlarm(
@@ -34,28 +58,41 @@ export function newAlarm(
   signal: Signal,
   now: number,
 ): AlarmRow {
-  return {
+  const { type, source, severity, direction = 'above' } = signal;
+  const blank: AlarmRow = {
     // A phone makes a hazard's id, and may not start it like this.
     id: `alarm-${randomUUID()}`,
     orgId: device.orgId,
     deviceId: device.id,
     deviceName: device.name,
     ...placeOf(directory, device),
-    ...signal,
-    ...attention(device, now),
-    ...UNACKNOWLEDGED,
-    activeType: signal.type,
+    ...UNANSWERED,
+    type,
+    activeType: type,
+    source,
+    direction,
+    severity,
+    peakSeverity: severity,
+    alertSeverity: severity,
+    firstValue: null,
+    value: null,
+    peak: null,
+    peakAt: null,
+    unit: null,
     count: 1,
     at: now,
     lastAt: now,
+    heardAt: now,
+    quietAt: null,
+    alertedAt: null,
+    waiting: 0,
     outageId: null,
-    escalationLevel: 0,
-    escalatedAt: null,
     clearedAt: null,
     clearCause: null,
     hazardId: null,
-    runAt: signal.source === 'silence' ? null : now,
+    runAt: source === 'silence' ? null : now,
   };
+  return alertedAfresh(device, withSignal(blank, signal, now), now);
 }
 
 export function raiseAlarm(
@@ -68,69 +105,74 @@ export function raiseAlarm(
   return [insert('alarms', alarm), ...announce(directory, alarm, 'raise', now)];
 }
 
-/** A repeat only counts. One that is graver alerts again, and needs acknowledging again. */
-export function repeatAlarm(
+/** Its device is in another place, or its area in another department, than when it was last placed. */
+export function hasMoved(directory: Directory, device: DeviceRow, alarm: AlarmRow): boolean {
+  const { areaId, area, departmentId } = placeOf(directory, device);
+  const isSamePlace = areaId === alarm.areaId && (areaId !== null || area === alarm.area);
+  return !isSamePlace || departmentId !== alarm.departmentId;
+}
+
+/** Takes an alarm to where its device is now. Another department's head is told of it. */
+export function followDevice(
+  author: Author,
   directory: Directory,
   device: DeviceRow,
-  alarm: AlarmRow,
-  { severity, value, unit }: Signal,
-  now: number,
-): Write[] {
-  const { id, count } = alarm;
-  const asRead = { id, count, clearedAt: null };
-  const counted = {
-    count: count + 1,
-    lastAt: now,
-    value: value ?? alarm.value,
-    unit: unit ?? alarm.unit,
+  was: AlarmRow,
+): Outcome<AlarmRow> {
+  if (!hasMoved(directory, device, was)) return { writes: [], answer: was };
+  const is = { ...was, ...placeOf(directory, device) };
+  const told =
+    is.departmentId !== was.departmentId && isUndecided(is)
+      ? announce(directory, is, 'move', author.now, { author })
+      : [alarmEvent(author, is, 'move', { area: is.area })];
+  return { writes: [...changeAlarm(was, is), ...told], answer: is };
+}
+
+/** An alarm that is no longer reported stays active, and climbs until it is acknowledged. */
+export function markIfQuiet(author: Author, was: AlarmRow): Outcome<AlarmRow> {
+  if (was.quietAt !== null || !hasGoneQuiet(was, author.now)) return { writes: [], answer: was };
+  const is = { ...was, quietAt: author.now };
+  return { writes: [...changeAlarm(was, is), alarmEvent(author, is, 'quiet')], answer: is };
+}
+
+export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): AlarmRow {
+  return {
+    ...alarm,
+    // What is over is remembered by its worst.
+    severity: alarm.peakSeverity,
+    waiting: alarm.source === 'silence' ? 0 : alarm.waiting,
+    activeType: null,
+    quietAt: null,
+    clearedAt: now,
+    clearCause,
   };
-  if (severity !== 'critical' || alarm.severity === 'critical') {
-    return [update('alarms', asRead, counted)];
-  }
-  const afresh = { ...UNACKNOWLEDGED, ...attention(device, now), escalatedAt: null };
-  const set = { ...counted, ...afresh, severity };
-  return [
-    update('alarms', asRead, set),
-    ...announce(directory, { ...alarm, ...set }, 'worsen', now),
-  ];
 }
 
 /** A danger that has passed still waits to be acknowledged. A device that came back does not. */
-export function clearAlarm(author: Author, alarm: AlarmRow, clearCause: ClearCause): Write[] {
-  const { id, orgId, count, source } = alarm;
-  const set = { activeType: null, clearedAt: author.now, clearCause };
+export function clearAlarm(author: Author, was: AlarmRow, clearCause: ClearCause): Write[] {
+  const is = cleared(was, clearCause, author.now);
   return [
-    update(
-      'alarms',
-      { id, count, clearedAt: null },
-      source === 'silence' ? { ...set, waiting: 0 } : set,
-    ),
-    alarmEvent(author, alarm, 'clear', { clearCause, alarmCount: count }),
-    withdrawReminders(orgId, id),
+    ...changeAlarm(was, is),
+    alarmEvent(author, is, 'clear', { clearCause, alarmCount: is.count }),
+    ...(is.waiting ? [] : [withdrawReminders(is.orgId, is.id)]),
   ];
 }
 
 /** Leaves it active or cleared as it was. */
 export function acknowledgeAlarm(
   caller: Caller,
-  alarm: AlarmRow,
+  was: AlarmRow,
   outcome: AlarmOutcome,
   note: string,
 ): Outcome<AlarmRow> {
-  const { id, orgId, severity, acknowledgedAt } = alarm;
-  const set = {
+  const is: AlarmRow = {
+    ...was,
     acknowledgedBy: caller.userId,
     acknowledgedByName: caller.name,
     acknowledgedAt: caller.now,
     outcome,
     note,
     waiting: 0,
-  } as const;
-  return {
-    writes: [
-      update('alarms', { id, severity, acknowledgedAt, outcome: alarm.outcome }, set),
-      withdrawReminders(orgId, id),
-    ],
-    answer: { ...alarm, ...set },
   };
+  return { writes: [...changeAlarm(was, is), withdrawReminders(is.orgId, is.id)], answer: is };
 }

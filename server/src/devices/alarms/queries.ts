@@ -44,6 +44,20 @@ export function activeAlarms(db: Database, deviceIds: readonly string[]): Promis
     .execute();
 }
 
+export function lastAlarmOf(
+  db: Database,
+  deviceId: string,
+  { type, direction }: Pick<AlarmRow, 'type' | 'direction'>,
+): Promise<AlarmRow | undefined> {
+  return db
+    .selectFrom('alarms')
+    .selectAll()
+    .where((eb) => eb.and({ deviceId, type, direction }))
+    .orderBy('ordinal', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** For each device, its gravest active alarm, or else its last. */
 export async function latestAlarms(
   db: Database,
@@ -61,8 +75,10 @@ export async function latestAlarms(
         .as('ordinal'),
     );
   const last = await db.selectFrom('alarms').selectAll().where('ordinal', 'in', ordinals).execute();
-  const weight = ({ severity, source }: AlarmRow): number =>
-    Number(source !== 'silence') + Number(severity === 'critical');
+  const weight = ({ severity, source, quietAt, waiting }: AlarmRow): number =>
+    // An acknowledged alarm that is no longer reported must not hide one that is sounding.
+    Number(source !== 'silence') *
+    (quietAt !== null && !waiting ? 1 : 2 + Number(severity === 'critical'));
   const active = await activeAlarms(db, deviceIds);
   active.sort((a, b) => weight(a) - weight(b) || a.at - b.at);
   return new Map([...last, ...active].map((alarm) => [alarm.deviceId, alarm]));

@@ -1,7 +1,9 @@
 import { found } from '@safety/domain/common/refusal';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { needsClearing, outcomeClears } from '@safety/domain/devices/alarm-rules';
 import { isUndecided } from '@safety/domain/devices/model';
-import { alreadyAcknowledged } from '@safety/domain/devices/refusals';
+import { alreadyAcknowledged, notConcluded, stillReported } from '@safety/domain/devices/refusals';
+import type { Alarm } from '@safety/domain/devices/views';
 import type { NewHazard } from '@safety/domain/hazards/api';
 import type { Hazard } from '@safety/domain/hazards/views';
 
@@ -10,13 +12,14 @@ import { loadHazard } from '../../hazards/queries';
 import { reportHazard } from '../../hazards/report';
 import type { Services } from '../../organisations/directories';
 import type { Database } from '../../platform/db/tables';
-import { type Decision, mapDecision, updateAll } from '../../platform/db/writes';
+import { type Decision, mapDecision, type Outcome, updateAll } from '../../platform/db/writes';
 import type { Caller } from '../../platform/http/caller';
 import { numberBelow, pageFrom } from '../../platform/http/paging';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import type { AlarmRow } from '../tables';
 import { alarmEvent } from './announce';
-import { acknowledgeAlarm } from './lifecycle';
+import { unchangedAlarm } from './changes';
+import { acknowledgeAlarm, clearAlarm, cleared } from './lifecycle';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
 
@@ -29,18 +32,27 @@ async function reportFromAlarm(
 ): Promise<Decision<Hazard>> {
   const alarm = await loadAlarm(services.db, caller, alarmId);
   const origin = { source: 'alarm', sourceId: alarm.id } as const;
+  const concluded = isUndecided(alarm) ? acknowledgeAlarm(caller, alarm, 'hazard', '') : null;
   return mapDecision(
     await reportHazard(services, caller, report, origin),
     ({ writes, answer }) => ({
       writes: [
         ...writes,
-        ...(isUndecided(alarm) ? acknowledgeAlarm(caller, alarm, 'hazard', '').writes : []),
+        ...(concluded?.writes ?? [unchangedAlarm(alarm)]),
         updateAll('alarms', { id: alarm.id, hazardId: null }, { hazardId: answer.id }),
-        alarmEvent(caller, alarm, 'report', { linkedHazard: answer.number, hazardId: answer.id }),
+        alarmEvent(caller, concluded?.answer ?? alarm, 'report', {
+          linkedHazard: answer.number,
+          hazardId: answer.id,
+        }),
       ],
       answer,
     }),
   );
+}
+
+function clearByHand(caller: Caller, alarm: AlarmRow): Outcome<Alarm> {
+  const answer = alarmView(cleared(alarm, 'person', caller.now));
+  return { writes: clearAlarm(caller, alarm, 'person'), answer };
 }
 
 /** Whoever may see a hazard may see the alarm behind it. */
@@ -85,8 +97,18 @@ export function alarmRoutes(services: Services): Route[] {
         throw alreadyAcknowledged(alarm.acknowledgedByName ?? '');
       }
       const { writes, answer } = acknowledgeAlarm(caller, alarm, outcome, note);
-      const event = alarmEvent(caller, alarm, 'acknowledge', { alarmOutcome: outcome, note });
-      return { writes: [...writes, event], answer: alarmView(answer) };
+      const event = alarmEvent(caller, answer, 'acknowledge', { alarmOutcome: outcome, note });
+      const then = outcomeClears(alarm, outcome)
+        ? clearByHand(caller, answer)
+        : { writes: [], answer: alarmView(answer) };
+      return { writes: [...writes, event, ...then.writes], answer: then.answer };
+    }),
+    decide(alarmApi.clear, async ({ caller, params }) => {
+      const alarm = await loadAlarm(db, caller, params.id);
+      if (alarm.clearedAt !== null) return { writes: [], answer: alarmView(alarm) };
+      if (!needsClearing(alarm)) throw stillReported();
+      if (isUndecided(alarm)) throw notConcluded();
+      return clearByHand(caller, alarm);
     }),
     decide(alarmApi.reportHazard, ({ caller, params, body }) =>
       reportFromAlarm(services, caller, params.id, body),

@@ -1,3 +1,4 @@
+import type { AuditEvent } from '@safety/domain/audit/api';
 import { type Endpoint, pathTo } from '@safety/domain/common/endpoint';
 import { toIso } from '@safety/domain/common/time';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
@@ -12,6 +13,9 @@ import type { Caller } from '../../platform/http/caller';
 import { cameraShowing, visibleDevices } from '../queries';
 import type { AlarmRow } from '../tables';
 
+const UPS_AND_DOWNS = ['clear', 'reopen', 'ease', 'worsen'];
+const MOST_UPS_AND_DOWNS = 20;
+
 export function alarmView(row: AlarmRow): Alarm {
   return {
     id: row.id,
@@ -22,11 +26,18 @@ export function alarmView(row: AlarmRow): Alarm {
     type: row.type,
     source: row.source,
     severity: row.severity,
+    peakSeverity: row.peakSeverity,
+    direction: row.direction,
+    firstValue: row.firstValue,
     value: row.value,
+    peak: row.peak,
+    peakAt: toIso(row.peakAt),
     unit: row.unit,
     count: row.count,
     at: toIso(row.at),
     lastAt: toIso(row.lastAt),
+    heardAt: toIso(row.heardAt),
+    quietAt: toIso(row.quietAt),
     clearedAt: toIso(row.clearedAt),
     clearCause: row.clearCause,
     acknowledgedBy: row.acknowledgedBy,
@@ -53,6 +64,16 @@ export async function stillOf(
   return still ? evidenceView(still, pathTo(route, { id, evidenceId: still.id })) : null;
 }
 
+/** Whatever a person did or was told always shows, however often the sensor has flapped. */
+function timelineOf(history: AuditEvent[]): Pick<AlarmDetail, 'timeline' | 'omittedEvents'> {
+  const routine = history.filter(
+    ({ action, actorId, detail }) =>
+      UPS_AND_DOWNS.includes(action) && !actorId && !detail.alarmTold,
+  );
+  const omitted = new Set(routine.slice(0, -MOST_UPS_AND_DOWNS));
+  return { timeline: history.filter((event) => !omitted.has(event)), omittedEvents: omitted.size };
+}
+
 export async function alarmDetail(
   db: Database,
   caller: Caller,
@@ -73,6 +94,6 @@ export async function alarmDetail(
     canOpenDevice: devices.some(({ id }) => id === row.deviceId),
     cameraId: devices.find(({ id }) => id === camera?.id)?.id ?? null,
     hazardNumber: hazard?.number ?? null,
-    timeline: await historyOf(db, row.orgId, 'alarm', row.id),
+    ...timelineOf(await historyOf(db, row.orgId, 'alarm', row.id)),
   };
 }

@@ -1,4 +1,4 @@
-import { nextEscalation, rungsOf } from '@safety/domain/alerts/escalation';
+import { nextEscalation, paceOf, rungsOf } from '@safety/domain/alerts/escalation';
 import { DAY, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presence';
@@ -11,10 +11,10 @@ import type { Database, Tables } from '../../platform/db/tables';
 import { insert, update, type Write } from '../../platform/db/writes';
 import { eachRow, inBatches, oncePerKey } from '../../platform/jobs/each-row';
 import type { Worker } from '../../platform/jobs/workers';
-import { hasGoneQuiet } from '../feed/messages';
 import type { AlarmRow, DeviceRow } from '../tables';
 import { announce } from './announce';
-import { clearAlarm, newAlarm } from './lifecycle';
+import { changeAlarm } from './changes';
+import { clearAlarm, followDevice, markIfQuiet, newAlarm } from './lifecycle';
 import { type Outages, surveyOutages } from './outages';
 
 const CLIMBS_AFTER_CLEARING = 7 * DAY;
@@ -55,47 +55,56 @@ async function devicesToReview(db: Database, now: number): Promise<string[]> {
 }
 
 function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): Write[] {
-  const { id, escalationLevel, escalatedAt, clearedAt } = alarm;
+  const { alertSeverity, escalationLevel, escalatedAt, clearedAt } = alarm;
   const ladder = rungsOf(directory, now);
   const neglect = { level: escalationLevel, escalatedAt, waitingSince: alertedAt };
-  const next = nextEscalation({ ...neglect, overdueFrom: null }, ladder);
+  const next = nextEscalation(
+    { ...neglect, overdueFrom: null },
+    ladder,
+    paceOf(directory, alertSeverity),
+  );
   if (!next || next.at > now) return [];
   // Each step hears once of a danger that has passed.
   if (next.isReminder && clearedAt !== null) return [];
-  const firstStep = escalationLevel === 0 ? ladder[0].userIds : [];
+  // Step 1 heard of a critical alarm at once.
+  const firstStep = escalationLevel === 0 && alertSeverity !== 'critical' ? ladder[0].userIds : [];
   const parties = { chain: [...firstStep, ...next.rung.userIds] };
-  const set = { escalationLevel: next.level, escalatedAt: now };
+  const climbed = { ...alarm, escalationLevel: next.level, escalatedAt: now };
   const [action, event] = next.isReminder
     ? (['remind', 'reminder'] as const)
     : (['escalate', 'escalated'] as const);
   return [
-    update('alarms', { id, escalatedAt, waiting: 1, clearedAt }, set),
-    ...announce(directory, { ...alarm, ...set }, action, now, { upTheChain: { event, parties } }),
+    ...changeAlarm(alarm, climbed),
+    ...announce(directory, climbed, action, now, { upTheChain: { event, parties } }),
   ];
 }
 
 function reviewAlarm(review: Review, alarm: AlarmRow): Write[] {
-  const { directory, outages, device, now, startedAt } = review;
+  const { directory, device, now } = review;
   if (alarm.clearedAt !== null) {
     const isExcused = inMaintenance(device, now);
     return isExcused || alarm.alertedAt === null ? [] : climb(review, alarm, alarm.alertedAt);
   }
   const author = system(alarm.orgId, now);
-  if (hasGoneQuiet(alarm, startedAt, now)) return clearAlarm(author, alarm, 'quiet');
   if (alarm.source === 'silence' && isBack(device, alarm.type, now)) {
     return clearAlarm(author, alarm, 'returned');
   }
+  const placed = followDevice(author, directory, device, alarm);
+  const heard = markIfQuiet(author, placed.answer);
+  return [...placed.writes, ...heard.writes, ...tell(review, heard.answer)];
+}
+
+/** Whatever alert an active alarm is owed by now. */
+function tell(review: Review, alarm: AlarmRow): Write[] {
+  const { directory, outages, device, now } = review;
   if (alarm.acknowledgedAt !== null || inMaintenance(device, now)) return [];
-  const { id, alertedAt, waiting } = alarm;
+  const { alertedAt, waiting, severity } = alarm;
   if (!outages.needsTelling(alarm)) {
     return waiting && alertedAt !== null ? climb(review, alarm, alertedAt) : [];
   }
   const { others, ...standing } = outages.gather(alarm);
-  const told = { ...standing, alertedAt: now };
-  return [
-    update('alarms', { id, alertedAt, acknowledgedAt: null, clearedAt: null }, told),
-    ...announce(directory, { ...alarm, ...told }, 'announce', now, { others }),
-  ];
+  const told = { ...alarm, ...standing, alertedAt: now, alertSeverity: severity };
+  return [...changeAlarm(alarm, told), ...announce(directory, told, 'announce', now, { others })];
 }
 
 function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {

@@ -41,7 +41,7 @@ function rateLimiter(): (sender: string, now: number) => void {
   };
 }
 
-export function createIntake(services: Services, startedAt: number): Intake {
+export function createIntake(services: Services): Intake {
   const { db, clock, commit } = services;
   const rounds = createRounds(services);
   const admit = rateLimiter();
@@ -52,7 +52,7 @@ export function createIntake(services: Services, startedAt: number): Intake {
     const device = await deviceWithKey(db, key);
     const now = clock();
     if (round === 0) admit(`${kind} ${device.id}`, now);
-    const writes = await decideMessage({ services, device, now, startedAt }, kind, body);
+    const writes = await decideMessage({ services, device, now }, kind, body);
     if (kind === 'heartbeat' && writes.length === 0) return rounds.beat(device.id, now);
     if (identity) writes.push(identity.remember({}));
     try {

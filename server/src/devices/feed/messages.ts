@@ -1,11 +1,12 @@
 import { parseInput } from '@safety/domain/common/validation';
+import { directionOf, hasGoneQuiet, type Sample } from '@safety/domain/devices/alarm-rules';
 import {
   type AlarmMessage,
   feedApi,
   type MessageKind,
   type Reading,
 } from '@safety/domain/devices/feed-api';
-import { MAX_TYPES, OFFLINE_AFTER, QUIET_AFTER } from '@safety/domain/devices/model';
+import { type Direction, MAX_TYPES, OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { hasSensor, statusAt } from '@safety/domain/devices/presence';
 import { tooManyTypes } from '@safety/domain/devices/refusals';
 import { type Gauge, judgeReading, type Threshold } from '@safety/domain/devices/thresholds';
@@ -13,8 +14,9 @@ import { type Gauge, judgeReading, type Threshold } from '@safety/domain/devices
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import { insert, update, updateAll, type Write } from '../../platform/db/writes';
-import { clearAlarm, raiseAlarm, repeatAlarm, type Signal } from '../alarms/lifecycle';
+import { clearAlarm, type Signal } from '../alarms/lifecycle';
 import { activeAlarms } from '../alarms/queries';
+import { takeCalmReading, takeSignal } from '../alarms/signals';
 import type { AlarmRow, DeviceRow } from '../tables';
 
 /** A message as it arrives from a device whose key is good. */
@@ -22,23 +24,41 @@ export interface Arrival {
   services: Services;
   device: DeviceRow;
   now: number;
-  /** Nothing could be heard before the server started, so that time is nobody's silence. */
-  startedAt: number;
 }
 
-export function hasGoneQuiet(alarm: AlarmRow, startedAt: number, now: number): boolean {
-  return alarm.source === 'device' && now - Math.max(alarm.lastAt, startedAt) >= QUIET_AFTER;
+/** The worst stored reading of a type since a time. */
+function worstReading(
+  { services, device }: Arrival,
+  type: string,
+  direction: Direction,
+  since: number,
+): Promise<Sample | undefined> {
+  return services.db
+    .selectFrom('readings')
+    .select(['value', 'at'])
+    .where((eb) => eb.and({ deviceId: device.id, type }))
+    .where('at', '>=', since)
+    .orderBy('value', direction === 'above' ? 'desc' : 'asc')
+    .orderBy('at')
+    .limit(1)
+    .executeTakeFirst();
 }
 
+/** `pastSince` is when readings first passed the threshold that has only now tripped. */
 async function sound(
-  { services, device, now }: Arrival,
+  arrival: Arrival,
   active: AlarmRow | undefined,
   signal: Signal,
+  pastSince = arrival.now,
 ): Promise<Write[]> {
+  const { services, device, now } = arrival;
+  const { type, value } = signal;
   const directory = await services.directoryOf(device.orgId);
-  return active
-    ? repeatAlarm(directory, device, active, signal, now)
-    : raiseAlarm(directory, device, signal, now);
+  const direction = directionOf(JSON.parse(device.thresholds), type, value);
+  const hasWaited = !active && pastSince < now;
+  const leadUp = hasWaited ? await worstReading(arrival, type, direction, pastSince) : undefined;
+  const scene = { directory, device, now };
+  return takeSignal(services.db, scene, active, { ...signal, direction, leadUp });
 }
 
 /** A device's first word after a silence clears its offline alarm. */
@@ -85,23 +105,30 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
     ...(await welcomeBack(arrival)),
   ];
   // The usual reading changes no alarm, and looks none up.
-  if (verdict === 'unchanged' || (verdict === 'normal' && before?.tripped === false)) return writes;
+  if (!tripped && before?.tripped === false) return writes;
 
   const active = (await activeAlarms(services.db, [device.id])).find((each) => each.type === type);
-  if (verdict !== 'normal') {
-    const signal = { type, value, unit: gauge.unit, severity: verdict };
-    return [...writes, ...(await sound(arrival, active, { ...signal, source: 'threshold' }))];
+  if (verdict !== 'normal' && verdict !== 'unchanged') {
+    const signal: Signal = {
+      type,
+      value,
+      unit: gauge.unit,
+      severity: verdict,
+      source: 'threshold',
+    };
+    const since = Math.min(...Object.values(pastSince));
+    return [...writes, ...(await sound(arrival, active, signal, since))];
   }
   if (active?.source !== 'threshold') return writes;
-  return [...writes, ...clearAlarm(system(device.orgId, now), active, 'normal')];
+  return [...writes, ...takeCalmReading(device, active, reading, verdict === 'normal')];
 }
 
 async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]> {
-  const { services, device, now, startedAt } = arrival;
+  const { services, device, now } = arrival;
   const { type, severity, cleared, value = null, unit } = message;
   const author = system(device.orgId, now);
   const alarms = await activeAlarms(services.db, [device.id]);
-  let active = alarms.find((alarm) => alarm.type === type);
+  const active = alarms.find((alarm) => alarm.type === type);
   // A camera that only ever reports motion is not expected to send heartbeats.
   const writes = hasSensor(device)
     ? [
@@ -113,11 +140,9 @@ async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]
     if (active?.source === 'device') writes.push(...clearAlarm(author, active, 'device'));
     return writes;
   }
-  if (!active && alarms.length >= MAX_TYPES) throw tooManyTypes();
-  if (active && hasGoneQuiet(active, startedAt, now)) {
-    writes.push(...clearAlarm(author, active, 'quiet'));
-    active = undefined;
-  }
+  // Alarms that are no longer reported must never shut out a new one.
+  const sounding = alarms.filter((alarm) => !hasGoneQuiet(alarm, now));
+  if (!active && sounding.length >= MAX_TYPES) throw tooManyTypes();
   const gauges: Gauge[] = JSON.parse(device.gauges);
   const knownUnit = unit || (gauges.find((gauge) => gauge.type === type)?.unit ?? null);
   const signal: Signal = { type, severity, value, unit: knownUnit, source: 'device' };

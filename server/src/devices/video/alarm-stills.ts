@@ -1,5 +1,5 @@
 import { formatInZone, MINUTE } from '@safety/domain/common/time';
-import { alarmTitle } from '@safety/domain/devices/model';
+import { alarmTitle } from '@safety/domain/devices/alarm-words';
 import { statusAt } from '@safety/domain/devices/presence';
 import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 

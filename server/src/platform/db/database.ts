@@ -26,6 +26,7 @@ import * as cameraPasswords from './migrations/151-camera-passwords';
 import * as outages from './migrations/152-outages';
 import * as severalMachines from './migrations/170-several-machines';
 import * as largePlants from './migrations/180-large-plants';
+import * as alarmPeaks from './migrations/200-alarm-peaks';
 import * as sensors from './migrations/205-sensors';
 import * as hazardFacts from './migrations/240-hazard-facts';
 import * as figures from './migrations/250-figures';
@@ -52,6 +53,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '152-outages': outages,
   '170-several-machines': severalMachines,
   '180-large-plants': largePlants,
+  '200-alarm-peaks': alarmPeaks,
   '205-sensors': sensors,
   '240-hazard-facts': hazardFacts,
   '250-figures': figures,

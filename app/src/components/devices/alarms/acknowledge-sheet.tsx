@@ -1,9 +1,12 @@
 import { alarmApi } from '@safety/domain/devices/alarm-api';
+import { outcomeClears } from '@safety/domain/devices/alarm-rules';
 import { OUTCOME_NAMES } from '@safety/domain/devices/model';
 import type { Alarm } from '@safety/domain/devices/views';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/banner';
 import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
@@ -28,6 +31,7 @@ export function AcknowledgeSheet({
     defaultValues: { outcome: undefined, note: '' },
   });
   const { mutateAsync } = useApiMutation(alarmApi.acknowledge);
+  const outcome = useWatch({ control: form.control, name: 'outcome' });
   const options = fields.shape.outcome.options
     .filter((value) => value !== 'checking' || !alarm.outcome)
     .map((value) => ({ value, label: OUTCOME_NAMES[value][language] }));
@@ -46,6 +50,9 @@ export function AcknowledgeSheet({
         label={t('devices:alarm.outcome')}
         options={options}
       />
+      {outcomeClears(alarm, outcome ?? 'checking') ? (
+        <Banner tone="warning" message={t('devices:alarm.clear.withOutcome')} />
+      ) : null}
       <TextField
         multiline
         optional

@@ -1,5 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { alarmTitle, OUTCOME_NAMES, SEVERITY_NAMES } from '@safety/domain/devices/model';
+import { alarmTitle, STATE_UNKNOWN } from '@safety/domain/devices/alarm-words';
+import { formatValue, OUTCOME_NAMES, SEVERITY_NAMES } from '@safety/domain/devices/model';
 import type { Alarm } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,17 +27,21 @@ interface AlarmCardProps {
   opens?: boolean;
 }
 
+function StateBadge({ alarm }: { alarm: Alarm }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (alarm.quietAt) return <Badge tone="warning" label={STATE_UNKNOWN[language]} />;
+  if (alarm.clearedAt) return <Badge tone="success" label={t('devices:alarms.cleared')} />;
+  return <Badge tone={SEVERITY_LOOKS[alarm.severity].tone} label={t('devices:alarms.active')} />;
+}
+
 function AlarmBadges({ alarm }: { alarm: Alarm }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { clearedAt, waiting, silenced, outcome, escalationLevel: level, count } = alarm;
+  const { waiting, silenced, outcome, escalationLevel: level, count } = alarm;
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
-      {clearedAt ? (
-        <Badge tone="success" label={t('devices:alarms.cleared')} />
-      ) : (
-        <Badge tone={SEVERITY_LOOKS[alarm.severity].tone} label={t('devices:alarms.active')} />
-      )}
+      <StateBadge alarm={alarm} />
       {waiting ? <Badge tone="error" label={t('devices:alarms.waiting')} /> : null}
       {outcome ? <Badge tone="info" label={OUTCOME_NAMES[outcome][language]} /> : null}
       {silenced ? <Badge label={t('devices:alarms.silenced')} /> : null}
@@ -49,8 +54,10 @@ function AlarmBadges({ alarm }: { alarm: Alarm }): ReactNode {
 
 /** Filled with its severity's colour while it sounds, like an open hazard. */
 export function AlarmCard({ alarm, placed = true, opens = true }: AlarmCardProps): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { ago } = useFormat();
+  const { value, peak, unit } = alarm;
   const look = SEVERITY_LOOKS[alarm.severity];
   const loud = !alarm.clearedAt;
   const ink = loud ? look.text : null;
@@ -79,6 +86,14 @@ export function AlarmCard({ alarm, placed = true, opens = true }: AlarmCardProps
       <Text variant={loud ? 'title' : 'strong'} className={cn(ink)}>
         {alarmTitle(alarm)[language]}
       </Text>
+      {value === null || value === peak ? null : (
+        <Text variant="secondary" className={cn(ink)}>
+          {t('devices:alarm.latestAt', {
+            value: formatValue(value, unit),
+            time: ago(alarm.heardAt),
+          })}
+        </Text>
+      )}
       {placed ? (
         <Text variant="secondary" className={cn(ink)}>
           {`${alarm.area} · ${alarm.deviceName}`}

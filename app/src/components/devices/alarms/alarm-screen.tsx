@@ -1,19 +1,24 @@
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
-import { alarmTitle, isUndecided } from '@safety/domain/devices/model';
+import { needsClearing } from '@safety/domain/devices/alarm-rules';
+import { alarmCourse, alarmTitle } from '@safety/domain/devices/alarm-words';
+import { isUndecided } from '@safety/domain/devices/model';
 import type { AlarmDetail } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { messageOf } from '@/api/errors';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { EvidenceGrid } from '@/components/evidence/evidence-grid';
 import { LiveView } from '@/components/live/live-view';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { useApi } from '@/hooks/use-api';
+import { confirm } from '@/components/ui/confirm';
+import { toast } from '@/components/ui/toast';
+import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { useCan } from '@/hooks/use-membership';
@@ -58,10 +63,11 @@ function ReportButton({ alarm }: { alarm: AlarmDetail }): ReactNode {
   const { dateTime } = useFormat();
   const { id, area, areaId, deviceName: device } = alarm;
   const words = { area, device, alarm: alarmTitle(alarm)[language], time: dateTime(alarm.at) };
+  const course = alarmCourse(alarm, dateTime(alarm.peakAt ?? alarm.at));
   const params = {
     alarmId: id,
     title: t('devices:alarm.hazardTitle', words).slice(0, 100),
-    description: t('devices:alarm.hazardDescription', words),
+    description: t('devices:alarm.hazardDescription', { ...words, alarm: course[language] }),
     ...(areaId ? { areaId } : { area }),
   };
   return (
@@ -75,18 +81,44 @@ function ReportButton({ alarm }: { alarm: AlarmDetail }): ReactNode {
   );
 }
 
+function ClearButton({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useApiMutation(alarmApi.clear);
+  async function clear(): Promise<void> {
+    const agreed = await confirm({
+      title: t('devices:alarm.clear.question'),
+      message: t('devices:alarm.clear.consequence'),
+      confirmLabel: t('devices:alarm.clear.action'),
+    });
+    if (!agreed) return;
+    mutate({ params: { id }, body: {} }, { onError: (error) => toast.error(messageOf(error)) });
+  }
+  return (
+    <Button
+      testID="clear-alarm"
+      needs={128}
+      loading={isPending}
+      label={t('devices:alarm.clear.action')}
+      onPress={() => void clear()}
+    />
+  );
+}
+
 export function AlarmScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(alarmApi.get, { params: { id }, ...usePolling(5) });
   const [acknowledging, setAcknowledging] = useState(false);
   const alarm = shownData(query);
   useMarkOpened(alarm?.id);
-  const canReport = useCan('hazard.report') && alarm && !alarm.hazardId;
   const canAcknowledge = alarm && isUndecided(alarm);
+  // An alarm that has alerted again may be worth a second hazard.
+  const canReport = useCan('hazard.report') && alarm && (!alarm.hazardId || canAcknowledge);
+  const canClear = alarm && !canAcknowledge && needsClearing(alarm);
   const footer =
-    canReport || canAcknowledge ? (
+    canReport || canAcknowledge || canClear ? (
       <View className="flex-row flex-wrap gap-3">
         {canReport ? <ReportButton alarm={alarm} /> : null}
+        {canClear ? <ClearButton id={alarm.id} /> : null}
         {canAcknowledge ? (
           <Button
             testID="acknowledge"

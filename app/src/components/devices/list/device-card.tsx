@@ -1,5 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { alarmTitle, formatValue, KIND_NAMES, typeName } from '@safety/domain/devices/model';
+import { alarmTitle } from '@safety/domain/devices/alarm-words';
+import { formatValue, KIND_NAMES, typeName } from '@safety/domain/devices/model';
 import type { Alarm, Device } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
