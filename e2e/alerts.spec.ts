@@ -122,6 +122,7 @@ test('check 5: unassigned for over four hours, it reaches level 1 and step 2 is 
   await inBothLanguages(leader, 'alerted', 'next-escalation');
   await admin.goto('/admin/chain');
   await expect(admin.getByTestId('field-steps-1-after-hours')).toHaveValue('8');
+  await expect(admin.getByTestId('field-critical-minutes')).toHaveValue('5');
   await inBothLanguages(admin, 'chain', 'chain-timetable');
 });
 

@@ -47,7 +47,7 @@ export async function resetDeviceTimes(db: Database, now: number): Promise<void>
     })
     .where('maintenanceFrom', '>', future)
     .execute();
-  for (const time of ['lastAt', 'alertedAt', 'escalatedAt'] as const) {
+  for (const time of ['lastAt', 'heardAt', 'alertedAt', 'escalatedAt'] as const) {
     await db.updateTable('alarms').set(time, now).where(time, '>', future).execute();
   }
   await resetReadings(db, now);

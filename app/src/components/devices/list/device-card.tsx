@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { alarmTitle } from '@safety/domain/devices/alarm-words';
+import { alarmTitle, STATE_UNKNOWN } from '@safety/domain/devices/alarm-words';
 import { formatValue, KIND_NAMES, typeName } from '@safety/domain/devices/model';
 import type { Alarm, Device } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
@@ -38,6 +38,7 @@ function AlarmLine({ alarm }: { alarm: Alarm }): ReactNode {
       <Icon as={Siren} size={16} color={tone} />
       <Text variant="label" className={cn('flex-1 font-bold', TONES[tone].text)}>
         {alarmTitle(alarm)[language]}
+        {alarm.quietAt ? ` · ${STATE_UNKNOWN[language]}` : null}
       </Text>
       <Text variant="meta" className="text-body">
         {ago(alarm.at)}
@@ -56,7 +57,6 @@ function Summary({ device }: { device: Device }): ReactNode {
     : t('devices:neverSeen');
   // A reading from a silent sensor would pass for the present one.
   const values = (sensor?.status === 'online' ? readings : [])
-    .filter(({ type }) => type !== soundingAlarm(device)?.type)
     .slice(0, READINGS_SHOWN)
     .map(({ type, value, unit }) => `${typeName(type)[language]} ${formatValue(value, unit)}`);
   return (
