@@ -68,7 +68,7 @@ test('an officer searches, narrows, follows histories and looks back at a day', 
   await showScreen(page, 'audit-zh');
 });
 
-test('a leader saves a checkpoint, verifies against it, and is told of a swapped photo', async ({
+test('a leader saves a checkpoint, verifies against it, and is told of forgeries', async ({
   open,
   plant,
   server,
@@ -93,8 +93,22 @@ test('a leader saves a checkpoint, verifies against it, and is told of a swapped
   await expect(result).toContainText(/intact.*Evidence files: 3.*agrees with saved checkpoint/s);
   await showScreen(page, 'audit-intact');
 
+  await server.db.updateTable('hazards').set({ level: 'major' }).execute();
+  await page.getByTestId('verify').click();
+  await expect(result).toContainText('Level: sealed as “General”, changed to “Major”');
+  await showScreen(page, 'audit-forged');
+  await page.getByTestId('open-finding').click();
+  await expect(page).toHaveURL(new RegExp(`/hazards/${id}$`));
+  await page.goto(`${server.url}/audit?entity=record`);
+  const failure = page.getByTestId('event-record-verify').first();
+  await expect(failure).toContainText('Level: sealed as “General”, changed to “Major”');
+  await showScreen(page, 'audit-failure-event');
+  await failure.getByTestId('open-subject').click();
+  await expect(page).toHaveURL(new RegExp(`/hazards/${id}$`));
+
   const { media } = await plant.leader.call(hazardApi.get, { params: { id } });
   await writeFile(await server.services.files.localPath(media[0].sha256), 'another picture');
+  await page.goto(`${server.url}/audit?view=integrity`);
   await page.getByTestId('verify').click();
   await expect(result).toContainText(/H-2027-0001.*evidence file that was changed/);
   await switchLanguage(page, 'zh');

@@ -6,6 +6,8 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
+import { adoptRows } from './audit/adopt-rows';
+import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
 import { dashboardFeature } from './dashboard/feature';
 import { devicesFeature } from './devices/feature';
@@ -80,7 +82,7 @@ export interface RunningServer {
   workforce: Workforce;
   /** Null once the first organisation has been set up. */
   setupLink(): Promise<string | null>;
-  /** Finishes the requests and jobs under way, then closes the database. */
+  /** Finishes the requests and jobs under way, seals what they wrote, and closes the database. */
   close(): Promise<void>;
 }
 
@@ -99,6 +101,7 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
   let url = '';
   const services = withDirectories(await checkedForServing(await openPlatform(options, () => url)));
   const { db, keys, settings } = services;
+  await adoptRows(services);
   const features = FEATURES.map((create) => create(services));
   const featureRoutes = features.flatMap(({ routes }) => routes);
   const described = featureRoutes.map(({ endpoint }) => endpoint);
@@ -124,6 +127,9 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     async close() {
       const stopping = features.map(async (feature) => feature.stop?.());
       await Promise.all([http.close(), workforce.stop(), ...stopping]);
+      await sealAll(services).catch((error: unknown) =>
+        services.log.error({ err: error }, 'the last events wait for the next start to be sealed'),
+      );
       await db.destroy();
     },
   };

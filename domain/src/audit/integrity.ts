@@ -62,6 +62,19 @@ const PROBLEMS = {
   },
   hazard_missing: { zh: '所上报的隐患已被删除。', en: 'reported a hazard that has been deleted.' },
   hazard_differs: { zh: '与其封存的历史不符。', en: 'disagrees with its sealed history.' },
+  history_cut: { zh: '有记录被删除。', en: 'has had an event deleted from its history.' },
+  row_differs: { zh: '被绕过系统修改。', en: 'was changed outside the system.' },
+  row_missing: { zh: '被绕过系统删除。', en: 'was deleted outside the system.' },
+  row_added: { zh: '是绕过系统添加的。', en: 'was added outside the system.' },
+  row_was_altered: {
+    zh: '曾被绕过系统修改，之后又被改回；其间有人对它作了处理。',
+    en: 'was changed outside the system, acted on in that state, and then changed back.',
+  },
+  journal_missing: { zh: '已被删除。', en: 'has been deleted.' },
+  journal_forged: {
+    zh: '的变更日志被伪造或修改，或密钥已更换。',
+    en: 'has a journal entry that was forged or changed, or the key was replaced.',
+  },
 } satisfies Record<string, Bilingual>;
 
 const THINGS = {
@@ -69,25 +82,49 @@ const THINGS = {
   seal: { zh: '封存', en: 'Seal' },
   checkpoint: { zh: '校验点', en: 'Checkpoint' },
   hazard: { zh: '隐患', en: 'Hazard' },
+  round: { zh: '巡检', en: 'Round' },
+  alarm: { zh: '报警', en: 'Alarm' },
+  journal: { zh: '变更日志', en: 'Journal entry' },
 } satisfies Record<string, Bilingual>;
 
 const keysOf = <Key extends string>(names: Record<Key, unknown>): Key[] =>
   Object.keys(names) as Key[];
 
+const bilingual = z.object({ zh: z.string(), en: z.string() });
+
+const difference = z.object({ fact: bilingual, sealed: bilingual, found: bilingual });
+export type Difference = z.output<typeof difference>;
+
 const finding = z.object({
   problem: z.enum(keysOf(PROBLEMS)),
   thing: z.enum(keysOf(THINGS)),
-  /** An event's id, a seal's or checkpoint's number, or a hazard's number. */
+  /** An event's id, a seal's, checkpoint's or hazard's number, or a round's or alarm's id. */
   which: z.string(),
-  /** What helps to place it: a subject, a time, a file's hash or the fact that differs. */
+  /** What helps to place it: a time, a file's hash or the column that differs. */
   clue: z.string().optional(),
+  /** What people call the thing. */
+  name: bilingual.optional(),
+  difference: difference.optional(),
+  /** The screen that shows it. */
+  path: z.string().optional(),
 });
 export type Finding = z.output<typeof finding>;
 
-export function describeFinding({ problem, thing, which, clue }: Finding): Bilingual {
+export function describeFinding(finding: Finding): Bilingual {
+  const { problem, thing, which, difference } = finding;
+  const name = finding.name ?? {
+    zh: `${THINGS[thing].zh} ${which} `,
+    en: `${THINGS[thing].en} ${which}`,
+  };
+  const clue = difference ? undefined : finding.clue;
+  const zh = `${clue ? `${name.zh.trim()}（${clue}）` : name.zh}${PROBLEMS[problem].zh}`;
+  const sentence = `${name.en} ${clue ? `(${clue}) ` : ''}${PROBLEMS[problem].en}`;
+  const en = sentence.charAt(0).toUpperCase() + sentence.slice(1);
+  if (!difference) return { zh, en };
+  const { fact, sealed, found } = difference;
   return {
-    zh: `${THINGS[thing].zh} ${which}${clue ? `（${clue}）` : ' '}${PROBLEMS[problem].zh}`,
-    en: `${THINGS[thing].en} ${which} ${clue ? `(${clue}) ` : ''}${PROBLEMS[problem].en}`,
+    zh: `${zh}${fact.zh}：封存的是“${sealed.zh}”，被改为“${found.zh}”。`,
+    en: `${en} ${fact.en}: sealed as “${sealed.en}”, changed to “${found.en}”.`,
   };
 }
 
@@ -99,6 +136,9 @@ export const integrityReport = z.object({
   seals: z.number(),
   files: z.number(),
   hazards: z.number(),
+  rounds: z.number(),
+  alarms: z.number(),
+  alerts: z.number(),
   /** The number of the saved checkpoint that it was compared with. */
   checkpoint: z.number().nullable(),
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
-import { LANGUAGES } from '../common/language';
+import { type Bilingual, LANGUAGES } from '../common/language';
 import { Refusal } from '../common/refusal';
 import { hazardFilter } from '../hazards/api';
 import type { HazardDetail } from '../hazards/views';
@@ -108,8 +108,8 @@ export const exportFailed = (): Refusal =>
     en: 'The file could not be made. Try again, then ask your admin to check the server’s log.',
   });
 
-export const recordInDoubt = (): Refusal =>
+export const recordInDoubt = (problem: Bilingual): Refusal =>
   new Refusal(409, 'record_in_doubt', {
-    zh: '此隐患的记录或文件与封存时不符，无法签发证据包。请在审计日志中校验完整性。',
-    en: 'This hazard’s events or files differ from what was sealed, so no pack was signed. Check integrity in the audit log.',
+    zh: `此隐患的记录与封存时不符，无法签发证据包。${problem.zh}`,
+    en: `This hazard differs from what was sealed, so no pack was signed. ${problem.en}`,
   });

@@ -18,6 +18,8 @@ interface StepDetail extends Partial<Pick<Standing, 'level' | 'deadline'>> {
   department?: string | null;
   description?: string;
   note?: string;
+  reason?: string;
+  opinion?: string;
   costYuan?: number;
   rectificationId?: string;
   evidence?: string[];
@@ -26,10 +28,15 @@ interface StepDetail extends Partial<Pick<Standing, 'level' | 'deadline'>> {
 interface Attempt {
   id: string | undefined;
   byId: string | null;
+  byName: string | null;
+  submittedAt: number;
   note: string | undefined;
   costFen: number;
   verdict: Verdict;
   verdictById: string | null;
+  verdictByName: string | null;
+  verdictAt: number | null;
+  reason: string | null;
 }
 
 /** A hazard as its events alone tell it. */
@@ -39,6 +46,14 @@ export interface RecordedHazard extends Standing {
   attempts: Attempt[];
   evidence: { attemptId: string | null; sha256: string }[];
 }
+
+const UNJUDGED = {
+  verdict: 'pending',
+  verdictById: null,
+  verdictByName: null,
+  verdictAt: null,
+  reason: null,
+} as const;
 
 const VERDICT_OF: Record<string, Verdict> = { accept: 'passed', reject: 'failed' };
 
@@ -60,16 +75,25 @@ export function replayHazard(history: readonly AuditEvent[]): RecordedHazard | n
     attempts: [],
     evidence: [],
   };
-  for (const { action, actorId, at, detail } of history) {
+  for (const { action, actorId, actorName, at, detail } of history) {
     const { after, note, costYuan = 0, rectificationId, evidence = [] }: StepDetail = detail;
+    const { reason, opinion }: StepDetail = detail;
     Object.assign(hazard, after);
     if (action === 'accept' || action === 'dismiss') hazard.closedAt = at;
     if (action === 'rectify') {
       const attempt = { id: rectificationId, byId: actorId, note, costFen: toFen(costYuan) };
-      hazard.attempts.push({ ...attempt, verdict: 'pending', verdictById: null });
+      hazard.attempts.push({
+        ...attempt,
+        byName: actorName,
+        submittedAt: Date.parse(at),
+        ...UNJUDGED,
+      });
     }
     const [latest, verdict] = [hazard.attempts.at(-1), VERDICT_OF[action]];
-    if (latest && verdict) Object.assign(latest, { verdict, verdictById: actorId });
+    if (latest && verdict) {
+      const by = { verdictById: actorId, verdictByName: actorName, verdictAt: Date.parse(at) };
+      Object.assign(latest, { verdict, ...by, reason: reason ?? (opinion || null) });
+    }
     if (action === 'dismiss' && latest?.verdict === 'pending') latest.verdict = 'void';
     const attemptId = rectificationId ?? null;
     hazard.evidence.push(...evidence.map((sha256) => ({ attemptId, sha256 })));

@@ -8,12 +8,16 @@ import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
 /** The arithmetic of the chain. docs/audit.md specifies it, so it can never change. */
 
 export type Seal = Row<'auditSeals'>;
-export type Entry = [eventId: number, digest: string];
+export type Entry = [id: number, digest: string];
 
 export const BEFORE_FIRST_SEAL = { number: 0, events: 0, hash: '0'.repeat(64) };
 
 export function digestOf(event: StoredEvent): string {
   return sha256(JSON.stringify(EVENT_COLUMNS.map((column) => event[column])));
+}
+
+export function digestOfJournalEntry(entry: Omit<Row<'journal'>, 'content'>): string {
+  return sha256(JSON.stringify([entry.id, entry.orgId, entry.subjectId, entry.mac]));
 }
 
 export function linkHash(previous: string, digests: readonly string[]): string {
@@ -22,6 +26,14 @@ export function linkHash(previous: string, digests: readonly string[]): string {
 
 export function entriesOf(seal: Pick<Seal, 'entries'>): Entry[] {
   return JSON.parse(seal.entries);
+}
+
+export function journalEntriesOf(seal: Pick<Seal, 'journalEntries'>): Entry[] {
+  return JSON.parse(seal.journalEntries);
+}
+
+export function digestsIn(...lists: Entry[][]): string[] {
+  return lists.flat().map(([, digest]) => digest);
 }
 
 function statementOf(facts: Omit<Checkpoint, 'signature' | 'publicKey'>): string {
@@ -45,21 +57,20 @@ export function nextSeal(
   previous: Pick<Seal, 'number' | 'events' | 'hash'>,
   { orgId, sealedAt }: Pick<Seal, 'orgId' | 'sealedAt'>,
   entries: Entry[],
+  journalEntries: Entry[],
 ): Seal {
   const facts = {
     orgId,
     number: previous.number + 1,
     events: previous.events + entries.length,
-    hash: linkHash(
-      previous.hash,
-      entries.map(([, digest]) => digest),
-    ),
+    hash: linkHash(previous.hash, digestsIn(entries, journalEntries)),
   };
   return {
     ...facts,
     sealedAt,
     entries: JSON.stringify(entries),
-    lastEventId: Math.max(...entries.map(([id]) => id)),
+    journalEntries: JSON.stringify(journalEntries),
+    lastEventId: Math.max(0, ...entries.map(([id]) => id)),
     signature: key.sign('checkpoint', statementOf({ ...facts, sealedAt: toIso(sealedAt) })),
   };
 }

@@ -9,9 +9,12 @@ import {
   BEFORE_FIRST_SEAL,
   checkpointOf,
   digestOf,
+  digestOfJournalEntry,
+  digestsIn,
   entriesOf,
   type Entry,
   type EventProof,
+  journalEntriesOf,
   nextSeal,
   type Seal,
 } from './chain';
@@ -74,12 +77,39 @@ export async function eventsById(
   db: Database,
   ids: readonly number[],
 ): Promise<Map<number, StoredEvent>> {
+  if (ids.length === 0) return new Map();
   const events = await db
     .selectFrom('auditEvents')
     .select(EVENT_COLUMNS)
     .where('id', 'in', ids)
     .execute();
   return new Map(events.map((event) => [event.id, event]));
+}
+
+export async function journalDigests(
+  db: Database,
+  ids: readonly number[],
+): Promise<Map<number, string>> {
+  if (ids.length === 0) return new Map();
+  const entries = await db
+    .selectFrom('journal')
+    .select(['id', 'orgId', 'subjectId', 'mac'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(entries.map((entry) => [entry.id, digestOfJournalEntry(entry)]));
+}
+
+async function queuedJournalEntries(db: Database, orgId: string): Promise<Entry[]> {
+  const queued = await db
+    .selectFrom('unsealedJournal')
+    .select('entryId')
+    .where('orgId', '=', orgId)
+    .orderBy('entryId')
+    .limit(EVENTS_PER_SEAL)
+    .execute();
+  const ids = queued.map(({ entryId }) => entryId);
+  const digests = await journalDigests(db, ids);
+  return ids.map((id) => [id, digests.get(id) ?? DIGEST_OF_NOTHING]);
 }
 
 /** Adds one seal, and says whether another should be tried at once. */
@@ -95,42 +125,52 @@ async function sealOnce(platform: Platform, orgId: string): Promise<boolean> {
     .orderBy('eventId')
     .limit(EVENTS_PER_SEAL)
     .execute();
-  if (queued.length === 0) return false;
+  const journalEntries = await queuedJournalEntries(db, orgId);
+  if (queued.length + journalEntries.length === 0) return false;
   const ids = queued.map(({ eventId }) => eventId);
   const events = await eventsById(db, ids);
   const entries = ids.map((id): Entry => {
     const event = events.get(id);
     return [id, event ? digestOf(event) : DIGEST_OF_NOTHING];
   });
-  const seal = nextSeal(await signingKey(platform), head, { orgId, sealedAt: clock() }, entries);
+  const seal = nextSeal(
+    await signingKey(platform),
+    head,
+    { orgId, sealedAt: clock() },
+    entries,
+    journalEntries,
+  );
   let stored = false;
-  const writes = [remove('unsealedEvents', { orgId, eventId: ids }), insert('auditSeals', seal)];
+  const writes = [
+    remove('unsealedEvents', { orgId, eventId: ids }),
+    remove('unsealedJournal', { orgId, entryId: journalEntries.map(([id]) => id) }),
+    insert('auditSeals', seal),
+  ];
   await unlessOvertaken(commit(writes).then(() => (stored = true)));
-  return !stored || ids.length === EVENTS_PER_SEAL;
+  return !stored || Math.max(ids.length, journalEntries.length) === EVENTS_PER_SEAL;
 }
 
-/** Resolves once every event that was committed before the call is in a seal. */
+/** Resolves once all that was committed before the call is in a seal. */
 export async function sealPending(platform: Platform, orgId: string): Promise<void> {
   while (await sealOnce(platform, orgId));
 }
 
+export async function sealAll(platform: Platform): Promise<void> {
+  const { db } = platform;
+  const waiting = await db
+    .selectFrom('unsealedEvents')
+    .select('orgId')
+    .union(db.selectFrom('unsealedJournal').select('orgId'))
+    .execute();
+  await eachRow(
+    waiting.map(({ orgId }) => orgId),
+    (orgId) => sealPending(platform, orgId),
+  );
+}
+
 /** Runs on a timer, not on each commit, so that a busy half second costs one seal. */
 export function sealer(platform: Platform): Worker {
-  return {
-    name: 'sealer',
-    everyMs: SEAL_EVERY_MS,
-    async run() {
-      const waiting = await platform.db
-        .selectFrom('unsealedEvents')
-        .select('orgId')
-        .distinct()
-        .execute();
-      await eachRow(
-        waiting.map(({ orgId }) => orgId),
-        (orgId) => sealPending(platform, orgId),
-      );
-    },
-  };
+  return { name: 'sealer', everyMs: SEAL_EVERY_MS, run: () => sealAll(platform) };
 }
 
 /** Proofs for events, in their order. One that is in no seal has none, and is left out. */
@@ -151,7 +191,7 @@ export async function proveEvents(
     proofs.push({
       event,
       previousHash: previous.hash,
-      digests: entriesOf(seal).map(([, digest]) => digest),
+      digests: digestsIn(entriesOf(seal), journalEntriesOf(seal)),
       checkpoint: checkpointOf(seal, publicKey),
     });
   }

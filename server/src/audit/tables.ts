@@ -21,6 +21,8 @@ declare module '../platform/db/tables' {
     };
     /** Filled by a trigger on `auditEvents`. */
     unsealedEvents: { orgId: string; eventId: number };
+    /** Filled by a trigger on `journal`. */
+    unsealedJournal: { orgId: string; entryId: number };
     auditSeals: {
       orgId: string;
       /** From 1, with no gaps. */
@@ -30,6 +32,9 @@ declare module '../platform/db/tables' {
       sealedAt: number;
       /** A JSON list of `[event id, digest]`. */
       entries: string;
+      /** The same for entries of the journal. */
+      journalEntries: string;
+      /** 0 in a seal that holds no event. */
       lastEventId: number;
       hash: string;
       signature: string;

@@ -7,6 +7,7 @@ import type { Database, Row } from '../platform/db/tables';
 import { SetupError } from '../platform/settings';
 
 const ROWS_AT_ONCE = 2000;
+const SEALING_QUEUES = ['unsealedEvents', 'unsealedJournal'];
 
 type AnyRow = Record<string, unknown>;
 
@@ -36,12 +37,12 @@ function reindexed(row: AnyRow): AnyRow {
 async function copyTables(from: Database, to: Database): Promise<void> {
   // PostgreSQL's list, since SQLite's includes the tables of its search index.
   const tables = await (isPostgres(from) ? from : to).introspection.getTables();
-  const names = tables.map(({ name }) => name).filter((name) => name !== 'unsealedEvents');
+  const names = tables.map(({ name }) => name).filter((name) => !SEALING_QUEUES.includes(name));
   // A server that was once started on the empty database has left its mark there.
   await to.deleteFrom('installation').execute();
-  for (const table of [...names, 'unsealedEvents']) {
-    // Inserting the events has queued them all, and only those that were waiting belong there.
-    if (table === 'unsealedEvents') await to.deleteFrom(table).execute();
+  for (const table of [...names, ...SEALING_QUEUES]) {
+    // Inserting events and the journal queued them all, and only those that were waiting belong there.
+    if (SEALING_QUEUES.includes(table)) await sql`delete from ${sql.table(table)}`.execute(to);
     for await (const rows of rowsOf(from, table)) {
       await insertRows(to, [[table, table === 'auditEvents' ? rows.map(reindexed) : rows]]);
     }

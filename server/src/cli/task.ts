@@ -1,3 +1,4 @@
+import { adoptRows } from '../audit/adopt-rows';
 import { checkInstallation } from '../backup/installation';
 import { type Services, withDirectories } from '../organisations/directories';
 import { withPlatform } from '../platform/services';
@@ -6,6 +7,7 @@ import { withPlatform } from '../platform/services';
 export function withServices<T>(task: (services: Services) => Promise<T>): Promise<T> {
   return withPlatform(process.env, async (platform) => {
     await checkInstallation(platform);
+    await adoptRows(platform);
     return task(withDirectories(platform));
   });
 }

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import {
   type Checkpoint,
   describeFinding,
+  type Finding,
   type IntegrityReport,
   parseCheckpoint,
 } from '@safety/domain/audit/integrity';
@@ -42,8 +43,15 @@ async function organisationsIn(db: Database): Promise<Map<string, string>> {
   ]);
 }
 
-function verdictOn({ finding, checkpoint, ...sound }: IntegrityReport): string {
-  if (finding) return `FAILED. ${describeFinding(finding).en}`;
+function failure(finding: Finding, publicUrl: string): string {
+  const { zh, en } = describeFinding(finding);
+  const lines = [`FAILED. ${en}`, zh, ...(finding.path ? [publicUrl + finding.path] : [])];
+  // The words may be a forger's, and must not drive the terminal.
+  return lines.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n  ');
+}
+
+function verdictOn({ finding, checkpoint, ...sound }: IntegrityReport, publicUrl: string): string {
+  if (finding) return failure(finding, publicUrl);
   const counts = Object.entries(sound).map(([things, count]) => `${count} ${things}`);
   return `intact. ${counts.join(', ')}.${checkpoint ? ` Matches checkpoint ${checkpoint}.` : ''}`;
 }
@@ -86,7 +94,9 @@ export async function verify(options: Options, pack?: string): Promise<void> {
     console.log(`Key fingerprint: ${fingerprintOf((await signingKey(services)).publicKey)}`);
     for (const orgId of only ? [only] : names.keys()) {
       const report = await verifyRecord(services, orgId, { checkpoint });
-      console.log(`${names.get(orgId) ?? 'Unknown'} (${orgId}): ${verdictOn(report)}`);
+      console.log(
+        `${names.get(orgId) ?? 'Unknown'} (${orgId}): ${verdictOn(report, services.publicUrl())}`,
+      );
       if (report.finding) process.exitCode = EXIT_TAMPERED;
     }
   });

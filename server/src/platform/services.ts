@@ -63,7 +63,7 @@ export async function openPlatform(
     publicUrl,
     peerUrl,
     ...stores,
-    ...createCommitter(db, log),
+    ...createCommitter(db, keys, log),
   };
 }
 

@@ -25,7 +25,14 @@ type Job = Row<'verifications'>;
 
 function verificationView({ askerName, progress, report, ...job }: Job): Verification {
   const times = { startedAt: toIso(job.startedAt), finishedAt: toIso(job.finishedAt) };
-  return { askerName, progress, ...times, report: report ? JSON.parse(report) : null };
+  // A report made by 0.1.0 checked none of these.
+  const unchecked = { rounds: 0, alarms: 0, alerts: 0 };
+  return {
+    askerName,
+    progress,
+    ...times,
+    report: report ? { ...unchecked, ...JSON.parse(report) } : null,
+  };
 }
 
 async function runVerification(platform: Platform, job: Job, signal: AbortSignal): Promise<void> {

@@ -1,5 +1,6 @@
 import type { AuditEvent, AuditFilter } from '@safety/domain/audit/api';
 import { phraseFor } from '@safety/domain/audit/catalogue';
+import type { Finding } from '@safety/domain/audit/integrity';
 import { sentenceOf } from '@safety/domain/audit/wording';
 import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -29,6 +30,7 @@ function useSubjectRoute({ entity, entityId, detail }: AuditEvent): Href | false
     hazard: `/hazards/${entityId}`,
     task: `/tasks/${entityId}`,
     task_template: verbs.includes('template.manage') && `/tasks/templates/${entityId}`,
+    record: (detail.finding as Finding | null | undefined)?.path ?? false,
     device: `/devices/${entityId}`,
     alarm: typeof detail.deviceId === 'string' && `/devices/${detail.deviceId}`,
     user: verbs.includes('organisation.manage') && `/admin/people/${entityId}`,

@@ -18,6 +18,6 @@ const STEPS: Record<string, ColorToken> = {
 
 /** Work in the field stands out from housekeeping, and its outcomes from its other steps. */
 export function eventColour({ entity, action, detail }: AuditEvent): ColorToken {
-  if (detail.intact === false) return 'error-solid';
+  if (detail.finding) return 'error-solid';
   return FIELD_WORK.includes(entity) ? (STEPS[action] ?? 'accent') : 'input';
 }

@@ -1,6 +1,8 @@
 import { describeFinding, parseCheckpoint } from '@safety/domain/audit/integrity';
 import { recordsApi, type Verification } from '@safety/domain/audit/records-api';
 import { notACheckpoint } from '@safety/domain/audit/refusals';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -37,11 +39,12 @@ function Outcome({ verification }: { verification: Verification }): ReactNode {
       </>
     );
   }
-  const { finding, events, files, hazards, checkpoint } = report;
+  const { finding, checkpoint, ...counts } = report;
+  const path = finding?.path;
   const lines = finding
     ? [describeFinding(finding)[language], t('audit:verify.whatNext')]
     : [
-        t('audit:verify.checked', { events, files, hazards }),
+        t('audit:verify.checked', counts),
         ...(checkpoint ? [t('audit:verify.matches', { checkpoint })] : []),
       ];
   return (
@@ -52,6 +55,15 @@ function Outcome({ verification }: { verification: Verification }): ReactNode {
         title={t(finding ? 'audit:verify.failed' : 'audit:verify.intact')}
         message={lines.join('\n')}
       />
+      {path ? (
+        <Button
+          testID="open-finding"
+          variant="outline"
+          icon={ArrowRight}
+          label={t('audit:verify.open')}
+          onPress={() => router.push(path)}
+        />
+      ) : null}
       {asked}
     </>
   );

@@ -31,7 +31,7 @@ test('two servers that write and seal at once seal each event once', async () =>
 
 test('an event that commits after a later one is still sealed', async () => {
   const slow = await twin.db.startTransaction().execute();
-  await applyWrites(slow, [someEvent(orgId, 'Slow')]);
+  await applyWrites(slow, twin.services.keys, [someEvent(orgId, 'Slow')]);
   await server.services.commit([someEvent(orgId, 'Quick')]);
   await server.sweep();
   await slow.commit().execute();

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { Keyring } from '../keyring';
 import { isBrokenConstraint, isDeadlock } from './dialect';
 import { applyWrites, drawNumbers } from './statements';
 import type { Database } from './tables';
@@ -42,7 +43,7 @@ async function outcomesOf(db: Database, batch: Waiting[]): Promise<Outcome<unkno
  * The one path to the database for changes. Decisions that arrive while a transaction runs share
  * the next one, which turns many flushes and statements into a few.
  */
-export function createCommitter(db: Database, log: Logger): Committer {
+export function createCommitter(db: Database, keys: Keyring, log: Logger): Committer {
   const queue: Waiting[] = [];
   const listeners = new Set<(writes: readonly Write[]) => void>();
   let draining = false;
@@ -62,7 +63,7 @@ export function createCommitter(db: Database, log: Logger): Committer {
     try {
       const outcomes = await db.transaction().execute(async (transaction) => {
         const decided = await outcomesOf(transaction, batch);
-        await applyWrites(transaction, ...decided.map(({ writes }) => writes));
+        await applyWrites(transaction, keys, ...decided.map(({ writes }) => writes));
         applied = true;
         return decided;
       });

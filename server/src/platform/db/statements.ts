@@ -2,12 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
 
-import { isDuplicateRow, SAME_PLAN } from './dialect';
+import type { Keyring } from '../keyring';
+import { isDuplicateRow, isPostgres, SAME_PLAN } from './dialect';
 import { DuplicateIn, insertRows } from './inserts';
+import { changesCoveredColumns, ChangeSet, journalInserts, withStorableText } from './journal';
+import { isJournalled, type Journalled } from './journalled';
 import type { Database } from './tables';
 import { type Amendment, type Insert, LostRace, type Write } from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
+
+const IDS_A_STATEMENT = 5000;
 
 /**
  * Tables whose rows make up an organisation's cached directory. Writing to one raises the
@@ -47,6 +52,21 @@ async function amend(db: Kysely<AnyTables>, write: Amendment): Promise<void> {
   }
   const result = await db.updateTable(write.table).set(write.set).where(where).executeTakeFirst();
   if (write.mustMatch && result.numUpdatedRows === 0n) throw new LostRace(write.table);
+}
+
+/** Locks and reads the rows first, then changes just those, so that the journal misses none. */
+async function amendJournalled(
+  db: Kysely<AnyTables>,
+  write: Amendment,
+  changes: ChangeSet,
+): Promise<void> {
+  const query = db.selectFrom(write.table).selectAll().where(matching(write.where));
+  const rows = await (isPostgres(db) ? query.forNoKeyUpdate() : query).execute();
+  if (write.mustMatch && rows.length === 0) throw new LostRace(write.table);
+  for (const row of rows) changes.addAmended(write.table as Journalled, row, write);
+  const ids = rows.map(({ id }) => id);
+  while (ids.length > 0)
+    await amend(db, { ...write, where: { id: ids.splice(0, IDS_A_STATEMENT) } });
 }
 
 async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
@@ -98,29 +118,45 @@ function joined(decisions: (readonly Write[])[]): (readonly Write[])[] {
 /**
  * Runs each decision's writes as if one decision followed another, in as few statements as it can:
  * inserts wait for each other, unless a later decision would change one of their rows. Foreign
- * keys are checked at commit.
+ * keys are checked at commit. Changes to journalled tables are entered in the journal.
  */
 export async function applyWrites(
   transaction: Database,
+  keys: Keyring,
   ...decisions: (readonly Write[])[]
 ): Promise<void> {
   const db = transaction as unknown as Kysely<AnyTables>;
   let waiting: Insert[] = [];
-  for (const writes of joined(decisions)) {
+  const changes = new ChangeSet();
+  // Inserts are noted as they are stored, so that the journal has each row's changes in order.
+  const noteWaiting = (): void => {
+    for (const { table, row } of waiting) if (isJournalled(table)) changes.addInserted(table, row);
+  };
+  for (const decision of joined(decisions)) {
+    const writes = decision.map(withStorableText);
     for (const write of writes) {
       if (write.kind === 'insert') continue;
       if (waiting.some((insert) => covers(write, insert))) {
+        noteWaiting();
         await insertAll(transaction, waiting);
         waiting = [];
       }
-      await amend(db, write).catch((error: unknown) => {
+      const amending = changesCoveredColumns(write)
+        ? amendJournalled(db, write, changes)
+        : amend(db, write);
+      await amending.catch((error: unknown) => {
         throw isDuplicateRow(error) ? new LostRace(write.table) : error;
       });
     }
     for (const write of writes) if (write.kind === 'insert') waiting.push(write);
   }
-  await insertAll(transaction, waiting);
-  const revised = [...new Set(decisions.flat().flatMap(revisedOrganisation))];
+  noteWaiting();
+  const all = decisions.flat();
+  await insertAll(transaction, [
+    ...waiting,
+    ...(await journalInserts(transaction, keys, changes, all)),
+  ]);
+  const revised = [...new Set(all.flatMap(revisedOrganisation))];
   if (revised.length === 0) return;
   await db
     .updateTable('organisations')

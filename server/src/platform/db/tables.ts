@@ -1,4 +1,4 @@
-import type { Insertable, Kysely, Selectable } from 'kysely';
+import type { Generated, Insertable, Kysely, Selectable } from 'kysely';
 
 /**
  * Each feature adds its own tables to this interface in its `tables.ts`.
@@ -6,6 +6,14 @@ import type { Insertable, Kysely, Selectable } from 'kysely';
  */
 export interface Tables {
   counters: { name: string; value: number; expiresAt: number | null };
+  /** Every change to a row of a hazard, round or alarm. `content` is an `EntryContent`. */
+  journal: {
+    id: Generated<number>;
+    orgId: string;
+    subjectId: string;
+    content: string;
+    mac: string;
+  };
   storedAnswers: {
     owner: string;
     key: string;

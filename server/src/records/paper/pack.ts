@@ -1,15 +1,17 @@
 import type { Readable } from 'node:stream';
 
+import { describeFinding } from '@safety/domain/audit/integrity';
 import { recordInDoubt } from '@safety/domain/audit/paper-api';
 import { toIso } from '@safety/domain/common/time';
 import { fileName } from '@safety/domain/evidence/file-name';
 import { ZipFile } from 'yazl';
 
-import { proofHolds } from '../../audit/chain';
-import { proveEvents, signingKey } from '../../audit/seals';
+import type { EventProof } from '../../audit/chain';
+import { auditEvent } from '../../audit/events';
+import { signingKey } from '../../audit/seals';
 import { sha256 } from '../../audit/signing';
-import { storedHash } from '../../platform/files/store';
-import { hashesIn } from '../verify/references';
+import { verifyHazard } from '../verify/hazard';
+import { Discrepancy } from '../verify/inspection';
 import type { Case } from './case';
 import { dossier } from './forms';
 import type { Making } from './making';
@@ -25,29 +27,34 @@ function evidencePaths({ files }: Case): Record<string, string> {
   return paths;
 }
 
-/** Refuses to sign unless the events match their seals, and the files match the events. */
+/** Refuses, and puts that on record, unless the hazard's rows, events and files are as sealed. */
+async function provenEvents(making: Making, { hazard }: Case): Promise<EventProof[]> {
+  const { platform, caller } = making;
+  const { orgId } = caller;
+  try {
+    const proofs = await verifyHazard(platform, orgId, hazard.id, () => making.pause(null));
+    return proofs.filter(({ event }) => hazard.timeline.some(({ id }) => id === event.id));
+  } catch (error) {
+    if (!(error instanceof Discrepancy)) throw error;
+    const { finding } = error;
+    const refusal = auditEvent(caller, {
+      entity: 'record',
+      entityId: orgId,
+      action: 'refuse_pack',
+      subject: hazard.number,
+      detail: { finding },
+    });
+    await platform.commit([refusal]);
+    throw recordInDoubt(describeFinding(finding));
+  }
+}
+
 export async function evidencePack(making: Making, subject: Case): Promise<Readable> {
   const { platform, caller } = making;
   const { hazard } = subject;
   const key = await signingKey(platform);
-  const proofs = await proveEvents(
-    platform,
-    caller.orgId,
-    hazard.timeline.map(({ id }) => id),
-  );
-  const holding = await Promise.all(proofs.map((proof) => proofHolds(proof, key.publicKey)));
-  if (holding.filter(Boolean).length !== hazard.timeline.length) throw recordInDoubt();
-
-  const sealed = proofs.flatMap(({ event }) => hashesIn(event));
+  const proofs = await provenEvents(making, subject);
   const evidence = evidencePaths(subject);
-  const hashes = Object.values(evidence);
-  if (!sealed.every((hash) => hashes.includes(hash))) throw recordInDoubt();
-  if (!subject.files.every((file) => sealed.includes(file.sha256))) throw recordInDoubt();
-  for (const hash of hashes) {
-    if ((await storedHash(platform.files, hash)) !== hash) throw recordInDoubt();
-    await making.pause(null);
-  }
-
   const printed = await dossier(making, subject);
   const events = Buffer.from(JSON.stringify(proofs, null, 2));
   const manifest: Manifest = {

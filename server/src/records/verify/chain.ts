@@ -5,15 +5,19 @@ import {
   BEFORE_FIRST_SEAL,
   checkpointOf,
   digestOf,
+  digestsIn,
   entriesOf,
   type Entry,
   isAuthentic,
+  journalEntriesOf,
   linkHash,
   type Seal,
 } from '../../audit/chain';
-import { eventsById, sealHolding, sealNumbered } from '../../audit/seals';
+import { eventsById, journalDigests, sealHolding, sealNumbered } from '../../audit/seals';
 import type { StoredEvent } from '../../audit/stored-event';
-import { aboutEvent, discrepancy, type Inspection } from './inspection';
+import { inBatches } from '../../platform/jobs/each-row';
+import { aboutEvent, aboutMissingEvent } from './findings';
+import { discrepancy, type Inspection } from './inspection';
 import { checkReferences } from './references';
 
 const SEALS_AT_ONCE = 100;
@@ -26,10 +30,10 @@ type Head = Pick<Seal, 'number' | 'events' | 'hash'>;
 function entriesFollowing(previous: Head, seal: Seal): Entry[] | null {
   try {
     const entries = entriesOf(seal);
-    const digests = entries.map(([, digest]) => digest);
+    const digests = digestsIn(entries, journalEntriesOf(seal));
     const addsUp =
       seal.events === previous.events + entries.length &&
-      seal.lastEventId === Math.max(...entries.map(([id]) => id)) &&
+      seal.lastEventId === Math.max(0, ...entries.map(([id]) => id)) &&
       Boolean(toIso(seal.sealedAt));
     return addsUp && seal.hash === linkHash(previous.hash, digests) ? entries : null;
   } catch {
@@ -51,12 +55,24 @@ async function checkEvents(inspection: Inspection, entries: Entry[]): Promise<vo
     }
     await checkReferences(inspection, sound);
     const moved = [...stored.values()].find((other) => digestOf({ ...other, id }) === digest);
-    if (moved) throw aboutEvent('event_moved', { ...moved, id });
-    if (event) throw aboutEvent('event_changed', event);
-    throw discrepancy('event_missing', 'event', id);
+    if (moved) throw await aboutEvent(inspection, 'event_moved', { ...moved, id });
+    if (event) throw await aboutEvent(inspection, 'event_changed', event);
+    throw await aboutMissingEvent(inspection, id);
   }
   await checkReferences(inspection, sound);
   inspection.sound.events += sound.length;
+}
+
+/** What the entries say is checked with their rows. */
+async function checkJournalKept({ db }: Inspection, entries: Entry[]): Promise<void> {
+  const stored = await journalDigests(
+    db,
+    entries.map(([id]) => id),
+  );
+  for (const [id, digest] of entries) {
+    if (stored.get(id) === digest) continue;
+    throw discrepancy(stored.has(id) ? 'event_changed' : 'journal_missing', 'journal', id);
+  }
 }
 
 /** Walks the chain up to a seal, and returns the ids of the events in it. */
@@ -64,11 +80,16 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
   const { db, orgId, publicKey } = inspection;
   const sealedIds: number[] = [];
   const unchecked: Entry[] = [];
+  const uncheckedJournal: Entry[] = [];
   let head: Head = BEFORE_FIRST_SEAL;
 
   async function catchUp(leaving: number): Promise<void> {
     while (unchecked.length > leaving) {
       await checkEvents(inspection, unchecked.splice(0, EVENTS_AT_ONCE));
+      await inspection.pause();
+    }
+    while (uncheckedJournal.length > leaving) {
+      await checkJournalKept(inspection, uncheckedJournal.splice(0, EVENTS_AT_ONCE));
       await inspection.pause();
     }
   }
@@ -96,6 +117,7 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
         throw discrepancy(seal.number === expected ? problem : 'seal_missing', 'seal', expected);
       }
       unchecked.push(...entries);
+      uncheckedJournal.push(...journalEntriesOf(seal));
       sealedIds.push(...entries.map(([id]) => id));
       await catchUp(EVENTS_AT_ONCE - 1);
       head = seal;
@@ -106,8 +128,8 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
   return sealedIds;
 }
 
-/** Every event must be in a seal, or in the queue for the next. */
-export async function checkNoStrays(inspection: Inspection, sealedIds: number[]): Promise<void> {
+/** An event outside the seals must be queued for the next, and its files must be sound. */
+export async function checkUnsealed(inspection: Inspection, sealedIds: number[]): Promise<void> {
   const { db, orgId } = inspection;
   const sealed = Float64Array.from(sealedIds).sort();
   let place = 0;
@@ -128,14 +150,22 @@ export async function checkNoStrays(inspection: Inspection, sealedIds: number[])
       .orderBy('id')
       .limit(IDS_AT_ONCE)
       .execute();
+    const waiting: number[] = [];
     for (const { id, queued } of page) {
       while ((sealed[place] ?? Infinity) < id) place++;
-      if (sealed[place] === id || queued !== null) continue;
+      if (sealed[place] === id) continue;
+      waiting.push(id);
+      if (queued !== null) continue;
       // It may have been sealed since the chain was walked.
       const seal = await sealHolding(db, orgId, id);
       if (seal && seal.number > inspection.sound.seals) continue;
-      const subject = (await eventsById(db, [id])).get(id)?.subject;
-      throw discrepancy('event_unsealed', 'event', id, subject);
+      for (const event of (await eventsById(db, [id])).values()) {
+        throw await aboutEvent(inspection, 'event_unsealed', event);
+      }
+    }
+    for (const ids of inBatches(waiting, EVENTS_AT_ONCE)) {
+      const events = await eventsById(db, ids);
+      await checkReferences(inspection, [...events.values()]);
     }
     after = page[IDS_AT_ONCE - 1]?.id;
     await inspection.pause();

@@ -1,18 +1,46 @@
-import type { Finding, IntegrityReport } from '@safety/domain/audit/integrity';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { StoredEvent } from '../../audit/stored-event';
-import type { Database } from '../../platform/db/tables';
-import type { FileStore } from '../../platform/files/store';
+import type { Finding, IntegrityReport } from '@safety/domain/audit/integrity';
+import type { Directory } from '@safety/domain/organisations/directory';
+
+import { signingKey } from '../../audit/seals';
+import { withDirectories } from '../../organisations/directories';
+import type { Platform } from '../../platform/services';
 
 /** One run over one organisation's record. */
-export interface Inspection {
-  db: Database;
-  files: FileStore;
+export interface Inspection extends Pick<Platform, 'db' | 'files' | 'keys'> {
   orgId: string;
   publicKey: string;
-  sound: Pick<IntegrityReport, 'events' | 'seals' | 'files' | 'hazards'>;
+  sound: Omit<IntegrityReport, 'finding' | 'checkpoint'>;
+  /** For the names and times in a finding. Tampering may have left none that can be read. */
+  directory(): Promise<Directory | undefined>;
   /** Awaited between pieces of work, so that requests are served meanwhile. */
   pause(): Promise<void>;
+}
+
+export async function startInspection(
+  platform: Platform,
+  orgId: string,
+  onPause?: (sound: Inspection['sound']) => Promise<void> | undefined,
+): Promise<Inspection> {
+  const { db, files, keys } = platform;
+  const sound = { events: 0, seals: 0, files: 0, hazards: 0, rounds: 0, alarms: 0, alerts: 0 };
+  return {
+    db,
+    files,
+    keys,
+    orgId,
+    sound,
+    publicKey: (await signingKey(platform)).publicKey,
+    directory: () =>
+      withDirectories(platform)
+        .directoryOf(orgId)
+        .catch(() => undefined),
+    async pause() {
+      await onPause?.(sound);
+      await nextTurn();
+    },
+  };
 }
 
 /** Ends the run at the first thing that is wrong. */
@@ -29,12 +57,4 @@ export function discrepancy(
   clue?: string,
 ): Discrepancy {
   return new Discrepancy({ problem, thing, which: String(which), clue });
-}
-
-export function aboutEvent(
-  problem: Finding['problem'],
-  event: StoredEvent,
-  clue = event.subject,
-): Discrepancy {
-  return discrepancy(problem, 'event', event.id, clue);
 }

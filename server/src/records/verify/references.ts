@@ -1,6 +1,7 @@
 import type { StoredEvent } from '../../audit/stored-event';
 import { storedHash } from '../../platform/files/store';
-import { aboutEvent, type Inspection } from './inspection';
+import { aboutEvent } from './findings';
+import type { Inspection } from './inspection';
 
 export function hashesIn({ detail }: StoredEvent): string[] {
   return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
@@ -22,19 +23,22 @@ async function checkFiles(inspection: Inspection, events: StoredEvent[]): Promis
     .execute();
   const owners = new Map(rows.map(({ sha256, ownerId }) => [sha256, ownerId]));
   for (const { event, sha256 } of sealed) {
-    const clue = `${event.subject}, ${sha256}`;
     const actual = await storedHash(files, sha256);
-    if (actual !== sha256) throw aboutEvent(actual ? 'file_changed' : 'file_missing', event, clue);
-    if (owners.get(sha256) !== event.entityId) throw aboutEvent('evidence_differs', event, clue);
+    if (actual !== sha256) {
+      throw await aboutEvent(inspection, actual ? 'file_changed' : 'file_missing', event, sha256);
+    }
+    if (owners.get(sha256) !== event.entityId) {
+      throw await aboutEvent(inspection, 'evidence_differs', event, sha256);
+    }
     inspection.sound.files++;
     await inspection.pause();
   }
 }
 
-async function checkHazardsExist({ db }: Inspection, events: StoredEvent[]): Promise<void> {
+async function checkHazardsExist(inspection: Inspection, events: StoredEvent[]): Promise<void> {
   const reports = events.filter(({ entity, action }) => entity === 'hazard' && action === 'report');
   if (reports.length === 0) return;
-  const rows = await db
+  const rows = await inspection.db
     .selectFrom('hazards')
     .select(['id', 'orgId'])
     .where(
@@ -45,10 +49,10 @@ async function checkHazardsExist({ db }: Inspection, events: StoredEvent[]): Pro
     .execute();
   const homes = new Map(rows.map(({ id, orgId }) => [id, orgId]));
   const orphan = reports.find(({ entityId, orgId }) => homes.get(entityId) !== orgId);
-  if (orphan) throw aboutEvent('hazard_missing', orphan);
+  if (orphan) throw await aboutEvent(inspection, 'hazard_missing', orphan);
 }
 
-/** What sound events name must still be there: their files, and the hazards that they reported. */
+/** What events name must still be there: their files, and the hazards that they reported. */
 export async function checkReferences(
   inspection: Inspection,
   events: StoredEvent[],

@@ -1,0 +1,42 @@
+import { type EventProof, proofHolds } from '../../audit/chain';
+import { proveEvents } from '../../audit/seals';
+import { EVENT_COLUMNS } from '../../audit/stored-event';
+import type { Platform } from '../../platform/services';
+import { aboutEvent, aboutRow } from './findings';
+import { startInspection } from './inspection';
+import { checkReferences } from './references';
+import { checkSubjects } from './rows';
+
+/** Checks one hazard's rows, events and files, and proves the events. Throws a Discrepancy. */
+export async function verifyHazard(
+  platform: Platform,
+  orgId: string,
+  id: string,
+  onPause: () => Promise<void>,
+): Promise<EventProof[]> {
+  const inspection = await startInspection(platform, orgId, onPause);
+  const replays = await checkSubjects(inspection, [id]);
+  // Read after the journal, so that a step taken meanwhile does not seem to lack its event.
+  const stored = await platform.db
+    .selectFrom('auditEvents')
+    .select(EVENT_COLUMNS)
+    .where('entityId', '=', id)
+    .execute();
+  const events = stored.filter((event) => event.orgId === orgId).sort((a, b) => a.id - b.id);
+  for (const { rows, adopted, events: written } of replays) {
+    if (events.filter((event) => event.id > adopted.atEvent).length >= written) continue;
+    throw await aboutRow(inspection, id, rows, { problem: 'history_cut' });
+  }
+  const proofs = await proveEvents(
+    platform,
+    orgId,
+    events.map((event) => event.id),
+  );
+  for (const event of events) {
+    const proof = proofs.find((each) => each.event.id === event.id);
+    if (proof && (await proofHolds(proof, inspection.publicKey))) continue;
+    throw await aboutEvent(inspection, proof ? 'event_changed' : 'event_unsealed', event);
+  }
+  await checkReferences(inspection, events);
+  return proofs;
+}
