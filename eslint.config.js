@@ -6,6 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/testing/**'];
+const JOURNALLED = 'hazards|rectifications|evidence|tasks|alarms|alerts';
 
 export default defineConfig(
   globalIgnores([
@@ -86,6 +87,19 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['server/**/*.ts'],
+    ignores: [...TESTS, '**/migrations/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(${JOURNALLED})\\b/]`,
+          message: 'Write through commit(): a change that skips the journal reads as a forgery.',
+        },
+      ],
     },
   },
   {

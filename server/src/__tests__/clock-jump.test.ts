@@ -8,6 +8,7 @@ import { addDevice } from '../devices/__tests__/support';
 import { addQuestions, setUpExam } from '../exams/__tests__/support';
 import { alertsAbout, rowOf, setChain } from '../hazards/__tests__/support';
 import { createTemplate, roundsOf } from '../inspections/__tests__/support';
+import { verifyRecord } from '../records/verify/record';
 import { createPlant } from './support/plant';
 import { createInstallation, START, startServer } from './support/server';
 
@@ -15,6 +16,10 @@ async function setUp(options = {}) {
   const server = await startServer(options);
   onTestFinished(server.close);
   const plant = await createPlant(server);
+  // Times that are reset must not read as tampering. This runs before the server closes.
+  onTestFinished(async () => {
+    expect((await verifyRecord(server.services, plant.orgId)).finding).toBeNull();
+  });
   /** Does `act` while the clock is a day fast, and then sets it right. */
   async function aDayAhead(act) {
     server.clock.advance(DAY);

@@ -32,7 +32,7 @@ export function devicesFeature(services: Services): Feature {
       ...alarmRoutes(services),
     ],
     workers: [alarmWatch(services, startedAt), thinning(services.db)],
-    resetFutureTimes: (now) => resetDeviceTimes(services.db, now),
+    resetFutureTimes: (now) => resetDeviceTimes(services, now),
     async start() {
       if (MQTT_PORT === undefined) return;
       const { startBroker } = await import('./feed/mqtt');

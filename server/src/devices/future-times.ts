@@ -4,6 +4,8 @@ import type { Gauge } from '@safety/domain/devices/thresholds';
 import { sql } from 'kysely';
 
 import type { Database } from '../platform/db/tables';
+import { updateEach } from '../platform/db/writes';
+import type { Platform } from '../platform/services';
 
 /** A reading from the future counts as taken now, so it grows old like any other. */
 async function resetReadings(db: Database, now: number): Promise<void> {
@@ -28,7 +30,7 @@ async function resetReadings(db: Database, now: number): Promise<void> {
   }
 }
 
-export async function resetDeviceTimes(db: Database, now: number): Promise<void> {
+export async function resetDeviceTimes({ db, commit }: Platform, now: number): Promise<void> {
   const future = now + CLOCK_TOLERANCE;
   const devices = db.updateTable('devices');
   // A sighting from the future proves nothing. The device gets as long to report as after a start.
@@ -48,7 +50,8 @@ export async function resetDeviceTimes(db: Database, now: number): Promise<void>
     .where('maintenanceFrom', '>', future)
     .execute();
   for (const time of ['lastAt', 'heardAt', 'alertedAt', 'escalatedAt'] as const) {
-    await db.updateTable('alarms').set(time, now).where(time, '>', future).execute();
+    const ahead = await db.selectFrom('alarms').select('id').where(time, '>', future).execute();
+    await commit(updateEach('alarms', ahead, { [time]: now }));
   }
   await resetReadings(db, now);
 }

@@ -111,6 +111,6 @@ export function escalationFeature(services: Services): Feature {
       respond(inboxApi.ofHazard, ({ caller, params }) => alertsOf(services.db, caller, params.id)),
     ],
     workers: [{ name: 'escalation', everyMs: MINUTE, run: (now) => sweep(services, now) }],
-    resetFutureTimes: (now) => resetHazardTimes(services.db, now),
+    resetFutureTimes: (now) => resetHazardTimes(services, now),
   };
 }

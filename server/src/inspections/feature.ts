@@ -6,6 +6,7 @@ import { reportHazard } from '../hazards/report';
 import type { Services } from '../organisations/directories';
 import { entrust } from '../organisations/entrusting';
 import type { Database } from '../platform/db/tables';
+import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
@@ -104,12 +105,14 @@ export function inspectionsFeature(services: Services): Feature {
     ],
     workers: [{ name: 'rounds', everyMs: MINUTE, run: (now) => sweepRounds(services, now) }],
     // A round that a fast clock marked overdue has still to alert at its true time.
-    resetFutureTimes: (now) =>
-      services.db
-        .updateTable('tasks')
-        .set({ state: 'pending' })
+    async resetFutureTimes(now) {
+      const early = await services.db
+        .selectFrom('tasks')
+        .select('id')
         .where('state', '=', 'overdue')
         .where('overdueAt', '>', now)
-        .execute(),
+        .execute();
+      await services.commit(updateEach('tasks', early, { state: 'pending' }, { state: 'overdue' }));
+    },
   };
 }

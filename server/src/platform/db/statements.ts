@@ -8,11 +8,9 @@ import { DuplicateIn, insertRows } from './inserts';
 import { changesCoveredColumns, ChangeSet, journalInserts, withStorableText } from './journal';
 import { isJournalled, type Journalled } from './journalled';
 import type { Database } from './tables';
-import { type Amendment, type Insert, LostRace, type Write } from './writes';
+import { type Amendment, IDS_A_STATEMENT, type Insert, LostRace, type Write } from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
-
-const IDS_A_STATEMENT = 5000;
 
 /**
  * Tables whose rows make up an organisation's cached directory. Writing to one raises the

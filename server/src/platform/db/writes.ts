@@ -4,6 +4,9 @@ import type { NewRow, Row, TableName } from './tables';
 
 type Values = Record<string, unknown>;
 
+/** Well below the most parameters that either database takes. */
+export const IDS_A_STATEMENT = 5000;
+
 export interface Insert {
   kind: 'insert';
   table: TableName;
@@ -54,6 +57,21 @@ export function updateAll<T extends TableName>(
   set: Partial<Row<T>>,
 ): Write {
   return { kind: 'update', table, where, set, mustMatch: false };
+}
+
+/** Changes rows that a query found, however many, where they still match `where`. */
+export function updateEach<T extends TableName>(
+  table: T,
+  rows: readonly { id: string }[],
+  set: Partial<Row<T>>,
+  where: Match<T> = {},
+): Write[] {
+  const ids = rows.map(({ id }) => id);
+  const writes = [];
+  while (ids.length > 0) {
+    writes.push(updateAll(table, { ...where, id: ids.splice(0, IDS_A_STATEMENT) }, set));
+  }
+  return writes;
 }
 
 export function remove<T extends TableName>(table: T, where: Match<T>): Write {
