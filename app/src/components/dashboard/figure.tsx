@@ -22,7 +22,7 @@ export function Figure({ label, value, alarming, href, testID }: FigureProps): R
       testID={testID}
       onPress={() => router.push(href)}
       style={useRoom()(64)}
-      className="min-h-16 items-center justify-center rounded-lg bg-inset px-1 py-2"
+      className="min-h-16 items-center rounded-lg bg-inset px-1 py-2"
     >
       <Text variant="title" className={cn(alarming && value > 0 ? 'text-error' : null)}>
         {value}

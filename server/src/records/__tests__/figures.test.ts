@@ -88,6 +88,22 @@ test('a later regrade, plan or offline report leaves a past quarter as it was', 
   expect(april.notes).toEqual([expect.stringContaining('Carried in 1 · Found 0 · Fixed 0')]);
 });
 
+test('the ledger keeps a missed deadline on show, and calls no dismissed attempt completed', async () => {
+  const { server, plant, sheet } = await plantAt('2027-03-01T09:00+08:00');
+  const hazard = await plant.hazard('rectifying');
+  server.clock.advance(10 * DAY);
+  await move(plant.officer, 'extend', hazard, { deadline: '2027-03-20', reason: 'Parts are late' });
+  await rectify(plant.rectifier, hazard, 50);
+  await move(plant.leader, 'dismiss', hazard, { reason: 'The line was scrapped' });
+  const [row] = (await sheet({ kind: 'ledger' })).rows;
+  expect(row).toMatchObject({
+    Deadline: '2027-03-20',
+    'Default deadline': '2027-03-08',
+    'Missed deadlines': '2027-03-08',
+    Completed: undefined,
+  });
+});
+
 const QUARTERS = [
   ['2027-01-01', '2027-03-31'],
   ['2027-04-01', '2027-06-30'],

@@ -6,6 +6,7 @@ import { spanOf } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
 import { FIGURE_NAMES, FIGURES, figuresOf, sumOfFigures } from '@safety/domain/dashboard/figures';
 import type { HazardFilter } from '@safety/domain/hazards/api';
+import { deadlineHistory } from '@safety/domain/hazards/history';
 import {
   LEVEL_NAMES,
   SOURCE_NAMES,
@@ -16,6 +17,7 @@ import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
 import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, memberName } from '@safety/domain/organisations/directory';
 
+import { historiesOf } from '../../audit/events';
 import { hazardsDuring } from '../../hazards/figures';
 import { filteredHazards } from '../../hazards/queries';
 import type { HazardRow } from '../../hazards/views';
@@ -29,7 +31,7 @@ import { type Cell, workbook } from './workbook';
 
 const BATCH = 100;
 
-interface Entry extends HazardRow {
+interface Entry extends HazardRow, ReturnType<typeof deadlineHistory> {
   parts: Plan;
   last: Row<'rectifications'> | undefined;
 }
@@ -97,6 +99,8 @@ function columnsOf({
     [label.result, 12, ({ last }) => last && VERDICT_NAMES[last.verdict][language]],
     [label.state, 12, (it) => STATE_NAMES[it.state][language]],
     [label.receivedOn, 12, (it) => day(it.createdAt)],
+    [label.defaultDeadline, 12, (it) => it.defaultDeadline],
+    [label.missedDeadlines, 14, (it) => it.missedDeadlines.join('\n')],
   ];
 }
 
@@ -119,13 +123,26 @@ async function figuresLine(making: Making, filter: HazardFilter): Promise<string
 }
 
 export async function ledger(making: Making, filter: HazardFilter): Promise<Readable> {
-  const { caller, language } = making;
+  const { platform, caller, language } = making;
+  const { timeZone } = caller.directory.organisation;
   const columns = columnsOf(making);
   async function* batches(): AsyncGenerator<Cell[][]> {
     for await (const [hazards, attempts] of hazardBatches(making, filter)) {
       const latest = new Map(attempts.map((attempt) => [attempt.hazardId, attempt]));
+      const histories = await historiesOf(
+        platform.db,
+        caller.orgId,
+        'hazard',
+        hazards.map(({ id }) => id),
+      );
       yield hazards.map((hazard) => {
-        const entry = { ...hazard, parts: JSON.parse(hazard.plan), last: latest.get(hazard.id) };
+        const deadlines = deadlineHistory(histories.get(hazard.id) ?? [], hazard, timeZone);
+        const entry = {
+          ...hazard,
+          ...deadlines,
+          parts: JSON.parse(hazard.plan),
+          last: latest.get(hazard.id),
+        };
         return columns.map(([, , cell]) => cell(entry));
       });
     }
