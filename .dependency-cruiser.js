@@ -1,7 +1,8 @@
 // Top row first. A folder may import only from the rows below its own.
 const SERVER_ROWS = [
   ['cli', 'app', 'demo', 'simulator'],
-  ['records', 'dashboard', 'handover', 'imports', 'backup', 'monitoring'],
+  ['monitoring'],
+  ['records', 'dashboard', 'handover', 'imports', 'backup'],
   ['inspections', 'devices', 'grid'],
   ['hazards'],
   ['alerts', 'exams'],

@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { DAY, SECOND } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 
+import { uploadPath } from '../server/src/__tests__/support/server';
 import { switchLanguage } from './support/app-storage';
 import { holdTimers } from './support/browser-clock';
 import { describeHazard, takePhotos } from './support/evidence';
@@ -244,8 +245,8 @@ test.describe(() => {
     const [sha256] = await filesOn(page);
     await page.goto('about:blank');
 
-    const upload = await server.services.files.localPath(sha256);
-    const uploadedAt = new Date(server.clock.now());
+    const upload = uploadPath(server, sha256);
+    const uploadedAt = new Date(Date.now() - 30 * DAY);
     await utimes(upload, uploadedAt, uploadedAt);
     await passTime(30 * DAY);
     await server.sweep();

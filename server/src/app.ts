@@ -35,7 +35,7 @@ import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/service-routes';
 import { withClockWatch } from './platform/jobs/clock-watch';
 import { housekeeping } from './platform/jobs/housekeeping';
-import { employ, type Worker, type Workforce } from './platform/jobs/workers';
+import { employ, type Worker, type WorkerRuns, type Workforce } from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
@@ -63,12 +63,13 @@ const FEATURES: ((services: Services) => Feature)[] = [
   operatorFeature,
   emergencyFeature,
   recordsFeature,
-  monitoringFeature,
 ];
 
 export interface ServerOptions extends PlatformOptions {
   /** The app's web export. Without it only the API is served. */
   webDir?: string;
+  /** Node's arguments for running `workplace-safety`. Without them there is no daily backup. */
+  command?: string[];
 }
 
 export interface RunningServer {
@@ -102,16 +103,24 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
   const services = withDirectories(await checkedForServing(await openPlatform(options, () => url)));
   const { db, keys, settings } = services;
   await adoptRows(services);
-  const features = FEATURES.map((create) => create(services));
+  const runs: WorkerRuns = new Map();
+  const features = [
+    ...FEATURES.map((create) => create(services)),
+    monitoringFeature(services, runs, options.command),
+  ];
   const featureRoutes = features.flatMap(({ routes }) => routes);
   const described = featureRoutes.map(({ endpoint }) => endpoint);
-  const routes = [...serviceRoutes(db, described), ...featureRoutes];
+  const routes = [...serviceRoutes(described), ...featureRoutes];
 
   const http = await createHttpServer(services, options.webDir);
+  http.addHook('onResponse', (_, reply, done) => {
+    for (const feature of features) feature.onResponse?.(reply);
+    done();
+  });
   mountRoutes(http, routes, services, createGate(services));
   const jobs = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
   const workers = withClockWatch(services, features, jobs);
-  const workforce = employ(workers, services);
+  const workforce = employ(workers, services, runs);
   url = await listen(http, settings.HOST, settings.PORT);
   for (const feature of features) await feature.start?.();
 

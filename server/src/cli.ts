@@ -6,6 +6,9 @@ import { Command, Option } from 'commander';
 import { SetupError } from './platform/settings';
 import { VERSION } from './platform/version';
 
+const STORAGE_FAULT =
+  /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST|ENOSPC|EDQUOT|SQLITE_(CANTOPEN|READONLY|FULL|IOERR)\w*)$/;
+
 const webDir = new URL('web', import.meta.url);
 
 // Each command loads only its own code.
@@ -78,7 +81,7 @@ program
 program
   .command('backup')
   .description('copy the database, evidence and keys, even while the server runs')
-  .argument('<folder>', 'a new or empty folder')
+  .argument('[folder]', 'a new or empty folder; leave out to add to the daily backups')
   .action(async (folder) => (await import('./cli/backup')).backup(folder));
 
 program
@@ -99,12 +102,22 @@ program
 
 program
   .command('adopt')
-  .description('after losing the keys or the evidence, carry on with those that the settings name')
+  .description('after losing keys, evidence or records, carry on with what the settings name')
   .action(async () => (await import('./cli/backup')).adopt());
+
+/** What the operator can mend is said in words. Anything else is a bug, and keeps its stack. */
+function explain(error: unknown): unknown {
+  if (error instanceof SetupError || error instanceof Refusal) return error.message;
+  const { code = '', path, message } = Object(error) as NodeJS.ErrnoException;
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(code))
+    return `The database is damaged (${message}). Restore a backup.`;
+  if (!STORAGE_FAULT.test(code)) return error;
+  return `${path ?? 'DATA_DIR'} cannot be used (${message}). Check that this user may write there, and that the disk has room.`;
+}
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof SetupError || error instanceof Refusal ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

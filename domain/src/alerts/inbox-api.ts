@@ -13,7 +13,7 @@ const notice = z.object({
   orgId: id,
   userId: id,
   event: z.string(),
-  subjectKind: z.enum(['hazard', 'task', 'alarm', 'channel']),
+  subjectKind: z.enum(['hazard', 'task', 'alarm', 'channel', 'server']),
   /** The app's screen for its subject. */
   path: z.string(),
   urgent: z.boolean(),

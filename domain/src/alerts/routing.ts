@@ -97,6 +97,7 @@ const ROUTING = {
     tell: { head: ALL, firstStep: ALL, safetyOfficers: ALL },
   },
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
+  server_problem: { headline: { zh: '服务器异常', en: 'Server problem' }, tell: { alerted: ALL } },
   test: { headline: { zh: '测试消息', en: 'Test message' }, tell: { alerted: ALL } },
 } satisfies Record<string, Routing>;
 
@@ -118,7 +119,7 @@ export const REMINDERS: readonly AlertEvent[] = [
 export interface Occurrence {
   event: AlertEvent;
   /** `path` is the app's screen for it, such as `/hazards/<id>`. */
-  subject: { kind: 'hazard' | 'task' | 'alarm' | 'channel'; id: string; path: string };
+  subject: { kind: 'hazard' | 'task' | 'alarm' | 'channel' | 'server'; id: string; path: string };
   departmentId: string | null;
   /** Goes ahead of other alerts. */
   urgent: boolean;

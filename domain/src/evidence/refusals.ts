@@ -85,3 +85,9 @@ export const videoProcessing = (): Refusal =>
     zh: '视频水印尚未生成，可先查看原始视频。',
     en: 'The watermarked copy is not ready yet. The original can be viewed meanwhile.',
   });
+
+export const uploadQuotaUsed = (megabytes: number): Refusal =>
+  new Refusal(429, 'upload_quota', {
+    zh: `超过每人每天 ${megabytes} MB 的上传额度，明天恢复。情况紧急请直接打电话报告。`,
+    en: `This would pass your ${megabytes} MB of uploads a day, which start again tomorrow. If it is urgent, phone someone.`,
+  });

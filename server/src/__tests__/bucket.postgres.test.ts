@@ -179,24 +179,41 @@ describe.skipIf(!findProgram('weed'))('with evidence in a bucket', () => {
     expect(existsSync(await files.localPath(stored[0].sha256))).toBe(true);
   });
 
-  test('unused uploads are cleared, but not one that a report takes at that moment', async () => {
-    const { files } = server.services;
-    const rows = await server.db.selectFrom('evidence').select('sha256').execute();
-    const named = new Set(rows.map(({ sha256 }) => sha256));
-    const { signal } = new AbortController();
-    const clear = (stale) =>
-      files.clear({ namedOn: async () => named, isStale: () => stale, signal });
-    const [unused, taken] = [await put(server, randomBytes(9)), await put(server, randomBytes(9))];
-    await clear(false);
-    expect(await files.hold(taken)).toBe(true);
+  test('only uploads that no report took are cleared, and what was set aside is put back', async () => {
+    const { files, namedFiles } = server.services;
+    const upload = () => files.putUpload([randomBytes(9)], ({ sha256 }) => sha256);
+    const clear = (before) => files.clearUploads(before, new AbortController().signal);
+    const [unused, taken, aside] = [await upload(), await upload(), 'a'.repeat(64)];
+    await namedFiles.write(`set-aside/${aside}.1`, [Buffer.from('a picture')]);
+    await clear(0);
+    expect(await (await anotherMachine()).services.files.keep(taken)).toBe(true);
 
-    await clear(true);
-    named.add(taken);
-    expect(await files.hold(unused)).toBe(false);
+    await clear(Infinity);
+    expect([await files.keep(unused), await files.keep(taken)]).toEqual([false, true]);
     expect(await storedHash(files, taken)).toBe(taken);
-    await clear(true);
-    expect(await keysIn('set-aside/')).toEqual([]);
-    expect(new Set(await Readable.from(files.list()).toArray())).toEqual(named);
+    expect([await keysIn('set-aside/'), await keysIn('uploads/')]).toEqual([[], []]);
+    expect(await bucket.has(evidenceName(aside))).toBe(true);
+    await bucket.remove(evidenceName(aside));
+  });
+
+  test('a daily backup takes the bucket only to a BACKUP_DIR, and restores either way', async () => {
+    await server.sweep();
+    const verdict = await run(['verify']);
+    const unset = { S3_BUCKET_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '' };
+    for (const BACKUP_DIR of ['', join(installation.env.DATA_DIR, 'elsewhere')]) {
+      const { stdout } = await run(['backup'], { ...installation.env, BACKUP_DIR });
+      const [, folder] = /to (\S+)\. /.exec(stdout);
+      const target = await createInstallation();
+      onTestFinished(target.destroy);
+      const env = { ...target.env, ...(BACKUP_DIR ? unset : store.env) };
+      if (!BACKUP_DIR) {
+        expect((await run(['restore', folder], target.env)).stderr).toContain(
+          'stayed in its bucket',
+        );
+      }
+      expect(await run(['restore', folder], env)).toMatchObject({ status: 0 });
+      expect(await run(['verify'], env)).toEqual(verdict);
+    }
   });
 
   test('a backup restores to a folder, which then moves to a bucket', async () => {

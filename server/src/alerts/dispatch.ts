@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import { unlessOvertaken } from '../platform/db/committer';
-import type { Row } from '../platform/db/tables';
+import type { NewRow, Row } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
@@ -24,7 +24,12 @@ const LEASE = MINUTE;
 /** How soon a new alert is noticed while earlier ones are still waiting for their answers. */
 const GLANCE_MS = 25;
 
-function envelopeOf(alert: Alert, directory: Directory, address: string, base: string): Envelope {
+export function envelopeOf(
+  alert: NewRow<'alerts'>,
+  directory: Directory,
+  address: string,
+  base: string,
+): Envelope {
   const facts = factsOf(alert);
   const params = {
     ...facts,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { termsOf } from '../audit/indexing';
+import { needsSetup } from '../organisations/founding';
 import { isPostgres } from '../platform/db/dialect';
 import { insertRows } from '../platform/db/inserts';
 import type { Database, Row } from '../platform/db/tables';
@@ -58,15 +59,12 @@ async function copyTables(from: Database, to: Database): Promise<void> {
   await sql`analyze`.execute(to);
 }
 
-async function requireEmpty(db: Database): Promise<void> {
-  if (await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) {
-    throw new SetupError('The database at DATABASE_URL is in use. Give an empty one.');
-  }
-}
+export const databaseInUse = (): SetupError =>
+  new SetupError('The database at DATABASE_URL is in use. Give an empty one.');
 
 /** Copies one moment of a database to an empty one of the other engine: all of it or nothing. */
 export async function copyDatabase(from: Database, to: Database): Promise<void> {
-  await requireEmpty(to);
+  if (!(await needsSetup(to))) throw databaseInUse();
   const snapshot = from.transaction().setIsolationLevel('repeatable read');
   await snapshot.execute((source) =>
     to.transaction().execute((target) => copyTables(source, target)),

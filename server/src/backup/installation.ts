@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { signingKey } from '../audit/seals';
+import { needsSetup } from '../organisations/founding';
 import type { Database, Row } from '../platform/db/tables';
 import { type FileStore, StoreUnavailable } from '../platform/files/store';
 import type { Platform } from '../platform/services';
 import { SetupError } from '../platform/settings';
+import { compareProgress, resetProgress } from './progress';
 
 /** Beside the evidence, so that it goes wherever that is copied. */
 export const MARK_FILE = 'evidence/installation';
@@ -15,7 +17,7 @@ const IF_LOST = 'If they are lost for good, run "workplace-safety adopt".';
 type Part = Row<'installation'>['id'];
 
 /** Stands for both keys, and gives away neither. */
-async function markOf(platform: Platform): Promise<string> {
+export async function markOf(platform: Platform): Promise<string> {
   return platform.keys.digest('installation', (await signingKey(platform)).publicKey);
 }
 
@@ -38,7 +40,7 @@ function storeName({ settings }: Platform): string {
   return settings.S3_BUCKET_URL ?? join(settings.DATA_DIR, 'evidence');
 }
 
-/** Two installations in one store would each clear the other's evidence as unused. */
+/** Throws if the store is another installation's. */
 export async function isStoreMarked(platform: Platform): Promise<boolean> {
   const file = await platform.namedFiles.read(MARK_FILE);
   if (file && (await text(file.content)) !== (await markOf(platform))) {
@@ -65,21 +67,40 @@ export async function checkKeys(platform: Platform): Promise<void> {
   );
 }
 
+export async function requireMarkedStore(platform: Platform): Promise<void> {
+  if (await isStoreMarked(platform)) return;
+  throw new SetupError(
+    `This installation's files are not in ${storeName(platform)}. Check DATA_DIR and ` +
+      `S3_BUCKET_URL; "workplace-safety move-to-s3" moves them to a new bucket. ${IF_LOST}`,
+  );
+}
+
+/** A store is marked only after its keys are recorded, so a database without them is not its own. */
+async function requireUsedDatabase(platform: Platform): Promise<void> {
+  const { db, settings } = platform;
+  if ((await recorded(db, 'keys')) || !(await needsSetup(db))) return;
+  throw new SetupError(
+    `${storeName(platform)} belongs to an installation whose database is missing: ` +
+      (settings.DATABASE_URL
+        ? 'the one at DATABASE_URL is empty. '
+        : 'safety.db was deleted, or DATABASE_URL is not set. ') +
+      'Put the database back, or restore a backup. To start again with no records, run "workplace-safety adopt".',
+  );
+}
+
 /**
  * Refuses a database, keys and files that do not belong together. Such a process would sign people
  * out at random, write seals that do not verify, and keep evidence where no other can find it.
  */
 export async function checkInstallation(platform: Platform): Promise<void> {
   // Read before the store, since another process marks the store before it records that.
-  const hasStore = await recorded(platform.db, 'store');
-  if (hasStore) await checkKeys(platform);
-  const isMarked = await isStoreMarked(platform);
-  if (!hasStore) return checkKeys(platform).then(() => markStore(platform));
-  if (isMarked) return;
-  throw new SetupError(
-    `This installation's files are not in ${storeName(platform)}. Check DATA_DIR and ` +
-      `S3_BUCKET_URL; "workplace-safety move-to-s3" moves them to a new bucket. ${IF_LOST}`,
-  );
+  if (await recorded(platform.db, 'store')) {
+    await checkKeys(platform);
+    return requireMarkedStore(platform);
+  }
+  if (await isStoreMarked(platform)) await requireUsedDatabase(platform);
+  await checkKeys(platform);
+  await markStore(platform);
 }
 
 /**
@@ -90,7 +111,9 @@ export async function checkedForServing(platform: Platform): Promise<Platform> {
   const { db, files } = platform;
   let isChecked = false;
   async function check(): Promise<void> {
-    if (!isChecked) await checkInstallation(platform);
+    if (isChecked) return;
+    await checkInstallation(platform);
+    await compareProgress(platform);
     isChecked = true;
   }
   try {
@@ -102,15 +125,17 @@ export async function checkedForServing(platform: Platform): Promise<Platform> {
       throw error;
     }
   }
-  const checked: Pick<FileStore, 'put' | 'clear'> = {
+  const checked: Pick<FileStore, 'put' | 'putUpload' | 'clearUploads'> = {
     put: (content, vet) => check().then(() => files.put(content, vet)),
-    clear: (unused) => check().then(() => files.clear(unused)),
+    putUpload: (content, vet) => check().then(() => files.putUpload(content, vet)),
+    clearUploads: (before, signal) => check().then(() => files.clearUploads(before, signal)),
   };
   return { ...platform, files: { ...files, ...checked } };
 }
 
-/** Makes whatever keys and files the settings lead to the installation's own. */
+/** Makes whatever database, keys and files the settings lead to the installation's own. */
 export async function adoptAsFound(platform: Platform): Promise<void> {
+  await resetProgress(platform);
   await platform.db.deleteFrom('installation').execute();
   await checkKeys(platform);
   await markStore(platform);

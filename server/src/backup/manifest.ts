@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir, open, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -19,6 +19,10 @@ const manifest = z.object({
   createdAt: z.string(),
   /** The SHA-256 of each file, by its path in the backup. */
   files: z.record(z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/), z.hash('sha256')),
+  /** Among `files`, in a folder beside the backup that others share, or left in its bucket. */
+  evidence: z.enum(['inside', 'beside', 'bucket']).default('inside'),
+  /** How many files that the record names were already missing or changed. */
+  damaged: z.number().default(0),
 });
 export type Manifest = z.output<typeof manifest>;
 
@@ -36,5 +40,14 @@ export async function copyAndHash(from: Readable, to: string): Promise<string> {
   const hash = createHash('sha256');
   const reading = from.on('data', (chunk) => hash.update(chunk));
   await pipeline(reading, createWriteStream(to, { mode: 0o600, flush: true }));
+  return hash.digest('hex');
+}
+
+/** The same for a file that is already in its place. */
+export async function flushAndHash(path: string): Promise<string> {
+  const file = await open(path, 'r+');
+  await file.sync();
+  const hash = createHash('sha256');
+  await pipeline(file.createReadStream(), hash);
   return hash.digest('hex');
 }

@@ -3,16 +3,19 @@ import { rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 import { createBackup } from '../backup/backup';
+import { BackupUnderWay, createDailyBackup } from '../backup/daily';
 import { adoptAsFound } from '../backup/installation';
 import { moveFilesToBucket } from '../backup/move-files';
 import { adoptSqlite, restoreBackup } from '../backup/restore';
+import { EXIT_DAMAGED, EXIT_UNDER_WAY } from '../backup/schedule';
+import { requireNoRestore } from '../platform/data-folder';
 import { awaitsUpgrade, SQLITE_FILE } from '../platform/db/database';
 import { isOpenElsewhere } from '../platform/db/sqlite';
 import { createLogger, withPlatform } from '../platform/services';
 import { coreSettings, readSettings, type Settings, SetupError } from '../platform/settings';
 import { withServices } from './task';
 
-const EXIT_DAMAGED = 2;
+const MOST_NAMED = 1000;
 
 function requireStopped({ DATA_DIR }: Settings): void {
   const path = join(DATA_DIR, SQLITE_FILE);
@@ -25,28 +28,55 @@ function requireInstallation({ DATA_DIR }: Settings): void {
   }
 }
 
-export async function backup(folder: string): Promise<void> {
+function requireSqliteFile(settings: Settings): string {
+  const path = join(settings.DATA_DIR, SQLITE_FILE);
+  requireNoRestore(settings);
+  if (!existsSync(path)) throw new SetupError(`There is no ${path}. Check DATA_DIR.`);
+  return path;
+}
+
+function reportDamage(whose: string, damaged: string[]): void {
+  for (const sha256 of damaged.slice(0, MOST_NAMED)) {
+    console.error(`The ${whose}'s evidence file ${sha256} is missing or changed.`);
+    process.exitCode = EXIT_DAMAGED;
+  }
+  if (damaged.length > MOST_NAMED) console.error(`So are ${damaged.length - MOST_NAMED} more.`);
+}
+
+/** Without a folder, it adds one to the daily backups. */
+export async function backup(folder?: string): Promise<void> {
   const settings = readSettings(coreSettings, process.env);
   requireInstallation(settings);
+  if (!settings.DATABASE_URL) requireSqliteFile(settings);
   if (await awaitsUpgrade(settings, createLogger(settings))) {
     throw new SetupError(
       'An earlier version wrote this database. Back it up with that version, or upgrade it with serve.',
     );
   }
-  const { files, damaged } = await withServices((services) =>
-    createBackup(services, resolve(folder)),
-  );
-  console.log(`Copied ${files} files to ${folder}. It holds the keys, so keep it private.`);
-  for (const sha256 of damaged) {
-    console.error(`The installation's evidence file ${sha256} is missing or changed.`);
-    process.exitCode = EXIT_DAMAGED;
+  try {
+    const made = await withServices((services) =>
+      folder === undefined ? createDailyBackup(services) : createBackup(services, resolve(folder)),
+    );
+    console.log(
+      `Copied ${made.files} files to ${folder ?? made.folder}. It holds the keys, so keep it private.`,
+    );
+    reportDamage('installation', made.damaged);
+  } catch (error) {
+    if (!(error instanceof BackupUnderWay)) throw error;
+    console.error(error.message);
+    process.exitCode = EXIT_UNDER_WAY;
   }
 }
 
 export async function restore(folder: string): Promise<void> {
   const settings = readSettings(coreSettings, process.env);
-  const files = await restoreBackup(settings, createLogger(settings), resolve(folder));
-  if (settings.S3_BUCKET_URL) {
+  const { files, evidence, damaged } = await restoreBackup(
+    settings,
+    createLogger(settings),
+    resolve(folder),
+  );
+  reportDamage('backup', damaged);
+  if (settings.S3_BUCKET_URL && evidence !== 'bucket') {
     console.log(
       'Sending the evidence to the bucket. If this is cut short, move-to-s3 finishes it.',
     );
@@ -57,9 +87,8 @@ export async function restore(folder: string): Promise<void> {
 
 export async function moveToPostgres(): Promise<void> {
   const settings = readSettings(coreSettings, process.env);
-  const path = join(settings.DATA_DIR, SQLITE_FILE);
   if (!settings.DATABASE_URL) throw new SetupError('Set DATABASE_URL to an empty database.');
-  if (!existsSync(path)) throw new SetupError(`There is no ${path}. Check DATA_DIR.`);
+  const path = requireSqliteFile(settings);
   requireStopped(settings);
   await adoptSqlite(settings, createLogger(settings), path);
   // Left in place, it would be served as current by a start that forgot DATABASE_URL.
@@ -78,5 +107,7 @@ export async function moveToS3(): Promise<void> {
 
 export async function adopt(): Promise<void> {
   await withPlatform(process.env, adoptAsFound);
-  console.log("These keys and files are now the installation's. Give every process the same.");
+  console.log(
+    "This database, keys and files are now the installation's. Give every process the same.",
+  );
 }

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { describeProblem } from '@safety/domain/monitoring/problems';
+
 import { launchServer, type RunningServer, type ServerOptions } from '../app';
+import { lostUpTo } from '../backup/progress';
+import { lockDataFolder } from '../platform/data-folder';
+import { coreSettings, readSettings } from '../platform/settings';
 
 const DRAIN_MS = 20_000;
 
@@ -13,6 +18,8 @@ export async function runServer(
 ): Promise<RunningServer> {
   const webDir = existsSync(webUrl) ? fileURLToPath(webUrl) : undefined;
   if (!webDir) console.error('The web app has not been built, so only the API is served.');
+  const settings = readSettings(coreSettings, options.env);
+  if (!settings.DATABASE_URL) process.on('exit', lockDataFolder(settings));
   const server = await launchServer({ ...options, webDir });
   let stopping: Promise<void> | undefined;
 
@@ -28,7 +35,10 @@ export async function runServer(
 }
 
 export async function serve(webUrl: URL): Promise<void> {
-  const server = await runServer(webUrl, { env: process.env });
+  const command = [...process.execArgv, ...process.argv.slice(1, 2)];
+  const server = await runServer(webUrl, { env: process.env, command });
+  const lost = await lostUpTo(server.services.db);
+  if (lost) console.error(describeProblem({ kind: 'database_behind', detail: lost }).en);
   server.workforce.startTimers();
   const setupLink = await server.setupLink();
   console.log(`Workplace Safety is running at ${server.services.publicUrl()}`);

@@ -74,13 +74,13 @@ function putBack({ clock, commit }: Platform, job: Job, failed: boolean): Promis
 
 /** Makes the watermarked copies of videos, one at a time. */
 export function videoBurner(platform: Platform, stopping: AbortSignal): Worker {
-  const { db, clock, log } = platform;
+  const { db, clock, disk, log } = platform;
   return {
     name: 'video watermarks',
     everyMs: MINUTE,
     wakeOn: ['videoBurns'],
     async run() {
-      while (!stopping.aborted) {
+      while (!stopping.aborted && (await disk.hasRoom('large'))) {
         const [job] = await leaseDue(db, 'videoBurns', { now: clock(), forMs: LEASE, limit: 1 });
         if (!job) return;
         try {

@@ -16,6 +16,7 @@ import type { Platform } from '../platform/services';
 import { videoBurner } from './burn';
 import { uploadCleaner } from './clean-up';
 import { hasInk } from './images';
+import { uploadQuota } from './quota';
 import { issueReceipt, type Receipt } from './receipts';
 import { checkVideo } from './video';
 
@@ -53,16 +54,22 @@ async function vet(
 }
 
 export function evidenceFeature(platform: Platform): Feature {
-  const { files, keys } = platform;
+  const { files, keys, disk, settings } = platform;
+  const withinQuota = uploadQuota(settings.UPLOAD_MB_A_DAY);
   const stopping = new AbortController();
   return {
     workers: [videoBurner(platform, stopping.signal), uploadCleaner(platform, stopping.signal)],
     stop: () => stopping.abort(),
     routes: [
       respond(evidenceApi.upload, async ({ caller, request }) => {
-        const { fields, content } = await openUpload(request, MAX_FILE_BYTES);
+        const { fields, content, mostBytes } = await openUpload(request, MAX_FILE_BYTES);
         const capture = parseInput(evidenceApi.upload.upload, fields);
-        const receipt = await files.put(content, (file) => vet(platform, capture, file));
+        const size = capture.kind === 'video' ? 'large' : 'photo';
+        const store = (): Promise<Receipt> =>
+          files.putUpload(content, (file) => vet(platform, capture, file));
+        const receipt = await withinQuota(caller, mostBytes, () =>
+          disk.withRoom(size, mostBytes, store),
+        );
         return { key: issueReceipt(keys, caller, receipt) };
       }),
     ],

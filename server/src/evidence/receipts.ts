@@ -31,7 +31,7 @@ export function readReceipts(
     mediaKeys.map(async (key) => {
       const [orgId, userId, receipt] = keys.verify<[string, string, Receipt]>('media', key) ?? [];
       const isOwn = orgId === uploader.orgId && userId === uploader.userId;
-      if (!receipt || !isOwn || !(await files.hold(receipt.sha256))) throw unknownMedia();
+      if (!receipt || !isOwn || !(await files.keep(receipt.sha256))) throw unknownMedia();
       return receipt;
     }),
   );

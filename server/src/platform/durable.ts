@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
 import { link, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 /** Null when there is no such file or folder. */
@@ -12,6 +13,11 @@ export async function unlessAbsent<T>(reaching: Promise<T>): Promise<T | null> {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;
   }
+}
+
+/** Null when there is no such file. */
+export async function readIfThere(path: string): Promise<Readable | null> {
+  return (await unlessAbsent(open(path)))?.createReadStream() ?? null;
 }
 
 /** A new name survives a power cut only once its folder is flushed. */

@@ -1,9 +1,11 @@
 import { type Logger, pino } from 'pino';
 
 import { type Clock, type WatchedClock, watchedClock } from './clock';
+import { requireNoRestore } from './data-folder';
 import { type Committer, createCommitter } from './db/committer';
 import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
+import { type Disk, watchDisk } from './files/disk';
 import { openStores, type Stores } from './files/open';
 import { type Keyring, openKeyring } from './keyring';
 import { loggableError } from './loggable-error';
@@ -17,6 +19,7 @@ export interface Platform extends Committer, Stores, WatchedClock {
   /** For reading. Changes go through `commit`. */
   db: Database;
   keys: Keyring;
+  disk: Disk;
   /** The address that people and gateways reach this server by. */
   publicUrl(): string;
   /** The address that the other processes reach this one by. */
@@ -48,6 +51,7 @@ export async function openPlatform(
   const { env, clock = Date.now, sqlitePath } = options;
   const settings = readSettings(coreSettings, env);
   const log = createLogger(settings);
+  requireNoRestore(settings);
   const db = await openDatabase(settings, log, sqlitePath);
   const keys = await openKeyring(settings.DATA_DIR);
   const stores = await openStores(settings, log);
@@ -60,6 +64,7 @@ export async function openPlatform(
     log,
     db,
     keys,
+    disk: watchDisk(settings, [settings.DATA_DIR, stores.files.incoming]),
     publicUrl,
     peerUrl,
     ...stores,

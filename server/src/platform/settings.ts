@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
 
+export const MEGABYTE = 2 ** 20;
+
 /** A fault in how the server was set up: shown to the operator without a stack trace. */
 export class SetupError extends Error {}
 
@@ -44,6 +46,16 @@ const eachSetting = z.object({
   /** What stores with no regions of their own expect in a signature. */
   S3_REGION: z.string().default('us-east-1'),
   S3_CACHE_MB: z.coerce.number().positive().default(2048),
+  /** Free space at which the operator is alerted, and at which videos and exports are refused. */
+  DISK_WARNING_MB: z.coerce.number().min(0).default(5120),
+  DISK_FLOOR_MB: z.coerce.number().min(0).default(1024),
+  /** For one person: forty of the longest videos, or thousands of photos. */
+  UPLOAD_MB_A_DAY: z.coerce.number().positive().default(2048),
+  BACKUP_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  BACKUPS_KEPT: z.coerce.number().int().min(0).default(7),
   /** The addresses of reverse proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z.string().optional(),
   /** For one account: high enough for a script, low enough to stop a runaway one. */

@@ -4,6 +4,7 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import Cctv from 'lucide-react-native/icons/cctv';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,13 @@ import { toast } from '@/components/ui/toast';
 import { useApi, useApiList, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 
-const KIND_ICONS = { hazard: TriangleAlert, task: ClipboardCheck, alarm: Cctv, channel: BellIcon };
+const KIND_ICONS = {
+  hazard: TriangleAlert,
+  task: ClipboardCheck,
+  alarm: Cctv,
+  channel: BellIcon,
+  server: Server,
+};
 
 function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {
   const { t } = useTranslation();

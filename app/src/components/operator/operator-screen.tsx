@@ -15,6 +15,7 @@ import { useMe } from '@/hooks/use-membership';
 
 import { NewOrganisationSheet, ResetSheet } from './operator-sheets';
 import { OrganisationSection } from './organisation-section';
+import { ServerStatus } from './server-status';
 
 export function OperatorScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function OperatorScreen(): ReactNode {
     >
       <QueryList
         query={organisations}
+        header={isOperator ? <ServerStatus /> : null}
         keyOf={({ id }) => id}
         renderItem={(each) => <OrganisationSection organisation={each} onIssued={setCode} />}
         empty={{ icon: Building, title: t('operator:empty') }}

@@ -54,6 +54,11 @@ export function isStuck({ failure, attempts }: OutboxItem): boolean {
   return failure?.status === 500 && attempts >= ATTEMPTS_BEFORE_STUCK;
 }
 
+/** The server has no room for its files now, and may have for a smaller item behind it. */
+export function lacksRoom({ failure }: OutboxItem): boolean {
+  return failure?.code === 'storage_full' || failure?.code === 'upload_quota';
+}
+
 /** The item that this one has to wait for, if any. */
 export function heldBy(item: OutboxItem, items: readonly OutboxItem[]): OutboxItem | undefined {
   return items.find(({ id }) => item.refersTo.includes(id));

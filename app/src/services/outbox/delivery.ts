@@ -3,7 +3,14 @@ import { Refusal } from '@safety/domain/common/refusal';
 import { ApiError, hasCode, messageOf } from '@/api/errors';
 import type { Capture } from '@/lib/evidence/capture';
 import { log } from '@/lib/logging';
-import { type Failure, isRefused, isStuck, type OutboxItem, sendable } from '@/lib/outbox/item';
+import {
+  type Failure,
+  isRefused,
+  isStuck,
+  lacksRoom,
+  type OutboxItem,
+  sendable,
+} from '@/lib/outbox/item';
 import type { Shelf } from '@/lib/outbox/shelf';
 
 /** The way to the server, in the name of the shelf's owner. */
@@ -99,7 +106,7 @@ export async function deliverAll(shelf: Shelf, link: Link): Promise<void> {
     await deliver(next, shelf, link);
     const left = shelf.get(next.id);
     if (!left?.failure || isRefused(left)) continue;
-    if (!isStuck(left)) return;
+    if (!isStuck(left) && !lacksRoom(left)) return;
     passedOver.add(left.id);
   }
 }

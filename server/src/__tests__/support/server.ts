@@ -23,6 +23,11 @@ export async function createInstallation() {
     DATA_DIR: mkdtempSync(join(tmpdir(), 'safety-')),
     PORT: '0',
     LOG_LEVEL: 'error',
+    // So that no test or benchmark depends on this machine's disk, or waits for a backup.
+    DISK_WARNING_MB: '0',
+    DISK_FLOOR_MB: '0',
+    UPLOAD_MB_A_DAY: '1000000',
+    BACKUPS_KEPT: '0',
   };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (process.env.TEST_POSTGRES_URL) {
@@ -50,6 +55,7 @@ export function onAnotherMachine(installation: Awaited<ReturnType<typeof createI
 
 export interface TestServerOptions {
   webDir?: string;
+  command?: string[];
   env?: Record<string, string>;
   /** The clock stands still at this time. With `ticking`, it runs on from there. */
   now?: number;
@@ -73,6 +79,7 @@ export async function startServer(options: TestServerOptions = {}) {
     clock: clock.now,
     sqlitePath: options.installation ? undefined : ':memory:',
     webDir: options.webDir,
+    command: options.command,
   });
   return {
     ...server,
@@ -91,3 +98,7 @@ export async function startServer(options: TestServerOptions = {}) {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+/** Where an upload waits until a report names it. */
+export const uploadPath = ({ services }: TestServer, sha256: string) =>
+  join(services.settings.DATA_DIR, 'evidence', 'uploads', sha256);

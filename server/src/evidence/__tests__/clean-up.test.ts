@@ -9,19 +9,20 @@ import { expect, onTestFinished, test } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { createPlant } from '../../__tests__/support/plant';
-import { startServer } from '../../__tests__/support/server';
+import { startServer, uploadPath } from '../../__tests__/support/server';
 
-test('only week-old uploads that nothing names are cleared, and can be sent again', async () => {
-  const server = await startServer({ now: Date.now() - 30 * DAY });
+test('only week-old uploads that nothing took are cleared, and can be sent again', async () => {
+  const server = await startServer();
   onTestFinished(() => server.close());
   const plant = await createPlant(server);
   const age = (path, days) => utimes(path, new Date(), new Date(Date.now() - days * DAY));
   const report = (key) => plant.hazard('reported', { media: [key] });
   async function upload(days, { used = false } = {}) {
     const request = uploadForm(await photoBytes());
+    const { sha256 } = request.form.fields;
     const { key } = await plant.worker.call(evidenceApi.upload, request);
     if (used) await report(key);
-    const path = await server.services.files.localPath(request.form.fields.sha256);
+    const path = used ? await server.services.files.localPath(sha256) : uploadPath(server, sha256);
     await age(path, days);
     return { key, path, request };
   }
@@ -35,7 +36,6 @@ test('only week-old uploads that nothing names are cleared, and can be sent agai
     unused: await upload(8),
     recent: await upload(6),
     evidence: await upload(20, { used: true }),
-    olderThanTheDatabase: await upload(40),
     leftover: await leftover(2),
     arriving: await leftover(0),
   };

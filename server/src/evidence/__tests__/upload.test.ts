@@ -10,7 +10,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { createPlant } from '../../__tests__/support/plant';
-import { startServer } from '../../__tests__/support/server';
+import { startServer, uploadPath } from '../../__tests__/support/server';
 
 let server, plant;
 beforeAll(async () => {
@@ -102,7 +102,7 @@ test('a key works only for its author, unaltered, while its file is there', asyn
   await refused(report([await plant.worker.signature()]), 400, 'wrong_media');
   const request = uploadForm(await photoBytes());
   const { key } = await plant.worker.call(evidenceApi.upload, request);
-  await rm(await server.services.files.localPath(request.form.fields.sha256));
+  await rm(uploadPath(server, request.form.fields.sha256));
   await refused(report([key]), 400, 'unknown_media');
 });
 

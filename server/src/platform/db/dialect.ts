@@ -34,3 +34,12 @@ export function contains(column: string, text: string): Expression<SqlBool> {
   const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
   return sql`${sql.ref(column)} like ${pattern} escape '!'`;
 }
+
+export async function databaseBytes<T>(db: Kysely<T>): Promise<number> {
+  const query = isPostgres(db)
+    ? sql<{ bytes: number }>`select pg_database_size(current_database()) as bytes`
+    : sql<{
+        bytes: number;
+      }>`select page_count * page_size as bytes from pragma_page_count, pragma_page_size`;
+  return (await query.execute(db)).rows[0]?.bytes ?? 0;
+}

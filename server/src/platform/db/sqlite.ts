@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -6,6 +8,7 @@ import {
   type Driver,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDialectConfig,
   SqliteDriver,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -21,23 +24,73 @@ function open(path: string): Sqlite.Database {
   return database;
 }
 
-/** True while any other process, such as the server, has the database open. */
-export function isOpenElsewhere(path: string): boolean {
+/** Null when someone else is using the file. The lock lasts until the database is closed. */
+function openExclusively(path: string, setUp = ''): Sqlite.Database | null {
   const database = new Sqlite(path, { timeout: 0 });
   try {
-    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
-    return false;
+    return database.exec(`${setUp} pragma locking_mode = exclusive; begin exclusive; commit`);
   } catch (error) {
-    if ((error as { code?: string }).code === 'SQLITE_BUSY') return true;
-    throw error;
-  } finally {
     database.close();
+    if ((error as { code?: string }).code === 'SQLITE_BUSY') return null;
+    throw error;
   }
 }
 
+/** True while any other process, such as the server, has the database open. */
+export function isOpenElsewhere(path: string): boolean {
+  return !openExclusively(path)?.close();
+}
+
+/**
+ * Locks a file that is kept for that alone, and returns what unlocks it, or null if it is taken.
+ * The system frees it when the process dies. Keep the result: collecting it frees the lock too.
+ */
+export function tryLock(path: string): (() => void) | null {
+  const database = openExclusively(path, 'pragma journal_mode = memory;');
+  return database && ((): void => void database.close());
+}
+
+/**
+ * SQLite goes on writing to a file that has been deleted or replaced, and all of it is lost at the
+ * next start. The check that this returns throws instead, having saved what the file held.
+ */
+function watchFile(database: Sqlite.Database, path: string): () => void {
+  if (database.memory) return () => undefined;
+  const fileId = (): unknown => statSync(path, { bigint: true, throwIfNoEntry: false })?.ino;
+  const opened = fileId();
+  let outcome = '';
+
+  function rescue(): string {
+    const copy = `${path}.rescued-${Date.now()}`;
+    try {
+      database.prepare('vacuum into ?').run(copy);
+      return `What it held is saved as ${copy}. Stop the server, and rename that to ${path}.`;
+    } catch (error) {
+      return `What it held could not be saved (${(error as Error).message}). Restore a backup.`;
+    }
+  }
+
+  return () => {
+    if (fileId() === opened) return void (outcome = '');
+    outcome ||= rescue();
+    throw new Sqlite.SqliteError(
+      `${path} was deleted or replaced. ${outcome}`,
+      'SQLITE_READONLY_DBMOVED',
+    );
+  };
+}
+
 class ImmediateDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly checkFile: () => void,
+  ) {
+    super(config);
+  }
+
   // A deferred transaction fails, without waiting, if another process writes first.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    this.checkFile();
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
@@ -65,9 +118,10 @@ export function sqliteDialect(path: string): Dialect {
       close: () => database.close(),
     },
   };
+  const checkFile = watchFile(database, path);
   const stock = new SqliteDialect(config);
   return {
-    createDriver: (): Driver => new ImmediateDriver(config),
+    createDriver: (): Driver => new ImmediateDriver(config, checkFile),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => stock.createQueryCompiler(),
     createIntrospector: (db) => stock.createIntrospector(db),

@@ -6,16 +6,11 @@ import { pipeline } from 'node:stream/promises';
 
 import type { Bucket } from './bucket';
 import type { LocalCopies } from './local-copies';
-import {
-  evidenceName,
-  type FileStore,
-  isFileName,
-  type NamedFiles,
-  type OpenFile,
-  shelfOf,
-} from './store';
+import { evidenceName, type FileStore, isFileName, type NamedFiles, type OpenFile } from './store';
 
 const SHELVED = 'evidence/';
+const UPLOADS = 'uploads/';
+/** Where 0.1.0 put files that it meant to delete, some of which a record may name. */
 const SET_ASIDE = 'set-aside/';
 
 const hashIn = (key: string): string => posix.parse(key).name;
@@ -39,10 +34,6 @@ export function namedInBucket(bucket: Bucket, incoming: string): NamedFiles {
   };
 }
 
-/**
- * A bucket cannot delete a file only if nobody has just asked for it. So an unused file is first
- * set aside, where it can still be read, and is put back if the record turns out to name it.
- */
 export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
   const named = namedInBucket(bucket, copies.incoming);
 
@@ -53,52 +44,46 @@ export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
     return null;
   }
 
-  async function move(from: string, to: string): Promise<void> {
-    const file = await bucket.read(from);
-    if (!file) return;
-    await named.write(to, file.content);
-    await bucket.remove(from);
+  async function upload(key: string, sha256: string): Promise<void> {
+    const path = await copies.pathOf(sha256, () => bucket.read(UPLOADS + sha256));
+    await bucket.upload(key, path, sha256);
   }
 
-  return {
-    incoming: copies.incoming,
-    async put(content, vet) {
+  function writingTo(keyOf: (sha256: string) => string): FileStore['put'] {
+    return async (content, vet) => {
       const { sha256, verdict } = await copies.put(content, async (file) => ({
         sha256: file.sha256,
         verdict: await vet(file),
       }));
-      await bucket.upload(evidenceName(sha256), await copies.pathOf(sha256, open), sha256);
+      await upload(keyOf(sha256), sha256);
       return verdict;
+    };
+  }
+
+  return {
+    incoming: copies.incoming,
+    put: writingTo(evidenceName),
+    putUpload: writingTo((sha256) => UPLOADS + sha256),
+    async keep(sha256) {
+      if (!(await bucket.has(UPLOADS + sha256))) return bucket.has(evidenceName(sha256));
+      await upload(evidenceName(sha256), sha256);
+      await bucket.remove(UPLOADS + sha256);
+      return true;
     },
-    hold: (sha256) => bucket.has(evidenceName(sha256)),
     localPath: (sha256) => copies.pathOf(sha256, open),
     read: async (sha256) => (await open(sha256))?.content ?? null,
     async *list() {
       for await (const { key } of bucket.list(SHELVED)) yield* [hashIn(key)].filter(isFileName);
     },
-    async clear({ namedOn, isStale, signal }) {
-      // Keys are listed in order, so each shelf's names are read once.
-      let known = { shelf: '', names: new Set<string>() };
-      async function isNamed(sha256: string): Promise<boolean> {
-        const shelf = shelfOf(sha256);
-        if (known.shelf !== shelf) known = { shelf, names: await namedOn(shelf) };
-        return known.names.has(sha256);
+    async clearUploads(before, signal) {
+      for await (const { key } of bucket.list(SET_ASIDE)) {
+        const file = await bucket.read(key);
+        if (file) await named.write(evidenceName(hashIn(key)), file.content);
+        await bucket.remove(key);
       }
-
-      for await (const { key, writtenAt } of bucket.list(SET_ASIDE)) {
+      for await (const { key, writtenAt } of bucket.list(UPLOADS)) {
         if (signal.aborted) return;
-        const shelved = evidenceName(hashIn(key));
-        if (await isNamed(hashIn(key))) {
-          // While it is in both places, another process may be about to take it off its shelf.
-          if (isStale(writtenAt) || !(await bucket.has(shelved))) await move(key, shelved);
-        } else if (isStale(writtenAt)) await bucket.remove(key);
-      }
-      for await (const { key, writtenAt } of bucket.list(SHELVED)) {
-        if (signal.aborted) return;
-        const sha256 = hashIn(key);
-        if (!isFileName(sha256) || !isStale(writtenAt) || (await isNamed(sha256))) continue;
-        // Under a name of its own, so that no other process takes it for one set aside long ago.
-        await move(key, `${SET_ASIDE}${sha256}.${randomUUID()}`);
+        if (writtenAt < before) await bucket.remove(key);
       }
     },
   };

@@ -1,10 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { syncFolder } from '../durable';
-import { shelvedPath, shelvesIn } from './shelves';
-import type { FileStore, IncomingFile } from './store';
+import { readIfThere, syncFolder, unlessAbsent } from '../durable';
+import { type FileStore, type IncomingFile, isFileName, shelfOf } from './store';
 
 const HEAD_BYTES = 4096;
 const WRITE_BYTES = 512 * 1024;
@@ -24,14 +23,23 @@ async function* inLargePieces(
   yield Buffer.concat(held);
 }
 
-/** A store in a folder, which processes may share. */
-export async function openFolderStore(root: string): Promise<FileStore> {
-  const incoming = join(root, 'incoming');
-  await mkdir(incoming, { recursive: true, mode: 0o700 });
-  const shelves = new Set<string>();
-  const pathOf = (sha256: string): string => shelvedPath(root, sha256);
+/** Removes whatever in a folder was last written before that time. */
+export async function removeOlder(folder: string, before: number): Promise<void> {
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const found = await unlessAbsent(stat(path));
+    if (found && found.mtimeMs < before) await rm(path, { recursive: true, force: true });
+  }
+}
 
-  async function shelve({ path, sha256 }: IncomingFile): Promise<void> {
+/** A store in a folder, which processes may share. A file's shelf is named by its first two digits. */
+export async function openFolderStore(root: string): Promise<FileStore> {
+  const [incoming, uploads] = [join(root, 'incoming'), join(root, 'uploads')];
+  for (const folder of [incoming, uploads]) await mkdir(folder, { recursive: true, mode: 0o700 });
+  const shelves = new Set<string>();
+  const pathOf = (sha256: string): string => join(root, shelfOf(sha256), sha256);
+
+  async function shelve({ path, sha256 }: Pick<IncomingFile, 'path' | 'sha256'>): Promise<void> {
     const shelf = dirname(pathOf(sha256));
     if (!shelves.has(shelf)) {
       await mkdir(shelf, { recursive: true });
@@ -42,9 +50,8 @@ export async function openFolderStore(root: string): Promise<FileStore> {
     await syncFolder(shelf);
   }
 
-  return {
-    ...shelvesIn(root, incoming),
-    async put(content, vet) {
+  function writingTo(place: (file: IncomingFile) => Promise<void>): FileStore['put'] {
+    return async (content, vet) => {
       const path = join(incoming, randomUUID());
       const hash = createHash('sha256');
       let head: Buffer = Buffer.alloc(0);
@@ -61,20 +68,30 @@ export async function openFolderStore(root: string): Promise<FileStore> {
         await writeFile(path, measured(), { flush: true });
         const file = { sha256: hash.digest('hex'), bytes, head, path };
         const verdict = await vet(file);
-        await shelve(file);
+        await place(file);
         return verdict;
       } catch (error) {
         await rm(path, { force: true });
         throw error;
       }
+    };
+  }
+
+  return {
+    incoming,
+    put: writingTo(shelve),
+    // The folder is not flushed: an upload that a power cut loses is asked for again.
+    putUpload: writingTo(({ path, sha256 }) => rename(path, join(uploads, sha256))),
+    async keep(sha256) {
+      const moved = await unlessAbsent(shelve({ path: join(uploads, sha256), sha256 }));
+      return moved !== null || (await unlessAbsent(stat(pathOf(sha256)))) !== null;
     },
-    async hold(sha256) {
-      try {
-        await utimes(pathOf(sha256), new Date(), new Date());
-        return true;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
-        throw error;
+    clearUploads: (before) => removeOlder(uploads, before),
+    localPath: async (sha256) => pathOf(sha256),
+    read: (sha256) => readIfThere(pathOf(sha256)),
+    async *list() {
+      for (const shelf of (await readdir(root)).filter((name) => /^[\da-f]{2}$/.test(name))) {
+        yield* (await readdir(join(root, shelf))).filter(isFileName);
       }
     },
   };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 
 import { replaceFile, unlessAbsent } from '../durable';
-import type { Settings } from '../settings';
+import { MEGABYTE, type Settings } from '../settings';
 import type { Bucket } from './bucket';
 import { bucketStore, namedInBucket } from './bucket-store';
 import { openFolderStore } from './folder';
@@ -42,6 +42,6 @@ export async function openStores(settings: Settings, log: Logger): Promise<Store
     const files = await openFolderStore(join(DATA_DIR, 'evidence'));
     return { files, namedFiles: namedInFolder(DATA_DIR) };
   }
-  const copies = await openLocalCopies(DATA_DIR, S3_CACHE_MB * 2 ** 20, log);
+  const copies = await openLocalCopies(DATA_DIR, S3_CACHE_MB * MEGABYTE, log);
   return { files: bucketStore(bucket, copies), namedFiles: namedInBucket(bucket, copies.incoming) };
 }

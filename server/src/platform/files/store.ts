@@ -13,29 +13,24 @@ export interface IncomingFile {
   path: string;
 }
 
-/** Which files a clean-up may take. */
-export interface Unused {
-  /** The files on one shelf that the record names. */
-  namedOn(shelf: string): Promise<Set<string>>;
-  isStale(touchedAt: number): boolean;
-  signal: AbortSignal;
-}
-
-/** Files named by their SHA-256, so none can be replaced unnoticed. */
+/** Files named by their SHA-256, so none can be replaced unnoticed. Only uploads can be removed. */
 export interface FileStore {
   /** Hashes while writing. The file is kept, and made durable, only if `vet` does not throw. */
   put<Verdict>(
     content: AsyncIterable<Buffer> | Iterable<Buffer>,
     vet: (file: IncomingFile) => Verdict | Promise<Verdict>,
   ): Promise<Verdict>;
-  /** False when the file is gone. After true, no clean-up loses it if a row soon names it. */
-  hold(sha256: string): Promise<boolean>;
+  /** The same, for a file that waits apart from the evidence until `keep` asks for it. */
+  putUpload: FileStore['put'];
+  /** Makes an upload permanent, which comes before any row names it. False when it is gone. */
+  keep(sha256: string): Promise<boolean>;
+  /** Removes the uploads that arrived before that time and were never kept. */
+  clearUploads(before: number, signal: AbortSignal): Promise<void>;
   /** Where to read the file on this machine, for now. It may be a copy. */
   localPath(sha256: string): Promise<string>;
   /** The store's own bytes, never a copy's. Null when there is no such file. */
   read(sha256: string): Promise<Readable | null>;
   list(): AsyncIterable<string>;
-  clear(unused: Unused): Promise<void>;
   /** A local folder for files still being written. Whatever a crash leaves there is cleared. */
   incoming: string;
 }

@@ -1,19 +1,9 @@
 import { type Endpoint, endpoint } from '@safety/domain/common/endpoint';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
-import type { Database } from '../db/tables';
 import { VERSION } from '../version';
 import { describeApi } from './openapi';
 import { respond, type Route } from './routes';
-
-const health = endpoint({
-  method: 'GET',
-  path: '/health',
-  summary: 'Answers 200 while the server can reach its database',
-  access: 'public',
-  response: z.object({ status: z.literal('ok'), version: z.string() }),
-});
 
 const openApi = endpoint({
   method: 'GET',
@@ -23,13 +13,7 @@ const openApi = endpoint({
   response: z.record(z.string(), z.unknown()),
 });
 
-export function serviceRoutes(db: Database, others: Endpoint[]): Route[] {
+export function serviceRoutes(others: Endpoint[]): Route[] {
   let document: Record<string, unknown> | undefined;
-  return [
-    respond(health, async () => {
-      await sql`select 1`.execute(db);
-      return { status: 'ok' as const, version: VERSION };
-    }),
-    respond(openApi, () => (document ??= describeApi([health, openApi, ...others], VERSION))),
-  ];
+  return [respond(openApi, () => (document ??= describeApi([openApi, ...others], VERSION)))];
 }

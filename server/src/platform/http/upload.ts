@@ -6,7 +6,8 @@ import { invalidInput, Refusal } from '@safety/domain/common/refusal';
 import { fileTooLarge } from '@safety/domain/evidence/refusals';
 import type { FastifyRequest } from 'fastify';
 
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../settings';
+
 const MAX_BUFFERED_BYTES = 10 * MEGABYTE;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
@@ -14,6 +15,8 @@ export interface Upload {
   /** The fields that came before the file. */
   fields: Record<string, unknown>;
   name: string;
+  /** The file is no larger than this. */
+  mostBytes: number;
   /** Throws a refusal as soon as the file passes the limit. */
   content: AsyncIterable<Buffer>;
 }
@@ -27,7 +30,8 @@ const malformed = (): Refusal =>
 /** Starts reading a multipart request, without holding its file in memory. */
 export async function openUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
   const tooLarge = (): Refusal => fileTooLarge(maxBytes / MEGABYTE);
-  if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
+  const mostBytes = Number(request.headers['content-length'] ?? maxBytes);
+  if (mostBytes > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
   if (!request.isMultipart()) throw malformed();
   const limits = { fileSize: Infinity, files: 1, fields: 20, fieldSize: 8192 };
   const part = await request.file({ limits }).catch(() => undefined);
@@ -49,7 +53,7 @@ export async function openUpload(request: FastifyRequest, maxBytes: number): Pro
   const fields = Object.entries(part.fields).flatMap(([name, field]) =>
     field && 'value' in field ? [[name, field.value] as const] : [],
   );
-  return { fields: Object.fromEntries(fields), name: part.filename, content: content() };
+  return { fields: Object.fromEntries(fields), name: part.filename, mostBytes, content: content() };
 }
 
 export async function readUpload(

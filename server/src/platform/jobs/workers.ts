@@ -1,5 +1,10 @@
+import { SECOND } from '@safety/domain/common/time';
+
 import type { TableName } from '../db/tables';
 import type { Platform } from '../services';
+
+/** A daily worker that has failed does not wait another day. */
+const RETRY_AFTER = 30 * SECOND;
 
 /** Background work. `run` is idempotent, so any number of processes may call it at any time. */
 export interface Worker {
@@ -10,6 +15,9 @@ export interface Worker {
   run(now: number): Promise<void>;
 }
 
+/** How each worker has fared in this process, by name. */
+export type WorkerRuns = Map<string, { succeededAt: number | null; failingSince: number | null }>;
+
 export interface Workforce {
   /** Runs each worker now and then at its interval. */
   startTimers(): void;
@@ -18,20 +26,36 @@ export interface Workforce {
   stop(): Promise<void>;
 }
 
-export function employ(workers: Worker[], { clock, log, onCommit }: Platform): Workforce {
+export function employ(
+  workers: Worker[],
+  { clock, log, onCommit }: Platform,
+  runs: WorkerRuns,
+): Workforce {
   const running = new Map<Worker, Promise<void>>();
   const wanted = new Set<Worker>();
   let timers: NodeJS.Timeout[] = [];
   let stopped = false;
 
+  async function runOnce(worker: Worker): Promise<void> {
+    const { name } = worker;
+    try {
+      await worker.run(clock());
+      runs.set(name, { succeededAt: clock(), failingSince: null });
+    } catch (error) {
+      log.error({ err: error, worker: name }, 'worker failed');
+      const { succeededAt = null, failingSince } = runs.get(name) ?? {};
+      runs.set(name, { succeededAt, failingSince: failingSince ?? clock() });
+    }
+  }
+
   async function work(worker: Worker): Promise<void> {
     // A wake-up during a run asks for one more, since that run may have read too early.
-    while (wanted.delete(worker) && !stopped) {
-      await worker
-        .run(clock())
-        .catch((error: unknown) => log.error({ err: error, worker: worker.name }, 'worker failed'));
-    }
+    while (wanted.delete(worker) && !stopped) await runOnce(worker);
     running.delete(worker);
+  }
+
+  function retryFailed(): void {
+    workers.filter(({ name }) => runs.get(name)?.failingSince).forEach(wake);
   }
 
   function wake(worker: Worker): void {
@@ -53,6 +77,7 @@ export function employ(workers: Worker[], { clock, log, onCommit }: Platform): W
     startTimers() {
       workers.forEach(wake);
       timers = workers.map((worker) => setInterval(wake, worker.everyMs, worker));
+      timers.push(setInterval(retryFailed, RETRY_AFTER));
     },
     runAll() {
       workers.forEach(wake);

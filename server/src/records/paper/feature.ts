@@ -110,6 +110,7 @@ export function paperFeature(services: Services): Feature {
     routes: [
       decide(paperApi.start, async ({ caller, body, language: asked, now }) => {
         const { kind, language = asked } = body;
+        await services.disk.requireRoom('large');
         const { tag, detail, ...about } = await subjectFor(db, caller, body);
         if ((await ownJobs(caller, { expiresAt: null })).length >= MOST_UNFINISHED)
           throw tooManyExports();

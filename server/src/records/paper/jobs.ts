@@ -31,6 +31,7 @@ async function write(services: Services, job: Job, signal: AbortSignal): Promise
   const { clock, commit } = services;
   const { id, tries, language } = job;
   if (tries > MOST_TRIES) throw exportFailed();
+  await services.disk.requireRoom('large');
   const account = { userId: job.askerId, sessionId: '', isOperator: false };
   const caller = callerIn(await services.directoryOf(job.orgId), account, clock());
   let toldAt = clock();

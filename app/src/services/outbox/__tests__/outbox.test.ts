@@ -106,6 +106,20 @@ test.each([0, 401, 408, 429, 502, 503])('after a %i nothing overtakes', async (s
   expect(arrived).toEqual(['a', 'b']);
 });
 
+test.each([
+  [507, 'storage_full'],
+  [429, 'upload_quota'],
+])('an item answered %i %s lets the rest by, and goes once there is room', async (status, code) => {
+  answer = refusing('a', new ApiError(status, code, 'No room'));
+  enqueue(REPORT, entry('a'));
+  enqueue(REPORT, entry('b'));
+  await pass(MINUTE);
+  expect(arrived).toEqual(['b']);
+  answer = () => null;
+  await pass(2 * MINUTE);
+  expect(arrived).toEqual(['b', 'a']);
+});
+
 test('an item that keeps breaking the server lets the rest by, and is still tried', async () => {
   answer = refusing('a', new ApiError(500, 'internal', 'Broken'));
   enqueue(REPORT, entry('a'));
