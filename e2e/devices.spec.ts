@@ -2,7 +2,7 @@ import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
-import { MINUTE } from '@safety/domain/common/time';
+import { HOUR, MINUTE } from '@safety/domain/common/time';
 
 import { addDevice, keepStill } from '../server/src/devices/__tests__/support';
 import { programOrSkip } from '../testing/programs';
@@ -31,7 +31,8 @@ test('check 11: a device that an admin registers shows as offline after six sile
   await page.getByTestId('field-area-id').click();
   await page.getByRole('option', { name: 'Workshop' }).click();
   await page.getByTestId('add-threshold').click();
-  await page.getByTestId('field-thresholds-0-type').fill('gas');
+  await page.getByTestId('field-thresholds-0-type').click();
+  await page.getByRole('option', { name: 'Gas' }).click();
   await page.getByTestId('field-thresholds-0-raise-at').fill('25');
   await page.getByTestId('field-thresholds-0-clear-at').fill('30');
   await submit(page);
@@ -42,7 +43,7 @@ test('check 11: a device that an admin registers shows as offline after six sile
 
   await expect(page.getByText('Waiting for it')).toBeVisible();
   await runShownCommand(page, 'mqtt-heartbeat');
-  await expect(shown(page, 'device-status')).toHaveText('Online');
+  await expect(shown(page, 'device-status')).toHaveText('Online, reading missing');
   expect((await runShownCommand(page, 'curl-heartbeat')).stdout).toBe('{}');
   await showScreen(page, 'device-key');
   await page.getByTestId('key-done').click();
@@ -146,4 +147,43 @@ test('an alarm that is no longer reported reads as unknown until a person clears
   await page.getByTestId('clear-alarm').click();
   await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('alarm-timeline')).toContainText('A person confirmed');
+});
+
+test('a dead probe and a dead threshold never look safe, and a spike shows a month on', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const thresholds = ['gas', 'nh3'].map((type) => ({ type, raiseAt: 25, clearAt: 10 }));
+  const device = await addDevice(server, plant, { thresholds });
+  for (let hours = 0; hours < 120; hours += 6) {
+    for (const value of hours === 24 ? [2, 2, 90, 2, 2, 2] : [3, 0]) {
+      await device.read({ type: 'gas', value, unit: '%LEL' });
+    }
+    server.clock.advance(6 * HOUR);
+  }
+  await device.beat();
+  await server.sweep();
+
+  const page = await open(plant.admin, '/devices');
+  await expect(page.getByTestId('device-status')).toHaveText('Readings stopped');
+  await expect(page.getByTestId('device-card')).toContainText('Gas 0 %LEL (6 h ago)');
+  await showScreen(page, 'devices-stopped');
+  await page.getByTestId('device-card').click();
+  await expect(page.getByTestId('stopped-reading')).toContainText('present level is unknown');
+  await expect(page.getByTestId('unmatched-threshold')).toContainText('nh3 ≥ 25');
+  for (const span of ['Week', 'Month']) {
+    await page.getByRole('tab', { name: span }).click();
+    await expect(page.getByTestId('chart-breach')).toHaveCount(1);
+  }
+  await page.getByTestId('readings-chart').scrollIntoViewIfNeeded();
+  await showScreen(page, 'device-stopped');
+
+  await shown(page, 'edit-device').click();
+  await expect(page.getByTestId('other-type')).toHaveValue('nh3');
+  await page.getByTestId('other-type').fill('可燃气体');
+  await showScreen(page, 'device-other-type');
+  await submit(page);
+  await expect(shown(page, 'stopped-reading')).toBeVisible();
+  await expect(page.getByTestId('unmatched-threshold')).toHaveCount(0);
 });

@@ -98,6 +98,7 @@ const ROUTING = {
   },
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
   server_problem: { headline: { zh: '服务器异常', en: 'Server problem' }, tell: { alerted: ALL } },
+  sensor_fault: { headline: { zh: '传感器故障', en: 'Sensor fault' }, tell: { head: ALL } },
   test: { headline: { zh: '测试消息', en: 'Test message' }, tell: { alerted: ALL } },
 } satisfies Record<string, Routing>;
 

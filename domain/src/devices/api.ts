@@ -18,6 +18,8 @@ const deviceParts = z.object({
   /** RTSP or HTTP MJPEG, with its user name and password. No answer ever holds it. */
   cameraUrl: text(1000).nullish(),
   thresholds: z.array(threshold).max(MAX_TYPES).optional(),
+  /** After this long a reading is old, and the lack of one that has a threshold is a fault. */
+  staleAfterMinutes: z.number().int().min(5).max(2880).optional(),
 });
 
 export const newDevice = deviceParts.refine(
@@ -51,7 +53,7 @@ export const deviceApi = {
   list: endpoint({
     method: 'GET',
     path: '/devices',
-    summary: 'List devices: alarming, then offline, then the rest, each by area',
+    summary: 'List devices: alarming, then offline or faulty, then the rest, each by area',
     access: 'records.read',
     query: pageQuery.extend(deviceFilter.shape),
     response: pageOf(device),

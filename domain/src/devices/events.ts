@@ -67,6 +67,7 @@ export const deviceFields: Record<string, DetailField> = {
       return `${typeName(each.type)[language]} ${thresholdFormula(each)} [${severity}]`;
     },
   },
+  staleAfterMinutes: { zh: '读数最长间隔（分钟）', en: 'Longest gap in readings (minutes)' },
   silencedUntil: { zh: '暂停通知至', en: 'Silenced until' },
   silenced: { zh: '检修中，未通知', en: 'Silenced by maintenance' },
   alarmType: {

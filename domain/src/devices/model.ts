@@ -41,8 +41,20 @@ export const ALARM_SOURCES = ['device', 'threshold', 'silence'] as const;
 export type AlarmSource = (typeof ALARM_SOURCES)[number];
 
 /** Alarm types that only the server raises. */
-const SILENCE_TYPES = ['offline', 'camera_offline'] as const;
+export const SILENCE_TYPES = ['offline', 'camera_offline'] as const;
 export type SilenceType = (typeof SILENCE_TYPES)[number];
+
+const STALE = 'stale:';
+
+/** `stale:gas` is the alarm that gas readings have stopped. */
+export function staleAlarmType(readingType: string): string {
+  return STALE + readingType;
+}
+
+/** The type of reading whose stopping an alarm is about, if it is about one. */
+export function staleTypeOf(alarmType: string): string | null {
+  return alarmType.startsWith(STALE) ? alarmType.slice(STALE.length) : null;
+}
 
 export const CLEAR_CAUSES = [
   'device',
@@ -52,6 +64,7 @@ export const CLEAR_CAUSES = [
   // Only on alarms that release 0.1.0 stored.
   'quiet',
   'returned',
+  'resumed',
   'unwatched',
   'retired',
 ] as const;
@@ -63,6 +76,7 @@ export const CLEAR_CAUSE_NAMES: Record<ClearCause, Bilingual> = {
   person: { zh: '人工确认险情已排除', en: 'A person confirmed that it is over' },
   quiet: { zh: '10 分钟未再报警', en: 'Ten quiet minutes' },
   returned: { zh: '设备重新上线', en: 'It came back online' },
+  resumed: { zh: '读数恢复上报', en: 'Readings came again' },
   unwatched: { zh: '阈值已删除', en: 'Its threshold was removed' },
   retired: { zh: '设备已停用', en: 'The device was retired' },
 };
@@ -106,6 +120,9 @@ export function isSilenceType(type: string): type is SilenceType {
 
 const DEVICE_TYPES = [...TYPE_NAMES.keys()].filter((type) => !isSilenceType(type));
 
+/** The known types that have a value to put a threshold on. */
+export const READING_TYPES = DEVICE_TYPES.filter((type) => !['motion', 'test'].includes(type));
+
 const TYPES_BY_NAME = new Map(
   DEVICE_TYPES.flatMap((type) =>
     Object.values(typeName(type)).map((name) => [name.toLowerCase(), type]),
@@ -120,6 +137,11 @@ export function typeNamed(text: string): string {
 
 /** A device may use any type. The common ones are translated. */
 export function typeName(type: string): Bilingual {
+  const stale = staleTypeOf(type);
+  if (stale !== null) {
+    const { zh, en } = typeName(stale);
+    return { zh: `${zh}读数中断`, en: `${en} readings stopped` };
+  }
   return TYPE_NAMES.get(type) ?? { zh: type, en: type };
 }
 

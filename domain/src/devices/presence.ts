@@ -1,5 +1,11 @@
 import { isInFuture } from '../common/time';
-import { type DeviceKind, type DeviceStatus, OFFLINE_AFTER, type SilenceType } from './model';
+import {
+  type DeviceKind,
+  type DeviceStatus,
+  isSilenceType,
+  OFFLINE_AFTER,
+  type SilenceType,
+} from './model';
 
 /** When each part was last heard from. A still never vouches for a sensor. */
 export interface Sightings {
@@ -38,6 +44,7 @@ export function silenceOf(device: Sightings, now: number): SilenceType | null {
 
 export function isBack(device: Sightings, type: string, now: number): boolean {
   const { sensorSeenAt, cameraSeenAt } = device;
+  if (!isSilenceType(type)) return false;
   const seenAt = type === 'offline' ? (sensorSeenAt ?? cameraSeenAt) : cameraSeenAt;
   // No sighting is left once an admin has taken that part away.
   return seenAt === null || statusAt(seenAt, now) === 'online';

@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { requiredText } from '../common/fields';
 import { SECOND } from '../common/time';
 import { saying } from '../common/validation';
-import { formatValue, isSilenceType, SEVERITIES, type Severity, typeNamed } from './model';
+import {
+  formatValue,
+  isSilenceType,
+  SEVERITIES,
+  type Severity,
+  staleTypeOf,
+  typeNamed,
+} from './model';
 import { statusAt } from './presence';
 
 export const measure = z.number().min(-1e12).max(1e12);
@@ -11,7 +18,7 @@ export const measure = z.number().min(-1e12).max(1e12);
 export const signalType = requiredText(40)
   .overwrite(typeNamed)
   .refine(
-    (type) => !isSilenceType(type),
+    (type) => !isSilenceType(type) && staleTypeOf(type) === null,
     saying({ zh: '此类型由服务器保留', en: 'This type is reserved for the server' }),
   );
 

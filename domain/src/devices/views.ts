@@ -93,8 +93,16 @@ export const device = z.object({
   stillUrl: z.string().nullable(),
   /** The latest of each type. */
   readings: z.array(
-    z.object({ type: z.string(), value: z.number(), unit: z.string().nullable(), at: instant }),
+    z.object({
+      type: z.string(),
+      value: z.number(),
+      unit: z.string().nullable(),
+      at: instant,
+      /** Too old to stand for the present. */
+      stale: z.boolean(),
+    }),
   ),
+  staleAfterMinutes: z.number(),
   thresholds: z.array(threshold),
   /** The gravest active alarm, or else the last one. */
   latestAlarm: alarm.nullable(),

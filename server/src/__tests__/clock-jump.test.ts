@@ -66,12 +66,11 @@ test('an SMS that failed under a fast clock is retried at once, and its alarm cl
 
   await sweepAfter(0);
   expect(gateway.messages[0]?.text).toContain('80');
-  for (let minutes = 0; minutes < 4 * 60; minutes += 60) {
-    server.clock.advance(HOUR);
-    await device.alarm({ type: 'gas', value: 80 });
-    await server.sweep();
-  }
-  expect((await device.alarms()).at(-1).escalationLevel).toBeGreaterThan(0);
+  await sweepAfter(10 * MINUTE);
+  expect((await device.alarms()).at(-1)).toMatchObject({
+    escalationLevel: 1,
+    quietAt: expect.any(String),
+  });
 });
 
 test('readings and maintenance from the future count from now', async () => {

@@ -11,6 +11,7 @@ import type { Broker } from './feed/mqtt';
 import { resetDeviceTimes } from './future-times';
 import { thinning } from './readings';
 import { deviceRoutes } from './routes';
+import { staleReadingWatch } from './stale-readings';
 
 const mqttSettings = z.object({
   MQTT_PORT: z.coerce.number().int().min(0).max(65535).optional(),
@@ -22,7 +23,9 @@ export function devicesFeature(services: Services): Feature {
     mqttSettings,
     services.env,
   );
-  const startedAt = services.clock();
+  let started = services.clock();
+  // A clock that goes back past the start takes the start with it.
+  const startedAt = (): number => (started = Math.min(started, services.clock()));
   const intake = createIntake(services);
   let broker: Broker | undefined;
   return {
@@ -31,7 +34,11 @@ export function devicesFeature(services: Services): Feature {
       ...feedRoutes(services, intake),
       ...alarmRoutes(services),
     ],
-    workers: [alarmWatch(services, startedAt), thinning(services.db)],
+    workers: [
+      alarmWatch(services, startedAt),
+      staleReadingWatch(services, startedAt),
+      thinning(services.db),
+    ],
     resetFutureTimes: (now) => resetDeviceTimes(services, now),
     async start() {
       if (MQTT_PORT === undefined) return;

@@ -67,12 +67,12 @@ export async function cameraShowing(
     .executeTakeFirst();
 }
 
-function isAlarming(db: Database, { orgId }: Caller): Condition {
+function hasActiveAlarm(db: Database, { orgId }: Caller, cause: 'danger' | 'silence'): Condition {
   const active = db
     .selectFrom('alarms')
     .select('deviceId')
     .where((alarm) => alarm.and({ clearedAt: null, orgId }))
-    .where('source', '!=', 'silence');
+    .where('source', cause === 'silence' ? '=' : '!=', 'silence');
   return eb('id', 'in', active);
 }
 
@@ -88,7 +88,7 @@ function filteredDevices(db: Database, caller: Caller, filter: DeviceFilter): De
   const { q, departmentId, areaId, only } = filter;
   const conditions = [
     eb('retiredAt', only === 'retired' ? 'is not' : 'is', null),
-    only === 'alarming' && isAlarming(db, caller),
+    only === 'alarming' && hasActiveAlarm(db, caller, 'danger'),
     only === 'offline' && isOffline(caller),
     departmentId && inAreas(caller, withinDepartment(caller.directory, departmentId)),
     areaId && eb('areaId', '=', areaId),
@@ -108,8 +108,9 @@ export async function pageOfDevices(
   caller: Caller,
   query: QueryOf<typeof deviceApi.list>,
 ): Promise<Page<DeviceRow>> {
-  const [alarming, offline] = [isAlarming(db, caller), isOffline(caller)];
-  const ranks = [alarming, eb.and([eb.not(alarming), offline]), eb.not(eb.or([alarming, offline]))];
+  const alarming = hasActiveAlarm(db, caller, 'danger');
+  const silent = eb.or([isOffline(caller), hasActiveAlarm(db, caller, 'silence')]);
+  const ranks = [alarming, eb.and([eb.not(alarming), silent]), eb.not(eb.or([alarming, silent]))];
   const [, firstRank = '0', afterId] = /^([012])\.([\w-]+)$/.exec(query.cursor ?? '') ?? [];
   if (query.cursor && !afterId) throw badCursor();
 
@@ -148,7 +149,7 @@ export function countDevices(
   return filteredDevices(db, caller, {})
     .select([
       count.as('total'),
-      count.filterWhere(isAlarming(db, caller)).as('alarming'),
+      count.filterWhere(hasActiveAlarm(db, caller, 'danger')).as('alarming'),
       count.filterWhere(isOffline(caller)).as('offline'),
     ])
     .executeTakeFirstOrThrow();

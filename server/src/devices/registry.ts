@@ -42,9 +42,15 @@ function deviceEvent(
 }
 
 function factsOf(caller: Caller, device: DeviceRow): Detail {
-  const { name, kind, thresholds } = device;
+  const { name, kind, thresholds, staleAfterMinutes } = device;
   const { area } = placeOf(caller.directory, device);
-  return { name, area, deviceKind: kind, thresholds: JSON.parse(thresholds) };
+  return {
+    name,
+    area,
+    deviceKind: kind,
+    thresholds: JSON.parse(thresholds),
+    ...(kind !== 'camera' && { staleAfterMinutes }),
+  };
 }
 
 function kindAfter(was: DeviceKind, { kind, cameraUrl }: DeviceChanges): DeviceKind {
@@ -59,7 +65,7 @@ async function settingsFrom(
   device: DeviceRow,
   input: DeviceChanges,
 ): Promise<Partial<DeviceRow>> {
-  const { name = device.name, areaId, area, cameraUrl, thresholds } = input;
+  const { name = device.name, areaId, area, cameraUrl, thresholds, staleAfterMinutes } = input;
   const { directory, now } = caller;
   const isMoved = areaId ? areaId !== device.areaId : Boolean(area);
   const place = isMoved ? placeFrom(directory, areaId, area ?? '') : placeOf(directory, device);
@@ -73,6 +79,7 @@ async function settingsFrom(
     area: place.area,
     searchText: foldForSearch(`${name}\n${place.area}`),
     ...(thresholds && { thresholds: JSON.stringify(thresholds) }),
+    ...(staleAfterMinutes && { staleAfterMinutes }),
     ...(sealedCameraUrl && { sealedCameraUrl, passwordRefusedAt: null, runAt: now }),
     ...(kind === 'sensor' && NO_CAMERA),
     ...(kind === 'camera' && device.kind !== kind && NO_SENSOR),

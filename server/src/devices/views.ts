@@ -1,5 +1,6 @@
 import { toIso } from '@safety/domain/common/time';
 import { hasSensor, inMaintenance, lastSeenOf, statusAt } from '@safety/domain/devices/presence';
+import { isStale } from '@safety/domain/devices/readings';
 import type { Gauge } from '@safety/domain/devices/thresholds';
 import type { Device } from '@safety/domain/devices/views';
 import { departmentName } from '@safety/domain/organisations/directory';
@@ -46,7 +47,14 @@ function deviceView(
       ? { ...part(row.cameraSeenAt), passwordRefused: row.passwordRefusedAt !== null }
       : null,
     ...cameraLinks(services, caller, row),
-    readings: gauges.map(({ type, value, unit, at }) => ({ type, value, unit, at: toIso(at) })),
+    readings: gauges.map(({ type, value, unit, at }) => ({
+      type,
+      value,
+      unit,
+      at: toIso(at),
+      stale: isStale(at, row.staleAfterMinutes, now),
+    })),
+    staleAfterMinutes: row.staleAfterMinutes,
     thresholds: JSON.parse(row.thresholds),
     latestAlarm: latestAlarm ? alarmView(latestAlarm) : null,
     maintenance: until ? { until, reason: row.maintenanceReason } : null,

@@ -1,4 +1,5 @@
 import type { Severity } from '@safety/domain/devices/model';
+import { hasThreshold, unmatchedTypes } from '@safety/domain/devices/readings';
 import type { Alarm, Device } from '@safety/domain/devices/views';
 
 import type { ColorToken } from '@/lib/theme/colors';
@@ -25,8 +26,24 @@ export function soundingAlarm({ latestAlarm: alarm }: Device): Alarm | null {
   return alarm && !alarm.clearedAt && alarm.source !== 'silence' ? alarm : null;
 }
 
+/** Those with a threshold that no longer come, though the sensor is online. */
+export function stoppedReadings({ sensor, readings, thresholds }: Device): Device['readings'] {
+  if (sensor?.status !== 'online') return [];
+  return readings.filter((reading) => reading.stale && hasThreshold(thresholds, reading));
+}
+
+/** Why a device that is online still vouches for nothing. */
+export function readingTrouble(
+  device: Device,
+): 'readingsStopped' | 'thresholdUnmatched' | 'readingsOld' | null {
+  const { readings } = device;
+  if (stoppedReadings(device).length > 0) return 'readingsStopped';
+  if (unmatchedTypes(device).length > 0) return 'thresholdUnmatched';
+  return readings.length > 0 && readings.every(({ stale }) => stale) ? 'readingsOld' : null;
+}
+
 export function stripeOf(device: Device): ColorToken {
   const alarm = soundingAlarm(device);
   if (alarm) return SEVERITY_LOOKS[alarm.severity].colour;
-  return device.status === 'online' ? 'success-solid' : 'neutral-solid';
+  return device.status === 'online' && !readingTrouble(device) ? 'success-solid' : 'neutral-solid';
 }

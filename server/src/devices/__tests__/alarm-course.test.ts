@@ -30,7 +30,8 @@ async function setUp(thresholds = [], type = 'gas') {
     afterHours: 4,
   }));
   await plant.admin.call(chainApi.set, { body: { steps } });
-  const device = await addDevice(server, plant, { thresholds });
+  // Its pauses raise no sensor fault, which would be the newest alarm.
+  const device = await addDevice(server, plant, { thresholds, staleAfterMinutes: 2880 });
   const seen = new Map();
 
   /** The newest alarm, with who has been texted about it since the last look. */

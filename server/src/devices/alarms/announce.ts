@@ -3,7 +3,7 @@ import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { type Bilingual, verbatim } from '@safety/domain/common/language';
 import { formatInZone } from '@safety/domain/common/time';
 import { alarmCourse, STATE_UNKNOWN } from '@safety/domain/devices/alarm-words';
-import { formatValue, SEVERITY_NAMES } from '@safety/domain/devices/model';
+import { formatValue, SEVERITY_NAMES, staleTypeOf } from '@safety/domain/devices/model';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../../alerts/queue';
@@ -106,6 +106,7 @@ function summaryOf(
 }
 
 function eventOf(alarm: AlarmRow, action: ActionOn<'alarm'>): AlertEvent {
+  if (staleTypeOf(alarm.type) !== null) return 'sensor_fault';
   if (alarm.source === 'silence') return 'device_offline';
   // A move is news only to the head who now answers for it.
   return alarm.alertSeverity === 'critical' && action !== 'move'

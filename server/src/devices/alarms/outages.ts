@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@safety/domain/common/time';
-import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import { isSilenceType, OFFLINE_AFTER, SILENCE_TYPES } from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
@@ -44,7 +44,7 @@ export async function surveyOutages(
         eb('clearedAt', '>', now - OFFLINE_AFTER).and('orgId', '=', orgId),
       ]),
     )
-    .where('source', '=', 'silence')
+    .where('type', 'in', SILENCE_TYPES)
     .execute();
   const nearly = now - OFFLINE_AFTER + SPREAD;
   const fallingSilent = await db
@@ -86,8 +86,8 @@ export async function surveyOutages(
 
   return {
     needsTelling,
-    gather({ id, source, departmentId }) {
-      if (source !== 'silence') return ALONE;
+    gather({ id, type, departmentId }) {
+      if (!isSilenceType(type)) return ALONE;
       const outageId = underWay.get(departmentId);
       if (outageId) return { outageId, waiting: 0 };
       const size = untold.get(departmentId) ?? 0;

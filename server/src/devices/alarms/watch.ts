@@ -128,7 +128,7 @@ function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
 }
 
 /** Raises, clears and escalates whatever only the passing of time decides. */
-export function alarmWatch(services: Services, startedAt: number): Worker {
+export function alarmWatch(services: Services, startedAt: () => number): Worker {
   const { db, commit, directoryOf } = services;
 
   async function siteOf(orgId: string, now: number): Promise<Site> {
@@ -153,7 +153,7 @@ export function alarmWatch(services: Services, startedAt: number): Worker {
       .execute();
 
     await eachRow(devices, async (device) => {
-      const review = { ...(await sites(device.orgId)), device, now, startedAt };
+      const review = { ...(await sites(device.orgId)), device, now, startedAt: startedAt() };
       const own = alarms.filter(({ deviceId }) => deviceId === device.id);
       await eachRow([...own, device], async (row) =>
         commit('deviceId' in row ? reviewAlarm(review, row) : reviewSilence(review, own)),

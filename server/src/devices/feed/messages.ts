@@ -8,6 +8,7 @@ import {
 } from '@safety/domain/devices/feed-api';
 import { type Direction, MAX_TYPES, OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { hasSensor, statusAt } from '@safety/domain/devices/presence';
+import { hasThreshold } from '@safety/domain/devices/readings';
 import { tooManyTypes } from '@safety/domain/devices/refusals';
 import { type Gauge, judgeReading, type Threshold } from '@safety/domain/devices/thresholds';
 
@@ -78,14 +79,16 @@ async function welcomeBack({ services, device, now }: Arrival): Promise<Write[]>
 async function onReading(arrival: Arrival, { type, value, unit }: Reading): Promise<Write[]> {
   const { services, device, now } = arrival;
   const gauges: Gauge[] = JSON.parse(device.gauges);
+  const thresholds: Threshold[] = JSON.parse(device.thresholds);
   const before = gauges.find((gauge) => gauge.type === type);
   if (!before && gauges.length >= MAX_TYPES) {
-    // A type that is no longer sent gives up its place.
-    const stale = gauges.findIndex(({ at }) => statusAt(at, now) === 'offline');
+    // A type that is no longer sent gives up its place, unless a threshold misses it.
+    const stale = gauges.findIndex(
+      (gauge) => statusAt(gauge.at, now) === 'offline' && !hasThreshold(thresholds, gauge),
+    );
     if (stale < 0) throw tooManyTypes();
     gauges.splice(stale, 1);
   }
-  const thresholds: Threshold[] = JSON.parse(device.thresholds);
   const reading = { type, value, at: now };
   const { pastSince, verdict } = judgeReading(thresholds, before, reading);
   const tripped = verdict === 'unchanged' ? (before?.tripped ?? false) : verdict !== 'normal';

@@ -1,4 +1,4 @@
-import { layOutChart } from '../detail/chart-layout';
+import { breachesOf, layOutChart, tracedExtremes } from '../detail/chart-layout';
 
 const at = (minute: number) => new Date(minute * 60_000).toISOString();
 const PLOT = { left: 0, top: 0, width: 60, height: 100 };
@@ -29,4 +29,20 @@ test('the scale takes in the thresholds, and the line breaks where the sensor wa
 
 test('a reading that never changes still has a scale', () => {
   expect(layOut([[1, 0]]).y(0)).toBe(100);
+});
+
+test('a spike or a dip is traced and marked against its threshold, however calm the mean', () => {
+  const points = [
+    { at: at(0), value: 21, low: 20, high: 22 },
+    { at: at(30), value: 21, low: 12, high: 90 },
+  ];
+  const series = { from: at(0), to: at(60), stepSeconds: 1800, points };
+  const limit = { type: 'oxygen', clearAt: 21, forSeconds: 0 };
+  const high = { ...limit, direction: 'above', raiseAt: 23.5, severity: 'critical' } as const;
+  const low = { ...limit, direction: 'below', raiseAt: 19.5, severity: 'warning' } as const;
+  expect([[high], [low], []].map(tracedExtremes)).toEqual([['high'], ['low'], ['high', 'low']]);
+  expect(breachesOf(series, [high, low])).toEqual([
+    { at: at(30), value: 12, severity: 'warning' },
+    { at: at(30), value: 90, severity: 'critical' },
+  ]);
 });

@@ -75,7 +75,7 @@ export function DeviceFields({ control, device }: DeviceFieldsProps): ReactNode 
         </Card>
       )}
       {kind === 'camera' ? null : (
-        <ThresholdFields control={control} types={device?.readings.map(({ type }) => type) ?? []} />
+        <ThresholdFields control={control} sent={device?.readings.map(({ type }) => type)} />
       )}
     </>
   );

@@ -11,6 +11,8 @@ export const deviceForm = z.preprocess(
     ...draft,
     cameraUrl: (draft.kind !== 'sensor' && draft.cameraUrl) || undefined,
     thresholds: draft.kind === 'camera' ? [] : draft.thresholds,
+    staleAfterMinutes:
+      draft.kind !== 'camera' && draft.thresholds?.length ? draft.staleAfterMinutes : undefined,
   }),
   newDevice,
 );

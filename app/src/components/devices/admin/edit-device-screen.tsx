@@ -22,6 +22,7 @@ export function EditDeviceScreen({ id }: { id: string }): ReactNode {
       area: device.areaId ? '' : device.area,
       cameraUrl: '',
       thresholds: device.thresholds,
+      staleAfterMinutes: device.staleAfterMinutes,
     },
     version: device?.version,
   });

@@ -1,4 +1,5 @@
 import { deviceApi } from '@safety/domain/devices/api';
+import { DEFAULT_STALE_AFTER_MINUTES } from '@safety/domain/devices/model';
 import type { KeyedDevice } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +20,14 @@ import { DeviceFields } from './device-fields';
 import { type DeviceDraft, deviceForm } from './device-form';
 import { IssuedKey } from './issued-key';
 
-const BLANK: DeviceDraft = { name: '', area: '', kind: 'sensor', cameraUrl: '', thresholds: [] };
+const BLANK: DeviceDraft = {
+  name: '',
+  area: '',
+  kind: 'sensor',
+  cameraUrl: '',
+  thresholds: [],
+  staleAfterMinutes: DEFAULT_STALE_AFTER_MINUTES,
+};
 
 /** Whoever is installing it sees it come online. */
 function Connecting({ device }: { device: KeyedDevice }): ReactNode {

@@ -15,6 +15,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useLanguage } from '@/lib/i18n';
 
 import type { DeviceControl } from './device-form';
+import { TypeField } from './type-field';
 
 // A cold store's limits are below zero, and the iPhone's decimal pad has no minus sign.
 const SIGNED = {
@@ -26,18 +27,14 @@ const BLANK = { direction: 'above', forSeconds: 0, severity: 'critical' } as Thr
 
 interface ThresholdFieldsProps {
   control: DeviceControl;
-  /** What the device has been sending. */
-  types: string[];
+  /** The types that the device has sent. Left out while it is being registered. */
+  sent?: string[];
 }
 
-export function ThresholdFields({ control, types }: ThresholdFieldsProps): ReactNode {
+export function ThresholdFields({ control, sent }: ThresholdFieldsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { fields, append, remove } = useFieldArray({ control, name: 'thresholds' });
-  const typeHint =
-    types.length > 0
-      ? t('devices:threshold.typesSent', { types: types.join(', ') })
-      : t('devices:threshold.typeHint');
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -55,14 +52,7 @@ export function ThresholdFields({ control, types }: ThresholdFieldsProps): React
             />
           }
         >
-          <TextField
-            control={control}
-            name={`thresholds.${index}.type`}
-            autoCapitalize="none"
-            autoCorrect={false}
-            label={t('devices:threshold.type')}
-            hint={typeHint}
-          />
+          <TypeField control={control} name={`thresholds.${index}.type`} sent={sent} />
           <ChoiceField
             inline
             control={control}
@@ -108,11 +98,23 @@ export function ThresholdFields({ control, types }: ThresholdFieldsProps): React
         icon={Plus}
         label={t('devices:threshold.add')}
         disabled={fields.length >= MAX_TYPES}
-        onPress={() => append({ ...BLANK, type: types[0] ?? '' }, { shouldFocus: false })}
+        onPress={() => append({ ...BLANK, type: sent?.[0] ?? '' }, { shouldFocus: false })}
       />
       <Text variant="meta" className="px-1">
         {t('devices:threshold.explanation')}
       </Text>
+      {fields.length > 0 ? (
+        <Card>
+          <TextField
+            control={control}
+            name="staleAfterMinutes"
+            kind="integer"
+            unit={t('devices:threshold.minutes')}
+            label={t('devices:threshold.staleAfter')}
+            hint={t('devices:threshold.staleAfterHint')}
+          />
+        </Card>
+      ) : null}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { phraseFor } from '@safety/domain/audit/catalogue';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import { ALARM_STEP_NAMES } from '@safety/domain/devices/events';
-import { formatValue, SEVERITY_NAMES } from '@safety/domain/devices/model';
+import { formatValue, SEVERITY_NAMES, staleTypeOf } from '@safety/domain/devices/model';
 import type { AlarmDetail } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
 import Cctv from 'lucide-react-native/icons/cctv';
@@ -58,7 +58,7 @@ export function AlarmRecord({ alarm }: { alarm: AlarmDetail }): ReactNode {
           testID="alarm-device"
           icon={Cctv}
           label={alarm.deviceName}
-          detail={t(`devices:alarm.source.${alarm.source}`)}
+          detail={t(`devices:alarm.source.${staleTypeOf(alarm.type) ? 'stale' : alarm.source}`)}
           onPress={canOpenDevice ? () => router.push(`/devices/${deviceId}`) : undefined}
         />
         {hazardNumber ? (

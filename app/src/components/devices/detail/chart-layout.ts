@@ -1,5 +1,6 @@
 import { SECOND } from '@safety/domain/common/time';
-import { OFFLINE_AFTER } from '@safety/domain/devices/model';
+import { OFFLINE_AFTER, SEVERITIES } from '@safety/domain/devices/model';
+import type { Threshold } from '@safety/domain/devices/thresholds';
 import type { Series } from '@safety/domain/devices/views';
 
 const LINES = 4;
@@ -49,4 +50,37 @@ export function layOutChart(series: Series, limits: number[], plot: Plot): Chart
     ticks,
     runs,
   };
+}
+
+function extremeOf({ direction }: Threshold): 'high' | 'low' {
+  return direction === 'above' ? 'high' : 'low';
+}
+
+/** Which extremes are drawn as lines: those that a threshold guards. A mean would hide a spike. */
+export function tracedExtremes(thresholds: readonly Threshold[]): ('high' | 'low')[] {
+  const guarded = new Set(thresholds.map(extremeOf));
+  return guarded.size > 0 ? [...guarded] : ['high', 'low'];
+}
+
+interface Breach {
+  at: string;
+  value: number;
+  severity: Threshold['severity'];
+}
+
+/** Every point that reached a threshold. Critical ones come last, to be drawn on top. */
+export function breachesOf({ points }: Series, thresholds: readonly Threshold[]): Breach[] {
+  return SEVERITIES.flatMap((severity) =>
+    thresholds
+      .filter((threshold) => threshold.severity === severity)
+      .flatMap((threshold) =>
+        points
+          .map((point) => ({ at: point.at, value: point[extremeOf(threshold)], severity }))
+          .filter(({ value }) =>
+            threshold.direction === 'above'
+              ? value >= threshold.raiseAt
+              : value <= threshold.raiseAt,
+          ),
+      ),
+  );
 }

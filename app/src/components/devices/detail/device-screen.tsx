@@ -22,6 +22,7 @@ import { DeviceStatus } from '../device-status';
 import { soundingAlarm } from '../looks';
 import { AlarmHistory } from './alarm-history';
 import { DeviceActions } from './device-actions';
+import { ReadingNotices } from './reading-notices';
 import { ReadingsCard } from './readings-card';
 import { useDevice } from './use-device';
 
@@ -42,6 +43,7 @@ function Notices({ device }: { device: Device }): ReactNode {
       {sensor?.status === 'offline' && !camera ? (
         <Banner testID="offline-banner" tone="warning" icon={WifiOff} message={silence} />
       ) : null}
+      <ReadingNotices device={device} />
       {camera?.passwordRefused ? (
         <Banner tone="warning" message={t('devices:passwordRefused')} />
       ) : null}

@@ -17,7 +17,7 @@ import { useApi } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
-import { SEVERITY_LOOKS, soundingAlarm } from '../looks';
+import { SEVERITY_LOOKS, soundingAlarm, stoppedReadings } from '../looks';
 import { usePolling } from '../use-polling';
 import { ReadingsChart } from './readings-chart';
 
@@ -99,7 +99,10 @@ export function ReadingsCard({ device }: { device: Device }): ReactNode {
   const alarm = soundingAlarm(device);
   const [picked, setPicked] = useState<string>();
   const { readings, sensor } = device;
-  const reading = readings.find(({ type }) => type === (picked ?? alarm?.type)) ?? readings[0];
+  const reading =
+    readings.find(
+      ({ type }) => type === (picked ?? alarm?.type ?? stoppedReadings(device)[0]?.type),
+    ) ?? readings[0];
   if (!reading) {
     return sensor && !device.retiredAt ? (
       <Card title={t('devices:readings.title')}>
@@ -130,7 +133,7 @@ export function ReadingsCard({ device }: { device: Device }): ReactNode {
           testID="latest-reading"
           className={cn(
             'text-3xl font-bold',
-            sensor?.status === 'online' ? alarming : 'text-muted',
+            sensor?.status === 'online' && !reading.stale ? alarming : 'text-muted',
           )}
         >
           {formatValue(reading.value, reading.unit)}

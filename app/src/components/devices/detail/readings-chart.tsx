@@ -11,7 +11,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useFormat } from '@/hooks/use-format';
 
 import { SEVERITY_LOOKS } from '../looks';
-import { layOutChart } from './chart-layout';
+import { breachesOf, layOutChart, tracedExtremes } from './chart-layout';
 
 const HEIGHT = 180;
 const AXIS = 44;
@@ -24,7 +24,7 @@ interface ReadingsChartProps {
   label: string;
 }
 
-/** The mean as a line, the extremes as a band around it, and each threshold dashed. */
+/** Each step's worst reading as a line, with a dot wherever it reached a dashed threshold. */
 export function ReadingsChart({ series, thresholds, label }: ReadingsChartProps): ReactNode {
   const colors = useColors();
   const { dateTime } = useFormat();
@@ -38,7 +38,7 @@ export function ReadingsChart({ series, thresholds, label }: ReadingsChartProps)
   const limits = thresholds.map(({ raiseAt }) => raiseAt);
   const { x, y, ticks, runs } = layOutChart(series, limits, plot);
   const across = (value: number): object => ({ x1: AXIS, x2: width, y1: y(value), y2: y(value) });
-  const path = (run: Series['points'], part: 'value' | 'low' | 'high'): string =>
+  const path = (run: Series['points'], part: 'low' | 'high'): string =>
     run.map((point) => `${x(point.at)},${y(point[part])}`).join(' ');
   const [from, to] = [Date.parse(series.from), Date.parse(series.to)];
   const pattern = to - from < DAY ? 'HH:mm' : 'MM-dd HH:mm';
@@ -70,17 +70,31 @@ export function ReadingsChart({ series, thresholds, label }: ReadingsChartProps)
                   stroke={colors.accent}
                   opacity={0.25}
                 />
-                <Polyline
-                  points={path(run, 'value')}
-                  fill="none"
-                  stroke={colors.accent}
-                  strokeWidth={2}
-                  strokeLinejoin="round"
-                />
-                {run.slice(-1).map(({ at, value }) => (
-                  <Circle key={at} cx={x(at)} cy={y(value)} r={3.5} />
+                {tracedExtremes(thresholds).map((extreme) => (
+                  <G key={extreme}>
+                    <Polyline
+                      points={path(run, extreme)}
+                      fill="none"
+                      stroke={colors.accent}
+                      strokeWidth={2}
+                      strokeLinejoin="round"
+                    />
+                    {run.slice(-1).map((last) => (
+                      <Circle key={last.at} cx={x(last.at)} cy={y(last[extreme])} r={3.5} />
+                    ))}
+                  </G>
                 ))}
               </G>
+            ))}
+            {breachesOf(series, thresholds).map(({ at, value, severity }, index) => (
+              <Circle
+                key={index}
+                testID="chart-breach"
+                cx={x(at)}
+                cy={y(value)}
+                r={4}
+                fill={colors[SEVERITY_LOOKS[severity].tone]}
+              />
             ))}
           </Svg>
         ) : null}

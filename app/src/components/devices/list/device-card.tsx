@@ -22,7 +22,7 @@ import { useWide } from '@/hooks/use-wide';
 import { useLanguage } from '@/lib/i18n';
 
 import { DeviceStatus } from '../device-status';
-import { SEVERITY_LOOKS, soundingAlarm, stripeOf } from '../looks';
+import { SEVERITY_LOOKS, soundingAlarm, stoppedReadings, stripeOf } from '../looks';
 
 const READINGS_SHOWN = 3;
 
@@ -55,10 +55,15 @@ function Summary({ device }: { device: Device }): ReactNode {
   const silence = lastSeen
     ? t('devices:lastSeen', { time: ago(lastSeen) })
     : t('devices:neverSeen');
+  const stopped = stoppedReadings(device);
   // A reading from a silent sensor would pass for the present one.
   const values = (sensor?.status === 'online' ? readings : [])
+    .sort((a, b) => Number(stopped.includes(b)) - Number(stopped.includes(a)))
     .slice(0, READINGS_SHOWN)
-    .map(({ type, value, unit }) => `${typeName(type)[language]} ${formatValue(value, unit)}`);
+    .map(({ type, value, unit, at, stale }) => {
+      const reading = `${typeName(type)[language]} ${formatValue(value, unit)}`;
+      return stale ? t('devices:readings.aged', { reading, time: ago(at) }) : reading;
+    });
   return (
     <>
       <Text variant="secondary" numberOfLines={2}>
