@@ -25,13 +25,13 @@ test('a template that cannot be read stops no other round, and leaves none unmar
   expect((await roundsOf(sound, good)).map(({ state }) => state)).toEqual(['overdue', 'pending']);
 });
 
-test("an organisation whose alarms cannot be raised stops no other's", async () => {
+test("an organisation that cannot be read stops no other's alarms", async () => {
   const { server, broken, sound } = await twoPlants();
   const [bad, good] = [await addDevice(server, broken), await addDevice(server, sound)];
   await Promise.all([bad.beat(), good.beat()]);
   await server.db
     .updateTable('organisations')
-    .set((eb) => ({ timeZone: 'Nowhere/Land', revision: eb('revision', '+', 1) }))
+    .set((eb) => ({ categories: '{', revision: eb('revision', '+', 1) }))
     .where('id', '=', broken.orgId)
     .execute();
   server.clock.advance(HOUR);

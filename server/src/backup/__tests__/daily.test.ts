@@ -14,6 +14,7 @@ import { createDailyBackup, dailyBackups } from '../daily';
 
 async function emptyInstallation() {
   const installation = await createInstallation();
+  installation.env.LOG_LEVEL = 'silent';
   onTestFinished(installation.destroy);
   return installation;
 }

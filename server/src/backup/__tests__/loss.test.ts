@@ -39,7 +39,8 @@ async function backedUp(options = {}) {
   const plant = await createPlant(server);
   await plant.hazard();
   await server.sweep();
-  const { folder } = await createBackup(server.services, join(installation.env.DATA_DIR, 'copy'));
+  const folder = join(installation.env.DATA_DIR, 'copy');
+  await createBackup(server.services, folder);
   return { installation, server, plant, folder };
 }
 
@@ -60,12 +61,13 @@ test('an older database deletes no evidence, and is named until its loss is acce
 
   const serving = command(['serve'], mixed.env);
   await serving.printed(/(running)/);
-  expect((await serving.stop()).stderr).toContain('The database is older than its evidence');
+  const { stderr } = await serving.stop();
   const later = await startServer({ installation: mixed });
   onTestFinished(() => later.close());
   await createPlant(later);
   await later.sweep();
   expect(paths.filter(existsSync)).toHaveLength(4);
+  expect(stderr).toContain('The database is older than its evidence');
   expect((await later.anonymous.call(monitoringApi.health)).problems).toEqual(['database_behind']);
 
   await run(['adopt'], mixed);

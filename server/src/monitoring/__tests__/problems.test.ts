@@ -12,6 +12,7 @@ import { createInstallation, startServer } from '../../__tests__/support/server'
 import { startSmsReceiver } from '../../alerts/__tests__/support/sms-receiver';
 import { apiClient } from '../../client/api-client';
 import { createTemplate } from '../../inspections/__tests__/support';
+import { verifyRecord } from '../../records/verify/record';
 
 const METRICS_TOKEN = 'a token for the scraper';
 
@@ -81,7 +82,7 @@ test('a job that keeps failing shows in health and metrics, and the operator is 
 });
 
 test('two processes tell the operator of a low disk once between them', async () => {
-  const { installation, plant, texts, pass } = await watched({ DISK_WARNING_MB: '1e12' });
+  const { installation, server, plant, texts, pass } = await watched({ DISK_WARNING_MB: '1e12' });
   const other = await startServer({ installation });
   await other.sweep().then(other.sweep).finally(other.close);
   await pass(3);
@@ -90,6 +91,7 @@ test('two processes tell the operator of a low disk once between them', async ()
     { kind: 'disk_low' },
   ]);
   await plant.hazard();
+  expect(await verifyRecord(server.services, plant.orgId)).toMatchObject({ finding: null });
 });
 
 test('a file store that cannot be written is a problem until it can', async () => {
