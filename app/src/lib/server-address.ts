@@ -8,8 +8,3 @@ export function serverAddress(typed: string): string | null {
     return null;
   }
 }
-
-/** No other device can reach such an address. */
-export function isLoopback(server: string): boolean {
-  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(server).hostname);
-}

@@ -15,6 +15,7 @@ import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
 import { type Envelope, type Gateway, isConnected, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
+import { sharedAddress } from '../platform/http/shared-address';
 
 type Alert = Row<'alerts'>;
 
@@ -28,7 +29,7 @@ export function envelopeOf(
   alert: NewRow<'alerts'>,
   directory: Directory,
   address: string,
-  base: string,
+  base: string | null,
 ): Envelope {
   const facts = factsOf(alert);
   const params = {
@@ -36,7 +37,7 @@ export function envelopeOf(
     level: facts.level ?? '',
     number: facts.number ?? '',
     time: formatInZone(alert.createdAt, directory.organisation.timeZone),
-    link: base + linkTo(alert),
+    link: base ? base + linkTo(alert) : '',
   };
   return { id: alert.id, address, event: alert.event, urgent: alert.urgent === 1, params };
 }
@@ -118,7 +119,7 @@ export function dispatcher(
     try {
       const address = addressOf(member, channel);
       if (!address) throw new SendFailure('recipient', 'NO_ADDRESS');
-      const envelope = envelopeOf(alert, directory, address, services.publicUrl());
+      const envelope = envelopeOf(alert, directory, address, sharedAddress(services));
       const { state, gatewayId = null } = await gateway.send(
         userId,
         channel,

@@ -7,6 +7,7 @@ import { launchServer, type RunningServer, type ServerOptions } from '../app';
 import { lostUpTo } from '../backup/progress';
 import { lockDataFolder } from '../platform/data-folder';
 import { coreSettings, readSettings } from '../platform/settings';
+import { notConnected } from './not-connected';
 
 const DRAIN_MS = 20_000;
 
@@ -42,6 +43,7 @@ export async function serve(webUrl: URL): Promise<void> {
   server.workforce.startTimers();
   const setupLink = await server.setupLink();
   console.log(`Workplace Safety is running at ${server.services.publicUrl()}`);
+  process.stdout.write(notConnected(server.services));
   if (setupLink) {
     console.log(
       `\nSet up your organisation (this link works once) / 请打开此链接完成初始化:\n\n  ${setupLink}\n`,

@@ -19,6 +19,8 @@ import {
 } from './registry';
 import type { DeviceRow } from './tables';
 import { deviceViewer, settingsVersion } from './views';
+import { sharedAddress } from '../platform/http/shared-address';
+import type { FastifyRequest } from 'fastify';
 
 type Change = Outcome<DeviceRow> | Promise<Outcome<DeviceRow>>;
 
@@ -35,19 +37,20 @@ export function deviceRoutes(services: Services, mqttPort: () => number | null):
   }
 
   async function keyed(
-    caller: Caller,
+    { caller, request }: { caller: Caller; request: FastifyRequest },
     change: (keyHash: string) => Change,
   ): Promise<Outcome<KeyedDevice>> {
     const { key, keyHash } = newKey();
     const { writes, answer } = await shown(caller, change(keyHash));
-    const [url, port] = [services.publicUrl(), mqttPort()];
+    const url = sharedAddress(services, request) ?? services.publicUrl();
+    const port = mqttPort();
     const mqtt = port === null ? null : { host: new URL(url).hostname, port };
     return { writes, answer: { ...answer, key, feed: { url: `${url}/api`, mqtt } } };
   }
 
   return [
-    decide(deviceApi.register, ({ caller, body }) =>
-      keyed(caller, (keyHash) => registerDevice(services, caller, body, keyHash)),
+    decide(deviceApi.register, ({ caller, body, request }) =>
+      keyed({ caller, request }, (keyHash) => registerDevice(services, caller, body, keyHash)),
     ),
     respond(deviceApi.list, async ({ caller, query }) => {
       const { items, next } = await pageOfDevices(db, caller, query);
@@ -62,9 +65,9 @@ export function deviceRoutes(services: Services, mqttPort: () => number | null):
       checkVersion(body.version, settingsVersion(device));
       return shown(caller, editDevice(services, caller, device, body));
     }),
-    decide(deviceApi.replaceKey, async ({ caller, params }) => {
+    decide(deviceApi.replaceKey, async ({ caller, params, request }) => {
       const device = await loadDevice(db, caller, params.id);
-      return keyed(caller, (keyHash) => changeDevice(caller, device, 'replace_key', { keyHash }));
+      return keyed({ caller, request }, (keyHash) => changeDevice(caller, device, 'replace_key', { keyHash }));
     }),
     decide(deviceApi.retire, async ({ caller, params }) =>
       shown(caller, retireDevice(db, caller, await loadDevice(db, caller, params.id))),

@@ -24,6 +24,7 @@ import { loadWalk, refuseIfDone, submitRun } from './runs';
 import { sweepRounds } from './sweep';
 import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
+import { sharedAddress } from '../platform/http/shared-address';
 
 function templateRoutes(db: Database): Route[] {
   return [
@@ -98,8 +99,9 @@ export function inspectionsFeature(services: Services): Feature {
     routes: [
       ...templateRoutes(services.db),
       ...taskRoutes(services),
-      respond(labelApi.sheet, async ({ caller, query, language, reply }) => {
-        const sheet = await labelSheet(caller.directory, query, services.publicUrl(), language);
+      respond(labelApi.sheet, async ({ caller, query, language, request, reply }) => {
+        const address = sharedAddress(services, request);
+        const sheet = await labelSheet(caller.directory, query, address, language);
         return reply.type('application/pdf').send(sheet);
       }),
     ],

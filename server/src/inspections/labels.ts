@@ -44,7 +44,7 @@ function drawLabel(pdf: PDFKit.PDFDocument, { name, owner, invitation, modules }
 export async function labelSheet(
   directory: Directory,
   { departmentId, areaId }: QueryOf<typeof labelApi.sheet>,
-  serverUrl: string,
+  serverUrl: string | null,
   language: Language,
 ): Promise<Buffer> {
   const areas = [...directory.areas.values()]

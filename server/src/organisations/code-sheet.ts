@@ -15,6 +15,7 @@ import { type Outcome, remove } from '../platform/db/writes';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { personEvent } from './people';
+import { sharedAddress } from '../platform/http/shared-address';
 
 const MOST_CODES = 1000;
 // In points: eight slips down an A4 page, to be cut apart.
@@ -25,10 +26,17 @@ interface Slip {
   /** Tells namesakes apart. */
   about: string;
   code: string;
-  link: string;
+  link: string | null;
 }
 
-function instruction(address: string, expiry: string): Bilingual {
+function instruction(server: string | null, expiry: string): Bilingual {
+  if (!server) {
+    return {
+      zh: `请在应用中输入邀请码。仅限本人使用一次，${expiry} 前有效。`,
+      en: `Enter the code in the app. For you alone, once, until ${expiry}.`,
+    };
+  }
+  const address = `${server}/join`;
   return {
     zh: `扫码，或打开 ${address} 输入邀请码。仅限本人使用一次，${expiry} 前有效。`,
     en: `Scan, or enter the code at ${address}. For you alone, once, until ${expiry}.`,
@@ -55,10 +63,13 @@ async function drawSlips(slips: Slip[], heading: string, footnote: string): Prom
     write(about, 24, 14, 9);
     write(code, 37, 30, 20);
     write(footnote, 69, 26, 8);
+    if (link) {
     const modules = encode(link, { border: 0 }).data;
     pdf.translate(qrLeft, PADDING).scale(QR_SIDE / modules.length);
     modules.forEach((row, y) => row.forEach((dark, x) => dark && pdf.rect(x, y, 1, 1)));
-    pdf.fill('black').restore();
+pdf.fill('black');
+}
+pdf.restore();
     await setImmediate();
   }
   pdf.end();
@@ -67,8 +78,8 @@ async function drawSlips(slips: Slip[], heading: string, footnote: string): Prom
 
 /** The file is drawn before anything is stored, so a failure voids nobody's code. */
 async function issueSheet(
-  { keys, publicUrl }: Platform,
-  { caller, body, language, now }: Call<typeof peopleApi.codeSheet>,
+  platform: Platform,
+  { caller, body, language, request, now }: Call<typeof peopleApi.codeSheet>,
 ): Promise<Outcome<AnswerOf<typeof peopleApi.codeSheet>>> {
   const { directory, orgId } = caller;
   const { name: organisation, timeZone } = directory.organisation;
@@ -79,10 +90,11 @@ async function issueSheet(
   if (waiting.length === 0) throw nobodyWaitsForACode();
   if (waiting.length > MOST_CODES) throw tooManyCodes(MOST_CODES);
 
+  const server = sharedAddress(platform, request);
   const writes = [remove('inviteCodes', { orgId, userId: waiting.map(({ userId }) => userId) })];
   const slips = waiting.map((member) => {
     const { userId, name, departmentId, phone, email } = member;
-    const { writes: stored, answer } = firstCode(keys, { orgId, userId }, now);
+    const { writes: stored, answer } = firstCode(platform.keys, { orgId, userId }, now);
     writes.push(...stored, personEvent(caller, member, 'reinvite'));
     const about = [phone ?? email, departmentName(directory, departmentId), organisation];
     const code = answer.inviteCode;
@@ -90,13 +102,13 @@ async function issueSheet(
       name,
       about: about.filter(Boolean).join(' · '),
       code,
-      link: joinLink(publicUrl(), code),
+      link: server && joinLink(server, code),
     };
   });
   const expiry = formatInZone(now + INVITE_LIFETIME, timeZone);
   const department = body.departmentId && branchName(directory, body.departmentId)[language];
   const heading = [organisation, department].filter(Boolean).join(' · ');
-  const pdf = await drawSlips(slips, heading, instruction(`${publicUrl()}/join`, expiry)[language]);
+  const pdf = await drawSlips(slips, heading, instruction(server, expiry)[language]);
   return { writes, answer: { count: slips.length, pdf: pdf.toString('base64') } };
 }
 

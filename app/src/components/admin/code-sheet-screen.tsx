@@ -16,7 +16,7 @@ import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { documents } from '@/lib/documents';
-import { isLoopback } from '@/lib/server-address';
+import { isLoopback } from '@safety/domain/common/address';
 import { useSession } from '@/stores/session';
 
 export function CodeSheetScreen(): ReactNode {

@@ -90,7 +90,7 @@ export function smsGateway(platform: Platform): Gateway | null {
   return {
     perSecond: SMS_PER_SECOND,
     async send(_userId, _channel, title, body, envelope) {
-      const text = `${SMS_SIGNATURE}${title}\n${body}\n${envelope.params.link}`;
+      const text = [SMS_SIGNATURE + title, body, envelope.params.link].filter(Boolean).join('\n');
       await transmit(text, envelope, receiptUrl(platform, envelope.id));
       return { state: 'sent' };
     },

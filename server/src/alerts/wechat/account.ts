@@ -110,7 +110,7 @@ export function officialAccount(settings: WechatSettings, clock: Clock): Officia
       const message = {
         touser: address,
         template_id: settings.WECHAT_TEMPLATE_ID,
-        url: params.link,
+        url: params.link || undefined,
         client_msg_id: id,
         data: fillTemplate(settings.WECHAT_TEMPLATE_FIELDS, params),
       };

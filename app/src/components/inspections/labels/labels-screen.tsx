@@ -21,7 +21,7 @@ import { QrCode } from '@/components/ui/qr-code';
 import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
 import { documents } from '@/lib/documents';
-import { isLoopback } from '@/lib/server-address';
+import { isLoopback } from '@safety/domain/common/address';
 import { useSession } from '@/stores/session';
 
 export function LabelsScreen(): ReactNode {
@@ -88,7 +88,7 @@ export function LabelsScreen(): ReactNode {
                 <Text variant="title" className="text-center">
                   {sample.name}
                 </Text>
-                <QrCode value={labelLink(server, sample.id)} label={sample.name} />
+                <QrCode value={labelLink(isLoopback(server) ? null : server, sample.id)} label={sample.name} />
                 <Text variant="meta">{t('inspections:labels.paper')}</Text>
               </Card>
             </>
