@@ -27,6 +27,8 @@ const membership = z.object({
   departmentId: id.nullable(),
   headOf: z.array(id),
   verbs: z.array(z.enum(VERBS)),
+  /** A phone or e-mail that this organisation has for them, and that cannot sign in yet. */
+  newLogin: z.string().nullable(),
 });
 export type Membership = z.output<typeof membership>;
 

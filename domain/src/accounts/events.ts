@@ -8,6 +8,7 @@ export const userEvents = {
   issue_reset: { zh: '生成了密码重置码：', en: 'issued a password reset code for' },
   reset_password: { zh: '重置了密码', en: 'reset their password', alone: true },
   change_password: { zh: '修改了密码', en: 'changed their password', alone: true },
+  change_login: { zh: '更换了登录手机号或邮箱', en: 'changed the phone or e-mail that they sign in with', alone: true },
   sign_in: { zh: '登录', en: 'signed in', alone: true },
   sign_out: { zh: '退出登录', en: 'signed out', alone: true },
   end_sign_ins: { zh: '退出了其他设备上的登录', en: 'signed out of another device', alone: true },

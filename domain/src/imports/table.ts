@@ -15,12 +15,16 @@ export interface Column {
   title: Bilingual;
   /** Other headers that mean the same, separated by `|`. */
   aliases: string;
+  /** Headers that mean nearly the same, and are read only if the table has none of the above. */
+  fallbacks?: string;
 }
 
 export interface Layout<Key extends string> {
   columns: Record<Key, Column>;
   /** A header has at least one column of each group. */
   needs: [Key, ...Key[]][];
+  /** Whether a column is about something else, though its header is a known one. */
+  isForeign?: (header: string, before: string[]) => boolean;
 }
 
 export interface TableRow<Key extends string> {
@@ -69,16 +73,35 @@ export function listIn(cell: string): string[] {
   return [...new Set(items.filter(Boolean))];
 }
 
-/** Finds the one sheet with this layout, and reads the rows beneath its header. */
-export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>): Table<Key> {
+/** Tells which column each header of a row is, if any. */
+function headerReader<Key extends string>(
+  layout: Layout<Key>,
+): (headers: string[]) => (Key | undefined)[] {
   const columns = Object.entries(layout.columns) as [Key, Column][];
   const keyOf = vocabulary(
     columns.map(([key, { title, aliases }]) => [key, `${title.zh}|${title.en}|${aliases}`]),
   );
+  const fallbackOf = vocabulary(columns.map(([key, { fallbacks = '' }]) => [key, fallbacks]));
+  return (headers) => {
+    const own = headers.map((header, at) =>
+      (keyOf(header) ?? fallbackOf(header)) && !layout.isForeign?.(header, headers.slice(0, at)) ? header : '',
+    );
+    const keys = own.map(keyOf);
+    return own.map((header, at) => {
+      const fallback = fallbackOf(header);
+      return keys[at] ?? (keys.includes(fallback) ? undefined : fallback);
+    });
+  };
+}
+
+/** Finds the one sheet with this layout, and reads the rows beneath its header. */
+export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>): Table<Key> {
+  const columns = Object.entries(layout.columns) as [Key, Column][];
+  const keysOf = headerReader(layout);
   const candidates = sheets.flatMap((sheet) =>
     sheet.rows.slice(0, ROWS_BEFORE_HEADER).map((cells, at) => {
       const headers = cells.map(tidy);
-      const keys = headers.map(keyOf);
+      const keys = keysOf(headers);
       const missing = layout.needs.filter((group) => !group.some((key) => keys.includes(key)));
       return { sheet, at, headers, keys, missing, width: shown(headers).length };
     }),
@@ -95,7 +118,7 @@ export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>
     const rows = sheet.rows.flatMap((line, index) => {
       const cells = positions.map(([key, column]) => [key, tidy(line[column] ?? '')] as const);
       // A blank row, or the header again at the top of a printed page.
-      if (index <= at || cells.every(([key, cell]) => !cell || keyOf(cell) === key)) return [];
+      if (index <= at || cells.every(([key, cell]) => !cell || keysOf([cell])[0] === key)) return [];
       return { row: index + 1, cells: Object.fromEntries(cells) as Record<Key, string> };
     });
     if (rows.length > MOST_ROWS) throw tableTooLarge();

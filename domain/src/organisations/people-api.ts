@@ -15,6 +15,7 @@ import {
 } from '../common/fields';
 import { versioned, versionRead } from '../common/version';
 import { MEMBER_STATUSES } from './directory';
+import { typedPassword } from '../accounts/api';
 
 export const person = z.object({
   id,
@@ -34,6 +35,12 @@ export const person = z.object({
   ...versioned,
 });
 export type Person = z.output<typeof person>;
+
+const personDetail = person.extend({
+  /** Their phone or e-mail here is not one that they sign in with, and only they can make it so. */
+  signInDiffers: z.boolean(),
+});
+export type PersonDetail = z.output<typeof personDetail>;
 
 const personFields = z.object({
   name: requiredText(50),
@@ -68,7 +75,7 @@ export const peopleApi = {
     path: '/users/:id',
     summary: 'One person',
     access: 'people.read',
-    response: person,
+    response: personDetail,
   }),
   invite: endpoint({
     method: 'POST',
@@ -86,7 +93,15 @@ export const peopleApi = {
     summary: 'Change their name, contacts, roles, department or job types',
     access: 'organisation.manage',
     body: personFields.partial().extend(versionRead),
-    response: person,
+    response: personDetail,
+  }),
+  adoptContacts: endpoint({
+    method: 'POST',
+    path: '/me/login',
+    summary: 'Sign in from now on with the phone and e-mail that this organisation has for you',
+    access: 'member',
+    body: z.object({ currentPassword: typedPassword }),
+    response: nothing,
   }),
   issueCode: endpoint({
     method: 'POST',

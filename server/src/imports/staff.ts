@@ -5,13 +5,14 @@ import { repeatOf, skip } from '@safety/domain/imports/refusals';
 import { phoneIn, STAFF_LAYOUT, staffIn } from '@safety/domain/imports/staff';
 import { tableIn } from '@safety/domain/imports/table';
 
-import { canonicalEmail, canonicalPhone, type Contacts, readContacts } from '../accounts/logins';
+import { canonicalEmail, canonicalPhone, type Contacts, isMistyped, readContacts } from '../accounts/logins';
 import { checkPlacement, invite } from '../organisations/invitations';
 import type { Database } from '../platform/db/tables';
 import type { Outcome } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
 import { type ImportCall, importRows } from './rows';
 import { readSheets } from './sheets';
+import { statusOf } from '@safety/domain/organisations/directory';
 
 const LOOKED_UP_AT_ONCE = 1000;
 
@@ -51,6 +52,12 @@ export async function importStaff(
       [...loginsOf(member), member.userId].map((key) => [key, member.name] as const),
     ),
   );
+  const mistyped = new Set(
+    [...caller.directory.members.values()]
+      .filter((member) => statusOf(member, caller.now) !== 'deactivated')
+      .filter(({ phone }) => phone && isMistyped(phone))
+      .map(({ name }) => name.replace(/\s/g, '')),
+  );
   const earlier = new Map<string, { row: number; name: string }>();
 
   return importRows(call, table, ({ row, cells }, structure) => {
@@ -67,6 +74,12 @@ export async function importStaff(
       throw skip(
         `手机号或邮箱与第 ${twin.row} 行重复。`,
         `Repeats the phone number or e-mail address of row ${twin.row}.`,
+      );
+    }
+    if (mistyped.has(name.replace(/\s/g, ''))) {
+      throw skip(
+        `${name} 已在名单中，但手机号位数不对。请在其人员页面更正。`,
+        `${name} is already listed, with a number of the wrong length. Correct it on their screen.`,
       );
     }
     if (accountIds.length > 1) throw loginTaken('email');

@@ -4,7 +4,7 @@ import { checkVersion } from '@safety/domain/common/version';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { type Organisation, statusOf } from '@safety/domain/organisations/directory';
 
-import { accountById } from '../accounts/logins';
+import { accountById, type Contacts, newLogin } from '../accounts/logins';
 import { membershipsOf } from '../accounts/memberships';
 import { auditEvent, changesBetween } from '../audit/events';
 import { contentVersion, withVersion } from '../platform/content-version';
@@ -20,8 +20,9 @@ import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
 import { structureRoutes } from './structure';
+import { found } from '@safety/domain/common/refusal';
 
-function membershipView(caller: Caller): Membership {
+function membershipView(caller: Caller, account: Contacts): Membership {
   const { id, name, type, timeZone } = caller.directory.organisation;
   return {
     orgId: id,
@@ -33,6 +34,7 @@ function membershipView(caller: Caller): Membership {
     departmentId: caller.departmentId,
     headOf: [...caller.headOf],
     verbs: verbsOf(caller),
+    newLogin: newLogin(found(caller.directory.members.get(caller.userId)), account),
   };
 }
 
@@ -43,7 +45,7 @@ async function describeAccount(services: Services, account: Account, now: number
   const active = joined.filter((membership) => statusOf(membership, now) === 'active');
   const directories = await Promise.all(active.map(({ orgId }) => services.directoryOf(orgId)));
   const { name = '', language = 'zh' } = active[0] ?? joined[0] ?? {};
-  const memberships = directories.map((each) => membershipView(callerIn(each, account, now)));
+  const memberships = directories.map((each) => membershipView(callerIn(each, account, now), { phone, email }));
   return { id, name, phone, email, language, isOperator: account.isOperator, memberships };
 }
 

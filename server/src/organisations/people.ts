@@ -4,12 +4,12 @@ import { found, notFound } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
 import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
-import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
+import { peopleApi, type Person, type PersonDetail } from '@safety/domain/organisations/people-api';
 import { lastAdmin } from '@safety/domain/organisations/refusals';
 
 import { type IssuedCode, replacementCode } from '../accounts/codes';
-import { accountById, accountsWith, type Contacts, readContacts } from '../accounts/logins';
-import { membershipsOf } from '../accounts/memberships';
+import { accountById, accountsWith, type Contacts, newLogin, readContacts } from '../accounts/logins';
+import { membershipsOf, ownEvents } from '../accounts/memberships';
 import { endSessions } from '../accounts/sessions';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
@@ -29,6 +29,7 @@ import {
   personVersion,
   personView,
 } from './invitations';
+import { reauthenticate } from '../accounts/reauthenticate';
 
 export function personEvent(
   author: Author,
@@ -67,6 +68,17 @@ function listPeople({
   return pageFrom(matching, query.limit, ({ userId }) => userId, view);
 }
 
+async function personWithSignIn(db: Database, { directory, now }: Caller, member: Member): Promise<PersonDetail> {
+  // Until they join, nothing about their account is this organisation's to know.
+  const differs = member.joinedAt !== null && newLogin(member, await accountById(db, member.userId));
+  return { ...personView(directory, member, now), signInDiffers: Boolean(differs) };
+}
+
+async function checkLoginFree(db: Database, userId: string, contacts: Contacts): Promise<void> {
+  const rival = (await accountsWith(db, contacts)).find(({ id }) => id !== userId);
+  if (rival) throw loginTaken(rival.phone && rival.phone === contacts.phone ? 'phone' : 'email');
+}
+
 /** A corrected phone also corrects the sign-in, unless others rely on that account too. */
 async function loginCorrection(
   db: Database,
@@ -82,9 +94,25 @@ async function loginCorrection(
     if (!stillTheirs && !caller.directory.members.get(userId)?.joinedAt) throw inviteAfresh();
     return [];
   }
-  const rival = (await accountsWith(db, contacts)).find(({ id }) => id !== userId);
-  if (rival) throw loginTaken(rival.phone && rival.phone === contacts.phone ? 'phone' : 'email');
+  await checkLoginFree(db, userId, contacts);
   return [update('users', { id: userId }, contacts)];
+}
+
+/** What no admin may do for a shared account, its holder may. */
+async function adoptContacts(
+  platform: Platform,
+  call: Call<typeof peopleApi.adoptContacts>,
+): Promise<Write[]> {
+  const { directory, userId } = call.caller;
+  const { writes, answer: account } = await reauthenticate(platform, call);
+  const { phone, email } = found(directory.members.get(userId));
+  const contacts = { phone: phone ?? account.phone, email: email ?? account.email };
+  await checkLoginFree(platform.db, userId, contacts);
+  return [
+    ...writes,
+    update('users', { id: userId }, contacts),
+    ...(await ownEvents(platform.db, userId, 'change_login', call.now)),
+  ];
 }
 
 /** Refuses to take away the last admin who can sign in. */
@@ -97,19 +125,19 @@ export function checkAdminRemains({ directory, now }: Caller, leaving: Member): 
 
 async function editPerson(
   db: Database,
-  { caller, params, body, now }: Call<typeof peopleApi.update>,
-): Promise<Outcome<Person>> {
+  { caller, params, body }: Call<typeof peopleApi.update>,
+): Promise<Outcome<PersonDetail>> {
   const { directory, orgId } = caller;
   const was = found(directory.members.get(params.id));
   const { userId } = was;
   checkVersion(body.version, personVersion(was));
   checkPlacement(directory, body, was);
-  const contacts = readContacts({ ...was, ...body });
+  const contacts = readContacts({ ...was, ...body }, was);
   const roles = [...new Set(body.roles ?? was.roles)];
   const jobTypeIds = [...new Set(body.jobTypeIds ?? was.jobTypeIds)];
   const is = { ...was, ...body, ...contacts, roles, jobTypeIds };
   if (!roles.includes('admin')) checkAdminRemains(caller, was);
-  const answer = personView(directory, is, now);
+  const answer = await personWithSignIn(db, caller, is);
   const changes = changesBetween(
     { ...personDetail(directory, was), departmentId: was.departmentId },
     { ...personDetail(directory, is), departmentId: is.departmentId },
@@ -118,6 +146,7 @@ async function editPerson(
 
   const newContacts = contacts.phone !== was.phone || contacts.email !== was.email;
   if (newContacts) checkContactsFree(directory, contacts, userId);
+  const correction = newContacts ? await loginCorrection(db, caller, userId, contacts) : [];
   const row = {
     ...contacts,
     name: is.name,
@@ -129,10 +158,10 @@ async function editPerson(
     writes: [
       unchanged(directory),
       update('memberships', { orgId, userId }, row),
-      ...(newContacts ? await loginCorrection(db, caller, userId, contacts) : []),
+      ...correction,
       personEvent(caller, is, 'update', changes),
     ],
-    answer,
+    answer: correction.length > 0 ? { ...answer, signInDiffers: false } : answer,
   };
 }
 
@@ -174,9 +203,10 @@ export function peopleRoutes(platform: Platform): Route[] {
   const { db, keys } = platform;
   return [
     respond(peopleApi.list, listPeople),
-    respond(peopleApi.get, ({ caller: { directory }, params, now }) =>
-      personView(directory, found(directory.members.get(params.id)), now),
+    respond(peopleApi.get, ({ caller, params }) =>
+      personWithSignIn(db, caller, found(caller.directory.members.get(params.id))),
     ),
+    decide(peopleApi.adoptContacts, async (call) => ({ writes: await adoptContacts(platform, call), answer: {} })),
     decide(peopleApi.invite, async ({ caller, body }) => {
       const contacts = readContacts(body);
       checkPlacement(caller.directory, body);

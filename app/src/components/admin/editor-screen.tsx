@@ -9,29 +9,34 @@ import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { toast } from '@/components/ui/toast';
 import type { ZodForm } from '@/hooks/use-zod-form';
 
-interface EditorScreenProps<In extends FieldValues, Out> {
+interface EditorScreenProps<In extends FieldValues, Out, Answer> {
   title: string;
   form: ZodForm<In, Out>;
-  save: (values: Out) => Promise<unknown>;
+  save: (values: Out) => Promise<Answer>;
+  /** What to say in place of "Saved", where that alone would mislead. */
+  caveat?: (answer: Answer) => string | null;
   /** Loads what is edited. Until it has, there is nothing to save. */
   query: Parameters<typeof QueryView>[0]['query'];
   children: ReactNode;
 }
 
 /** A form that changes one thing, then goes back. */
-export function EditorScreen<In extends FieldValues, Out>({
+export function EditorScreen<In extends FieldValues, Out, Answer>({
   title,
   form,
   save,
+  caveat,
   query,
   children,
-}: EditorScreenProps<In, Out>): ReactNode {
+}: EditorScreenProps<In, Out, Answer>): ReactNode {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = form.formState;
   const markSaved = useLeaveGuard(isDirty);
   const submit = form.submit(async (values) => {
-    await save(values);
-    toast.success(t('common:saved'));
+    const answer = await save(values);
+    const warning = caveat?.(answer);
+    if (warning) toast.info(warning);
+    else toast.success(t('common:saved'));
     markSaved();
     goBack();
   });

@@ -12,6 +12,7 @@ import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
 import { PersonCards } from './person-cards';
 import { PersonStanding } from './person-standing';
+import { Banner } from '@/components/ui/banner';
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export function PersonScreen(): ReactNode {
       form={form}
       query={query}
       save={(body) => update.mutateAsync({ params: { id }, body: form.versioned(body) })}
+      caveat={({ signInDiffers, name }) => signInDiffers ? t('admin:people.savedButSignIn', { name }) : null}
     >
+      {person?.signInDiffers ? <Banner testID="sign-in-differs" tone="warning" message={t('admin:people.signInDiffers', { name: person.name })} /> : null}
       {person ? <PersonAccess person={person} /> : null}
       <PersonCards control={form.control} fromAgency={!!person?.agencyName} />
       <HistoryLink personId={id} />

@@ -11,16 +11,22 @@ import { useApi } from '@/hooks/use-api';
 
 import { PasswordSheet } from './password-sheet';
 import { TwoStepOffSheet, TwoStepOnSheet } from './two-step-sheets';
+import { NewLoginSheet } from './new-login-sheet';
+import { useMembership } from '@/hooks/use-membership';
+import { localPhone } from '@/components/people/describe';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 
 export function SecuritySection(): ReactNode {
   const { t } = useTranslation();
   const twoStep = useApi(authenticatorApi.status).data;
-  const [sheet, setSheet] = useState<'password' | 'turnOn' | 'turnOff' | null>(null);
+  const [sheet, setSheet] = useState<'login' | 'password' | 'turnOn' | 'turnOff' | null>(null);
+  const login = localPhone(useMembership().newLogin);
   const close = (): void => setSheet(null);
 
   return (
     <>
       <Section title={t('settings:security')}>
+{login ? <Row testID="new-login" icon={Smartphone} label={t('settings:login.title', { login })} onPress={() => setSheet('login')} /> : null}
         <Row
           testID="change-password"
           icon={KeyRound}
@@ -41,6 +47,7 @@ export function SecuritySection(): ReactNode {
           onPress={() => router.push('/settings/sign-ins')}
         />
       </Section>
+      {sheet === 'login' ? <NewLoginSheet login={login} onClose={close} /> : null}
       {sheet === 'password' ? <PasswordSheet onClose={close} /> : null}
       {sheet === 'turnOn' ? <TwoStepOnSheet onClose={close} /> : null}
       {sheet === 'turnOff' ? <TwoStepOffSheet onClose={close} /> : null}

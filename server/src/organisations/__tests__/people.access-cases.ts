@@ -5,7 +5,7 @@ import { operatorApi } from '@safety/domain/organisations/operator-api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 
 import { type AccessCase, MEMBERS, unique } from '../../__tests__/support/access';
-import { nextPhone } from '../../__tests__/support/plant';
+import { nextPhone, PASSWORD } from '../../__tests__/support/plant';
 import { createAgency, invitation } from './agency-support';
 
 const by =
@@ -20,6 +20,8 @@ async function newcomer({ plant }) {
 
 export const cases: AccessCase[] = [
   { endpoint: emergencyApi.get, allowed: MEMBERS },
+  {
+ endpoint: peopleApi.adoptContacts, allowed: MEMBERS, request: () => ({ body: { currentPassword: PASSWORD } }) },
   byAdmin(emergencyApi.set, async ({ plant }) => ({
     body: {
       contacts: [{ name: 'Gatehouse', phone: '8001' }],
