@@ -25,7 +25,10 @@ export const handoverApi = {
     path: '/users/:id/holdings',
     summary: 'What a person would have to hand over',
     access: 'organisation.manage',
-    response: holdings,
+    response: holdings.extend({
+      /** They cannot leave until they have handed over the operator's role. */
+      operator: z.literal(true).optional(),
+    }),
   }),
   deactivate: endpoint({
     method: 'POST',

@@ -5,6 +5,7 @@ import { endpoint } from '../common/endpoint';
 import { id, pageOf, pageQuery, requiredText } from '../common/fields';
 import { newOrganisation } from './api';
 import { issuedCode, person } from './people-api';
+import { typedPassword } from '../accounts/api';
 
 const listed = z.object({
   id,
@@ -43,6 +44,14 @@ export const operatorApi = {
     access: 'operator',
     response: addressedCode,
     secret: true,
+  }),
+  handOver: endpoint({
+    method: 'POST',
+    path: '/operator',
+    summary: "Make another active member the operator, in the caller's place",
+    access: 'operator',
+    body: z.object({ login: requiredText(254), currentPassword: typedPassword }),
+    response: z.object({ name: z.string() }),
   }),
   resetCode: endpoint({
     method: 'POST',

@@ -89,10 +89,7 @@ export async function redeemCode(
   const membership =
     code && (await membershipsOf(db, code.userId)).find(({ orgId }) => orgId === code.orgId);
   const usable = code?.usedAt === null && code.expiresAt > now;
-  // Deactivation voids codes. A reset code issued after it is the operator's.
-  const lapsed =
-    code?.purpose === 'join' && membership && statusOf(membership, now) === 'deactivated';
-  if (!usable || !membership || lapsed) {
+  if (!usable || !membership || statusOf(membership, now) === 'deactivated') {
     await guesses.count();
     throw badInviteCode();
   }

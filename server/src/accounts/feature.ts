@@ -10,7 +10,7 @@ import { authenticatorRoutes, removeAuthenticator, secondFactor } from './authen
 import { redeemCode, voidResetCodes } from './codes';
 import { refuseGuessable } from './guessable';
 import { accountById, accountsWith, contactsOfLogin } from './logins';
-import { type MembershipRow, membershipsOf, ownEvent, ownEvents } from './memberships';
+import { membershipsOf, ownEvents } from './memberships';
 import { hashPassword, isPassword } from './passwords';
 import { reauthenticate } from './reauthenticate';
 import {
@@ -58,16 +58,13 @@ async function signIn(
 async function afterReset(
   platform: Platform,
   { id: userId, wechatOpenid, authenticatorKey }: Row<'users'>,
-  through: MembershipRow,
   now: number,
 ): Promise<Write[]> {
   const { db } = platform;
-  const events = await ownEvents(db, userId, 'reset_password', now);
   return [
     ...(wechatOpenid ? await setWechat(db, userId, null, now) : []),
     ...(authenticatorKey ? await removeAuthenticator(platform, userId, now) : []),
-    // The operator may be active nowhere.
-    ...(events.length > 0 ? events : [ownEvent(through, 'reset_password', now)]),
+    ...(await ownEvents(db, userId, 'reset_password', now)),
   ];
 }
 
@@ -89,7 +86,7 @@ async function redeemWithPassword(
       endSessions({ userId: account.id }, now),
       ...signInThrottle(platform, { account: account.id, address: request.ip }, now).forgive(),
       ...session.writes,
-      ...(purpose === 'reset' ? await afterReset(platform, account, membership, now) : []),
+      ...(purpose === 'reset' ? await afterReset(platform, account, now) : []),
     ],
     answer: session.answer,
   };

@@ -18,10 +18,7 @@ export function membershipsOf(db: Database, userId: string): Promise<MembershipR
     .execute();
 }
 
-/**
- * The membership that a code for this sign-in is issued through: one in force, else one waiting.
- * The operator's account outlives its memberships, so for them one that has ended comes second.
- */
+/** The membership that a code for this sign-in is issued through: one in force, else one waiting. */
 export async function membershipOfLogin(
   db: Database,
   login: string,
@@ -29,8 +26,7 @@ export async function membershipOfLogin(
 ): Promise<MembershipRow | undefined> {
   const [account] = await accountsWith(db, contactsOfLogin(login));
   const memberships = account ? await membershipsOf(db, account.id) : [];
-  const second = account?.operator ? 'deactivated' : 'invited';
-  return ['active', second].flatMap((status) =>
+  return ['active', 'invited'].flatMap((status) =>
     memberships.filter((each) => statusOf(each, now) === status),
   )[0];
 }

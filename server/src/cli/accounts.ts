@@ -2,13 +2,12 @@ import { parseInput } from '@safety/domain/common/validation';
 import { newOrganisation } from '@safety/domain/organisations/api';
 import { statusOf } from '@safety/domain/organisations/directory';
 
-import { voidResetCodes } from '../accounts/codes';
 import { membershipOfLogin } from '../accounts/memberships';
 import { system } from '../audit/events';
 import { memberOf } from '../organisations/directories';
 import { foundOrganisation } from '../organisations/founding';
-import { issueCode, personEvent } from '../organisations/people';
-import { update, updateAll } from '../platform/db/writes';
+import { passOperatorRole } from '../organisations/operator-role';
+import { issueCode } from '../organisations/people';
 import { SetupError } from '../platform/settings';
 import { withServices } from './task';
 
@@ -38,13 +37,7 @@ export async function setOperator(login: string): Promise<void> {
     if (!member || statusOf(member, clock()) !== 'active') {
       throw new SetupError(`No active member signs in as ${login}.`);
     }
-    await commit([
-      updateAll('users', { operator: 1 }, { operator: null }),
-      update('users', { id: member.userId }, { operator: 1 }),
-      // An admin who could reset this account so far must not become the operator by it.
-      voidResetCodes(member.userId),
-      personEvent(system(member.orgId, clock()), member, 'make_operator'),
-    ]);
+    await commit(passOperatorRole(system(member.orgId, clock()), member));
     return member.name;
   });
   console.log(`${name} is now the operator.`);

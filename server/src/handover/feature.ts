@@ -20,6 +20,8 @@ import { type Call, decide, respond } from '../platform/http/routes';
 import { eachRow } from '../platform/jobs/each-row';
 import { type DeparturePlan, planDeparture } from './departure';
 import { holdingsOf } from './holdings';
+import { accountById } from '../accounts/logins';
+import { holdsOperatorRole } from '../organisations/operator-role';
 
 function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string): Member {
   const successor = chosenMember(directory, id, 'successorId', now);
@@ -37,6 +39,10 @@ async function deactivate(
   const leaver = found(directory.members.get(params.id));
   if (leaver.deactivatedAt !== null) throw changedMeanwhile();
   checkAdminRemains(caller, leaver);
+  const account = await accountById(db, leaver.userId);
+  if (await holdsOperatorRole(db, caller, account)) throw refuse.stillTheOperator(leaver.name);
+  const { id, operator } = account;
+  const notMadeOperator = update('users', { id, operator }, { operator });
   const successor = successorId ? chosenSuccessor(caller, leaver, successorId) : undefined;
   const asRead = await givenNothingMore(db, caller.orgId, leaver.userId);
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
@@ -46,7 +52,7 @@ async function deactivate(
   const [stranded] = plan.stranded;
   if (stranded) throw refuse.nobodyCouldAccept(stranded.number);
   const answer = personView(directory, { ...leaver, deactivatedAt: now }, now);
-  return { writes: [...plan.writes, asRead], answer };
+  return { writes: [...plan.writes, asRead, notMadeOperator], answer };
 }
 
 function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>): Outcome<Person> {
@@ -99,9 +105,11 @@ export function handoverFeature(services: Services): Feature {
   const { db } = services;
   return {
     routes: [
-      respond(handoverApi.holdings, ({ caller: { directory }, params }) =>
-        holdingsOf(db, directory, found(directory.members.get(params.id)).userId),
-      ),
+      respond(handoverApi.holdings, async ({ caller, params }) => {
+        const { userId } = found(caller.directory.members.get(params.id));
+        const operator = await holdsOperatorRole(db, caller, await accountById(db, userId));
+        return { ...(await holdingsOf(db, caller.directory, userId)), operator: operator || undefined };
+      }),
       decide(handoverApi.deactivate, (call) => deactivate(db, call)),
       decide(handoverApi.reactivate, reactivate),
     ],

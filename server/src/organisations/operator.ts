@@ -6,11 +6,11 @@ import {
   type ListedOrganisation,
   operatorApi,
 } from '@safety/domain/organisations/operator-api';
-import { noSuchAccount, ownResetCode } from '@safety/domain/organisations/people-refusals';
+import { noSuchAccount, ownResetCode, unfitOperator } from '@safety/domain/organisations/people-refusals';
 
 import { membershipOfLogin, membershipsOf } from '../accounts/memberships';
 import type { Database } from '../platform/db/tables';
-import type { Outcome } from '../platform/db/writes';
+import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Account, Author } from '../platform/http/caller';
 import { badCursor, pageFrom } from '../platform/http/paging';
@@ -18,6 +18,8 @@ import { type Call, decide, respond } from '../platform/http/routes';
 import type { Services } from './directories';
 import { foundOrganisation } from './founding';
 import { issueCode } from './people';
+import { reauthenticate } from '../accounts/reauthenticate';
+import { passOperatorRole } from './operator-role';
 
 /** The operator acts in organisations that they are no member of, under their first name given. */
 async function actingAs(
@@ -82,6 +84,24 @@ async function codeFor(
   return { writes, answer: { ...answer, name: member.name, orgId, orgName: organisation.name } };
 }
 
+async function handOver(
+  services: Services,
+  call: Call<typeof operatorApi.handOver>,
+): Promise<Outcome<{ name: string }>> {
+  const { caller, body, now } = call;
+  const successor = await membershipOfLogin(services.db, body.login, now);
+  if (!successor || statusOf(successor, now) !== 'active' || successor.userId === caller.userId) {
+    throw unfitOperator();
+  }
+  const { writes } = await reauthenticate(services, call);
+  const author = { ...(await actingAs(services.db, caller, now)), orgId: successor.orgId };
+  const stillTheirs = update('users', { id: caller.userId, operator: 1 }, { operator: null });
+  return {
+    writes: [...writes, stillTheirs, ...passOperatorRole(author, successor)],
+    answer: { name: successor.name },
+  };
+}
+
 export function operatorFeature(services: Services): Feature {
   const { db } = services;
   return {
@@ -97,6 +117,7 @@ export function operatorFeature(services: Services): Feature {
         found(admins.find((admin) => admin.userId === userId));
         return codeFor(services, caller, { orgId: id, userId }, now);
       }),
+      decide(operatorApi.handOver, (call) => handOver(services, call)),
       decide(operatorApi.resetCode, async ({ caller, body, now }) => {
         const membership = await membershipOfLogin(db, body.login, now);
         if (!membership) throw noSuchAccount();

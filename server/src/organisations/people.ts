@@ -177,7 +177,7 @@ export async function issueCode(
   const { operator, authenticatorKey } = await accountById(db, userId);
   // The operator's own code comes from the command line, where no user is the author.
   const fromCommandLine = author.userId === null;
-  if (status === 'deactivated' && !(operator && fromCommandLine)) throw notFound();
+  if (status === 'deactivated') throw notFound();
   const isReset = status !== 'invited';
   const memberships = isReset ? await membershipsOf(db, userId) : [];
   if (isReset) {

@@ -14,6 +14,9 @@ import { Row, Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { stillTheOperator } from '@safety/domain/organisations/people-refusals';
+import { messageOf } from '@/api/errors';
+import { Banner } from '@/components/ui/banner';
 
 export interface PersonSheetProps {
   person: Person;
@@ -43,7 +46,7 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
       <Text>{t('admin:leaving.effect', { name })}</Text>
       <QueryView query={holdings}>
         {(held) =>
-          needsSuccessor(held) ? (
+          held.operator ? <Banner tone="warning" message={messageOf(stillTheOperator(name))} /> : needsSuccessor(held) ? (
             <>
               <Section testID="holdings" title={t('admin:leaving.holds')}>
                 {HOLDING_KINDS.filter((kind) => held[kind] > 0).map((kind) => (

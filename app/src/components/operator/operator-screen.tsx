@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useApiList } from '@/hooks/use-api';
 import { useMe } from '@/hooks/use-membership';
 
-import { NewOrganisationSheet, ResetSheet } from './operator-sheets';
+import { HandOverSheet, NewOrganisationSheet, ResetSheet } from './operator-sheets';
 import { OrganisationSection } from './organisation-section';
 import { ServerStatus } from './server-status';
 
@@ -21,11 +21,12 @@ export function OperatorScreen(): ReactNode {
   const { t } = useTranslation();
   const { isOperator } = useMe();
   const organisations = useApiList(operatorApi.list, { query: {} });
-  const [asking, setAsking] = useState<'organisation' | 'reset' | null>(null);
+  const [asking, setAsking] = useState<'organisation' | 'reset' | 'handOver' | null>(null);
   const [code, setCode] = useState<AddressedCode | null>(null);
   const issuing = { onIssued: setCode, onClose: () => setAsking(null) };
   const add = <AddButton label={t('operator:add')} onPress={() => setAsking('organisation')} />;
-  const reset = (
+  const footer = (
+<>
     <Button
       testID="reset-password"
       variant="outline"
@@ -33,6 +34,7 @@ export function OperatorScreen(): ReactNode {
       label={t('operator:reset')}
       onPress={() => setAsking('reset')}
     />
+<Button testID="hand-over" variant="ghost" label={t('operator:handOver.title')} onPress={() => setAsking('handOver')} /></>
   );
 
   return (
@@ -42,7 +44,7 @@ export function OperatorScreen(): ReactNode {
       width="form"
       title={t('operator:title')}
       actions={isOperator ? add : null}
-      footer={isOperator ? reset : null}
+      footer={isOperator ? footer : null}
     >
       <QueryList
         query={organisations}
@@ -53,6 +55,7 @@ export function OperatorScreen(): ReactNode {
       />
       {asking === 'organisation' ? <NewOrganisationSheet {...issuing} /> : null}
       {asking === 'reset' ? <ResetSheet {...issuing} /> : null}
+      {asking === 'handOver' ? <HandOverSheet onClose={issuing.onClose} /> : null}
       {code && !asking ? (
         <Sheet open onClose={() => setCode(null)} title={t('operator:code', { name: code.name })}>
           <IssuedCode {...code} />

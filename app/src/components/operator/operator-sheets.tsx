@@ -8,6 +8,9 @@ import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { router } from 'expo-router';
+import { CurrentPasswordField } from '@/components/settings/current-password-field';
+import { Text } from '@/components/ui/text';
 
 interface IssuingProps {
   onIssued: (code: AddressedCode) => void;
@@ -77,6 +80,35 @@ export function ResetSheet({ onIssued, onClose }: IssuingProps): ReactNode {
         label={t('operator:login')}
         hint={t('operator:warning')}
       />
+    </FormSheet>
+  );
+}
+
+export function HandOverSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { mutateAsync } = useApiMutation(operatorApi.handOver);
+  const form = useZodForm(operatorApi.handOver.body, {
+    banner: true,
+    defaultValues: { login: '', currentPassword: '' },
+  });
+  return (
+    <FormSheet
+      {...{ form, onClose }}
+      testID="hand-over-sheet"
+      variant="danger"
+      title={t('operator:handOver.title')}
+      done={t('operator:handOver.done')}
+      save={(body) => mutateAsync({ body }).then(() => router.dismissTo('/settings'))}
+    >
+      <Text variant="secondary">{t('operator:handOver.note')}</Text>
+      <TextField
+        control={form.control}
+        name="login"
+        kind="email"
+        autoComplete="off"
+        label={t('operator:handOver.login')}
+      />
+      <CurrentPasswordField control={form.control} name="currentPassword" />
     </FormSheet>
   );
 }

@@ -46,6 +46,7 @@ export const cases: AccessCase[] = [
     return { params: { id }, body: { lastDay: '2027-12-31' } };
   }),
   byOperator(operatorApi.list),
+  { endpoint: operatorApi.handOver, allowed: ['operator'], request: ({ plant }) => ({ body: { login: plant.admin.phone, currentPassword: PASSWORD } }), triedElsewhere: 'It would change who the operator is; see operator.test.ts' },
   byOperator(operatorApi.create, () => ({
     body: { name: unique('Works'), adminName: 'Ann', adminPhone: nextPhone() },
   })),
