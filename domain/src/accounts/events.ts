@@ -18,6 +18,7 @@ export const userEvents = {
   make_operator: { zh: '将系统运维人改为', en: 'passed the role of operator to' },
   deactivate: { zh: '停用了', en: 'deactivated' },
   invitation_end: { zh: '结束了到期的机构邀请：', en: 'ended the expired invitation of' },
+  leave_agency: { zh: '因其已离开服务机构，结束了邀请：', en: 'ended, as they have left their agency, the invitation of' },
   reactivate: { zh: '重新启用了', en: 'reactivated' },
 } satisfies EventWording;
 

@@ -26,6 +26,8 @@ declare module '../platform/db/tables' {
       roles: string;
       departmentId: string | null;
       jobTypeIds: string;
+      /** For an invited inspector: the agency that they act for, and its name at the time. */
+      agencyId: string | null;
       agencyName: string | null;
       createdAt: number;
       joinedAt: number | null;

@@ -15,10 +15,11 @@ import type { Author } from '../platform/http/caller';
 import { acceptanceCheck, hazardsRelyingOn } from './acceptance';
 import { departmentsHeadedBy, hazardsHeldBy } from './holdings';
 
-interface Departure {
+export interface Departure {
   author: Author;
   directory: Directory;
   leaver: Member;
+  action: 'deactivate' | 'invitation_end' | 'leave_agency';
   /** Checked by the caller. There is none only if the leaver holds nothing. */
   successor: Member | undefined;
 }
@@ -106,7 +107,6 @@ export async function planDeparture(db: Database, departure: Departure): Promise
   const covered = [...directory.members.values()]
     .filter(({ standIn }) => standIn?.userId === userId)
     .map((member) => member.userId);
-  const action = author.userId === null ? 'invitation_end' : 'deactivate';
   const detail = { successor: successor?.name, successorId: successor?.userId };
   return {
     writes: [
@@ -114,7 +114,7 @@ export async function planDeparture(db: Database, departure: Departure): Promise
       update('memberships', { orgId, userId, deactivatedAt: null }, { deactivatedAt: now }),
       updateAll('memberships', { orgId, userId: [userId, ...covered] }, { standIn: null }),
       voidCodes({ orgId, userId }),
-      personEvent(author, leaver, action, detail),
+      personEvent(author, leaver, departure.action, detail),
       ...hazards.writes,
       ...inspections,
       ...passHeadships(departure),

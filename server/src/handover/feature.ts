@@ -1,27 +1,25 @@
 import { changedMeanwhile, found } from '@safety/domain/common/refusal';
 import { MINUTE } from '@safety/domain/common/time';
-import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
+import { type Member } from '@safety/domain/organisations/directory';
 import { handoverApi, needsSuccessor } from '@safety/domain/organisations/handover-api';
 import type { Person } from '@safety/domain/organisations/people-api';
 import * as refuse from '@safety/domain/organisations/people-refusals';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
-import { system } from '../audit/events';
 import { chosenMember } from '../organisations/choices';
 import { type Services, unchanged } from '../organisations/directories';
 import { givenNothingMore } from '../organisations/entrusting';
 import { personView } from '../organisations/invitations';
 import { checkAdminRemains, personEvent } from '../organisations/people';
-import type { Database } from '../platform/db/tables';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
-import type { Author, Caller } from '../platform/http/caller';
+import type { Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
-import { eachRow } from '../platform/jobs/each-row';
-import { type DeparturePlan, planDeparture } from './departure';
+import { planDeparture } from './departure';
 import { holdingsOf } from './holdings';
 import { accountById } from '../accounts/logins';
 import { holdsOperatorRole } from '../organisations/operator-role';
+import { endClientInvitations, endInvitations } from './invitations';
 
 function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string): Member {
   const successor = chosenMember(directory, id, 'successorId', now);
@@ -32,9 +30,10 @@ function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string)
 }
 
 async function deactivate(
-  db: Database,
+  services: Services,
   { caller, params, body: { successorId }, now }: Call<typeof handoverApi.deactivate>,
 ): Promise<Outcome<Person>> {
+  const { db } = services;
   const { directory } = caller;
   const leaver = found(directory.members.get(params.id));
   if (leaver.deactivatedAt !== null) throw changedMeanwhile();
@@ -48,11 +47,12 @@ async function deactivate(
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
     throw refuse.successorNeeded(leaver.name);
   }
-  const plan = await planDeparture(db, { author: caller, directory, leaver, successor });
+  const plan = await planDeparture(db, { author: caller, directory, leaver, successor, action: 'deactivate' });
   const [stranded] = plan.stranded;
   if (stranded) throw refuse.nobodyCouldAccept(stranded.number);
   const answer = personView(directory, { ...leaver, deactivatedAt: now }, now);
-  return { writes: [...plan.writes, asRead, notMadeOperator], answer };
+  const atClients = await endClientInvitations(services, caller, leaver.userId);
+  return { writes: [...plan.writes, asRead, notMadeOperator, ...atClients], answer };
 }
 
 function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>): Outcome<Person> {
@@ -72,35 +72,6 @@ function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>
   };
 }
 
-/** An end date cannot be refused, so the admin who leaves the fewest hazards stranded takes over. */
-async function handToAnAdmin(services: Services, author: Author, userId: string): Promise<void> {
-  const { orgId, now } = author;
-  const directory = await services.directoryOf(orgId);
-  const leaver = found(directory.members.get(userId));
-  // It was extended, or another process has dealt with it.
-  if (leaver.deactivatedAt !== null || statusOf(leaver, now) !== 'deactivated') return;
-  const asRead = await givenNothingMore(services.db, orgId, userId);
-  const holds = needsSuccessor(await holdingsOf(services.db, directory, userId));
-  const admins = holdersOf(directory, 'admin', now).filter(({ joinedAt }) => joinedAt !== null);
-  let best: DeparturePlan | undefined;
-  for (const successor of holds ? admins : [undefined]) {
-    const plan = await planDeparture(services.db, { author, directory, leaver, successor });
-    if (!best || plan.stranded.length < best.stranded.length) best = plan;
-    if (best.stranded.length === 0) break;
-  }
-  await services.commit([...found(best).writes, asRead]);
-}
-
-async function endInvitations(services: Services, now: number): Promise<void> {
-  const ended = await services.db
-    .selectFrom('memberships')
-    .select(['orgId', 'userId as id'])
-    .where('endsAt', '<=', now)
-    .where('deactivatedAt', 'is', null)
-    .execute();
-  await eachRow(ended, ({ orgId, id }) => handToAnAdmin(services, system(orgId, now), id), 1);
-}
-
 export function handoverFeature(services: Services): Feature {
   const { db } = services;
   return {
@@ -110,7 +81,7 @@ export function handoverFeature(services: Services): Feature {
         const operator = await holdsOperatorRole(db, caller, await accountById(db, userId));
         return { ...(await holdingsOf(db, caller.directory, userId)), operator: operator || undefined };
       }),
-      decide(handoverApi.deactivate, (call) => deactivate(db, call)),
+      decide(handoverApi.deactivate, (call) => deactivate(services, call)),
       decide(handoverApi.reactivate, reactivate),
     ],
     workers: [

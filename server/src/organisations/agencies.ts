@@ -18,6 +18,7 @@ import type { Platform } from '../platform/services';
 import { unchanged } from './directories';
 import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
+import { relyOn } from './entrusting';
 
 /** Their membership of an agency, which is where the agency's name on the record comes from. */
 async function employmentOf(
@@ -55,16 +56,18 @@ async function inviteInspector(
   const typed = contactsOfLogin(body.login);
   const [account] = await accountsWith(db, typed);
   if (!account) throw refuse.notInAnAgency();
-  const { name, phone, agency } = await employmentOf(db, account.id, now);
+  const employment = await employmentOf(db, account.id, now);
+  const { name, phone, orgId, agency } = employment;
   const contacts = { phone: typed.phone ?? phone, email: typed.email };
   checkContactsFree(directory, contacts);
-  return invite(keys, caller, directory, {
+  const { writes, answer } = invite(keys, caller, directory, {
     ...contacts,
     name,
     roles: body.roles,
     accountId: account.id,
-    agency: { name: agency, endsAt },
+    agency: { id: orgId, name: agency, endsAt },
   });
+  return { writes: [relyOn(employment), ...writes], answer };
 }
 
 async function setLastDay(
@@ -77,10 +80,11 @@ async function setLastDay(
   checkVersion(version, personVersion(was));
   const { userId } = was;
   const renewing = statusOf(was, now) === 'deactivated';
+  const employment = renewing ? await employmentOf(db, userId, now) : null;
   const set = {
     endsAt: endOf(caller, body.lastDay),
     deactivatedAt: null,
-    agencyName: renewing ? (await employmentOf(db, userId, now)).agency : was.agencyName,
+    ...(employment && { agencyId: employment.orgId, agencyName: employment.agency }),
   };
   const answer = personView(directory, { ...was, ...set }, now);
   const changes = changesBetween({ lastDay: personView(directory, was, now).lastDay }, body);
@@ -88,6 +92,7 @@ async function setLastDay(
   return {
     writes: [
       unchanged(directory),
+      ...(employment ? [relyOn(employment)] : []),
       update('memberships', { orgId, userId }, set),
       personEvent(caller, was, renewing ? 'reactivate' : 'update', changes ?? body),
     ],

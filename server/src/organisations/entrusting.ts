@@ -11,11 +11,16 @@ import { chosenMember } from './choices';
 
 /**
  * Checks that someone can be given a hazard, a template or a round, and returns the write that
- * must go with it. Of this write and that person's departure, whichever is second loses its race.
+ * must go with it.
  */
 export function entrust({ directory, orgId, now }: Caller, userId: string): Write {
   const assignee = chosenMember(directory, userId, 'assigneeId', now);
   if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+  return relyOn({ orgId, userId });
+}
+
+/** Of this write and that person's departure, whichever is second loses its race. */
+export function relyOn({ orgId, userId }: { orgId: string; userId: string }): Write {
   return keepingRevision(
     update('memberships', { orgId, userId, deactivatedAt: null }, { lastEntrusted: randomUUID() }),
   );

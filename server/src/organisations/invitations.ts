@@ -97,7 +97,7 @@ export async function existingAccountId(db: Database, contacts: Contacts): Promi
 export interface Invitee extends Omit<PersonFields, keyof Contacts>, Contacts {
   /** Null makes a new account. An existing one gains no login from another's invitation. */
   accountId: string | null;
-  agency?: { name: string; endsAt: number };
+  agency?: { id: string; name: string; endsAt: number };
 }
 
 /** A membership that waits for its code. The invitee's fields have been checked. */
@@ -123,6 +123,7 @@ export function invite(
     roles: JSON.stringify([...new Set(invitee.roles)]),
     departmentId: invitee.departmentId ?? null,
     jobTypeIds: JSON.stringify([...new Set(invitee.jobTypeIds)]),
+    agencyId: agency?.id ?? null,
     agencyName: agency?.name ?? null,
     createdAt: now,
     joinedAt: null,

@@ -17,6 +17,7 @@ import { useZodForm } from '@/hooks/use-zod-form';
 import { stillTheOperator } from '@safety/domain/organisations/people-refusals';
 import { messageOf } from '@/api/errors';
 import { Banner } from '@/components/ui/banner';
+import { useMembership } from '@/hooks/use-membership';
 
 export interface PersonSheetProps {
   person: Person;
@@ -27,6 +28,7 @@ export interface PersonSheetProps {
 export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode {
   const { t } = useTranslation();
   const { name } = person;
+  const { orgType } = useMembership();
   const params = { id: person.id };
   const holdings = useApi(handoverApi.holdings, { params, staleTime: 0 });
   const { mutateAsync } = useApiMutation(handoverApi.deactivate);
@@ -44,6 +46,7 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
       save={(body) => mutateAsync({ params, body })}
     >
       <Text>{t('admin:leaving.effect', { name })}</Text>
+{orgType === 'agency' ? <Text>{t('admin:leaving.clients')}</Text> : null}
       <QueryView query={holdings}>
         {(held) =>
           held.operator ? <Banner tone="warning" message={messageOf(stillTheOperator(name))} /> : needsSuccessor(held) ? (

@@ -32,6 +32,7 @@ import * as serverProblems from './migrations/220-server-problems';
 import * as journal from './migrations/230-journal';
 import * as hazardFacts from './migrations/240-hazard-facts';
 import * as figures from './migrations/250-figures';
+import * as agencyOfInvitation from './migrations/260-agency-of-invitation';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -61,6 +62,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '230-journal': journal,
   '240-hazard-facts': hazardFacts,
   '250-figures': figures,
+  '260-agency-of-invitation': agencyOfInvitation,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
