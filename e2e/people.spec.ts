@@ -5,6 +5,7 @@ import { peopleApi } from '@safety/domain/organisations/people-api';
 import { createAgency } from '../server/src/organisations/__tests__/agency-support';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
+import { accountApi } from '@safety/domain/accounts/api';
 
 test('an admin follows a set-up step to the emergency page, which a worker reads offline', async ({
   open,
@@ -121,4 +122,39 @@ test("a stale form keeps what was typed, and does not undo another admin's chang
   await expect
     .poll(() => admin.call(emergencyApi.get))
     .toMatchObject({ contacts, plan: 'Meet at the south gate.' });
+});
+
+test('the operator confirms a new number, and hands the role over in order to leave', async ({
+  open,
+  plant,
+}) => {
+  const founder = plant.admin;
+  const heir = await plant.add('Hal Heir', ['admin']);
+  const page = await open(heir, `/admin/people/${founder.id}`);
+  await page.getByTestId('field-phone').fill('13900000007');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByTestId('toast')).toContainText('Saved for alerts only');
+  await page.goto(`/admin/people/${founder.id}`);
+  await expect(page.getByTestId('sign-in-differs')).toBeVisible();
+  await showScreen(page, 'sign-in-differs');
+  await page.getByTestId('deactivate').click();
+  await expect(page.getByTestId('handover-sheet')).toContainText('must first hand that over');
+
+  const own = await open(founder, '/settings');
+  await own.getByTestId('new-login').click();
+  await own.getByTestId('field-current-password').fill(founder.password);
+  await showScreen(own, 'new-login');
+  await own.getByTestId('form-submit').click();
+  await expect(own.getByTestId('new-login')).toBeHidden();
+  expect((await founder.call(accountApi.me)).phone).toBe('+8613900000007');
+
+  await own.getByText('All organisations').click();
+  await own.getByTestId('hand-over').click();
+  await own.getByTestId('field-login').fill(heir.phone);
+  await own.getByTestId('field-current-password').fill(founder.password);
+  await showScreen(own, 'hand-over');
+  await own.getByTestId('form-submit').click();
+  await expect(own.getByTestId('operator-screen')).toBeHidden();
+  await expect(own.getByText('All organisations')).toBeHidden();
+  expect((await heir.call(accountApi.me)).isOperator).toBe(true);
 });

@@ -8,7 +8,11 @@ export const userEvents = {
   issue_reset: { zh: '生成了密码重置码：', en: 'issued a password reset code for' },
   reset_password: { zh: '重置了密码', en: 'reset their password', alone: true },
   change_password: { zh: '修改了密码', en: 'changed their password', alone: true },
-  change_login: { zh: '更换了登录手机号或邮箱', en: 'changed the phone or e-mail that they sign in with', alone: true },
+  change_login: {
+    zh: '更换了登录手机号或邮箱',
+    en: 'changed the phone or e-mail that they sign in with',
+    alone: true,
+  },
   sign_in: { zh: '登录', en: 'signed in', alone: true },
   sign_out: { zh: '退出登录', en: 'signed out', alone: true },
   end_sign_ins: { zh: '退出了其他设备上的登录', en: 'signed out of another device', alone: true },
@@ -18,7 +22,10 @@ export const userEvents = {
   make_operator: { zh: '将系统运维人改为', en: 'passed the role of operator to' },
   deactivate: { zh: '停用了', en: 'deactivated' },
   invitation_end: { zh: '结束了到期的机构邀请：', en: 'ended the expired invitation of' },
-  leave_agency: { zh: '因其已离开服务机构，结束了邀请：', en: 'ended, as they have left their agency, the invitation of' },
+  leave_agency: {
+    zh: '因其已离开服务机构，结束了邀请：',
+    en: 'ended, as they have left their agency, the invitation of',
+  },
   reactivate: { zh: '重新启用了', en: 'reactivated' },
 } satisfies EventWording;
 

@@ -90,7 +90,10 @@ export const badPhone = (): Refusal =>
   new Refusal(
     400,
     'bad_phone',
-    { zh: '手机号不正确。内地手机号为 11 位。', en: 'This is not a phone number. A mainland mobile has 11 digits.' },
+    {
+      zh: '手机号不正确。内地手机号为 11 位。',
+      en: 'This is not a phone number. A mainland mobile has 11 digits.',
+    },
     'phone',
   );
 

@@ -18,7 +18,9 @@ function isSomeoneElses(header: string, before: string[]): boolean {
   const isPersonal = PHONE.test(header) || /姓名|名字|邮|name|mail/i.test(header);
   if (isPersonal && SOMEONE_ELSE.test(note)) return true;
   const previous = before.findLast((other) => !RELATIONSHIP.test(other)) ?? '';
-  const namesAContact = /联系人|联络人|家属|亲属|配偶|监护人|emergency|\bkin\b/i.test(previous) && !PHONE.test(previous);
+  const namesAContact =
+    /联系人|联络人|家属|亲属|配偶|监护人|emergency|\bkin\b/i.test(previous) &&
+    !PHONE.test(previous);
   return namesAContact && PHONE.test(header) && !THEIR_OWN.test(header);
 }
 
@@ -39,7 +41,8 @@ export const STAFF_LAYOUT: Layout<StaffColumn> = {
     },
     department: {
       title: { zh: '部门', en: 'Department' },
-      aliases: '所属部门|所在部门|部门名称|部门/车间|车间/部门|部门路径|dept|department name|department path',
+      aliases:
+        '所属部门|所在部门|部门名称|部门/车间|车间/部门|部门路径|dept|department name|department path',
       fallbacks: '车间|所属车间|所在车间|车间名称|workshop',
     },
     jobTypes: JOB_TYPES_COLUMN,
@@ -86,7 +89,9 @@ function unlessNone(cell: string): string {
 /** Of several numbers, the first that is not a landline. */
 export function phoneIn(cell: string): string {
   // A leading apostrophe or a trailing ".0" was left by a spreadsheet, not by the person.
-  const typed = unlessNone(cell).normalize('NFKC').replace(/^'|(?<=^\d{11,13})\.0{1,2}$/g, '');
+  const typed = unlessNone(cell)
+    .normalize('NFKC')
+    .replace(/^'|(?<=^\d{11,13})\.0{1,2}$/g, '');
   const numbers = listIn(typed.replace(/(?<=\d{8})\s+(?=[\d-]{11})/g, '/'));
   if (numbers.some((number) => number.replace(/\D/g, '').length < 7)) return typed;
   return numbers.find((number) => !/^\(?0[1-9]/.test(number)) ?? numbers[0] ?? '';

@@ -84,7 +84,9 @@ function headerReader<Key extends string>(
   const fallbackOf = vocabulary(columns.map(([key, { fallbacks = '' }]) => [key, fallbacks]));
   return (headers) => {
     const own = headers.map((header, at) =>
-      (keyOf(header) ?? fallbackOf(header)) && !layout.isForeign?.(header, headers.slice(0, at)) ? header : '',
+      (keyOf(header) ?? fallbackOf(header)) && !layout.isForeign?.(header, headers.slice(0, at))
+        ? header
+        : '',
     );
     const keys = own.map(keyOf);
     return own.map((header, at) => {
@@ -118,7 +120,8 @@ export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>
     const rows = sheet.rows.flatMap((line, index) => {
       const cells = positions.map(([key, column]) => [key, tidy(line[column] ?? '')] as const);
       // A blank row, or the header again at the top of a printed page.
-      if (index <= at || cells.every(([key, cell]) => !cell || keysOf([cell])[0] === key)) return [];
+      if (index <= at || cells.every(([key, cell]) => !cell || keysOf([cell])[0] === key))
+        return [];
       return { row: index + 1, cells: Object.fromEntries(cells) as Record<Key, string> };
     });
     if (rows.length > MOST_ROWS) throw tableTooLarge();

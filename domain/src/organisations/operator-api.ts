@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { typedPassword } from '../accounts/api';
 import { ORGANISATION_TYPES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
 import { id, pageOf, pageQuery, requiredText } from '../common/fields';
 import { newOrganisation } from './api';
 import { issuedCode, person } from './people-api';
-import { typedPassword } from '../accounts/api';
 
 const listed = z.object({
   id,

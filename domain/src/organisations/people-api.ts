@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { typedPassword } from '../accounts/api';
 import { ROLES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../common/fields';
 import { versioned, versionRead } from '../common/version';
 import { MEMBER_STATUSES } from './directory';
-import { typedPassword } from '../accounts/api';
 
 export const person = z.object({
   id,

@@ -92,7 +92,7 @@ export const tooManyCodes = (most: number): Refusal =>
 
 export const stillTheOperator = (name: string): Refusal =>
   new Refusal(409, 'still_the_operator', {
-    zh: `${name} 是系统运维人，须先在“设置 → 所有单位”中移交该身份。如其无法操作，请在服务器上运行 set-operator 命令。`,
+    zh: `${name} 是系统运维人，须先在“设置 → 本服务器上的单位”中移交该身份。如其无法操作，请在服务器上运行 set-operator 命令。`,
     en: `${name} is this server's operator, and must first hand that over under Settings → All organisations. If they cannot, run the set-operator command on the server.`,
   });
 
@@ -100,6 +100,9 @@ export const unfitOperator = (): Refusal =>
   new Refusal(
     400,
     'unfit_operator',
-    { zh: '请填写另一位已加入单位的在职人员。', en: 'Name someone else, who has joined an organisation and is still in it.' },
+    {
+      zh: '请填写另一位已加入单位的在职人员。',
+      en: 'Name someone else, who has joined an organisation and is still in it.',
+    },
     'login',
   );

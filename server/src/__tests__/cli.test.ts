@@ -3,11 +3,11 @@ import { operatorApi } from '@safety/domain/organisations/operator-api';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { apiClient } from '../client/api-client';
+import { update } from '../platform/db/writes';
 import { command } from './support/command';
 import { refused } from './support/expectations';
 import { addPerson, createOrganisation } from './support/plant';
 import { createInstallation, startServer } from './support/server';
-import { update } from '../platform/db/writes';
 
 test('org create and reset-password work while serve runs, which stops cleanly', async () => {
   const { env, destroy } = await createInstallation();
@@ -19,7 +19,7 @@ test('org create and reset-password work while serve runs, which stops cleanly',
 
   expect(await run(`${create} 123`)).toMatchObject({
     status: 1,
-    stderr: 'This is not a phone number.\n',
+    stderr: 'This is not a phone number. A mainland mobile has 11 digits.\n',
   });
   const { orgId, inviteCode } = JSON.parse((await run(`${create} 13800138000`)).stdout);
   const redeem = (code) =>
@@ -35,6 +35,7 @@ test('org create and reset-password work while serve runs, which stops cleanly',
   const { status, stderr } = await serving.stop();
   expect(status).toBe(0);
   expect(stderr).toContain('"route":"/api/auth/invite","status":200');
+  expect(stdout).toContain('SMS is not connected');
   expect(stderr).not.toMatch(/13800138000|long enough/);
 });
 

@@ -22,7 +22,7 @@ const MARKUP = ') Tj /URI (x) <b>bold</b>';
 let server, plant, sms, hazard;
 beforeAll(async () => {
   sms = await startSmsReceiver();
-  server = await startServer({ env: sms.env });
+  server = await startServer({ env: { ...sms.env, PUBLIC_URL: 'https://safety.example.com' } });
   plant = await createPlant(server);
   const form = { ...uploadForm(await photoBytes()).form, name: '../typed.html' };
   const { key } = await plant.worker.call(evidenceApi.upload, { form });

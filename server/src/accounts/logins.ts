@@ -29,11 +29,15 @@ export function canonicalEmail(typed: string): string | null {
 }
 
 /** A number that is `stored` already is not questioned, so that its owner can still be edited. */
-export function readContacts(typed: { phone?: string | null; email?: string | null }, stored?: Contacts): Contacts {
+export function readContacts(
+  typed: { phone?: string | null; email?: string | null },
+  stored?: Contacts,
+): Contacts {
   const phone = typed.phone ? canonicalPhone(typed.phone) : null;
   const email = typed.email ? canonicalEmail(typed.email) : null;
   if (typed.phone && !phone) throw badPhone();
-  if (typed.phone && phone && phone !== stored?.phone && isMistyped(phone, typed.phone)) throw badPhone();
+  if (typed.phone && phone && phone !== stored?.phone && isMistyped(phone, typed.phone))
+    throw badPhone();
   if (typed.email && !email) throw badEmail();
   if (!phone && !email) throw contactNeeded();
   return { phone, email };

@@ -11,11 +11,11 @@ import type { Services } from '../organisations/directories';
 import { unlessOvertaken } from '../platform/db/committer';
 import type { NewRow, Row } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
+import { sharedAddress } from '../platform/http/shared-address';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
 import { type Envelope, type Gateway, isConnected, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
-import { sharedAddress } from '../platform/http/shared-address';
 
 type Alert = Row<'alerts'>;
 

@@ -1,11 +1,13 @@
 import { checkVersion } from '@safety/domain/common/version';
 import { deviceApi } from '@safety/domain/devices/api';
 import type { Device, KeyedDevice } from '@safety/domain/devices/views';
+import type { FastifyRequest } from 'fastify';
 
 import type { Services } from '../organisations/directories';
 import type { Outcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { decide, respond, type Route } from '../platform/http/routes';
+import { sharedAddress } from '../platform/http/shared-address';
 import { newKey } from './keys';
 import { countDevices, loadDevice, pageOfDevices } from './queries';
 import { seriesOf } from './readings';
@@ -19,8 +21,6 @@ import {
 } from './registry';
 import type { DeviceRow } from './tables';
 import { deviceViewer, settingsVersion } from './views';
-import { sharedAddress } from '../platform/http/shared-address';
-import type { FastifyRequest } from 'fastify';
 
 type Change = Outcome<DeviceRow> | Promise<Outcome<DeviceRow>>;
 
@@ -67,7 +67,9 @@ export function deviceRoutes(services: Services, mqttPort: () => number | null):
     }),
     decide(deviceApi.replaceKey, async ({ caller, params, request }) => {
       const device = await loadDevice(db, caller, params.id);
-      return keyed({ caller, request }, (keyHash) => changeDevice(caller, device, 'replace_key', { keyHash }));
+      return keyed({ caller, request }, (keyHash) =>
+        changeDevice(caller, device, 'replace_key', { keyHash }),
+      );
     }),
     decide(deviceApi.retire, async ({ caller, params }) =>
       shown(caller, retireDevice(db, caller, await loadDevice(db, caller, params.id))),

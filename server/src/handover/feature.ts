@@ -1,15 +1,17 @@
 import { changedMeanwhile, found } from '@safety/domain/common/refusal';
 import { MINUTE } from '@safety/domain/common/time';
-import { type Member } from '@safety/domain/organisations/directory';
+import type { Member } from '@safety/domain/organisations/directory';
 import { handoverApi, needsSuccessor } from '@safety/domain/organisations/handover-api';
 import type { Person } from '@safety/domain/organisations/people-api';
 import * as refuse from '@safety/domain/organisations/people-refusals';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
+import { accountById } from '../accounts/logins';
 import { chosenMember } from '../organisations/choices';
 import { type Services, unchanged } from '../organisations/directories';
 import { givenNothingMore } from '../organisations/entrusting';
 import { personView } from '../organisations/invitations';
+import { holdsOperatorRole } from '../organisations/operator-role';
 import { checkAdminRemains, personEvent } from '../organisations/people';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -17,8 +19,6 @@ import type { Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { planDeparture } from './departure';
 import { holdingsOf } from './holdings';
-import { accountById } from '../accounts/logins';
-import { holdsOperatorRole } from '../organisations/operator-role';
 import { endClientInvitations, endInvitations } from './invitations';
 
 function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string): Member {
@@ -47,7 +47,13 @@ async function deactivate(
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
     throw refuse.successorNeeded(leaver.name);
   }
-  const plan = await planDeparture(db, { author: caller, directory, leaver, successor, action: 'deactivate' });
+  const plan = await planDeparture(db, {
+    author: caller,
+    directory,
+    leaver,
+    successor,
+    action: 'deactivate',
+  });
   const [stranded] = plan.stranded;
   if (stranded) throw refuse.nobodyCouldAccept(stranded.number);
   const answer = personView(directory, { ...leaver, deactivatedAt: now }, now);
@@ -79,7 +85,10 @@ export function handoverFeature(services: Services): Feature {
       respond(handoverApi.holdings, async ({ caller, params }) => {
         const { userId } = found(caller.directory.members.get(params.id));
         const operator = await holdsOperatorRole(db, caller, await accountById(db, userId));
-        return { ...(await holdingsOf(db, caller.directory, userId)), operator: operator || undefined };
+        return {
+          ...(await holdingsOf(db, caller.directory, userId)),
+          operator: operator || undefined,
+        };
       }),
       decide(handoverApi.deactivate, (call) => deactivate(services, call)),
       decide(handoverApi.reactivate, reactivate),

@@ -17,7 +17,9 @@ async function handToAnAdmin(db: Database, ending: Omit<Departure, 'successor'>)
   const { author, directory, leaver } = ending;
   const asRead = await givenNothingMore(db, author.orgId, leaver.userId);
   const holds = needsSuccessor(await holdingsOf(db, directory, leaver.userId));
-  const admins = holdersOf(directory, 'admin', author.now).filter(({ joinedAt }) => joinedAt !== null);
+  const admins = holdersOf(directory, 'admin', author.now).filter(
+    ({ joinedAt }) => joinedAt !== null,
+  );
   let best: DeparturePlan | undefined;
   for (const successor of holds ? admins : [undefined]) {
     const plan = await planDeparture(db, { ...ending, successor });
@@ -62,7 +64,12 @@ export async function endClientInvitations(
   for (const { orgId } of invitations) {
     const directory = await directoryOf(orgId);
     const leaver = found(directory.members.get(userId));
-    const ending = { author: system(orgId, now), directory, leaver, action: 'leave_agency' } as const;
+    const ending = {
+      author: system(orgId, now),
+      directory,
+      leaver,
+      action: 'leave_agency',
+    } as const;
     writes.push(
       ...(await handToAnAdmin(db, ending)),
       update('memberships', { orgId, userId }, { endsAt: now }),

@@ -4,15 +4,21 @@ import type { ImportResult } from '@safety/domain/imports/api';
 import { repeatOf, skip } from '@safety/domain/imports/refusals';
 import { phoneIn, STAFF_LAYOUT, staffIn } from '@safety/domain/imports/staff';
 import { tableIn } from '@safety/domain/imports/table';
+import { statusOf } from '@safety/domain/organisations/directory';
 
-import { canonicalEmail, canonicalPhone, type Contacts, isMistyped, readContacts } from '../accounts/logins';
+import {
+  canonicalEmail,
+  canonicalPhone,
+  type Contacts,
+  isMistyped,
+  readContacts,
+} from '../accounts/logins';
 import { checkPlacement, invite } from '../organisations/invitations';
 import type { Database } from '../platform/db/tables';
 import type { Outcome } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
 import { type ImportCall, importRows } from './rows';
 import { readSheets } from './sheets';
-import { statusOf } from '@safety/domain/organisations/directory';
 
 const LOOKED_UP_AT_ONCE = 1000;
 

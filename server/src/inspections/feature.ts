@@ -10,6 +10,7 @@ import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
+import { sharedAddress } from '../platform/http/shared-address';
 import { reassignRound } from './handover';
 import { labelSheet } from './labels';
 import {
@@ -24,7 +25,6 @@ import { loadWalk, refuseIfDone, submitRun } from './runs';
 import { sweepRounds } from './sweep';
 import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
-import { sharedAddress } from '../platform/http/shared-address';
 
 function templateRoutes(db: Database): Route[] {
   return [

@@ -16,9 +16,9 @@ import type { Caller } from '../platform/http/caller';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { unchanged } from './directories';
+import { relyOn } from './entrusting';
 import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
-import { relyOn } from './entrusting';
 
 /** Their membership of an agency, which is where the agency's name on the record comes from. */
 async function employmentOf(

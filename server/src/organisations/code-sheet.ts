@@ -13,9 +13,9 @@ import { nobodyWaitsForACode, tooManyCodes } from '@safety/domain/organisations/
 import { firstCode } from '../accounts/codes';
 import { type Outcome, remove } from '../platform/db/writes';
 import { type Call, decide, type Route } from '../platform/http/routes';
+import { sharedAddress } from '../platform/http/shared-address';
 import type { Platform } from '../platform/services';
 import { personEvent } from './people';
-import { sharedAddress } from '../platform/http/shared-address';
 
 const MOST_CODES = 1000;
 // In points: eight slips down an A4 page, to be cut apart.
@@ -64,12 +64,12 @@ async function drawSlips(slips: Slip[], heading: string, footnote: string): Prom
     write(code, 37, 30, 20);
     write(footnote, 69, 26, 8);
     if (link) {
-    const modules = encode(link, { border: 0 }).data;
-    pdf.translate(qrLeft, PADDING).scale(QR_SIDE / modules.length);
-    modules.forEach((row, y) => row.forEach((dark, x) => dark && pdf.rect(x, y, 1, 1)));
-pdf.fill('black');
-}
-pdf.restore();
+      const modules = encode(link, { border: 0 }).data;
+      pdf.translate(qrLeft, PADDING).scale(QR_SIDE / modules.length);
+      modules.forEach((row, y) => row.forEach((dark, x) => dark && pdf.rect(x, y, 1, 1)));
+      pdf.fill('black');
+    }
+    pdf.restore();
     await setImmediate();
   }
   pdf.end();

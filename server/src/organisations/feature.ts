@@ -1,5 +1,6 @@
 import { verbsOf } from '@safety/domain/accounts/access';
 import { accountApi, type Me, type Membership } from '@safety/domain/accounts/api';
+import { found } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { type Organisation, statusOf } from '@safety/domain/organisations/directory';
@@ -20,7 +21,6 @@ import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
 import { structureRoutes } from './structure';
-import { found } from '@safety/domain/common/refusal';
 
 function membershipView(caller: Caller, account: Contacts): Membership {
   const { id, name, type, timeZone } = caller.directory.organisation;
@@ -45,7 +45,9 @@ async function describeAccount(services: Services, account: Account, now: number
   const active = joined.filter((membership) => statusOf(membership, now) === 'active');
   const directories = await Promise.all(active.map(({ orgId }) => services.directoryOf(orgId)));
   const { name = '', language = 'zh' } = active[0] ?? joined[0] ?? {};
-  const memberships = directories.map((each) => membershipView(callerIn(each, account, now), { phone, email }));
+  const memberships = directories.map((each) =>
+    membershipView(callerIn(each, account, now), { phone, email }),
+  );
   return { id, name, phone, email, language, isOperator: account.isOperator, memberships };
 }
 

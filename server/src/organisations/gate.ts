@@ -63,7 +63,8 @@ export function createGate({ db, keys, directoryOf }: Services): Gate {
     const [session] = rows;
     if (!session) throw notSignedIn();
 
-    const isOperator = session.operator === 1 && rows.some((row) => statusOf(row, now) === 'active');
+    const isOperator =
+      session.operator === 1 && rows.some((row) => statusOf(row, now) === 'active');
     const account = { userId: session.userId, sessionId, isOperator };
     if (access === 'operator' && !account.isOperator) throw forbidden();
     if (access === 'operator' || access === 'account') return account;

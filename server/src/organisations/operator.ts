@@ -6,9 +6,14 @@ import {
   type ListedOrganisation,
   operatorApi,
 } from '@safety/domain/organisations/operator-api';
-import { noSuchAccount, ownResetCode, unfitOperator } from '@safety/domain/organisations/people-refusals';
+import {
+  noSuchAccount,
+  ownResetCode,
+  unfitOperator,
+} from '@safety/domain/organisations/people-refusals';
 
 import { membershipOfLogin, membershipsOf } from '../accounts/memberships';
+import { reauthenticate } from '../accounts/reauthenticate';
 import type { Database } from '../platform/db/tables';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -17,9 +22,8 @@ import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Services } from './directories';
 import { foundOrganisation } from './founding';
-import { issueCode } from './people';
-import { reauthenticate } from '../accounts/reauthenticate';
 import { passOperatorRole } from './operator-role';
+import { issueCode } from './people';
 
 /** The operator acts in organisations that they are no member of, under their first name given. */
 async function actingAs(

@@ -8,8 +8,15 @@ import { peopleApi, type Person, type PersonDetail } from '@safety/domain/organi
 import { lastAdmin } from '@safety/domain/organisations/refusals';
 
 import { type IssuedCode, replacementCode } from '../accounts/codes';
-import { accountById, accountsWith, type Contacts, newLogin, readContacts } from '../accounts/logins';
+import {
+  accountById,
+  accountsWith,
+  type Contacts,
+  newLogin,
+  readContacts,
+} from '../accounts/logins';
 import { membershipsOf, ownEvents } from '../accounts/memberships';
+import { reauthenticate } from '../accounts/reauthenticate';
 import { endSessions } from '../accounts/sessions';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
@@ -29,7 +36,6 @@ import {
   personVersion,
   personView,
 } from './invitations';
-import { reauthenticate } from '../accounts/reauthenticate';
 
 export function personEvent(
   author: Author,
@@ -68,9 +74,14 @@ function listPeople({
   return pageFrom(matching, query.limit, ({ userId }) => userId, view);
 }
 
-async function personWithSignIn(db: Database, { directory, now }: Caller, member: Member): Promise<PersonDetail> {
+async function personWithSignIn(
+  db: Database,
+  { directory, now }: Caller,
+  member: Member,
+): Promise<PersonDetail> {
   // Until they join, nothing about their account is this organisation's to know.
-  const differs = member.joinedAt !== null && newLogin(member, await accountById(db, member.userId));
+  const differs =
+    member.joinedAt !== null && newLogin(member, await accountById(db, member.userId));
   return { ...personView(directory, member, now), signInDiffers: Boolean(differs) };
 }
 
@@ -206,7 +217,10 @@ export function peopleRoutes(platform: Platform): Route[] {
     respond(peopleApi.get, ({ caller, params }) =>
       personWithSignIn(db, caller, found(caller.directory.members.get(params.id))),
     ),
-    decide(peopleApi.adoptContacts, async (call) => ({ writes: await adoptContacts(platform, call), answer: {} })),
+    decide(peopleApi.adoptContacts, async (call) => ({
+      writes: await adoptContacts(platform, call),
+      answer: {},
+    })),
     decide(peopleApi.invite, async ({ caller, body }) => {
       const contacts = readContacts(body);
       checkPlacement(caller.directory, body);

@@ -1,3 +1,4 @@
+import { isLoopback } from '@safety/domain/common/address';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
@@ -16,7 +17,6 @@ import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { documents } from '@/lib/documents';
-import { isLoopback } from '@safety/domain/common/address';
 import { useSession } from '@/stores/session';
 
 export function CodeSheetScreen(): ReactNode {

@@ -4,20 +4,20 @@ import {
   needsSuccessor,
 } from '@safety/domain/organisations/handover-api';
 import type { Person } from '@safety/domain/organisations/people-api';
+import { stillTheOperator } from '@safety/domain/organisations/people-refusals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { messageOf } from '@/api/errors';
 import { QueryView } from '@/components/common/query-view';
 import { FormSheet } from '@/components/devices/form-sheet';
 import { PersonField } from '@/components/people/person-field';
+import { Banner } from '@/components/ui/banner';
 import { Row, Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { useZodForm } from '@/hooks/use-zod-form';
-import { stillTheOperator } from '@safety/domain/organisations/people-refusals';
-import { messageOf } from '@/api/errors';
-import { Banner } from '@/components/ui/banner';
 import { useMembership } from '@/hooks/use-membership';
+import { useZodForm } from '@/hooks/use-zod-form';
 
 export interface PersonSheetProps {
   person: Person;
@@ -46,10 +46,12 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
       save={(body) => mutateAsync({ params, body })}
     >
       <Text>{t('admin:leaving.effect', { name })}</Text>
-{orgType === 'agency' ? <Text>{t('admin:leaving.clients')}</Text> : null}
+      {orgType === 'agency' ? <Text>{t('admin:leaving.clients')}</Text> : null}
       <QueryView query={holdings}>
         {(held) =>
-          held.operator ? <Banner tone="warning" message={messageOf(stillTheOperator(name))} /> : needsSuccessor(held) ? (
+          held.operator ? (
+            <Banner tone="warning" message={messageOf(stillTheOperator(name))} />
+          ) : needsSuccessor(held) ? (
             <>
               <Section testID="holdings" title={t('admin:leaving.holds')}>
                 {HOLDING_KINDS.filter((kind) => held[kind] > 0).map((kind) => (

@@ -1,4 +1,5 @@
 import { joinLink } from '@safety/domain/accounts/invite-code';
+import { isLoopback } from '@safety/domain/common/address';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { useMembership } from '@/hooks/use-membership';
-import { isLoopback } from '@safety/domain/common/address';
 import { useSession } from '@/stores/session';
 
 interface IssuedCodeProps {
@@ -38,7 +38,12 @@ export function IssuedCode({
   const link = joinLink(server, code);
 
   async function copy(): Promise<void> {
-    const message = t(isLoopback(server) ? 'admin:code.messageWithoutLink' : 'admin:code.message', { name, organisation, code, link });
+    const message = t(isLoopback(server) ? 'admin:code.messageWithoutLink' : 'admin:code.message', {
+      name,
+      organisation,
+      code,
+      link,
+    });
     if (await setStringAsync(message)) toast.success(t('admin:code.copied'));
     else toast.error(t('admin:code.copyFailed'));
   }

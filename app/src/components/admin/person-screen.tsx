@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryLink } from '@/components/audit/history-link';
 import { localPhone } from '@/components/people/describe';
+import { Banner } from '@/components/ui/banner';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
 
@@ -12,7 +13,6 @@ import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
 import { PersonCards } from './person-cards';
 import { PersonStanding } from './person-standing';
-import { Banner } from '@/components/ui/banner';
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +38,17 @@ export function PersonScreen(): ReactNode {
       form={form}
       query={query}
       save={(body) => update.mutateAsync({ params: { id }, body: form.versioned(body) })}
-      caveat={({ signInDiffers, name }) => signInDiffers ? t('admin:people.savedButSignIn', { name }) : null}
+      caveat={({ signInDiffers, name, phone, email }) =>
+        signInDiffers && (phone !== person?.phone || email !== person.email) ? t('admin:people.savedButSignIn', { name }) : null
+      }
     >
-      {person?.signInDiffers ? <Banner testID="sign-in-differs" tone="warning" message={t('admin:people.signInDiffers', { name: person.name })} /> : null}
+      {person?.signInDiffers ? (
+        <Banner
+          testID="sign-in-differs"
+          tone="warning"
+          message={t('admin:people.signInDiffers', { name: person.name })}
+        />
+      ) : null}
       {person ? <PersonAccess person={person} /> : null}
       <PersonCards control={form.control} fromAgency={!!person?.agencyName} />
       <HistoryLink personId={id} />

@@ -26,15 +26,21 @@ export function OperatorScreen(): ReactNode {
   const issuing = { onIssued: setCode, onClose: () => setAsking(null) };
   const add = <AddButton label={t('operator:add')} onPress={() => setAsking('organisation')} />;
   const footer = (
-<>
-    <Button
-      testID="reset-password"
-      variant="outline"
-      icon={KeyRound}
-      label={t('operator:reset')}
-      onPress={() => setAsking('reset')}
-    />
-<Button testID="hand-over" variant="ghost" label={t('operator:handOver.title')} onPress={() => setAsking('handOver')} /></>
+    <>
+      <Button
+        testID="reset-password"
+        variant="outline"
+        icon={KeyRound}
+        label={t('operator:reset')}
+        onPress={() => setAsking('reset')}
+      />
+      <Button
+        testID="hand-over"
+        variant="ghost"
+        label={t('operator:handOver.title')}
+        onPress={() => setAsking('handOver')}
+      />
+    </>
   );
 
   return (

@@ -1,16 +1,16 @@
 import { type AddressedCode, operatorApi } from '@safety/domain/organisations/operator-api';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTypeOptions } from '@/components/accounts/use-type-options';
 import { FormSheet } from '@/components/devices/form-sheet';
+import { CurrentPasswordField } from '@/components/settings/current-password-field';
 import { ChoiceField } from '@/components/ui/choices';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { router } from 'expo-router';
-import { CurrentPasswordField } from '@/components/settings/current-password-field';
-import { Text } from '@/components/ui/text';
 
 interface IssuingProps {
   onIssued: (code: AddressedCode) => void;

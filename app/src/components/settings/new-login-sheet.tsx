@@ -10,7 +10,13 @@ import { useZodForm } from '@/hooks/use-zod-form';
 
 import { CurrentPasswordField } from './current-password-field';
 
-export function NewLoginSheet({ login, onClose }: { login: string; onClose: () => void }): ReactNode {
+export function NewLoginSheet({
+  login,
+  onClose,
+}: {
+  login: string;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const organisation = useMembership().orgName;
   const { mutateAsync } = useApiMutation(peopleApi.adoptContacts);

@@ -3,18 +3,18 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { localPhone } from '@/components/people/describe';
 import { Row, Section } from '@/components/ui/section';
 import { useApi } from '@/hooks/use-api';
+import { useMembership } from '@/hooks/use-membership';
 
+import { NewLoginSheet } from './new-login-sheet';
 import { PasswordSheet } from './password-sheet';
 import { TwoStepOffSheet, TwoStepOnSheet } from './two-step-sheets';
-import { NewLoginSheet } from './new-login-sheet';
-import { useMembership } from '@/hooks/use-membership';
-import { localPhone } from '@/components/people/describe';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 
 export function SecuritySection(): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,14 @@ export function SecuritySection(): ReactNode {
   return (
     <>
       <Section title={t('settings:security')}>
-{login ? <Row testID="new-login" icon={Smartphone} label={t('settings:login.title', { login })} onPress={() => setSheet('login')} /> : null}
+        {login ? (
+          <Row
+            testID="new-login"
+            icon={Smartphone}
+            label={t('settings:login.title', { login })}
+            onPress={() => setSheet('login')}
+          />
+        ) : null}
         <Row
           testID="change-password"
           icon={KeyRound}

@@ -19,7 +19,7 @@ async function bind(person, openid) {
 
 beforeAll(async () => {
   [wechat, sms] = await Promise.all([startOfficialAccount(), startSmsReceiver()]);
-  server = await startServer({ env: { ...wechat.env, ...sms.env } });
+  server = await startServer({ env: { ...wechat.env, ...sms.env, PUBLIC_URL: 'https://safety.example.com' } });
   plant = await createPlant(server);
   await plant.head.call(accountApi.setLanguage, { body: { language: 'zh' } });
   await bind(plant.head, 'openid-head');
@@ -42,7 +42,7 @@ describe('sending', () => {
     expect(sent).toMatchObject({
       touser: 'openid-head',
       client_msg_id: message.id,
-      url: expect.stringContaining(`/hazards/${hazard.id}`),
+      url: expect.stringContaining(`https://safety.example.com/hazards/${hazard.id}`),
       data: {
         thing1: { value: '一般 配电箱门损坏🔥带电部位裸露且附…' },
         character_string2: { value: hazard.number },

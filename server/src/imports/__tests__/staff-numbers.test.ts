@@ -18,7 +18,9 @@ afterAll(() => server.close());
 const send = (lines, dryRun = true) =>
   admin.call(importApi.staff, { form: { file: Buffer.from(lines.join('\n')) }, query: { dryRun } });
 const shown = async (...lines) =>
-  (await send(lines)).preview.map(({ title, detail }) => `${title} ${detail.replace(' · Worker', '')}`);
+  (await send(lines)).preview.map(
+    ({ title, detail }) => `${title} ${detail.replace(' · Worker', '')}`,
+  );
 
 test.each(['1591234007', '159123400011', '+86 159 1234 007', '3912340001', '12912340001'])(
   '%s is not taken for a phone number',
@@ -43,7 +45,10 @@ test.each([
 
 test.each([
   ['姓名,电话（家属）,本人电话', '孙七,15912349999,15912340001'],
-  ['姓名,手机号（必填）,姓名（紧急联系人）,手机号【紧急联系人】', '孙七,15912340001,孙母,15912349999'],
+  [
+    '姓名,手机号（必填）,姓名（紧急联系人）,手机号【紧急联系人】',
+    '孙七,15912340001,孙母,15912349999',
+  ],
   ['姓名,手机,紧急联系人,与本人关系,联系电话', '孙七,15912340001,孙母,母子,15912349999'],
   ['姓名,紧急联系人电话,手机号', '孙七,15912349999,15912340001'],
   ['Name,Phone (next of kin),Mobile', '孙七,15912349999,15912340001'],

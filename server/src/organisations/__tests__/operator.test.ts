@@ -1,13 +1,19 @@
 import { accountApi } from '@safety/domain/accounts/api';
+import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { operatorApi as api } from '@safety/domain/organisations/operator-api';
+import { peopleApi } from '@safety/domain/organisations/people-api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
-import { addPerson, createOrganisation, nextPhone, PASSWORD, redeem } from '../../__tests__/support/plant';
+import {
+  addPerson,
+  createOrganisation,
+  nextPhone,
+  PASSWORD,
+  redeem,
+} from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { hireInspector } from './agency-support';
-import { handoverApi } from '@safety/domain/organisations/handover-api';
-import { peopleApi } from '@safety/domain/organisations/people-api';
 
 let server, operator;
 beforeAll(async () => {

@@ -21,7 +21,10 @@ async function newcomer({ plant }) {
 export const cases: AccessCase[] = [
   { endpoint: emergencyApi.get, allowed: MEMBERS },
   {
- endpoint: peopleApi.adoptContacts, allowed: MEMBERS, request: () => ({ body: { currentPassword: PASSWORD } }) },
+    endpoint: peopleApi.adoptContacts,
+    allowed: MEMBERS,
+    request: () => ({ body: { currentPassword: PASSWORD } }),
+  },
   byAdmin(emergencyApi.set, async ({ plant }) => ({
     body: {
       contacts: [{ name: 'Gatehouse', phone: '8001' }],
@@ -46,7 +49,12 @@ export const cases: AccessCase[] = [
     return { params: { id }, body: { lastDay: '2027-12-31' } };
   }),
   byOperator(operatorApi.list),
-  { endpoint: operatorApi.handOver, allowed: ['operator'], request: ({ plant }) => ({ body: { login: plant.admin.phone, currentPassword: PASSWORD } }), triedElsewhere: 'It would change who the operator is; see operator.test.ts' },
+  {
+    endpoint: operatorApi.handOver,
+    allowed: ['operator'],
+    request: ({ plant }) => ({ body: { login: plant.admin.phone, currentPassword: PASSWORD } }),
+    triedElsewhere: 'It would change who the operator is; see operator.test.ts',
+  },
   byOperator(operatorApi.create, () => ({
     body: { name: unique('Works'), adminName: 'Ann', adminPhone: nextPhone() },
   })),

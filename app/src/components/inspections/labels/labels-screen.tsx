@@ -1,3 +1,4 @@
+import { isLoopback } from '@safety/domain/common/address';
 import { labelApi } from '@safety/domain/inspections/api';
 import { labelLink } from '@safety/domain/inspections/labels';
 import { withinDepartment } from '@safety/domain/organisations/department-tree';
@@ -21,7 +22,6 @@ import { QrCode } from '@/components/ui/qr-code';
 import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
 import { documents } from '@/lib/documents';
-import { isLoopback } from '@safety/domain/common/address';
 import { useSession } from '@/stores/session';
 
 export function LabelsScreen(): ReactNode {
@@ -88,7 +88,10 @@ export function LabelsScreen(): ReactNode {
                 <Text variant="title" className="text-center">
                   {sample.name}
                 </Text>
-                <QrCode value={labelLink(isLoopback(server) ? null : server, sample.id)} label={sample.name} />
+                <QrCode
+                  value={labelLink(isLoopback(server) ? null : server, sample.id)}
+                  label={sample.name}
+                />
                 <Text variant="meta">{t('inspections:labels.paper')}</Text>
               </Card>
             </>
