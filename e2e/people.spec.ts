@@ -1,3 +1,4 @@
+import { accountApi } from '@safety/domain/accounts/api';
 import { emergencyApi } from '@safety/domain/emergency/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
@@ -5,7 +6,6 @@ import { peopleApi } from '@safety/domain/organisations/people-api';
 import { createAgency } from '../server/src/organisations/__tests__/agency-support';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
-import { accountApi } from '@safety/domain/accounts/api';
 
 test('an admin follows a set-up step to the emergency page, which a worker reads offline', async ({
   open,

@@ -32,7 +32,7 @@ test('org create and reset-password work while serve runs, which stops cleanly',
   });
   await redeem(JSON.parse((await run('reset-password 13800138000')).stdout).inviteCode);
 
-  const { status, stderr } = await serving.stop();
+  const { status, stdout, stderr } = await serving.stop();
   expect(status).toBe(0);
   expect(stderr).toContain('"route":"/api/auth/invite","status":200');
   expect(stdout).toContain('SMS is not connected');

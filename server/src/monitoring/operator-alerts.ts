@@ -17,6 +17,7 @@ import type { Services } from '../organisations/directories';
 import { unlessOvertaken } from '../platform/db/committer';
 import type { NewRow } from '../platform/db/tables';
 import { insert, update } from '../platform/db/writes';
+import { sharedAddress } from '../platform/http/shared-address';
 
 const REMIND_AFTER = DAY;
 /** A problem that has been away this long is news when it comes back. */
@@ -117,7 +118,7 @@ export function operatorAlerts(
         'sms',
         title,
         body,
-        envelopeOf(alert, to.directory, phone, services.publicUrl()),
+        envelopeOf(alert, to.directory, phone, sharedAddress(services)),
       );
       textedAt = now;
     }

@@ -39,7 +39,9 @@ export function PersonScreen(): ReactNode {
       query={query}
       save={(body) => update.mutateAsync({ params: { id }, body: form.versioned(body) })}
       caveat={({ signInDiffers, name, phone, email }) =>
-        signInDiffers && (phone !== person?.phone || email !== person.email) ? t('admin:people.savedButSignIn', { name }) : null
+        signInDiffers && (phone !== person?.phone || email !== person.email)
+          ? t('admin:people.savedButSignIn', { name })
+          : null
       }
     >
       {person?.signInDiffers ? (

@@ -19,7 +19,9 @@ async function bind(person, openid) {
 
 beforeAll(async () => {
   [wechat, sms] = await Promise.all([startOfficialAccount(), startSmsReceiver()]);
-  server = await startServer({ env: { ...wechat.env, ...sms.env, PUBLIC_URL: 'https://safety.example.com' } });
+  server = await startServer({
+    env: { ...wechat.env, ...sms.env, PUBLIC_URL: 'https://safety.example.com' },
+  });
   plant = await createPlant(server);
   await plant.head.call(accountApi.setLanguage, { body: { language: 'zh' } });
   await bind(plant.head, 'openid-head');

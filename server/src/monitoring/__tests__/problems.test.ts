@@ -70,7 +70,7 @@ test('a job that keeps failing shows in health and metrics, and the operator is 
     ]),
   );
   expect(texts()).toMatchObject([
-    { to: `+86${plant.admin.phone}`, text: expect.stringMatching(/rounds[^]*\/operator/) },
+    { to: `+86${plant.admin.phone}`, text: expect.stringMatching(/keep failing \(rounds\)/) },
   ]);
 
   server.clock.advance(DAY);
