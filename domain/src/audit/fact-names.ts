@@ -149,6 +149,8 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     fault: { zh: '失败原因', en: 'Fault', show: namedBy(FAULT_NAMES) },
     faultCode: { zh: '网关代码', en: 'Gateway code' },
     gatewayId: { zh: '网关消息号', en: 'Gateway’s id' },
+    outdated: { zh: '已过时', en: 'Out of date' },
+    triedAt: { zh: '最近尝试发送', en: 'Last tried' },
     sentAt: { zh: '发送时间', en: 'Sent' },
     deliveredAt: { zh: '送达时间', en: 'Delivered' },
     readAt: { zh: '已读时间', en: 'Read' },
