@@ -133,16 +133,16 @@ test('an alarm that is no longer reported reads as unknown until a person clears
 
   const page = await open(plant.head, `/alarms/${gas.id}`);
   await expect(shown(page, 'alarm-card')).toContainText('No longer reported: state unknown');
-  await showScreen(page, 'alarm-unknown');
   await page.getByTestId('acknowledge').click();
   await page.getByTestId('field-outcome-resolved').click();
   await expect(page.getByText('This outcome also clears it')).toBeVisible();
+  await showScreen(page, 'alarm-unknown');
   await submit(page);
   await expect(shown(page, 'alarm-card')).toContainText('Cleared');
 
   await page.goto(`/alarms/${smoke.id}`);
   await page.getByTestId('acknowledge').click();
-  await page.getByTestId('field-outcome-false-alarm').click();
+  await page.getByTestId('field-outcome-test').click();
   await submit(page);
   await page.getByTestId('clear-alarm').click();
   await page.getByTestId('confirm-yes').click();
