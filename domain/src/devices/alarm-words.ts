@@ -10,7 +10,7 @@ interface AlarmValues {
   unit: string | null;
 }
 
-export const PEAK_NAMES: Record<Direction, Bilingual> = {
+const PEAK_NAMES: Record<Direction, Bilingual> = {
   above: { zh: '峰值', en: 'peak' },
   below: { zh: '最低', en: 'lowest' },
 };

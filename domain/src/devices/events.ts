@@ -75,7 +75,7 @@ export const deviceFields: Record<string, DetailField> = {
     en: 'Alarm',
     show: (type, language) => typeName(String(type))[language],
   },
-  reading: { zh: '读数', en: 'Reading' },
+  reading: { zh: '最新读数', en: 'Latest reading' },
   peakReading: { zh: '最严重读数', en: 'Worst reading' },
   severity: { zh: '报警级别', en: 'Severity', show: namedBy(SEVERITY_NAMES) },
   alarmCount: { zh: '报警次数', en: 'Times reported' },

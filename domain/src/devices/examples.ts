@@ -12,7 +12,8 @@ export function exampleCommands({ id, key, feed }: KeyedDevice): {
   const login = feed.mqtt && `-h ${feed.mqtt.host} -p ${feed.mqtt.port} -u ${id} -P ${key}`;
   return {
     heartbeat: post(feedApi.heartbeat.path, '{}'),
-    alarm: post(feedApi.alarms.path, '{"type":"test","value":1}'),
+    // A critical one would text the safety officers, and climb the chain within minutes.
+    alarm: post(feedApi.alarms.path, '{"type":"test","value":1,"severity":"warning"}'),
     mqtt: login && `mosquitto_pub ${login} -q 1 -t ${topicOf(id, 'heartbeat')} -m '{}'`,
   };
 }

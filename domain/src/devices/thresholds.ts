@@ -4,6 +4,7 @@ import { requiredText } from '../common/fields';
 import { SECOND } from '../common/time';
 import { saying } from '../common/validation';
 import {
+  DIRECTIONS,
   formatValue,
   isSilenceType,
   SEVERITIES,
@@ -25,7 +26,7 @@ export const signalType = requiredText(40)
 export const threshold = z
   .object({
     type: signalType,
-    direction: z.enum(['above', 'below']).default('above'),
+    direction: z.enum(DIRECTIONS).default('above'),
     raiseAt: measure,
     clearAt: measure,
     /** How long readings must stay at or past `raiseAt`. */

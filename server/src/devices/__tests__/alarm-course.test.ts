@@ -113,6 +113,16 @@ describe('after a person has concluded an alarm', () => {
     expect(await read(rise)).toMatchObject({ outcome: null, waiting: true, texted });
   });
 
+  test('a hazard report that waited offline does not acknowledge a later alert', async () => {
+    const { plant, read, look, acknowledge } = await setUp(TWO_LEVELS);
+    const { id } = await read(30);
+    await acknowledge();
+    const body = await plant.reportBody(plant.head);
+    await read(95);
+    const hazard = await plant.head.call(alarmApi.reportHazard, { params: { id }, body });
+    expect(await look()).toMatchObject({ hazardId: hazard.id, waiting: true, outcome: null });
+  });
+
   test("a device's own alarm alerts when its value or its severity rises again", async () => {
     const { send, acknowledge } = await setUp();
     await send(GAS);

@@ -23,6 +23,12 @@ import { acknowledgeAlarm, clearAlarm, cleared } from './lifecycle';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
 
+/** A report that waited offline does not answer an alert that went out again meanwhile. */
+function concludes({ foundAt }: Hazard, alarm: AlarmRow): boolean {
+  const hasAlertedSince = (alarm.alertedAt ?? 0) > Math.max(alarm.at, Date.parse(foundAt));
+  return isUndecided(alarm) && !hasAlertedSince;
+}
+
 /** A second report is taken too: it may have waited offline, and nobody's evidence is dropped. */
 async function reportFromAlarm(
   services: Services,
@@ -32,10 +38,11 @@ async function reportFromAlarm(
 ): Promise<Decision<Hazard>> {
   const alarm = await loadAlarm(services.db, caller, alarmId);
   const origin = { source: 'alarm', sourceId: alarm.id } as const;
-  const concluded = isUndecided(alarm) ? acknowledgeAlarm(caller, alarm, 'hazard', '') : null;
-  return mapDecision(
-    await reportHazard(services, caller, report, origin),
-    ({ writes, answer }) => ({
+  return mapDecision(await reportHazard(services, caller, report, origin), ({ writes, answer }) => {
+    const concluded = concludes(answer, alarm)
+      ? acknowledgeAlarm(caller, alarm, 'hazard', '')
+      : null;
+    return {
       writes: [
         ...writes,
         ...(concluded?.writes ?? [unchangedAlarm(alarm)]),
@@ -46,8 +53,8 @@ async function reportFromAlarm(
         }),
       ],
       answer,
-    }),
-  );
+    };
+  });
 }
 
 function clearByHand(caller: Caller, alarm: AlarmRow): Outcome<Alarm> {
