@@ -26,8 +26,8 @@ export const noAddress = (channel: GatewayChannel, name: string): Refusal =>
 
 export const notResendable = (): Refusal =>
   new Refusal(409, 'not_resendable', {
-    zh: '这条消息已送达、已重发或仍在发送中，或者接收人已停用。催办消息不能重发。',
-    en: 'This message has arrived, was resent or is still being sent, or its recipient has left. Reminders cannot be resent.',
+    zh: '这条消息已送达、已重发、仍在发送中或内容已过时，或者接收人已停用、邀请已过期。',
+    en: 'This message has arrived, was resent, is still being sent or is no longer true, or its recipient has left or never joined.',
   });
 
 export const tooManyTries = (): Refusal =>

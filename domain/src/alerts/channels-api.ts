@@ -10,7 +10,7 @@ const fault = z.object({ kind: z.enum(FAULTS), code: z.string().nullable() });
 
 const channelHealth = z.object({
   channel,
-  /** `idle` is connected, with nothing sent in the last day to judge it by. */
+  /** `idle` is connected, with nothing recent to judge it by. */
   status: z.enum(['off', 'idle', 'working', 'failing']),
   /** Why it is failing. */
   fault: fault.nullable(),
@@ -35,6 +35,8 @@ const outgoingMessage = z.object({
   sentAt: instant.nullable(),
   deliveredAt: instant.nullable(),
   resentAt: instant.nullable(),
+  /** What it says is no longer true. */
+  outdated: z.boolean(),
   canResend: z.boolean(),
 });
 export type OutgoingMessage = z.output<typeof outgoingMessage>;

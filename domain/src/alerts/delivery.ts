@@ -1,8 +1,8 @@
 import type { Bilingual } from '../common/language';
 import { DAY, MINUTE, SECOND } from '../common/time';
 import type { Member } from '../organisations/directory';
-import type { AlertState, Channel } from './notifier';
-import { type AlertEvent, REMINDERS } from './routing';
+import { ALERT_STATE_NAMES, type AlertState, type Channel } from './notifier';
+import type { AlertEvent } from './routing';
 
 /** The channels that leave through a gateway. A push waits for the app instead. */
 export const GATEWAY_CHANNELS = ['sms', 'wechat'] as const;
@@ -37,6 +37,17 @@ export const FAULT_NAMES: Record<Fault, Bilingual> = {
   undelivered: { zh: '已发出，但未能送达', en: 'It went out but did not arrive' },
 };
 
+/** A queued message that has already failed is not merely waiting for its turn. */
+export function isRetrying({ state, fault }: { state: AlertState; fault: unknown }): boolean {
+  return state === 'queued' && fault !== null;
+}
+
+export function stateName(alert: { state: AlertState; fault: unknown }): Bilingual {
+  return isRetrying(alert)
+    ? { zh: '发送失败，重试中', en: 'Failing, being retried' }
+    : ALERT_STATE_NAMES[alert.state];
+}
+
 /** Faults that concern one person, and say nothing about the channel. */
 export const PERSONAL_FAULTS: readonly Fault[] = ['recipient', 'undelivered'];
 
@@ -69,16 +80,16 @@ export function nextTry(
   return now + Math.round((pause * (1 + chance)) / 2);
 }
 
-/** A reminder is never resent, since its subject may have been settled meanwhile. */
 export function canResend(alert: {
   state: AlertState;
   event: AlertEvent;
   resentAt: number | null;
+  outdated: 1 | null;
 }): boolean {
   return (
     ['failed', 'recorded', 'sent'].includes(alert.state) &&
     alert.resentAt === null &&
-    alert.event !== 'test' &&
-    !REMINDERS.includes(alert.event)
+    alert.outdated === null &&
+    alert.event !== 'test'
   );
 }

@@ -23,6 +23,8 @@ export interface PastNotice {
   event: AlertEvent;
   createdAt: number;
   openedAt: number | null;
+  /** A gateway took it, by SMS or WeChat, and has not reported it lost. */
+  texted: boolean;
 }
 
 /** An alert that will be owed at `at`, unless somebody acts first. */
@@ -57,7 +59,9 @@ function climb(
   const next = upcomingEscalation(directory, hazard, now);
   if (!next) return null;
   const firstStep = hazard.escalationLevel === 0 ? rungsOf(directory, now)[0].userIds : [];
-  const untold = firstStep.filter((userId) => !past.some((notice) => notice.userId === userId));
+  // A notice that lies unopened in the app has told nobody.
+  const heard = past.filter(({ texted, openedAt }) => texted || openedAt !== null);
+  const untold = firstStep.filter((userId) => !heard.some((notice) => notice.userId === userId));
   return {
     at: next.at,
     event: next.isReminder ? 'reminder' : 'escalated',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { flag, id, instant, nothing, pageOf, pageQuery } from '../common/fields';
 import { SECOND } from '../common/time';
+import { FAULTS } from './delivery';
 import { ALERT_STATES, CHANNELS } from './notifier';
 
 export const HEARTBEAT = 20 * SECOND;
@@ -36,7 +37,13 @@ const telling = z.object({
   openedAt: instant.nullable(),
   /** `at` is when it was delivered, or else when it was sent. */
   channels: z.array(
-    z.object({ channel: z.enum(CHANNELS), state: z.enum(ALERT_STATES), at: instant.nullable() }),
+    z.object({
+      channel: z.enum(CHANNELS),
+      state: z.enum(ALERT_STATES),
+      /** Why it failed or, while it is queued, why it is being retried. */
+      fault: z.enum(FAULTS).nullable(),
+      at: instant.nullable(),
+    }),
   ),
 });
 export type Telling = z.output<typeof telling>;

@@ -47,7 +47,7 @@ const ROUTING = {
   },
   hazard_passed_on: {
     headline: { zh: '已改派他人', en: 'Reassigned to someone else' },
-    tell: { rectifier: PUSH },
+    tell: { alerted: ALL, rectifier: PUSH },
   },
   hazard_due_tomorrow: {
     headline: { zh: '明天到期', en: 'Due tomorrow' },
@@ -64,7 +64,7 @@ const ROUTING = {
   hazard_closed: { headline: { zh: '已闭环', en: 'Closed' }, tell: { reporter: PUSH } },
   hazard_dismissed: {
     headline: { zh: '已撤销', en: 'Dismissed' },
-    tell: { reporter: PUSH, rectifier: PUSH },
+    tell: { alerted: ALL, reporter: PUSH, rectifier: PUSH },
   },
   grid_major_hazard: {
     headline: { zh: '网格内新增重大隐患', en: 'New major hazard in your cell' },
@@ -82,11 +82,35 @@ const ROUTING = {
     headline: { zh: '重大隐患已撤销', en: 'Major hazard dismissed' },
     tell: { gridOfficers: ALL },
   },
+  grid_extended: {
+    headline: { zh: '您上报的隐患已延期', en: 'Deadline extended on a hazard you raised' },
+    tell: { reporter: ALL },
+  },
+  grid_overdue: {
+    headline: { zh: '您上报的隐患已逾期', en: 'A hazard you raised is overdue' },
+    tell: { reporter: ALL },
+  },
+  grid_closed: {
+    headline: { zh: '您上报的隐患已闭环', en: 'A hazard you raised is closed' },
+    tell: { reporter: ALL },
+  },
+  grid_overruled: {
+    headline: { zh: '您上报的隐患已撤销', en: 'A hazard you raised was dismissed' },
+    tell: { reporter: ALL },
+  },
   escalated: { headline: { zh: '未处理，逐级上报', en: 'Escalated to you' }, tell: { chain: ALL } },
   reminder: { headline: { zh: '仍未处理', en: 'Still not handled' }, tell: { chain: ALL } },
   round_overdue: {
     headline: { zh: '巡检已逾期', en: 'Round overdue' },
     tell: { inspector: ALL, head: ALL },
+  },
+  round_passed_on: {
+    headline: { zh: '巡检已改派他人', en: 'Round reassigned to someone else' },
+    tell: { inspector: ALL },
+  },
+  round_taken_over: {
+    headline: { zh: '逾期巡检已改派给您', en: 'Overdue round reassigned to you' },
+    tell: { inspector: ALL },
   },
   device_alarm: {
     headline: { zh: '设备报警', en: 'Device alarm' },
@@ -116,6 +140,22 @@ export const REMINDERS: readonly AlertEvent[] = [
   'hazard_unopened',
 ];
 
+/** These tell one person to do a piece of work. */
+export const ORDERS: readonly AlertEvent[] = [
+  'hazard_assigned',
+  'hazard_rejected',
+  'hazard_due_tomorrow',
+  'round_overdue',
+  'round_taken_over',
+];
+
+/** These call an order off. They are texted only to someone who was texted the order. */
+export const CANCELLATIONS: readonly AlertEvent[] = [
+  'hazard_passed_on',
+  'hazard_dismissed',
+  'round_passed_on',
+];
+
 /** Something that happened, as the feature that it happened in describes it. */
 export interface Occurrence {
   event: AlertEvent;
@@ -131,6 +171,8 @@ export interface Occurrence {
   parties?: Partial<Record<Party, readonly (string | null)[]>>;
   /** Whoever caused it needs no telling, unless they answer for the department. */
   causedBy?: string;
+  /** Someone of whom it is not true, even as a stand-in. */
+  except?: string | null;
 }
 
 function membersOf(
@@ -192,7 +234,7 @@ export function recipientsOf(
   // Someone who has yet to join cannot act, and with no gateway or no phone does not even hear.
   const nobodyCanAct = [...recipients.keys()].every(({ joinedAt }) => joinedAt === null);
   if ((tell.head || tell.chain) && nobodyCanAct) add('admins', PUSH);
-  return [...recipients.values()];
+  return [...recipients.values()].filter(({ member }) => member.userId !== occurrence.except);
 }
 
 /** What a message says, in one language and in the parts that a gateway's template asks for. */

@@ -38,6 +38,7 @@ const UNSENT = {
   fault: null,
   faultCode: null,
   gatewayId: null,
+  triedAt: null,
   sentAt: null,
 } as const;
 
@@ -56,7 +57,7 @@ function testOf({ organisation }: Directory, channel: GatewayChannel): Occurrenc
 
 export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
   function view(directory: Directory, alert: NewRow<'alerts'>): OutgoingMessage {
-    const { id, title, body, state, event, retries, resentAt = null } = alert;
+    const { id, title, body, state, event, retries, resentAt = null, outdated = null } = alert;
     const channel = alert.channel as GatewayChannel;
     return {
       id,
@@ -71,7 +72,8 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       sentAt: toIso(alert.sentAt ?? null),
       deliveredAt: toIso(alert.deliveredAt ?? null),
       resentAt: toIso(resentAt),
-      canResend: isConnected(gateways[channel]) && canResend({ state, event, resentAt }),
+      outdated: outdated !== null,
+      canResend: isConnected(gateways[channel]) && canResend({ state, event, resentAt, outdated }),
     };
   }
 
@@ -119,7 +121,11 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       const copy = { ...original, ...UNSENT, id: randomUUID(), createdAt: now, runAt: now };
       return atMostHourly(RESENDS_AN_HOUR, `resend:${orgId}`, now, {
         writes: [
-          update('alerts', { id, state: original.state, resentAt: null }, { resentAt: now }),
+          update(
+            'alerts',
+            { id, state: original.state, resentAt: null, outdated: null },
+            { resentAt: now },
+          ),
           insert('alerts', copy),
           alertEvent(caller, directory, copy, 'resend', { originalId: id }),
         ],

@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { addressOf, type GatewayChannel, nextTry } from '@safety/domain/alerts/delivery';
 import { linkTo } from '@safety/domain/alerts/link';
-import { formatInZone, MINUTE, SECOND } from '@safety/domain/common/time';
+import { CANCELLATIONS } from '@safety/domain/alerts/routing';
+import { formatInZone, SECOND } from '@safety/domain/common/time';
 import { type Directory, presentMember } from '@safety/domain/organisations/directory';
-import { sql } from 'kysely';
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -12,16 +12,18 @@ import { unlessOvertaken } from '../platform/db/committer';
 import type { NewRow, Row } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
 import { sharedAddress } from '../platform/http/shared-address';
-import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
+import { backlogsOf, LEASE, leaseShares } from './due';
 import { type Envelope, type Gateway, isConnected, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
+import { takeTurns } from './turns';
+import { orderWentOut, WITHDRAWN } from './withdrawal';
 
 type Alert = Row<'alerts'>;
 
-const MOST_IN_FLIGHT = 100;
-/** Outlasts the slowest send, which is WeChat's with two fetches of its token. */
-const LEASE = MINUTE;
+const MOST_IN_FLIGHT = 200;
+/** Leaves room for others while one organisation's sends hang. */
+const MOST_IN_FLIGHT_EACH = 100;
 /** How soon a new alert is noticed while earlier ones are still waiting for their answers. */
 const GLANCE_MS = 25;
 
@@ -49,7 +51,7 @@ function sentWrites(
   now: number,
 ): Write[] {
   const { id, orgId, retries } = alert;
-  const sent = { sentAt: now, gatewayId, runAt: null, fault: null, faultCode: null };
+  const sent = { triedAt: now, sentAt: now, gatewayId, runAt: null, fault: null, faultCode: null };
   return [
     // A receipt may have come first, and stands. A withdrawal came too late, and does not.
     updateAll('alerts', { id, state: ['queued', 'withdrawn'] }, { state: 'sent', ...sent }),
@@ -75,7 +77,7 @@ function failedWrites(
   const action = tryAt === null ? 'fail' : 'retry';
   const detail = { ...why, retries: retries || undefined };
   return [
-    update('alerts', { id, state: 'queued' }, { ...why, ...next }),
+    update('alerts', { id, state: 'queued' }, { ...why, ...next, triedAt: now }),
     ...(isNews ? [alertEvent(system(orgId, now), directory, alert, action, detail)] : []),
   ];
 }
@@ -96,7 +98,7 @@ function allowance(perSecond: number): { left(): number; spend(count: number): v
   };
 }
 
-/** Sends one channel's alerts, urgent ones first. No send waits for another's answer. */
+/** Sends one channel's alerts, each organisation in its turn. No send waits for another's answer. */
 export function dispatcher(
   services: Services,
   channel: GatewayChannel,
@@ -105,16 +107,20 @@ export function dispatcher(
 ): Worker {
   const { db, clock, commit, log } = services;
   const rate = allowance(gateway.perSecond);
-  const inFlight = new Set<Promise<void>>();
-  let pausedUntil = 0;
+  const share = takeTurns();
+  /** Each send that awaits its answer, with its organisation. */
+  const inFlight = new Map<Promise<void>, string>();
+  let pause = { from: 0, until: 0 };
 
   async function attempt(alert: Alert, directory: Directory): Promise<Write[]> {
     const { id, userId, title, body } = alert;
     // Looked up at each try, so that a corrected number is used and someone who left is not told.
     const member = presentMember(directory, userId, clock());
-    if (!member) {
-      const withdrawn = { state: 'withdrawn', runAt: null, fault: null, faultCode: null } as const;
-      return [update('alerts', { id, state: 'queued' }, withdrawn)];
+    const withdrawal = [update('alerts', { id, state: 'queued' }, WITHDRAWN)];
+    if (!member) return withdrawal;
+    if (CANCELLATIONS.includes(alert.event) && !(await orderWentOut(db, alert))) {
+      // The order may be in mid-send. If so, that has ended by the time this lease runs out.
+      return Math.abs(clock() - alert.createdAt) < LEASE ? [] : withdrawal;
     }
     try {
       const address = addressOf(member, channel);
@@ -138,7 +144,7 @@ export function dispatcher(
     } catch (error) {
       if (!(error instanceof SendFailure)) throw error;
       const { fault, code, pauseMs } = error;
-      if (pauseMs > 0) pausedUntil = clock() + pauseMs;
+      if (pauseMs > 0) pause = { from: clock(), until: clock() + pauseMs };
       if (fault !== alert.fault)
         log.warn({ channel, alert: id, fault, code }, 'an alert was not sent');
       return failedWrites(alert, directory, error, clock());
@@ -157,22 +163,35 @@ export function dispatcher(
         // Its lease runs out, and it is tried again under the same id.
         .catch((err: unknown) => log.error({ err, channel, alert: alert.id }, 'a send broke off'))
         .finally(() => inFlight.delete(sending));
-      inFlight.add(sending);
+      inFlight.set(sending, alert.orgId);
     }
   }
 
+  async function takeDue(places: number): Promise<Alert[]> {
+    const now = clock();
+    const backlogs = await backlogsOf(db, channel, now);
+    const busy = [...inFlight.values()];
+    for (const backlog of backlogs) {
+      const room = MOST_IN_FLIGHT_EACH - busy.filter((orgId) => orgId === backlog.orgId).length;
+      backlog.count = Math.min(backlog.count, room);
+    }
+    return leaseShares(db, channel, share(backlogs, places), now);
+  }
+
+  /** A pause that began in the future, by a clock since put back, is over. */
+  function isPaused(): boolean {
+    const now = clock();
+    return pause.from <= now && now < pause.until;
+  }
+
   async function drain(): Promise<void> {
-    while (!stopping.aborted && clock() >= pausedUntil) {
-      const limit = Math.min(rate.left(), MOST_IN_FLIGHT - inFlight.size);
-      if (limit > 0) {
-        const due = await leaseDue(db, 'alerts', {
-          now: clock(),
-          forMs: LEASE,
-          limit,
-          where: sql`channel = ${channel}`,
-          orderBy: sql`urgent desc, "runAt"`,
-        });
-        if (due.length === 0 && inFlight.size === 0) return;
+    while (!stopping.aborted && !isPaused()) {
+      const places = Math.min(rate.left(), MOST_IN_FLIGHT - inFlight.size);
+      if (places > 0) {
+        // A send that ends during the search may have freed room that the search did not see.
+        const wasIdle = inFlight.size === 0;
+        const due = await takeDue(places);
+        if (due.length === 0 && wasIdle) return;
         rate.spend(due.length);
         launch(due);
       }
@@ -185,6 +204,6 @@ export function dispatcher(
     everyMs: (isConnected(gateway) ? 1 : 5) * SECOND,
     // Without an Official Account nobody can have linked WeChat, so there is nothing to wake for.
     wakeOn: channel === 'sms' || isConnected(gateway) ? ['alerts'] : [],
-    run: () => drain().finally(() => Promise.all(inFlight)),
+    run: () => drain().finally(() => Promise.all(inFlight.keys())),
   };
 }

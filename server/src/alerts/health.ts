@@ -5,7 +5,7 @@ import {
   PERSONAL_FAULTS,
   RETRY_SPAN,
 } from '@safety/domain/alerts/delivery';
-import { DAY } from '@safety/domain/common/time';
+import { DAY, MINUTE } from '@safety/domain/common/time';
 import { statusOf } from '@safety/domain/organisations/directory';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
@@ -27,46 +27,84 @@ export function faultView({
   return fault ? { kind: fault, code: faultCode ?? null } : null;
 }
 
-/** Failing while anything is being retried, or if the gateway's last word was a refusal. */
+/** A channel is failing when most of this many latest messages did not arrive. */
+const MESSAGES_JUDGED = 5;
+/** With no receipt by then, the gateway may be one that reports only failures. */
+const RECEIPT_WAIT = 10 * MINUTE;
+/** How long a final failure speaks for the gateway, unless it was one of set-up. */
+const FAILURE_MEMORY = 15 * MINUTE;
+
+type Messages = ReturnType<typeof outgoing>;
+type Verdict = Pick<ChannelHealth, 'status' | 'fault'>;
+
+/** By the gateway's latest answer, whichever message that was about. */
+async function gatewayVerdict(messages: Messages, now: number): Promise<Verdict> {
+  const last = await messages
+    .select(['state', 'fault', 'faultCode', 'triedAt'])
+    .where('triedAt', '>', now - DAY)
+    // A later one was stamped by a clock that has since been put back.
+    .where('triedAt', '<=', now + MINUTE)
+    .where((eb) => eb('fault', 'is', null).or('fault', 'not in', PERSONAL_FAULTS))
+    .orderBy('triedAt', 'desc')
+    .orderBy(sql`fault is null`)
+    .limit(1)
+    .executeTakeFirst();
+  if (last?.state === 'sent' || last?.state === 'delivered') {
+    return { status: 'working', fault: null };
+  }
+  const isOver =
+    last?.state === 'failed' &&
+    last.fault !== 'setup' &&
+    now - (last.triedAt ?? 0) >= FAILURE_MEMORY;
+  const fault = last && !isOver ? faultView(last) : null;
+  return { status: fault ? 'failing' : 'idle', fault };
+}
+
+/** A gateway can take every message and deliver none. */
+async function receiptVerdict(messages: Messages, now: number): Promise<Verdict | null> {
+  const latest = await messages
+    .select(['fault', 'faultCode'])
+    .where('triedAt', '>', now - DAY)
+    .where('triedAt', '<=', now + MINUTE)
+    .where((eb) =>
+      eb.or([
+        eb('state', '=', 'delivered'),
+        eb('state', '=', 'failed').and('sentAt', 'is not', null),
+        eb('state', '=', 'sent').and('sentAt', '<=', now - RECEIPT_WAIT),
+      ]),
+    )
+    .orderBy('triedAt', 'desc')
+    .limit(MESSAGES_JUDGED)
+    .execute();
+  const lost = latest.flatMap((message) => faultView(message) ?? []);
+  return lost.length > MESSAGES_JUDGED / 2 ? { status: 'failing', fault: lost[0] ?? null } : null;
+}
+
 export async function healthOf(
   db: Database,
   { orgId, directory, now }: Caller,
   channel: GatewayChannel,
   connected: boolean,
 ): Promise<ChannelHealth> {
-  const since = (span: number): ReturnType<typeof outgoing> =>
+  const since = (span: number): Messages =>
     outgoing(db, orgId)
       .where('channel', '=', channel)
       .where('createdAt', '>', now - span);
-  const newest = (
-    query: ReturnType<typeof outgoing>,
-  ): Promise<Pick<Row<'alerts'>, 'fault' | 'faultCode'> | undefined> =>
-    query.select(['fault', 'faultCode']).orderBy('createdAt', 'desc').limit(1).executeTakeFirst();
-  const [counts, retrying, settled] = await Promise.all([
+  const [counts, gateway, receipts] = await Promise.all([
     since(DAY)
       .select((eb) => ['state', eb.fn.countAll<number>().as('count')])
       .groupBy('state')
       .execute(),
-    newest(
-      since(RETRY_SPAN + DAY)
-        .where('fault', 'is not', null)
-        .where('state', '=', 'queued'),
-    ),
-    newest(
-      since(DAY)
-        .where('state', 'in', ['sent', 'delivered', 'failed'])
-        .where((eb) => eb('fault', 'is', null).or('fault', 'not in', PERSONAL_FAULTS)),
-    ),
+    gatewayVerdict(since(RETRY_SPAN + DAY), now),
+    receiptVerdict(since(RETRY_SPAN + DAY), now),
   ]);
-  const fault = connected ? faultView(retrying ?? settled ?? {}) : null;
-  const whenConnected = fault ? 'failing' : settled ? 'working' : 'idle';
+  const verdict = gateway.status === 'failing' ? gateway : (receipts ?? gateway);
   const people = [...directory.members.values()].filter(
     (member) => statusOf(member, now) !== 'deactivated',
   );
   return {
     channel,
-    status: connected ? whenConnected : 'off',
-    fault,
+    ...(connected ? verdict : { status: 'off', fault: null }),
     counts: Object.fromEntries(counts.map(({ state, count }) => [state, count])),
     reachable: people.filter((member) => addressOf(member, channel)).length,
     people: people.length,

@@ -6,13 +6,12 @@ import {
   type Occurrence,
   type Recipient,
   recipientsOf,
-  REMINDERS,
 } from '@safety/domain/alerts/routing';
 import type { Directory } from '@safety/domain/organisations/directory';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database, NewRow, Tables } from '../platform/db/tables';
-import { insert, updateAll, type Write } from '../platform/db/writes';
+import { insert, type Write } from '../platform/db/writes';
 
 /** The rows that tell one person of an occurrence, on each channel where they have an address. */
 export function noticeRows(
@@ -54,15 +53,6 @@ export function queueAlerts(directory: Directory, occurrence: Occurrence, now: n
   return recipientsOf(directory, occurrence, now)
     .flatMap((recipient) => noticeRows(directory.organisation.id, occurrence, recipient, now))
     .map((row) => insert('alerts', row));
-}
-
-/** Stops escalations and reminders that have not gone out, once their subject is settled. */
-export function withdrawReminders(orgId: string, subjectId: string): Write {
-  return updateAll(
-    'alerts',
-    { orgId, subjectId, event: REMINDERS, state: 'queued' },
-    { state: 'withdrawn', runAt: null, fault: null, faultCode: null },
-  );
 }
 
 /** The ids of whatever this person has been alerted about, as a subquery. */

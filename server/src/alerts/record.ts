@@ -55,7 +55,12 @@ export async function receiptWrites(
   const state = fault ? 'failed' : 'delivered';
   if (alert.state === 'delivered' || alert.state === state) return [];
   const why = { fault, faultCode: fault && faultCode };
-  const times = { sentAt: alert.sentAt ?? at, deliveredAt: fault ? null : at, runAt: null };
+  const times = {
+    triedAt: alert.sentAt ?? at,
+    sentAt: alert.sentAt ?? at,
+    deliveredAt: fault ? null : at,
+    runAt: null,
+  };
   return [
     update('alerts', { id, state: alert.state }, { state, ...why, ...times }),
     alertEvent(system(orgId, at), await directoryOf(orgId), alert, fault ? 'fail' : 'deliver', why),

@@ -35,6 +35,8 @@ declare module '../platform/db/tables' {
       createdAt: number;
       /** Null for a push, which waits for an app and not for a worker. */
       runAt: number | null;
+      /** When the gateway last took or refused it, or gave no answer. */
+      triedAt: number | null;
       sentAt: number | null;
       deliveredAt: number | null;
       /** Both kept on the push row. Marking an alert read is no proof of having opened it. */
@@ -42,6 +44,8 @@ declare module '../platform/db/tables' {
       openedAt: number | null;
       /** When an admin queued a copy. The copy has an id of its own and the same `noticeId`. */
       resentAt: number | null;
+      /** 1 once what it says is no longer true, so that it cannot be resent. */
+      outdated: 1 | null;
     };
     /** The QR code that a person is about to scan. `id` is theirs, so a new one voids the old. */
     wechatCodes: { id: string; sceneHash: string; expiresAt: number };

@@ -2,6 +2,7 @@ import { stateAfter } from '@safety/domain/hazards/moves';
 import type { ChainStep, Directory, Member } from '@safety/domain/organisations/directory';
 
 import { voidCodes } from '../accounts/codes';
+import { peopleUnderOrders } from '../alerts/withdrawal';
 import { auditEvent } from '../audit/events';
 import { applyMove } from '../hazards/apply-move';
 import type { HazardRow } from '../hazards/views';
@@ -88,6 +89,7 @@ async function passHazards(
       set: { assigneeId, state: restarted ?? hazard.state },
       detail: { handedOverBy: leaver.name },
       alert: restarted ? 'hazard_assigned' : undefined,
+      ordered: await peopleUnderOrders(db, hazard.id),
     });
     plan.writes.push(...writes);
   }

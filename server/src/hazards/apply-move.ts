@@ -1,18 +1,17 @@
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
-import { isOpen } from '@safety/domain/hazards/model';
 import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
 import { overtaken } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { withdrawReminders } from '../alerts/queue';
+import { peopleUnderOrders } from '../alerts/withdrawal';
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { gridAlerts } from './grid-notices';
-import { hazardAlerts, nextReview } from './notices';
+import { hazardAlerts, nextReview, retractions } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
 
 /** What one move does, beyond what they all do. */
@@ -21,6 +20,8 @@ export interface Effect {
   detail?: Record<string, unknown>;
   writes?: Write[];
   alert?: AlertEvent;
+  /** Those who were told to rectify it, if the move calls that off. */
+  ordered?: string[];
 }
 
 export type Mover = Author & { directory: Directory };
@@ -54,7 +55,7 @@ export function applyMove(
   effect: Effect,
 ): Outcome<Hazard> {
   const { directory, now } = mover;
-  const { id, orgId, version, departmentId, areaId } = was;
+  const { id, version, departmentId, areaId } = was;
   const set = {
     ...effect.set,
     lastAction: move,
@@ -83,8 +84,8 @@ export function applyMove(
         // The id keeps every step in the assignee's own history, a rejection too.
         detail: { ...effect.detail, ...changes, assigneeId: is.assigneeId },
       }),
-      ...(isOpen(is.state) ? [] : [withdrawReminders(orgId, id)]),
-      ...(effect.alert ? hazardAlerts(directory, mover, is, effect.alert) : []),
+      ...retractions(directory, mover, { was, is }, effect.ordered),
+      ...(effect.alert ? hazardAlerts(directory, mover, is, effect.alert, effect.ordered) : []),
     ],
     answer: hazardViewer(directory, now)(is),
   };
@@ -100,8 +101,10 @@ export async function applyMoveAndTellGrid(
 ): Promise<Outcome<Hazard>> {
   const is = { ...was, ...effect.set };
   const tellGrid = await gridAlerts(services, mover.directory, mover, { was, is });
+  const callsOff = move === 'reassign' || move === 'dismiss';
   return applyMove(mover, was, move, {
     ...effect,
+    ordered: callsOff ? await peopleUnderOrders(services.db, was.id) : [],
     writes: [...(effect.writes ?? []), ...tellGrid(is)],
   });
 }

@@ -25,7 +25,6 @@ import { insert, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
-import { hazardAlerts } from './notices';
 import { visibleHazards } from './queries';
 import { factsOf, type HazardRow } from './views';
 
@@ -166,13 +165,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     if (assigneeId === caller.userId) refuseOwnExtension(caller, hazard, timeline);
     // Words that are sent back unchanged stay their author's.
     const isKept = note === (instructionsIn(timeline)?.text ?? '');
-    // Given the hazard as it was, this goes to the person who loses it.
-    const release = hazardAlerts(caller.directory, caller, hazard, 'hazard_passed_on');
-    return {
-      ...handing,
-      writes: [...handing.writes, ...release],
-      detail: { reason, note: isKept ? undefined : note },
-    };
+    return { ...handing, detail: { reason, note: isKept ? undefined : note } };
   },
 
   extend({ caller, hazard, body: { deadline, reason } }) {

@@ -3,7 +3,8 @@ import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { noticesAbout, tellingsOf } from '../alerts/inbox/proof';
+import { tellingsOf } from '../alerts/inbox/proof';
+import { noticesAbout } from '../alerts/past-notices';
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';

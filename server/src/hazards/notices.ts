@@ -1,11 +1,14 @@
 import { agendaOf } from '@safety/domain/alerts/hazard-agenda';
+import { outdatedBy } from '@safety/domain/alerts/outdated';
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
+import { dayOf } from '@safety/domain/common/time';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import { acceptorsOf } from '@safety/domain/hazards/moves';
 import { answerableFor, type Directory, holdersOf } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../alerts/queue';
+import { withdraw, withdrawTexts } from '../alerts/withdrawal';
 import type { Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { factsOf, type HazardRow } from './views';
@@ -26,7 +29,7 @@ function awaitingResult(directory: Directory, hazard: HazardRow, now: number): s
 
 /**
  * The alerts for something that has just happened to a hazard, given as it now stands.
- * `named` are the people whom the sweep has picked.
+ * `named` are the people whom the sweep has picked, or whose order is called off.
  */
 export function hazardAlerts(
   directory: Directory,
@@ -34,6 +37,7 @@ export function hazardAlerts(
   hazard: HazardRow,
   event: AlertEvent,
   named: string[] = [],
+  except?: string | null,
 ): Write[] {
   const { id, level, departmentId, number, assigneeId, reporterId } = hazard;
   const assigner = event === 'hazard_rectified' ? awaitingResult(directory, hazard, now) : [];
@@ -56,9 +60,36 @@ export function hazardAlerts(
         alerted: named,
       },
       causedBy: userId ?? undefined,
+      except,
     },
     now,
   );
+}
+
+/**
+ * Withdraws the alerts that a move makes untrue, and tells whoever loses the hazard to another.
+ * `ordered` are those who were told to rectify it.
+ */
+export function retractions(
+  directory: Directory,
+  author: Author,
+  { was, is }: { was: HazardRow; is: HazardRow },
+  ordered: string[] = [],
+): Write[] {
+  const about = { orgId: is.orgId, subjectId: is.id };
+  const today = dayOf(author.now, directory.organisation.timeZone);
+  const { calls, news } = outdatedBy({ was, is, today });
+  const writes = [
+    ...withdraw({ ...about, event: calls }),
+    ...withdrawTexts({ ...about, event: news }),
+  ];
+  if (!was.assigneeId || !is.assigneeId || was.assigneeId === is.assigneeId) return writes;
+  return [
+    ...writes,
+    // It may be coming back to someone who lost it earlier.
+    ...withdraw({ ...about, event: ['hazard_passed_on'], userId: is.assigneeId }),
+    ...hazardAlerts(directory, author, was, 'hazard_passed_on', ordered, is.assigneeId),
+  ];
 }
 
 /** When the sweep next has to look. Without the hazard's past alerts, this errs on the early side. */

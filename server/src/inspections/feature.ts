@@ -13,13 +13,14 @@ import { decide, respond, type Route } from '../platform/http/routes';
 import { sharedAddress } from '../platform/http/shared-address';
 import { reassignRound } from './handover';
 import { labelSheet } from './labels';
+import { reassignmentAlerts } from './notices';
 import {
   agendaOf,
   filteredTasks,
   isSuperseded,
   loadTemplate,
+  openableTasks,
   pageOfTasks,
-  visibleTasks,
 } from './queries';
 import { loadWalk, refuseIfDone, submitRun } from './runs';
 import { sweepRounds } from './sweep';
@@ -65,7 +66,7 @@ function taskRoutes(services: Services): Route[] {
     ),
     respond(taskApi.get, async ({ caller, params, now }) => {
       const { superseded, ...row } = found(
-        await visibleTasks(db, caller)
+        await openableTasks(db, caller)
           .selectAll()
           .select((eb) => eb.parens(isSuperseded(db, now)).as('superseded'))
           .where('id', '=', params.id)
@@ -86,8 +87,9 @@ function taskRoutes(services: Services): Route[] {
       const { directory } = caller;
       const entrusted = entrust(caller, assigneeId);
       const { writes, reassigned } = reassignRound(directory, caller, task, assigneeId);
+      const alerts = reassignmentAlerts(directory, caller, task, assigneeId);
       return {
-        writes: assigneeId === task.assigneeId ? [] : [entrusted, ...writes],
+        writes: assigneeId === task.assigneeId ? [] : [entrusted, ...writes, ...alerts],
         answer: taskView(directory, reassigned, now),
       };
     }),

@@ -14,6 +14,7 @@ import {
   type SqlBool,
 } from 'kysely';
 
+import { subjectsAlertedTo } from '../alerts/queue';
 import { inBranch, inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
@@ -67,6 +68,17 @@ export function visibleTasks(db: Database, caller: Caller): TaskQuery {
   const tasks = db.selectFrom('tasks').where('orgId', '=', caller.orgId);
   const claims = claimsOf(caller);
   return claims ? tasks.where(eb.or(claims)) : tasks;
+}
+
+/** Those, and any that the caller was alerted about, such as a stand-in's. */
+export function openableTasks(db: Database, caller: Caller): TaskQuery {
+  const claims = claimsOf(caller);
+  if (!claims) return visibleTasks(db, caller);
+  const alerted = eb('id', 'in', subjectsAlertedTo(db, caller));
+  return db
+    .selectFrom('tasks')
+    .where('orgId', '=', caller.orgId)
+    .where(eb.or([...claims, alerted]));
 }
 
 /** True to the instant, whenever the sweep last ran. */

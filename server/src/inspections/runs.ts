@@ -10,10 +10,12 @@ import { beginsOn, periodFrom } from '@safety/domain/inspections/schedule';
 import type { PointResult, Run, Task } from '@safety/domain/inspections/views';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
+import { subjectsAlertedTo } from '../alerts/queue';
 import { auditEvent } from '../audit/events';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
+import { withdrawRoundAlerts } from './notices';
 import { loadTemplate } from './queries';
 import { moveOn, roundsOwed } from './sweep';
 import {
@@ -35,7 +37,7 @@ interface Walk {
 
 /**
  * A round that the caller may walk. That includes whoever held it, or its template, before a
- * reassignment, since their phone may not have heard.
+ * reassignment, since their phone may not have heard, and whoever was alerted about it.
  */
 export async function loadWalk(db: Database, caller: Caller, id: string): Promise<Walk> {
   const { userId, orgId } = caller;
@@ -49,7 +51,10 @@ export async function loadWalk(db: Database, caller: Caller, id: string): Promis
   if (assigneeId !== userId && !held && !oversees(caller, departmentId)) {
     const versions = db.selectFrom('taskTemplateVersions').select('version');
     found(
-      await versions.where((eb) => eb.and({ templateId, assigneeId: userId })).executeTakeFirst(),
+      (await versions
+        .where((eb) => eb.and({ templateId, assigneeId: userId }))
+        .executeTakeFirst()) ??
+        (await subjectsAlertedTo(db, caller).where('subjectId', '=', id).executeTakeFirst()),
     );
   }
   return { template, periodStart, stored };
@@ -174,7 +179,7 @@ export async function submitRun(
   return {
     writes: [
       ...(stored
-        ? [update('tasks', { id, completedAt: null }, outcome)]
+        ? [update('tasks', { id, state: stored.state }, outcome), ...withdrawRoundAlerts(stored)]
         : [
             moveOn(template, { nextPeriod: owed.nextPeriod }),
             ...[...others, done].map((row) => insert('tasks', row)),

@@ -1,13 +1,12 @@
-import { verbatim } from '@safety/domain/common/language';
 import { dayOf, formatInZone } from '@safety/domain/common/time';
 import { periodsBegun } from '@safety/domain/inspections/schedule';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { queueAlerts } from '../alerts/queue';
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import { insert, update, type Write } from '../platform/db/writes';
 import { drainRows, eachRow, oncePerKey } from '../platform/jobs/each-row';
+import { roundAlerts } from './notices';
 import { isSuperseded } from './queries';
 import {
   aboutTask,
@@ -75,24 +74,6 @@ function issueRounds(services: Services, timeZone: string, now: number): Promise
   );
 }
 
-function overdueAlerts(directory: Directory, task: TaskRow, now: number): Write[] {
-  return queueAlerts(
-    directory,
-    {
-      event: 'round_overdue',
-      subject: { kind: 'task', id: task.id, path: `/tasks/${task.id}` },
-      departmentId: task.departmentId,
-      urgent: false,
-      level: null,
-      number: null,
-      place: task.area,
-      title: verbatim(task.title),
-      parties: { inspector: [task.assigneeId] },
-    },
-    now,
-  );
-}
-
 function markOverdue(services: Services, now: number): Promise<void> {
   const missed = services.db
     .selectFrom('tasks')
@@ -118,7 +99,9 @@ function markOverdue(services: Services, now: number): Promise<void> {
         update('tasks', { id, assigneeId, state: 'pending' }, { state: 'overdue' }),
         auditEvent(system(orgId, now), { ...aboutTask(task), action: 'overdue', detail }),
         // After downtime, one message a template says all that there is to do.
-        ...(task.superseded ? [] : overdueAlerts(directory, task, now)),
+        ...(task.superseded
+          ? []
+          : roundAlerts(directory, system(orgId, now), task, 'round_overdue')),
       ];
     },
   );

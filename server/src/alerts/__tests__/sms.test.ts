@@ -9,7 +9,7 @@ import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'v
 import { createOrganisation, createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { updateAll } from '../../platform/db/writes';
-import { withdrawReminders } from '../queue';
+import { withdrawReminders } from '../withdrawal';
 import { actionsOn, healthOf, messageAbout } from './support/scene';
 import { startSmsReceiver } from './support/sms-receiver';
 
@@ -131,7 +131,7 @@ test.each(['waiting', 'being refused'])(
   async (when) => {
     const { id: subjectId } = await plant.hazard('reported');
     await server.sweep();
-    const close = () => server.services.commit([withdrawReminders(plant.orgId, subjectId)]);
+    const close = () => server.services.commit(withdrawReminders(plant.orgId, subjectId));
     sms.answer = async () => (when === 'waiting' || (await close()), { status: 503 });
     const reminder = { event: 'reminder', state: 'queued', runAt: 0 };
     await server.services.commit([updateAll('alerts', { subjectId, channel: 'sms' }, reminder)]);
@@ -227,6 +227,23 @@ test('under a rate limit, a major hazard overtakes those that were waiting', asy
   slow.clock.advance(MINUTE);
   await slow.sweep();
   expect(sms.messages.map(({ params }) => params.level)).toEqual(['Major', 'Major', 'General']);
+});
+
+test("one organisation's backlog does not hold up another's message", async () => {
+  const slow = await startServer({ env: { ...sms.env, SMS_PER_SECOND: '1' } });
+  onTestFinished(slow.close);
+  const [flooded, other] = [await createPlant(slow), await createOrganisation(slow)];
+  sms.answer = () => ({ status: 429, headers: { 'retry-after': '60' } });
+  await messageAbout(slow, await flooded.hazard());
+  for (let count = 0; count < 5; count++) await flooded.hazard('reported', { level: 'major' });
+  slow.clock.advance(1);
+  await other.call(api.sendTest, { body: { channel: 'sms' } });
+
+  sms.answer = () => ({});
+  slow.clock.advance(MINUTE);
+  void slow.sweep();
+  await expect.poll(() => sms.messages.length, { timeout: 20_000 }).toBeGreaterThan(1);
+  expect(sms.messages.slice(0, 2).map(({ template }) => template)).toContain('test');
 });
 
 test('with no gateway an alert is recorded only, and nothing claims to have sent it', async () => {

@@ -5,6 +5,7 @@ import { found } from '@safety/domain/common/refusal';
 import { updateAll, type Write } from '../../platform/db/writes';
 import type { Caller } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
+import { withdrawTexts } from '../withdrawal';
 import { activeOrganisations, inboxOf } from './queries';
 
 const IDS_A_STATEMENT = 1000;
@@ -75,6 +76,7 @@ export async function markOpened(
   await commit([
     ...read(caller, id),
     updateAll('alerts', { id, orgId, openedAt: null }, { openedAt: now }),
+    ...withdrawTexts({ orgId, subjectId, event: ['hazard_unopened'] }),
   ]);
   return id.length;
 }

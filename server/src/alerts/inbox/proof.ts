@@ -1,23 +1,9 @@
-import type { PastNotice } from '@safety/domain/alerts/hazard-agenda';
 import type { Telling } from '@safety/domain/alerts/inbox-api';
 import { CHANNELS } from '@safety/domain/alerts/notifier';
 import { toIso } from '@safety/domain/common/time';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import type { Database } from '../../platform/db/tables';
-
-/** Everyone's alerts about these subjects, one for each person and occasion. */
-export function noticesAbout(
-  db: Database,
-  subjectIds: string[],
-): Promise<(PastNotice & { subjectId: string })[]> {
-  return db
-    .selectFrom('alerts')
-    .select(['subjectId', 'userId', 'event', 'createdAt', 'openedAt'])
-    .where('subjectId', 'in', subjectIds)
-    .where('channel', '=', 'push')
-    .execute();
-}
 
 /** Who was told of a subject and what became of it, newest first. The caller may see the subject. */
 export async function tellingsOf(
@@ -28,7 +14,7 @@ export async function tellingsOf(
   const rows = await db
     .selectFrom('alerts')
     .select(['noticeId', 'userId', 'standsInFor', 'event', 'createdAt'])
-    .select(['channel', 'state', 'sentAt', 'deliveredAt', 'openedAt'])
+    .select(['channel', 'state', 'fault', 'sentAt', 'deliveredAt', 'openedAt'])
     .where('subjectId', '=', subjectId)
     .where('orgId', '=', directory.organisation.id)
     .where('resentAt', 'is', null)
@@ -49,7 +35,9 @@ export async function tellingsOf(
       openedAt: toIso(push.openedAt),
       channels: CHANNELS.flatMap((channel) => {
         const row = byChannel.get(push.noticeId + channel);
-        return row ? { channel, state: row.state, at: toIso(row.deliveredAt ?? row.sentAt) } : [];
+        if (!row) return [];
+        const { state, fault } = row;
+        return { channel, state, fault, at: toIso(row.deliveredAt ?? row.sentAt) };
       }),
     }));
 }

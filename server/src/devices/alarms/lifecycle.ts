@@ -10,7 +10,7 @@ import {
 import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { withdrawReminders } from '../../alerts/queue';
+import { withdrawReminders, withdrawTexts } from '../../alerts/withdrawal';
 import { insert, type Outcome, type Write } from '../../platform/db/writes';
 import type { Author, Caller } from '../../platform/http/caller';
 import { placeOf } from '../places';
@@ -148,13 +148,23 @@ export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): A
   };
 }
 
+/** Nobody is pressed about an alarm that has been answered, or texted about one that is also over. */
+function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] {
+  if (waiting) return [];
+  const news = ['device_alarm', 'critical_alarm', 'device_offline'] as const;
+  return [
+    ...withdrawReminders(orgId, id),
+    ...(clearedAt === null ? [] : withdrawTexts({ orgId, subjectId: id, event: news })),
+  ];
+}
+
 /** A danger that has passed still waits to be acknowledged. A device that came back does not. */
 export function clearAlarm(author: Author, was: AlarmRow, clearCause: ClearCause): Write[] {
   const is = cleared(was, clearCause, author.now);
   return [
     ...changeAlarm(was, is),
     alarmEvent(author, is, 'clear', { clearCause, alarmCount: is.count }),
-    ...(is.waiting ? [] : [withdrawReminders(is.orgId, is.id)]),
+    ...withdrawOutdated(is),
   ];
 }
 
@@ -174,5 +184,5 @@ export function acknowledgeAlarm(
     note,
     waiting: 0,
   };
-  return { writes: [...changeAlarm(was, is), withdrawReminders(is.orgId, is.id)], answer: is };
+  return { writes: [...changeAlarm(was, is), ...withdrawOutdated(is)], answer: is };
 }

@@ -76,7 +76,7 @@ test('each later step tells whoever has the next move, and the end tells the rep
     hazard_rectified: both('leader', 'officer'),
     hazard_rejected: both('rectifier'),
     hazard_upgraded: [...both('admin', 'head'), 'officer push', ...both('rectifier')],
-    hazard_passed_on: ['rectifier push'],
+    hazard_passed_on: both('rectifier'),
     hazard_closed: ['worker push'],
   })) {
     expect(await alertsFor(hazard, event), event).toEqual(told);

@@ -28,6 +28,7 @@ import * as severalMachines from './migrations/170-several-machines';
 import * as largePlants from './migrations/180-large-plants';
 import * as alarmPeaks from './migrations/200-alarm-peaks';
 import * as sensors from './migrations/205-sensors';
+import * as alertQueue from './migrations/210-alert-queue';
 import * as serverProblems from './migrations/220-server-problems';
 import * as journal from './migrations/230-journal';
 import * as hazardFacts from './migrations/240-hazard-facts';
@@ -58,6 +59,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '180-large-plants': largePlants,
   '200-alarm-peaks': alarmPeaks,
   '205-sensors': sensors,
+  '210-alert-queue': alertQueue,
   '220-server-problems': serverProblems,
   '230-journal': journal,
   '240-hazard-facts': hazardFacts,

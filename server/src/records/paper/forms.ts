@@ -1,5 +1,6 @@
+import { stateName } from '@safety/domain/alerts/delivery';
 import type { Telling } from '@safety/domain/alerts/inbox-api';
-import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import { CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import { headlineOf } from '@safety/domain/alerts/routing';
 import { type HazardPaper, paperNotDue } from '@safety/domain/audit/paper-api';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
@@ -149,8 +150,8 @@ function tellingOf(making: Making, telling: Telling): Fact {
   const label = labelsIn(language);
   const time = (at: string | null): string => localTime(making, at);
   const who = standsInForName ? `${name} (${label.standsInFor} ${standsInForName})` : name;
-  const fates = channels.map(({ channel, state, at }) =>
-    `${CHANNEL_NAMES[channel][language]} ${ALERT_STATE_NAMES[state][language]} ${time(at)}`.trim(),
+  const fates = channels.map(({ channel, at, ...fate }) =>
+    `${CHANNEL_NAMES[channel][language]} ${stateName(fate)[language]} ${time(at)}`.trim(),
   );
   const opened = openedAt ? [`${label.opened} ${time(openedAt)}`] : [];
   const about = headlineOf(event)[language];

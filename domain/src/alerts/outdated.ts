@@ -1,0 +1,61 @@
+import type { Day } from '../common/time';
+import { type HazardLevel, type HazardState, isOpen, isOverdue } from '../hazards/model';
+import type { AlertEvent } from './routing';
+
+interface Standing {
+  state: HazardState;
+  level: HazardLevel;
+  deadline: Day;
+  assigneeId: string | null;
+}
+
+type Rule = (change: { was: Standing; is: Standing; today: Day }) => boolean;
+
+function ends(holds: (hazard: Standing, today: Day) => boolean): Rule {
+  return ({ was, is, today }) => holds(was, today) && !holds(is, today);
+}
+
+const isOpenMajor = ({ state, level }: Standing): boolean => isOpen(state) && level === 'major';
+const neglectEnds = ends(
+  (hazard, today) => hazard.state === 'reported' || isOverdue(hazard, today),
+);
+const workEnds = ends(({ state }) => state === 'assigned' || state === 'rectifying');
+const orderEnds: Rule = (change) =>
+  workEnds(change) || (change.was.assigneeId ?? change.is.assigneeId) !== change.is.assigneeId;
+const deadlineMoves: Rule = ({ was, is }) => was.deadline !== is.deadline;
+
+/** What makes each call for action untrue. */
+const CALLS = {
+  escalated: neglectEnds,
+  reminder: neglectEnds,
+  // Whoever makes a move has seen it.
+  hazard_unopened: ({ was }) => was.level === 'major',
+  hazard_assigned: orderEnds,
+  hazard_rejected: orderEnds,
+  hazard_due_tomorrow: (change) => orderEnds(change) || deadlineMoves(change),
+  hazard_rectified: ends(({ state }) => state === 'awaiting_acceptance'),
+} satisfies Partial<Record<AlertEvent, Rule>>;
+
+/** What overtakes each piece of news. */
+const NEWS = {
+  hazard_reported: ends(({ state }) => isOpen(state)),
+  // Even if it was downgraded, this is the head's only word of a hazard that nobody has assigned.
+  major_hazard_reported: ends((hazard) => isOpenMajor(hazard) || hazard.state === 'reported'),
+  hazard_upgraded: ends(isOpenMajor),
+} satisfies Partial<Record<AlertEvent, Rule>>;
+
+const GRID_NEWS = {
+  grid_major_hazard: ends(isOpenMajor),
+  grid_upgraded: ends(isOpenMajor),
+  grid_overdue: ends(isOverdue),
+  grid_extended: (change) => deadlineMoves(change) || !isOpen(change.is.state),
+} satisfies Partial<Record<AlertEvent, Rule>>;
+
+/** The earlier alerts about a hazard that a move makes untrue. */
+export function outdatedBy(
+  change: Parameters<Rule>[0],
+): Record<'calls' | 'news' | 'gridNews', AlertEvent[]> {
+  const ended = (rules: Record<string, Rule>): AlertEvent[] =>
+    Object.entries(rules).flatMap(([event, rule]) => (rule(change) ? (event as AlertEvent) : []));
+  return { calls: ended(CALLS), news: ended(NEWS), gridNews: ended(GRID_NEWS) };
+}

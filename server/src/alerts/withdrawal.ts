@@ -1,0 +1,61 @@
+import { GATEWAY_CHANNELS } from '@safety/domain/alerts/delivery';
+import { type AlertEvent, ORDERS, REMINDERS } from '@safety/domain/alerts/routing';
+
+import type { Database, Row } from '../platform/db/tables';
+import { updateAll, type Write } from '../platform/db/writes';
+
+export const WITHDRAWN = { state: 'withdrawn', runAt: null, fault: null, faultCode: null } as const;
+
+interface Alerts {
+  orgId: string;
+  subjectId: string;
+  event: readonly AlertEvent[];
+  channel?: readonly Row<'alerts'>['channel'][];
+  userId?: string;
+  standsInFor?: string;
+}
+
+/** For alerts that are no longer true: those still waiting never go out, and none can be resent. */
+export function withdraw(alerts: Alerts): Write[] {
+  if (alerts.event.length === 0) return [];
+  return [
+    updateAll('alerts', { ...alerts, outdated: null }, { outdated: 1 }),
+    updateAll('alerts', { ...alerts, state: 'queued' }, WITHDRAWN),
+  ];
+}
+
+/** For news that has been overtaken. The inbox keeps it, with its time. */
+export function withdrawTexts(alerts: Omit<Alerts, 'channel'>): Write[] {
+  return withdraw({ ...alerts, channel: GATEWAY_CHANNELS });
+}
+
+/** Stops escalations and reminders once their subject is settled. */
+export function withdrawReminders(orgId: string, subjectId: string): Write[] {
+  return withdraw({ orgId, subjectId, event: REMINDERS });
+}
+
+/** Those who hold an order about the subject that still stands, stand-ins included. */
+export async function peopleUnderOrders(db: Database, subjectId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('alerts')
+    .select('userId')
+    .distinct()
+    .where('subjectId', '=', subjectId)
+    .where('event', 'in', ORDERS)
+    .where('outdated', 'is', null)
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
+
+/** Whether an order that this alert cancels ever left for the same person on the same channel. */
+export async function orderWentOut(db: Database, cancellation: Row<'alerts'>): Promise<boolean> {
+  const { subjectId, userId, channel } = cancellation;
+  const order = await db
+    .selectFrom('alerts')
+    .select('id')
+    .where((eb) => eb.and({ subjectId, userId, channel }))
+    .where('event', 'in', ORDERS)
+    .where('state', 'in', ['sent', 'delivered', 'recorded'])
+    .executeTakeFirst();
+  return order !== undefined;
+}
