@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { accountApi } from '@safety/domain/accounts/api';
+import { chainApi } from '@safety/domain/alerts/chain-api';
 import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 
 import { createOrganisation } from '../server/src/__tests__/support/plant';
 import { startSmsReceiver } from '../server/src/alerts/__tests__/support/sms-receiver';
+import { move } from '../server/src/hazards/__tests__/support';
 import { switchLanguage } from './support/app-storage';
 import { holdTimers } from './support/browser-clock';
 import { describeHazard, takePhotos } from './support/evidence';
@@ -124,6 +126,36 @@ test('check 5: unassigned for over four hours, it reaches level 1 and step 2 is 
   await expect(admin.getByTestId('field-steps-1-after-hours')).toHaveValue('8');
   await expect(admin.getByTestId('field-critical-minutes')).toHaveValue('5');
   await inBothLanguages(admin, 'chain', 'chain-timetable');
+});
+
+test('a major hazard’s toast outlasts others, and whoever it reaches in the chain can assign it', async ({
+  open,
+  plant,
+  sms,
+}) => {
+  const steps = [{ userId: plant.bystander.id, afterHours: 4 }];
+  await plant.admin.call(chainApi.set, { body: { steps } });
+  const other = await plant.hazard();
+  sms.answer = () => ({ status: 503 });
+  const page = await open(plant.bystander, '/tasks');
+  await expect(shown(page, 'bell')).toBeVisible();
+  await keepAlertsUntilTapped(page);
+  await plant.hazard('reported', { level: 'major', title: 'Gas leak' });
+  const major = page.getByTestId('toast').filter({ hasText: 'Gas leak' });
+  await expect(major).toBeVisible();
+  await move(plant.head, 'assign', other, { assigneeId: plant.bystander.id });
+  await expect(page.getByTestId('toast')).toHaveText([/Gas leak/, /Yours to rectify/]);
+  await showScreen(page, 'toasts');
+
+  await major.click();
+  await expect(page.getByTestId('telling').filter({ hasText: 'Hugh Head' })).toContainText(
+    'SMS · Failing, being retried',
+  );
+  await page.getByTestId('move-assign').click();
+  await choose(page, 'field-assignee-id', 'Ray Rectifier');
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByTestId('move-reassign')).toBeVisible();
+  await inBothLanguages(page, 'retrying', 'telling');
 });
 
 test('a link and a tap each open the right organisation, and tabs share one stream', async ({

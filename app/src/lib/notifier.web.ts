@@ -2,6 +2,9 @@ import { SECOND } from '@safety/domain/common/time';
 import { hideMessage, showMessage } from 'react-native-flash-message';
 
 import type { LocalNotifier, TapTarget } from './notifier-type';
+import { hideUrgentToast, showUrgentToast, useUrgentToasts } from './urgent-toasts';
+
+const TOAST_TIME = 6 * SECOND;
 
 // Safari on an iPhone and WeChat's browser have none, and plain HTTP is always refused.
 const available = (): boolean => isSecureContext && 'Notification' in window;
@@ -15,10 +18,9 @@ export const notifier: LocalNotifier = {
   async send(userId, channel, title, body, { id, orgId, path, urgent, quiet }) {
     if (channel !== 'push') return 'recorded';
     const open = (): void => reportTap({ userId, orgId, path });
-    if (!quiet) {
-      const type = urgent ? 'danger' : 'info';
-      showMessage({ message: title, description: body, type, duration: 6 * SECOND, onPress: open });
-    }
+    const toast = { message: title, description: body, onPress: open };
+    if (!quiet && urgent) showUrgentToast({ ...toast, id }, TOAST_TIME);
+    else if (!quiet) showMessage({ ...toast, type: 'info', duration: TOAST_TIME });
     if (available() && Notification.permission === 'granted') {
       const notification = new Notification(title, {
         body,
@@ -30,7 +32,8 @@ export const notifier: LocalNotifier = {
       notification.onclick = () => {
         window.focus();
         notification.close();
-        hideMessage();
+        if (urgent) hideUrgentToast(id);
+        else hideMessage();
         open();
       };
     }
@@ -53,6 +56,7 @@ export const notifier: LocalNotifier = {
   },
 
   async clear() {
+    useUrgentToasts.setState([], true);
     for (const notification of onShow) notification.close();
   },
 };

@@ -31,7 +31,7 @@ const GRANTS = {
   'exam.manage': ['admin'],
   'device.manage': ['admin'],
   'grid.use': ['grid_officer'],
-  /** Draws cells and names their officers, in a government body. */
+  /** In a government body: draws cells, names their officers, and acts in the cells that they watch. */
   'grid.manage': ['grid_officer', 'admin'],
 } as const satisfies Record<string, readonly (Role | 'head')[]>;
 

@@ -26,6 +26,10 @@ export const userEvents = {
     zh: '因其已离开服务机构，结束了邀请：',
     en: 'ended, as they have left their agency, the invitation of',
   },
+  invitation_expire: {
+    zh: '因邀请过期，停止提醒',
+    en: 'stopped alerts after the invitation expired for',
+  },
   reactivate: { zh: '重新启用了', en: 'reactivated' },
 } satisfies EventWording;
 

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '../common/time';
 import type { Severity } from '../devices/model';
-import { type Directory, holdersOf, presentMember } from '../organisations/directory';
+import { alertableMember, type Directory, holdersOf } from '../organisations/directory';
 
 export const DEFAULT_AFTER_HOURS = 4;
 export const DEFAULT_CRITICAL_MINUTES = 5;
@@ -12,11 +12,11 @@ interface Rung {
 }
 type Ladder = readonly [Rung, ...Rung[]];
 
-/** The admins stand in for a missing chain, and for a step whose person has left. */
+/** The admins stand in for a missing chain, and for a step whose person has left or never joined. */
 export function rungsOf(directory: Directory, now: number): Ladder {
   const admins = (): string[] => holdersOf(directory, 'admin', now).map(({ userId }) => userId);
   const [first, ...rest] = directory.chain.map(({ userId, afterHours }) => ({
-    userIds: presentMember(directory, userId, now) ? [userId] : admins(),
+    userIds: alertableMember(directory, userId, now) ? [userId] : admins(),
     afterHours,
   }));
   return [first ?? { userIds: admins(), afterHours: DEFAULT_AFTER_HOURS }, ...rest];

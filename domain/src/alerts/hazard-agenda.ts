@@ -1,5 +1,5 @@
 import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
-import { type HazardLevel, type HazardState, isOpen } from '../hazards/model';
+import { type HazardLevel, type HazardSource, type HazardState, isOpen } from '../hazards/model';
 import type { Directory } from '../organisations/directory';
 import { type Escalation, nextEscalation, paceOf, rungsOf } from './escalation';
 import type { AlertEvent } from './routing';
@@ -10,6 +10,7 @@ const DUE_TOMORROW_TIME = '09:00';
 interface WatchedHazard {
   state: HazardState;
   level: HazardLevel;
+  source: HazardSource;
   assigneeId: string | null;
   deadline: Day;
   createdAt: number;
@@ -88,6 +89,19 @@ function dueTomorrow(
   return told || now >= endOfDay(eve, timeZone) ? null : { at, event, userIds: [assigneeId] };
 }
 
+/** The officer who raised it hears of each deadline that is missed. */
+function gridOverdue(
+  directory: Directory,
+  hazard: WatchedHazard,
+  past: readonly PastNotice[],
+): Duty | null {
+  if (hazard.source !== 'grid') return null;
+  const event = 'grid_overdue';
+  const at = endOfDay(hazard.deadline, directory.organisation.timeZone);
+  const told = past.some((notice) => notice.event === event && notice.createdAt >= at);
+  return told ? null : { at, event, userIds: [] };
+}
+
 function unopened(
   hazard: WatchedHazard,
   past: readonly PastNotice[] | null,
@@ -122,6 +136,7 @@ export function agendaOf(
   return [
     climb(directory, hazard, past ?? [], now),
     dueTomorrow(directory, hazard, past ?? [], now),
+    gridOverdue(directory, hazard, past ?? []),
     unopened(hazard, past, now),
   ]
     .filter((duty) => duty !== null)

@@ -1,11 +1,12 @@
 import type { Bilingual, Language } from '../common/language';
 import { dayOf } from '../common/time';
 import {
+  alertableMember,
   answerableFor,
   type Directory,
   holdersOf,
+  invitationExpired,
   type Member,
-  presentMember,
 } from '../organisations/directory';
 import { rungsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
@@ -83,20 +84,20 @@ const ROUTING = {
     tell: { gridOfficers: ALL },
   },
   grid_extended: {
-    headline: { zh: '您上报的隐患已延期', en: 'Deadline extended on a hazard you raised' },
-    tell: { reporter: ALL },
+    headline: { zh: '网格上报的隐患已延期', en: 'Grid hazard given more time' },
+    tell: { gridOfficers: ALL },
   },
   grid_overdue: {
-    headline: { zh: '您上报的隐患已逾期', en: 'A hazard you raised is overdue' },
-    tell: { reporter: ALL },
+    headline: { zh: '网格上报的隐患已逾期', en: 'Grid hazard overdue' },
+    tell: { gridOfficers: ALL },
   },
   grid_closed: {
-    headline: { zh: '您上报的隐患已闭环', en: 'A hazard you raised is closed' },
-    tell: { reporter: ALL },
+    headline: { zh: '网格上报的隐患已闭环', en: 'Grid hazard closed' },
+    tell: { gridOfficers: ALL },
   },
   grid_overruled: {
-    headline: { zh: '您上报的隐患已撤销', en: 'A hazard you raised was dismissed' },
-    tell: { reporter: ALL },
+    headline: { zh: '网格上报的隐患已撤销', en: 'Grid hazard dismissed' },
+    tell: { gridOfficers: ALL },
   },
   escalated: { headline: { zh: '未处理，逐级上报', en: 'Escalated to you' }, tell: { chain: ALL } },
   reminder: { headline: { zh: '仍未处理', en: 'Still not handled' }, tell: { chain: ALL } },
@@ -123,6 +124,10 @@ const ROUTING = {
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
   server_problem: { headline: { zh: '服务器异常', en: 'Server problem' }, tell: { alerted: ALL } },
   sensor_fault: { headline: { zh: '传感器故障', en: 'Sensor fault' }, tell: { head: ALL } },
+  invitation_expired: {
+    headline: { zh: '邀请已过期，不再向其发送提醒', en: 'Invitation expired, alerts stopped' },
+    tell: { admins: ALL },
+  },
   test: { headline: { zh: '测试消息', en: 'Test message' }, tell: { alerted: ALL } },
 } satisfies Record<string, Routing>;
 
@@ -160,7 +165,11 @@ export const CANCELLATIONS: readonly AlertEvent[] = [
 export interface Occurrence {
   event: AlertEvent;
   /** `path` is the app's screen for it, such as `/hazards/<id>`. */
-  subject: { kind: 'hazard' | 'task' | 'alarm' | 'channel' | 'server'; id: string; path: string };
+  subject: {
+    kind: 'hazard' | 'task' | 'alarm' | 'channel' | 'server' | 'person';
+    id: string;
+    path: string;
+  };
   departmentId: string | null;
   /** Goes ahead of other alerts. */
   urgent: boolean;
@@ -186,7 +195,7 @@ function membersOf(
   if (audience === 'admins') return holdersOf(directory, 'admin', now);
   const userIds =
     audience === 'firstStep' ? rungsOf(directory, now)[0].userIds : parties?.[audience];
-  return (userIds ?? []).flatMap((userId) => presentMember(directory, userId, now) ?? []);
+  return (userIds ?? []).flatMap((userId) => alertableMember(directory, userId, now) ?? []);
 }
 
 export interface Recipient {
@@ -200,7 +209,14 @@ function standInOf(directory: Directory, { standIn }: Member, now: number): Memb
   if (!standIn) return undefined;
   const today = dayOf(now, directory.organisation.timeZone);
   const isAway = standIn.from <= today && today <= standIn.to;
-  return isAway ? presentMember(directory, standIn.userId, now) : undefined;
+  return isAway ? alertableMember(directory, standIn.userId, now) : undefined;
+}
+
+/** Whether this person is the other, or gets the other's alerts today. */
+export function actsFor(directory: Directory, userId: string, other: Member, now: number): boolean {
+  const covering = new Set([other]);
+  for (const member of covering) covering.add(standInOf(directory, member, now) ?? member);
+  return [...covering].some((member) => member.userId === userId);
 }
 
 /** Each person once, with every channel that any of their capacities calls for. */
@@ -214,7 +230,9 @@ export function recipientsOf(
 
   function add(audience: Audience, channels: readonly Channel[]): void {
     const told = new Map<Member, string | null>(
-      membersOf(audience, directory, occurrence, now).map((member) => [member, null]),
+      membersOf(audience, directory, occurrence, now)
+        .filter((member) => !invitationExpired(member))
+        .map((member) => [member, null]),
     );
     // Entries added on the way are visited too, which reaches a stand-in's own stand-in.
     for (const [member, standsInFor] of told) {

@@ -18,6 +18,7 @@ import { saying } from '../common/validation';
 import { FIGURES } from '../dashboard/figures';
 import { mediaKey, mediaKeys } from '../evidence/api';
 import { departmentGroup } from '../organisations/department-groups';
+import { peopleApi } from '../organisations/people-api';
 import { HAZARD_LEVELS, HAZARD_STATES } from './model';
 import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
@@ -135,6 +136,14 @@ export const hazardApi = {
     summary: 'One hazard with its evidence, attempts and timeline',
     access: 'member',
     response: hazardDetail,
+  }),
+  assignees: endpoint({
+    method: 'GET',
+    path: '/hazards/:id/assignees',
+    summary: 'The people to choose from, for anyone who manages this hazard',
+    access: 'member',
+    query: peopleApi.list.query.omit({ departmentId: true, includeDeactivated: true }),
+    response: peopleApi.list.response,
   }),
   file: endpoint({
     method: 'GET',

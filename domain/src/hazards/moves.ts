@@ -29,10 +29,13 @@ export interface HazardFacts {
   rectifierIds: readonly string[];
 }
 
-type Guard = (hazard: HazardFacts, actor: Actor) => Refusal | null;
+/** Someone whom the hazard was escalated to manages it, whatever their department. */
+export type HazardActor = Actor & { escalatedTo?: boolean };
+
+type Guard = (hazard: HazardFacts, actor: HazardActor) => Refusal | null;
 
 const manager: Guard = (hazard, actor) =>
-  oversees(actor, hazard.departmentId) ? null : refuse.notAManager();
+  actor.escalatedTo || oversees(actor, hazard.departmentId) ? null : refuse.notAManager();
 
 const assignee: Guard = (hazard, actor) =>
   hazard.assigneeId === actor.userId ? null : refuse.notTheAssignee();
@@ -93,7 +96,11 @@ const RULES: Record<HazardMove, MoveRule> = {
 };
 
 /** Why this person may not make the move, whatever state the hazard is in. */
-export function objectionTo(move: HazardMove, hazard: HazardFacts, actor: Actor): Refusal | null {
+export function objectionTo(
+  move: HazardMove,
+  hazard: HazardFacts,
+  actor: HazardActor,
+): Refusal | null {
   for (const guard of RULES[move].guards) {
     const refusal = guard(hazard, actor);
     if (refusal) return refusal;
@@ -107,7 +114,7 @@ export function stateAfter(move: HazardMove, state: HazardState): HazardState | 
   return from.includes(state) ? to : null;
 }
 
-export function movesOpenTo(hazard: HazardFacts, actor: Actor): HazardMove[] {
+export function movesOpenTo(hazard: HazardFacts, actor: HazardActor): HazardMove[] {
   return HAZARD_MOVES.filter(
     (move) => stateAfter(move, hazard.state) !== null && !objectionTo(move, hazard, actor),
   );

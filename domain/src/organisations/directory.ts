@@ -30,6 +30,8 @@ export interface Member {
   jobTypeIds: string[];
   joinedAt: number | null;
   deactivatedAt: number | null;
+  /** Since when someone who has not joined has had no valid invite code. */
+  invitationExpiredAt: number | null;
   /** An agency's invitation ends by itself. */
   endsAt: number | null;
   agencyName: string | null;
@@ -81,7 +83,7 @@ export function statusOf(
   return member.joinedAt === null ? 'invited' : 'active';
 }
 
-/** Someone who can be given work or alerted: invited people count, those who left do not. */
+/** Someone who belongs here: invited people count, those who left do not. */
 export function presentMember(
   directory: Directory,
   userId: string | null | undefined,
@@ -89,6 +91,20 @@ export function presentMember(
 ): Member | undefined {
   const member = userId ? directory.members.get(userId) : undefined;
   return member && statusOf(member, now) !== 'deactivated' ? member : undefined;
+}
+
+export function invitationExpired(member: Member): boolean {
+  return member.joinedAt === null && member.invitationExpiredAt !== null;
+}
+
+/** Someone whom alerts go to. The number of a person who never joined may be a stranger's. */
+export function alertableMember(
+  directory: Directory,
+  userId: string | null | undefined,
+  now: number,
+): Member | undefined {
+  const member = presentMember(directory, userId, now);
+  return member && !invitationExpired(member) ? member : undefined;
 }
 
 export function memberName(directory: Directory, userId: string | null): string | null {
@@ -152,7 +168,7 @@ export function holdersOf(directory: Directory, role: Role, now: number): Member
 
 function headsAbove(directory: Directory, departmentId: string | null, now: number): Member[] {
   return lineageOf(directory.departments, departmentId).flatMap(
-    ({ headUserId }) => presentMember(directory, headUserId, now) ?? [],
+    ({ headUserId }) => alertableMember(directory, headUserId, now) ?? [],
   );
 }
 

@@ -11,12 +11,14 @@ const holdings = z.object({
   rounds: z.number(),
   departments: z.number(),
   chainSteps: z.number(),
+  /** These pass only to another grid officer. The admins watch any that are left with none. */
+  cells: z.number(),
 });
 export type Holdings = z.output<typeof holdings>;
 export const HOLDING_KINDS = holdings.keyof().options;
 
 export function needsSuccessor(held: Holdings): boolean {
-  return HOLDING_KINDS.some((kind) => held[kind] > 0);
+  return HOLDING_KINDS.some((kind) => kind !== 'cells' && held[kind] > 0);
 }
 
 export const handoverApi = {

@@ -30,6 +30,8 @@ export const person = z.object({
   agencyName: z.string().nullable(),
   /** The last day of an agency's invitation. */
   lastDay: day.nullable(),
+  /** They never joined, and get no alerts or new work until they have a new code. */
+  invitationExpired: z.boolean(),
   /** Can be given a hazard to rectify or a round to walk. */
   assignable: z.boolean(),
   ...versioned,

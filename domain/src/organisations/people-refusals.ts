@@ -106,3 +106,14 @@ export const unfitOperator = (): Refusal =>
     },
     'login',
   );
+
+export const assigneeNeverJoined = (name: string): Refusal =>
+  new Refusal(
+    409,
+    'invitation_expired',
+    {
+      zh: `${name}的邀请已过期，收不到提醒。请另选一人，或请管理员重新生成邀请码。`,
+      en: `${name}'s invitation has expired, so they get no alerts. Choose someone else, or ask an admin for a new invite code.`,
+    },
+    'assigneeId',
+  );

@@ -32,6 +32,7 @@ declare module '../platform/db/tables' {
       createdAt: number;
       joinedAt: number | null;
       deactivatedAt: number | null;
+      invitationExpiredAt: number | null;
       endsAt: number | null;
       /** A `StandIn` as JSON. */
       standIn: string | null;

@@ -12,10 +12,10 @@ import type { Occurrence } from '@safety/domain/alerts/routing';
 import { found } from '@safety/domain/common/refusal';
 import { toIso } from '@safety/domain/common/time';
 import {
+  alertableMember,
   type Directory,
   type Member,
   memberName,
-  presentMember,
 } from '@safety/domain/organisations/directory';
 
 import type { Services } from '../organisations/directories';
@@ -114,7 +114,7 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       const original = found(
         await outgoing(db, orgId).selectAll().where('id', '=', id).executeTakeFirst(),
       );
-      const member = presentMember(directory, original.userId, now);
+      const member = alertableMember(directory, original.userId, now);
       if (!member || !canResend(original)) throw notResendable();
       checkReachable(member, original.channel as GatewayChannel);
       // A gateway drops an id that it has seen, so the copy needs its own.

@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { addressOf, type GatewayChannel, nextTry } from '@safety/domain/alerts/delivery';
 import { linkTo } from '@safety/domain/alerts/link';
 import { CANCELLATIONS } from '@safety/domain/alerts/routing';
-import { formatInZone, SECOND } from '@safety/domain/common/time';
-import { type Directory, presentMember } from '@safety/domain/organisations/directory';
+import { formatInZone, isInFuture, SECOND } from '@safety/domain/common/time';
+import { alertableMember, type Directory } from '@safety/domain/organisations/directory';
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -115,7 +115,7 @@ export function dispatcher(
   async function attempt(alert: Alert, directory: Directory): Promise<Write[]> {
     const { id, userId, title, body } = alert;
     // Looked up at each try, so that a corrected number is used and someone who left is not told.
-    const member = presentMember(directory, userId, clock());
+    const member = alertableMember(directory, userId, clock());
     const withdrawal = [update('alerts', { id, state: 'queued' }, WITHDRAWN)];
     if (!member) return withdrawal;
     if (CANCELLATIONS.includes(alert.event) && !(await orderWentOut(db, alert))) {
@@ -181,7 +181,7 @@ export function dispatcher(
   /** A pause that began in the future, by a clock since put back, is over. */
   function isPaused(): boolean {
     const now = clock();
-    return pause.from <= now && now < pause.until;
+    return now < pause.until && !isInFuture(pause.from, now);
   }
 
   async function drain(): Promise<void> {

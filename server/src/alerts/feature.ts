@@ -4,6 +4,7 @@ import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { adminRoutes } from './admin-routes';
 import { dispatcher } from './dispatch';
+import { invitationWatch } from './expired-invitations';
 import { localNotifier } from './gateway';
 import { smsGateway } from './sms/gateways';
 import { smsReceiptRoutes } from './sms/receipts';
@@ -29,6 +30,7 @@ export function alertsFeature(services: Services): Feature {
       ...GATEWAY_CHANNELS.map((channel) =>
         dispatcher(services, channel, gateways[channel], stopping.signal),
       ),
+      invitationWatch(services),
       ...(wechat ? [receiptMatcher(services)] : []),
     ],
     stop: () => stopping.abort(),

@@ -5,8 +5,8 @@ import {
   PERSONAL_FAULTS,
   RETRY_SPAN,
 } from '@safety/domain/alerts/delivery';
-import { DAY, MINUTE } from '@safety/domain/common/time';
-import { statusOf } from '@safety/domain/organisations/directory';
+import { CLOCK_TOLERANCE, DAY, MINUTE } from '@safety/domain/common/time';
+import { alertableMember } from '@safety/domain/organisations/directory';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database, Row, Tables } from '../platform/db/tables';
@@ -43,7 +43,7 @@ async function gatewayVerdict(messages: Messages, now: number): Promise<Verdict>
     .select(['state', 'fault', 'faultCode', 'triedAt'])
     .where('triedAt', '>', now - DAY)
     // A later one was stamped by a clock that has since been put back.
-    .where('triedAt', '<=', now + MINUTE)
+    .where('triedAt', '<=', now + CLOCK_TOLERANCE)
     .where((eb) => eb('fault', 'is', null).or('fault', 'not in', PERSONAL_FAULTS))
     .orderBy('triedAt', 'desc')
     .orderBy(sql`fault is null`)
@@ -65,7 +65,7 @@ async function receiptVerdict(messages: Messages, now: number): Promise<Verdict 
   const latest = await messages
     .select(['fault', 'faultCode'])
     .where('triedAt', '>', now - DAY)
-    .where('triedAt', '<=', now + MINUTE)
+    .where('triedAt', '<=', now + CLOCK_TOLERANCE)
     .where((eb) =>
       eb.or([
         eb('state', '=', 'delivered'),
@@ -99,8 +99,8 @@ export async function healthOf(
     receiptVerdict(since(RETRY_SPAN + DAY), now),
   ]);
   const verdict = gateway.status === 'failing' ? gateway : (receipts ?? gateway);
-  const people = [...directory.members.values()].filter(
-    (member) => statusOf(member, now) !== 'deactivated',
+  const people = [...directory.members.values()].filter(({ userId }) =>
+    alertableMember(directory, userId, now),
   );
   return {
     channel,

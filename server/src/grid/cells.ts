@@ -35,11 +35,17 @@ function cellView({ id, name, archivedAt, version }: Summary, officers: Member[]
   return { id, name, archived: archivedAt !== null, officers: officers.map(officerView), version };
 }
 
+export function auditedOfficers(officers: Member[]): Record<string, unknown> {
+  return {
+    gridOfficers: officers.map(({ name }) => name).sort(),
+    officerIds: officers.map(({ userId }) => userId).sort(),
+  };
+}
+
 function audited(cell: CellRow, officers: Member[]): Record<string, unknown> {
   return {
     name: cell.name,
-    gridOfficers: officers.map(({ name }) => name).sort(),
-    officerIds: officers.map(({ userId }) => userId).sort(),
+    ...auditedOfficers(officers),
     shapeSha256: createHash('sha256').update(cell.shape).digest('hex'),
     archived: cell.archivedAt === null ? null : true,
   };

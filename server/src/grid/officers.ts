@@ -1,3 +1,4 @@
+import { can } from '@safety/domain/accounts/access';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { gridApi } from '@safety/domain/grid/api';
 import {
@@ -27,7 +28,10 @@ import { enterpriseView, forOfficer, gridHazardDetail, listedHazard } from './vi
 
 async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Promise<Officer> {
   const enterprise = await enterprisesOf(db, caller).where('id', '=', orgId).executeTakeFirst();
-  return { userId: caller.userId, inCharge: enterprise !== undefined };
+  return {
+    userId: caller.userId,
+    inCharge: enterprise !== undefined && can(caller, 'grid.manage'),
+  };
 }
 
 async function lower(

@@ -1,9 +1,10 @@
+import { actsFor } from '@safety/domain/alerts/routing';
 import { found } from '@safety/domain/common/refusal';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { HazardRow } from '../hazards/views';
-import { enterprisesOf } from '../organisations/cells';
+import { enterprisesOf, possibleRaisers } from '../organisations/cells';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { olderThan } from '../platform/http/paging';
@@ -20,12 +21,15 @@ export function watchedHazards(db: Database, officer: Caller): HazardQuery {
     .where('level', '=', 'major');
 }
 
-/** What they raised for the government that they are now acting in, at any level and state. */
-function raisedHazards(db: Database, { userId, orgId }: Caller): HazardQuery {
+/** What they, or someone they stand in for, raised for this government, at any level and state. */
+function raisedHazards(db: Database, { userId, orgId, directory, now }: Caller): HazardQuery {
+  const covered = possibleRaisers(directory, now)
+    .filter((raiser) => actsFor(directory, userId, raiser, now))
+    .map((raiser) => raiser.userId);
   return db
     .selectFrom('hazards')
     .selectAll()
-    .where('reporterId', '=', userId)
+    .where((eb) => eb.or(covered.map((raiserId) => eb('reporterId', '=', raiserId))))
     .where('source', '=', 'grid')
     .where('sourceId', 'in', db.selectFrom('gridCells').select('id').where('orgId', '=', orgId));
 }
@@ -51,6 +55,7 @@ export function newestRaised(
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<HazardRow[]> {
   return raisedHazards(db, officer)
+    .where('reporterId', '=', officer.userId)
     .where(olderThan('createdAt', cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')

@@ -4,6 +4,7 @@ import type { ChainStep, Directory, Member } from '@safety/domain/organisations/
 import { voidCodes } from '../accounts/codes';
 import { peopleUnderOrders } from '../alerts/withdrawal';
 import { auditEvent } from '../audit/events';
+import { handOverCells } from '../grid/handover';
 import { applyMove } from '../hazards/apply-move';
 import type { HazardRow } from '../hazards/views';
 import { handOverInspections } from '../inspections/handover';
@@ -119,6 +120,7 @@ export async function planDeparture(db: Database, departure: Departure): Promise
       personEvent(author, leaver, departure.action, detail),
       ...hazards.writes,
       ...inspections,
+      ...(await handOverCells(db, directory, author, departure)),
       ...passHeadships(departure),
       // Last, since it retimes hazards, and their moves name the time that was read.
       ...chainWrites(author, directory, after.chain),

@@ -2,6 +2,7 @@ import { OPEN_STATES } from '@safety/domain/hazards/model';
 import type { Department, Directory } from '@safety/domain/organisations/directory';
 import type { Holdings } from '@safety/domain/organisations/handover-api';
 
+import { cellsHeldBy } from '../grid/handover';
 import type { HazardRow } from '../hazards/views';
 import type { Database } from '../platform/db/tables';
 
@@ -42,6 +43,7 @@ export async function holdingsOf(
     templates: templates.length,
     rounds: rounds.length,
     departments: departmentsHeadedBy(directory, userId).filter(({ archived }) => !archived).length,
+    cells: (await cellsHeldBy(db, theirs.orgId, userId)).length,
     chainSteps: directory.chain.filter((step) => step.userId === userId).length,
   };
 }

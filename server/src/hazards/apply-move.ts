@@ -10,7 +10,7 @@ import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
-import { gridAlerts } from './grid-notices';
+import { gridAlerts, gridFollowUp } from './grid-notices';
 import { hazardAlerts, nextReview, retractions } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
 
@@ -91,7 +91,7 @@ export function applyMove(
   };
 }
 
-/** The move, with the alerts to grid officers if it makes or unmakes a major hazard. */
+/** The move, with the alerts that take a query: to grid officers, and to call off an order. */
 export async function applyMoveAndTellGrid(
   services: Services,
   mover: Mover,
@@ -101,10 +101,11 @@ export async function applyMoveAndTellGrid(
 ): Promise<Outcome<Hazard>> {
   const is = { ...was, ...effect.set };
   const tellGrid = await gridAlerts(services, mover.directory, mover, { was, is });
+  const followUp = await gridFollowUp(services, mover.directory, mover, { was, is });
   const callsOff = move === 'reassign' || move === 'dismiss';
   return applyMove(mover, was, move, {
     ...effect,
     ordered: callsOff ? await peopleUnderOrders(services.db, was.id) : [],
-    writes: [...(effect.writes ?? []), ...tellGrid(is)],
+    writes: [...(effect.writes ?? []), ...tellGrid(is), ...followUp],
   });
 }

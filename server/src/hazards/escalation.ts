@@ -1,6 +1,7 @@
 import { agendaOf, type Duty, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
 import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
+import { gridSubjectId } from '@safety/domain/grid/alerts';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import { tellingsOf } from '../alerts/inbox/proof';
@@ -14,6 +15,7 @@ import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
 import { resetHazardTimes } from './future-times';
+import { raiserAlerts } from './grid-notices';
 import { hazardAlerts } from './notices';
 import { loadHazard } from './queries';
 import { type HazardRow, subjectOf } from './views';
@@ -43,13 +45,25 @@ function climbEvent(directory: Directory, hazard: HazardRow, duty: Duty, now: nu
 }
 
 /** Does whatever is due, and says when to look again. */
-function review(directory: Directory, was: HazardRow, past: PastNotice[], now: number): Write[] {
+async function review(
+  services: Services,
+  directory: Directory,
+  was: HazardRow,
+  past: PastNotice[],
+  now: number,
+): Promise<Write[]> {
   const { id, orgId, version, reviewAt, escalatedAt } = was;
   const due = agendaOf(directory, was, past, now).filter(({ at }) => at <= now);
   const climb = due.find(tellsTheChain);
   const risen = climb && { escalationLevel: climb.escalationLevel, escalatedAt: now };
   const is = { ...was, ...risen };
   const next = agendaOf(directory, is, past, now).find(({ at }) => at > now);
+  const author = system(orgId, now);
+  const alerts = due.map(async ({ event, userIds }) =>
+    event === 'grid_overdue'
+      ? raiserAlerts(services, directory, author, is, event)
+      : hazardAlerts(directory, author, is, event, userIds),
+  );
   return [
     // Loses to a person's move, to an edit of the chain and to another process's sweep.
     update(
@@ -58,9 +72,7 @@ function review(directory: Directory, was: HazardRow, past: PastNotice[], now: n
       { ...risen, reviewAt: next?.at ?? null },
     ),
     ...(climb ? [climbEvent(directory, is, climb, now)] : []),
-    ...due.flatMap(({ event, userIds }) =>
-      hazardAlerts(directory, system(orgId, now), is, event, userIds),
-    ),
+    ...(await Promise.all(alerts)).flat(),
   ];
 }
 
@@ -73,11 +85,15 @@ async function reviewAll(services: Services, ids: string[], now: number): Promis
     .where('id', 'in', ids)
     .where('reviewAt', '<=', now)
     .execute();
-  const notices = await noticesAbout(db, ids);
+  const notices = await noticesAbout(db, [...ids, ...ids.map(gridSubjectId)]);
   const directoryOf = oncePerKey(services.directoryOf);
   await eachRow(hazards, async (hazard) => {
-    const past = notices.filter(({ subjectId }) => subjectId === hazard.id);
-    await commit(review(await directoryOf(hazard.orgId), hazard, past, now));
+    // The grid's other alerts do not show that anybody at the enterprise has heard.
+    const past = notices.filter(
+      ({ subjectId, event }) =>
+        subjectId === (event === 'grid_overdue' ? gridSubjectId(hazard.id) : hazard.id),
+    );
+    await commit(await review(services, await directoryOf(hazard.orgId), hazard, past, now));
   });
 }
 

@@ -9,6 +9,7 @@ import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../evidence/serve';
 import type { Services } from '../organisations/directories';
+import { listPeople } from '../organisations/people';
 import type { Outcome } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
@@ -16,6 +17,7 @@ import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
 import { applyMoveAndTellGrid, checkTurn } from './apply-move';
 import { EFFECTS, type MoveInput } from './effects';
+import { actorOn } from './escalated';
 import { countHazards, loadHazard, newestHazards } from './queries';
 import { reportHazard } from './report';
 import { factsOf, hazardDetail, hazardViewer } from './views';
@@ -28,7 +30,7 @@ async function makeMove<M extends HazardMove>(
   body: MoveInput<M>['body'] & { version?: number },
 ): Promise<Outcome<Hazard>> {
   const hazard = await loadHazard(services.db, caller, id);
-  const objection = objectionTo(move, factsOf(hazard), caller);
+  const objection = objectionTo(move, factsOf(hazard), await actorOn(services.db, caller, hazard));
   if (objection) throw objection;
   if (move === 'start' && hazard.state === 'rectifying') {
     return { writes: [], answer: hazardViewer(caller.directory, caller.now)(hazard) };
@@ -57,7 +59,14 @@ export function hazardsFeature(services: Services): Feature {
       respond(hazardApi.counts, ({ caller }) => countHazards(db, caller)),
       respond(hazardApi.get, async ({ caller, params }) => {
         const hazard = await loadHazard(db, caller, params.id);
-        return hazardDetail(db, caller, hazard, movesOpenTo(factsOf(hazard), caller));
+        const moves = movesOpenTo(factsOf(hazard), await actorOn(db, caller, hazard));
+        return hazardDetail(db, caller, hazard, moves);
+      }),
+      respond(hazardApi.assignees, async ({ caller, params, query, now }) => {
+        const hazard = await loadHazard(db, caller, params.id);
+        const objection = objectionTo('assign', factsOf(hazard), await actorOn(db, caller, hazard));
+        if (objection) throw objection;
+        return listPeople({ caller, query, now });
       }),
       respond(hazardApi.file, async ({ caller, params, query, reply }) => {
         const { id, orgId } = await loadHazard(db, caller, params.id);

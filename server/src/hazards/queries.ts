@@ -20,6 +20,7 @@ import { inBranch, inDepartments, inGroup } from '../organisations/department-gr
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
+import { escalatedTo } from './escalated';
 import { type HazardRow, SHOWN_COLUMNS, type ShownRow } from './views';
 
 type Condition = Expression<SqlBool>;
@@ -90,7 +91,9 @@ function waitingOn(db: Database, caller: Caller): Condition {
     eb('id', 'not in', attemptsBy(db, userId)),
   ]);
   const toManage = eb.or([eb('state', '=', 'reported'), toAccept]);
-  return eb.or([toRectify, scope === 'all' ? toManage : eb.and([inDepartments(scope), toManage])]);
+  if (scope === 'all') return eb.or([toRectify, toManage]);
+  const managed = eb.or([inDepartments(scope), eb('id', 'in', escalatedTo(db, caller))]);
+  return eb.or([toRectify, eb.and([managed, toManage])]);
 }
 
 export function pastDeadline({ directory, now }: Caller): Condition {

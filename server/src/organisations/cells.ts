@@ -1,8 +1,9 @@
+import { actsFor } from '@safety/domain/alerts/routing';
 import { found } from '@safety/domain/common/refusal';
 import type { Bounds } from '@safety/domain/grid/shape';
 import type { Directory, Member } from '@safety/domain/organisations/directory';
-import { presentMember } from '@safety/domain/organisations/directory';
-import type { SelectQueryBuilder } from 'kysely';
+import { holdersOf, presentMember } from '@safety/domain/organisations/directory';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
@@ -41,15 +42,41 @@ export function servingOfficers(government: Directory, userIds: string[], now: n
     .filter(({ roles }) => roles.includes('grid_officer'));
 }
 
+/** Those who can raise a hazard for the government, and so can follow one that they raised. */
+export function possibleRaisers(government: Directory, now: number): Member[] {
+  return [...holdersOf(government, 'grid_officer', now), ...holdersOf(government, 'admin', now)];
+}
+
+/** Who is alerted for a cell: its officers, and the government's admins if none of those has joined. */
+export function watchersOf(government: Directory, officerIds: string[], now: number): Member[] {
+  const officers = servingOfficers(government, officerIds, now);
+  const isStaffed = officers.some(({ joinedAt }) => joinedAt !== null);
+  return isStaffed ? officers : [...officers, ...holdersOf(government, 'admin', now)];
+}
+
+/** The cells whose alerts the caller gets, as an officer, an admin or the stand-in of either. */
 export function cellsOf(
   db: Database,
-  { orgId, userId }: Caller,
+  { orgId, userId, directory, now }: Caller,
 ): SelectQueryBuilder<Tables, 'gridCells', object> {
+  const isCovered = (member: Member): boolean => actsFor(directory, userId, member, now);
+  const officers = holdersOf(directory, 'grid_officer', now).filter(
+    ({ joinedAt }) => joinedAt !== null,
+  );
+  const isAdmin = holdersOf(directory, 'admin', now).some(isCovered);
   return db
     .selectFrom('gridCells')
     .where('orgId', '=', orgId)
     .where('archivedAt', 'is', null)
-    .where('id', 'in', db.selectFrom('cellOfficers').select('cellId').where('userId', '=', userId));
+    .where((eb) => {
+      const postOf = (people: Member[]): Expression<SqlBool> => {
+        const userIds = people.map((member) => member.userId);
+        const posts = db.selectFrom('cellOfficers').select('cellId').where('userId', 'in', userIds);
+        return userIds.length > 0 ? eb('id', 'in', posts) : sql`1 = 0`;
+      };
+      const own = postOf(officers.filter(isCovered));
+      return isAdmin ? eb.or([own, eb.not(postOf(officers))]) : own;
+    });
 }
 
 /** The enterprises in the officer's own cells. Whatever an officer sees of one starts here. */

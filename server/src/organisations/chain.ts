@@ -2,11 +2,11 @@ import { type Chain, chainApi } from '@safety/domain/alerts/chain-api';
 import { checkVersion } from '@safety/domain/common/version';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import {
+  alertableMember,
   type ChainStep,
   type Directory,
   holdersOf,
   memberName,
-  presentMember,
 } from '@safety/domain/organisations/directory';
 
 import { auditEvent, changesBetween } from '../audit/events';
@@ -33,7 +33,7 @@ function chainView(
     steps: steps.map((step) => ({
       ...step,
       name: memberName(directory, step.userId) ?? '',
-      hasLeft: !presentMember(directory, step.userId, now),
+      hasLeft: !alertableMember(directory, step.userId, now),
     })),
     adminNames: holdersOf(directory, 'admin', now).map(({ name }) => name),
     version: contentVersion({ steps, criticalMinutes }),

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { can } from '@safety/domain/accounts/access';
-import { actorOf } from '@safety/domain/organisations/directory';
+import { actorOf, invitationExpired } from '@safety/domain/organisations/directory';
+import { assigneeNeverJoined } from '@safety/domain/organisations/people-refusals';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import type { Database } from '../platform/db/tables';
@@ -16,6 +17,7 @@ import { chosenMember } from './choices';
 export function entrust({ directory, orgId, now }: Caller, userId: string): Write {
   const assignee = chosenMember(directory, userId, 'assigneeId', now);
   if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+  if (invitationExpired(assignee)) throw assigneeNeverJoined(assignee.name);
   return relyOn({ orgId, userId });
 }
 

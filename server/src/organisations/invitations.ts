@@ -8,6 +8,7 @@ import {
   actorOf,
   departmentName,
   type Directory,
+  invitationExpired,
   type Member,
   statusOf,
 } from '@safety/domain/organisations/directory';
@@ -47,7 +48,8 @@ export function personView(directory: Directory, member: Member, now: number): P
     agencyName,
     lastDay:
       member.endsAt === null ? null : dayOf(member.endsAt - 1, directory.organisation.timeZone),
-    assignable: can(actorOf(directory, member), 'hazard.report'),
+    invitationExpired: invitationExpired(member),
+    assignable: !invitationExpired(member) && can(actorOf(directory, member), 'hazard.report'),
     version: personVersion(member),
   };
 }
@@ -128,6 +130,7 @@ export function invite(
     createdAt: now,
     joinedAt: null,
     deactivatedAt: null,
+    invitationExpiredAt: null,
     endsAt: agency?.endsAt ?? null,
     standIn: null,
   };

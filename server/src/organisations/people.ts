@@ -53,11 +53,11 @@ export function personEvent(
   });
 }
 
-function listPeople({
+export function listPeople({
   caller: { directory },
   query,
   now,
-}: Call<typeof peopleApi.list>): Page<Person> {
+}: Pick<Call<typeof peopleApi.list>, 'caller' | 'query' | 'now'>): Page<Person> {
   const everyone = [...directory.members.values()];
   const start = everyone.findIndex(({ userId }) => userId === query.cursor) + 1;
   if (query.cursor && start === 0) throw badCursor();

@@ -51,7 +51,7 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
         {(held) =>
           held.operator ? (
             <Banner tone="warning" message={messageOf(stillTheOperator(name))} />
-          ) : needsSuccessor(held) ? (
+          ) : needsSuccessor(held) || held.cells > 0 ? (
             <>
               <Section testID="holdings" title={t('admin:leaving.holds')}>
                 {HOLDING_KINDS.filter((kind) => held[kind] > 0).map((kind) => (
@@ -65,6 +65,8 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
               <PersonField
                 control={form.control}
                 name="successorId"
+                optional={!needsSuccessor(held)}
+                hint={held.cells > 0 ? t('admin:leaving.cellsHint') : undefined}
                 label={t('admin:leaving.successor')}
                 offer={({ id, assignable }) => assignable && id !== person.id}
               />

@@ -24,7 +24,7 @@ function PersonRow({ person }: { person: Person }): ReactNode {
         testID="person-row"
         label={person.name}
         detail={factLine(person.agencyName ?? person.departmentName, roles, contact)}
-        trailing={person.status === 'active' ? null : <PersonStatus status={person.status} />}
+        trailing={person.status === 'active' ? null : <PersonStatus {...person} />}
         onPress={() => router.push(`/admin/people/${person.id}`)}
       />
     </Section>

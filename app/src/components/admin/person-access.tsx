@@ -13,7 +13,7 @@ import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 
 import { IssuedCode } from './issued-code';
-import { PersonStatus } from './person-status';
+import { PersonStatus, shownStatus } from './person-status';
 
 /** Whether the person can get in, and the code that lets them. */
 export function PersonAccess({ person }: { person: Person }): ReactNode {
@@ -26,9 +26,9 @@ export function PersonAccess({ person }: { person: Person }): ReactNode {
 
   return (
     <>
-      <Card title={name} action={<PersonStatus status={status} />} className="gap-3">
+      <Card title={name} action={<PersonStatus {...person} />} className="gap-3">
         {agency ? <Text>{t('admin:agency.term', { agency, lastDay })}</Text> : null}
-        <Text variant="secondary">{t(`admin:people.access.${status}`)}</Text>
+        <Text variant="secondary">{t(`admin:people.access.${shownStatus(person)}`)}</Text>
         {status === 'deactivated' ? null : (
           <Button
             testID="issue-code"

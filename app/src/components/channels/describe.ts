@@ -1,5 +1,5 @@
 import type { ChannelHealth } from '@safety/domain/alerts/channels-api';
-import { FAULT_NAMES } from '@safety/domain/alerts/delivery';
+import { FAULT_NAMES, isRetrying } from '@safety/domain/alerts/delivery';
 import type { AlertState } from '@safety/domain/alerts/notifier';
 import type { Language } from '@safety/domain/common/language';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,7 +10,7 @@ import type { Tone } from '@/lib/theme/colors';
 
 export const CHANNEL_ICONS = { sms: MessageSquareText, wechat: MessageCircle };
 
-export const STATE_TONES: Record<AlertState, Tone> = {
+const STATE_TONES: Record<AlertState, Tone> = {
   queued: 'neutral',
   sent: 'info',
   delivered: 'success',
@@ -18,6 +18,10 @@ export const STATE_TONES: Record<AlertState, Tone> = {
   recorded: 'warning',
   withdrawn: 'neutral',
 };
+
+export function stateTone(alert: { state: AlertState; fault: unknown }): Tone {
+  return isRetrying(alert) ? 'warning' : STATE_TONES[alert.state];
+}
 
 export function faultLine(
   { kind, code }: NonNullable<ChannelHealth['fault']>,

@@ -1,4 +1,5 @@
 import { channelApi, type OutgoingMessage } from '@safety/domain/alerts/channels-api';
+import { isRetrying } from '@safety/domain/alerts/delivery';
 import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
-import { faultLine, STATE_TONES } from './describe';
+import { faultLine, stateTone } from './describe';
 
 export function MessageCard({ message }: { message: OutgoingMessage }): ReactNode {
   const { t } = useTranslation();
@@ -24,8 +25,7 @@ export function MessageCard({ message }: { message: OutgoingMessage }): ReactNod
   const { dateTime } = useFormat();
   const resend = useApiMutation(channelApi.resend);
   const { id, state, fault, retries, deliveredAt, resentAt } = message;
-  const isRetrying = state === 'queued' && fault !== null;
-  const tone = isRetrying ? 'warning' : STATE_TONES[state];
+  const tone = stateTone(message);
   const time = (at: string): string => dateTime(at, 'MM-dd HH:mm:ss');
   const sendAgain = (): void =>
     resend.mutate(
@@ -42,7 +42,9 @@ export function MessageCard({ message }: { message: OutgoingMessage }): ReactNod
         <Badge
           tone={tone}
           label={
-            isRetrying ? t('channels:retrying', { retries }) : ALERT_STATE_NAMES[state][language]
+            isRetrying(message)
+              ? t('channels:retrying', { retries })
+              : ALERT_STATE_NAMES[state][language]
           }
         />
         <Text variant="meta">{time(message.createdAt)}</Text>
@@ -62,6 +64,9 @@ export function MessageCard({ message }: { message: OutgoingMessage }): ReactNod
           ) : null}
           {deliveredAt ? (
             <Text variant="meta">{t('channels:deliveredAt', { time: time(deliveredAt) })}</Text>
+          ) : null}
+          {message.outdated && state !== 'delivered' ? (
+            <Text variant="meta">{t('channels:outdated')}</Text>
           ) : null}
           {resentAt ? (
             <Text variant="meta">{t('channels:resentAt', { time: time(resentAt) })}</Text>

@@ -13,11 +13,13 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
+import { useCan } from '@/hooks/use-membership';
 
 export function EnterpriseScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(gridApi.enterprise, { params: { id } });
   const enterprise = shownData(query);
+  const mayRaise = useCan('grid.manage');
   useMarkOpened(enterprise?.id);
   return (
     <Screen
@@ -26,7 +28,7 @@ export function EnterpriseScreen({ id }: { id: string }): ReactNode {
       title={enterprise?.name ?? t('grid:enterprise')}
       onRefresh={query.refetch}
       footer={
-        enterprise ? (
+        enterprise && mayRaise ? (
           <Button
             testID="raise-hazard"
             icon={Plus}

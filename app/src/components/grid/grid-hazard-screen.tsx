@@ -22,7 +22,7 @@ import { Button } from '@/components/ui/button';
 import { Row, Section } from '@/components/ui/section';
 import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
-import { useMe } from '@/hooks/use-membership';
+import { useCan, useMe } from '@/hooks/use-membership';
 
 import { LowerSheet } from './lower-sheet';
 
@@ -66,6 +66,7 @@ function Cards({ hazard, onLower }: CardsProps): ReactNode {
 export function GridHazardScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
+  const hasCells = useCan('grid.use');
   const query = useApi(gridApi.hazard, { params: { id } });
   const [move, setMove] = useState<GridMove | null>(null);
   useMarkOpened(gridSubjectId(id));
@@ -88,7 +89,11 @@ export function GridHazardScreen({ id }: { id: string }): ReactNode {
           icon={EyeOff}
           title={t('grid:outOfSight.title')}
           message={t('grid:outOfSight.message')}
-          action={{ label: t('grid:views.cells'), onPress: () => router.dismissTo('/grid') }}
+          action={
+            hasCells
+              ? { label: t('grid:views.cells'), onPress: () => router.dismissTo('/grid') }
+              : undefined
+          }
         />
       ) : (
         <QueryView query={query}>

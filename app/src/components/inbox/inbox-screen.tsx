@@ -6,6 +6,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ const KIND_ICONS = {
   alarm: Cctv,
   channel: BellIcon,
   server: Server,
+  person: UserX,
 };
 
 function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {

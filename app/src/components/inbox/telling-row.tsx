@@ -1,12 +1,13 @@
+import { stateName } from '@safety/domain/alerts/delivery';
 import type { Telling } from '@safety/domain/alerts/inbox-api';
-import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import { CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STATE_TONES } from '@/components/channels/describe';
+import { stateTone } from '@/components/channels/describe';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -23,10 +24,10 @@ export function TellingRow({ telling }: { telling: Telling }): ReactNode {
     dateTime(at, 'yyyy-MM-dd') === dateTime(createdAt, 'yyyy-MM-dd');
   const time = (at: string): string => dateTime(at, sameDay(at) ? 'HH:mm' : 'MM-dd HH:mm');
 
-  function outcome({ channel, state, at }: Telling['channels'][number]): string {
+  function outcome({ channel, state, fault, at }: Telling['channels'][number]): string {
     // A push is not in a queue that the server works through: it waits for the person's app.
     const waitsForApp = channel === 'push' && state === 'queued';
-    const words = waitsForApp ? t('inbox:told.notReceived') : ALERT_STATE_NAMES[state][language];
+    const words = waitsForApp ? t('inbox:told.notReceived') : stateName({ state, fault })[language];
     const left = at && (state === 'sent' || state === 'delivered');
     return `${CHANNEL_NAMES[channel][language]} · ${words}${left ? ` ${time(at)}` : ''}`;
   }
@@ -45,7 +46,7 @@ export function TellingRow({ telling }: { telling: Telling }): ReactNode {
       ) : null}
       <View className="flex-row flex-wrap gap-1.5">
         {channels.map((each) => (
-          <Badge key={each.channel} tone={STATE_TONES[each.state]} label={outcome(each)} />
+          <Badge key={each.channel} tone={stateTone(each)} label={outcome(each)} />
         ))}
       </View>
     </View>

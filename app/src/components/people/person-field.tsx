@@ -1,3 +1,4 @@
+import { hazardApi } from '@safety/domain/hazards/api';
 import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
@@ -25,6 +26,8 @@ interface Offer {
   noneLabel?: string;
   /** Leaves out the people for whom this is false. */
   offer?: (person: Person) => boolean;
+  /** Lists people through this hazard, which its manager can do without any other access. */
+  hazardId?: string;
 }
 
 interface SearchProps extends Offer {
@@ -38,6 +41,7 @@ function PeopleSearch({
   multiple,
   noneLabel,
   offer,
+  hazardId,
   chosen,
   onChoose,
   testID,
@@ -45,7 +49,11 @@ function PeopleSearch({
   const { t } = useTranslation();
   const language = useLanguage();
   const [q, setQ] = useState('');
-  const list = useApiList(peopleApi.list, { query: { q: q || undefined, limit: 30 } });
+  const query = { q: q || undefined, limit: 30 };
+  const everyone = useApiList(peopleApi.list, { query, enabled: !hazardId });
+  const params = { id: hazardId ?? '' };
+  const assignees = useApiList(hazardApi.assignees, { params, query, enabled: !!hazardId });
+  const list = hazardId ? assignees : everyone;
   const people = offer ? list.items.filter(offer) : list.items;
   const options = [
     ...(noneLabel && !q ? [{ value: '', label: noneLabel }] : []),
@@ -167,7 +175,11 @@ export function PersonField<Values extends FieldValues, Output>(
         title={label}
         footer={multiple ? <Button testID={`${testID}-done`} label={done} onPress={close} /> : null}
       >
-        <PeopleSearch {...{ multiple, noneLabel, offer, chosen, testID }} onChoose={choose} />
+        <PeopleSearch
+          {...{ multiple, noneLabel, offer, chosen, testID }}
+          hazardId={props.hazardId}
+          onChoose={choose}
+        />
       </Sheet>
     </Field>
   );

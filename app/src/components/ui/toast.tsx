@@ -10,6 +10,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/lib/theme/colors';
+import { hideUrgentToast, useUrgentToasts } from '@/lib/urgent-toasts';
 
 import { TONE_ICONS } from './banner';
 import { Icon } from './icon';
@@ -36,13 +37,15 @@ export const toast = {
   error: showAs('danger', 6000),
 };
 
-function Toast({ message }: MessageComponentProps): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const tone = TONE_OF_TYPE[message.type ?? 'info'] ?? 'neutral';
-  const { onPress }: MessageComponentProps['message'] & Extras = message;
-  // The library hands its touch handlers to this component as props, and they would go unused.
+interface ToastProps extends Extras {
+  tone: Tone;
+  message: string;
+  onHide: () => void;
+}
+
+function Toast({ tone, message, description, onPress, onHide }: ToastProps): ReactNode {
   function press(): void {
-    hideMessage();
+    onHide();
     onPress?.();
   }
   return (
@@ -50,15 +53,17 @@ function Toast({ message }: MessageComponentProps): ReactNode {
       testID="toast"
       role="alert"
       onPress={press}
-      className={cn('min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-3', TONES[tone].solid)}
-      style={{ marginTop: top + 4 }}
+      className={cn(
+        'mt-1 min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-3',
+        TONES[tone].solid,
+      )}
     >
       <Icon as={TONE_ICONS[tone]} color="on-solid" />
       <View className="shrink">
-        <Text className="font-medium text-on-solid">{message.message}</Text>
-        {message.description ? (
+        <Text className="font-medium text-on-solid">{message}</Text>
+        {description ? (
           <Text variant="secondary" className="text-on-solid">
-            {message.description}
+            {description}
           </Text>
         ) : null}
       </View>
@@ -66,15 +71,28 @@ function Toast({ message }: MessageComponentProps): ReactNode {
   );
 }
 
+/** The library hands its touch handlers to this component as props, and they would go unused. */
+function OrdinaryToast({ message }: MessageComponentProps): ReactNode {
+  const tone = TONE_OF_TYPE[message.type ?? 'info'] ?? 'neutral';
+  return <Toast {...message} tone={tone} onHide={hideMessage} />;
+}
+
 /** Narrower than the header, so that a toast never covers the buttons at its ends. */
 export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const urgent = useUrgentToasts();
   return (
     <View
       className="absolute left-14 right-14 top-0 items-center"
-      style={{ pointerEvents: 'box-none' }}
+      style={{ pointerEvents: 'box-none', paddingTop: top }}
     >
       <View className="w-full max-w-dialog">
-        <FlashMessage position="top" duration={6000} MessageComponent={Toast} />
+        {urgent.map(({ id, ...shown }) => (
+          <Toast key={id} {...shown} tone="error" onHide={() => hideUrgentToast(id)} />
+        ))}
+      </View>
+      <View className="w-full max-w-dialog">
+        <FlashMessage position="top" duration={6000} MessageComponent={OrdinaryToast} />
       </View>
     </View>
   );

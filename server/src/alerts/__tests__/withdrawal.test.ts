@@ -2,11 +2,13 @@ import { channelApi } from '@safety/domain/alerts/channels-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { DAY, dayOf, HOUR, MINUTE } from '@safety/domain/common/time';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { taskApi } from '@safety/domain/inspections/api';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
+import { addDevice } from '../../devices/__tests__/support';
 import { move, setChain } from '../../hazards/__tests__/support';
 import { createTemplate, editTemplate, roundsOf, walk } from '../../inspections/__tests__/support';
 import { startSmsReceiver } from './support/sms-receiver';
@@ -14,7 +16,7 @@ import { startSmsReceiver } from './support/sms-receiver';
 let server, plant, sms;
 beforeAll(async () => {
   sms = await startSmsReceiver();
-  server = await startServer({ env: sms.env });
+  server = await startServer({ env: { ...sms.env, PUBLIC_URL: 'https://safety.example.com' } });
   plant = await createPlant(server);
   await setChain(plant, [plant.officer, 4], [plant.leader, 4]);
 });
@@ -87,6 +89,27 @@ describe('after an outage', () => {
     await recover();
     expect(texts(reassigned)).toContain('leader escalated');
     expect(texts(extended)).not.toContain('leader escalated');
+  });
+
+  test('a device that came back and an alarm that is over and answered are not announced', async () => {
+    const [silent, answered, unanswered] = await Promise.all(
+      [1, 2, 3].map(() => addDevice(server, plant)),
+    );
+    await silent.beat();
+    gatewayAnswers(503);
+    await wait(6 * MINUTE);
+    await silent.beat();
+    for (const device of [answered, unanswered]) {
+      await device.alarm({ type: 'gas' });
+      await device.alarm({ type: 'gas', cleared: true });
+    }
+    const alarms = await Promise.all(
+      [silent, answered, unanswered].map(async (device) => (await device.alarms())[0]),
+    );
+    const body = { outcome: 'resolved' };
+    await plant.head.call(alarmApi.acknowledge, { params: { id: alarms[1].id }, body });
+    await recover();
+    expect(alarms.map((alarm) => texts(alarm).length > 0)).toEqual([false, false, true]);
   });
 
   test('nobody is told that a hazard is unopened once it has been opened', async () => {

@@ -151,7 +151,7 @@ export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): A
 /** Nobody is pressed about an alarm that has been answered, or texted about one that is also over. */
 function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] {
   if (waiting) return [];
-  const news = ['device_alarm', 'critical_alarm', 'device_offline'] as const;
+  const news = ['device_alarm', 'critical_alarm', 'device_offline', 'sensor_fault'] as const;
   return [
     ...withdrawReminders(orgId, id),
     ...(clearedAt === null ? [] : withdrawTexts({ orgId, subjectId: id, event: news })),

@@ -25,7 +25,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const of = ({ id }) => ({ params: { id } });
-const NOTHING = { hazards: 0, templates: 0, rounds: 0, departments: 0, chainSteps: 0 };
+const NOTHING = { hazards: 0, templates: 0, rounds: 0, departments: 0, chainSteps: 0, cells: 0 };
 const held = ({ admin }, person) => admin.call(api.holdings, of(person));
 const deactivate = ({ admin }, person, successor?) =>
   admin.call(api.deactivate, { ...of(person), body: { successorId: successor?.id } });
@@ -60,7 +60,7 @@ describe('deactivation', () => {
     const away = { userId: rectifier.id, from: '2027-03-10', to: '2027-04-01' };
     await head.call(standInApi.set, { body: away });
     const { inviteCode: code } = await admin.call(peopleApi.issueCode, of(rectifier));
-    const all = { hazards: 2, templates: 1, rounds: 1, departments: 1, chainSteps: 1 };
+    const all = { hazards: 2, templates: 1, rounds: 1, departments: 1, chainSteps: 1, cells: 0 };
 
     await refused(deactivate(plant, rectifier), 409, 'successor_needed');
     for (const unfit of [rectifier, plant.author, await createOrganisation(server)]) {

@@ -26,6 +26,7 @@ export const cases: AccessCase[] = [
   },
   { endpoint: api.list, allowed: MEMBERS },
   { endpoint: api.counts, allowed: MEMBERS },
+  { endpoint: api.assignees, allowed: MANAGERS, request: on('assigned') },
   { endpoint: api.get, allowed: INVOLVED, request: on('assigned') },
   {
     endpoint: api.file,

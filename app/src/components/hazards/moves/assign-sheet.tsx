@@ -40,6 +40,7 @@ export function AssignSheet(props: MoveProps): ReactNode {
       <PersonField
         control={control}
         name="assigneeId"
+        hazardId={props.hazard.id}
         label={t('hazards:field.assignee')}
         offer={({ assignable }) => assignable}
       />

@@ -22,6 +22,7 @@ export function ReassignSheet(props: MoveProps): ReactNode {
       <PersonField
         control={form.control}
         name="assigneeId"
+        hazardId={props.hazard.id}
         label={t('hazards:move.reassign.assignee')}
         offer={({ id, assignable }) => assignable && id !== props.hazard.assigneeId}
       />

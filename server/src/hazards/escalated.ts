@@ -1,0 +1,33 @@
+import { oversees } from '@safety/domain/accounts/access';
+import type { HazardActor } from '@safety/domain/hazards/moves';
+
+import { subjectsAlertedTo } from '../alerts/queue';
+import type { Database } from '../platform/db/tables';
+import type { Caller } from '../platform/http/caller';
+import type { HazardRow } from './views';
+
+/** The ids of whatever reached the caller by way of the chain, as a subquery. */
+export function escalatedTo(db: Database, caller: Caller): ReturnType<typeof subjectsAlertedTo> {
+  const firstStep = caller.directory.chain[0]?.userId ?? '';
+  return subjectsAlertedTo(db, caller).where((eb) =>
+    eb.or([
+      eb('event', 'in', ['escalated', 'reminder']),
+      // Step 1 hears of a major hazard before any escalation.
+      eb.and([
+        eb('event', 'in', ['major_hazard_reported', 'hazard_upgraded']),
+        eb('userId', '=', firstStep).or('standsInFor', '=', firstStep),
+      ]),
+    ]),
+  );
+}
+
+/** The caller as this hazard's rules see them. */
+export async function actorOn(
+  db: Database,
+  caller: Caller,
+  hazard: HazardRow,
+): Promise<HazardActor> {
+  if (oversees(caller, hazard.departmentId)) return caller;
+  const alert = await escalatedTo(db, caller).where('subjectId', '=', hazard.id).executeTakeFirst();
+  return { ...caller, escalatedTo: alert !== undefined };
+}
