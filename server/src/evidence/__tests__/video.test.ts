@@ -9,7 +9,7 @@ import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { createInstallation, START, startServer } from '../../__tests__/support/server';
 import { apiClient } from '../../client/api-client';
-import { fontPath } from '../../platform/font';
+import { mainFont } from '../../platform/print/fonts';
 import { verifyRecord } from '../../records/verify/record';
 import { browserClip, clip, ffmpeg, frameOf, made, onDisk, probed, scene } from './clips';
 import { look } from './pixels';
@@ -92,7 +92,7 @@ test('100%, quotes, markup and a long Chinese name are in the pixels of every fr
     for (const [row, text] of awkward.entries()) {
       const literal = await onDisk(text, (path) =>
         ffmpeg(`-f lavfi -i color=black:s=600x80 -frames:v 1 -c:v png -f image2pipe -vf
-          drawtext=fontfile=${fontPath()}:textfile=${path}:expansion=none:fontsize=32:fontcolor=white:x=9:y=9 pipe:1`),
+          drawtext=fontfile=${mainFont().path}:textfile=${path}:expansion=none:fontsize=32:fontcolor=white:x=9:y=9 pipe:1`),
       );
       const [expected] = (await look(literal)).lines;
       expect(Math.abs(lines[row].width - expected.width), text).toBeLessThan(8);

@@ -77,7 +77,7 @@ describe('the audit log', () => {
     expect(await steps({ q: '电', action: 'reject' })).toBe('reject');
     expect(await steps({ q: '电', to: '2027-03-10' })).toBe('start assign report');
     expect(await steps({ from: '2027-03-12' })).toBe('dismiss');
-    expect(await steps({ from: '2027-03-12', to: '2027-03-01' })).toBe('');
+    await refused(steps({ from: '2027-03-12', to: '2027-03-01' }), 400, 'invalid_input');
     expect(await steps({ areaId: plant.area.id, actorId: plant.worker.id })).toBe('report');
     expect(await steps({ entityId: dock.id, q: 'rain' })).toBe('dismiss');
     await refused(steps({ personId: 'nobody' }), 400, 'invalid_input');
