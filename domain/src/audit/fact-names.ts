@@ -156,8 +156,6 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     readAt: { zh: '已读时间', en: 'Read' },
     openedAt: { zh: '查看时间', en: 'Opened' },
     resentAt: { zh: '重发时间', en: 'Sent again' },
-    triedAt: { zh: '最近尝试时间', en: 'Last tried' },
-    outdated: { zh: '内容已过时', en: 'No longer true' },
   },
 };
 
