@@ -45,7 +45,7 @@ const EDITORS = [
   },
   { edit: standInApi.set, read: standInApi.get, change: (n) => ({ to: `2031-01-0${n}` }) },
   { edit: templateApi.update, read: templateApi.get, change: titled },
-  { edit: deviceApi.edit, read: deviceApi.get, change: named },
+  { edit: deviceApi.edit, read: deviceApi.get, change: (n) => ({ staleAfterMinutes: 20 + n }) },
   { edit: questionApi.update, read: questionApi.get, change: (n) => ({ text: `Question ${n}` }) },
   { edit: examApi.update, read: examApi.get, change: titled },
   { edit: cellApi.update, read: cellApi.get, change: named },

@@ -1,4 +1,5 @@
 import { toIso } from '@safety/domain/common/time';
+import type { DeviceChanges } from '@safety/domain/devices/api';
 import { hasSensor, inMaintenance, lastSeenOf, statusAt } from '@safety/domain/devices/presence';
 import { isStale } from '@safety/domain/devices/readings';
 import type { Gauge } from '@safety/domain/devices/thresholds';
@@ -16,8 +17,19 @@ import { cameraLinks } from './video/camera';
 
 /** Of its settings alone: the row's own counter also moves with what the device reports. */
 export function settingsVersion(row: DeviceRow): number {
-  const { name, kind, areaId, area, thresholds, sealedCameraUrl } = row;
-  return contentVersion({ name, kind, areaId, area, thresholds, sealedCameraUrl });
+  const { name, kind, areaId, area, thresholds, staleAfterMinutes, sealedCameraUrl } = row;
+  const settings = {
+    name,
+    kind,
+    areaId,
+    area,
+    thresholds,
+    staleAfterMinutes,
+    cameraUrl: sealedCameraUrl,
+  };
+  return contentVersion(
+    settings satisfies Record<Exclude<keyof DeviceChanges, 'version'>, unknown>,
+  );
 }
 
 function deviceView(
