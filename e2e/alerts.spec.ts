@@ -22,6 +22,12 @@ const test = base.extend<{ sms: Awaited<ReturnType<typeof startSmsReceiver>> }>(
   serverOptions: ({ sms }, provide) => provide({ env: sms.env }),
 });
 
+/** A text carries a link only to an address that others can reach. Nothing here contacts it. */
+const PUBLIC_URL = 'http://safety.test';
+const testWithLinks = test.extend({
+  serverOptions: ({ sms }, provide) => provide({ env: { ...sms.env, PUBLIC_URL } }),
+});
+
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const keepAlertsUntilTapped = (page: Page) => holdTimers(page, 6 * SECOND);
 const textsTo = (sms, { phone }) => sms.messages.filter(({ to }) => to.endsWith(phone));
@@ -158,47 +164,45 @@ test('a major hazard’s toast outlasts others, and whoever it reaches in the ch
   await inBothLanguages(page, 'retrying', 'telling');
 });
 
-test('a link and a tap each open the right organisation, and tabs share one stream', async ({
-  open,
-  plant,
-  server,
-  sms,
-}) => {
-  const visitor = await createOrganisation(server, { name: 'Agency', adminName: 'Vi Visitor' });
-  const body = { name: 'Vi Visitor', phone: visitor.phone, roles: ['safety_officer', 'admin'] };
-  const { inviteCode } = await plant.admin.call(peopleApi.invite, { body });
-  await visitor.call(accountApi.join, { body: { code: inviteCode } });
-  const atAgency = await open(visitor, '/settings', { orgId: visitor.orgId });
-  await expect(atAgency.getByTestId('settings-organisation')).toContainText('Agency');
-  await keepAlertsUntilTapped(atAgency);
-  await plant.hazard('reported', { level: 'major', title: 'Gas leak' });
-  await atAgency.getByTestId('toast').click();
-  await expect(shown(atAgency, 'hazard-screen')).toContainText('Gas leak');
+testWithLinks(
+  'a link and a tap each open the right organisation, and tabs share one stream',
+  async ({ open, plant, server, sms }) => {
+    const visitor = await createOrganisation(server, { name: 'Agency', adminName: 'Vi Visitor' });
+    const body = { name: 'Vi Visitor', phone: visitor.phone, roles: ['safety_officer', 'admin'] };
+    const { inviteCode } = await plant.admin.call(peopleApi.invite, { body });
+    await visitor.call(accountApi.join, { body: { code: inviteCode } });
+    const atAgency = await open(visitor, '/settings', { orgId: visitor.orgId });
+    await expect(atAgency.getByTestId('settings-organisation')).toContainText('Agency');
+    await keepAlertsUntilTapped(atAgency);
+    await plant.hazard('reported', { level: 'major', title: 'Gas leak' });
+    await atAgency.getByTestId('toast').click();
+    await expect(shown(atAgency, 'hazard-screen')).toContainText('Gas leak');
 
-  await expect.poll(() => textsTo(sms, visitor)).toHaveLength(1);
-  const [link] = /http\S+/.exec(textsTo(sms, visitor)[0].text);
-  const page = await open(visitor, link, { orgId: visitor.orgId });
-  await expect(page.getByTestId('hazard-screen')).toContainText('Gas leak');
+    await expect.poll(() => textsTo(sms, visitor)).toHaveLength(1);
+    const [link] = /http\S+/.exec(textsTo(sms, visitor)[0].text);
+    const page = await open(visitor, link.replace(PUBLIC_URL, ''), { orgId: visitor.orgId });
+    await expect(page.getByTestId('hazard-screen')).toContainText('Gas leak');
 
-  let streams = 0;
-  server.http.server.on('request', ({ url }, response) => {
-    if (!url.endsWith('/inbox/stream')) return;
-    streams += 1;
-    response.on('close', () => (streams -= 1));
-  });
-  await atAgency.context().close();
-  const tabs = [await page.context().newPage(), await page.context().newPage()];
-  for (const tab of tabs) {
-    await tab.goto('/inbox');
-    await expect(tab.getByTestId('notice')).toHaveCount(1);
-  }
-  await plant.hazard();
-  for (const tab of tabs) await expect(tab.getByTestId('notice')).toHaveCount(2);
-  expect(streams).toBe(1);
-  await tabs[1].close();
-  await plant.hazard();
-  await expect(tabs[0].getByTestId('notice')).toHaveCount(3);
-});
+    let streams = 0;
+    server.http.server.on('request', ({ url }, response) => {
+      if (!url.endsWith('/inbox/stream')) return;
+      streams += 1;
+      response.on('close', () => (streams -= 1));
+    });
+    await atAgency.context().close();
+    const tabs = [await page.context().newPage(), await page.context().newPage()];
+    for (const tab of tabs) {
+      await tab.goto('/inbox');
+      await expect(tab.getByTestId('notice')).toHaveCount(1);
+    }
+    await plant.hazard();
+    for (const tab of tabs) await expect(tab.getByTestId('notice')).toHaveCount(2);
+    expect(streams).toBe(1);
+    await tabs[1].close();
+    await plant.hazard();
+    await expect(tabs[0].getByTestId('notice')).toHaveCount(3);
+  },
+);
 
 test('Home warns of denied notifications, and a stand-in gets the alerts too', async ({
   open,
