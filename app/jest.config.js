@@ -1,3 +1,6 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+
 const UNCOMPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,13 +14,20 @@ const UNCOMPILED = [
   'uqr',
 ];
 
-function project(platform) {
+const TESTS = readdirSync(join(__dirname, 'src'), { recursive: true })
+  .filter((file) => /__tests__\/[^/]+\.test\.tsx?$/.test(file))
+  .map((file) => join(__dirname, 'src', file));
+
+// The second preset compiles everything again, so it runs only the files that tell the two apart.
+const tellsPlatformsApart = (file) => readFileSync(file, 'utf8').includes('Platform.OS');
+
+function project(platform, files) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const babel = preset.transform['\\.[jt]sx?$'];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+    testMatch: files,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/testing/native-mocks.js'],
     transform: { '\\.mjs$': babel },
@@ -34,4 +44,7 @@ function project(platform) {
 }
 
 // The first screen test also compiles the whole app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 900_000 };
+module.exports = {
+  projects: [project('ios', TESTS), project('android', TESTS.filter(tellsPlatformsApart))],
+  testTimeout: 900_000,
+};

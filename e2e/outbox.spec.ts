@@ -71,7 +71,7 @@ async function untilCached(page: Page, text: string) {
   );
 }
 
-test('check 3, fault 6: started offline with a wrong clock, a report waits and then arrives', async ({
+test('check 3: started offline with a wrong clock, a report waits and then arrives', async ({
   open,
   plant,
   server,
@@ -175,7 +175,7 @@ test('offline, a rectifier sees the photo, and a filmed draft outlives the app a
   await expect.poll(() => copiesOn(page)).toBe(0);
 });
 
-test('faults 1 and 2: the link drops after photo 4 of 9, then the answer is lost, in two tabs', async ({
+test('the link drops after photo 4 of 9, then the answer is lost, in two tabs', async ({
   open,
   plant,
 }) => {
@@ -261,7 +261,7 @@ test.describe(() => {
   });
 });
 
-test('fault 3: reports behind a slow and refused one arrive, and it is corrected', async ({
+test('reports behind a slow and refused one arrive, and it is corrected', async ({
   open,
   plant,
 }) => {
@@ -328,7 +328,7 @@ test('full storage and a prompt refusal both leave the draft on screen', async (
   expect(await titlesOf(plant.officer)).toEqual(['Loose step']);
 });
 
-test('fault 4: offline work outlasts an expired sign-in, unseen by a colleague', async ({
+test('offline work outlasts an expired sign-in, unseen by a colleague', async ({
   open,
   plant,
   passTime,

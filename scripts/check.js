@@ -2,7 +2,7 @@
 import { availableParallelism } from 'node:os';
 
 import { installDependencies } from './lib/dependencies.js';
-import { fail, run, step } from './lib/run.js';
+import { fail, run, sideBySide, step } from './lib/run.js';
 
 /** @typedef {{ title: string, command: string[] }} Check */
 
@@ -13,7 +13,7 @@ const BUNDLES = {
 };
 
 /** @type {Check[]} Slowest first. */
-const queue = [
+const CHECKS = [
   ...(process.argv.includes('--bundles') ? [BUNDLES] : []),
   { title: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },
   ...['app', 'server', 'domain'].map((name) => ({
@@ -25,15 +25,12 @@ const queue = [
   { title: 'Prettier', command: ['prettier', '--check', '.'] },
 ];
 
-/** @returns {Promise<void>} */
-async function work() {
-  for (let check = queue.shift(); check; check = queue.shift()) {
-    const { title, command } = check;
-    await step(title, () => run(command, { capture: true })).catch(fail);
-  }
+/**
+ * @param {Check} check
+ * @returns {Promise<unknown>}
+ */
+function runCheck({ title, command }) {
+  return step(title, () => run(command, { capture: true })).catch(fail);
 }
 
-await installDependencies().then(
-  () => Promise.all(Array.from({ length: availableParallelism() }, work)),
-  fail,
-);
+await installDependencies().then(() => sideBySide(CHECKS, availableParallelism(), runCheck), fail);

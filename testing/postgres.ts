@@ -9,6 +9,9 @@ import { promisify } from 'node:util';
 import { requireProgram } from '../scripts/lib/programs.js';
 import { freePort } from './ports';
 
+/** Migrated once for a run of the tests, and copied for each server. */
+export const MIGRATED_DATABASE = 'migrated';
+
 const FOR_TESTS = { fsync: 'off', full_page_writes: 'off', max_connections: '300' };
 const READY = 'database system is ready to accept connections';
 

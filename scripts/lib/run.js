@@ -79,3 +79,21 @@ export function fail(error) {
   say(error.message);
   process.exitCode = 1;
 }
+
+/**
+ * Works through the items in order, with up to `lanes` of them under way at once.
+ * @template T, R
+ * @param {T[]} items
+ * @param {number} lanes
+ * @param {(item: T) => Promise<R>} work
+ * @returns {Promise<R[]>} In the order in which they ended.
+ */
+export async function sideBySide(items, lanes, work) {
+  const queue = items.values();
+  const results = [];
+  const lane = async () => {
+    for (const item of queue) results.push(await work(item));
+  };
+  await Promise.all(Array.from({ length: lanes }, lane));
+  return results;
+}

@@ -1,20 +1,52 @@
 /** @typedef {{ passed: number, failed: number, skipped: number }} Tally */
+/** @typedef {{ file: string, ms: number }} Timing */
 
 /**
  * Reads jest's JSON report, whose form vitest shares.
- * @param {Record<'numTotalTests' | 'numPassedTests' | 'numFailedTests', number>} report
- * @returns {Tally}
+ * @param {Record<'numTotalTests' | 'numPassedTests' | 'numFailedTests', number> &
+ *   { testResults: { name: string, startTime: number, endTime: number }[] }} report
+ * @returns {Tally & { timings: Timing[] }}
  */
-export function tallyJest({ numTotalTests, numPassedTests: passed, numFailedTests: failed }) {
-  return { passed, failed, skipped: numTotalTests - passed - failed };
+export function tallyJest(report) {
+  const { numTotalTests, numPassedTests: passed, numFailedTests: failed, testResults } = report;
+  const timings = testResults.map(({ name, startTime, endTime }) => ({
+    file: name,
+    ms: endTime - startTime,
+  }));
+  return { passed, failed, skipped: numTotalTests - passed - failed, timings };
 }
 
 /**
- * @param {{ stats: Record<'expected' | 'unexpected' | 'skipped', number> }} report
- * @returns {Tally}
+ * @typedef {{ file: string, suites?: Group[], specs: { tests: { results: { duration: number }[] }[] }[] }} Group
+ * @param {Group} group
+ * @returns {Timing[]}
  */
-export function tallyPlaywright({ stats }) {
-  return { passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped };
+function timingsIn({ file, specs, suites = [] }) {
+  const results = specs.flatMap(({ tests }) => tests.flatMap((test) => test.results));
+  return [...results.map(({ duration }) => ({ file, ms: duration })), ...suites.flatMap(timingsIn)];
+}
+
+/**
+ * @param {{ stats: Record<'expected' | 'unexpected' | 'skipped', number>, suites: Group[] }} report
+ * @returns {Tally & { timings: Timing[] }}
+ */
+export function tallyPlaywright({ stats, suites }) {
+  const timings = suites.flatMap(timingsIn);
+  return { passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped, timings };
+}
+
+/**
+ * @param {Timing[]} timings
+ * @param {number} count
+ * @returns {Timing[]} The files that took longest, all of their runs together.
+ */
+export function slowestFiles(timings, count) {
+  const totals = new Map();
+  for (const { file, ms } of timings) totals.set(file, (totals.get(file) ?? 0) + ms);
+  return [...totals]
+    .map(([file, ms]) => ({ file, ms }))
+    .sort((a, b) => b.ms - a.ms)
+    .slice(0, count);
 }
 
 /**

@@ -25,8 +25,16 @@ import { signInsRoutes } from './sign-ins';
 import { signInThrottle } from './throttle';
 import { setWechat } from './wechat';
 
-async function setPassword({ id, passwordHash }: Row<'users'>, password: string): Promise<Write> {
-  return update('users', { id, passwordHash }, { passwordHash: await hashPassword(password) });
+async function setPassword(
+  platform: Platform,
+  { id, passwordHash }: Row<'users'>,
+  password: string,
+): Promise<Write> {
+  return update(
+    'users',
+    { id, passwordHash },
+    { passwordHash: await hashPassword(platform, password) },
+  );
 }
 
 async function signIn(
@@ -40,7 +48,7 @@ async function signIn(
   const guesses = signInThrottle(platform, { account: target, address: request.ip }, now);
   // Counted first, so that guesses sent all at once gain nothing.
   await guesses.count();
-  if (!(await isPassword(body.password, account?.passwordHash)) || !account)
+  if (!(await isPassword(platform, body.password, account?.passwordHash)) || !account)
     throw wrongCredentials();
   const spent = await secondFactor(platform, account, body.code, now);
   const { writes, answer } = openSession(keys, account.id, { request, now });
@@ -82,7 +90,7 @@ async function redeemWithPassword(
   return {
     writes: [
       ...writes,
-      await setPassword(account, body.password),
+      await setPassword(platform, account, body.password),
       endSessions({ userId: account.id }, now),
       ...signInThrottle(platform, { account: account.id, address: request.ip }, now).forgive(),
       ...session.writes,
@@ -102,7 +110,7 @@ async function changePassword(
   await refuseGuessable(body.password, await accountById(db, caller.userId));
   const { writes, answer: account } = await reauthenticate(platform, call);
   return [
-    await setPassword(account, body.password),
+    await setPassword(platform, account, body.password),
     ...endOtherSessions(caller, now),
     voidResetCodes(account.id),
     ...writes,

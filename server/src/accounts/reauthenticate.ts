@@ -16,6 +16,7 @@ export async function reauthenticate(
   const account = await accountById(platform.db, caller.userId);
   const guesses = throttle(platform, 'currentPassword', caller.sessionId, now);
   await guesses.count();
-  if (!(await isPassword(body.currentPassword, account.passwordHash))) throw wrongPassword();
+  if (!(await isPassword(platform, body.currentPassword, account.passwordHash)))
+    throw wrongPassword();
   return { writes: [guesses.forgive()], answer: account };
 }

@@ -98,9 +98,10 @@ export async function needsSetup(db: Database): Promise<boolean> {
 
 /** The first organisation. Its admin is the operator, and needs no code. */
 export async function setUp(
-  { db, keys }: Platform,
+  platform: Platform,
   { body, language, request, now }: Call<typeof organisationApi.setUp>,
 ): Promise<Outcome<Tokens>> {
+  const { db, keys } = platform;
   if (!sameSecret(body.token, setupToken(keys)) || !(await needsSetup(db))) throw setupClosed();
   const admin = await firstAdmin(db, body);
   if (admin.accountId) throw loginTaken('phone');
@@ -108,7 +109,7 @@ export async function setUp(
   const userId = randomUUID();
   const { author, directory, writes } = establish(body, { userId, name: admin.name, now });
   const invitation = invite(keys, author, directory, { ...admin, accountId: userId });
-  const passwordHash = await hashPassword(body.password);
+  const passwordHash = await hashPassword(platform, body.password);
   const { phone, email } = admin;
   const session = openSession(keys, userId, { request, now });
   return {

@@ -11,6 +11,9 @@ import { type Keyring, openKeyring } from './keyring';
 import { loggableError } from './loggable-error';
 import { coreSettings, type Environment, readSettings, type Settings } from './settings';
 
+// OWASP's first recommended setting for argon2id, which is the library's default variant.
+const PASSWORD_COST = { memoryCost: 19 * 1024, timeCost: 2 };
+
 /** What every feature is built on. A function takes only the parts that it uses. */
 export interface Platform extends Committer, Stores, WatchedClock {
   env: Environment;
@@ -20,6 +23,7 @@ export interface Platform extends Committer, Stores, WatchedClock {
   db: Database;
   keys: Keyring;
   disk: Disk;
+  passwordCost: typeof PASSWORD_COST;
   /** The address that people and gateways reach this server by. */
   publicUrl(): string;
   /** The address that the other processes reach this one by. */
@@ -31,6 +35,8 @@ export interface PlatformOptions {
   clock?: Clock;
   /** `:memory:` gives a database that ends with the process. */
   sqlitePath?: string;
+  /** Lower for tests, which make thousands of accounts. No setting reaches it. */
+  passwordCost?: Platform['passwordCost'];
 }
 
 export function createLogger(settings: Settings): Logger {
@@ -65,6 +71,7 @@ export async function openPlatform(
     db,
     keys,
     disk: watchDisk(settings, [settings.DATA_DIR, stores.files.incoming]),
+    passwordCost: options.passwordCost ?? PASSWORD_COST,
     publicUrl,
     peerUrl,
     ...stores,

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import pg from 'pg';
 
+import { MIGRATED_DATABASE } from '../../../../testing/postgres';
 import { launchServer } from '../../app';
 import { apiClient } from '../../client/api-client';
 
@@ -17,8 +18,8 @@ async function onPostgres(statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty data folder and, in the PostgreSQL run, an empty database. */
-export async function createInstallation() {
+/** An empty data folder and, in the PostgreSQL run, an empty database or a copy of one. */
+export async function createInstallation(template = 'template1') {
   const env: Record<string, string> = {
     DATA_DIR: mkdtempSync(join(tmpdir(), 'safety-')),
     PORT: '0',
@@ -31,7 +32,7 @@ export async function createInstallation() {
   };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (process.env.TEST_POSTGRES_URL) {
-    await onPostgres(`create database ${name}`);
+    await onPostgres(`create database ${name} template ${template}`);
     env.DATABASE_URL = Object.assign(new URL(process.env.TEST_POSTGRES_URL), {
       pathname: name,
     }).href;
@@ -66,7 +67,7 @@ export interface TestServerOptions {
 
 /** The real server on loopback, with a clock that the test sets and no timers of its own. */
 export async function startServer(options: TestServerOptions = {}) {
-  const installation = options.installation ?? (await createInstallation());
+  const installation = options.installation ?? (await createInstallation(MIGRATED_DATABASE));
   const elapsed = () => (options.ticking ? Date.now() : 0);
   let offset = (options.now ?? START) - elapsed();
   const clock = {
@@ -77,6 +78,7 @@ export async function startServer(options: TestServerOptions = {}) {
   const server = await launchServer({
     env: { ...installation.env, ...options.env },
     clock: clock.now,
+    passwordCost: { memoryCost: 8, timeCost: 1 },
     sqlitePath: options.installation ? undefined : ':memory:',
     webDir: options.webDir,
     command: options.command,

@@ -115,7 +115,7 @@ test('a change of recurrence neither doubles nor loses a period', async () => {
   ]);
 });
 
-test('fault 7: at 00:30 in Shanghai it is the new month, and the 31st does not drift', async () => {
+test('at 00:30 in Shanghai it is the new month, and the 31st does not drift', async () => {
   server.clock.set('2027-01-31T16:30Z');
   const template = await createTemplate(plant, { recurrence: 'monthly', dueDayOfMonth: 31 });
   await sweepAt('03-01T00:30');
@@ -126,7 +126,7 @@ test('fault 7: at 00:30 in Shanghai it is the new month, and the 31st does not d
   ]);
 });
 
-test("fault 7: rounds follow each organisation's own zone through daylight saving", async () => {
+test("rounds follow each organisation's own zone through daylight saving", async () => {
   const timeZone = 'America/New_York';
   const abroad = await createPlant(server, { name: 'Hudson Works' });
   await abroad.admin.call(organisationApi.update, { body: { timeZone } });
@@ -141,7 +141,7 @@ test("fault 7: rounds follow each organisation's own zone through daylight savin
   expect(due[1] - due[0]).toBe(23 * HOUR);
 });
 
-test('fault 9: after three days down, two processes issue every missed round once', async () => {
+test('after three days down, two processes issue every missed round once', async () => {
   const installation = await createInstallation();
   const before = await startServer({ installation });
   const template = await createTemplate(await createPlant(before));
