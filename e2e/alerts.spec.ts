@@ -73,7 +73,7 @@ test('check 4: the head gets a push and an SMS, and the reporter sees them arriv
   expect(sms.messages[0].text).toContain('H-2027-0001 Workshop');
   await sms.confirm(sms.messages[0]);
 
-  const proof = worker.getByTestId('telling').filter({ hasText: 'Hugh Head' });
+  const proof = worker.getByTestId('sent-alert').filter({ hasText: 'Hugh Head' });
   await expect(proof).toHaveText(/Not opened.*App · Delivered \d\d:\d\d.*SMS · Delivered/);
   await shown(head, 'bell').click();
   await head.getByTestId('notice').click();
@@ -154,14 +154,14 @@ test('a major hazard’s toast outlasts others, and whoever it reaches in the ch
   await showScreen(page, 'toasts');
 
   await major.click();
-  await expect(page.getByTestId('telling').filter({ hasText: 'Hugh Head' })).toContainText(
+  await expect(page.getByTestId('sent-alert').filter({ hasText: 'Hugh Head' })).toContainText(
     'SMS · Failing, being retried',
   );
   await page.getByTestId('move-assign').click();
   await choose(page, 'field-assignee-id', 'Ray Rectifier');
   await page.getByTestId('form-submit').click();
   await expect(page.getByTestId('move-reassign')).toBeVisible();
-  await inBothLanguages(page, 'retrying', 'telling');
+  await inBothLanguages(page, 'retrying', 'sent-alert');
 });
 
 testWithLinks(

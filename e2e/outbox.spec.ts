@@ -29,7 +29,7 @@ async function fillReport(page: Page, title: string, photos = 1) {
 async function queueReport(page: Page, title: string) {
   await fillReport(page, title);
   await submit(page);
-  await page.getByTestId('receipt-done').click();
+  await page.getByTestId('saved-offline-done').click();
 }
 
 /** How many pictures from the server the browser holds for use offline. */
@@ -129,7 +129,7 @@ test('offline, a rectifier sees the photo, and a filmed draft outlives the app a
   plant,
   server,
 }) => {
-  await server.workforce.stop();
+  await server.scheduler.stop();
   const hazard = await plant.hazard('rectifying');
   const page = await open(plant.rectifier, '/', { serviceWorkers: 'allow' });
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));

@@ -36,7 +36,7 @@ test('a clip is recorded, previewed and reported, and its watermark arrives by i
   server,
 }) => {
   // Holds the burn back until "processing" has been seen.
-  await server.workforce.stop();
+  await server.scheduler.stop();
   const page = await open(plant.worker, '/report');
   await startRecording(page);
   await expect(page.getByTestId('camera-countdown')).toHaveText(/^2[0-8] s left$/);
@@ -85,7 +85,7 @@ test('with no microphone a rectification is filmed silently, and ends itself at 
   plant,
   server,
 }) => {
-  await server.workforce.stop();
+  await server.scheduler.stop();
   const { id } = await plant.hazard('rectifying');
   const page = await open(plant.rectifier, `/hazards/${id}`, { permissions: ['camera'] });
   await page.getByTestId('move-rectify').click();

@@ -35,7 +35,7 @@ import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/service-routes';
 import { withClockWatch } from './platform/jobs/clock-watch';
 import { housekeeping } from './platform/jobs/housekeeping';
-import { employ, type Worker, type WorkerRuns, type Workforce } from './platform/jobs/workers';
+import { createScheduler, type Worker, type WorkerRuns, type Scheduler } from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
@@ -80,7 +80,7 @@ export interface RunningServer {
   workers: Worker[];
   http: FastifyInstance;
   /** Wakes on commits from the start. Its timers run only once they are started. */
-  workforce: Workforce;
+  scheduler: Scheduler;
   /** Null once the first organisation has been set up. */
   setupLink(): Promise<string | null>;
   /** Finishes the requests and jobs under way, seals what they wrote, and closes the database. */
@@ -120,7 +120,7 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
   mountRoutes(http, routes, services, createGate(services));
   const jobs = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
   const workers = withClockWatch(services, features, jobs);
-  const workforce = employ(workers, services, runs);
+  const scheduler = createScheduler(workers, services, runs);
   url = await listen(http, settings.HOST, settings.PORT);
   for (const feature of features) await feature.start?.();
 
@@ -129,13 +129,13 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     services,
     http,
     workers,
-    workforce,
+    scheduler,
     endpoints: routes.map(({ endpoint }) => endpoint),
     setupLink: async () =>
       (await needsSetup(db)) ? `${services.publicUrl()}/setup?token=${setupToken(keys)}` : null,
     async close() {
       const stopping = features.map(async (feature) => feature.stop?.());
-      await Promise.all([http.close(), workforce.stop(), ...stopping]);
+      await Promise.all([http.close(), scheduler.stop(), ...stopping]);
       await sealAll(services).catch((error: unknown) =>
         services.log.error({ err: error }, 'the last events wait for the next start to be sealed'),
       );

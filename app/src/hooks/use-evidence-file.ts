@@ -28,7 +28,7 @@ function fetchFile(
 }
 
 /** One at a time, to leave the link to what the person is waiting for. */
-export async function stockThumbnails(
+export async function prefetchThumbnails(
   scope: string,
   files: ServerFile[],
   signal: AbortSignal,

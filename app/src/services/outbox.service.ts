@@ -7,7 +7,7 @@ import { serverNow } from '@/lib/clock';
 import { i18n } from '@/lib/i18n';
 import { host } from '@/lib/outbox/host';
 import { heldBy, ITEM_FORMAT, type OutboxItem } from '@/lib/outbox/item';
-import { currentShelf, useOutbox } from '@/stores/outbox';
+import { currentOutbox, useOutbox } from '@/stores/outbox';
 
 import { discardCaptures } from './capture.service';
 import { answerListeners, sendOutbox } from './outbox/sender';
@@ -33,17 +33,17 @@ export type Entry<E extends Endpoint> = Pick<
  */
 export function enqueue<E extends Endpoint>({ method, path }: E, entry: Entry<E>): void {
   const { params, body, media = [], refersTo = [], ...description } = entry;
-  const shelf = currentShelf();
-  const earlier = shelf.get(entry.id);
+  const outbox = currentOutbox();
+  const earlier = outbox.get(entry.id);
   if (earlier && !earlier.failure?.refused) return;
   try {
-    shelf.put({
+    outbox.put({
       ...description,
       format: ITEM_FORMAT,
       payload: { method, path, params, body },
       media,
       refersTo,
-      place: earlier?.place ?? (shelf.all().at(-1)?.place ?? 0) + 1,
+      place: earlier?.place ?? (outbox.all().at(-1)?.place ?? 0) + 1,
       queuedAt: earlier?.queuedAt ?? serverNow(),
       keys: (earlier ?? (handedBack?.id === entry.id ? handedBack : null))?.keys ?? {},
       attempts: 0,
@@ -101,8 +101,8 @@ export async function submit<E extends Endpoint>(
   entry: Entry<E>,
   draft?: DraftHandover,
 ): Promise<Submitted<AnswerOf<E>>> {
-  const shelf = currentShelf();
-  const correcting = shelf.get(entry.id) !== undefined;
+  const outbox = currentOutbox();
+  const correcting = outbox.get(entry.id) !== undefined;
   let answer: AnswerOf<E> | undefined;
   enqueue(endpoint, entry);
   draft?.handOver();
@@ -110,9 +110,9 @@ export async function submit<E extends Endpoint>(
   await settled(entry.id);
   answerListeners.delete(entry.id);
 
-  const left = shelf.get(entry.id);
+  const left = outbox.get(entry.id);
   if (!left?.failure?.refused) return { queued: left !== undefined, answer };
-  if (!correcting) shelf.remove(entry.id);
+  if (!correcting) outbox.remove(entry.id);
   draft?.takeBack();
   handedBack = left;
   const { status, code, message, field } = left.failure;
@@ -121,17 +121,17 @@ export async function submit<E extends Endpoint>(
 
 /** Sends an item again as it is, even one that was refused. */
 export function retry(id: string): void {
-  const shelf = currentShelf();
-  const item = shelf.get(id);
-  if (item?.failure?.refused) shelf.put({ ...item, failure: null });
+  const outbox = currentOutbox();
+  const item = outbox.get(id);
+  if (item?.failure?.refused) outbox.put({ ...item, failure: null });
   void sendOutbox();
 }
 
 /** Removes an item with its files. Those that it held back then go. */
 export function discard(id: string): void {
-  const shelf = currentShelf();
-  const media = shelf.get(id)?.media ?? [];
-  shelf.remove(id);
+  const outbox = currentOutbox();
+  const media = outbox.get(id)?.media ?? [];
+  outbox.remove(id);
   discardCaptures(media);
   void sendOutbox();
 }

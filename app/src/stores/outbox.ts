@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import type { OutboxItem } from '@/lib/outbox/item';
-import { OUTBOX_PREFIX, type Shelf, shelfOf } from '@/lib/outbox/shelf';
+import { OUTBOX_PREFIX, type OutboxStorage, outboxStorageOf } from '@/lib/outbox/storage';
 import { isMentionedUnder } from '@/lib/storage';
 
 import { selectScope, useSession } from './session';
@@ -18,19 +18,19 @@ interface Outbox {
 export const currentScope = (): string => selectScope(useSession.getState());
 
 export const useOutbox = create<Outbox>(() => ({
-  items: shelfOf(currentScope()).all(),
+  items: outboxStorageOf(currentScope()).all(),
   sending: null,
   storageFull: false,
 }));
 
 export function reloadOutbox(): void {
   useOutbox.setState(({ items }) => ({
-    items: replaceEqualDeep(items, shelfOf(currentScope()).all()),
+    items: replaceEqualDeep(items, outboxStorageOf(currentScope()).all()),
   }));
 }
 
-export function currentShelf(): Shelf {
-  return shelfOf(currentScope(), reloadOutbox);
+export function currentOutbox(): OutboxStorage {
+  return outboxStorageOf(currentScope(), reloadOutbox);
 }
 
 /** Whether an item of anyone who uses this device holds the file. */
@@ -42,7 +42,7 @@ export function isQueuedFile(captureId: string): boolean {
 export function countOwnItems(): number {
   const session = useSession.getState();
   return (session.me?.memberships ?? []).flatMap(({ orgId }) =>
-    shelfOf(selectScope({ ...session, orgId })).all(),
+    outboxStorageOf(selectScope({ ...session, orgId })).all(),
   ).length;
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { versioned, versionRead } from '../common/version';
 
 export const MOST_STEPS = 10;
@@ -18,7 +18,7 @@ const steps = z
     );
     if (repeat < 0) return;
     const words = { zh: '此人已在前面的级别中', en: 'This person is already an earlier step' };
-    context.addIssue({ code: 'custom', ...saying(words), path: [repeat, 'userId'] });
+    context.addIssue({ code: 'custom', ...withMessage(words), path: [repeat, 'userId'] });
   });
 
 /** How long each step has to acknowledge a critical alarm. */

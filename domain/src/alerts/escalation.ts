@@ -6,14 +6,14 @@ export const DEFAULT_AFTER_HOURS = 4;
 export const DEFAULT_CRITICAL_MINUTES = 5;
 
 /** One step of the chain as it stands now. */
-interface Rung {
+interface EscalationStep {
   userIds: string[];
   afterHours: number;
 }
-type Ladder = readonly [Rung, ...Rung[]];
+type EscalationSteps = readonly [EscalationStep, ...EscalationStep[]];
 
 /** The admins stand in for a missing chain, and for a step whose person has left or never joined. */
-export function rungsOf(directory: Directory, now: number): Ladder {
+export function escalationStepsOf(directory: Directory, now: number): EscalationSteps {
   const admins = (): string[] => holdersOf(directory, 'admin', now).map(({ userId }) => userId);
   const [first, ...rest] = directory.chain.map(({ userId, afterHours }) => ({
     userIds: alertableMember(directory, userId, now) ? [userId] : admins(),
@@ -27,7 +27,7 @@ type Urgency = 'hazard' | Severity;
 
 interface Pace {
   /** How long a step has before the next one is told. */
-  waitAt(rung: Rung): number;
+  waitAt(chainStep: EscalationStep): number;
   /** How often the last step is reminded. */
   remindEvery: number;
 }
@@ -63,16 +63,16 @@ export interface Escalation {
   /** The same as before for a reminder. */
   level: number;
   isReminder: boolean;
-  rung: Rung;
+  chainStep: EscalationStep;
 }
 
 /** Level L is heard by step L+1, or by the last step of a shorter chain. */
-function rungAt(ladder: Ladder, level: number): Rung {
+function rungAt(ladder: EscalationSteps, level: number): EscalationStep {
   return ladder[Math.min(level, ladder.length - 1)] ?? ladder[0];
 }
 
 /** What happens next if nobody acts, for hazards and alarms alike. Null when nothing will. */
-export function nextEscalation(neglect: Neglect, ladder: Ladder, pace: Pace): Escalation | null {
+export function nextEscalation(neglect: Neglect, ladder: EscalationSteps, pace: Pace): Escalation | null {
   const { level, escalatedAt, waitingSince, overdueFrom } = neglect;
   const isReminder = level >= Math.max(1, ladder.length - 1);
   const pause = isReminder ? pace.remindEvery : pace.waitAt(rungAt(ladder, level));
@@ -85,11 +85,11 @@ export function nextEscalation(neglect: Neglect, ladder: Ladder, pace: Pace): Es
   }
   if (times.length === 0) return null;
   const next = isReminder ? level : level + 1;
-  return { at: Math.min(...times), level: next, isReminder, rung: rungAt(ladder, next) };
+  return { at: Math.min(...times), level: next, isReminder, chainStep: rungAt(ladder, next) };
 }
 
 /** How many hours after a report each step hears of a hazard that nobody assigns. */
-export function hoursUntilHeard(waits: readonly number[]): number[] {
+export function hoursUntilAlerted(waits: readonly number[]): number[] {
   // Step 1 and step 2 are both told at level 1.
   return waits.map((_, step) => waits.slice(0, Math.max(1, step)).reduce((a, b) => a + b));
 }

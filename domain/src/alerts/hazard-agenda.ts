@@ -1,7 +1,7 @@
 import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
 import { type HazardLevel, type HazardSource, type HazardState, isOpen } from '../hazards/model';
 import type { Directory } from '../organisations/directory';
-import { type Escalation, nextEscalation, paceOf, rungsOf } from './escalation';
+import { type Escalation, nextEscalation, paceOf, escalationStepsOf } from './escalation';
 import type { AlertEvent } from './routing';
 
 const UNOPENED_FOR = 30 * MINUTE;
@@ -29,7 +29,7 @@ export interface PastNotice {
 }
 
 /** An alert that will be owed at `at`, unless somebody acts first. */
-export interface Duty {
+export interface PlannedAlert {
   at: number;
   event: AlertEvent;
   userIds: string[];
@@ -48,7 +48,7 @@ function upcomingEscalation(
     waitingSince: hazard.state === 'reported' ? hazard.createdAt : null,
     overdueFrom: endOfDay(hazard.deadline, directory.organisation.timeZone),
   };
-  return nextEscalation(neglect, rungsOf(directory, now), paceOf(directory, 'hazard'));
+  return nextEscalation(neglect, escalationStepsOf(directory, now), paceOf(directory, 'hazard'));
 }
 
 function climb(
@@ -56,17 +56,17 @@ function climb(
   hazard: WatchedHazard,
   past: readonly PastNotice[],
   now: number,
-): Duty | null {
+): PlannedAlert | null {
   const next = upcomingEscalation(directory, hazard, now);
   if (!next) return null;
-  const firstStep = hazard.escalationLevel === 0 ? rungsOf(directory, now)[0].userIds : [];
+  const firstStep = hazard.escalationLevel === 0 ? escalationStepsOf(directory, now)[0].userIds : [];
   // A notice that lies unopened in the app has told nobody.
   const heard = past.filter(({ texted, openedAt }) => texted || openedAt !== null);
   const untold = firstStep.filter((userId) => !heard.some((notice) => notice.userId === userId));
   return {
     at: next.at,
     event: next.isReminder ? 'reminder' : 'escalated',
-    userIds: [...new Set([...untold, ...next.rung.userIds])],
+    userIds: [...new Set([...untold, ...next.chainStep.userIds])],
     escalationLevel: next.level,
   };
 }
@@ -76,7 +76,7 @@ function dueTomorrow(
   hazard: WatchedHazard,
   past: readonly PastNotice[],
   now: number,
-): Duty | null {
+): PlannedAlert | null {
   const { state, deadline, assigneeId } = hazard;
   if (!assigneeId || state === 'awaiting_acceptance') return null;
   const { timeZone } = directory.organisation;
@@ -94,7 +94,7 @@ function gridOverdue(
   directory: Directory,
   hazard: WatchedHazard,
   past: readonly PastNotice[],
-): Duty | null {
+): PlannedAlert | null {
   if (hazard.source !== 'grid') return null;
   const event = 'grid_overdue';
   const at = endOfDay(hazard.deadline, directory.organisation.timeZone);
@@ -106,7 +106,7 @@ function unopened(
   hazard: WatchedHazard,
   past: readonly PastNotice[] | null,
   now: number,
-): Duty | null {
+): PlannedAlert | null {
   if (hazard.level !== 'major') return null;
   const event = 'hazard_unopened';
   if (!past) return { at: hazard.createdAt + UNOPENED_FOR, event, userIds: [] };
@@ -131,7 +131,7 @@ export function agendaOf(
   hazard: WatchedHazard,
   past: readonly PastNotice[] | null,
   now: number,
-): Duty[] {
+): PlannedAlert[] {
   if (!isOpen(hazard.state)) return [];
   return [
     climb(directory, hazard, past ?? [], now),
@@ -139,6 +139,6 @@ export function agendaOf(
     gridOverdue(directory, hazard, past ?? []),
     unopened(hazard, past, now),
   ]
-    .filter((duty) => duty !== null)
+    .filter((planned) => planned !== null)
     .sort((a, b) => a.at - b.at);
 }

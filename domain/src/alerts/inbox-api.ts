@@ -27,7 +27,7 @@ const notice = z.object({
 });
 export type Notice = z.output<typeof notice>;
 
-const telling = z.object({
+const sentAlert = z.object({
   id,
   userId: id,
   name: z.string(),
@@ -46,7 +46,7 @@ const telling = z.object({
     }),
   ),
 });
-export type Telling = z.output<typeof telling>;
+export type SentAlert = z.output<typeof sentAlert>;
 
 const hazardAlerts = z.object({
   escalationLevel: z.number(),
@@ -55,7 +55,7 @@ const hazardAlerts = z.object({
     .object({ at: instant, level: z.number(), isReminder: z.boolean(), names: z.array(z.string()) })
     .nullable(),
   /** One for each person and occasion, newest first. */
-  told: z.array(telling),
+  told: z.array(sentAlert),
 });
 export type HazardAlerts = z.output<typeof hazardAlerts>;
 

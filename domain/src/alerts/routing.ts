@@ -8,7 +8,7 @@ import {
   invitationExpired,
   type Member,
 } from '../organisations/directory';
-import { rungsOf } from './escalation';
+import { escalationStepsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
 
 /** People whom only the alert's subject can name. */
@@ -194,7 +194,7 @@ function membersOf(
   if (audience === 'safetyOfficers') return holdersOf(directory, 'safety_officer', now);
   if (audience === 'admins') return holdersOf(directory, 'admin', now);
   const userIds =
-    audience === 'firstStep' ? rungsOf(directory, now)[0].userIds : parties?.[audience];
+    audience === 'firstStep' ? escalationStepsOf(directory, now)[0].userIds : parties?.[audience];
   return (userIds ?? []).flatMap((userId) => alertableMember(directory, userId, now) ?? []);
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { saying } from './validation';
+import { withMessage } from './validation';
 
 // PostgreSQL cannot store NUL, and neither engine can store half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Cs}]/u;
@@ -14,7 +14,7 @@ export function text(most: number): z.ZodString {
     .max(most)
     .refine(
       (value) => !UNSTORABLE.test(value),
-      saying({ zh: '含有无法保存的字符', en: 'This holds a character that cannot be stored' }),
+      withMessage({ zh: '含有无法保存的字符', en: 'This holds a character that cannot be stored' }),
     );
 }
 
@@ -22,7 +22,7 @@ export function text(most: number): z.ZodString {
 export function requiredText(most: number): z.ZodString {
   return text(most).refine(
     (value) => VISIBLE.test(value),
-    saying({ zh: '请填写此项', en: 'This is required' }),
+    withMessage({ zh: '请填写此项', en: 'This is required' }),
   );
 }
 
@@ -36,7 +36,7 @@ export const day = z.iso
   .date()
   .refine(
     (value) => value >= '2000' && value < '2200',
-    saying({ zh: '日期超出范围', en: 'This date is out of range' }),
+    withMessage({ zh: '日期超出范围', en: 'This date is out of range' }),
   );
 
 export const yuan = z
@@ -45,7 +45,7 @@ export const yuan = z
   .max(1_000_000_000)
   .refine(
     (value) => Number(value.toFixed(2)) === value,
-    saying({ zh: '最多两位小数', en: 'Use at most two decimal places' }),
+    withMessage({ zh: '最多两位小数', en: 'Use at most two decimal places' }),
   );
 
 export const latitude = z.number().min(-90).max(90);

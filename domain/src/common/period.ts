@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { day } from './fields';
 import type { Bilingual } from './language';
 import { type Day, endOfDay, instantOn } from './time';
-import { saying } from './validation';
+import { withMessage } from './validation';
 
 /** Both days count. */
 export interface Period {
@@ -29,7 +29,7 @@ export function isReversed({ from, to }: Partial<Period>): boolean {
 /** What every filter by dates extends. Either end may be left open. */
 export const periodFilter = z
   .object({ from: day.optional(), to: day.optional() })
-  .refine((period) => !isReversed(period), saying(REVERSED_PERIOD, ['to']));
+  .refine((period) => !isReversed(period), withMessage(REVERSED_PERIOD, ['to']));
 
 export function spanOf({ from, to }: Partial<Period>, timeZone: string): Span {
   return {

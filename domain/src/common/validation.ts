@@ -7,7 +7,7 @@ const REQUIRED: Bilingual = { zh: '请填写此项', en: 'This is required' };
 const MALFORMED: Bilingual = { zh: '格式不正确', en: 'This is not in the expected form' };
 
 /** Options for `refine` that carry its message in both languages. */
-export function saying(text: Bilingual, path?: string[]): { params: object; path?: string[] } {
+export function withMessage(text: Bilingual, path?: string[]): { params: object; path?: string[] } {
   return { params: { text }, path };
 }
 

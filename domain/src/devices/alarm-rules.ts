@@ -40,12 +40,12 @@ function excess(direction: Direction, value: number, mark: number): number {
   return direction === 'above' ? value - mark : mark - value;
 }
 
-export function isGraver(severity: Severity, than: Severity): boolean {
+export function isMoreSevere(severity: Severity, than: Severity): boolean {
   return SEVERITIES.indexOf(severity) > SEVERITIES.indexOf(than);
 }
 
-export function gravest(a: Severity, b: Severity): Severity {
-  return isGraver(a, b) ? a : b;
+export function mostSevere(a: Severity, b: Severity): Severity {
+  return isMoreSevere(a, b) ? a : b;
 }
 
 /** Which way the danger lies: that of the nearest threshold, or else upwards but for oxygen. */
@@ -75,8 +75,8 @@ export function thresholdsOf(
 export function severityHeld(own: readonly Threshold[], was: Severity, value: number): Severity {
   const holding = own.filter(({ direction, clearAt }) => excess(direction, value, clearAt) > 0);
   if (holding.length === 0) return was;
-  const held = holding.map(({ severity }) => severity).reduce(gravest);
-  return isGraver(was, held) ? held : was;
+  const held = holding.map(({ severity }) => severity).reduce(mostSevere);
+  return isMoreSevere(was, held) ? held : was;
 }
 
 /** The alarm with one more value. Of equal peaks, the first keeps its time. */
@@ -113,7 +113,7 @@ export function reasonToAlert(
 ): 'graver' | 'risen' | 'renewed' | null {
   // An unacknowledged alarm still climbs as it was alerted, so a return to that is no news.
   const known = alarm.outcome === null ? alarm.alertSeverity : alarm.severity;
-  if (isGraver(severity, known)) return 'graver';
+  if (isMoreSevere(severity, known)) return 'graver';
   if (!isUndecided(alarm) && value !== null && hasRisen(alarm, own, value)) return 'risen';
   return now - alarm.lastAt >= QUIET_AFTER ? 'renewed' : null;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id, nothing, pageOf, pageQuery, requiredText, text } from '../common/fields';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
 import { DEVICE_KINDS, MAX_TYPES, typeNamed } from './model';
 import { threshold } from './thresholds';
@@ -24,7 +24,7 @@ const deviceParts = z.object({
 
 export const newDevice = deviceParts.refine(
   ({ areaId, area }) => Boolean(areaId || area),
-  saying({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
+  withMessage({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
 );
 
 const deviceChanges = deviceParts.partial().extend(versionRead);

@@ -8,7 +8,7 @@ import {
 } from './model';
 
 /** When each part was last heard from. A still never vouches for a sensor. */
-export interface Sightings {
+export interface LastSeenTimes {
   kind: DeviceKind;
   sensorSeenAt: number | null;
   cameraSeenAt: number | null;
@@ -20,19 +20,19 @@ export function statusAt(seenAt: number | null, now: number): DeviceStatus {
 }
 
 /** A camera that has begun to send heartbeats is expected to go on. */
-export function hasSensor({ kind, sensorSeenAt }: Sightings): boolean {
+export function hasSensor({ kind, sensorSeenAt }: LastSeenTimes): boolean {
   return kind !== 'camera' || sensorSeenAt !== null;
 }
 
 /** Of the part that has been silent longest. A camera counts from its first picture. */
-export function lastSeenOf(device: Sightings): number | null {
+export function lastSeenOf(device: LastSeenTimes): number | null {
   const { sensorSeenAt, cameraSeenAt } = device;
   if (!hasSensor(device)) return cameraSeenAt;
   return sensorSeenAt === null ? null : Math.min(sensorSeenAt, cameraSeenAt ?? Infinity);
 }
 
 /** The silence that is worth an alarm. What has never been heard from is not installed yet. */
-export function silenceOf(device: Sightings, now: number): SilenceType | null {
+export function silenceOf(device: LastSeenTimes, now: number): SilenceType | null {
   const { sensorSeenAt, cameraSeenAt } = device;
   const mainSeenAt = sensorSeenAt ?? cameraSeenAt;
   if (mainSeenAt === null) return null;
@@ -42,7 +42,7 @@ export function silenceOf(device: Sightings, now: number): SilenceType | null {
   return cameraAlone ? 'camera_offline' : null;
 }
 
-export function isBack(device: Sightings, type: string, now: number): boolean {
+export function isBack(device: LastSeenTimes, type: string, now: number): boolean {
   const { sensorSeenAt, cameraSeenAt } = device;
   if (!isSilenceType(type)) return false;
   const seenAt = type === 'offline' ? (sensorSeenAt ?? cameraSeenAt) : cameraSeenAt;

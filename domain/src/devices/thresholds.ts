@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { requiredText } from '../common/fields';
 import { SECOND } from '../common/time';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import {
   DIRECTIONS,
   formatValue,
@@ -20,7 +20,7 @@ export const signalType = requiredText(40)
   .overwrite(typeNamed)
   .refine(
     (type) => !isSilenceType(type) && staleTypeOf(type) === null,
-    saying({ zh: '此类型由服务器保留', en: 'This type is reserved for the server' }),
+    withMessage({ zh: '此类型由服务器保留', en: 'This type is reserved for the server' }),
   );
 
 export const threshold = z
@@ -36,7 +36,7 @@ export const threshold = z
   .refine(
     ({ direction, raiseAt, clearAt }) =>
       direction === 'above' ? clearAt < raiseAt : clearAt > raiseAt,
-    saying(
+    withMessage(
       { zh: '恢复值须在报警值的安全一侧', en: 'This must be on the safe side of the alarm value' },
       ['clearAt'],
     ),

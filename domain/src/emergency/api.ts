@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { requiredText, text } from '../common/fields';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { versioned, versionRead } from '../common/version';
 
 export const MOST_CONTACTS = 50;
@@ -17,7 +17,7 @@ export const emergencyContact = z.object({
   /** Looser than a sign-in: 119, landlines and internal numbers belong here too. */
   phone: text(40).refine(
     (phone) => /^\+?\d{3,20}(,\d{1,8})?$/.test(dialled(phone)),
-    saying({ zh: '请填写可拨打的号码', en: 'Give a number that can be dialled' }),
+    withMessage({ zh: '请填写可拨打的号码', en: 'Give a number that can be dialled' }),
   ),
 });
 export type EmergencyContact = z.output<typeof emergencyContact>;

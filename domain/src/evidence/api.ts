@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id, instant, text } from '../common/fields';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const MAX_PHOTOS = 9;
@@ -50,7 +50,7 @@ const capture = z
   })
   .refine(
     ({ kind, watermarkText }) => kind === 'signature' || Boolean(watermarkText),
-    saying({ zh: '照片和视频必须带水印文字', en: 'A photo or video needs it' }, ['watermarkText']),
+    withMessage({ zh: '照片和视频必须带水印文字', en: 'A photo or video needs it' }, ['watermarkText']),
   );
 export type CaptureFacts = z.output<typeof capture>;
 

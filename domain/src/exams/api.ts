@@ -33,8 +33,8 @@ export const examSettings = z.object({
 export type ExamSettings = z.output<typeof examSettings>;
 
 const kept = { id: z.string(), archived: z.boolean(), ...versioned };
-const shelving = z.object({ archived: z.boolean() });
-const shelf = pageQuery.extend({ archived: flag.optional() });
+const archiving = z.object({ archived: z.boolean() });
+const listQuery = pageQuery.extend({ archived: flag.optional() });
 
 const question = questionParts.extend(kept);
 export type Question = z.output<typeof question>;
@@ -97,7 +97,7 @@ export const questionApi = {
     path: '/questions',
     summary: 'The question bank, newest first',
     access: 'question.manage',
-    query: shelf.extend({ q: text(100).optional(), jobTypeId: id.optional() }),
+    query: listQuery.extend({ q: text(100).optional(), jobTypeId: id.optional() }),
     response: pageOf(question),
   }),
   get: endpoint({
@@ -124,12 +124,12 @@ export const questionApi = {
     body: questionFields.safeExtend(versionRead),
     response: question,
   }),
-  shelve: endpoint({
+  setArchived: endpoint({
     method: 'PATCH',
     path: '/questions/:id',
     summary: 'Archive or restore a question',
     access: 'question.manage',
-    body: shelving,
+    body: archiving,
     response: question,
   }),
 };
@@ -140,7 +140,7 @@ export const examApi = {
     path: '/exams',
     summary: "The organisation's exams, newest first",
     access: 'exam.manage',
-    query: shelf,
+    query: listQuery,
     response: pageOf(exam),
   }),
   get: endpoint({
@@ -170,12 +170,12 @@ export const examApi = {
     body: examSettings.extend(versionRead),
     response: exam,
   }),
-  shelve: endpoint({
+  setArchived: endpoint({
     method: 'PATCH',
     path: '/exams/:id',
     summary: 'Archive or restore an exam',
     access: 'exam.manage',
-    body: shelving,
+    body: archiving,
     response: exam,
   }),
   results: endpoint({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { id, requiredText } from '../common/fields';
 import type { Bilingual, Language } from '../common/language';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 
 export const QUESTION_TYPES = ['single', 'multi', 'truefalse'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
@@ -22,12 +22,12 @@ export const choices = z
   .max(MOST_OPTIONS)
   .overwrite((picked) => [...new Set(picked)].sort((a, b) => a - b));
 
-export interface Asked {
+export interface AskedQuestion {
   type: QuestionType;
   options: string[];
 }
 
-export function optionsOf({ type, options }: Asked, language: Language): string[] {
+export function optionsOf({ type, options }: AskedQuestion, language: Language): string[] {
   return type === 'truefalse' ? TRUE_FALSE[language] : options;
 }
 
@@ -36,7 +36,7 @@ export function optionLetter(position: number): string {
 }
 
 /** Whether these choices could be an answer to the question, right or wrong. */
-export function fits(question: Asked, picked: readonly number[]): boolean {
+export function isPossibleAnswer(question: AskedQuestion, picked: readonly number[]): boolean {
   const offered = optionsOf(question, 'en').length;
   return picked.every((at) => at < offered) && (question.type === 'multi' || picked.length <= 1);
 }
@@ -56,23 +56,23 @@ export const questionParts = z.object({
 export const questionFields = questionParts
   .refine(
     ({ type, options }) => type === 'truefalse' || options.length >= 2,
-    saying({ zh: '至少需要两个选项', en: 'Give at least two options' }, ['options']),
+    withMessage({ zh: '至少需要两个选项', en: 'Give at least two options' }, ['options']),
   )
   .refine(
     ({ type, options }) => type !== 'truefalse' || options.length === 0,
-    saying({ zh: '判断题不设选项', en: 'A true/false question takes no options' }, ['options']),
+    withMessage({ zh: '判断题不设选项', en: 'A true/false question takes no options' }, ['options']),
   )
   .refine(
     ({ options }) => new Set(options).size === options.length,
-    saying({ zh: '选项不能重复', en: 'Two options are the same' }, ['options']),
+    withMessage({ zh: '选项不能重复', en: 'Two options are the same' }, ['options']),
   )
   .refine(
     ({ answer }) => answer.length > 0,
-    saying({ zh: '请标出正确答案', en: 'Mark the right answer' }, ['answer']),
+    withMessage({ zh: '请标出正确答案', en: 'Mark the right answer' }, ['answer']),
   )
   .refine(
-    (question) => fits(question, question.answer),
-    saying(
+    (question) => isPossibleAnswer(question, question.answer),
+    withMessage(
       {
         zh: '答案须在选项之内，且只有多选题可以有多个',
         en: 'The answer must be among the options, and only multiple choice takes several',
@@ -83,7 +83,7 @@ export const questionFields = questionParts
 export type QuestionFields = z.output<typeof questionFields>;
 
 /** Equal for two questions that ask the same thing, whatever their key, tags or spacing. */
-export function questionIdentity({ type, text, options }: Asked & { text: string }): string {
+export function questionIdentity({ type, text, options }: AskedQuestion & { text: string }): string {
   const plain = (words: string): string => words.normalize('NFKC').replace(/\s+/g, '');
   return JSON.stringify([type, plain(text), options.map(plain).sort()]);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { latitude, longitude } from '../common/fields';
 import type { Bilingual } from '../common/language';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 
 const MOST_POINTS = 10_000;
 
@@ -44,7 +44,7 @@ function isClosed(ring: number[][]): boolean {
 
 export const cellShape = geometry
   .refine((shape) => polygonsOf(shape).flat(2).length <= MOST_POINTS, {
-    ...saying({
+    ...withMessage({
       zh: `边界超过 ${MOST_POINTS} 个点，请先简化`,
       en: `The shape has over ${MOST_POINTS} points. Simplify it first`,
     }),
@@ -52,14 +52,14 @@ export const cellShape = geometry
   })
   .refine(
     (shape) => polygonsOf(shape).flat(2).every(isOnEarth),
-    saying({
+    withMessage({
       zh: '坐标必须以度为单位，经度在前、纬度在后',
       en: 'Positions must be in degrees, longitude first and then latitude',
     }),
   )
   .refine(
     (shape) => polygonsOf(shape).flat().every(isClosed),
-    saying({
+    withMessage({
       zh: '每个环至少需要 4 个点，且首尾相同',
       en: 'Each ring needs at least 4 points, and must end where it starts',
     }),

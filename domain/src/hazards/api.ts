@@ -14,7 +14,7 @@ import {
   yuan,
 } from '../common/fields';
 import { periodFilter } from '../common/period';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { FIGURES } from '../dashboard/figures';
 import { mediaKey, mediaKeys } from '../evidence/api';
 import { departmentGroup } from '../organisations/department-groups';
@@ -43,13 +43,13 @@ export const reportFields = z
   })
   .refine(
     ({ areaId, area }) => Boolean(areaId || area),
-    saying({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
+    withMessage({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
   );
 
 // Evidence and alerts are filed by id alone, so a hazard with an alarm's id would share its file.
 const madeId = id.refine(
   (value) => !/^(alarm|grid)-/.test(value),
-  saying({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),
+  withMessage({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),
 );
 
 export const newHazard = reportFields.safeExtend({ id: madeId.optional(), media: mediaKeys });

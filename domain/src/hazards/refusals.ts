@@ -47,7 +47,7 @@ export interface LastMove {
 }
 
 /** Says who got there first and what they did. */
-export function overtaken(hazard: LastMove): Refusal {
+export function hazardChangedMeanwhile(hazard: LastMove): Refusal {
   const wording = hazardEvents[hazard.lastAction];
   const state = STATE_NAMES[hazard.state];
   const { lastActorName, number } = hazard;

@@ -1,5 +1,5 @@
 import type { Refusal } from '../common/refusal';
-import { type Asked, MOST_OPTIONS, optionLetter } from '../exams/question';
+import { type AskedQuestion, MOST_OPTIONS, optionLetter } from '../exams/question';
 import { skip } from './refusals';
 
 const TRUTHS = [
@@ -27,7 +27,7 @@ function truthIn(written: string): number[] | null {
 }
 
 /** Null when this is not an answer that the question could have. */
-function answerIn(written: string, { type, options }: Asked): number[] | null {
+function answerIn(written: string, { type, options }: AskedQuestion): number[] | null {
   const positions = positionsIn(written);
   const picked = positions?.every((position) => position < options.length) ? positions : null;
   if (type !== 'truefalse') return picked;
@@ -36,7 +36,7 @@ function answerIn(written: string, { type, options }: Asked): number[] | null {
   return truthIn(options[only] ?? '');
 }
 
-function unclear(written: string, { type, options }: Asked): Refusal {
+function unclear(written: string, { type, options }: AskedQuestion): Refusal {
   if (type === 'truefalse') {
     return skip('判断题的答案请写“对”或“错”。', 'Write the answer as “true” or “false”.');
   }
@@ -49,10 +49,10 @@ function unclear(written: string, { type, options }: Asked): Refusal {
 }
 
 /** Takes the answer from its column or from brackets in the stem, which are then left blank. */
-export function keyed(
+export function extractAnswer(
   stem: string,
   written: string,
-  asked: Asked,
+  asked: AskedQuestion,
 ): { text: string; answer: number[] } {
   const stated = written ? answerIn(written, asked) : undefined;
   if (stated === null) throw unclear(written, asked);

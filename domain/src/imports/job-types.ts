@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { organisationApi } from '../organisations/api';
-import { checked, type Column, listIn } from './table';
+import { parseCell, type Column, listIn } from './table';
 
 export const JOB_TYPES_COLUMN: Column = {
   title: { zh: '工种', en: 'Job types' },
@@ -12,5 +12,5 @@ export const JOB_TYPES_COLUMN: Column = {
 const names = z.array(organisationApi.createJobType.body.shape.name).max(50);
 
 export function jobTypesIn(cell: string): string[] {
-  return checked(names, listIn(cell), JOB_TYPES_COLUMN.title);
+  return parseCell(names, listIn(cell), JOB_TYPES_COLUMN.title);
 }

@@ -5,11 +5,11 @@ import {
   questionFields,
   type QuestionType,
 } from '../exams/question';
-import { keyed } from './answers';
+import { extractAnswer } from './answers';
 import { JOB_TYPES_COLUMN, jobTypesIn } from './job-types';
 import { columnOptions, packedOptions } from './options';
 import { skip } from './refusals';
-import { checked, type Column, type Layout, vocabulary } from './table';
+import { parseCell, type Column, type Layout, vocabulary } from './table';
 
 type OptionColumn = `option${string}`;
 type QuestionColumn = 'type' | 'text' | 'packed' | 'answer' | 'jobTypes' | OptionColumn;
@@ -72,13 +72,13 @@ export function questionIn(cells: Record<QuestionColumn, string>): {
   }
   const options = cells.packed ? packedOptions(cells.packed) : inColumns;
   const question = {
-    ...keyed(cells.text.replace(NUMBERING, ''), cells.answer, { type, options }),
+    ...extractAnswer(cells.text.replace(NUMBERING, ''), cells.answer, { type, options }),
     type,
     options: type === 'truefalse' ? [] : options,
     jobTypeIds: [],
   };
   return {
-    fields: checked(questionFields, question, QUESTION_LAYOUT.columns.text.title),
+    fields: parseCell(questionFields, question, QUESTION_LAYOUT.columns.text.title),
     jobTypes: jobTypesIn(cells.jobTypes),
   };
 }

@@ -159,7 +159,7 @@ export function checkLegible(cells: Record<string, string>): void {
 }
 
 /** Applies a form's own rules to a cell, and names the column when they are broken. */
-export function checked<S extends z.ZodType>(
+export function parseCell<S extends z.ZodType>(
   schema: S,
   value: unknown,
   title: Bilingual,

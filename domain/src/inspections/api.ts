@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { periodFilter } from '../common/period';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
 import { newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
@@ -26,7 +26,7 @@ export const templateFields = z.object({
     .string()
     .refine(
       (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-      saying({ zh: '请按 17:30 的格式填写', en: 'Write a time such as 17:30' }),
+      withMessage({ zh: '请按 17:30 的格式填写', en: 'Write a time such as 17:30' }),
     ),
   dueWeekday: z.number().int().min(1).max(7),
   dueDayOfMonth: z.number().int().min(1).max(31),
@@ -57,7 +57,7 @@ const newTemplate = templateFields.extend({
 
 const mark = z.object({ ok: z.boolean(), markedAt: instant, hazardId: id.nullish() }).refine(
   ({ ok, hazardId }) => ok === !hazardId,
-  saying(
+  withMessage(
     {
       zh: '有隐患的项须关联隐患，正常项不能关联',
       en: 'Name a hazard if, and only if, it is not OK',
@@ -82,7 +82,7 @@ const newRun = z
   })
   .refine(
     ({ startedAt, finishedAt }) => Date.parse(startedAt) <= Date.parse(finishedAt),
-    saying({ zh: '不能早于开始时间', en: 'This cannot be before the start' }, ['finishedAt']),
+    withMessage({ zh: '不能早于开始时间', en: 'This cannot be before the start' }, ['finishedAt']),
   );
 export type NewRun = z.output<typeof newRun>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { templateFields } from './api';
 import { checkPointsFrom } from './check-points';
 import { placeNeeded } from './refusals';
@@ -16,11 +16,11 @@ export const templateForm = templateFields
       // Said of the whole text, which is the only field that there is to show it beside.
       .refine(
         (points) => points.every((point) => checkPoints.element.safeParse(point).success),
-        saying({ zh: '有一行太长，请拆成几项', en: 'One line is too long. Split it up' }),
+        withMessage({ zh: '有一行太长，请拆成几项', en: 'One line is too long. Split it up' }),
       )
       .pipe(checkPoints),
   })
   .refine(({ areaId, area }) => Boolean(areaId || area), {
-    ...saying(placeNeeded().text, ['area']),
+    ...withMessage(placeNeeded().text, ['area']),
     when: () => true,
   });

@@ -5,13 +5,13 @@ import { ORGANISATION_TYPES } from '../accounts/roles';
 import { endpoint } from '../common/endpoint';
 import { id, pageOf, requiredText, text } from '../common/fields';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../common/time';
-import { saying } from '../common/validation';
+import { withMessage } from '../common/validation';
 import { versioned, versionRead } from '../common/version';
 
 const name = requiredText(80);
 const timeZone = requiredText(64).refine(
   isTimeZone,
-  saying({ zh: '不是有效的时区', en: 'This is not a time zone' }),
+  withMessage({ zh: '不是有效的时区', en: 'This is not a time zone' }),
 );
 
 const named = z.object({ id, name: z.string(), archived: z.boolean(), ...versioned });

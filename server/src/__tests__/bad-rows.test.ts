@@ -9,12 +9,12 @@ import { startServer } from './support/server';
 async function twoPlants() {
   const server = await startServer({ env: { LOG_LEVEL: 'silent' } });
   onTestFinished(() => server.close());
-  return { server, broken: await createPlant(server), sound: await createPlant(server) };
+  return { server, broken: await createPlant(server), healthy: await createPlant(server) };
 }
 
 test('a template that cannot be read stops no other round, and leaves none unmarked', async () => {
-  const { server, broken, sound } = await twoPlants();
-  const [bad, good] = [await createTemplate(broken), await createTemplate(sound)];
+  const { server, broken, healthy } = await twoPlants();
+  const [bad, good] = [await createTemplate(broken), await createTemplate(healthy)];
   await server.db
     .updateTable('taskTemplates')
     .set({ definition: '{' })
@@ -22,12 +22,12 @@ test('a template that cannot be read stops no other round, and leaves none unmar
     .execute();
   server.clock.advance(DAY);
   await server.sweep();
-  expect((await roundsOf(sound, good)).map(({ state }) => state)).toEqual(['overdue', 'pending']);
+  expect((await roundsOf(healthy, good)).map(({ state }) => state)).toEqual(['overdue', 'pending']);
 });
 
 test("an organisation that cannot be read stops no other's alarms", async () => {
-  const { server, broken, sound } = await twoPlants();
-  const [bad, good] = [await addDevice(server, broken), await addDevice(server, sound)];
+  const { server, broken, healthy } = await twoPlants();
+  const [bad, good] = [await addDevice(server, broken), await addDevice(server, healthy)];
   await Promise.all([bad.beat(), good.beat()]);
   await server.db
     .updateTable('organisations')

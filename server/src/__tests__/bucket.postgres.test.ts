@@ -91,7 +91,7 @@ describe.skipIf(!findProgram('weed'))('with evidence in a bucket', () => {
 
   test('a video is watermarked by one machine and played from any', async () => {
     const [taker, burner] = [await anotherMachine(), await anotherMachine()];
-    await taker.workforce.stop();
+    await taker.scheduler.stop();
     const original = await clip();
     const fields = { takenAt: '2027-03-10T01:00:00Z', watermarkText: 'Now' };
     const media = [await taker.officer.upload('video', original, fields)];

@@ -71,7 +71,7 @@ test('a ledger of too many rows, and a fourth export at once, are refused', asyn
   onTestFinished(server.close);
   const plant = await createPlant(server);
   const { id: hazardId } = await plant.hazard();
-  await server.workforce.stop();
+  await server.scheduler.stop();
   const start = (body) => plant.officer.call(paperApi.start, { body });
 
   const row = await server.db.selectFrom('hazards').selectAll().executeTakeFirst();

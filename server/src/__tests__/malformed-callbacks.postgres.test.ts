@@ -14,7 +14,7 @@ beforeAll(async () => {
   wechat = await startOfficialAccount();
   server = await startServer({ env: wechat.env });
   plant = await createPlant(server);
-  await server.workforce.stop();
+  await server.scheduler.stop();
 });
 afterAll(() => server.close().then(wechat.close));
 

@@ -52,7 +52,7 @@ test('three processes with no disk in common lose and double nothing when one is
   await observer.sweep();
   observer.clock.set(Date.now());
   await plant.worker.photo();
-  await observer.workforce.stop();
+  await observer.scheduler.stop();
   onTestFinished(() => observer.close());
   await allowLoopback(observer, plant);
   const { params } = await addDevice(observer, plant, { cameraUrl: camera.url });

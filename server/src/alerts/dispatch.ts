@@ -8,7 +8,7 @@ import { alertableMember, type Directory } from '@safety/domain/organisations/di
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { unlessOvertaken } from '../platform/db/committer';
+import { ignoreLostRace } from '../platform/db/committer';
 import type { NewRow, Row } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
 import { sharedAddress } from '../platform/http/shared-address';
@@ -17,7 +17,7 @@ import { backlogsOf, LEASE, leaseShares } from './due';
 import { type Envelope, type Gateway, isConnected, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
 import { takeTurns } from './turns';
-import { orderWentOut, WITHDRAWN } from './withdrawal';
+import { cancelledAlertWasSent, WITHDRAWN } from './withdrawal';
 
 type Alert = Row<'alerts'>;
 
@@ -118,7 +118,7 @@ export function dispatcher(
     const member = alertableMember(directory, userId, clock());
     const withdrawal = [update('alerts', { id, state: 'queued' }, WITHDRAWN)];
     if (!member) return withdrawal;
-    if (CANCELLATIONS.includes(alert.event) && !(await orderWentOut(db, alert))) {
+    if (CANCELLATIONS.includes(alert.event) && !(await cancelledAlertWasSent(db, alert))) {
       // The order may be in mid-send. If so, that has ended by the time this lease runs out.
       return Math.abs(clock() - alert.createdAt) < LEASE ? [] : withdrawal;
     }
@@ -159,7 +159,7 @@ export function dispatcher(
       const directory = directories.get(alert.orgId) ?? services.directoryOf(alert.orgId);
       directories.set(alert.orgId, directory);
       const sending = directory
-        .then(async (known) => unlessOvertaken(commit(await attempt(alert, known))))
+        .then(async (known) => ignoreLostRace(commit(await attempt(alert, known))))
         // Its lease runs out, and it is tried again under the same id.
         .catch((err: unknown) => log.error({ err, channel, alert: alert.id }, 'a send broke off'))
         .finally(() => inFlight.delete(sending));

@@ -35,7 +35,7 @@ export function withdrawReminders(orgId: string, subjectId: string): Write[] {
 }
 
 /** Those who hold an order about the subject that still stands, stand-ins included. */
-export async function peopleUnderOrders(db: Database, subjectId: string): Promise<string[]> {
+export async function peopleToldToAct(db: Database, subjectId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('alerts')
     .select('userId')
@@ -48,7 +48,7 @@ export async function peopleUnderOrders(db: Database, subjectId: string): Promis
 }
 
 /** Whether an order that this alert cancels ever left for the same person on the same channel. */
-export async function orderWentOut(db: Database, cancellation: Row<'alerts'>): Promise<boolean> {
+export async function cancelledAlertWasSent(db: Database, cancellation: Row<'alerts'>): Promise<boolean> {
   const { subjectId, userId, channel } = cancellation;
   const order = await db
     .selectFrom('alerts')

@@ -1,4 +1,4 @@
-import { unlessOvertaken } from '../platform/db/committer';
+import { ignoreLostRace } from '../platform/db/committer';
 import { contains } from '../platform/db/dialect';
 import type { Database } from '../platform/db/tables';
 import { insert, remove } from '../platform/db/writes';
@@ -146,7 +146,7 @@ async function sealOnce(platform: Platform, orgId: string): Promise<boolean> {
     remove('unsealedJournal', { orgId, entryId: journalEntries.map(([id]) => id) }),
     insert('auditSeals', seal),
   ];
-  await unlessOvertaken(commit(writes).then(() => (stored = true)));
+  await ignoreLostRace(commit(writes).then(() => (stored = true)));
   return !stored || Math.max(ids.length, journalEntries.length) === EVENTS_PER_SEAL;
 }
 

@@ -40,7 +40,7 @@ export async function serve(webUrl: URL): Promise<void> {
   const server = await runServer(webUrl, { env: process.env, command });
   const lost = await lostUpTo(server.services.db);
   if (lost) console.error(describeProblem({ kind: 'database_behind', detail: lost }).en);
-  server.workforce.startTimers();
+  server.scheduler.startTimers();
   const setupLink = await server.setupLink();
   console.log(`Workplace Safety is running at ${server.services.publicUrl()}`);
   process.stdout.write(notConnected(server.services));

@@ -9,7 +9,7 @@ import { feedRoutes } from './feed/http';
 import { createIntake } from './feed/intake';
 import type { Broker } from './feed/mqtt';
 import { resetDeviceTimes } from './future-times';
-import { thinning } from './readings';
+import { readingsThinner } from './readings';
 import { deviceRoutes } from './routes';
 import { staleReadingWatch } from './stale-readings';
 
@@ -37,7 +37,7 @@ export function devicesFeature(services: Services): Feature {
     workers: [
       alarmWatch(services, startedAt),
       staleReadingWatch(services, startedAt),
-      thinning(services.db),
+      readingsThinner(services.db),
     ],
     resetFutureTimes: (now) => resetDeviceTimes(services, now),
     async start() {

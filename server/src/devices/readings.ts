@@ -63,7 +63,7 @@ async function thin(db: Database, id: string, before: number): Promise<void> {
 }
 
 /** Replaces old readings with each hour's mean and extremes, a device at a time. */
-export function thinning(db: Database): Worker {
+export function readingsThinner(db: Database): Worker {
   return {
     name: 'reading-thinning',
     everyMs: MINUTE,

@@ -8,7 +8,7 @@ import { isClockSuspect } from '@safety/domain/evidence/watermark';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
-import { readReceipts, type Receipt, type Uploader } from './receipts';
+import { readMediaKeys, type UploadedFile, type Uploader } from './media-keys';
 
 export type EvidenceRow = Row<'evidence'>;
 
@@ -16,7 +16,7 @@ export type EvidenceRow = Row<'evidence'>;
 export type EvidenceFile = EvidenceRow & { copySha256: string | null; copyFailures: number | null };
 
 /** What files become evidence of. */
-export type Placement = Pick<
+export type AttachTarget = Pick<
   EvidenceRow,
   'orgId' | 'ownerId' | 'attemptId' | 'authorId' | 'receivedAt'
 >;
@@ -29,17 +29,17 @@ export interface Attached {
 }
 
 /** Enters stored files in the record. A file can be entered only once in an organisation. */
-export function attach(receipts: readonly Receipt[], placement: Placement): Attached {
-  const rows = receipts.map((receipt, position) => ({
+export function attach(uploads: readonly UploadedFile[], target: AttachTarget): Attached {
+  const rows = uploads.map((uploaded, position) => ({
     id: randomUUID(),
     position,
     originalId: null,
-    ...receipt,
-    ...placement,
+    ...uploaded,
+    ...target,
   }));
   const burns = rows
     .filter(({ kind }) => kind === 'video')
-    .map(({ id }) => insert('videoBurns', { id, runAt: placement.receivedAt, failures: 0 }));
+    .map(({ id }) => insert('videoBurns', { id, runAt: target.receivedAt, failures: 0 }));
   return {
     rows,
     writes: [...rows.map((row) => insert('evidence', row, evidenceReused)), ...burns],
@@ -52,23 +52,23 @@ export async function attachMedia(
   platform: Platform,
   uploader: Uploader,
   mediaKeys: readonly string[],
-  placement: Placement,
+  target: AttachTarget,
 ): Promise<Attached> {
-  const receipts = await readReceipts(platform, uploader, mediaKeys);
-  const allowed = receipts.length === 1 ? ['photo', 'video'] : ['photo'];
-  if (receipts.some(({ kind }) => !allowed.includes(kind))) throw wrongMediaMix();
-  return attach(receipts, placement);
+  const uploads = await readMediaKeys(platform, uploader, mediaKeys);
+  const allowed = uploads.length === 1 ? ['photo', 'video'] : ['photo'];
+  if (uploads.some(({ kind }) => !allowed.includes(kind))) throw wrongMediaMix();
+  return attach(uploads, target);
 }
 
 export async function attachSignature(
   platform: Platform,
   uploader: Uploader,
   mediaKey: string,
-  placement: Placement,
+  target: AttachTarget,
 ): Promise<Attached> {
-  const receipts = await readReceipts(platform, uploader, [mediaKey]);
-  if (receipts.some(({ kind }) => kind !== 'signature')) throw notASignature();
-  return attach(receipts, placement);
+  const uploads = await readMediaKeys(platform, uploader, [mediaKey]);
+  if (uploads.some(({ kind }) => kind !== 'signature')) throw notASignature();
+  return attach(uploads, target);
 }
 
 export function evidenceOf(db: Database, orgId: string, ownerId: string): Promise<EvidenceFile[]> {

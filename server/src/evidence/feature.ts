@@ -17,7 +17,7 @@ import { videoBurner } from './burn';
 import { uploadCleaner } from './clean-up';
 import { hasInk } from './images';
 import { uploadQuota } from './quota';
-import { issueReceipt, type Receipt } from './receipts';
+import { signMediaKey, type UploadedFile } from './media-keys';
 import { checkVideo } from './video';
 
 const PICTURES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -31,7 +31,7 @@ async function vet(
   platform: Platform,
   capture: CaptureFacts,
   file: IncomingFile,
-): Promise<Receipt> {
+): Promise<UploadedFile> {
   const { kind, sha256 } = capture;
   if (file.sha256 !== sha256) throw hashMismatch();
   const mediaType = (await fileTypeFromBuffer(file.head).catch(() => undefined))?.mime ?? '';
@@ -65,12 +65,12 @@ export function evidenceFeature(platform: Platform): Feature {
         const { fields, content, mostBytes } = await openUpload(request, MAX_FILE_BYTES);
         const capture = parseInput(evidenceApi.upload.upload, fields);
         const size = capture.kind === 'video' ? 'large' : 'photo';
-        const store = (): Promise<Receipt> =>
+        const store = (): Promise<UploadedFile> =>
           files.putUpload(content, (file) => vet(platform, capture, file));
-        const receipt = await withinQuota(caller, mostBytes, () =>
+        const uploaded = await withinQuota(caller, mostBytes, () =>
           disk.withRoom(size, mostBytes, store),
         );
-        return { key: issueReceipt(keys, caller, receipt) };
+        return { key: signMediaKey(keys, caller, uploaded) };
       }),
     ],
   };

@@ -22,7 +22,7 @@ import {
 } from './questions';
 import { allowRetake, assignedExams, resultsOf } from './results';
 import { createExam, editExam, examView, loadExam } from './setup';
-import { onShelf } from './shelf';
+import { archivableFilter } from './archivable';
 import { markExpired, saveAnswers, startAttempt, submitAttempt } from './sitting';
 
 function questionRoutes(db: Database): Route[] {
@@ -47,7 +47,7 @@ function questionRoutes(db: Database): Route[] {
       await admit(caller);
       return editQuestion(db, caller, params.id, { fields, version });
     }),
-    decide(questionApi.shelve, async ({ caller, params, body }) => {
+    decide(questionApi.setArchived, async ({ caller, params, body }) => {
       await admit(caller);
       return editQuestion(db, caller, params.id, body);
     }),
@@ -60,7 +60,7 @@ function examRoutes(db: Database): Route[] {
       const exams = db
         .selectFrom('exams')
         .selectAll()
-        .where(onShelf('exams', caller.orgId, query));
+        .where(archivableFilter('exams', caller.orgId, query));
       const newestFirst = exams.orderBy('createdAt', 'desc').orderBy('id', 'desc');
       const rows = await newestFirst.limit(query.limit + 1).execute();
       return pageFrom(rows, query.limit, ({ id }) => id, examView);
@@ -84,7 +84,7 @@ function examRoutes(db: Database): Route[] {
     decide(examApi.update, ({ caller, params, body: { version, ...fields } }) =>
       editExam(db, caller, params.id, { fields, version }),
     ),
-    decide(examApi.shelve, ({ caller, params, body }) => editExam(db, caller, params.id, body)),
+    decide(examApi.setArchived, ({ caller, params, body }) => editExam(db, caller, params.id, body)),
     decide(examApi.allowRetake, ({ caller, params, body }) =>
       allowRetake(db, caller, params.id, body.userId),
     ),

@@ -16,8 +16,8 @@ import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { searchable, searchPatterns } from '../platform/search-text';
-import { newlyShelved, onShelf, revise, type Revision } from './shelf';
-import type { Shelved } from './tables';
+import { newArchivable, archivableFilter, revise, type Revision } from './archivable';
+import type { Archivable } from './tables';
 
 type QuestionRow = Row<'questions'>;
 
@@ -32,7 +32,7 @@ export function questionView(row: QuestionRow): Question {
   };
 }
 
-function columnsOf(fields: QuestionFields): Omit<QuestionRow, keyof Shelved> {
+function columnsOf(fields: QuestionFields): Omit<QuestionRow, keyof Archivable> {
   return {
     type: fields.type,
     text: fields.text,
@@ -68,7 +68,7 @@ export async function listQuestions(
   const rows = await db
     .selectFrom('questions')
     .selectAll()
-    .where((eb) => eb.and([onShelf('questions', orgId, query), ...wanted]))
+    .where((eb) => eb.and([archivableFilter('questions', orgId, query), ...wanted]))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(query.limit + 1)
@@ -82,7 +82,7 @@ export async function bankOf(
   orgId: string,
 ): Promise<Pick<Question, 'id' | 'jobTypeIds'>[]> {
   const query = db.selectFrom('questions').select(['id', 'jobTypeIds']);
-  const rows = await query.where(onShelf('questions', orgId, {})).execute();
+  const rows = await query.where(archivableFilter('questions', orgId, {})).execute();
   return rows.map(({ id, jobTypeIds }) => ({ id, jobTypeIds: JSON.parse(jobTypeIds) }));
 }
 
@@ -98,7 +98,7 @@ export function newQuestion(
   directory: JobTypes,
   fields: QuestionFields,
 ): Outcome<Question> {
-  const row = { ...newlyShelved(author), ...columnsOf(fields) };
+  const row = { ...newArchivable(author), ...columnsOf(fields) };
   return {
     writes: [
       insert('questions', row),
@@ -139,10 +139,10 @@ export async function editQuestion(
 ): Promise<Outcome<Question>> {
   const row = await loadQuestion(db, caller.orgId, id);
   const was = questionView(row);
-  const { action, ...shelved } = revise(row, revision, caller.now);
+  const { action, ...revised } = revise(row, revision, caller.now);
   const fields = revision.fields ?? was;
   await checkQuestion(db, caller, fields, was);
-  const next = { ...columnsOf(fields), ...shelved };
+  const next = { ...columnsOf(fields), ...revised };
   const open = (of: QuestionFields): Record<string, unknown> => ({
     question: of.text,
     ...describe(caller.directory, of),

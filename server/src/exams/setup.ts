@@ -10,7 +10,7 @@ import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { bankOf } from './questions';
-import { newlyShelved, revise, type Revision } from './shelf';
+import { newArchivable, revise, type Revision } from './archivable';
 
 export function examView(row: Row<'exams'>): Exam {
   const { id, title, mode, count, passMark, minutes, version } = row;
@@ -57,7 +57,7 @@ export async function createExam(
   exam: ExamSettings,
 ): Promise<Outcome<Exam>> {
   await checkSettings(db, caller, exam);
-  const row = { ...newlyShelved(caller), ...exam, targetIds: JSON.stringify(exam.targetIds) };
+  const row = { ...newArchivable(caller), ...exam, targetIds: JSON.stringify(exam.targetIds) };
   return {
     writes: [
       insert('exams', row),
@@ -82,12 +82,12 @@ export async function editExam(
   const { orgId, directory, now } = caller;
   const row = await loadExam(db, orgId, id);
   const was = examView(row);
-  const { action, ...shelved } = revise(row, revision, now);
+  const { action, ...revised } = revise(row, revision, now);
   const exam = { ...was, ...revision.fields };
   const next = {
     ...row,
     ...revision.fields,
-    ...shelved,
+    ...revised,
     targetIds: JSON.stringify(exam.targetIds),
   };
   if (next.archivedAt === null || revision.fields) await checkSettings(db, caller, exam, was);

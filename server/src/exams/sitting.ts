@@ -4,7 +4,7 @@ import { found, notFound } from '@safety/domain/common/refusal';
 import { MINUTE } from '@safety/domain/common/time';
 import type { ExamAttempt, GivenAnswers, Question } from '@safety/domain/exams/api';
 import { draw, isExaminee, poolFor } from '@safety/domain/exams/matching';
-import { type Asked, fits } from '@safety/domain/exams/question';
+import { type AskedQuestion, isPossibleAnswer } from '@safety/domain/exams/question';
 import {
   alreadySat,
   answerMisfits,
@@ -76,11 +76,11 @@ export async function startAttempt(
 }
 
 function withAnswers(attempt: AttemptRow, given: GivenAnswers): AttemptRow {
-  const questions: Asked[] = JSON.parse(attempt.questions);
+  const questions: AskedQuestion[] = JSON.parse(attempt.questions);
   const answers: number[][] = JSON.parse(attempt.answers);
   for (const { index, choices } of given) {
     const question = questions[index];
-    if (!question || !fits(question, choices)) throw answerMisfits();
+    if (!question || !isPossibleAnswer(question, choices)) throw answerMisfits();
     answers[index] = choices;
   }
   return { ...attempt, answers: JSON.stringify(answers) };

@@ -1,7 +1,7 @@
 import type { Audience } from '@safety/domain/exams/matching';
 import type { QuestionType } from '@safety/domain/exams/question';
 
-export interface Shelved {
+export interface Archivable {
   id: string;
   orgId: string;
   createdAt: number;
@@ -11,7 +11,7 @@ export interface Shelved {
 
 declare module '../platform/db/tables' {
   interface Tables {
-    questions: Shelved & {
+    questions: Archivable & {
       type: QuestionType;
       text: string;
       options: string;
@@ -21,7 +21,7 @@ declare module '../platform/db/tables' {
       /** The hash of its `questionIdentity`, so that no paper asks one thing twice. */
       fingerprint: string;
     };
-    exams: Shelved & {
+    exams: Archivable & {
       title: string;
       mode: Audience['mode'];
       targetIds: string;

@@ -7,11 +7,11 @@ import {
   objectionToOfficer,
   type Officer,
 } from '@safety/domain/grid/moves';
-import { overtaken } from '@safety/domain/hazards/refusals';
+import { hazardChangedMeanwhile } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../evidence/serve';
-import { applyMoveAndTellGrid, checkTurn, type Effect } from '../hazards/apply-move';
+import { applyMoveAndTellGrid, checkMove, type Effect } from '../hazards/apply-move';
 import { reportHazard } from '../hazards/report';
 import { factsOf, type HazardRow } from '../hazards/views';
 import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cells';
@@ -48,8 +48,8 @@ async function lower(
     await asOfficer(services.db, caller, hazard),
   );
   if (objection) throw objection;
-  const state = checkTurn(hazard, move, version);
-  if (move === 'regrade' && hazard.level !== 'major') throw overtaken(hazard);
+  const state = checkMove(hazard, move, version);
+  if (move === 'regrade' && hazard.level !== 'major') throw hazardChangedMeanwhile(hazard);
   const effect: Effect =
     move === 'regrade'
       ? { set: { level: 'general' } }

@@ -2,14 +2,14 @@ import { stateAfter } from '@safety/domain/hazards/moves';
 import type { ChainStep, Directory, Member } from '@safety/domain/organisations/directory';
 
 import { voidCodes } from '../accounts/codes';
-import { peopleUnderOrders } from '../alerts/withdrawal';
+import { peopleToldToAct } from '../alerts/withdrawal';
 import { auditEvent } from '../audit/events';
 import { handOverCells } from '../grid/handover';
 import { applyMove } from '../hazards/apply-move';
 import type { HazardRow } from '../hazards/views';
 import { handOverInspections } from '../inspections/handover';
 import { chainWrites } from '../organisations/chain';
-import { unchanged } from '../organisations/directories';
+import { guardDirectory } from '../organisations/directories';
 import { personEvent } from '../organisations/people';
 import type { Database } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
@@ -90,7 +90,7 @@ async function passHazards(
       set: { assigneeId, state: restarted ?? hazard.state },
       detail: { handedOverBy: leaver.name },
       alert: restarted ? 'hazard_assigned' : undefined,
-      ordered: await peopleUnderOrders(db, hazard.id),
+      ordered: await peopleToldToAct(db, hazard.id),
     });
     plan.writes.push(...writes);
   }
@@ -113,7 +113,7 @@ export async function planDeparture(db: Database, departure: Departure): Promise
   const detail = { successor: successor?.name, successorId: successor?.userId };
   return {
     writes: [
-      unchanged(directory),
+      guardDirectory(directory),
       update('memberships', { orgId, userId, deactivatedAt: null }, { deactivatedAt: now }),
       updateAll('memberships', { orgId, userId: [userId, ...covered] }, { standIn: null }),
       voidCodes({ orgId, userId }),

@@ -8,8 +8,8 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { accountById } from '../accounts/logins';
 import { chosenMember } from '../organisations/choices';
-import { type Services, unchanged } from '../organisations/directories';
-import { givenNothingMore } from '../organisations/entrusting';
+import { type Services, guardDirectory } from '../organisations/directories';
+import { guardNoNewWork } from '../organisations/assignee-guards';
 import { personView } from '../organisations/invitations';
 import { holdsOperatorRole } from '../organisations/operator-role';
 import { checkAdminRemains, personEvent } from '../organisations/people';
@@ -43,7 +43,7 @@ async function deactivate(
   const { id, operator } = account;
   const notMadeOperator = update('users', { id, operator }, { operator });
   const successor = successorId ? chosenSuccessor(caller, leaver, successorId) : undefined;
-  const asRead = await givenNothingMore(db, caller.orgId, leaver.userId);
+  const asRead = await guardNoNewWork(db, caller.orgId, leaver.userId);
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
     throw refuse.successorNeeded(leaver.name);
   }
@@ -70,7 +70,7 @@ function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>
   const set = { deactivatedAt: null, departmentId: archived ? null : was.departmentId };
   return {
     writes: [
-      unchanged(directory),
+      guardDirectory(directory),
       update('memberships', { orgId, userId: was.userId }, set),
       personEvent(caller, was, 'reactivate'),
     ],

@@ -4,7 +4,7 @@ import { needsSuccessor } from '@safety/domain/organisations/handover-api';
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
-import { givenNothingMore } from '../organisations/entrusting';
+import { guardNoNewWork } from '../organisations/assignee-guards';
 import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
@@ -15,7 +15,7 @@ import { holdingsOf } from './holdings';
 /** This end cannot be refused, so the admin who leaves the fewest hazards stranded takes over. */
 async function handToAnAdmin(db: Database, ending: Omit<Departure, 'successor'>): Promise<Write[]> {
   const { author, directory, leaver } = ending;
-  const asRead = await givenNothingMore(db, author.orgId, leaver.userId);
+  const asRead = await guardNoNewWork(db, author.orgId, leaver.userId);
   const holds = needsSuccessor(await holdingsOf(db, directory, leaver.userId));
   const admins = holdersOf(directory, 'admin', author.now).filter(
     ({ joinedAt }) => joinedAt !== null,

@@ -1,11 +1,11 @@
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
-import { overtaken } from '@safety/domain/hazards/refusals';
+import { hazardChangedMeanwhile } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { peopleUnderOrders } from '../alerts/withdrawal';
+import { peopleToldToAct } from '../alerts/withdrawal';
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
@@ -24,16 +24,16 @@ export interface Effect {
   ordered?: string[];
 }
 
-export type Mover = Author & { directory: Directory };
+export type MoveAuthor = Author & { directory: Directory };
 
 /** The state after the move. Refuses one made on a hazard that has since moved on. */
-export function checkTurn(
+export function checkMove(
   hazard: HazardRow,
   move: HazardMove,
   seenVersion?: number,
 ): HazardRow['state'] {
   const state = stateAfter(move, hazard.state);
-  if (!state || (seenVersion ?? hazard.version) !== hazard.version) throw overtaken(hazard);
+  if (!state || (seenVersion ?? hazard.version) !== hazard.version) throw hazardChangedMeanwhile(hazard);
   return state;
 }
 
@@ -49,7 +49,7 @@ function voidPendingAttempt(hazardId: string): Write {
 
 /** The only way that people change a hazard: the row, its audit event and its alerts together. */
 export function applyMove(
-  mover: Mover,
+  mover: MoveAuthor,
   was: HazardRow,
   move: HazardMove,
   effect: Effect,
@@ -94,7 +94,7 @@ export function applyMove(
 /** The move, with the alerts that take a query: to grid officers, and to call off an order. */
 export async function applyMoveAndTellGrid(
   services: Services,
-  mover: Mover,
+  mover: MoveAuthor,
   was: HazardRow,
   move: HazardMove,
   effect: Effect,
@@ -105,7 +105,7 @@ export async function applyMoveAndTellGrid(
   const callsOff = move === 'reassign' || move === 'dismiss';
   return applyMove(mover, was, move, {
     ...effect,
-    ordered: callsOff ? await peopleUnderOrders(services.db, was.id) : [],
+    ordered: callsOff ? await peopleToldToAct(services.db, was.id) : [],
     writes: [...(effect.writes ?? []), ...tellGrid(is), ...followUp],
   });
 }

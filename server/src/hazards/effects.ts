@@ -19,8 +19,8 @@ import * as refuse from '@safety/domain/hazards/refusals';
 import { memberName } from '@safety/domain/organisations/directory';
 
 import { historyOf } from '../audit/events';
-import { attachMedia, attachSignature, type Placement } from '../evidence/attach';
-import { entrust } from '../organisations/entrusting';
+import { attachMedia, attachSignature, type AttachTarget } from '../evidence/attach';
+import { guardAssignee } from '../organisations/assignee-guards';
 import { insert, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
@@ -45,7 +45,7 @@ function handTo(
   assigneeId: string,
 ): Effect & { writes: Write[] } {
   const { directory, now } = caller;
-  const writes = [entrust(caller, assigneeId)];
+  const writes = [guardAssignee(caller, assigneeId)];
   const name = memberName(directory, assigneeId) ?? '';
   if (assigneeId === hazard.assigneeId) throw refuse.sameAssignee(name);
   if (acceptorsOf(directory, { ...factsOf(hazard), assigneeId }, now).length === 0) {
@@ -65,11 +65,11 @@ function refuseOwnExtension(caller: Caller, hazard: HazardRow, timeline: AuditEv
   }
 }
 
-function placement(
+function attachTarget(
   { orgId, userId, now }: Caller,
   hazard: HazardRow,
   attemptId: string,
-): Placement {
+): AttachTarget {
   return { orgId, ownerId: hazard.id, attemptId, authorId: userId, receivedAt: now };
 }
 
@@ -107,7 +107,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
 
   async rectify({ platform, caller, hazard, body }) {
     const { id = randomUUID(), note, costYuan } = body;
-    const media = await attachMedia(platform, caller, body.media, placement(caller, hazard, id));
+    const media = await attachMedia(platform, caller, body.media, attachTarget(caller, hazard, id));
     const rectifierIds = [...factsOf(hazard).rectifierIds, caller.userId];
     const attempt = {
       id,
@@ -149,7 +149,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       platform,
       caller,
       signatureKey,
-      placement(caller, hazard, id),
+      attachTarget(caller, hazard, id),
     );
     return {
       set: { closedAt: caller.now },
@@ -175,7 +175,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
   },
 
   regrade({ caller, hazard, body: { level, reason } }) {
-    if (level === hazard.level) throw refuse.overtaken(hazard);
+    if (level === hazard.level) throw refuse.hazardChangedMeanwhile(hazard);
     if (level === 'general') return { set: { level }, detail: { reason } };
     const deadline = deadlineAtRegrade(hazard.deadline, level, todayFor(caller));
     return { set: { level, deadline }, detail: { reason }, alert: 'hazard_upgraded' };

@@ -1,10 +1,10 @@
-import { agendaOf, type Duty, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
+import { agendaOf, type PlannedAlert, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
 import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
 import { gridSubjectId } from '@safety/domain/grid/alerts';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { tellingsOf } from '../alerts/inbox/proof';
+import { sentAlertsAbout } from '../alerts/inbox/sent-alerts';
 import { noticesAbout } from '../alerts/past-notices';
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -20,25 +20,25 @@ import { hazardAlerts } from './notices';
 import { loadHazard } from './queries';
 import { type HazardRow, subjectOf } from './views';
 
-function namesOf(directory: Directory, { userIds }: Duty): string[] {
+function namesOf(directory: Directory, { userIds }: PlannedAlert): string[] {
   return userIds.flatMap((userId) => memberName(directory, userId) ?? []);
 }
 
-function tellsTheChain(duty: Duty): duty is Required<Duty> {
-  return duty.escalationLevel !== undefined;
+function tellsTheChain(planned: PlannedAlert): planned is Required<PlannedAlert> {
+  return planned.escalationLevel !== undefined;
 }
 
-function climbEvent(directory: Directory, hazard: HazardRow, duty: Duty, now: number): Write {
+function climbEvent(directory: Directory, hazard: HazardRow, planned: PlannedAlert, now: number): Write {
   return auditEvent(system(hazard.orgId, now), {
     entity: 'hazard',
     entityId: hazard.id,
-    action: duty.event === 'reminder' ? 'remind' : 'escalate',
+    action: planned.event === 'reminder' ? 'remind' : 'escalate',
     subject: subjectOf(hazard),
     departmentId: hazard.departmentId,
     areaId: hazard.areaId,
     detail: {
       escalationLevel: hazard.escalationLevel,
-      escalatedTo: namesOf(directory, duty),
+      escalatedTo: namesOf(directory, planned),
       assigneeId: hazard.assigneeId,
     },
   });
@@ -111,7 +111,7 @@ async function sweep(services: Services, now: number): Promise<void> {
 async function alertsOf(db: Database, caller: Caller, id: string): Promise<HazardAlerts> {
   const { directory, now } = caller;
   const hazard = await loadHazard(db, caller, id);
-  const [past, told] = await Promise.all([noticesAbout(db, [id]), tellingsOf(db, directory, id)]);
+  const [past, told] = await Promise.all([noticesAbout(db, [id]), sentAlertsAbout(db, directory, id)]);
   const climb = agendaOf(directory, hazard, past, now).find(tellsTheChain);
   const next = climb && {
     at: toIso(climb.at),

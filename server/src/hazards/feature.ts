@@ -15,7 +15,7 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
-import { applyMoveAndTellGrid, checkTurn } from './apply-move';
+import { applyMoveAndTellGrid, checkMove } from './apply-move';
 import { EFFECTS, type MoveInput } from './effects';
 import { actorOn } from './escalated';
 import { countHazards, loadHazard, newestHazards } from './queries';
@@ -35,7 +35,7 @@ async function makeMove<M extends HazardMove>(
   if (move === 'start' && hazard.state === 'rectifying') {
     return { writes: [], answer: hazardViewer(caller.directory, caller.now)(hazard) };
   }
-  const state = checkTurn(hazard, move, body.version);
+  const state = checkMove(hazard, move, body.version);
   const effect = await EFFECTS[move]({ platform: services, caller, hazard, body });
   return applyMoveAndTellGrid(services, caller, hazard, move, {
     ...effect,

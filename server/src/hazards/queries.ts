@@ -26,7 +26,7 @@ import { type HazardRow, SHOWN_COLUMNS, type ShownRow } from './views';
 type Condition = Expression<SqlBool>;
 type HazardQuery = SelectQueryBuilder<Tables, 'hazards', object>;
 
-const STEPS_A_ROUND = 500;
+const STEPS_A_BATCH = 500;
 /** The index ranges over every hazard, so it is sooner given up for someone who sees few. */
 const MOST_STEPS = { seeingAll: 6000, seeingSome: 1000 };
 
@@ -234,7 +234,7 @@ export async function newestHazards(
   const criteria = { q: filter.q, entity: 'hazard' };
   const mostSteps = MOST_STEPS[scopeOf(caller) === 'all' ? 'seeingAll' : 'seeingSome'];
   let seen = 0;
-  for await (const steps of candidateIds(db, orgId, criteria, STEPS_A_ROUND)) {
+  for await (const steps of candidateIds(db, orgId, criteria, STEPS_A_BATCH)) {
     const ordinals = (await ordinalsOf(db, steps)).filter((ordinal) => ordinal < below);
     if (ordinals.length > 0) await add(newest.where('ordinal', 'in', ordinals).execute());
     const unseen = await lastReportedBefore(db, orgId, Math.min(...steps));

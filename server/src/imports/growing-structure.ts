@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { skip, tooManyNewNames } from '@safety/domain/imports/refusals';
 import { STAFF_LAYOUT } from '@safety/domain/imports/staff';
-import { checked } from '@safety/domain/imports/table';
+import { parseCell } from '@safety/domain/imports/table';
 import { organisationApi } from '@safety/domain/organisations/api';
 import type { Directory, Named } from '@safety/domain/organisations/directory';
 import { z } from 'zod';
@@ -78,7 +78,7 @@ export function growingStructure(caller: Caller): GrowingStructure {
     if (whole) return whole;
     const parts = path.split(/[/／\\>＞]/).map((part) => part.trim());
     const { title } = STAFF_LAYOUT.columns.department;
-    const names = checked(departmentPath, parts.filter(Boolean), title);
+    const names = parseCell(departmentPath, parts.filter(Boolean), title);
     return names.reduce<string | null>(
       (parentId, name, depth) =>
         placed.get(keyOf(parentId, name)) ??

@@ -5,7 +5,7 @@ import { Refusal } from '@safety/domain/common/refusal';
 import { type ImportResult, MOST_PREVIEWED } from '@safety/domain/imports/api';
 import { checkLegible, type Table, type TableRow } from '@safety/domain/imports/table';
 
-import { unchanged } from '../organisations/directories';
+import { guardDirectory } from '../organisations/directories';
 import type { Outcome, Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { type GrowingStructure, growingStructure } from './growing-structure';
@@ -51,7 +51,7 @@ export async function importRows<Key extends string>(
   const imported = rows.length - skipped.length;
   const commits = !query.dryRun && imported > 0;
   return {
-    writes: commits ? [unchanged(caller.directory), ...structure.writes, ...writes] : [],
+    writes: commits ? [guardDirectory(caller.directory), ...structure.writes, ...writes] : [],
     answer: { imported, skipped, preview, newDepartments, newJobTypes, ignoredColumns },
   };
 }

@@ -13,7 +13,7 @@ import {
   isMistyped,
   readContacts,
 } from '../accounts/logins';
-import { checkPlacement, invite } from '../organisations/invitations';
+import { checkPersonFields, invite } from '../organisations/invitations';
 import type { Database } from '../platform/db/tables';
 import type { Outcome } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
@@ -89,7 +89,7 @@ export async function importStaff(
       );
     }
     if (accountIds.length > 1) throw loginTaken('email');
-    checkPlacement(caller.directory, { roles });
+    checkPersonFields(caller.directory, { roles });
 
     const { writes } = invite(keys, caller, structure.directory, {
       ...{ name, roles, ...contacts },

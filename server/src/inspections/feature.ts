@@ -4,7 +4,7 @@ import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { reportHazard } from '../hazards/report';
 import type { Services } from '../organisations/directories';
-import { entrust } from '../organisations/entrusting';
+import { guardAssignee } from '../organisations/assignee-guards';
 import type { Database } from '../platform/db/tables';
 import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -22,7 +22,7 @@ import {
   openableTasks,
   pageOfTasks,
 } from './queries';
-import { loadWalk, refuseIfDone, submitRun } from './runs';
+import { loadRoundToWalk, refuseIfDone, submitRun } from './runs';
 import { sweepRounds } from './sweep';
 import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
@@ -78,18 +78,18 @@ function taskRoutes(services: Services): Route[] {
     }),
     decide(taskApi.run, ({ caller, params, body }) => submitRun(db, caller, params.id, body)),
     decide(taskApi.report, async ({ caller, params: { id }, body }) => {
-      await loadWalk(db, caller, id);
+      await loadRoundToWalk(db, caller, id);
       return reportHazard(services, caller, body, { source: 'inspection', sourceId: id });
     }),
     decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
-      const task = found((await loadWalk(db, caller, params.id)).stored);
+      const task = found((await loadRoundToWalk(db, caller, params.id)).stored);
       refuseIfDone(caller, task);
       const { directory } = caller;
-      const entrusted = entrust(caller, assigneeId);
+      const guard = guardAssignee(caller, assigneeId);
       const { writes, reassigned } = reassignRound(directory, caller, task, assigneeId);
       const alerts = reassignmentAlerts(directory, caller, task, assigneeId);
       return {
-        writes: assigneeId === task.assigneeId ? [] : [entrusted, ...writes, ...alerts],
+        writes: assigneeId === task.assigneeId ? [] : [guard, ...writes, ...alerts],
         answer: taskView(directory, reassigned, now),
       };
     }),

@@ -17,7 +17,7 @@ import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { withdrawRoundAlerts } from './notices';
 import { loadTemplate } from './queries';
-import { moveOn, roundsOwed } from './sweep';
+import { advanceTemplate, roundsOwed } from './sweep';
 import {
   aboutTask,
   fieldsOf,
@@ -39,7 +39,7 @@ interface Walk {
  * A round that the caller may walk. That includes whoever held it, or its template, before a
  * reassignment, since their phone may not have heard, and whoever was alerted about it.
  */
-export async function loadWalk(db: Database, caller: Caller, id: string): Promise<Walk> {
+export async function loadRoundToWalk(db: Database, caller: Caller, id: string): Promise<Walk> {
   const { userId, orgId } = caller;
   const { templateId, periodStart } = partsOfTaskId(id);
   if (id !== `${templateId}_${periodStart}` || !day.safeParse(periodStart).success)
@@ -123,7 +123,7 @@ export async function submitRun(
 ): Promise<Outcome<Task>> {
   const { orgId, userId, directory, now } = caller;
   const { timeZone } = directory.organisation;
-  const walk = await loadWalk(db, caller, id);
+  const walk = await loadRoundToWalk(db, caller, id);
   const { template, stored } = walk;
   if (stored) refuseIfDone(caller, stored);
   else if (walk.periodStart > dayOf(now, timeZone)) throw refuse.notBegun();
@@ -181,7 +181,7 @@ export async function submitRun(
       ...(stored
         ? [update('tasks', { id, state: stored.state }, outcome), ...withdrawRoundAlerts(stored)]
         : [
-            moveOn(template, { nextPeriod: owed.nextPeriod }),
+            advanceTemplate(template, { nextPeriod: owed.nextPeriod }),
             ...[...others, done].map((row) => insert('tasks', row)),
           ]),
       auditEvent(caller, { ...aboutTask(round), action: 'complete', detail }),

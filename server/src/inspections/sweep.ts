@@ -34,7 +34,7 @@ export function roundsOwed(
 }
 
 /** Loses its race to an edit or to another sweep, which is what issues each round exactly once. */
-export function moveOn(was: TemplateRow, set: Partial<TemplateRow>): Write {
+export function advanceTemplate(was: TemplateRow, set: Partial<TemplateRow>): Write {
   const { id, version, nextPeriod } = was;
   return update('taskTemplates', { id, version, nextPeriod }, set);
 }
@@ -69,7 +69,7 @@ function issueRounds(services: Services, timeZone: string, now: number): Promise
     (limit) => owing.limit(limit).execute(),
     (directory, template) => {
       const { rounds, nextPeriod } = roundsOwed(directory, template, now, PERIODS_PER_BATCH);
-      return [moveOn(template, { nextPeriod }), ...rounds.map((round) => insert('tasks', round))];
+      return [advanceTemplate(template, { nextPeriod }), ...rounds.map((round) => insert('tasks', round))];
     },
   );
 }

@@ -11,12 +11,12 @@ import type { Directory } from '@safety/domain/organisations/directory';
 
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import { chosen } from '../organisations/choices';
-import { entrust } from '../organisations/entrusting';
+import { guardAssignee } from '../organisations/assignee-guards';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { loadTemplate } from './queries';
-import { moveOn, roundsOwed } from './sweep';
+import { advanceTemplate, roundsOwed } from './sweep';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
 
 type Action = NewEvent<'task_template'>['action'];
@@ -67,7 +67,7 @@ export function versionWrites(
   const [before, after] = [was && templateView(directory, was), templateView(directory, is)];
   const changes = before ? changesBetween(describe(before), describe(after)) : describe(after);
   return [
-    was ? moveOn(was, is) : insert('taskTemplates', is),
+    was ? advanceTemplate(was, is) : insert('taskTemplates', is),
     insert('taskTemplateVersions', {
       templateId: id,
       version,
@@ -106,7 +106,7 @@ function save(
   const isNewWork = row.assigneeId !== was?.assigneeId || isRestored;
   return {
     writes: [
-      ...(isNewWork ? [entrust(caller, row.assigneeId)] : []),
+      ...(isNewWork ? [guardAssignee(caller, row.assigneeId)] : []),
       ...versionWrites(directory, caller, was, is, first),
       ...[...unstored, ...rounds].map((round) => insert('tasks', round)),
     ],

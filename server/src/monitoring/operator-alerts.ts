@@ -14,7 +14,7 @@ import { envelopeOf } from '../alerts/dispatch';
 import { noticeRows } from '../alerts/queue';
 import { smsGateway } from '../alerts/sms/gateways';
 import type { Services } from '../organisations/directories';
-import { unlessOvertaken } from '../platform/db/committer';
+import { ignoreLostRace } from '../platform/db/committer';
 import type { NewRow } from '../platform/db/tables';
 import { insert, update } from '../platform/db/writes';
 import { sharedAddress } from '../platform/http/shared-address';
@@ -130,6 +130,6 @@ export function operatorAlerts(
     if (!audience) return;
     const outage = problems.find(({ kind }) => kind === 'database_unwritable');
     if (outage) return textDirectly(audience, outage, now);
-    for (const problem of problems) await unlessOvertaken(queue(audience, problem, now));
+    for (const problem of problems) await ignoreLostRace(queue(audience, problem, now));
   };
 }

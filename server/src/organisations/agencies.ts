@@ -15,8 +15,8 @@ import { type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import { unchanged } from './directories';
-import { relyOn } from './entrusting';
+import { guardDirectory } from './directories';
+import { guardActiveMember } from './assignee-guards';
 import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
 
@@ -67,7 +67,7 @@ async function inviteInspector(
     accountId: account.id,
     agency: { id: orgId, name: agency, endsAt },
   });
-  return { writes: [relyOn(employment), ...writes], answer };
+  return { writes: [guardActiveMember(employment), ...writes], answer };
 }
 
 async function setLastDay(
@@ -91,8 +91,8 @@ async function setLastDay(
   if (!changes && !renewing) return { writes: [], answer };
   return {
     writes: [
-      unchanged(directory),
-      ...(employment ? [relyOn(employment)] : []),
+      guardDirectory(directory),
+      ...(employment ? [guardActiveMember(employment)] : []),
       update('memberships', { orgId, userId }, set),
       personEvent(caller, was, renewing ? 'reactivate' : 'update', changes ?? body),
     ],

@@ -16,7 +16,7 @@ import type { Feature } from '../platform/feature';
 import type { Author, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { chosenMember } from './choices';
-import { unchanged } from './directories';
+import { guardDirectory } from './directories';
 
 /** Has the next sweep work out afresh when each open hazard is due. It escalates none early. */
 export function retimeHazards({ orgId, now }: Author): Write {
@@ -77,7 +77,7 @@ function setChain({ caller, body }: Call<typeof chainApi.set>): Outcome<Chain> {
   );
   const writes = chainWrites(caller, directory, steps, criticalMinutes);
   return {
-    writes: writes.length > 0 ? [unchanged(directory), ...writes] : [],
+    writes: writes.length > 0 ? [guardDirectory(directory), ...writes] : [],
     answer: chainView(caller, steps, criticalMinutes),
   };
 }

@@ -18,7 +18,7 @@ export interface Services extends Platform {
 const revisions = new WeakMap<Directory, number>();
 
 /** Makes a decision lose its race if anything in the directory has changed since it was read. */
-export function unchanged(directory: Directory): Write {
+export function guardDirectory(directory: Directory): Write {
   const revision = revisions.get(directory) ?? -1;
   return update(
     'organisations',

@@ -16,7 +16,7 @@ import { type Call, decide, respond } from '../platform/http/routes';
 import { agencyRoutes } from './agencies';
 import { retimeHazards } from './chain';
 import { codeSheetRoute } from './code-sheet';
-import { type Services, unchanged } from './directories';
+import { type Services, guardDirectory } from './directories';
 import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
@@ -65,7 +65,7 @@ function editOrganisation({
   const event = { entityId: id, action: 'update', subject: name, detail } as const;
   return {
     writes: [
-      unchanged(caller.directory),
+      guardDirectory(caller.directory),
       update('organisations', { id }, { name, timeZone, categories }),
       ...(timeZone === was.timeZone ? [] : [retimeHazards(caller)]),
       auditEvent(caller, { entity: 'organisation', ...event }),

@@ -63,7 +63,7 @@ export function personDetail(directory: Directory, member: Member): Record<strin
 }
 
 /** Checks what is new in a person's fields. What they had may since have been archived. */
-export function checkPlacement(
+export function checkPersonFields(
   directory: Directory,
   fields: Partial<PersonFields>,
   was?: Member,

@@ -26,10 +26,10 @@ import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import { foldForSearch, searchWords } from '../platform/search-text';
 import type { Platform } from '../platform/services';
-import { unchanged } from './directories';
+import { guardDirectory } from './directories';
 import {
   checkContactsFree,
-  checkPlacement,
+  checkPersonFields,
   existingAccountId,
   invite,
   personDetail,
@@ -142,7 +142,7 @@ async function editPerson(
   const was = found(directory.members.get(params.id));
   const { userId } = was;
   checkVersion(body.version, personVersion(was));
-  checkPlacement(directory, body, was);
+  checkPersonFields(directory, body, was);
   const contacts = readContacts({ ...was, ...body }, was);
   const roles = [...new Set(body.roles ?? was.roles)];
   const jobTypeIds = [...new Set(body.jobTypeIds ?? was.jobTypeIds)];
@@ -167,7 +167,7 @@ async function editPerson(
   };
   return {
     writes: [
-      unchanged(directory),
+      guardDirectory(directory),
       update('memberships', { orgId, userId }, row),
       ...correction,
       personEvent(caller, is, 'update', changes),
@@ -223,7 +223,7 @@ export function peopleRoutes(platform: Platform): Route[] {
     })),
     decide(peopleApi.invite, async ({ caller, body }) => {
       const contacts = readContacts(body);
-      checkPlacement(caller.directory, body);
+      checkPersonFields(caller.directory, body);
       checkContactsFree(caller.directory, contacts);
       const accountId = await existingAccountId(db, contacts);
       return invite(keys, caller, caller.directory, { ...body, ...contacts, accountId });

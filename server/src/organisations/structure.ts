@@ -26,7 +26,7 @@ import { insert, type Outcome, update, type Write } from '../platform/db/writes'
 import type { Caller } from '../platform/http/caller';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { chosen, chosenMember } from './choices';
-import { unchanged } from './directories';
+import { guardDirectory } from './directories';
 
 /** How departments, areas and job types differ. Saving one is otherwise the same. */
 interface Kind<T extends Named> {
@@ -169,7 +169,7 @@ function edited<T extends Named>(
 }
 
 function exclusively<T>(caller: Caller, { writes, answer }: Outcome<T>): Outcome<T> {
-  return { writes: writes.length > 0 ? [unchanged(caller.directory), ...writes] : [], answer };
+  return { writes: writes.length > 0 ? [guardDirectory(caller.directory), ...writes] : [], answer };
 }
 
 function departmentsOf(directory: Directory): DepartmentView[] {

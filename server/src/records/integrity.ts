@@ -9,7 +9,7 @@ import { checkpointOf } from '../audit/chain';
 import { auditEvent } from '../audit/events';
 import { latestSeal, sealer, sealPending, signingKey } from '../audit/seals';
 import { fingerprintOf } from '../audit/signing';
-import { unlessOvertaken } from '../platform/db/committer';
+import { ignoreLostRace } from '../platform/db/committer';
 import type { Row } from '../platform/db/tables';
 import { insert, remove, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -80,7 +80,7 @@ export function integrityFeature(platform: Platform): Feature {
       const [job] = await leaseDue(db, 'verifications', lease);
       if (!job) return;
       // One that is cut short starts again when its lease ends.
-      await unlessOvertaken(runVerification(platform, job, stopping.signal)).catch((error) => {
+      await ignoreLostRace(runVerification(platform, job, stopping.signal)).catch((error) => {
         if (!stopping.signal.aborted) throw error;
       });
     }

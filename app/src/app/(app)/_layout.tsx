@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { keepWantedLink, ToEntrance, useAdmitted } from '@/components/navigation/gate';
 import { Sidebar } from '@/components/navigation/sidebar';
-import { StackSurroundings } from '@/components/navigation/stack-surroundings';
+import { StackScreenFrame } from '@/components/navigation/stack-screen-frame';
 import { useWide } from '@/hooks/use-wide';
 import { selectScope, useSession } from '@/stores/session';
 
@@ -33,7 +33,7 @@ export default function SignedInLayout(): ReactNode {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <StackSurroundings routeName={route.name}>{children}</StackSurroundings>
+            <StackScreenFrame routeName={route.name}>{children}</StackScreenFrame>
           )}
         />
       </View>

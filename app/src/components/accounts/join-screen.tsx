@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { call } from '@/api/client';
 import { hasCode } from '@/api/errors';
-import { signOutWithCare } from '@/components/outbox/sign-out';
+import { confirmSignOut } from '@/components/outbox/sign-out';
 import { Button } from '@/components/ui/button';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { beginSession, useSession } from '@/stores/session';
@@ -47,7 +47,7 @@ export function JoinScreen(): ReactNode {
           testID="sign-out"
           variant="outline"
           label={t('accounts:signOut')}
-          onPress={signOutWithCare}
+          onPress={confirmSignOut}
         />
         <Button variant="ghost" label={t('navigation:home')} onPress={goHome} />
       </Entrance>

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/common/screen';
-import { signOutWithCare } from '@/components/outbox/sign-out';
+import { confirmSignOut } from '@/components/outbox/sign-out';
 import { factLine, roleLine } from '@/components/people/describe';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -72,7 +72,7 @@ export function OrganisationsScreen(): ReactNode {
           testID="sign-out"
           variant="ghost"
           label={t('accounts:signOut')}
-          onPress={signOutWithCare}
+          onPress={confirmSignOut}
         />
       )}
     </Entrance>

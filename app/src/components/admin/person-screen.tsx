@@ -12,7 +12,7 @@ import { useEditForm } from '@/hooks/use-edit-form';
 import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
 import { PersonCards } from './person-cards';
-import { PersonStanding } from './person-standing';
+import { PersonActivation } from './person-activation';
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function PersonScreen(): ReactNode {
       {person ? <PersonAccess person={person} /> : null}
       <PersonCards control={form.control} fromAgency={!!person?.agencyName} />
       <HistoryLink personId={id} />
-      {person ? <PersonStanding person={person} /> : null}
+      {person ? <PersonActivation person={person} /> : null}
     </EditorScreen>
   );
 }

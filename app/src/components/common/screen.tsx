@@ -13,7 +13,7 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 const WIDTHS = { form: 'max-w-form', page: 'max-w-page', full: '' };
 
-interface Surroundings {
+interface ScreenFrame {
   /** Replaces the back button. Null leaves the place empty. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,7 +23,7 @@ interface Surroundings {
 }
 
 /** How the shell adds its own parts to the screens inside it. */
-export const ScreenSurroundings = createContext<Surroundings>({});
+export const ScreenFrameProvider = createContext<ScreenFrame>({});
 const ColumnWidth = createContext<keyof typeof WIDTHS>('page');
 
 /** Back, or home when the screen was opened by a link. */
@@ -34,7 +34,7 @@ export function goBack(): void {
 
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(ScreenSurroundings).aboveTabBar ? 0 : bottom;
+  return use(ScreenFrameProvider).aboveTabBar ? 0 : bottom;
 }
 
 /** The screen's centred column, with its gutters. */
@@ -62,7 +62,7 @@ interface HeaderProps {
 
 function Header({ title, back = goBack, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { leading: given, trailing } = use(ScreenSurroundings);
+  const { leading: given, trailing } = use(ScreenFrameProvider);
   const backButton = back ? (
     <IconButton testID="back" icon={ArrowLeft} label={t('common:back')} onPress={() => back()} />
   ) : null;
@@ -113,7 +113,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const { banners } = use(ScreenSurroundings);
+  const { banners } = use(ScreenFrameProvider);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const titled = header.title !== undefined;

@@ -23,7 +23,7 @@ import { VIDEO_BIT_RATE } from '@/lib/evidence/recorder-type';
 import { log } from '@/lib/logging';
 
 import { Countdown, ModeSwitch, ShutterButton, useSecondsOf } from './camera-controls';
-import { DarkRoom } from './dark-room';
+import { DarkModal } from './dark-modal';
 import { EvidenceImage } from './evidence-image';
 
 /** Says what the watermark will say, and keeps a fix ready for as long as it is shown. */
@@ -88,7 +88,7 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
   }
 
   return (
-    <DarkRoom testID="camera" label={t('evidence:take')} onClose={close}>
+    <DarkModal testID="camera" label={t('evidence:take')} onClose={close}>
       <View className="min-h-14 flex-row items-center px-1">
         <IconButton icon={X} color="paper" label={t('evidence:camera.close')} onPress={close} />
         <GpsStatus />
@@ -155,6 +155,6 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
           ) : null}
         </View>
       </View>
-    </DarkRoom>
+    </DarkModal>
   );
 }

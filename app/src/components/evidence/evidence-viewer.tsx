@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import type { Capture } from '@/lib/evidence/capture';
 
-import { DarkRoom } from './dark-room';
+import { DarkModal } from './dark-modal';
 import { EvidenceImage } from './evidence-image';
 import { VideoStage } from './video-stage';
 import { Zoomable } from './zoomable';
@@ -34,7 +34,7 @@ export function EvidenceViewer({ items, first, onClose }: EvidenceViewerProps): 
   const turn = (step: number): void => setIndex(items[index + step] ? index + step : index);
 
   return (
-    <DarkRoom testID="evidence-viewer" label={label} onClose={onClose}>
+    <DarkModal testID="evidence-viewer" label={label} onClose={onClose}>
       <View className="min-h-14 flex-row items-center px-1">
         <IconButton
           testID="viewer-close"
@@ -93,6 +93,6 @@ export function EvidenceViewer({ items, first, onClose }: EvidenceViewerProps): 
           />
         ) : null}
       </View>
-    </DarkRoom>
+    </DarkModal>
   );
 }

@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { saying } from '@safety/domain/common/validation';
+import { withMessage } from '@safety/domain/common/validation';
 import { MAX_PHOTOS } from '@safety/domain/evidence/api';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
@@ -28,7 +28,7 @@ export const photos = z
   .custom<Capture[]>()
   .refine(
     (captures) => captures.length > 0,
-    saying({ zh: '请至少拍一张照片或一段视频', en: 'Take at least one photo or a video' }),
+    withMessage({ zh: '请至少拍一张照片或一段视频', en: 'Take at least one photo or a video' }),
   );
 
 export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): ReactNode {

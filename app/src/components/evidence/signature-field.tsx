@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { saying } from '@safety/domain/common/validation';
+import { withMessage } from '@safety/domain/common/validation';
 import { blankSignature } from '@safety/domain/evidence/refusals';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useRef, useState } from 'react';
@@ -22,7 +22,7 @@ import {
 } from '@/lib/evidence/signature';
 
 /** What a form holds where the request has a signature's key. */
-export const signature = z.custom<Stroke[]>().refine(isSigned, saying(blankSignature().text));
+export const signature = z.custom<Stroke[]>().refine(isSigned, withMessage(blankSignature().text));
 
 const { width: WIDTH, height: HEIGHT } = SIGNATURE_SIZE;
 

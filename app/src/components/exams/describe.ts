@@ -1,5 +1,5 @@
 import type { Exam } from '@safety/domain/exams/api';
-import { type Asked, optionLetter, optionsOf } from '@safety/domain/exams/question';
+import { type AskedQuestion, optionLetter, optionsOf } from '@safety/domain/exams/question';
 import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/ui/option';
@@ -9,8 +9,8 @@ import { useLanguage } from '@/lib/i18n';
 interface ExamWords {
   terms: (exam: Pick<Exam, 'count' | 'passMark' | 'minutes'>) => string;
   /** Lettered, with each one's position as its value. */
-  options: (question: Asked) => Option[];
-  picked: (question: Asked, choices: readonly number[]) => string;
+  options: (question: AskedQuestion) => Option[];
+  picked: (question: AskedQuestion, choices: readonly number[]) => string;
 }
 
 export function useExamWords(): ExamWords {

@@ -1,4 +1,4 @@
-import type { Asked } from '@safety/domain/exams/question';
+import type { AskedQuestion } from '@safety/domain/exams/question';
 import type { ReactNode } from 'react';
 
 import { Choices } from '@/components/ui/choices';
@@ -6,7 +6,7 @@ import { Choices } from '@/components/ui/choices';
 import { useExamWords } from './describe';
 
 interface QuestionChoicesProps {
-  question: Asked;
+  question: AskedQuestion;
   label: string;
   value: readonly number[];
   onChange: (choices: number[]) => void;

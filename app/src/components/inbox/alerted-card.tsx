@@ -1,4 +1,4 @@
-import { type HazardAlerts, inboxApi, type Telling } from '@safety/domain/alerts/inbox-api';
+import { type HazardAlerts, inboxApi, type SentAlert } from '@safety/domain/alerts/inbox-api';
 import type { HazardDetail } from '@safety/domain/hazards/views';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { type ReactNode, useState } from 'react';
@@ -14,18 +14,18 @@ import { useApi } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 
-import { TellingRow } from './telling-row';
+import { SentAlertRow } from './sent-alert-row';
 
 const OCCASIONS_AT_FIRST = 2;
 
-type Occasion = [Telling, ...Telling[]];
+type Occasion = [SentAlert, ...SentAlert[]];
 
 /** Those who were told of one thing at one moment, with whoever got most channels first. */
-function occasionsOf(told: Telling[]): Occasion[] {
+function occasionsOf(told: SentAlert[]): Occasion[] {
   const occasions = new Map<string, Occasion>();
-  for (const telling of told) {
-    const key = telling.createdAt + telling.event;
-    occasions.set(key, [telling, ...(occasions.get(key) ?? [])]);
+  for (const sentAlert of told) {
+    const key = sentAlert.createdAt + sentAlert.event;
+    occasions.set(key, [sentAlert, ...(occasions.get(key) ?? [])]);
   }
   return [...occasions.values()].map((people) =>
     people.sort((a, b) => b.channels.length - a.channels.length),
@@ -52,7 +52,7 @@ function NextStep({ alerts, assigned }: { alerts: HazardAlerts; assigned: boolea
   );
 }
 
-function Occasions({ told }: { told: Telling[] }): ReactNode {
+function Occasions({ told }: { told: SentAlert[] }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const [whole, setWhole] = useState(false);
@@ -71,8 +71,8 @@ function Occasions({ told }: { told: Telling[] }): ReactNode {
               </Text>
               <Text variant="meta">{dateTime(createdAt)}</Text>
             </View>
-            {people.map((telling) => (
-              <TellingRow key={telling.id} telling={telling} />
+            {people.map((sentAlert) => (
+              <SentAlertRow key={sentAlert.id} sentAlert={sentAlert} />
             ))}
           </View>
         );

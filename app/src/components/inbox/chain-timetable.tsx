@@ -1,4 +1,4 @@
-import { DEFAULT_AFTER_HOURS, hoursUntilHeard } from '@safety/domain/alerts/escalation';
+import { DEFAULT_AFTER_HOURS, hoursUntilAlerted } from '@safety/domain/alerts/escalation';
 import type { ChainStep } from '@safety/domain/organisations/directory';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 import type { ReactNode } from 'react';
@@ -40,7 +40,7 @@ export function ChainTimetable({
   adminNames: string[];
 }): ReactNode {
   const { t } = useTranslation();
-  const hours = hoursUntilHeard(steps.map(({ afterHours }) => Number(afterHours ?? NaN)));
+  const hours = hoursUntilAlerted(steps.map(({ afterHours }) => Number(afterHours ?? NaN)));
   return (
     <Card testID="chain-timetable" title={t('inbox:chain.timetable.title')}>
       {steps.length > 0 ? (

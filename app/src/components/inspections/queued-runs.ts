@@ -13,7 +13,7 @@ import { queryClient } from '@/stores/query-cache';
 import { dropDraft, type RoundDraft, useRoundDrafts } from '@/stores/round-drafts';
 
 import { asDone, runOf } from './draft-run';
-import { keeping } from './keeping';
+import { tryToSave } from './try-to-save';
 
 export interface QueuedRun {
   /** Of its Outbox item. */
@@ -48,7 +48,7 @@ function noteArrival(scope: string, done: Task): void {
     (agenda) =>
       agenda && { ...agenda, items: [...agenda.items.filter(({ id }) => id !== done.id), done] },
   );
-  keeping(() => dropDraft(done.id));
+  tryToSave(() => dropDraft(done.id));
 }
 
 /** The runs that the server does not have yet, by their round's id. */

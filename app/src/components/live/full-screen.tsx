@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { QueryView, shownData } from '@/components/common/query-view';
 import { goBack, Screen } from '@/components/common/screen';
-import { DarkRoom } from '@/components/evidence/dark-room';
+import { DarkModal } from '@/components/evidence/dark-modal';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
@@ -31,7 +31,7 @@ export function FullScreen({ id }: { id: string }): ReactNode {
     );
   }
   return (
-    <DarkRoom testID="live-full" label={t('live:title')} onClose={goBack}>
+    <DarkModal testID="live-full" label={t('live:title')} onClose={goBack}>
       <View className="flex-1">
         <Stage device={device} />
         <View className="absolute bottom-2 right-2 max-w-[80%] flex-row items-center overflow-hidden rounded-full pl-4">
@@ -49,6 +49,6 @@ export function FullScreen({ id }: { id: string }): ReactNode {
           />
         </View>
       </View>
-    </DarkRoom>
+    </DarkModal>
   );
 }

@@ -4,7 +4,7 @@ import { countOwnItems } from '@/stores/outbox';
 import { signOut } from '@/stores/session';
 
 /** Nobody else can send what this person leaves behind, so they are told first. */
-export async function signOutWithCare(): Promise<void> {
+export async function confirmSignOut(): Promise<void> {
   const count = countOwnItems();
   const agreed =
     count === 0 ||

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { call } from '@/api/client';
-import { OfflineStock } from '@/components/outbox/offline-stock';
+import { OfflinePrefetch } from '@/components/outbox/offline-prefetch';
 import { useLanguage } from '@/lib/i18n';
 import { watchNetwork } from '@/lib/network';
 import { host } from '@/lib/outbox/host';
@@ -58,7 +58,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       {signedIn ? <AccountSync /> : null}
-      {working ? <OfflineStock /> : null}
+      {working ? <OfflinePrefetch /> : null}
       {children}
     </QueryClientProvider>
   );

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { WechatSection } from '@/components/channels/wechat-section';
 import { Screen } from '@/components/common/screen';
 import { StandInSection } from '@/components/inbox/stand-in-section';
-import { signOutWithCare } from '@/components/outbox/sign-out';
+import { confirmSignOut } from '@/components/outbox/sign-out';
 import { factLine, localPhone } from '@/components/people/describe';
 import { Row, Section } from '@/components/ui/section';
 import { useMe, useMembership } from '@/hooks/use-membership';
@@ -83,7 +83,7 @@ export function SettingsScreen(): ReactNode {
           testID="sign-out"
           icon={LogOut}
           label={t('accounts:signOut')}
-          onPress={signOutWithCare}
+          onPress={confirmSignOut}
         />
       </Section>
     </Screen>

@@ -11,7 +11,7 @@ import {
   type OutboxItem,
   sendable,
 } from '@/lib/outbox/item';
-import type { Shelf } from '@/lib/outbox/shelf';
+import type { OutboxStorage } from '@/lib/outbox/storage';
 
 /** The way to the server, in the name of the shelf's owner. */
 export interface Link {
@@ -36,18 +36,18 @@ function failureOf(error: unknown): Failure {
 }
 
 /** An item that was discarded meanwhile stays discarded. */
-function amend(shelf: Shelf, id: string, change: Partial<OutboxItem>): void {
-  const item = shelf.get(id);
-  if (item) shelf.put({ ...item, ...change });
+function amend(outbox: OutboxStorage, id: string, change: Partial<OutboxItem>): void {
+  const item = outbox.get(id);
+  if (item) outbox.put({ ...item, ...change });
 }
 
 /**
  * Sending is what frees a full device, so it goes on without the note. The same file gets the same
  * key again, so all that is risked is a second upload.
  */
-function noteKeys(shelf: Shelf, id: string, keys: OutboxItem['keys']): void {
+function noteKeys(outbox: OutboxStorage, id: string, keys: OutboxItem['keys']): void {
   try {
-    amend(shelf, id, { keys });
+    amend(outbox, id, { keys });
   } catch {
     log.warn('No room to note which files have arrived');
   }
@@ -58,7 +58,7 @@ function ensureOwner({ signal }: Link): void {
   if (signal.aborted) throw new Error('The owner of this Outbox has left');
 }
 
-async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unknown> {
+async function transmit(item: OutboxItem, outbox: OutboxStorage, link: Link): Promise<unknown> {
   const keys = { ...item.keys };
   const total = item.media.reduce((sum, { bytes }) => sum + bytes, 0);
   let done = 0;
@@ -69,7 +69,7 @@ async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unk
       ensureOwner(link);
       advance(0);
       keys[capture.id] = await link.upload(capture, advance);
-      noteKeys(shelf, item.id, { ...keys });
+      noteKeys(outbox, item.id, { ...keys });
     }
     done += capture.bytes;
   }
@@ -79,18 +79,18 @@ async function transmit(item: OutboxItem, shelf: Shelf, link: Link): Promise<unk
   return link.send(item, { ...item.payload.body, ...media });
 }
 
-async function deliver(item: OutboxItem, shelf: Shelf, link: Link): Promise<void> {
+async function deliver(item: OutboxItem, outbox: OutboxStorage, link: Link): Promise<void> {
   try {
-    const answer = await transmit(item, shelf, link).catch((error: unknown) => {
+    const answer = await transmit(item, outbox, link).catch((error: unknown) => {
       if (!hasCode(error, 'unknown_media')) throw error;
-      amend(shelf, item.id, { keys: {} });
-      return transmit({ ...item, keys: {} }, shelf, link);
+      amend(outbox, item.id, { keys: {} });
+      return transmit({ ...item, keys: {} }, outbox, link);
     });
-    shelf.remove(item.id);
+    outbox.remove(item.id);
     link.onArrived(item, answer);
   } catch (error) {
     if (link.signal.aborted) return;
-    amend(shelf, item.id, { attempts: item.attempts + 1, failure: failureOf(error) });
+    amend(outbox, item.id, { attempts: item.attempts + 1, failure: failureOf(error) });
   }
 }
 
@@ -98,13 +98,13 @@ async function deliver(item: OutboxItem, shelf: Shelf, link: Link): Promise<void
  * Sends in order, with whatever is queued meanwhile, until the shelf is done or the link fails.
  * Rejects when storage will not take an outcome.
  */
-export async function deliverAll(shelf: Shelf, link: Link): Promise<void> {
+export async function deliverAll(outbox: OutboxStorage, link: Link): Promise<void> {
   const passedOver = new Set<string>();
   while (!link.signal.aborted) {
-    const next = sendable(shelf.all()).find(({ id }) => !passedOver.has(id));
+    const next = sendable(outbox.all()).find(({ id }) => !passedOver.has(id));
     if (!next) return;
-    await deliver(next, shelf, link);
-    const left = shelf.get(next.id);
+    await deliver(next, outbox, link);
+    const left = outbox.get(next.id);
     if (!left?.failure || isRefused(left)) continue;
     if (!isStuck(left) && !lacksRoom(left)) return;
     passedOver.add(left.id);

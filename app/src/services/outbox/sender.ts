@@ -5,7 +5,7 @@ import { callLoosely } from '@/api/client';
 import { log } from '@/lib/logging';
 import { host } from '@/lib/outbox/host';
 import { sendable } from '@/lib/outbox/item';
-import { currentScope, currentShelf, reloadOutbox, useOutbox } from '@/stores/outbox';
+import { currentScope, currentOutbox, reloadOutbox, useOutbox } from '@/stores/outbox';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 
@@ -24,7 +24,7 @@ let askedAgain = false;
 let pause = FIRST_PAUSE;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const hasWork = (): boolean => sendable(currentShelf().all()).length > 0;
+const hasWork = (): boolean => sendable(currentOutbox().all()).length > 0;
 
 async function sendAsCurrentPerson(): Promise<void> {
   const scope = currentScope();
@@ -34,7 +34,7 @@ async function sendAsCurrentPerson(): Promise<void> {
     if (selectScope(now) !== scope) tenure.abort();
   });
   try {
-    await deliverAll(currentShelf(), {
+    await deliverAll(currentOutbox(), {
       signal,
       upload: (capture, onProgress) => uploadCapture(capture, onProgress, signal),
       send: ({ id, kind, payload: { method, path, params } }, body) =>

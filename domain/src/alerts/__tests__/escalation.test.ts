@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DAY, HOUR } from '../../common/time';
-import { hoursUntilHeard, nextEscalation, paceOf } from '../escalation';
+import { hoursUntilAlerted, nextEscalation, paceOf } from '../escalation';
 
 const pace = paceOf({ criticalMinutes: 5 }, 'hazard');
 const waits = fc.array(fc.integer({ min: 1, max: 72 }), { minLength: 1, maxLength: 10 });
@@ -16,10 +16,10 @@ test("the editor's timetable is what then happens", () => {
       const heard = [];
       for (let next; !(next = nextEscalation(neglect, ladder, pace)).isReminder;) {
         heard[0] ??= next.at / HOUR;
-        heard[next.rung.userIds[0]] = next.at / HOUR;
+        heard[next.chainStep.userIds[0]] = next.at / HOUR;
         Object.assign(neglect, { level: next.level, escalatedAt: next.at });
       }
-      expect(hoursUntilHeard(hours)).toEqual(heard);
+      expect(hoursUntilAlerted(hours)).toEqual(heard);
     }),
   );
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { figuresOf, sumOfFigures } from '../figures';
-import { standingAt } from '../standing';
+import { levelAndPlanAt } from '../level-and-plan';
 
 // Few instants, so that steps often fall on the edge of a period.
 const instant = fc.integer({ min: 0, max: 12 });
@@ -34,7 +34,7 @@ function storedAt({ level, times: [createdAt, ...times], steps }, now) {
 
 function count(lived, start, end, wanted?, now = Infinity) {
   const { hazard, history } = storedAt(lived, now);
-  const [atStart, atEnd] = [start, end].map((at) => standingAt(hazard, history, at).level);
+  const [atStart, atEnd] = [start, end].map((at) => levelAndPlanAt(hazard, history, at).level);
   return figuresOf(hazard, { start, end }, wanted && { wanted, atStart, atEnd });
 }
 

@@ -89,7 +89,7 @@ export async function startServer(options: TestServerOptions = {}) {
     db: server.services.db,
     anonymous: apiClient(server.url),
     /** Runs every background job once, at the clock's time, and waits for it. */
-    sweep: () => server.workforce.runAll(),
+    sweep: () => server.scheduler.runAll(),
     async close() {
       const closing = server.close();
       server.http.server.closeAllConnections();

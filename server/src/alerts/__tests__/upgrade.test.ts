@@ -18,7 +18,7 @@ test('messages that an older release left waiting are withdrawn if they are no l
   const deadline = '2099-01-01';
   await move(plant.head, 'assign', passedOn, { assigneeId: plant.rectifier.id, deadline });
   await move(plant.head, 'reassign', passedOn, { assigneeId: plant.worker.id, reason: 'Nearer' });
-  await server.workforce.stop();
+  await server.scheduler.stop();
   await db.updateTable('alerts').set({ state: 'queued' }).execute();
 
   for (const column of ['outdated', 'triedAt']) {

@@ -19,7 +19,7 @@ const CODES_AN_HOUR = 20;
 const PURPOSE = 'wechat-scene';
 
 /** Ends the binding of whichever account has this openid. */
-export async function release(db: Database, openid: string, now: number): Promise<Write[]> {
+export async function unbindOpenid(db: Database, openid: string, now: number): Promise<Write[]> {
   const holder = await db
     .selectFrom('users')
     .select('id')
@@ -44,7 +44,7 @@ export async function bindByScene(
   if (!code) return [];
   return [
     update('wechatCodes', code, { expiresAt: 0 }),
-    ...(await release(db, openid, now)),
+    ...(await unbindOpenid(db, openid, now)),
     ...(await setWechat(db, code.id, openid, now)),
   ];
 }

@@ -10,7 +10,7 @@ import type { Services } from '../../organisations/directories';
 import { insert, type Write } from '../../platform/db/writes';
 import { respond, type Route } from '../../platform/http/routes';
 import { sameSecret } from '../../platform/keyring';
-import { bindByScene, release } from './binding';
+import { bindByScene, unbindOpenid } from './binding';
 import { holdReceipt } from './receipts';
 import type { WechatSettings } from './settings';
 
@@ -78,7 +78,7 @@ async function effectsOf(
     case 'SCAN':
       return bindByScene(services, told.EventKey.replace(/^qrscene_/, ''), told.FromUserName, now);
     case 'unsubscribe':
-      return release(services.db, told.FromUserName, now);
+      return unbindOpenid(services.db, told.FromUserName, now);
     case 'TEMPLATESENDJOBFINISH':
       return holdReceipt(told.MsgID, told.Status, now);
     default:

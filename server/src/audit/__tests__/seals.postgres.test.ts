@@ -19,7 +19,7 @@ afterAll(() => Promise.all([server.close(), twin.close()]).then(installation.des
 test('two servers that write and seal at once seal each event once', async () => {
   await Promise.all(
     [server, twin, server, twin].map(async ({ services }) => {
-      for (let round = 0; round < 10; round++) {
+      for (let repeat = 0; repeat < 10; repeat++) {
         await services.commit([someEvent(orgId, 'Busy')]);
         await sealPending(services, orgId);
       }

@@ -14,17 +14,17 @@ const SPREAD = 90 * SECOND;
 const GATHERS_FOR = 2 * MINUTE;
 const ALONE = { outageId: null, waiting: 1 } as const;
 
-type Telling = Pick<AlarmRow, 'id' | 'outageId' | 'alertedAt'>;
+type OutageAlarm = Pick<AlarmRow, 'id' | 'outageId' | 'alertedAt'>;
 
 /** One organisation's silent devices at one sweep. An outage is many of one department's. */
 export interface Outages {
   /** Maintenance held its alert back, or no outage speaks for it any longer. */
-  needsTelling(alarm: Telling): boolean;
+  needsAlert(alarm: OutageAlarm): boolean;
   /** Puts an alarm that is about to be told in the outage under way, or at the head of a new one. */
   gather(alarm: AlarmRow): Pick<AlarmRow, 'outageId' | 'waiting'> & { others?: number };
 }
 
-export function followsAnother({ id, outageId }: Telling): boolean {
+export function followsAnother({ id, outageId }: OutageAlarm): boolean {
   return outageId !== null && outageId !== id;
 }
 
@@ -54,8 +54,8 @@ export async function surveyOutages(
     .where((eb) => eb('sensorSeenAt', '<=', nearly).or('cameraSeenAt', '<=', nearly))
     .execute();
 
-  const isGathering = ({ alertedAt }: Telling): boolean => now - (alertedAt ?? 0) <= GATHERS_FOR;
-  const isWide = ({ id }: Telling): boolean =>
+  const isGathering = ({ alertedAt }: OutageAlarm): boolean => now - (alertedAt ?? 0) <= GATHERS_FOR;
+  const isWide = ({ id }: OutageAlarm): boolean =>
     alarms.filter(({ outageId }) => outageId === id).length >= SMALLEST_OUTAGE;
   const excused = new Set(
     fallingSilent.filter((each) => inMaintenance(each, now)).map(({ id }) => id),
@@ -63,7 +63,7 @@ export async function surveyOutages(
   const leaders = alarms
     .filter(({ id, outageId, deviceId }) => id === outageId && !excused.has(deviceId))
     .filter((leader) => isGathering(leader) || isWide(leader));
-  const needsTelling = (alarm: Telling): boolean =>
+  const needsAlert = (alarm: OutageAlarm): boolean =>
     followsAnother(alarm)
       ? !leaders.some(({ id }) => id === alarm.outageId)
       : alarm.alertedAt === null;
@@ -74,7 +74,7 @@ export async function surveyOutages(
   );
   const told = new Set(
     alarms
-      .filter((alarm) => alarm.clearedAt === null && !needsTelling(alarm))
+      .filter((alarm) => alarm.clearedAt === null && !needsAlert(alarm))
       .map(({ deviceId }) => deviceId),
   );
   const untold = new Map<string | null, number>();
@@ -85,7 +85,7 @@ export async function surveyOutages(
   }
 
   return {
-    needsTelling,
+    needsAlert,
     gather({ id, type, departmentId }) {
       if (!isSilenceType(type)) return ALONE;
       const outageId = underWay.get(departmentId);

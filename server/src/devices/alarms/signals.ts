@@ -1,7 +1,7 @@
 import { DAY } from '@safety/domain/common/time';
 import {
-  gravest,
-  isGraver,
+  mostSevere,
+  isMoreSevere,
   reasonToAlert,
   type Sample,
   severityHeld,
@@ -46,9 +46,9 @@ function ownThresholds(device: DeviceRow, alarm: AlarmRow): Threshold[] {
 /** Only the source that raised an alarm can lower its severity. */
 function severityAfter(device: DeviceRow, alarm: AlarmRow, signal: Signal): Severity {
   const { source, severity, value } = signal;
-  if (source !== alarm.source) return gravest(severity, alarm.severity);
+  if (source !== alarm.source) return mostSevere(severity, alarm.severity);
   if (source !== 'threshold' || value === null) return severity;
-  return gravest(severity, severityHeld(ownThresholds(device, alarm), alarm.severity, value));
+  return mostSevere(severity, severityHeld(ownThresholds(device, alarm), alarm.severity, value));
 }
 
 function counted({ device, now }: Scene, was: AlarmRow, signal: Signal): AlarmRow {
@@ -63,7 +63,7 @@ function counted({ device, now }: Scene, was: AlarmRow, signal: Signal): AlarmRo
       clearCause: null,
     }),
     severity,
-    peakSeverity: gravest(severity, was.peakSeverity),
+    peakSeverity: mostSevere(severity, was.peakSeverity),
     count: was.count + 1,
     lastAt: now,
     heardAt: now,
@@ -75,8 +75,8 @@ function counted({ device, now }: Scene, was: AlarmRow, signal: Signal): AlarmRo
 function noteChange(was: AlarmRow, is: AlarmRow, now: number): Write[] {
   const author = system(is.orgId, now);
   if (was.clearedAt !== null) return [alarmEvent(author, is, 'reopen')];
-  if (isGraver(is.severity, was.severity)) return [alarmEvent(author, is, 'worsen')];
-  if (isGraver(was.severity, is.severity)) return [alarmEvent(author, is, 'ease')];
+  if (isMoreSevere(is.severity, was.severity)) return [alarmEvent(author, is, 'worsen')];
+  if (isMoreSevere(was.severity, is.severity)) return [alarmEvent(author, is, 'ease')];
   return was.quietAt === null ? [] : [alarmEvent(author, is, 'resume')];
 }
 

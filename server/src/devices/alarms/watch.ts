@@ -1,4 +1,4 @@
-import { nextEscalation, paceOf, rungsOf } from '@safety/domain/alerts/escalation';
+import { nextEscalation, paceOf, escalationStepsOf } from '@safety/domain/alerts/escalation';
 import { DAY, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presence';
@@ -56,7 +56,7 @@ async function devicesToReview(db: Database, now: number): Promise<string[]> {
 
 function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): Write[] {
   const { alertSeverity, escalationLevel, escalatedAt, clearedAt } = alarm;
-  const ladder = rungsOf(directory, now);
+  const ladder = escalationStepsOf(directory, now);
   const neglect = { level: escalationLevel, escalatedAt, waitingSince: alertedAt };
   const next = nextEscalation(
     { ...neglect, overdueFrom: null },
@@ -68,7 +68,7 @@ function climb({ directory, now }: Review, alarm: AlarmRow, alertedAt: number): 
   if (next.isReminder && clearedAt !== null) return [];
   // Step 1 heard of a critical alarm at once.
   const firstStep = escalationLevel === 0 && alertSeverity !== 'critical' ? ladder[0].userIds : [];
-  const parties = { chain: [...firstStep, ...next.rung.userIds] };
+  const parties = { chain: [...firstStep, ...next.chainStep.userIds] };
   const climbed = { ...alarm, escalationLevel: next.level, escalatedAt: now };
   const [action, event] = next.isReminder
     ? (['remind', 'reminder'] as const)
@@ -99,7 +99,7 @@ function tell(review: Review, alarm: AlarmRow): Write[] {
   const { directory, outages, device, now } = review;
   if (alarm.acknowledgedAt !== null || inMaintenance(device, now)) return [];
   const { alertedAt, waiting, severity } = alarm;
-  if (!outages.needsTelling(alarm)) {
+  if (!outages.needsAlert(alarm)) {
     return waiting && alertedAt !== null ? climb(review, alarm, alertedAt) : [];
   }
   const { others, ...standing } = outages.gather(alarm);

@@ -9,7 +9,7 @@ import { LostRace } from '../../platform/db/writes';
 import type { Repeatable } from '../../platform/http/idempotency';
 import { deviceWithKey } from '../keys';
 import { decideMessage } from './messages';
-import { createRounds } from './rounds';
+import { createWriteBatcher } from './write-batcher';
 
 const MOST_DECISIONS = 25;
 
@@ -43,26 +43,26 @@ function rateLimiter(): (sender: string, now: number) => void {
 
 export function createIntake(services: Services): Intake {
   const { db, clock, commit } = services;
-  const rounds = createRounds(services);
+  const batcher = createWriteBatcher(services);
   const admit = rateLimiter();
   const queues = new Map<string, Promise<unknown>>();
 
-  async function store(message: Message, round = 0): Promise<void> {
+  async function store(message: Message, attempt = 0): Promise<void> {
     const { key, kind, body, identity } = message;
     const device = await deviceWithKey(db, key);
     const now = clock();
-    if (round === 0) admit(`${kind} ${device.id}`, now);
+    if (attempt === 0) admit(`${kind} ${device.id}`, now);
     const writes = await decideMessage({ services, device, now }, kind, body);
-    if (kind === 'heartbeat' && writes.length === 0) return rounds.beat(device.id, now);
+    if (kind === 'heartbeat' && writes.length === 0) return batcher.beat(device.id, now);
     if (identity) writes.push(identity.remember({}));
     try {
       // An alarm waits for no round.
-      await (kind === 'alarms' ? commit(writes) : rounds.commit(writes));
+      await (kind === 'alarms' ? commit(writes) : batcher.commit(writes));
     } catch (error) {
       if (!(error instanceof LostRace)) throw error;
       if (await identity?.recall()) return;
-      if (round === MOST_DECISIONS) throw changedMeanwhile();
-      return store(message, round + 1);
+      if (attempt === MOST_DECISIONS) throw changedMeanwhile();
+      return store(message, attempt + 1);
     }
   }
 

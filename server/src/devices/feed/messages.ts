@@ -46,7 +46,7 @@ function worstReading(
 }
 
 /** `pastSince` is when readings first passed the threshold that has only now tripped. */
-async function sound(
+async function triggerAlarm(
   arrival: Arrival,
   active: AlarmRow | undefined,
   signal: Signal,
@@ -120,7 +120,7 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
       source: 'threshold',
     };
     const since = Math.min(...Object.values(pastSince));
-    return [...writes, ...(await sound(arrival, active, signal, since))];
+    return [...writes, ...(await triggerAlarm(arrival, active, signal, since))];
   }
   if (active?.source !== 'threshold') return writes;
   return [...writes, ...takeCalmReading(device, active, reading, verdict === 'normal')];
@@ -149,7 +149,7 @@ async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]
   const gauges: Gauge[] = JSON.parse(device.gauges);
   const knownUnit = unit || (gauges.find((gauge) => gauge.type === type)?.unit ?? null);
   const signal: Signal = { type, severity, value, unit: knownUnit, source: 'device' };
-  return [...writes, ...(await sound(arrival, active, signal))];
+  return [...writes, ...(await triggerAlarm(arrival, active, signal))];
 }
 
 /** What a message changes. A plain heartbeat has no writes of its own: it joins a round. */

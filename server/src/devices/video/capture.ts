@@ -3,7 +3,7 @@ import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import { FfmpegFailed, FfmpegMissing, runFfmpeg, type RunOptions } from '../../platform/ffmpeg';
 import type { Platform } from '../../platform/services';
 import { checkCameraAddress } from './address';
-import { openConduit } from './conduit';
+import { openCameraProxy } from './proxy';
 import { cameraNetworksOf } from './networks';
 
 /** Long enough for a camera that sends a keyframe every ten seconds. */
@@ -18,7 +18,7 @@ export interface Camera {
 }
 
 /** Each word as an argument. Only for options that are written here, never for anyone's input. */
-export function words(options: string): string[] {
+export function splitOptions(options: string): string[] {
   return options.trim().split(/\s+/);
 }
 
@@ -29,12 +29,12 @@ export function fitWithin(width: number, height: number): string {
 }
 
 function inputOptions({ protocol, host }: URL): string[] {
-  const quickStart = words('-probesize 32768 -analyzeduration 0 -fpsprobesize 0 -threads 1');
+  const quickStart = splitOptions('-probesize 32768 -analyzeduration 0 -fpsprobesize 0 -threads 1');
   if (protocol === 'rtsp:') {
     const rtsp = '-f rtsp -rtsp_transport tcp -allowed_media_types video';
-    return [...words(`${rtsp} -protocol_whitelist rtsp,tcp`), ...quickStart];
+    return [...splitOptions(`${rtsp} -protocol_whitelist rtsp,tcp`), ...quickStart];
   }
-  const mjpeg = words('-f mpjpeg -use_wallclock_as_timestamps 1 -protocol_whitelist http,tcp');
+  const mjpeg = splitOptions('-f mpjpeg -use_wallclock_as_timestamps 1 -protocol_whitelist http,tcp');
   // Named, so that an `http_proxy` in the server's environment is not used.
   return [...mjpeg, '-http_proxy', '', '-headers', `Host: ${host}\r\n`, ...quickStart];
 }
@@ -47,12 +47,12 @@ export async function readCamera(
   { signal, ...options }: RunOptions & { signal: AbortSignal },
 ): Promise<Buffer> {
   const target = await checkCameraAddress(camera.url, await cameraNetworksOf(db, camera.orgId));
-  const conduit = await openConduit(target);
-  const args = [...inputOptions(target.url), '-i', conduit.url, '-filter_threads', '1', ...output];
+  const proxy = await openCameraProxy(target);
+  const args = [...inputOptions(target.url), '-i', proxy.url, '-filter_threads', '1', ...output];
   // Not AbortSignal.any, which on Node 20 leaks a little into a long-lived signal at each call.
   const stopper = new AbortController();
   const stop = (): void => stopper.abort();
-  conduit.cut.addEventListener('abort', stop);
+  proxy.cut.addEventListener('abort', stop);
   signal.addEventListener('abort', stop);
   try {
     signal.throwIfAborted();
@@ -60,11 +60,11 @@ export async function readCamera(
   } catch (error) {
     if (error instanceof FfmpegMissing) throw new CameraRefusal('ffmpeg_missing');
     if (error instanceof FfmpegFailed) log.debug({ err: error }, 'camera gave no video');
-    else if (!conduit.cut.aborted) throw error;
-    throw new CameraRefusal(conduit.fault());
+    else if (!proxy.cut.aborted) throw error;
+    throw new CameraRefusal(proxy.fault());
   } finally {
     signal.removeEventListener('abort', stop);
-    conduit.close();
+    proxy.close();
   }
 }
 
@@ -74,7 +74,7 @@ export async function takePicture(
   camera: Camera,
   { side, ...options }: { side: number; signal: AbortSignal },
 ): Promise<Buffer> {
-  const output = words(`
+  const output = splitOptions(`
     -vf ${FROM_FIRST_KEYFRAME},${fitWithin(side, side)} -frames:v 1
     -c:v mjpeg -pix_fmt yuvj420p -q:v 4 -threads 1 -f image2pipe pipe:1`);
   const timeoutMs = LONGEST_WAIT_MS;

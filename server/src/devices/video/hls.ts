@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { unlessAbsent } from '../../platform/durable';
 import type { Platform } from '../../platform/services';
-import { fitWithin, FROM_FIRST_KEYFRAME, words } from './capture';
+import { fitWithin, FROM_FIRST_KEYFRAME, splitOptions } from './capture';
 
 export const INDEX = 'index.m3u8';
 
@@ -29,7 +29,7 @@ export function folderOf(platform: Platform, { id, run }: Run): string {
 export function hlsOutput(folder: string, run: string): string[] {
   // Numbered by the clock, so that a new run's playlist carries on past the last one's.
   const firstNumber = Math.floor((Date.now() / 1000 / SEGMENT_SECONDS) % 2 ** 30);
-  const options = words(`
+  const options = splitOptions(`
     -vf ${FROM_FIRST_KEYFRAME},fps=${FRAMES_A_SECOND},${fitWithin(1280, 720)}:out_range=tv
     -c:v libx264 -preset ultrafast -tune zerolatency -pix_fmt yuv420p -threads 1
     -crf 25 -maxrate 2M -bufsize 1M -g ${FRAMES_A_SECOND * SEGMENT_SECONDS} -map_metadata -1

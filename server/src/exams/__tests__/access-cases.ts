@@ -31,7 +31,7 @@ export const cases: AccessCase[] = [
   { endpoint: questionApi.get, allowed: AUTHORS, request: onQuestion() },
   { endpoint: questionApi.create, allowed: AUTHORS, request: () => ({ body: questionBody() }) },
   { endpoint: questionApi.update, allowed: AUTHORS, request: onQuestion(questionBody) },
-  { endpoint: questionApi.shelve, allowed: AUTHORS, request: onQuestion(archive) },
+  { endpoint: questionApi.setArchived, allowed: AUTHORS, request: onQuestion(archive) },
   { endpoint: examApi.list, allowed: ADMIN },
   { endpoint: examApi.get, allowed: ADMIN, request: onExam() },
   { endpoint: examApi.results, allowed: ADMIN, request: onExam() },
@@ -44,7 +44,7 @@ export const cases: AccessCase[] = [
     },
   },
   { endpoint: examApi.update, allowed: ADMIN, request: onExam(({ head }) => examBody([head])) },
-  { endpoint: examApi.shelve, allowed: ADMIN, request: onExam(archive) },
+  { endpoint: examApi.setArchived, allowed: ADMIN, request: onExam(archive) },
   {
     endpoint: examApi.allowRetake,
     allowed: ADMIN,

@@ -144,7 +144,7 @@ test('no response or audit event holds the key before submission', async () => {
   const bank = () => admin.call(questionApi.list, { query: { jobTypeId: trade.id } });
   await refused(bank(), 409, 'sitting_exam');
   await refused(admin.call(questionApi.get, on(edit)), 409, 'sitting_exam');
-  await refused(admin.call(questionApi.shelve, on(edit, { archived: false })), 409, 'sitting_exam');
+  await refused(admin.call(questionApi.setArchived, on(edit, { archived: false })), 409, 'sitting_exam');
   expect((await submit(admin, await start(admin, exam))).key).toEqual([[0]]);
   expect(idsOf((await bank()).items)).toEqual([edit.id]);
 });
@@ -194,12 +194,12 @@ test('an attempt keeps its questions and terms when they are edited or archived'
     questionApi.update,
     on(questions[0], { ...questions[0], text: 'New', answer: [0] }),
   );
-  await author.call(questionApi.shelve, on(questions[0], { archived: true }));
+  await author.call(questionApi.setArchived, on(questions[0], { archived: true }));
   await refused(start(bystander, exam), 409, 'paper_unavailable');
   const { shortfalls } = await admin.call(examApi.get, on(exam));
   expect(shortfalls).toEqual([{ name: trade.name, missing: 1 }]);
 
-  await admin.call(examApi.shelve, on(exam, { archived: true }));
+  await admin.call(examApi.setArchived, on(exam, { archived: true }));
   expect(await assigned(bystander, exam)).toBeUndefined();
   expect(await assigned(worker, exam)).toMatchObject({ standing: 'sitting' });
   expect(await worker.call(sittingApi.get, on(attempt))).toEqual(attempt);

@@ -113,7 +113,7 @@ describe('from report to closure', () => {
 
 describe('two people at once', () => {
   test('of Accept and Reject one wins, and the loser is told who did what', async () => {
-    for (let round = 0; round < 5; round++) {
+    for (let repeat = 0; repeat < 5; repeat++) {
       const hazard = await plant.hazard('awaiting_acceptance');
       const signatureKey = await plant.officer.signature();
       const results = await Promise.allSettled([

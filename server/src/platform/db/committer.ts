@@ -108,7 +108,7 @@ export function createCommitter(db: Database, keys: Keyring, log: Logger): Commi
 }
 
 /** For sweeps: a row that someone else changed first is left for the next round. */
-export async function unlessOvertaken(committing: Promise<unknown>): Promise<void> {
+export async function ignoreLostRace(committing: Promise<unknown>): Promise<void> {
   try {
     await committing;
   } catch (error) {

@@ -8,7 +8,7 @@ import type { Bucket } from './bucket';
 import type { LocalCopies } from './local-copies';
 import { evidenceName, type FileStore, isFileName, type NamedFiles, type OpenFile } from './store';
 
-const SHELVED = 'evidence/';
+const EVIDENCE_PREFIX = 'evidence/';
 const UPLOADS = 'uploads/';
 /** Where 0.1.0 put files that it meant to delete, some of which a record may name. */
 const SET_ASIDE = 'set-aside/';
@@ -38,8 +38,8 @@ export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
   const named = namedInBucket(bucket, copies.incoming);
 
   async function open(sha256: string): Promise<OpenFile | null> {
-    const shelved = await bucket.read(evidenceName(sha256));
-    if (shelved) return shelved;
+    const kept = await bucket.read(evidenceName(sha256));
+    if (kept) return kept;
     for await (const { key } of bucket.list(SET_ASIDE + sha256)) return bucket.read(key);
     return null;
   }
@@ -73,7 +73,7 @@ export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
     localPath: (sha256) => copies.pathOf(sha256, open),
     read: async (sha256) => (await open(sha256))?.content ?? null,
     async *list() {
-      for await (const { key } of bucket.list(SHELVED)) yield* [hashIn(key)].filter(isFileName);
+      for await (const { key } of bucket.list(EVIDENCE_PREFIX)) yield* [hashIn(key)].filter(isFileName);
     },
     async clearUploads(before, signal) {
       for await (const { key } of bucket.list(SET_ASIDE)) {

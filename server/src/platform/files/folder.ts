@@ -3,7 +3,7 @@ import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { readIfThere, syncFolder, unlessAbsent } from '../durable';
-import { type FileStore, type IncomingFile, isFileName, shelfOf } from './store';
+import { type FileStore, type IncomingFile, isFileName, subfolderOf } from './store';
 
 const HEAD_BYTES = 4096;
 const WRITE_BYTES = 512 * 1024;
@@ -36,18 +36,18 @@ export async function removeOlder(folder: string, before: number): Promise<void>
 export async function openFolderStore(root: string): Promise<FileStore> {
   const [incoming, uploads] = [join(root, 'incoming'), join(root, 'uploads')];
   for (const folder of [incoming, uploads]) await mkdir(folder, { recursive: true, mode: 0o700 });
-  const shelves = new Set<string>();
-  const pathOf = (sha256: string): string => join(root, shelfOf(sha256), sha256);
+  const subfolders = new Set<string>();
+  const pathOf = (sha256: string): string => join(root, subfolderOf(sha256), sha256);
 
-  async function shelve({ path, sha256 }: Pick<IncomingFile, 'path' | 'sha256'>): Promise<void> {
-    const shelf = dirname(pathOf(sha256));
-    if (!shelves.has(shelf)) {
-      await mkdir(shelf, { recursive: true });
+  async function moveIntoStore({ path, sha256 }: Pick<IncomingFile, 'path' | 'sha256'>): Promise<void> {
+    const subfolder = dirname(pathOf(sha256));
+    if (!subfolders.has(subfolder)) {
+      await mkdir(subfolder, { recursive: true });
       await syncFolder(root);
-      shelves.add(shelf);
+      subfolders.add(subfolder);
     }
     await rename(path, pathOf(sha256));
-    await syncFolder(shelf);
+    await syncFolder(subfolder);
   }
 
   function writingTo(place: (file: IncomingFile) => Promise<void>): FileStore['put'] {
@@ -79,19 +79,19 @@ export async function openFolderStore(root: string): Promise<FileStore> {
 
   return {
     incoming,
-    put: writingTo(shelve),
+    put: writingTo(moveIntoStore),
     // The folder is not flushed: an upload that a power cut loses is asked for again.
     putUpload: writingTo(({ path, sha256 }) => rename(path, join(uploads, sha256))),
     async keep(sha256) {
-      const moved = await unlessAbsent(shelve({ path: join(uploads, sha256), sha256 }));
+      const moved = await unlessAbsent(moveIntoStore({ path: join(uploads, sha256), sha256 }));
       return moved !== null || (await unlessAbsent(stat(pathOf(sha256)))) !== null;
     },
     clearUploads: (before) => removeOlder(uploads, before),
     localPath: async (sha256) => pathOf(sha256),
     read: (sha256) => readIfThere(pathOf(sha256)),
     async *list() {
-      for (const shelf of (await readdir(root)).filter((name) => /^[\da-f]{2}$/.test(name))) {
-        yield* (await readdir(join(root, shelf))).filter(isFileName);
+      for (const subfolder of (await readdir(root)).filter((name) => /^[\da-f]{2}$/.test(name))) {
+        yield* (await readdir(join(root, subfolder))).filter(isFileName);
       }
     },
   };

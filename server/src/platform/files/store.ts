@@ -67,10 +67,10 @@ export class StoreUnavailable extends Refusal {
   }
 }
 
-export const shelfOf = (sha256: string): string => sha256.slice(0, 2);
+export const subfolderOf = (sha256: string): string => sha256.slice(0, 2);
 
 /** Where a file is in a data folder, a bucket and a backup alike. */
-export const evidenceName = (sha256: string): string => `evidence/${shelfOf(sha256)}/${sha256}`;
+export const evidenceName = (sha256: string): string => `evidence/${subfolderOf(sha256)}/${sha256}`;
 
 export const isFileName = (name: string): boolean => /^[\da-f]{64}$/.test(name);
 

@@ -56,7 +56,7 @@ export function mountRoutes(
     const file = endpoint.upload && (await readUpload(first.request));
     let call = { ...first, file } as DecidingCall;
     const identity = repeatable(platform, endpoint, call);
-    for (let round = 0; round < MOST_DECISIONS; round++) {
+    for (let attempt = 0; attempt < MOST_DECISIONS; attempt++) {
       try {
         return await platform.commit(
           mapDecision(await decide(call), ({ writes, answer }) => {

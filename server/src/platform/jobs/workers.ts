@@ -18,7 +18,7 @@ export interface Worker {
 /** How each worker has fared in this process, by name. */
 export type WorkerRuns = Map<string, { succeededAt: number | null; failingSince: number | null }>;
 
-export interface Workforce {
+export interface Scheduler {
   /** Runs each worker now and then at its interval. */
   startTimers(): void;
   /** Runs each worker once, and waits for that and for any work that it wakes. */
@@ -26,11 +26,11 @@ export interface Workforce {
   stop(): Promise<void>;
 }
 
-export function employ(
+export function createScheduler(
   workers: Worker[],
   { clock, log, onCommit }: Platform,
   runs: WorkerRuns,
-): Workforce {
+): Scheduler {
   const running = new Map<Worker, Promise<void>>();
   const wanted = new Set<Worker>();
   let timers: NodeJS.Timeout[] = [];

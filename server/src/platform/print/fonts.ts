@@ -15,7 +15,7 @@ export interface Font {
 }
 
 /** A stretch of text that one font can draw. */
-export interface Run {
+export interface TextRun {
   font: Font;
   text: string;
 }
@@ -52,7 +52,7 @@ export function mainFont(): Font {
 const draws = ({ characters }: Font, text: string): boolean =>
   [...text].every((character) => characters.has(character) || INVISIBLE.test(character));
 
-function runsOfGrapheme(grapheme: string): Run[] {
+function runsOfGrapheme(grapheme: string): TextRun[] {
   const characters = [...grapheme];
   const font = findFont((candidate) => draws(candidate, grapheme));
   if (font) return [{ font, text: characters.filter((one) => font.characters.has(one)).join('') }];
@@ -62,11 +62,11 @@ function runsOfGrapheme(grapheme: string): Run[] {
 }
 
 /** Splits text by the font that can draw it. What none can draw becomes its code point. */
-export function runsOf(typed: string): Run[] {
+export function runsOf(typed: string): TextRun[] {
   const text = typed.replace(/(?!\n)[\p{Cc}\p{Zl}\p{Zp}]/gu, ' ');
   const main = mainFont();
   if ([...text].every((one) => main.characters.has(one))) return [{ font: main, text }];
-  const runs: Run[] = [];
+  const runs: TextRun[] = [];
   for (const { segment } of graphemes.segment(text)) {
     for (const next of runsOfGrapheme(segment)) {
       const [before, gap] = [runs.at(-2), runs.at(-1)];

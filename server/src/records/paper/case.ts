@@ -1,21 +1,21 @@
-import type { Telling } from '@safety/domain/alerts/inbox-api';
+import type { SentAlert } from '@safety/domain/alerts/inbox-api';
 import type { HazardDetail } from '@safety/domain/hazards/views';
 
-import { tellingsOf } from '../../alerts/inbox/proof';
+import { sentAlertsAbout } from '../../alerts/inbox/sent-alerts';
 import { type EvidenceFile, evidenceOf } from '../../evidence/attach';
 import { loadHazard } from '../../hazards/queries';
 import { hazardDetail } from '../../hazards/views';
-import type { Making } from './making';
+import type { ExportContext } from './context';
 
 /** All that is known of one hazard. */
-export interface Case {
+export interface HazardCase {
   hazard: HazardDetail;
-  told: Telling[];
+  told: SentAlert[];
   /** In the order of the story. The label is the same in the dossier and in the pack. */
   files: (EvidenceFile & { label: string })[];
 }
 
-export async function loadCase({ platform: { db }, caller }: Making, id: string): Promise<Case> {
+export async function loadCase({ platform: { db }, caller }: ExportContext, id: string): Promise<HazardCase> {
   const hazard = await hazardDetail(db, caller, await loadHazard(db, caller, id), []);
   const rows = await evidenceOf(db, caller.orgId, id);
   const groups = [
@@ -30,5 +30,5 @@ export async function loadCase({ platform: { db }, caller }: Making, id: string)
       return rows.filter((row) => row.id === shown.id).map((row) => ({ ...row, label }));
     }),
   );
-  return { hazard, files, told: (await tellingsOf(db, caller.directory, id)).reverse() };
+  return { hazard, files, told: (await sentAlertsAbout(db, caller.directory, id)).reverse() };
 }

@@ -1,11 +1,11 @@
 import type { Span } from '@safety/domain/common/period';
 import { type Figures, figuresOf } from '@safety/domain/dashboard/figures';
-import { standingAt } from '@safety/domain/dashboard/standing';
+import { levelAndPlanAt } from '@safety/domain/dashboard/level-and-plan';
 import { missingPlanParts } from '@safety/domain/hazards/plan';
 
 import { historiesOf } from '../../audit/events';
 import type { PlacedHazard } from '../../hazards/figures';
-import type { Making } from './making';
+import type { ExportContext } from './context';
 
 const BATCH = 100;
 
@@ -22,7 +22,7 @@ export interface Count {
 
 /** Counts each hazard by the level and the plan that it had at the time. */
 export async function countByLevel(
-  { platform: { db }, caller, pause }: Making,
+  { platform: { db }, caller, pause }: ExportContext,
   hazards: PlacedHazard[],
   span: Span,
 ): Promise<Count[]> {
@@ -40,8 +40,8 @@ export async function countByLevel(
     for (const { id, level, plan } of rows) {
       const hazard = batch.get(id) as PlacedHazard;
       const [today, history] = [{ ...JSON.parse(plan), level }, histories.get(id) ?? []];
-      const atStart = standingAt(today, history, span.start).level;
-      const { level: atEnd, ...planAtEnd } = standingAt(today, history, span.end);
+      const atStart = levelAndPlanAt(today, history, span.start).level;
+      const { level: atEnd, ...planAtEnd } = levelAndPlanAt(today, history, span.end);
       const major = figuresOf(hazard, span, { wanted: 'major', atStart, atEnd });
       counts.push({
         departmentId: hazard.departmentId,

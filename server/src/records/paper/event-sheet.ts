@@ -12,7 +12,7 @@ import type { Language } from '@safety/domain/common/language';
 import { eventView } from '../../audit/events';
 import { searchRecord } from '../search';
 import { eventsSubtitle } from './filter-text';
-import { localTime, type Making } from './making';
+import { localTime, type ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -24,8 +24,8 @@ export function detailText(event: AuditEvent, language: Language): string[] {
 }
 
 /** A search's whole result. The index cannot count it beforehand, so there is no percentage. */
-export async function eventSheet(making: Making, filter: AuditFilter): Promise<Readable> {
-  const { platform, caller, language } = making;
+export async function eventSheet(context: ExportContext, filter: AuditFilter): Promise<Readable> {
+  const { platform, caller, language } = context;
   async function* batches(): AsyncGenerator<Cell[][]> {
     for (let below = Number.MAX_SAFE_INTEGER, rows = 0; ;) {
       const events = await searchRecord(platform.db, caller, filter, { below, limit: BATCH });
@@ -37,14 +37,14 @@ export async function eventSheet(making: Making, filter: AuditFilter): Promise<R
         .map(eventView)
         .map((event) => [
           event.id,
-          localTime(making, event.at),
+          localTime(context, event.at),
           event.actorName ?? SYSTEM_NAME[language],
           KIND_NAMES[event.entity]?.[language] ?? event.entity,
           sentenceOf(event.actorName, phraseFor(event), event.subject, language),
           detailText(event, language).join('\n'),
         ]);
       below = last.id;
-      await making.pause(null);
+      await context.pause(null);
     }
   }
   const first = { below: Number.MAX_SAFE_INTEGER, limit: 1 };
@@ -55,7 +55,7 @@ export async function eventSheet(making: Making, filter: AuditFilter): Promise<R
     name,
     above: [
       `${caller.directory.organisation.name} ${name}`,
-      eventsSubtitle(making, filter, newest?.subject),
+      eventsSubtitle(context, filter, newest?.subject),
     ],
     columns: [
       [label.number, 10],

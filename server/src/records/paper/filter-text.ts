@@ -9,7 +9,7 @@ import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-
 import { branchName } from '@safety/domain/organisations/department-tree';
 import { memberName } from '@safety/domain/organisations/directory';
 
-import { imprint, type Making } from './making';
+import { exportedByLine, type ExportContext } from './context';
 
 const WORDS = {
   department: { zh: '部门：', en: 'Department: ' },
@@ -35,19 +35,19 @@ const WORDS = {
 type Parts<Filter> = Record<keyof Filter, string | false | undefined>;
 type SharedFilter = Pick<HazardFilter, 'departmentId' | 'areaId' | 'from' | 'to' | 'q'>;
 
-function labeller({ language }: Making) {
+function labeller({ language }: ExportContext) {
   return (word: keyof typeof WORDS, value: string | undefined): string | undefined =>
     value && WORDS[word][language] + value;
 }
 
-function sharedParts(making: Making, filter: SharedFilter): Parts<SharedFilter> {
-  const { directory } = making.caller;
+function sharedParts(context: ExportContext, filter: SharedFilter): Parts<SharedFilter> {
+  const { directory } = context.caller;
   const { departmentId, areaId } = filter;
-  const part = labeller(making);
+  const part = labeller(context);
   return {
     departmentId: part(
       'department',
-      departmentId && branchName(directory, departmentId)[making.language],
+      departmentId && branchName(directory, departmentId)[context.language],
     ),
     areaId: part('area', areaId && (directory.areas.get(areaId)?.name ?? areaId)),
     from: part('from', filter.from),
@@ -57,17 +57,17 @@ function sharedParts(making: Making, filter: SharedFilter): Parts<SharedFilter> 
 }
 
 /** The line under a spreadsheet's title: what it is narrowed to, and who made it. */
-export function subtitle(making: Making, parts: (string | false | undefined)[]): string {
-  const scope = scopeOf(making.caller) !== 'all' && WORDS.ownScope[making.language];
-  return [...parts, scope, imprint(making)].filter(Boolean).join(' · ');
+export function subtitle(context: ExportContext, parts: (string | false | undefined)[]): string {
+  const scope = scopeOf(context.caller) !== 'all' && WORDS.ownScope[context.language];
+  return [...parts, scope, exportedByLine(context)].filter(Boolean).join(' · ');
 }
 
-export function ledgerSubtitle(making: Making, filter: HazardFilter): string {
-  const { language } = making;
+export function ledgerSubtitle(context: ExportContext, filter: HazardFilter): string {
+  const { language } = context;
   const { state, level, group, figure } = filter;
-  const part = labeller(making);
+  const part = labeller(context);
   const parts: Parts<HazardFilter> = {
-    ...sharedParts(making, filter),
+    ...sharedParts(context, filter),
     figure: figure && FIGURE_NAMES[figure][language],
     group: part('department', group && DEPARTMENT_GROUP_NAMES[group][language]),
     level: part('level', level && LEVEL_NAMES[level][language]),
@@ -76,23 +76,23 @@ export function ledgerSubtitle(making: Making, filter: HazardFilter): string {
     waiting: filter.waiting && WORDS.waiting[language],
     overdue: filter.overdue && WORDS.overdue[language],
   };
-  return subtitle(making, Object.values(parts));
+  return subtitle(context, Object.values(parts));
 }
 
 /** `subject` is what the one thing whose history is exported is called. */
-export function eventsSubtitle(making: Making, filter: AuditFilter, subject?: string): string {
-  const { language, caller } = making;
+export function eventsSubtitle(context: ExportContext, filter: AuditFilter, subject?: string): string {
+  const { language, caller } = context;
   const { entity, entityId, action } = filter;
-  const part = labeller(making);
+  const part = labeller(context);
   const nameOf = (id?: string): string | undefined =>
     id && (memberName(caller.directory, id) ?? id);
   const parts: Parts<AuditFilter> = {
-    ...sharedParts(making, filter),
+    ...sharedParts(context, filter),
     entity: part('kind', entity && (KIND_NAMES[entity]?.[language] ?? entity)),
     entityId: part('history', entityId && (subject || entityId)),
     action: part('action', action && (actionNames(entity ?? '', language)[action] ?? action)),
     actorId: part('actor', nameOf(filter.actorId)),
     personId: part('person', nameOf(filter.personId)),
   };
-  return subtitle(making, Object.values(parts));
+  return subtitle(context, Object.values(parts));
 }

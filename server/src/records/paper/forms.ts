@@ -1,5 +1,5 @@
 import { stateName } from '@safety/domain/alerts/delivery';
-import type { Telling } from '@safety/domain/alerts/inbox-api';
+import type { SentAlert } from '@safety/domain/alerts/inbox-api';
 import { CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import { headlineOf } from '@safety/domain/alerts/routing';
 import { type HazardPaper, paperNotDue } from '@safety/domain/audit/paper-api';
@@ -24,20 +24,20 @@ import { fingerprintOf } from '../../audit/signing';
 import { shrunkTo } from '../../evidence/images';
 import { stillPath } from '../../evidence/previews';
 import { StoreUnavailable } from '../../platform/files/store';
-import type { Case } from './case';
+import type { HazardCase } from './case';
 import { detailText } from './event-sheet';
-import { imprint, localTime, type Making } from './making';
+import { exportedByLine, localTime, type ExportContext } from './context';
 import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
 import { labelsIn } from './words';
 
 const PRINTED_SIDE = 1000;
 
 async function picturesOf(
-  making: Making,
-  { files }: Case,
+  context: ExportContext,
+  { files }: HazardCase,
   shown: { id: string }[],
 ): Promise<Picture[]> {
-  const { platform, language } = making;
+  const { platform, language } = context;
   const label = labelsIn(language);
   const pictures = [];
   for (const file of files.filter(({ id }) => shown.some((one) => one.id === id))) {
@@ -51,23 +51,23 @@ async function picturesOf(
     const kind = { video: label.video, signature: label.signature }[file.kind as string];
     const caption = [
       file.label,
-      kind ?? localTime(making, file.takenAt),
+      kind ?? localTime(context, file.takenAt),
       jpeg ? '' : label.unreadable,
     ];
     pictures.push({ jpeg, caption: caption.filter(Boolean).join(' · ') });
-    await making.pause(null);
+    await context.pause(null);
   }
   return pictures;
 }
 
 /** What every form begins with: the facts, the photos as found, and the plan. */
 async function opening(
-  making: Making,
-  subject: Case,
+  context: ExportContext,
+  subject: HazardCase,
   paper: HazardPaper,
   moreFacts: Fact[] = [],
 ): Promise<Pages> {
-  const { caller, language } = making;
+  const { caller, language } = context;
   const { hazard } = subject;
   const label = labelsIn(language);
   const pages = new Pages(
@@ -85,8 +85,8 @@ async function opening(
     [label.location, hazard.area],
     [label.reporter, hazard.reporterName],
     [label.source, SOURCE_NAMES[hazard.source][language]],
-    [label.found, localTime(making, hazard.foundAt)],
-    [label.received, localTime(making, hazard.createdAt)],
+    [label.found, localTime(context, hazard.foundAt)],
+    [label.received, localTime(context, hazard.createdAt)],
     [label.rectifier, hazard.assigneeName],
     [label.state, STATE_NAMES[hazard.state][language]],
     [label.deadline, hazard.deadline],
@@ -97,7 +97,7 @@ async function opening(
     ...moreFacts,
   ]);
   pages.heading(label.before, true);
-  pages.pictures(await picturesOf(making, subject, hazard.media));
+  pages.pictures(await picturesOf(context, subject, hazard.media));
   const plan = PLAN_PARTS.map((part): Fact => [PLAN_PART_NAMES[part][language], hazard.plan[part]]);
   if (plan.some(([, text]) => text)) pages.heading(label.plan);
   pages.facts(plan);
@@ -105,7 +105,7 @@ async function opening(
 }
 
 /** Rejected work was paid for too, so the total names every attempt. */
-function totalCost({ language }: Making, { costYuan, rectifications }: HazardDetail): Fact {
+function totalCost({ language }: ExportContext, { costYuan, rectifications }: HazardDetail): Fact {
   const label = labelsIn(language);
   const parts = rectifications.map(
     (attempt, index) =>
@@ -116,39 +116,39 @@ function totalCost({ language }: Making, { costYuan, rectifications }: HazardDet
 
 async function addWork(
   pages: Pages,
-  making: Making,
-  subject: Case,
+  context: ExportContext,
+  subject: HazardCase,
   attempt: Rectification,
   cost: Fact[] = [],
 ): Promise<void> {
-  const label = labelsIn(making.language);
+  const label = labelsIn(context.language);
   pages.facts([
     [label.rectifier, attempt.byName],
-    [label.completed, localTime(making, attempt.submittedAt)],
+    [label.completed, localTime(context, attempt.submittedAt)],
     [label.work, attempt.note],
     ...cost,
   ]);
-  pages.pictures(await picturesOf(making, subject, attempt.media));
+  pages.pictures(await picturesOf(context, subject, attempt.media));
 }
 
-function verdictOn(making: Making, attempt: Rectification): Statement {
-  const label = labelsIn(making.language);
+function verdictOn(context: ExportContext, attempt: Rectification): Statement {
+  const label = labelsIn(context.language);
   return {
     heading: label.verdict,
     words: [[label.opinion, attempt.reason]],
     decision: [
       [label.acceptor, attempt.verdictByName],
-      [label.accepted, localTime(making, attempt.verdictAt)],
-      [label.result, VERDICT_NAMES[attempt.verdict][making.language]],
+      [label.accepted, localTime(context, attempt.verdictAt)],
+      [label.result, VERDICT_NAMES[attempt.verdict][context.language]],
     ],
   };
 }
 
-function tellingOf(making: Making, telling: Telling): Fact {
-  const { language } = making;
-  const { name, standsInForName, event, createdAt, openedAt, channels } = telling;
+function sentAlertFact(context: ExportContext, sentAlert: SentAlert): Fact {
+  const { language } = context;
+  const { name, standsInForName, event, createdAt, openedAt, channels } = sentAlert;
   const label = labelsIn(language);
-  const time = (at: string | null): string => localTime(making, at);
+  const time = (at: string | null): string => localTime(context, at);
   const who = standsInForName ? `${name} (${label.standsInFor} ${standsInForName})` : name;
   const fates = channels.map(({ channel, at, ...fate }) =>
     `${CHANNEL_NAMES[channel][language]} ${stateName(fate)[language]} ${time(at)}`.trim(),
@@ -158,22 +158,22 @@ function tellingOf(making: Making, telling: Telling): Fact {
   return [time(createdAt), `${who} · ${about}\n${[...fates, ...opened].join(' · ')}`];
 }
 
-export async function dossier(making: Making, subject: Case): Promise<Buffer> {
-  const { language } = making;
+export async function dossier(context: ExportContext, subject: HazardCase): Promise<Buffer> {
+  const { language } = context;
   const { hazard, told, files } = subject;
   const label = labelsIn(language);
-  const time = (at: string | null): string => localTime(making, at);
-  const total = hazard.rectifications.length > 0 ? [totalCost(making, hazard)] : [];
-  const pages = await opening(making, subject, 'dossier', total);
+  const time = (at: string | null): string => localTime(context, at);
+  const total = hazard.rectifications.length > 0 ? [totalCost(context, hazard)] : [];
+  const pages = await opening(context, subject, 'dossier', total);
   for (const [index, attempt] of hazard.rectifications.entries()) {
     const heading = `${label.attempt} ${index + 1}`;
     pages.heading(heading);
-    await addWork(pages, making, subject, attempt, [
+    await addWork(pages, context, subject, attempt, [
       [label.attemptCost, formatYuan(attempt.costYuan)],
     ]);
-    const verdict = verdictOn(making, attempt);
+    const verdict = verdictOn(context, attempt);
     if (attempt.signature) {
-      const signature = await picturesOf(making, subject, [attempt.signature]);
+      const signature = await picturesOf(context, subject, [attempt.signature]);
       pages.signed({ ...verdict, heading: `${heading} · ${verdict.heading}` }, () =>
         pages.pictures(signature, SIGNATURE_HEIGHT),
       );
@@ -182,7 +182,7 @@ export async function dossier(making: Making, subject: Case): Promise<Buffer> {
     }
   }
   if (told.length > 0) pages.heading(label.alerts);
-  pages.list(told.map((telling) => tellingOf(making, telling)));
+  pages.list(told.map((sentAlert) => sentAlertFact(context, sentAlert)));
   const steps: Record<string, Bilingual> = HAZARD_STEP_NAMES;
   pages.heading(label.timeline);
   pages.list(
@@ -191,17 +191,17 @@ export async function dossier(making: Making, subject: Case): Promise<Buffer> {
       return [time(event.at), [step, ...detailText(event, language)].join('\n')];
     }),
   );
-  const { publicKey } = await signingKey(making.platform);
+  const { publicKey } = await signingKey(context.platform);
   pages.heading(label.hashes);
   pages.list([
     ...files.map((file): Fact => [file.label, file.sha256]),
     [label.key, fingerprintOf(publicKey)],
   ]);
-  return pages.finish(imprint(making));
+  return pages.finish(exportedByLine(context));
 }
 
-export async function notice(making: Making, subject: Case): Promise<Buffer> {
-  const label = labelsIn(making.language);
+export async function notice(context: ExportContext, subject: HazardCase): Promise<Buffer> {
+  const label = labelsIn(context.language);
   const { timeline, instructions } = subject.hazard;
   const issuing = assignments(timeline).at(-1);
   const lastChange = deadlineChanges(timeline).at(-1);
@@ -209,8 +209,8 @@ export async function notice(making: Making, subject: Case): Promise<Buffer> {
   const credit = (name: string | null | undefined, at: string | undefined): string | null =>
     !at || (name === issuing?.actorName && at === issuing?.at)
       ? null
-      : `${name} · ${localTime(making, at)}`;
-  const pages = await opening(making, subject, 'notice');
+      : `${name} · ${localTime(context, at)}`;
+  const pages = await opening(context, subject, 'notice');
   pages.signed(
     {
       heading: label.instructions,
@@ -221,27 +221,27 @@ export async function notice(making: Making, subject: Case): Promise<Buffer> {
       ],
       decision: [
         [label.issuer, issuing?.actorName],
-        [label.issued, localTime(making, issuing?.at ?? null)],
+        [label.issued, localTime(context, issuing?.at ?? null)],
       ],
     },
     () => pages.blanks([label.issuerSigns, label.recipientSigns, label.date]),
   );
-  return pages.finish(imprint(making));
+  return pages.finish(exportedByLine(context));
 }
 
-export async function acceptanceForm(making: Making, subject: Case): Promise<Buffer> {
-  const label = labelsIn(making.language);
+export async function acceptanceForm(context: ExportContext, subject: HazardCase): Promise<Buffer> {
+  const label = labelsIn(context.language);
   const latest = subject.hazard.rectifications.at(-1);
   if (!latest) throw paperNotDue();
-  const pages = await opening(making, subject, 'acceptance');
+  const pages = await opening(context, subject, 'acceptance');
   pages.heading(label.after);
-  await addWork(pages, making, subject, latest);
-  const verdict = verdictOn(making, latest);
-  const signature = latest.signature && (await picturesOf(making, subject, [latest.signature]));
-  pages.signed({ ...verdict, words: [totalCost(making, subject.hazard), ...verdict.words] }, () =>
+  await addWork(pages, context, subject, latest);
+  const verdict = verdictOn(context, latest);
+  const signature = latest.signature && (await picturesOf(context, subject, [latest.signature]));
+  pages.signed({ ...verdict, words: [totalCost(context, subject.hazard), ...verdict.words] }, () =>
     signature
       ? pages.pictures(signature, SIGNATURE_HEIGHT)
       : pages.blanks([label.signature, label.date]),
   );
-  return pages.finish(imprint(making));
+  return pages.finish(exportedByLine(context));
 }

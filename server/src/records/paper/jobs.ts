@@ -6,7 +6,7 @@ import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 
 import type { Services } from '../../organisations/directories';
 import { callerIn } from '../../organisations/gate';
-import { unlessOvertaken } from '../../platform/db/committer';
+import { ignoreLostRace } from '../../platform/db/committer';
 import type { Row } from '../../platform/db/tables';
 import { LostRace, remove, update } from '../../platform/db/writes';
 import { eachRow } from '../../platform/jobs/each-row';
@@ -42,8 +42,8 @@ async function write(services: Services, job: Job, signal: AbortSignal): Promise
     toldAt = clock();
     await commit([update('exports', { id, tries }, { progress, runAt: toldAt + LEASE })]);
   }
-  const { make } = await import('./make');
-  const content = await make(
+  const { makeExport } = await import('./make-export');
+  const content = await makeExport(
     { platform: services, caller, language, pause },
     JSON.parse(job.request),
   );
@@ -74,7 +74,7 @@ export function exportWorkers(services: Services, signal: AbortSignal): Worker[]
     while (!signal.aborted) {
       const [job] = await leaseDue(db, 'exports', { now: clock(), forMs: LEASE, limit: 1 });
       if (!job) return;
-      await unlessOvertaken(run(services, job, signal));
+      await ignoreLostRace(run(services, job, signal));
     }
   }
   async function clear(now: number): Promise<void> {

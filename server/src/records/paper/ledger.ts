@@ -25,7 +25,7 @@ import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import { countByLevel } from './counting';
 import { ledgerSubtitle } from './filter-text';
-import type { Making } from './making';
+import type { ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -43,7 +43,7 @@ async function countLedger(db: Database, caller: Caller, filter: HazardFilter): 
 
 /** The matching hazards, oldest first, a batch at a time, each batch with its attempts in order. */
 async function* hazardBatches(
-  { platform: { db }, caller, pause }: Making,
+  { platform: { db }, caller, pause }: ExportContext,
   filter: HazardFilter,
 ): AsyncGenerator<[HazardRow[], Row<'rectifications'>[]]> {
   const total = await countLedger(db, caller, filter);
@@ -68,7 +68,7 @@ async function* hazardBatches(
 function columnsOf({
   caller: { directory },
   language,
-}: Making): [string, number, (entry: Entry) => Cell][] {
+}: ExportContext): [string, number, (entry: Entry) => Cell][] {
   const label = labelsIn(language);
   const day = (at?: number | null): Cell =>
     at ? dayOf(at, directory.organisation.timeZone) : null;
@@ -105,15 +105,15 @@ function columnsOf({
 }
 
 /** The figures of the ledger's period, unless it is filtered by something that changes afterwards. */
-async function figuresLine(making: Making, filter: HazardFilter): Promise<string[]> {
-  const { platform, caller, language } = making;
+async function figuresLine(context: ExportContext, filter: HazardFilter): Promise<string[]> {
+  const { platform, caller, language } = context;
   const { from, to, figure: _, level, departmentId, group, areaId, ...changing } = filter;
   if (!from || Object.values(changing).some(Boolean)) return [];
   const span = spanOf({ from, to }, caller.directory.organisation.timeZone);
   const hazards = await hazardsDuring(platform.db, caller, span, { departmentId, group, areaId });
   const figures = sumOfFigures(
     level
-      ? (await countByLevel(making, hazards, span)).map((count) => count[level])
+      ? (await countByLevel(context, hazards, span)).map((count) => count[level])
       : hazards.map((hazard) => figuresOf(hazard, span)),
   );
   const shown = { ...figures, cost: formatYuan(toYuan(figures.cost)) };
@@ -122,12 +122,12 @@ async function figuresLine(making: Making, filter: HazardFilter): Promise<string
   ];
 }
 
-export async function ledger(making: Making, filter: HazardFilter): Promise<Readable> {
-  const { platform, caller, language } = making;
+export async function ledger(context: ExportContext, filter: HazardFilter): Promise<Readable> {
+  const { platform, caller, language } = context;
   const { timeZone } = caller.directory.organisation;
-  const columns = columnsOf(making);
+  const columns = columnsOf(context);
   async function* batches(): AsyncGenerator<Cell[][]> {
-    for await (const [hazards, attempts] of hazardBatches(making, filter)) {
+    for await (const [hazards, attempts] of hazardBatches(context, filter)) {
       const latest = new Map(attempts.map((attempt) => [attempt.hazardId, attempt]));
       const histories = await historiesOf(
         platform.db,
@@ -152,9 +152,9 @@ export async function ledger(making: Making, filter: HazardFilter): Promise<Read
   const title = [caller.directory.organisation.name, department, name].filter(Boolean).join(' ');
   return workbook({
     name,
-    above: [title, ledgerSubtitle(making, filter)],
+    above: [title, ledgerSubtitle(context, filter)],
     columns: columns.map(([heading, width]) => [heading, width]),
     batches: batches(),
-    below: await figuresLine(making, filter),
+    below: await figuresLine(context, filter),
   });
 }

@@ -11,14 +11,14 @@ import { auditEvent } from '../../audit/events';
 import { signingKey } from '../../audit/seals';
 import { sha256 } from '../../audit/signing';
 import { verifyHazard } from '../verify/hazard';
-import { Discrepancy } from '../verify/inspection';
-import type { Case } from './case';
+import { Discrepancy } from '../verify/run';
+import type { HazardCase } from './case';
 import { dossier } from './forms';
-import type { Making } from './making';
+import type { ExportContext } from './context';
 import { type Manifest, PACK, PACK_PURPOSE } from './manifest';
 
 /** Each file's hash, by its path in the pack. */
-function evidencePaths({ files }: Case): Record<string, string> {
+function evidencePaths({ files }: HazardCase): Record<string, string> {
   const paths: Record<string, string> = {};
   for (const { label, mediaType, sha256: hash, copySha256 } of files) {
     paths[`evidence/${fileName(label, mediaType)}`] = hash;
@@ -28,11 +28,11 @@ function evidencePaths({ files }: Case): Record<string, string> {
 }
 
 /** Refuses, and puts that on record, unless the hazard's rows, events and files are as sealed. */
-async function provenEvents(making: Making, { hazard }: Case): Promise<EventProof[]> {
-  const { platform, caller } = making;
+async function provenEvents(context: ExportContext, { hazard }: HazardCase): Promise<EventProof[]> {
+  const { platform, caller } = context;
   const { orgId } = caller;
   try {
-    const proofs = await verifyHazard(platform, orgId, hazard.id, () => making.pause(null));
+    const proofs = await verifyHazard(platform, orgId, hazard.id, () => context.pause(null));
     return proofs.filter(({ event }) => hazard.timeline.some(({ id }) => id === event.id));
   } catch (error) {
     if (!(error instanceof Discrepancy)) throw error;
@@ -49,13 +49,13 @@ async function provenEvents(making: Making, { hazard }: Case): Promise<EventProo
   }
 }
 
-export async function evidencePack(making: Making, subject: Case): Promise<Readable> {
-  const { platform, caller } = making;
+export async function evidencePack(context: ExportContext, subject: HazardCase): Promise<Readable> {
+  const { platform, caller } = context;
   const { hazard } = subject;
   const key = await signingKey(platform);
-  const proofs = await provenEvents(making, subject);
+  const proofs = await provenEvents(context, subject);
   const evidence = evidencePaths(subject);
-  const printed = await dossier(making, subject);
+  const printed = await dossier(context, subject);
   const events = Buffer.from(JSON.stringify(proofs, null, 2));
   const manifest: Manifest = {
     format: 1,

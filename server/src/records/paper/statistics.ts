@@ -17,7 +17,7 @@ import {
 import { hazardsDuring } from '../../hazards/figures';
 import { type Count, countByLevel } from './counting';
 import { subtitle } from './filter-text';
-import type { Making } from './making';
+import type { ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -58,7 +58,7 @@ function daysOf({ year, quarter }: YearOrQuarter): Period {
   };
 }
 
-function headings({ language }: Making): [string, number][] {
+function headings({ language }: ExportContext): [string, number][] {
   const label = labelsIn(language);
   const perLevel = [...BALANCE.map((figure) => FIGURE_NAMES[figure]), WORDS.rate];
   const counts = [
@@ -94,7 +94,7 @@ function rowOf(name: string, counts: Count[]): Cell[] {
 }
 
 /** A department includes those beneath it. What is its own then follows, so that the rows add up. */
-function departmentRows({ caller, language }: Making, counts: Count[]): Cell[][] {
+function departmentRows({ caller, language }: ExportContext, counts: Count[]): Cell[][] {
   const { directory } = caller;
   const ownTo = (id: string | null): Count[] =>
     counts.filter(({ departmentId }) => departmentId === id);
@@ -113,12 +113,12 @@ function departmentRows({ caller, language }: Making, counts: Count[]): Cell[][]
   return [...rows, ...rowIfAny(DEPARTMENT_GROUP_NAMES.none[language], ownTo(null))];
 }
 
-export async function statistics(making: Making, request: YearOrQuarter): Promise<Readable> {
-  const { platform, caller, language } = making;
+export async function statistics(context: ExportContext, request: YearOrQuarter): Promise<Readable> {
+  const { platform, caller, language } = context;
   const { organisation } = caller.directory;
   const period = daysOf(request);
   const span = spanOf(period, organisation.timeZone);
-  const counts = await countByLevel(making, await hazardsDuring(platform.db, caller, span), span);
+  const counts = await countByLevel(context, await hazardsDuring(platform.db, caller, span), span);
 
   const label = labelsIn(language);
   const name = PAPER_NAMES.statistics[language];
@@ -128,10 +128,10 @@ export async function statistics(making: Making, request: YearOrQuarter): Promis
     name,
     above: [
       `${organisation.name} ${name}`,
-      subtitle(making, [`${period.from} – ${period.to}`, unfinished]),
+      subtitle(context, [`${period.from} – ${period.to}`, unfinished]),
     ],
-    columns: headings(making),
-    batches: [[...departmentRows(making, counts), rowOf(label.total, counts)]],
+    columns: headings(context),
+    batches: [[...departmentRows(context, counts), rowOf(label.total, counts)]],
     below: [...notes, '', label.directorSigns],
   });
 }

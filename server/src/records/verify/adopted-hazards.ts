@@ -5,7 +5,7 @@ import { PLAN_PARTS } from '@safety/domain/hazards/plan';
 import { historiesOf } from '../../audit/events';
 import type { Facts, Journalled } from '../../platform/db/journalled';
 import { aboutRow } from './findings';
-import type { Inspection } from './inspection';
+import type { VerifyRun } from './run';
 import type { Mismatch, Replay, RowSet } from './row-set';
 
 /**
@@ -80,10 +80,10 @@ function compare(row: Facts, rows: RowSet, history: AuditEvent[]): Mismatch | un
 }
 
 export async function checkAdoptedHazards(
-  inspection: Inspection,
+  run: VerifyRun,
   replays: Replay[],
 ): Promise<void> {
-  const { db, orgId } = inspection;
+  const { db, orgId } = run;
   const hazards = replays.flatMap(({ adopted }) =>
     adopted.rows.of('hazards').map((row) => ({ ...adopted, row, id: row.id as string })),
   );
@@ -92,6 +92,6 @@ export async function checkAdoptedHazards(
   for (const { id, row, rows, atEvent } of hazards) {
     const history = (histories.get(id) ?? []).filter((event) => event.id <= atEvent);
     const mismatch = compare(row, rows, history);
-    if (mismatch) throw await aboutRow(inspection, id, rows, mismatch);
+    if (mismatch) throw await aboutRow(run, id, rows, mismatch);
   }
 }

@@ -17,7 +17,7 @@ import { eventsById, journalDigests, sealHolding, sealNumbered } from '../../aud
 import type { StoredEvent } from '../../audit/stored-event';
 import { inBatches } from '../../platform/jobs/each-row';
 import { aboutEvent, aboutMissingEvent } from './findings';
-import { discrepancy, type Inspection } from './inspection';
+import { discrepancy, type VerifyRun } from './run';
 import { checkReferences } from './references';
 
 const SEALS_AT_ONCE = 100;
@@ -41,30 +41,30 @@ function entriesFollowing(previous: Head, seal: Seal): Entry[] | null {
   }
 }
 
-async function checkEvents(inspection: Inspection, entries: Entry[]): Promise<void> {
+async function checkEvents(run: VerifyRun, entries: Entry[]): Promise<void> {
   const stored = await eventsById(
-    inspection.db,
+    run.db,
     entries.map(([id]) => id),
   );
-  const sound: StoredEvent[] = [];
+  const verified: StoredEvent[] = [];
   for (const [id, digest] of entries) {
     const event = stored.get(id);
     if (event && digestOf(event) === digest) {
-      sound.push(event);
+      verified.push(event);
       continue;
     }
-    await checkReferences(inspection, sound);
+    await checkReferences(run, verified);
     const moved = [...stored.values()].find((other) => digestOf({ ...other, id }) === digest);
-    if (moved) throw await aboutEvent(inspection, 'event_moved', { ...moved, id });
-    if (event) throw await aboutEvent(inspection, 'event_changed', event);
-    throw await aboutMissingEvent(inspection, id);
+    if (moved) throw await aboutEvent(run, 'event_moved', { ...moved, id });
+    if (event) throw await aboutEvent(run, 'event_changed', event);
+    throw await aboutMissingEvent(run, id);
   }
-  await checkReferences(inspection, sound);
-  inspection.sound.events += sound.length;
+  await checkReferences(run, verified);
+  run.verified.events += verified.length;
 }
 
 /** What the entries say is checked with their rows. */
-async function checkJournalKept({ db }: Inspection, entries: Entry[]): Promise<void> {
+async function checkJournalKept({ db }: VerifyRun, entries: Entry[]): Promise<void> {
   const stored = await journalDigests(
     db,
     entries.map(([id]) => id),
@@ -76,8 +76,8 @@ async function checkJournalKept({ db }: Inspection, entries: Entry[]): Promise<v
 }
 
 /** Walks the chain up to a seal, and returns the ids of the events in it. */
-export async function checkChain(inspection: Inspection, lastSeal: number): Promise<number[]> {
-  const { db, orgId, publicKey } = inspection;
+export async function checkChain(run: VerifyRun, lastSeal: number): Promise<number[]> {
+  const { db, orgId, publicKey } = run;
   const sealedIds: number[] = [];
   const unchecked: Entry[] = [];
   const uncheckedJournal: Entry[] = [];
@@ -85,12 +85,12 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
 
   async function catchUp(leaving: number): Promise<void> {
     while (unchecked.length > leaving) {
-      await checkEvents(inspection, unchecked.splice(0, EVENTS_AT_ONCE));
-      await inspection.pause();
+      await checkEvents(run, unchecked.splice(0, EVENTS_AT_ONCE));
+      await run.pause();
     }
     while (uncheckedJournal.length > leaving) {
-      await checkJournalKept(inspection, uncheckedJournal.splice(0, EVENTS_AT_ONCE));
-      await inspection.pause();
+      await checkJournalKept(run, uncheckedJournal.splice(0, EVENTS_AT_ONCE));
+      await run.pause();
     }
   }
 
@@ -121,7 +121,7 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
       sealedIds.push(...entries.map(([id]) => id));
       await catchUp(EVENTS_AT_ONCE - 1);
       head = seal;
-      inspection.sound.seals++;
+      run.verified.seals++;
     }
   }
   await catchUp(0);
@@ -129,8 +129,8 @@ export async function checkChain(inspection: Inspection, lastSeal: number): Prom
 }
 
 /** An event outside the seals must be queued for the next, and its files must be sound. */
-export async function checkUnsealed(inspection: Inspection, sealedIds: number[]): Promise<void> {
-  const { db, orgId } = inspection;
+export async function checkUnsealed(run: VerifyRun, sealedIds: number[]): Promise<void> {
+  const { db, orgId } = run;
   const sealed = Float64Array.from(sealedIds).sort();
   let place = 0;
   for (let after: number | undefined = -Number.MAX_SAFE_INTEGER; after !== undefined;) {
@@ -158,28 +158,28 @@ export async function checkUnsealed(inspection: Inspection, sealedIds: number[])
       if (queued !== null) continue;
       // It may have been sealed since the chain was walked.
       const seal = await sealHolding(db, orgId, id);
-      if (seal && seal.number > inspection.sound.seals) continue;
+      if (seal && seal.number > run.verified.seals) continue;
       for (const event of (await eventsById(db, [id])).values()) {
-        throw await aboutEvent(inspection, 'event_unsealed', event);
+        throw await aboutEvent(run, 'event_unsealed', event);
       }
     }
     for (const ids of inBatches(waiting, EVENTS_AT_ONCE)) {
       const events = await eventsById(db, ids);
-      await checkReferences(inspection, [...events.values()]);
+      await checkReferences(run, [...events.values()]);
     }
     after = page[IDS_AT_ONCE - 1]?.id;
-    await inspection.pause();
+    await run.pause();
   }
 }
 
 /** A seal's hash covers all before it, so one that matches vouches for the chain up to there. */
-export async function checkAgainst(inspection: Inspection, saved: Checkpoint): Promise<void> {
+export async function checkAgainst(run: VerifyRun, saved: Checkpoint): Promise<void> {
   const fail = (problem: Parameters<typeof discrepancy>[0]): never => {
     throw discrepancy(problem, 'checkpoint', saved.number, saved.sealedAt);
   };
   if (!(await isAuthentic(saved))) fail('checkpoint_invalid');
-  const seal = await sealNumbered(inspection.db, inspection.orgId, saved.number);
+  const seal = await sealNumbered(run.db, run.orgId, saved.number);
   if (!seal) fail('checkpoint_ahead');
   if (seal?.hash !== saved.hash) fail('checkpoint_differs');
-  if (saved.publicKey !== inspection.publicKey) fail('checkpoint_other_key');
+  if (saved.publicKey !== run.publicKey) fail('checkpoint_other_key');
 }

@@ -5,7 +5,7 @@ import { sentenceOf } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 
 import type { StoredEvent } from '../../audit/stored-event';
-import { Discrepancy, type Inspection } from './inspection';
+import { Discrepancy, type VerifyRun } from './run';
 import type { Mismatch, RowSet } from './row-set';
 
 const SUBJECTS = [
@@ -16,7 +16,7 @@ const SUBJECTS = [
 
 const historyPath = (id: string): string => `/audit?entityId=${encodeURIComponent(id)}`;
 
-async function nameOfEvent({ directory }: Inspection, event: StoredEvent): Promise<Bilingual> {
+async function nameOfEvent({ directory }: VerifyRun, event: StoredEvent): Promise<Bilingual> {
   const at = formatInstant(event.at, await directory());
   const said = (language: keyof Bilingual): string =>
     sentenceOf(event.actorName, phraseFor(event), event.subject, language);
@@ -25,41 +25,41 @@ async function nameOfEvent({ directory }: Inspection, event: StoredEvent): Promi
 
 /** Names the event as the log shows it, and links to the history that it is in. */
 export async function aboutEvent(
-  inspection: Inspection,
+  run: VerifyRun,
   problem: Finding['problem'],
   event: StoredEvent,
   clue?: string,
 ): Promise<Discrepancy> {
-  const name = await nameOfEvent(inspection, event);
+  const name = await nameOfEvent(run, event);
   const path = historyPath(event.entityId);
   return new Discrepancy({ problem, thing: 'event', which: String(event.id), clue, name, path });
 }
 
 /** A deleted event can be placed only by the one before it. */
-export async function aboutMissingEvent(inspection: Inspection, id: number): Promise<Discrepancy> {
+export async function aboutMissingEvent(run: VerifyRun, id: number): Promise<Discrepancy> {
   const finding = { problem: 'event_missing', thing: 'event', which: String(id) } as const;
-  const previous = await inspection.db
+  const previous = await run.db
     .selectFrom('auditEvents')
     .selectAll()
-    .where('orgId', '=', inspection.orgId)
+    .where('orgId', '=', run.orgId)
     .where('id', '<', id)
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!previous) return new Discrepancy(finding);
-  const { zh, en } = await nameOfEvent(inspection, previous);
+  const { zh, en } = await nameOfEvent(run, previous);
   const name = { zh: `${zh}之后的一条记录`, en: `The event after ${en.replace('The event ', '')}` };
   return new Discrepancy({ ...finding, name, path: historyPath(previous.entityId) });
 }
 
 /** `sealed` holds the subject's rows as they should be, which is where its name is taken from. */
 export async function aboutRow(
-  inspection: Inspection,
+  run: VerifyRun,
   subjectId: string,
   sealed: RowSet,
   { problem, table, row, difference }: Mismatch,
 ): Promise<Discrepancy> {
-  const directory = await inspection.directory();
+  const directory = await run.directory();
   const subject = SUBJECTS.find(
     (each) => each.table === table || sealed.get(each.table, subjectId),
   );

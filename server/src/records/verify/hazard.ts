@@ -3,7 +3,7 @@ import { proveEvents } from '../../audit/seals';
 import { EVENT_COLUMNS } from '../../audit/stored-event';
 import type { Platform } from '../../platform/services';
 import { aboutEvent, aboutRow } from './findings';
-import { startInspection } from './inspection';
+import { startVerifyRun } from './run';
 import { checkReferences } from './references';
 import { checkSubjects } from './rows';
 
@@ -14,8 +14,8 @@ export async function verifyHazard(
   id: string,
   onPause: () => Promise<void>,
 ): Promise<EventProof[]> {
-  const inspection = await startInspection(platform, orgId, onPause);
-  const replays = await checkSubjects(inspection, [id]);
+  const run = await startVerifyRun(platform, orgId, onPause);
+  const replays = await checkSubjects(run, [id]);
   // Read after the journal, so that a step taken meanwhile does not seem to lack its event.
   const stored = await platform.db
     .selectFrom('auditEvents')
@@ -25,7 +25,7 @@ export async function verifyHazard(
   const events = stored.filter((event) => event.orgId === orgId).sort((a, b) => a.id - b.id);
   for (const { rows, adopted, events: written } of replays) {
     if (events.filter((event) => event.id > adopted.atEvent).length >= written) continue;
-    throw await aboutRow(inspection, id, rows, { problem: 'history_cut' });
+    throw await aboutRow(run, id, rows, { problem: 'history_cut' });
   }
   const proofs = await proveEvents(
     platform,
@@ -34,9 +34,9 @@ export async function verifyHazard(
   );
   for (const event of events) {
     const proof = proofs.find((each) => each.event.id === event.id);
-    if (proof && (await proofHolds(proof, inspection.publicKey))) continue;
-    throw await aboutEvent(inspection, proof ? 'event_changed' : 'event_unsealed', event);
+    if (proof && (await proofHolds(proof, run.publicKey))) continue;
+    throw await aboutEvent(run, proof ? 'event_changed' : 'event_unsealed', event);
   }
-  await checkReferences(inspection, events);
+  await checkReferences(run, events);
   return proofs;
 }

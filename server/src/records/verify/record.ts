@@ -3,7 +3,7 @@ import type { Checkpoint, IntegrityReport } from '@safety/domain/audit/integrity
 import { latestSeal } from '../../audit/seals';
 import type { Platform } from '../../platform/services';
 import { checkAgainst, checkChain, checkUnsealed } from './chain';
-import { Discrepancy, startInspection } from './inspection';
+import { Discrepancy, startVerifyRun } from './run';
 import { checkRows } from './rows';
 
 interface Options {
@@ -26,19 +26,19 @@ export async function verifyRecord(
     .where('orgId', '=', orgId)
     .executeTakeFirstOrThrow();
   const total = (head?.events ?? 0) + hazards || 1;
-  const inspection = await startInspection(platform, orgId, (sound) =>
-    onProgress?.(Math.min((sound.events + sound.hazards) / total, 1)),
+  const run = await startVerifyRun(platform, orgId, (verified) =>
+    onProgress?.(Math.min((verified.events + verified.hazards) / total, 1)),
   );
-  const { sound } = inspection;
+  const { verified } = run;
   const compared = { checkpoint: checkpoint?.number ?? null };
   try {
-    const sealedIds = await checkChain(inspection, head?.number ?? 0);
-    if (checkpoint) await checkAgainst(inspection, checkpoint);
-    await checkUnsealed(inspection, sealedIds);
-    await checkRows(inspection);
-    return { finding: null, ...sound, ...compared };
+    const sealedIds = await checkChain(run, head?.number ?? 0);
+    if (checkpoint) await checkAgainst(run, checkpoint);
+    await checkUnsealed(run, sealedIds);
+    await checkRows(run);
+    return { finding: null, ...verified, ...compared };
   } catch (error) {
     if (!(error instanceof Discrepancy)) throw error;
-    return { finding: error.finding, ...sound, ...compared };
+    return { finding: error.finding, ...verified, ...compared };
   }
 }

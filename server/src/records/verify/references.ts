@@ -1,14 +1,14 @@
 import type { StoredEvent } from '../../audit/stored-event';
 import { storedHash } from '../../platform/files/store';
 import { aboutEvent } from './findings';
-import type { Inspection } from './inspection';
+import type { VerifyRun } from './run';
 
 export function hashesIn({ detail }: StoredEvent): string[] {
   return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
 }
 
-async function checkFiles(inspection: Inspection, events: StoredEvent[]): Promise<void> {
-  const { db, files, orgId } = inspection;
+async function checkFiles(run: VerifyRun, events: StoredEvent[]): Promise<void> {
+  const { db, files, orgId } = run;
   const sealed = events.flatMap((event) => hashesIn(event).map((sha256) => ({ event, sha256 })));
   if (sealed.length === 0) return;
   const rows = await db
@@ -25,20 +25,20 @@ async function checkFiles(inspection: Inspection, events: StoredEvent[]): Promis
   for (const { event, sha256 } of sealed) {
     const actual = await storedHash(files, sha256);
     if (actual !== sha256) {
-      throw await aboutEvent(inspection, actual ? 'file_changed' : 'file_missing', event, sha256);
+      throw await aboutEvent(run, actual ? 'file_changed' : 'file_missing', event, sha256);
     }
     if (owners.get(sha256) !== event.entityId) {
-      throw await aboutEvent(inspection, 'evidence_differs', event, sha256);
+      throw await aboutEvent(run, 'evidence_differs', event, sha256);
     }
-    inspection.sound.files++;
-    await inspection.pause();
+    run.verified.files++;
+    await run.pause();
   }
 }
 
-async function checkHazardsExist(inspection: Inspection, events: StoredEvent[]): Promise<void> {
+async function checkHazardsExist(run: VerifyRun, events: StoredEvent[]): Promise<void> {
   const reports = events.filter(({ entity, action }) => entity === 'hazard' && action === 'report');
   if (reports.length === 0) return;
-  const rows = await inspection.db
+  const rows = await run.db
     .selectFrom('hazards')
     .select(['id', 'orgId'])
     .where(
@@ -49,14 +49,14 @@ async function checkHazardsExist(inspection: Inspection, events: StoredEvent[]):
     .execute();
   const homes = new Map(rows.map(({ id, orgId }) => [id, orgId]));
   const orphan = reports.find(({ entityId, orgId }) => homes.get(entityId) !== orgId);
-  if (orphan) throw await aboutEvent(inspection, 'hazard_missing', orphan);
+  if (orphan) throw await aboutEvent(run, 'hazard_missing', orphan);
 }
 
 /** What events name must still be there: their files, and the hazards that they reported. */
 export async function checkReferences(
-  inspection: Inspection,
+  run: VerifyRun,
   events: StoredEvent[],
 ): Promise<void> {
-  await checkFiles(inspection, events);
-  await checkHazardsExist(inspection, events);
+  await checkFiles(run, events);
+  await checkHazardsExist(run, events);
 }

@@ -15,7 +15,7 @@ import {
 import type { Row } from '../../platform/db/tables';
 import { checkAdoptedHazards } from './adopted-hazards';
 import { aboutRow } from './findings';
-import type { Inspection } from './inspection';
+import type { VerifyRun } from './run';
 import { type Mismatch, type Replay, RowSet } from './row-set';
 
 const SUBJECTS_AT_ONCE = 100;
@@ -49,7 +49,7 @@ function apply(rows: RowSet, change: RowChange): Mismatch | undefined {
   return overwritten ?? (isAltered ? { problem: 'row_was_altered', table, row } : undefined);
 }
 
-function replay({ keys }: Inspection, entries: Entries): Replay {
+function replay({ keys }: VerifyRun, entries: Entries): Replay {
   const told: Replay = {
     rows: new RowSet(),
     adopted: { rows: new RowSet(), atEvent: 0 },
@@ -90,7 +90,7 @@ function compare(told: Replay, stored: RowSet): Mismatch | undefined {
   return told.mismatch;
 }
 
-async function entriesOf({ db, orgId }: Inspection, ids: string[]): Promise<Map<string, Entries>> {
+async function entriesOf({ db, orgId }: VerifyRun, ids: string[]): Promise<Map<string, Entries>> {
   const rows = await db
     .selectFrom('journal')
     .selectAll()
@@ -103,7 +103,7 @@ async function entriesOf({ db, orgId }: Inspection, ids: string[]): Promise<Map<
 }
 
 async function storedRows(
-  { db, orgId }: Inspection,
+  { db, orgId }: VerifyRun,
   replays: Map<string, Replay>,
 ): Promise<Map<string, RowSet>> {
   const ids = [...replays.keys()];
@@ -125,40 +125,40 @@ async function storedRows(
 }
 
 /** Compares every row of these hazards, rounds or alarms with their journal. */
-export async function checkSubjects(inspection: Inspection, ids: string[]): Promise<Replay[]> {
-  const entries = await entriesOf(inspection, ids);
-  const replays = new Map([...entries].map(([id, each]) => [id, replay(inspection, each)]));
-  const stored = await storedRows(inspection, replays);
-  const sound: Replay[] = [];
+export async function checkSubjects(run: VerifyRun, ids: string[]): Promise<Replay[]> {
+  const entries = await entriesOf(run, ids);
+  const replays = new Map([...entries].map(([id, each]) => [id, replay(run, each)]));
+  const stored = await storedRows(run, replays);
+  const verified: Replay[] = [];
   for (const [id, told] of replays) {
     const mismatch = compare(told, stored.get(id) ?? new RowSet());
     if (!mismatch) {
-      sound.push(told);
+      verified.push(told);
       continue;
     }
-    const latest = await entriesOf(inspection, [id]);
+    const latest = await entriesOf(run, [id]);
     const changedMeanwhile = latest.get(id)?.length !== entries.get(id)?.length;
-    if (!changedMeanwhile) throw await aboutRow(inspection, id, told.rows, mismatch);
-    sound.push(...(await checkSubjects(inspection, [id])));
+    if (!changedMeanwhile) throw await aboutRow(run, id, told.rows, mismatch);
+    verified.push(...(await checkSubjects(run, [id])));
   }
-  await checkAdoptedHazards(inspection, sound);
-  return sound;
+  await checkAdoptedHazards(run, verified);
+  return verified;
 }
 
 /** Subjects that have rows and no journal at all. */
-async function checkNoneUnknown(inspection: Inspection, table: Journalled): Promise<void> {
-  const { db, orgId } = inspection;
+async function checkNoneUnknown(run: VerifyRun, table: Journalled): Promise<void> {
+  const { db, orgId } = run;
   const subject = sql.ref(`stored.${JOURNALLED[table].subject}`);
   const { rows } = await sql<{ id: string }>`
     select ${subject} as id from ${sql.table(table)} as stored where "orgId" = ${orgId}
     and not exists (select 1 from journal where "orgId" = ${orgId} and "subjectId" = ${subject})
     limit 1`.execute(db);
-  for (const { id } of rows) await checkSubjects(inspection, [id]);
+  for (const { id } of rows) await checkSubjects(run, [id]);
 }
 
 /** Screens and papers read rows, so each must say what the server last wrote to it. */
-export async function checkRows(inspection: Inspection): Promise<void> {
-  const { db, orgId, sound } = inspection;
+export async function checkRows(run: VerifyRun): Promise<void> {
+  const { db, orgId, verified } = run;
   const subjects = db
     .selectFrom('journal')
     .select('subjectId')
@@ -168,17 +168,17 @@ export async function checkRows(inspection: Inspection): Promise<void> {
     .limit(SUBJECTS_AT_ONCE);
   for (let page = await subjects.execute(); page.length > 0;) {
     const ids = page.map(({ subjectId }) => subjectId);
-    for (const { rows } of await checkSubjects(inspection, ids)) {
-      sound.hazards += rows.of('hazards').length;
-      sound.rounds += rows.of('tasks').length;
-      sound.alarms += rows.of('alarms').length;
-      sound.alerts += rows.of('alerts').length;
+    for (const { rows } of await checkSubjects(run, ids)) {
+      verified.hazards += rows.of('hazards').length;
+      verified.rounds += rows.of('tasks').length;
+      verified.alarms += rows.of('alarms').length;
+      verified.alerts += rows.of('alerts').length;
     }
-    await inspection.pause();
+    await run.pause();
     page = await subjects.where('subjectId', '>', ids.at(-1) ?? '').execute();
   }
   for (const table of JOURNALLED_TABLES) {
-    await checkNoneUnknown(inspection, table);
-    await inspection.pause();
+    await checkNoneUnknown(run, table);
+    await run.pause();
   }
 }

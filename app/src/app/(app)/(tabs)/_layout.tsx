@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SetupSteps } from '@/components/admin/setup-steps';
 import { ChannelWarning } from '@/components/channels/channel-warning';
-import { ScreenSurroundings } from '@/components/common/screen';
+import { ScreenFrameProvider } from '@/components/common/screen';
 import { Bell } from '@/components/inbox/bell';
 import { NotificationsWarning } from '@/components/inbox/notifications-warning';
 import { MenuButton } from '@/components/navigation/menu-button';
@@ -25,7 +25,7 @@ const BANNERS = (
 export default function TabsLayout(): ReactNode {
   const wide = useWide();
   return (
-    <ScreenSurroundings
+    <ScreenFrameProvider
       value={{
         leading: wide ? null : <MenuButton />,
         trailing: <Bell />,
@@ -34,6 +34,6 @@ export default function TabsLayout(): ReactNode {
       }}
     >
       <Tabs screenOptions={{ headerShown: false }} tabBar={() => (wide ? null : <TabBar />)} />
-    </ScreenSurroundings>
+    </ScreenFrameProvider>
   );
 }

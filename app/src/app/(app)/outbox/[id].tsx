@@ -1,1 +1,1 @@
-export { ReceiptScreen as default } from '@/components/outbox/receipt-screen';
+export { SavedOfflineScreen as default } from '@/components/outbox/saved-offline-screen';

@@ -20,7 +20,7 @@ import { useCan } from '@/hooks/use-membership';
 import { IssuedKey } from '../admin/issued-key';
 import { MaintenanceSheet } from './maintenance-sheet';
 
-const telling = { onError: (error: Error): void => toast.error(messageOf(error)) };
+const toastOnError = { onError: (error: Error): void => toast.error(messageOf(error)) };
 
 export function DeviceActions({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function DeviceActions({ device }: { device: Device }): ReactNode {
           icon={Wrench}
           label={t(maintenance ? 'devices:maintenance.end' : 'devices:maintenance.start')}
           onPress={() =>
-            maintenance ? endMaintenance.mutate(request, telling) : setSilencing(true)
+            maintenance ? endMaintenance.mutate(request, toastOnError) : setSilencing(true)
           }
         />
         {manager ? (
@@ -65,7 +65,7 @@ export function DeviceActions({ device }: { device: Device }): ReactNode {
             icon={KeyRound}
             label={t('devices:replaceKey.action')}
             onPress={async () =>
-              (await agreed('replaceKey')) && replaceKey.mutate(request, telling)
+              (await agreed('replaceKey')) && replaceKey.mutate(request, toastOnError)
             }
           />
         ) : null}
@@ -75,7 +75,7 @@ export function DeviceActions({ device }: { device: Device }): ReactNode {
             testID="retire-device"
             icon={Archive}
             label={t('devices:retire.action')}
-            onPress={async () => (await agreed('retire')) && retire.mutate(request, telling)}
+            onPress={async () => (await agreed('retire')) && retire.mutate(request, toastOnError)}
           />
         ) : null}
       </Section>

@@ -20,7 +20,7 @@ import { useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
 import { useExamWords, useJobTypeNames, useJobTypeOptions } from '../describe';
-import { ShelfTabs } from '../shelf';
+import { ArchiveTabs } from '../archive-controls';
 
 function QuestionCard({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +70,7 @@ export function BankScreen(): ReactNode {
       toolbar={
         <>
           <SearchField testID="bank-search" placeholder={t('exams:bank.search')} onSearch={setQ} />
-          <ShelfTabs archived={archived} onChange={setArchived} />
+          <ArchiveTabs archived={archived} onChange={setArchived} />
           <PillRow>
             {[{ value: undefined, label: t('common:all') }, ...jobTypes].map(({ value, label }) => (
               <Pill

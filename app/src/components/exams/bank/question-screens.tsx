@@ -11,7 +11,7 @@ import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useZodForm } from '@/hooks/use-zod-form';
 
-import { ArchiveRow } from '../shelf';
+import { ArchiveRow } from '../archive-controls';
 import { QuestionForm, questionForm } from './question-form';
 
 const BLANK: QuestionFields = {
@@ -61,7 +61,7 @@ export function QuestionScreen({ id }: { id: string }): ReactNode {
       {question ? (
         <Section note={t('exams:bank.papersKeep')}>
           <ArchiveRow
-            endpoint={questionApi.shelve}
+            endpoint={questionApi.setArchived}
             thing={question}
             message={t('exams:bank.archiving')}
           />

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
 
 import { useExamWords, useJobTypeNames } from '../describe';
-import { ShelfTabs } from '../shelf';
+import { ArchiveTabs } from '../archive-controls';
 
 function ExamCard({ exam }: { exam: Exam }): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function ExamListScreen(): ReactNode {
       title={t('exams:setup.title')}
       scroll={false}
       actions={<AddButton {...action} />}
-      toolbar={<ShelfTabs archived={archived} onChange={setArchived} />}
+      toolbar={<ArchiveTabs archived={archived} onChange={setArchived} />}
     >
       <QueryList
         query={list}

@@ -1,4 +1,4 @@
-import { saying } from '@safety/domain/common/validation';
+import { withMessage } from '@safety/domain/common/validation';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { badDuplicate } from '@safety/domain/hazards/refusals';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ const dismissal = hazardApi.dismiss.body
   .extend({ kind: z.enum(KINDS) })
   .refine(
     ({ kind, duplicateOfId }) => kind === 'false' || Boolean(duplicateOfId),
-    saying(badDuplicate().text, ['duplicateOfId']),
+    withMessage(badDuplicate().text, ['duplicateOfId']),
   )
   .transform(({ kind, reason, duplicateOfId }) => ({
     reason,

@@ -17,7 +17,7 @@ import { firstPosition } from '@/lib/evidence/capture';
 import { newId } from '@/lib/ids';
 import { isRefused, REPORT_KIND } from '@/lib/outbox/item';
 import { enqueue, type Entry, submit } from '@/services/outbox.service';
-import { currentScope, currentShelf } from '@/stores/outbox';
+import { currentScope, currentOutbox } from '@/stores/outbox';
 import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { DraftNotices } from '../draft-notices';
@@ -61,7 +61,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   const isGridOfficer = useCan('grid.use');
   const origin = props.origin ?? originOf(params);
   const [{ id, refused, slot, restored }] = useState(() => {
-    const item = currentShelf().get(String(params.correct));
+    const item = currentOutbox().get(String(params.correct));
     if (item && isRefused(item)) return { id: item.id, refused: item, slot: null };
     const kept = draftSlot<ReportValues>(currentScope(), origin.href);
     return { id: newId(), slot: kept, restored: kept.read() };

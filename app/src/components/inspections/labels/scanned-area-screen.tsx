@@ -13,12 +13,12 @@ import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
 import { recordScan } from '@/stores/round-drafts';
 
-import { keeping } from '../keeping';
+import { tryToSave } from '../try-to-save';
 import { TaskCard } from '../task-card';
 import { useRounds } from '../use-rounds';
 
 function openRound(task: Task): void {
-  keeping(() => recordScan(task));
+  tryToSave(() => recordScan(task));
   router.replace(`/tasks/${task.id}`);
 }
 

@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DarkRoom } from '@/components/evidence/dark-room';
+import { DarkModal } from '@/components/evidence/dark-modal';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/icon';
@@ -48,7 +48,7 @@ export function Scanner({ onArea, onClose }: ScannerProps): ReactNode {
   }, [area, onArea]);
 
   return (
-    <DarkRoom testID="scanner" label={t('inspections:scan.title')} onClose={onClose}>
+    <DarkModal testID="scanner" label={t('inspections:scan.title')} onClose={onClose}>
       <View className="min-h-14 flex-row items-center justify-between px-1">
         <IconButton icon={X} color="paper" label={t('common:close')} onPress={onClose} />
         <Text variant="strong" className="shrink text-paper">
@@ -85,6 +85,6 @@ export function Scanner({ onArea, onClose }: ScannerProps): ReactNode {
           <Text className="text-center text-paper">{t('inspections:scan.aim')}</Text>
         )}
       </View>
-    </DarkRoom>
+    </DarkModal>
   );
 }

@@ -10,7 +10,7 @@ import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
-import { keeping } from '../keeping';
+import { tryToSave } from '../try-to-save';
 import { useQueuedRuns } from '../queued-runs';
 import { useRounds } from '../use-rounds';
 import { QueueNotice } from './queue-notice';
@@ -31,7 +31,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
   useEffect(() => {
     if (!overtaken) return;
-    keeping(() => dropDraft(id));
+    tryToSave(() => dropDraft(id));
     toast.info(t('inspections:overtaken'));
   }, [overtaken, id, t]);
 

@@ -17,7 +17,7 @@ import {
   useRoundDrafts,
 } from '@/stores/round-drafts';
 
-import { keeping } from '../keeping';
+import { tryToSave } from '../try-to-save';
 import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
 
 interface Walk {
@@ -41,7 +41,7 @@ export function useWalk(task: Task): Walk {
   const [openedAt] = useState(serverNow);
 
   function mark(point: number, hazard: LinkedHazard | null): void {
-    keeping(() => {
+    tryToSave(() => {
       beginRound(task, openedAt);
       markHazard(task.id, point, hazard);
     });
@@ -67,22 +67,22 @@ export function useWalk(task: Task): Walk {
       const { id, areaId, area, title, checkPoints } = draft?.task ?? task;
       const description = t('inspections:round.foundAt', { title, point: checkPoints[point] });
       const place = areaId ? { areaId } : { area };
-      keeping(() => {
+      tryToSave(() => {
         beginRound(task, openedAt);
         router.push({ pathname: '/report', params: { taskId: id, point, description, ...place } });
       });
     },
     scanned(areaId) {
-      if (areaId === task.areaId) keeping(() => recordScan(task));
+      if (areaId === task.areaId) tryToSave(() => recordScan(task));
       else toast.error(t('inspections:scan.elsewhere', { area: task.area }));
     },
     submit() {
-      if (draft) keeping(() => queueRun(draft, refused?.id));
+      if (draft) tryToSave(() => queueRun(draft, refused?.id));
     },
     async discard() {
       if (!(await ask('discard'))) return;
       if (refused) discard(refused.id);
-      keeping(() => dropDraft(task.id));
+      tryToSave(() => dropDraft(task.id));
     },
   };
 }

@@ -64,7 +64,7 @@ function ChecklistFields({ form }: TemplateFormProps): ReactNode {
   );
 }
 
-function DutyFields({ form }: TemplateFormProps): ReactNode {
+function AssignmentFields({ form }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const { control, setValue, clearErrors, subscribe } = form;
   const areas = useStructure().data?.areas;
@@ -119,7 +119,7 @@ export function TemplateFields({ form }: TemplateFormProps): ReactNode {
   return (
     <>
       <ChecklistFields form={form} />
-      <DutyFields form={form} />
+      <AssignmentFields form={form} />
       <ScheduleFields form={form} />
       {/* The field at fault may be scrolled out of sight. */}
       {Object.keys(form.formState.errors).length > 0 ? (

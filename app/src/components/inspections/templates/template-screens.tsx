@@ -60,7 +60,7 @@ function TemplateActions({
   const update = useApiMutation(templateApi.update);
   const label = t(archived ? 'inspections:editor.restore' : 'inspections:archive.confirm');
 
-  async function shelve(): Promise<void> {
+  async function toggleArchived(): Promise<void> {
     const title = t('inspections:archive.title');
     const question = { title, message: t('inspections:archive.message'), confirmLabel: label };
     if (!archived && !(await confirm({ ...question, danger: true }))) return;
@@ -86,7 +86,7 @@ function TemplateActions({
         icon={archived ? ArchiveRestore : Archive}
         danger={!archived}
         label={label}
-        onPress={shelve}
+        onPress={toggleArchived}
       />
     </Section>
   );

@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
-const SHELVES = ['inUse', 'archived'] as const;
+const TABS = ['inUse', 'archived'] as const;
 const TONES = { running: 'success', paused: 'warning', archived: 'neutral' } as const;
 
 function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
@@ -54,8 +54,8 @@ function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
 
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('inUse');
-  const archived = shelf === 'archived';
+  const [tab, setTab] = useState<(typeof TABS)[number]>('inUse');
+  const archived = tab === 'archived';
   const list = useApiList(templateApi.list, { query: { archived } });
   const create = {
     label: t('inspections:templates.create'),
@@ -69,10 +69,10 @@ export function TemplatesScreen(): ReactNode {
       actions={<AddButton {...create} />}
       toolbar={
         <Tabs
-          testID="shelf"
-          options={SHELVES.map((value) => ({ value, label: t(`inspections:templates.${value}`) }))}
-          value={shelf}
-          onChange={setShelf}
+          testID="archive-tabs"
+          options={TABS.map((value) => ({ value, label: t(`inspections:templates.${value}`) }))}
+          value={tab}
+          onChange={setTab}
         />
       }
     >

@@ -5,7 +5,7 @@ import { ApiError } from '@/api/errors';
 import { isRefused } from '@/lib/outbox/item';
 import { storage } from '@/lib/storage';
 import { discard, enqueue, retry } from '@/services/outbox.service';
-import { currentShelf } from '@/stores/outbox';
+import { currentOutbox } from '@/stores/outbox';
 
 import { deliverAll } from '../delivery';
 import { become, entry, REPORT } from './entries';
@@ -81,12 +81,12 @@ function world() {
   }
 
   async function send(faults) {
-    const real = currentShelf();
+    const real = currentOutbox();
     let full = false;
     let kill;
     const killed = new Promise((resolve) => (kill = resolve));
     const die = () => new Promise(() => kill());
-    const shelf = {
+    const outbox = {
       ...real,
       put(item) {
         if (full) throw new Error('No space');
@@ -122,12 +122,12 @@ function world() {
       onProgress: () => undefined,
       onArrived: ({ media }) => media.forEach(({ id }) => mockDisk.delete(id)),
     };
-    const pass = deliverAll(shelf, link).catch((error) => check(full, error.message));
+    const pass = deliverAll(outbox, link).catch((error) => check(full, error.message));
     await Promise.race([pass, killed]);
   }
 
   async function run(action) {
-    const items = currentShelf().all();
+    const items = currentOutbox().all();
     const refused = items.find(isRefused);
     const original = made.find(({ id }) => id === refused?.id);
     if (action.do === 'queue') queue(action);
@@ -165,11 +165,11 @@ test('under drops, restarts and repeats, everything arrives once, whole, in orde
       for (const action of steps) await run(action);
       // The network heals, and each author corrects what was refused.
       for (let turn = 0; turn < PEOPLE.length; turn++) {
-        for (let round = 0; round <= made.length && currentShelf().all().length > 0; round++) {
+        for (let attempt = 0; attempt <= made.length && currentOutbox().all().length > 0; attempt++) {
           await run({ do: 'send', faults: [] });
           await run({ do: 'correct' });
         }
-        expect(currentShelf().all()).toEqual([]);
+        expect(currentOutbox().all()).toEqual([]);
         await run({ do: 'swap' });
       }
 

@@ -14,7 +14,7 @@ import { useOutbox } from '@/stores/outbox';
 import { ItemCard } from './item-card';
 
 /** One item that is safe on the device. Once it arrives, the screen that shows it takes over. */
-export function ReceiptScreen(): ReactNode {
+export function SavedOfflineScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, then } = useLocalSearchParams<{ id: string; then?: string }>();
   const item = useOutbox(({ items }) => items.find((one) => one.id === id));
@@ -31,18 +31,18 @@ export function ReceiptScreen(): ReactNode {
 
   return (
     <Screen
-      testID="receipt-screen"
+      testID="saved-offline-screen"
       title={t('outbox:title')}
       width="form"
-      footer={<Button testID="receipt-done" label={t('common:done')} onPress={goBack} />}
+      footer={<Button testID="saved-offline-done" label={t('common:done')} onPress={goBack} />}
     >
       {item && !isRefused(item) ? (
         <View className="items-center gap-2 px-4 py-6">
           <Icon as={Smartphone} size={64} strokeWidth={1} color="muted" />
           <Text role="heading" variant="title" className="text-center">
-            {t('outbox:receipt.title')}
+            {t('outbox:savedOffline.title')}
           </Text>
-          <Text className="text-center text-body">{t('outbox:receipt.message')}</Text>
+          <Text className="text-center text-body">{t('outbox:savedOffline.message')}</Text>
         </View>
       ) : null}
       {item ? <ItemCard item={item} /> : null}

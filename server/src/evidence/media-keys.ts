@@ -8,7 +8,7 @@ import type { Platform } from '../platform/services';
  * A media key is a signed receipt for a stored file, so an upload writes no row.
  * It holds no time of issue: the same upload again gives the same key.
  */
-export type Receipt = Pick<
+export type UploadedFile = Pick<
   Row<'evidence'>,
   'kind' | 'mediaType' | 'sha256' | 'bytes' | 'takenAt' | 'deviceTime' | 'watermarkText'
 >;
@@ -18,21 +18,21 @@ export interface Uploader {
   userId: string;
 }
 
-export function issueReceipt(keys: Keyring, { orgId, userId }: Uploader, receipt: Receipt): string {
-  return keys.sign('media', [orgId, userId, receipt]);
+export function signMediaKey(keys: Keyring, { orgId, userId }: Uploader, uploaded: UploadedFile): string {
+  return keys.sign('media', [orgId, userId, uploaded]);
 }
 
-export function readReceipts(
+export function readMediaKeys(
   { keys, files }: Platform,
   uploader: Uploader,
   mediaKeys: readonly string[],
-): Promise<Receipt[]> {
+): Promise<UploadedFile[]> {
   return Promise.all(
     mediaKeys.map(async (key) => {
-      const [orgId, userId, receipt] = keys.verify<[string, string, Receipt]>('media', key) ?? [];
+      const [orgId, userId, uploaded] = keys.verify<[string, string, UploadedFile]>('media', key) ?? [];
       const isOwn = orgId === uploader.orgId && userId === uploader.userId;
-      if (!receipt || !isOwn || !(await files.keep(receipt.sha256))) throw unknownMedia();
-      return receipt;
+      if (!uploaded || !isOwn || !(await files.keep(uploaded.sha256))) throw unknownMedia();
+      return uploaded;
     }),
   );
 }

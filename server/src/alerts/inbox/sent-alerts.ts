@@ -1,4 +1,4 @@
-import type { Telling } from '@safety/domain/alerts/inbox-api';
+import type { SentAlert } from '@safety/domain/alerts/inbox-api';
 import { CHANNELS } from '@safety/domain/alerts/notifier';
 import { toIso } from '@safety/domain/common/time';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
@@ -6,11 +6,11 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 import type { Database } from '../../platform/db/tables';
 
 /** Who was told of a subject and what became of it, newest first. The caller may see the subject. */
-export async function tellingsOf(
+export async function sentAlertsAbout(
   db: Database,
   directory: Directory,
   subjectId: string,
-): Promise<Telling[]> {
+): Promise<SentAlert[]> {
   const rows = await db
     .selectFrom('alerts')
     .select(['noticeId', 'userId', 'standsInFor', 'event', 'createdAt'])

@@ -5,7 +5,7 @@ import type { Caller } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
 
 /** What every kind of export is made with. */
-export interface Making {
+export interface ExportContext {
   platform: Platform;
   caller: Caller;
   language: Language;
@@ -13,14 +13,14 @@ export interface Making {
   pause(progress: number | null): Promise<void>;
 }
 
-export function localTime({ caller }: Making, at: number | string | null): string {
+export function localTime({ caller }: ExportContext, at: number | string | null): string {
   if (at === null) return '';
   return formatInZone(new Date(at).getTime(), caller.directory.organisation.timeZone);
 }
 
 /** Who made the document and when, and the zone that its times are in. */
-export function imprint(making: Making): string {
-  const { name, now, directory } = making.caller;
-  const when = `${localTime(making, now)} (${directory.organisation.timeZone})`;
-  return { zh: `${name} 导出于 ${when}`, en: `Exported by ${name}, ${when}` }[making.language];
+export function exportedByLine(context: ExportContext): string {
+  const { name, now, directory } = context.caller;
+  const when = `${localTime(context, now)} (${directory.organisation.timeZone})`;
+  return { zh: `${name} 导出于 ${when}`, en: `Exported by ${name}, ${when}` }[context.language];
 }

@@ -11,7 +11,7 @@ const REDIRECT = /(?<!\ncontent-)location:/i;
 /** As ffmpeg reads it: a line with a second carriage return is not empty, and headers go on. */
 const END_OF_HEAD = /\n\r?\n/;
 
-export interface Conduit {
+export interface CameraProxy {
   /** What ffmpeg opens in place of the camera's address. */
   url: string;
   /** Aborted when the camera redirects or falls silent. */
@@ -25,7 +25,7 @@ export interface Conduit {
  * ffmpeg would look a name up again and follow redirects, both past the network check. So it talks
  * to this loopback port, which leads only to the checked address and lets no redirect through.
  */
-export async function openConduit({ url, ip, port }: CameraTarget): Promise<Conduit> {
+export async function openCameraProxy({ url, ip, port }: CameraTarget): Promise<CameraProxy> {
   const sockets = new Set<Socket>();
   const cutter = new AbortController();
   let fault: CameraFault = 'camera_unreachable';

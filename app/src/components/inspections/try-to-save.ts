@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n';
 import { log } from '@/lib/logging';
 
 /** Runs a write to the phone's storage, and says so if it fails. */
-export function keeping(write: () => void): void {
+export function tryToSave(write: () => void): void {
   try {
     write();
   } catch {

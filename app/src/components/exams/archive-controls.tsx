@@ -11,28 +11,28 @@ import { Tabs } from '@/components/ui/tabs';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 
-interface ShelfTabsProps {
+interface ArchiveTabsProps {
   archived: boolean;
   onChange: (archived: boolean) => void;
 }
 
-export function ShelfTabs({ archived, onChange }: ShelfTabsProps): ReactNode {
+export function ArchiveTabs({ archived, onChange }: ArchiveTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs
-      testID="shelf"
+      testID="archive-tabs"
       options={[
-        { value: 'in-use', label: t('exams:shelf.inUse') },
-        { value: 'archived', label: t('exams:shelf.archived') },
+        { value: 'in-use', label: t('exams:archiving.inUse') },
+        { value: 'archived', label: t('exams:archiving.archived') },
       ]}
       value={archived ? 'archived' : 'in-use'}
-      onChange={(shelf) => onChange(shelf === 'archived')}
+      onChange={(tab) => onChange(tab === 'archived')}
     />
   );
 }
 
 interface ArchiveRowProps {
-  endpoint: typeof examApi.shelve | typeof questionApi.shelve;
+  endpoint: typeof examApi.setArchived | typeof questionApi.setArchived;
   thing: { id: string; archived: boolean };
   /** What archiving it does. */
   message: string;
@@ -42,10 +42,10 @@ export function ArchiveRow({ endpoint, thing, message }: ArchiveRowProps): React
   const { t } = useTranslation();
   const { mutateAsync } = useApiMutation(endpoint);
   const archived = !thing.archived;
-  const label = t(archived ? 'exams:shelf.archive' : 'exams:shelf.restore');
+  const label = t(archived ? 'exams:archiving.archive' : 'exams:archiving.restore');
 
   async function toggle(): Promise<void> {
-    const asking = { title: t('exams:shelf.ask'), message, confirmLabel: label, danger: true };
+    const asking = { title: t('exams:archiving.ask'), message, confirmLabel: label, danger: true };
     if (archived && !(await confirm(asking))) return;
     await mutateAsync({ params: { id: thing.id }, body: { archived } }).then(
       () => toast.success(t('common:saved')),

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { type RoundPlace, useOpenHazards } from '@/components/inspections/use-open-hazards';
 import { useApi, useApiList } from '@/hooks/use-api';
-import { stockThumbnails } from '@/hooks/use-evidence-file';
+import { prefetchThumbnails } from '@/hooks/use-evidence-file';
 import { useMe } from '@/hooks/use-membership';
 import { useStructure } from '@/hooks/use-structure';
 import { fileStore } from '@/lib/evidence/file-store';
@@ -30,7 +30,7 @@ function Detail({ hazard, listedAt }: { hazard: Hazard; listedAt: number }): nul
       ...[data, ...data.rectifications].flatMap(({ media }) => media),
     ];
     // What is missed is tried again when the list next loads.
-    stockThumbnails(currentScope(), files, leaving.signal).catch(() => undefined);
+    prefetchThumbnails(currentScope(), files, leaving.signal).catch(() => undefined);
     return () => leaving.abort();
   }, [data, thumbnailUrl, listedAt]);
   return null;
@@ -43,7 +43,7 @@ function OpenHazards({ place }: { place: RoundPlace }): null {
 }
 
 /** Keeps in the cache what a person needs with no signal, whether or not they have opened it. */
-export function OfflineStock(): ReactNode {
+export function OfflinePrefetch(): ReactNode {
   const me = useMe();
   const scope = useSession(selectScope);
   useEffect(

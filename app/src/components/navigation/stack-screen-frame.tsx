@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenSurroundings } from '@/components/common/screen';
+import { Screen, ScreenFrameProvider } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
 import { useMembership } from '@/hooks/use-membership';
 import { useWide } from '@/hooks/use-wide';
@@ -11,7 +11,7 @@ import { useWide } from '@/hooks/use-wide';
 import { destinationOf } from './destinations';
 
 /** Wraps each stacked screen: turns away a link that the person may not follow. */
-export function StackSurroundings({
+export function StackScreenFrame({
   routeName,
   children,
 }: {
@@ -27,7 +27,7 @@ export function StackSurroundings({
     destination?.place === 'drawer' && routeName.replace(/\/index$/, '') === destination.name;
 
   return (
-    <ScreenSurroundings value={wide && topLevel ? { leading: null } : {}}>
+    <ScreenFrameProvider value={wide && topLevel ? { leading: null } : {}}>
       {!destination || verbs.includes(destination.verb) ? (
         children
       ) : (
@@ -40,6 +40,6 @@ export function StackSurroundings({
           />
         </Screen>
       )}
-    </ScreenSurroundings>
+    </ScreenFrameProvider>
   );
 }

@@ -8,36 +8,36 @@ import { withDirectories } from '../../organisations/directories';
 import type { Platform } from '../../platform/services';
 
 /** One run over one organisation's record. */
-export interface Inspection extends Pick<Platform, 'db' | 'files' | 'keys'> {
+export interface VerifyRun extends Pick<Platform, 'db' | 'files' | 'keys'> {
   orgId: string;
   publicKey: string;
-  sound: Omit<IntegrityReport, 'finding' | 'checkpoint'>;
+  verified: Omit<IntegrityReport, 'finding' | 'checkpoint'>;
   /** For the names and times in a finding. Tampering may have left none that can be read. */
   directory(): Promise<Directory | undefined>;
   /** Awaited between pieces of work, so that requests are served meanwhile. */
   pause(): Promise<void>;
 }
 
-export async function startInspection(
+export async function startVerifyRun(
   platform: Platform,
   orgId: string,
-  onPause?: (sound: Inspection['sound']) => Promise<void> | undefined,
-): Promise<Inspection> {
+  onPause?: (verified: VerifyRun['verified']) => Promise<void> | undefined,
+): Promise<VerifyRun> {
   const { db, files, keys } = platform;
-  const sound = { events: 0, seals: 0, files: 0, hazards: 0, rounds: 0, alarms: 0, alerts: 0 };
+  const verified = { events: 0, seals: 0, files: 0, hazards: 0, rounds: 0, alarms: 0, alerts: 0 };
   return {
     db,
     files,
     keys,
     orgId,
-    sound,
+    verified,
     publicKey: (await signingKey(platform)).publicKey,
     directory: () =>
       withDirectories(platform)
         .directoryOf(orgId)
         .catch(() => undefined),
     async pause() {
-      await onPause?.(sound);
+      await onPause?.(verified);
       await nextTurn();
     },
   };

@@ -14,22 +14,22 @@ import { chosenMember } from './choices';
  * Checks that someone can be given a hazard, a template or a round, and returns the write that
  * must go with it.
  */
-export function entrust({ directory, orgId, now }: Caller, userId: string): Write {
+export function guardAssignee({ directory, orgId, now }: Caller, userId: string): Write {
   const assignee = chosenMember(directory, userId, 'assigneeId', now);
   if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
   if (invitationExpired(assignee)) throw assigneeNeverJoined(assignee.name);
-  return relyOn({ orgId, userId });
+  return guardActiveMember({ orgId, userId });
 }
 
 /** Of this write and that person's departure, whichever is second loses its race. */
-export function relyOn({ orgId, userId }: { orgId: string; userId: string }): Write {
+export function guardActiveMember({ orgId, userId }: { orgId: string; userId: string }): Write {
   return keepingRevision(
     update('memberships', { orgId, userId, deactivatedAt: null }, { lastEntrusted: randomUUID() }),
   );
 }
 
 /** Loses its race if they are given anything after this call, so make it before reading their work. */
-export async function givenNothingMore(
+export async function guardNoNewWork(
   db: Database,
   orgId: string,
   userId: string,

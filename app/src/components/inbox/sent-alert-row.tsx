@@ -1,5 +1,5 @@
 import { stateName } from '@safety/domain/alerts/delivery';
-import type { Telling } from '@safety/domain/alerts/inbox-api';
+import type { SentAlert } from '@safety/domain/alerts/inbox-api';
 import { CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -15,16 +15,16 @@ import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
 /** One person: whether they opened it, and what became of each channel. */
-export function TellingRow({ telling }: { telling: Telling }): ReactNode {
+export function SentAlertRow({ sentAlert }: { sentAlert: SentAlert }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { dateTime } = useFormat();
-  const { name, standsInForName, createdAt, openedAt, channels } = telling;
+  const { name, standsInForName, createdAt, openedAt, channels } = sentAlert;
   const sameDay = (at: string): boolean =>
     dateTime(at, 'yyyy-MM-dd') === dateTime(createdAt, 'yyyy-MM-dd');
   const time = (at: string): string => dateTime(at, sameDay(at) ? 'HH:mm' : 'MM-dd HH:mm');
 
-  function outcome({ channel, state, fault, at }: Telling['channels'][number]): string {
+  function outcome({ channel, state, fault, at }: SentAlert['channels'][number]): string {
     // A push is not in a queue that the server works through: it waits for the person's app.
     const waitsForApp = channel === 'push' && state === 'queued';
     const words = waitsForApp ? t('inbox:told.notReceived') : stateName({ state, fault })[language];
@@ -33,7 +33,7 @@ export function TellingRow({ telling }: { telling: Telling }): ReactNode {
   }
 
   return (
-    <View testID="telling" className="gap-1.5">
+    <View testID="sent-alert" className="gap-1.5">
       <View className="flex-row items-center gap-1.5">
         <Text className="flex-1">{name}</Text>
         <Icon as={openedAt ? Eye : EyeOff} size={16} color={openedAt ? 'success' : 'muted'} />

@@ -6,7 +6,7 @@ import { ITEM_FORMAT, type OutboxItem } from './item';
 export const OUTBOX_PREFIX = 'outbox|';
 
 /** One person's items in one organisation, read from storage each time. */
-export interface Shelf {
+export interface OutboxStorage {
   /** In the order of sending. */
   all: () => OutboxItem[];
   get: (id: string) => OutboxItem | undefined;
@@ -27,7 +27,7 @@ function readItem(key: string): OutboxItem | undefined {
 }
 
 /** Each item has a key of its own, so two browser tabs never overwrite each other's. */
-export function shelfOf(scope: string, onChange?: () => void): Shelf {
+export function outboxStorageOf(scope: string, onChange?: () => void): OutboxStorage {
   const prefix = `${OUTBOX_PREFIX}${scope}|`;
   return {
     all: () =>

@@ -39,7 +39,7 @@ function LastDaySheet({ person, ...sheet }: PersonSheetProps): ReactNode {
 }
 
 /** Ends a person's access, or gives it back. */
-export function PersonStanding({ person }: { person: Person }): ReactNode {
+export function PersonActivation({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'lastDay' | 'handover' | null>(null);
   const reactivation = useApiMutation(handoverApi.reactivate);

@@ -5,14 +5,14 @@ import { checkVersion } from '@safety/domain/common/version';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Author } from '../platform/http/caller';
-import type { Shelved } from './tables';
+import type { Archivable } from './tables';
 
-export function newlyShelved({ orgId, now }: Author): Shelved {
+export function newArchivable({ orgId, now }: Author): Archivable {
   return { id: randomUUID(), orgId, createdAt: now, archivedAt: null, version: 1 };
 }
 
 /** The cursor is the id of the last row of the page before. */
-export function onShelf(
+export function archivableFilter(
   table: 'questions' | 'exams',
   orgId: string,
   { archived, cursor }: { archived?: boolean; cursor?: string },
@@ -29,10 +29,10 @@ export interface Revision<Fields> {
 }
 
 export function revise(
-  was: Shelved,
+  was: Archivable,
   { archived, version }: Revision<unknown>,
   now: number,
-): Pick<Shelved, 'archivedAt' | 'version'> & { action: 'update' | 'archive' | 'restore' } {
+): Pick<Archivable, 'archivedAt' | 'version'> & { action: 'update' | 'archive' | 'restore' } {
   checkVersion(version, was.version);
   const next = { version: was.version + 1, archivedAt: was.archivedAt };
   if (archived === undefined || archived === (was.archivedAt !== null)) {

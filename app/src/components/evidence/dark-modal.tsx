@@ -4,7 +4,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-interface DarkRoomProps {
+interface DarkModalProps {
   label: string;
   onClose: () => void;
   testID: string;
@@ -12,7 +12,7 @@ interface DarkRoomProps {
 }
 
 /** The black full screen of the camera and the viewer, in either theme. */
-export function DarkRoom({ label, onClose, testID, children }: DarkRoomProps): ReactNode {
+export function DarkModal({ label, onClose, testID, children }: DarkModalProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal

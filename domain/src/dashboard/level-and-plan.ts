@@ -5,7 +5,7 @@ import type { Plan } from '../hazards/plan';
 type Standing = Plan & { level: HazardLevel };
 
 /** A hazard's level and plan at an instant: today's, with every later change undone. */
-export function standingAt(
+export function levelAndPlanAt(
   today: Standing,
   history: readonly AuditEvent[],
   instant: number,
