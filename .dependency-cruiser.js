@@ -21,6 +21,16 @@ const APP_ROWS = [
   ['lib'],
   ['translations'],
 ];
+const COMPONENT_ROWS = [
+  ['navigation', 'providers', 'operator', 'grid'],
+  ['hazards', 'admin', 'settings'],
+  ['inspections', 'devices', 'inbox'],
+  ['audit', 'accounts'],
+  ['dashboard', 'exams', 'emergency', 'imports', 'paper', 'channels', 'outbox', 'live'],
+  ['people', 'evidence'],
+  ['common'],
+  ['ui'],
+];
 
 /**
  * The top row is composition, as are files directly in `source`: these may import anything.
@@ -65,6 +75,8 @@ export default {
     },
     ...layered('server/src', SERVER_ROWS),
     ...layered('app/src', APP_ROWS),
+    // The routes compose the features, so no feature is in the top row.
+    ...layered('app/src/components', [[], ...COMPONENT_ROWS]),
   ].map((rule) => ({
     severity: 'error',
     ...rule,

@@ -35,7 +35,12 @@ import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/service-routes';
 import { withClockWatch } from './platform/jobs/clock-watch';
 import { housekeeping } from './platform/jobs/housekeeping';
-import { createScheduler, type Worker, type WorkerRuns, type Scheduler } from './platform/jobs/workers';
+import {
+  createScheduler,
+  type Scheduler,
+  type Worker,
+  type WorkerRuns,
+} from './platform/jobs/workers';
 import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';

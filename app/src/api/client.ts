@@ -9,7 +9,7 @@ import {
 } from '@safety/domain/common/endpoint';
 import type { AxiosResponse } from 'axios';
 
-import { newId } from '@/lib/ids';
+import { newId } from '@/lib/runtime/ids';
 
 import { hasCode } from './errors';
 import { renew, tokensOf } from './sign-in';

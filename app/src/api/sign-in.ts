@@ -1,8 +1,8 @@
 import { accountApi, type Tokens } from '@safety/domain/accounts/api';
 
 import { i18n } from '@/lib/i18n';
-import { newId } from '@/lib/ids';
-import { vault } from '@/lib/vault';
+import { newId } from '@/lib/runtime/ids';
+import { vault } from '@/lib/storage/vault';
 
 import { ApiError } from './errors';
 import { exchange } from './transport';

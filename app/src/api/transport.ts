@@ -2,8 +2,8 @@ import type { Endpoint, ErrorAnswer } from '@safety/domain/common/endpoint';
 import { SECOND } from '@safety/domain/common/time';
 import { type AxiosResponse, create, isAxiosError } from 'axios';
 
-import { noteServerTime } from '@/lib/clock';
 import { currentLanguage, i18n } from '@/lib/i18n';
+import { noteServerTime } from '@/lib/time/clock';
 
 import { ApiError, isTransient } from './errors';
 

@@ -19,7 +19,7 @@ import {
   type Target,
 } from '@/api/client';
 import { ApiError, isTransient } from '@/api/errors';
-import { newId } from '@/lib/ids';
+import { newId } from '@/lib/runtime/ids';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { hasCode } from '@/api/errors';
-import { changedFields, mergeEdits } from '@/lib/merge-edits';
+import { changedFields, mergeEdits } from '@/lib/forms/merge-edits';
 
 import { useZodForm, type ZodForm, type ZodFormOptions } from './use-zod-form';
 

@@ -1,6 +1,6 @@
-import { serverNow } from '@/lib/clock';
-import { formatAgo, formatInstant, type Instant } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
+import { serverNow } from '@/lib/time/clock';
+import { formatAgo, formatInstant, type Instant } from '@/lib/time/format';
 
 import { useMembership } from './use-membership';
 

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { call } from '@/api/client';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 /**

@@ -1,7 +1,7 @@
 import { SECOND } from '@safety/domain/common/time';
 import { useSyncExternalStore } from 'react';
 
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 
 const STEP = 15 * SECOND;
 

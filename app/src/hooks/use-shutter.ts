@@ -10,7 +10,7 @@ import { painter } from '@/lib/evidence/painter';
 import { recorder } from '@/lib/evidence/recorder';
 import type { Clip, Rig } from '@/lib/evidence/recorder-type';
 import { useLanguage } from '@/lib/i18n';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { capturePhoto, captureVideo, discardCaptures } from '@/services/capture.service';
 
 import { useMembership } from './use-membership';

@@ -1,6 +1,6 @@
 import { type Day, dayOf } from '@safety/domain/common/time';
 
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 
 import { useMembership } from './use-membership';
 

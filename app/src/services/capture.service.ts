@@ -6,7 +6,6 @@ import { type WatermarkFacts, watermarkText } from '@safety/domain/evidence/wate
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 import { upload } from '@/api/client';
-import { serverNow } from '@/lib/clock';
 import type { Capture } from '@/lib/evidence/capture';
 import { fileStore } from '@/lib/evidence/file-store';
 import { painter } from '@/lib/evidence/painter';
@@ -15,8 +14,9 @@ import { currentPosition } from '@/lib/evidence/position';
 import type { Clip } from '@/lib/evidence/recorder-type';
 import { pathOf, type Stroke } from '@/lib/evidence/signature';
 import { uprightCopy } from '@/lib/evidence/upright';
-import { newId, toHex } from '@/lib/ids';
-import { log } from '@/lib/logging';
+import { newId, toHex } from '@/lib/runtime/ids';
+import { log } from '@/lib/runtime/logging';
+import { serverNow } from '@/lib/time/clock';
 import { isQueuedFile } from '@/stores/outbox';
 
 /** Who is holding the camera. */

@@ -3,10 +3,10 @@ import { SECOND } from '@safety/domain/common/time';
 import { onlineManager } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/errors';
-import { serverNow } from '@/lib/clock';
 import { i18n } from '@/lib/i18n';
 import { host } from '@/lib/outbox/host';
 import { heldBy, ITEM_FORMAT, type OutboxItem } from '@/lib/outbox/item';
+import { serverNow } from '@/lib/time/clock';
 import { currentOutbox, useOutbox } from '@/stores/outbox';
 
 import { discardCaptures } from './capture.service';

@@ -15,7 +15,7 @@ import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
 import { isTransient } from '@/api/errors';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { readJson, storage, writeJson } from '@/lib/storage';
 
 import { selectScope, useSession } from './session';

@@ -2,8 +2,8 @@ import type { Task } from '@safety/domain/inspections/views';
 import { useMemo } from 'react';
 import { useMMKVString } from 'react-native-mmkv';
 
-import { serverNow } from '@/lib/clock';
 import { readJson, storage, writeJson } from '@/lib/storage';
+import { serverNow } from '@/lib/time/clock';
 
 import { selectScope, useSession } from './session';
 

@@ -7,8 +7,8 @@ import { create } from 'zustand';
 import { call, identifyCallerWith } from '@/api/client';
 import { keepSignIn, readSignIn } from '@/api/sign-in';
 import { exchange, withRetries } from '@/api/transport';
-import { newId } from '@/lib/ids';
-import { log } from '@/lib/logging';
+import { newId } from '@/lib/runtime/ids';
+import { log } from '@/lib/runtime/logging';
 import { readJson, storage, writeJson } from '@/lib/storage';
 
 interface Identity {

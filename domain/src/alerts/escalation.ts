@@ -72,7 +72,11 @@ function rungAt(ladder: EscalationSteps, level: number): EscalationStep {
 }
 
 /** What happens next if nobody acts, for hazards and alarms alike. Null when nothing will. */
-export function nextEscalation(neglect: Neglect, ladder: EscalationSteps, pace: Pace): Escalation | null {
+export function nextEscalation(
+  neglect: Neglect,
+  ladder: EscalationSteps,
+  pace: Pace,
+): Escalation | null {
   const { level, escalatedAt, waitingSince, overdueFrom } = neglect;
   const isReminder = level >= Math.max(1, ladder.length - 1);
   const pause = isReminder ? pace.remindEvery : pace.waitAt(rungAt(ladder, level));

@@ -1,7 +1,7 @@
 import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
 import { type HazardLevel, type HazardSource, type HazardState, isOpen } from '../hazards/model';
 import type { Directory } from '../organisations/directory';
-import { type Escalation, nextEscalation, paceOf, escalationStepsOf } from './escalation';
+import { type Escalation, escalationStepsOf, nextEscalation, paceOf } from './escalation';
 import type { AlertEvent } from './routing';
 
 const UNOPENED_FOR = 30 * MINUTE;
@@ -59,7 +59,8 @@ function climb(
 ): PlannedAlert | null {
   const next = upcomingEscalation(directory, hazard, now);
   if (!next) return null;
-  const firstStep = hazard.escalationLevel === 0 ? escalationStepsOf(directory, now)[0].userIds : [];
+  const firstStep =
+    hazard.escalationLevel === 0 ? escalationStepsOf(directory, now)[0].userIds : [];
   // A notice that lies unopened in the app has told nobody.
   const heard = past.filter(({ texted, openedAt }) => texted || openedAt !== null);
   const untold = firstStep.filter((userId) => !heard.some((notice) => notice.userId === userId));

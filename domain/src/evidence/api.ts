@@ -50,7 +50,9 @@ const capture = z
   })
   .refine(
     ({ kind, watermarkText }) => kind === 'signature' || Boolean(watermarkText),
-    withMessage({ zh: '照片和视频必须带水印文字', en: 'A photo or video needs it' }, ['watermarkText']),
+    withMessage({ zh: '照片和视频必须带水印文字', en: 'A photo or video needs it' }, [
+      'watermarkText',
+    ]),
   );
 export type CaptureFacts = z.output<typeof capture>;
 

@@ -60,7 +60,9 @@ export const questionFields = questionParts
   )
   .refine(
     ({ type, options }) => type !== 'truefalse' || options.length === 0,
-    withMessage({ zh: '判断题不设选项', en: 'A true/false question takes no options' }, ['options']),
+    withMessage({ zh: '判断题不设选项', en: 'A true/false question takes no options' }, [
+      'options',
+    ]),
   )
   .refine(
     ({ options }) => new Set(options).size === options.length,
@@ -83,7 +85,11 @@ export const questionFields = questionParts
 export type QuestionFields = z.output<typeof questionFields>;
 
 /** Equal for two questions that ask the same thing, whatever their key, tags or spacing. */
-export function questionIdentity({ type, text, options }: AskedQuestion & { text: string }): string {
+export function questionIdentity({
+  type,
+  text,
+  options,
+}: AskedQuestion & { text: string }): string {
   const plain = (words: string): string => words.normalize('NFKC').replace(/\s+/g, '');
   return JSON.stringify([type, plain(text), options.map(plain).sort()]);
 }

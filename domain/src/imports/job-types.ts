@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { organisationApi } from '../organisations/api';
-import { parseCell, type Column, listIn } from './table';
+import { type Column, listIn, parseCell } from './table';
 
 export const JOB_TYPES_COLUMN: Column = {
   title: { zh: '工种', en: 'Job types' },

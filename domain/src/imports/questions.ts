@@ -9,7 +9,7 @@ import { extractAnswer } from './answers';
 import { JOB_TYPES_COLUMN, jobTypesIn } from './job-types';
 import { columnOptions, packedOptions } from './options';
 import { skip } from './refusals';
-import { parseCell, type Column, type Layout, vocabulary } from './table';
+import { type Column, type Layout, parseCell, vocabulary } from './table';
 
 type OptionColumn = `option${string}`;
 type QuestionColumn = 'type' | 'text' | 'packed' | 'answer' | 'jobTypes' | OptionColumn;

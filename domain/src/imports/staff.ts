@@ -2,7 +2,7 @@ import { type Role, ROLE_NAMES, ROLES } from '../accounts/roles';
 import { peopleApi } from '../organisations/people-api';
 import { JOB_TYPES_COLUMN, jobTypesIn } from './job-types';
 import { skip } from './refusals';
-import { parseCell, type Layout, listIn, vocabulary } from './table';
+import { type Layout, listIn, parseCell, vocabulary } from './table';
 
 type StaffColumn = 'name' | 'phone' | 'email' | 'department' | 'jobTypes' | 'roles';
 
@@ -117,7 +117,11 @@ export function staffIn(cells: Record<StaffColumn, string>): StaffRow {
     );
   }
   return {
-    name: parseCell(peopleApi.invite.body.shape.name, nameIn(name), STAFF_LAYOUT.columns.name.title),
+    name: parseCell(
+      peopleApi.invite.body.shape.name,
+      nameIn(name),
+      STAFF_LAYOUT.columns.name.title,
+    ),
     phone: phoneIn(phone),
     email: unlessNone(email),
     department: unlessNone(department),

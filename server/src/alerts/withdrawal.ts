@@ -48,7 +48,10 @@ export async function peopleToldToAct(db: Database, subjectId: string): Promise<
 }
 
 /** Whether an order that this alert cancels ever left for the same person on the same channel. */
-export async function cancelledAlertWasSent(db: Database, cancellation: Row<'alerts'>): Promise<boolean> {
+export async function cancelledAlertWasSent(
+  db: Database,
+  cancellation: Row<'alerts'>,
+): Promise<boolean> {
   const { subjectId, userId, channel } = cancellation;
   const order = await db
     .selectFrom('alerts')

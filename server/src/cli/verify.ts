@@ -50,7 +50,10 @@ function failure(finding: Finding, publicUrl: string): string {
   return lines.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n  ');
 }
 
-function verdictOn({ finding, checkpoint, ...verified }: IntegrityReport, publicUrl: string): string {
+function verdictOn(
+  { finding, checkpoint, ...verified }: IntegrityReport,
+  publicUrl: string,
+): string {
   if (finding) return failure(finding, publicUrl);
   const counts = Object.entries(verified).map(([things, count]) => `${count} ${things}`);
   return `intact. ${counts.join(', ')}.${checkpoint ? ` Matches checkpoint ${checkpoint}.` : ''}`;

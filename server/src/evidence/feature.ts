@@ -16,8 +16,8 @@ import type { Platform } from '../platform/services';
 import { videoBurner } from './burn';
 import { uploadCleaner } from './clean-up';
 import { hasInk } from './images';
-import { uploadQuota } from './quota';
 import { signMediaKey, type UploadedFile } from './media-keys';
+import { uploadQuota } from './quota';
 import { checkVideo } from './video';
 
 const PICTURES = ['image/jpeg', 'image/png', 'image/webp'];

@@ -18,7 +18,11 @@ export interface Uploader {
   userId: string;
 }
 
-export function signMediaKey(keys: Keyring, { orgId, userId }: Uploader, uploaded: UploadedFile): string {
+export function signMediaKey(
+  keys: Keyring,
+  { orgId, userId }: Uploader,
+  uploaded: UploadedFile,
+): string {
   return keys.sign('media', [orgId, userId, uploaded]);
 }
 
@@ -29,7 +33,8 @@ export function readMediaKeys(
 ): Promise<UploadedFile[]> {
   return Promise.all(
     mediaKeys.map(async (key) => {
-      const [orgId, userId, uploaded] = keys.verify<[string, string, UploadedFile]>('media', key) ?? [];
+      const [orgId, userId, uploaded] =
+        keys.verify<[string, string, UploadedFile]>('media', key) ?? [];
       const isOwn = orgId === uploader.orgId && userId === uploader.userId;
       if (!uploaded || !isOwn || !(await files.keep(uploaded.sha256))) throw unknownMedia();
       return uploaded;

@@ -10,6 +10,7 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
+import { archivableFilter } from './archivable';
 import { attemptView, isSitting, loadOwnAttempt } from './attempts';
 import {
   bankOf,
@@ -22,7 +23,6 @@ import {
 } from './questions';
 import { allowRetake, assignedExams, resultsOf } from './results';
 import { createExam, editExam, examView, loadExam } from './setup';
-import { archivableFilter } from './archivable';
 import { markExpired, saveAnswers, startAttempt, submitAttempt } from './sitting';
 
 function questionRoutes(db: Database): Route[] {
@@ -84,7 +84,9 @@ function examRoutes(db: Database): Route[] {
     decide(examApi.update, ({ caller, params, body: { version, ...fields } }) =>
       editExam(db, caller, params.id, { fields, version }),
     ),
-    decide(examApi.setArchived, ({ caller, params, body }) => editExam(db, caller, params.id, body)),
+    decide(examApi.setArchived, ({ caller, params, body }) =>
+      editExam(db, caller, params.id, body),
+    ),
     decide(examApi.allowRetake, ({ caller, params, body }) =>
       allowRetake(db, caller, params.id, body.userId),
     ),

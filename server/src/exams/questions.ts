@@ -16,7 +16,7 @@ import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { searchable, searchPatterns } from '../platform/search-text';
-import { newArchivable, archivableFilter, revise, type Revision } from './archivable';
+import { archivableFilter, newArchivable, revise, type Revision } from './archivable';
 import type { Archivable } from './tables';
 
 type QuestionRow = Row<'questions'>;

@@ -9,8 +9,8 @@ import { chosen, chosenMember } from '../organisations/choices';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
-import { bankOf } from './questions';
 import { newArchivable, revise, type Revision } from './archivable';
+import { bankOf } from './questions';
 
 export function examView(row: Row<'exams'>): Exam {
   const { id, title, mode, count, passMark, minutes, version } = row;

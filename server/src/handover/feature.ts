@@ -7,9 +7,9 @@ import * as refuse from '@safety/domain/organisations/people-refusals';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { accountById } from '../accounts/logins';
-import { chosenMember } from '../organisations/choices';
-import { type Services, guardDirectory } from '../organisations/directories';
 import { guardNoNewWork } from '../organisations/assignee-guards';
+import { chosenMember } from '../organisations/choices';
+import { guardDirectory, type Services } from '../organisations/directories';
 import { personView } from '../organisations/invitations';
 import { holdsOperatorRole } from '../organisations/operator-role';
 import { checkAdminRemains, personEvent } from '../organisations/people';

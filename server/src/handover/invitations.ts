@@ -3,8 +3,8 @@ import { holdersOf, statusOf } from '@safety/domain/organisations/directory';
 import { needsSuccessor } from '@safety/domain/organisations/handover-api';
 
 import { system } from '../audit/events';
-import type { Services } from '../organisations/directories';
 import { guardNoNewWork } from '../organisations/assignee-guards';
+import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';

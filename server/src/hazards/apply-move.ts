@@ -33,7 +33,8 @@ export function checkMove(
   seenVersion?: number,
 ): HazardRow['state'] {
   const state = stateAfter(move, hazard.state);
-  if (!state || (seenVersion ?? hazard.version) !== hazard.version) throw hazardChangedMeanwhile(hazard);
+  if (!state || (seenVersion ?? hazard.version) !== hazard.version)
+    throw hazardChangedMeanwhile(hazard);
   return state;
 }
 

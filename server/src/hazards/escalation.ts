@@ -1,4 +1,4 @@
-import { agendaOf, type PlannedAlert, type PastNotice } from '@safety/domain/alerts/hazard-agenda';
+import { agendaOf, type PastNotice, type PlannedAlert } from '@safety/domain/alerts/hazard-agenda';
 import { type HazardAlerts, inboxApi } from '@safety/domain/alerts/inbox-api';
 import { MINUTE, toIso } from '@safety/domain/common/time';
 import { gridSubjectId } from '@safety/domain/grid/alerts';
@@ -28,7 +28,12 @@ function tellsTheChain(planned: PlannedAlert): planned is Required<PlannedAlert>
   return planned.escalationLevel !== undefined;
 }
 
-function climbEvent(directory: Directory, hazard: HazardRow, planned: PlannedAlert, now: number): Write {
+function climbEvent(
+  directory: Directory,
+  hazard: HazardRow,
+  planned: PlannedAlert,
+  now: number,
+): Write {
   return auditEvent(system(hazard.orgId, now), {
     entity: 'hazard',
     entityId: hazard.id,
@@ -111,7 +116,10 @@ async function sweep(services: Services, now: number): Promise<void> {
 async function alertsOf(db: Database, caller: Caller, id: string): Promise<HazardAlerts> {
   const { directory, now } = caller;
   const hazard = await loadHazard(db, caller, id);
-  const [past, told] = await Promise.all([noticesAbout(db, [id]), sentAlertsAbout(db, directory, id)]);
+  const [past, told] = await Promise.all([
+    noticesAbout(db, [id]),
+    sentAlertsAbout(db, directory, id),
+  ]);
   const climb = agendaOf(directory, hazard, past, now).find(tellsTheChain);
   const next = climb && {
     at: toIso(climb.at),

@@ -3,8 +3,8 @@ import { MINUTE } from '@safety/domain/common/time';
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { reportHazard } from '../hazards/report';
-import type { Services } from '../organisations/directories';
 import { guardAssignee } from '../organisations/assignee-guards';
+import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
 import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';

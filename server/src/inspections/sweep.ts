@@ -69,7 +69,10 @@ function issueRounds(services: Services, timeZone: string, now: number): Promise
     (limit) => owing.limit(limit).execute(),
     (directory, template) => {
       const { rounds, nextPeriod } = roundsOwed(directory, template, now, PERIODS_PER_BATCH);
-      return [advanceTemplate(template, { nextPeriod }), ...rounds.map((round) => insert('tasks', round))];
+      return [
+        advanceTemplate(template, { nextPeriod }),
+        ...rounds.map((round) => insert('tasks', round)),
+      ];
     },
   );
 }

@@ -10,8 +10,8 @@ import type { TaskTemplate } from '@safety/domain/inspections/views';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
-import { chosen } from '../organisations/choices';
 import { guardAssignee } from '../organisations/assignee-guards';
+import { chosen } from '../organisations/choices';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';

@@ -15,8 +15,8 @@ import { type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { type Call, decide, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import { guardDirectory } from './directories';
 import { guardActiveMember } from './assignee-guards';
+import { guardDirectory } from './directories';
 import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
 

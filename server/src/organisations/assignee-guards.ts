@@ -29,11 +29,7 @@ export function guardActiveMember({ orgId, userId }: { orgId: string; userId: st
 }
 
 /** Loses its race if they are given anything after this call, so make it before reading their work. */
-export async function guardNoNewWork(
-  db: Database,
-  orgId: string,
-  userId: string,
-): Promise<Write> {
+export async function guardNoNewWork(db: Database, orgId: string, userId: string): Promise<Write> {
   const { lastEntrusted } = await db
     .selectFrom('memberships')
     .select('lastEntrusted')

@@ -16,7 +16,7 @@ import { type Call, decide, respond } from '../platform/http/routes';
 import { agencyRoutes } from './agencies';
 import { retimeHazards } from './chain';
 import { codeSheetRoute } from './code-sheet';
-import { type Services, guardDirectory } from './directories';
+import { guardDirectory, type Services } from './directories';
 import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';

@@ -5,7 +5,7 @@ import { notAMember, notSignedIn, refreshRefused } from '@safety/domain/accounts
 import { organisationApi } from '@safety/domain/organisations/api';
 import { nameTaken } from '@safety/domain/organisations/refusals';
 
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 import { persistQueries, queryClient } from '@/stores/query-cache';
 import {
   beginSession,

@@ -3,9 +3,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LANGUAGE_NAMES } from '@/components/common/language-names';
 import { Logo } from '@/components/common/logo';
 import { Screen } from '@/components/common/screen';
-import { LANGUAGE_NAMES } from '@/components/settings/language-names';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

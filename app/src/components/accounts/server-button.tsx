@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { serverAddress } from '@/lib/server-address';
+import { serverAddress } from '@/lib/network/server-address';
 import { setServer, useSession } from '@/stores/session';
 
 const schema = z.object({ address: z.string() });

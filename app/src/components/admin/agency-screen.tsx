@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, Screen } from '@/components/common/screen';
+import { SendingFooter } from '@/components/common/sending-footer';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
-import { SendingFooter } from '@/components/hazards/sending-footer';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

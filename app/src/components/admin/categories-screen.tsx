@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EditorScreen } from '@/components/common/editor-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
@@ -12,8 +13,6 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useLanguage } from '@/lib/i18n';
-
-import { EditorScreen } from './editor-screen';
 
 const categories = organisationApi.update.body.shape.categories.unwrap();
 const schema = z.object({ categories, own: z.string().trim() });

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 import { useSession } from '@/stores/session';
 
 export function CodeSheetScreen(): ReactNode {

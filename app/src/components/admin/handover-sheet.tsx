@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
+import { FormSheet } from '@/components/common/form-sheet';
 import { QueryView } from '@/components/common/query-view';
-import { FormSheet } from '@/components/devices/form-sheet';
 import { PersonField } from '@/components/people/person-field';
 import { Banner } from '@/components/ui/banner';
 import { Row, Section } from '@/components/ui/section';

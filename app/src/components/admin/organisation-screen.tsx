@@ -2,13 +2,12 @@ import { organisationApi } from '@safety/domain/organisations/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorScreen } from '@/components/common/editor-screen';
 import { Card } from '@/components/ui/card';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
-
-import { EditorScreen } from './editor-screen';
 
 export function OrganisationScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { factLine, localPhone, roleLine } from '@/components/people/describe';
@@ -12,7 +13,6 @@ import { Row, Section } from '@/components/ui/section';
 import { useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
-import { AddButton } from './add-button';
 import { PersonStatus } from './person-status';
 
 function PersonRow({ person }: { person: Person }): ReactNode {

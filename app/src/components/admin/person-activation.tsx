@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
-import { FormSheet } from '@/components/devices/form-sheet';
+import { FormSheet } from '@/components/common/form-sheet';
 import { Row, Section } from '@/components/ui/section';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';

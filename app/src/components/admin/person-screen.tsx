@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryLink } from '@/components/audit/history-link';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { localPhone } from '@/components/people/describe';
 import { Banner } from '@/components/ui/banner';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
 
-import { EditorScreen } from './editor-screen';
 import { PersonAccess } from './person-access';
-import { PersonCards } from './person-cards';
 import { PersonActivation } from './person-activation';
+import { PersonCards } from './person-cards';
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation();

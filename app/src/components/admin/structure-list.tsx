@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddButton } from '@/components/common/add-button';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
@@ -14,7 +15,6 @@ import { Row, Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
 
-import { AddButton } from './add-button';
 import type { EditorProps, StructureKind } from './structure-sheet';
 
 const ROWS_AT_A_TIME = 100;

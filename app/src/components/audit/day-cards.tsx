@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STATE_TONES } from '@/components/hazards/looks';
+import { STATE_TONES } from '@/components/common/hazard-looks';
 import { factLine } from '@/components/people/describe';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryList } from '@/components/common/query-list';
+import { PlacePickers } from '@/components/people/place-pickers';
 import { IconButton } from '@/components/ui/button';
 import { DateInput } from '@/components/ui/date-input';
 import { Field } from '@/components/ui/field';
@@ -18,7 +19,6 @@ import { useToday } from '@/hooks/use-today';
 
 import { AuditFrame } from './audit-frame';
 import { HazardOnDayCard, RoundOnDayCard } from './day-cards';
-import { PlacePickers } from './place-pickers';
 
 const LISTS = ['hazards', 'tasks'] as const;
 const CHOICES = dayFilter.partial();

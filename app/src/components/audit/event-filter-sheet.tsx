@@ -8,13 +8,12 @@ import { View } from 'react-native';
 
 import { PeriodFields } from '@/components/common/period-fields';
 import { PersonField } from '@/components/people/person-field';
+import { PlacePickers } from '@/components/people/place-pickers';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Picker, PickerField } from '@/components/ui/picker';
 import { Sheet } from '@/components/ui/sheet';
 import { useLanguage } from '@/lib/i18n';
-
-import { PlacePickers } from './place-pickers';
 
 interface EventFilterSheetProps {
   filter: AuditFilter;

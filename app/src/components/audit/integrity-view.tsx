@@ -5,16 +5,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common/query-view';
+import { showFailure } from '@/components/common/show-failure';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { Text } from '@/components/ui/text';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 
 import { AuditFrame } from './audit-frame';
-import { showFailure } from './show-failure';
 import { VerificationCard } from './verification-card';
 
 function SaveCheckpoint(): ReactNode {

@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showFailure } from '@/components/common/show-failure';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,10 +16,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 import { useLanguage } from '@/lib/i18n';
-
-import { showFailure } from './show-failure';
 
 const LARGEST_CHECKPOINT_BYTES = 10_000;
 

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 
 function Code({
   url,

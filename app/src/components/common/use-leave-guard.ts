@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
 import { confirmDiscard } from '@/components/ui/confirm';
-import { holdPage } from '@/lib/hold-page';
+import { holdPage } from '@/lib/navigation/hold-page';
 
 import { goBack } from './screen';
 

@@ -16,8 +16,8 @@ import { Pill, PillRow } from '@/components/ui/pill';
 import { useApi } from '@/hooks/use-api';
 import { useCan, useMembership } from '@/hooks/use-membership';
 import { useWide } from '@/hooks/use-wide';
-import { serverNow } from '@/lib/clock';
 import { useLanguage } from '@/lib/i18n';
+import { serverNow } from '@/lib/time/clock';
 
 import { TallyCard } from './tally-card';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { OrderButtons } from '@/components/common/order-buttons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -20,7 +20,7 @@ import type { Capture } from '@/lib/evidence/capture';
 import { followPosition } from '@/lib/evidence/position';
 import { recorder } from '@/lib/evidence/recorder';
 import { VIDEO_BIT_RATE } from '@/lib/evidence/recorder-type';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 
 import { Countdown, ModeSwitch, ShutterButton, useSecondsOf } from './camera-controls';
 import { DarkModal } from './dark-modal';

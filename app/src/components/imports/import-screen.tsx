@@ -18,7 +18,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 
 import { ImportReport } from './import-report';
 import { useImport } from './use-import';

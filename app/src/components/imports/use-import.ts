@@ -7,9 +7,9 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { upload } from '@/api/client';
-import { documents } from '@/lib/documents';
-import type { PickedUpload } from '@/lib/documents-type';
-import { newId } from '@/lib/ids';
+import { documents } from '@/lib/documents/documents';
+import type { PickedUpload } from '@/lib/documents/documents-type';
+import { newId } from '@/lib/runtime/ids';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 // Android has its own name for CSV.

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { OrderButtons } from '@/components/common/order-buttons';
 import { PersonField } from '@/components/people/person-field';
 import { Banner } from '@/components/ui/banner';

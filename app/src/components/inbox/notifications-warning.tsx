@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
-import { notifier } from '@/lib/notifier';
+import { notifier } from '@/lib/notifications/notifier';
 import { selectScope, useSession } from '@/stores/session';
 
 export function NotificationsWarning(): ReactNode {

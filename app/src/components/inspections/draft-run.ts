@@ -2,7 +2,7 @@ import { toIso } from '@safety/domain/common/time';
 import type { NewRun } from '@safety/domain/inspections/api';
 import type { Task } from '@safety/domain/inspections/views';
 
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 import type { RoundDraft } from '@/stores/round-drafts';
 
 /** The request for a draft that is finished now. */

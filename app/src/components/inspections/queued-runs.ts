@@ -4,8 +4,8 @@ import { useEffect, useMemo } from 'react';
 
 import { useMe } from '@/hooks/use-membership';
 import { useQueued } from '@/hooks/use-queued';
-import { newId } from '@/lib/ids';
 import { isRefused } from '@/lib/outbox/item';
+import { newId } from '@/lib/runtime/ids';
 import { enqueue } from '@/services/outbox.service';
 import { answerListeners } from '@/services/outbox/sender';
 import { currentScope } from '@/stores/outbox';

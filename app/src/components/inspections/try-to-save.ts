@@ -1,6 +1,6 @@
 import { toast } from '@/components/ui/toast';
 import { i18n } from '@/lib/i18n';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 
 /** Runs a write to the phone's storage, and says so if it fails. */
 export function tryToSave(write: () => void): void {

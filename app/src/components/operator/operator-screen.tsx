@@ -4,8 +4,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '@/components/admin/add-button';
 import { IssuedCode } from '@/components/admin/issued-code';
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTypeOptions } from '@/components/accounts/use-type-options';
-import { FormSheet } from '@/components/devices/form-sheet';
+import { FormSheet } from '@/components/common/form-sheet';
 import { CurrentPasswordField } from '@/components/settings/current-password-field';
 import { ChoiceField } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';

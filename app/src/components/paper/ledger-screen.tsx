@@ -8,9 +8,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlacePickers } from '@/components/audit/place-pickers';
 import { PeriodFields } from '@/components/common/period-fields';
 import { Screen } from '@/components/common/screen';
+import { PlacePickers } from '@/components/people/place-pickers';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Picker, PickerField } from '@/components/ui/picker';

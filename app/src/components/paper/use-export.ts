@@ -8,9 +8,9 @@ import { SECOND } from '@safety/domain/common/time';
 import { useEffect, useRef, useState } from 'react';
 
 import { call, download } from '@/api/client';
-import { showFailure } from '@/components/audit/show-failure';
+import { showFailure } from '@/components/common/show-failure';
 import { toast } from '@/components/ui/toast';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 
 const POLL_EVERY = SECOND / 2;
 

@@ -5,15 +5,16 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { call } from '@/api/client';
-import { OfflinePrefetch } from '@/components/outbox/offline-prefetch';
 import { useLanguage } from '@/lib/i18n';
-import { watchNetwork } from '@/lib/network';
+import { watchNetwork } from '@/lib/network/connectivity';
 import { host } from '@/lib/outbox/host';
-import { vault } from '@/lib/vault';
+import { vault } from '@/lib/storage/vault';
 import { keepOutboxMoving } from '@/services/outbox/sender';
 import { applyLanguage } from '@/stores/preferences';
 import { persistQueries, queryClient } from '@/stores/query-cache';
 import { refreshMe, restoreSession, selectScope, useSession } from '@/stores/session';
+
+import { OfflinePrefetch } from './offline-prefetch';
 
 /** Keeps roles and memberships fresh, and has alerts written in the language on screen. */
 function AccountSync(): null {

@@ -2,7 +2,7 @@ import { peopleApi } from '@safety/domain/organisations/people-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/devices/form-sheet';
+import { FormSheet } from '@/components/common/form-sheet';
 import { Text } from '@/components/ui/text';
 import { useApiMutation } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WechatSection } from '@/components/channels/wechat-section';
+import { LANGUAGE_OPTIONS } from '@/components/common/language-names';
 import { Screen } from '@/components/common/screen';
 import { StandInSection } from '@/components/inbox/stand-in-section';
 import { confirmSignOut } from '@/components/outbox/sign-out';
@@ -22,7 +23,6 @@ import { THEME_CHOICES, usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
 import { ChoiceRow } from './choice-row';
-import { LANGUAGE_OPTIONS } from './language-names';
 import { SecuritySection } from './security-section';
 
 export function SettingsScreen(): ReactNode {

@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormSheet } from '@/components/common/form-sheet';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
-import { FormSheet } from '@/components/devices/form-sheet';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { AuthenticatorCodeField } from '@/components/accounts/authenticator-code-field';
+import { FormSheet } from '@/components/common/form-sheet';
 import { ErrorState, LoadingState } from '@/components/common/states';
-import { FormSheet } from '@/components/devices/form-sheet';
 import type { ButtonVariant } from '@/components/ui/button';
 import { Copyable } from '@/components/ui/copyable';
 import { QrCode } from '@/components/ui/qr-code';

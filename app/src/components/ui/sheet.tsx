@@ -9,8 +9,8 @@ import { create } from 'zustand';
 
 import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
 import { useWide } from '@/hooks/use-wide';
-import { takeBackPress } from '@/lib/back-press';
-import { holdPage } from '@/lib/hold-page';
+import { takeBackPress } from '@/lib/navigation/back-press';
+import { holdPage } from '@/lib/navigation/hold-page';
 
 import { IconButton } from './button';
 import { confirmDiscard } from './confirm';

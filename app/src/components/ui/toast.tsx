@@ -9,8 +9,8 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideUrgentToast, useUrgentToasts } from '@/lib/notifications/urgent-toasts';
 import type { Tone } from '@/lib/theme/colors';
-import { hideUrgentToast, useUrgentToasts } from '@/lib/urgent-toasts';
 
 import { TONE_ICONS } from './banner';
 import { Icon } from './icon';

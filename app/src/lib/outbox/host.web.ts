@@ -1,4 +1,4 @@
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 
 import type { OutboxHost } from './host-type';
 

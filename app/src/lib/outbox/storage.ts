@@ -1,4 +1,4 @@
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { readJson, storage, writeJson } from '@/lib/storage';
 
 import { ITEM_FORMAT, type OutboxItem } from './item';

@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { restoreSession, useSession } from '@/stores/session';
 
 import { catchUp } from './present';

@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 import type { EventSourceMessage } from 'eventsource-parser';
 
-import { log } from '@/lib/logging';
-import { notifier } from '@/lib/notifier';
-import { takeTurns } from '@/lib/stream-turn';
+import { takeTurns } from '@/lib/network/stream-turn';
+import { notifier } from '@/lib/notifications/notifier';
+import { log } from '@/lib/runtime/logging';
 import { useSession } from '@/stores/session';
 
 import { catchUp, present } from './present';

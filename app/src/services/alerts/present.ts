@@ -2,8 +2,8 @@ import { inboxApi, type Notice } from '@safety/domain/alerts/inbox-api';
 
 import { call } from '@/api/client';
 import { i18n } from '@/lib/i18n';
-import { log } from '@/lib/logging';
-import { notifier } from '@/lib/notifier';
+import { notifier } from '@/lib/notifications/notifier';
+import { log } from '@/lib/runtime/logging';
 import { readJson, writeJson } from '@/lib/storage';
 import { useSession } from '@/stores/session';
 

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { log } from '@/lib/logging';
-import { notifier } from '@/lib/notifier';
-import type { TapTarget } from '@/lib/notifier-type';
+import { notifier } from '@/lib/notifications/notifier';
+import type { TapTarget } from '@/lib/notifications/notifier-type';
+import { log } from '@/lib/runtime/logging';
 import { useSession } from '@/stores/session';
 
 /** The notification that was tapped, until the app is ready to follow it. */

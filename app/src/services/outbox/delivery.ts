@@ -2,7 +2,6 @@ import { Refusal } from '@safety/domain/common/refusal';
 
 import { ApiError, hasCode, messageOf } from '@/api/errors';
 import type { Capture } from '@/lib/evidence/capture';
-import { log } from '@/lib/logging';
 import {
   type Failure,
   isRefused,
@@ -12,6 +11,7 @@ import {
   sendable,
 } from '@/lib/outbox/item';
 import type { OutboxStorage } from '@/lib/outbox/storage';
+import { log } from '@/lib/runtime/logging';
 
 /** The way to the server, in the name of the shelf's owner. */
 export interface Link {

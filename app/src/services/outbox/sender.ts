@@ -2,10 +2,10 @@ import { MINUTE, SECOND } from '@safety/domain/common/time';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { callLoosely } from '@/api/client';
-import { log } from '@/lib/logging';
 import { host } from '@/lib/outbox/host';
 import { sendable } from '@/lib/outbox/item';
-import { currentScope, currentOutbox, reloadOutbox, useOutbox } from '@/stores/outbox';
+import { log } from '@/lib/runtime/logging';
+import { currentOutbox, currentScope, reloadOutbox, useOutbox } from '@/stores/outbox';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 

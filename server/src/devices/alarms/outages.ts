@@ -54,7 +54,8 @@ export async function surveyOutages(
     .where((eb) => eb('sensorSeenAt', '<=', nearly).or('cameraSeenAt', '<=', nearly))
     .execute();
 
-  const isGathering = ({ alertedAt }: OutageAlarm): boolean => now - (alertedAt ?? 0) <= GATHERS_FOR;
+  const isGathering = ({ alertedAt }: OutageAlarm): boolean =>
+    now - (alertedAt ?? 0) <= GATHERS_FOR;
   const isWide = ({ id }: OutageAlarm): boolean =>
     alarms.filter(({ outageId }) => outageId === id).length >= SMALLEST_OUTAGE;
   const excused = new Set(

@@ -1,7 +1,7 @@
 import { DAY } from '@safety/domain/common/time';
 import {
-  mostSevere,
   isMoreSevere,
+  mostSevere,
   reasonToAlert,
   type Sample,
   severityHeld,

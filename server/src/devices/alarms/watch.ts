@@ -1,4 +1,4 @@
-import { nextEscalation, paceOf, escalationStepsOf } from '@safety/domain/alerts/escalation';
+import { escalationStepsOf, nextEscalation, paceOf } from '@safety/domain/alerts/escalation';
 import { DAY, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presence';

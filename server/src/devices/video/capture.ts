@@ -3,8 +3,8 @@ import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import { FfmpegFailed, FfmpegMissing, runFfmpeg, type RunOptions } from '../../platform/ffmpeg';
 import type { Platform } from '../../platform/services';
 import { checkCameraAddress } from './address';
-import { openCameraProxy } from './proxy';
 import { cameraNetworksOf } from './networks';
+import { openCameraProxy } from './proxy';
 
 /** Long enough for a camera that sends a keyframe every ten seconds. */
 export const LONGEST_WAIT_MS = 12_000;
@@ -34,7 +34,9 @@ function inputOptions({ protocol, host }: URL): string[] {
     const rtsp = '-f rtsp -rtsp_transport tcp -allowed_media_types video';
     return [...splitOptions(`${rtsp} -protocol_whitelist rtsp,tcp`), ...quickStart];
   }
-  const mjpeg = splitOptions('-f mpjpeg -use_wallclock_as_timestamps 1 -protocol_whitelist http,tcp');
+  const mjpeg = splitOptions(
+    '-f mpjpeg -use_wallclock_as_timestamps 1 -protocol_whitelist http,tcp',
+  );
   // Named, so that an `http_proxy` in the server's environment is not used.
   return [...mjpeg, '-http_proxy', '', '-headers', `Host: ${host}\r\n`, ...quickStart];
 }

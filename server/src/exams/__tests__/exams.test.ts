@@ -144,7 +144,11 @@ test('no response or audit event holds the key before submission', async () => {
   const bank = () => admin.call(questionApi.list, { query: { jobTypeId: trade.id } });
   await refused(bank(), 409, 'sitting_exam');
   await refused(admin.call(questionApi.get, on(edit)), 409, 'sitting_exam');
-  await refused(admin.call(questionApi.setArchived, on(edit, { archived: false })), 409, 'sitting_exam');
+  await refused(
+    admin.call(questionApi.setArchived, on(edit, { archived: false })),
+    409,
+    'sitting_exam',
+  );
   expect((await submit(admin, await start(admin, exam))).key).toEqual([[0]]);
   expect(idsOf((await bank()).items)).toEqual([edit.id]);
 });

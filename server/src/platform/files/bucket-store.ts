@@ -73,7 +73,8 @@ export function bucketStore(bucket: Bucket, copies: LocalCopies): FileStore {
     localPath: (sha256) => copies.pathOf(sha256, open),
     read: async (sha256) => (await open(sha256))?.content ?? null,
     async *list() {
-      for await (const { key } of bucket.list(EVIDENCE_PREFIX)) yield* [hashIn(key)].filter(isFileName);
+      for await (const { key } of bucket.list(EVIDENCE_PREFIX))
+        yield* [hashIn(key)].filter(isFileName);
     },
     async clearUploads(before, signal) {
       for await (const { key } of bucket.list(SET_ASIDE)) {

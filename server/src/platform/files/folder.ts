@@ -39,7 +39,10 @@ export async function openFolderStore(root: string): Promise<FileStore> {
   const subfolders = new Set<string>();
   const pathOf = (sha256: string): string => join(root, subfolderOf(sha256), sha256);
 
-  async function moveIntoStore({ path, sha256 }: Pick<IncomingFile, 'path' | 'sha256'>): Promise<void> {
+  async function moveIntoStore({
+    path,
+    sha256,
+  }: Pick<IncomingFile, 'path' | 'sha256'>): Promise<void> {
     const subfolder = dirname(pathOf(sha256));
     if (!subfolders.has(subfolder)) {
       await mkdir(subfolder, { recursive: true });

@@ -15,7 +15,10 @@ export interface HazardCase {
   files: (EvidenceFile & { label: string })[];
 }
 
-export async function loadCase({ platform: { db }, caller }: ExportContext, id: string): Promise<HazardCase> {
+export async function loadCase(
+  { platform: { db }, caller }: ExportContext,
+  id: string,
+): Promise<HazardCase> {
   const hazard = await hazardDetail(db, caller, await loadHazard(db, caller, id), []);
   const rows = await evidenceOf(db, caller.orgId, id);
   const groups = [

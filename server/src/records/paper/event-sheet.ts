@@ -11,8 +11,8 @@ import type { Language } from '@safety/domain/common/language';
 
 import { eventView } from '../../audit/events';
 import { searchRecord } from '../search';
+import { type ExportContext, localTime } from './context';
 import { eventsSubtitle } from './filter-text';
-import { localTime, type ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 

@@ -9,7 +9,7 @@ import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-
 import { branchName } from '@safety/domain/organisations/department-tree';
 import { memberName } from '@safety/domain/organisations/directory';
 
-import { exportedByLine, type ExportContext } from './context';
+import { type ExportContext, exportedByLine } from './context';
 
 const WORDS = {
   department: { zh: '部门：', en: 'Department: ' },
@@ -80,7 +80,11 @@ export function ledgerSubtitle(context: ExportContext, filter: HazardFilter): st
 }
 
 /** `subject` is what the one thing whose history is exported is called. */
-export function eventsSubtitle(context: ExportContext, filter: AuditFilter, subject?: string): string {
+export function eventsSubtitle(
+  context: ExportContext,
+  filter: AuditFilter,
+  subject?: string,
+): string {
   const { language, caller } = context;
   const { entity, entityId, action } = filter;
   const part = labeller(context);

@@ -25,8 +25,8 @@ import { shrunkTo } from '../../evidence/images';
 import { stillPath } from '../../evidence/previews';
 import { StoreUnavailable } from '../../platform/files/store';
 import type { HazardCase } from './case';
+import { type ExportContext, exportedByLine, localTime } from './context';
 import { detailText } from './event-sheet';
-import { exportedByLine, localTime, type ExportContext } from './context';
 import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
 import { labelsIn } from './words';
 

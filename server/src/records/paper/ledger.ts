@@ -23,9 +23,9 @@ import { filteredHazards } from '../../hazards/queries';
 import type { HazardRow } from '../../hazards/views';
 import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
+import type { ExportContext } from './context';
 import { countByLevel } from './counting';
 import { ledgerSubtitle } from './filter-text';
-import type { ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 

@@ -13,8 +13,8 @@ import { sha256 } from '../../audit/signing';
 import { verifyHazard } from '../verify/hazard';
 import { Discrepancy } from '../verify/run';
 import type { HazardCase } from './case';
-import { dossier } from './forms';
 import type { ExportContext } from './context';
+import { dossier } from './forms';
 import { type Manifest, PACK, PACK_PURPOSE } from './manifest';
 
 /** Each file's hash, by its path in the pack. */

@@ -15,9 +15,9 @@ import {
 } from '@safety/domain/organisations/department-tree';
 
 import { hazardsDuring } from '../../hazards/figures';
+import type { ExportContext } from './context';
 import { type Count, countByLevel } from './counting';
 import { subtitle } from './filter-text';
-import type { ExportContext } from './context';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -113,7 +113,10 @@ function departmentRows({ caller, language }: ExportContext, counts: Count[]): C
   return [...rows, ...rowIfAny(DEPARTMENT_GROUP_NAMES.none[language], ownTo(null))];
 }
 
-export async function statistics(context: ExportContext, request: YearOrQuarter): Promise<Readable> {
+export async function statistics(
+  context: ExportContext,
+  request: YearOrQuarter,
+): Promise<Readable> {
   const { platform, caller, language } = context;
   const { organisation } = caller.directory;
   const period = daysOf(request);

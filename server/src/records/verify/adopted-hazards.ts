@@ -5,8 +5,8 @@ import { PLAN_PARTS } from '@safety/domain/hazards/plan';
 import { historiesOf } from '../../audit/events';
 import type { Facts, Journalled } from '../../platform/db/journalled';
 import { aboutRow } from './findings';
-import type { VerifyRun } from './run';
 import type { Mismatch, Replay, RowSet } from './row-set';
+import type { VerifyRun } from './run';
 
 /**
  * Release 0.1.0 kept no journal, so its hazards entered it as the upgrade found them. That state is
@@ -79,10 +79,7 @@ function compare(row: Facts, rows: RowSet, history: AuditEvent[]): Mismatch | un
   );
 }
 
-export async function checkAdoptedHazards(
-  run: VerifyRun,
-  replays: Replay[],
-): Promise<void> {
+export async function checkAdoptedHazards(run: VerifyRun, replays: Replay[]): Promise<void> {
   const { db, orgId } = run;
   const hazards = replays.flatMap(({ adopted }) =>
     adopted.rows.of('hazards').map((row) => ({ ...adopted, row, id: row.id as string })),

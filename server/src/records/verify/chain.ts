@@ -17,8 +17,8 @@ import { eventsById, journalDigests, sealHolding, sealNumbered } from '../../aud
 import type { StoredEvent } from '../../audit/stored-event';
 import { inBatches } from '../../platform/jobs/each-row';
 import { aboutEvent, aboutMissingEvent } from './findings';
-import { discrepancy, type VerifyRun } from './run';
 import { checkReferences } from './references';
+import { discrepancy, type VerifyRun } from './run';
 
 const SEALS_AT_ONCE = 100;
 const EVENTS_AT_ONCE = 500;

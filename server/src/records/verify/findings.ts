@@ -5,8 +5,8 @@ import { sentenceOf } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 
 import type { StoredEvent } from '../../audit/stored-event';
-import { Discrepancy, type VerifyRun } from './run';
 import type { Mismatch, RowSet } from './row-set';
+import { Discrepancy, type VerifyRun } from './run';
 
 const SUBJECTS = [
   { table: 'hazards', thing: 'hazard', screen: '/hazards' },

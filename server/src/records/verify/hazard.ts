@@ -3,9 +3,9 @@ import { proveEvents } from '../../audit/seals';
 import { EVENT_COLUMNS } from '../../audit/stored-event';
 import type { Platform } from '../../platform/services';
 import { aboutEvent, aboutRow } from './findings';
-import { startVerifyRun } from './run';
 import { checkReferences } from './references';
 import { checkSubjects } from './rows';
+import { startVerifyRun } from './run';
 
 /** Checks one hazard's rows, events and files, and proves the events. Throws a Discrepancy. */
 export async function verifyHazard(

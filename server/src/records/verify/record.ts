@@ -3,8 +3,8 @@ import type { Checkpoint, IntegrityReport } from '@safety/domain/audit/integrity
 import { latestSeal } from '../../audit/seals';
 import type { Platform } from '../../platform/services';
 import { checkAgainst, checkChain, checkUnsealed } from './chain';
-import { Discrepancy, startVerifyRun } from './run';
 import { checkRows } from './rows';
+import { Discrepancy, startVerifyRun } from './run';
 
 interface Options {
   checkpoint?: Checkpoint;

@@ -53,10 +53,7 @@ async function checkHazardsExist(run: VerifyRun, events: StoredEvent[]): Promise
 }
 
 /** What events name must still be there: their files, and the hazards that they reported. */
-export async function checkReferences(
-  run: VerifyRun,
-  events: StoredEvent[],
-): Promise<void> {
+export async function checkReferences(run: VerifyRun, events: StoredEvent[]): Promise<void> {
   await checkFiles(run, events);
   await checkHazardsExist(run, events);
 }

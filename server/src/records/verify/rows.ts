@@ -15,8 +15,8 @@ import {
 import type { Row } from '../../platform/db/tables';
 import { checkAdoptedHazards } from './adopted-hazards';
 import { aboutRow } from './findings';
-import type { VerifyRun } from './run';
 import { type Mismatch, type Replay, RowSet } from './row-set';
+import type { VerifyRun } from './run';
 
 const SUBJECTS_AT_ONCE = 100;
 

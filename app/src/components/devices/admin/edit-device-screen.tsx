@@ -2,7 +2,7 @@ import { deviceApi } from '@safety/domain/devices/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
 

@@ -6,14 +6,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@/components/common/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { ChoiceField } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { useLanguage } from '@/lib/i18n';
-
-import { FormSheet } from '../form-sheet';
 
 const { body: fields } = alarmApi.acknowledge;
 

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FormSheet } from '@/components/common/form-sheet';
 import { ChoiceField } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
-
-import { FormSheet } from '../form-sheet';
 
 const MINUTES = ['60', '240', '1440', '10080'] as const;
 const fields = deviceApi.startMaintenance.body.extend({

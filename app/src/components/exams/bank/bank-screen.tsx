@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AddButton } from '@/components/admin/add-button';
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { Badge } from '@/components/ui/badge';
@@ -19,8 +19,8 @@ import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
-import { useExamWords, useJobTypeNames, useJobTypeOptions } from '../describe';
 import { ArchiveTabs } from '../archive-controls';
+import { useExamWords, useJobTypeNames, useJobTypeOptions } from '../describe';
 
 function QuestionCard({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { Section } from '@/components/ui/section';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';

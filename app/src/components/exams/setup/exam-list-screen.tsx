@@ -4,7 +4,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '@/components/admin/add-button';
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { Badge } from '@/components/ui/badge';
@@ -12,8 +12,8 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
 
-import { useExamWords, useJobTypeNames } from '../describe';
 import { ArchiveTabs } from '../archive-controls';
+import { useExamWords, useJobTypeNames } from '../describe';
 
 function ExamCard({ exam }: { exam: Exam }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { PersonField } from '@/components/people/person-field';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';

@@ -20,9 +20,9 @@ import { toast } from '@/components/ui/toast';
 import { useApi, useApiList, useApiMutation } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
+import { ArchiveRow } from '../archive-controls';
 import { useExamWords } from '../describe';
 import { OutcomeCard } from '../outcome-card';
-import { ArchiveRow } from '../archive-controls';
 
 interface ResultCardProps {
   result: ExamResult;
@@ -91,7 +91,11 @@ export function ResultsScreen({ id }: { id: string }): ReactNode {
           detail={terms(exam)}
           onPress={() => router.push(`/exam-setup/${id}/edit`)}
         />
-        <ArchiveRow endpoint={examApi.setArchived} thing={exam} message={t('exams:setup.archiving')} />
+        <ArchiveRow
+          endpoint={examApi.setArchived}
+          thing={exam}
+          message={t('exams:setup.archiving')}
+        />
       </Section>
       <PillRow>
         <Pill label={t('common:all')} selected={!standing} onPress={() => show()} />

@@ -7,7 +7,7 @@ import { type ColorFormat, CountdownCircleTimer } from 'react-native-countdown-c
 
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 
 const RESYNC_SECONDS = 10;
 

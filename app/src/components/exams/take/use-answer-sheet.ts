@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { call } from '@/api/client';
 import { isTransient, messageOf } from '@/api/errors';
 import { toast } from '@/components/ui/toast';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 type ByIndex = Record<number, number[]>;

@@ -22,7 +22,7 @@ import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 
 import { useDatumOptions } from './datum-options';
 

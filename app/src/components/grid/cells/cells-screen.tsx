@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '@/components/admin/add-button';
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { Badge } from '@/components/ui/badge';

@@ -15,8 +15,8 @@ import { Card } from '@/components/ui/card';
 import { Choices } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { documents } from '@/lib/documents';
-import type { PickedUpload } from '@/lib/documents-type';
+import { documents } from '@/lib/documents/documents';
+import type { PickedUpload } from '@/lib/documents/documents-type';
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 
 import { useDatumOptions } from './datum-options';

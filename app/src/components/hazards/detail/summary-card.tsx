@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LEVEL_LOOKS, STATE_TONES } from '@/components/common/hazard-looks';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -15,7 +16,6 @@ import { LabelledValue } from '@/components/ui/labelled-value';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
-import { LEVEL_LOOKS, STATE_TONES } from '../looks';
 import { hasForwardMove } from '../moves/move-buttons';
 import type { DetailCardProps } from './card-props';
 import { ProgressSteps } from './progress-steps';

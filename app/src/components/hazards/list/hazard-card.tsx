@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LEVEL_LOOKS, STATE_TONES } from '@/components/common/hazard-looks';
 import { EvidenceImage } from '@/components/evidence/evidence-image';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -20,8 +21,6 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
-
-import { LEVEL_LOOKS, STATE_TONES } from '../looks';
 
 interface CardProps {
   hazard: Hazard;

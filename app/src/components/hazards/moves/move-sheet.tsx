@@ -6,13 +6,12 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
+import { SendingFooter } from '@/components/common/sending-footer';
 import type { ButtonVariant } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import { useApi } from '@/hooks/use-api';
 import type { ZodForm } from '@/hooks/use-zod-form';
-
-import { SendingFooter } from '../sending-footer';
 
 /** Starting has no form: opening the hazard is the move. */
 export type SheetMove = Exclude<HazardMove, 'start'>;

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, Screen } from '@/components/common/screen';
+import { SendingFooter } from '@/components/common/sending-footer';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { PhotosField } from '@/components/evidence/photos-field';
 import { Banner } from '@/components/ui/banner';
@@ -14,14 +15,13 @@ import { useCan } from '@/hooks/use-membership';
 import { useProgress } from '@/hooks/use-queued';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { firstPosition } from '@/lib/evidence/capture';
-import { newId } from '@/lib/ids';
 import { isRefused, REPORT_KIND } from '@/lib/outbox/item';
+import { newId } from '@/lib/runtime/ids';
 import { enqueue, type Entry, submit } from '@/services/outbox.service';
-import { currentScope, currentOutbox } from '@/stores/outbox';
+import { currentOutbox, currentScope } from '@/stores/outbox';
 import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { DraftNotices } from '../draft-notices';
-import { SendingFooter } from '../sending-footer';
 import { originOf, type ReportOrigin } from './origins';
 import { PlaceFields } from './place-fields';
 import { ProblemFields } from './problem-fields';

@@ -21,7 +21,7 @@ import { Picker } from '@/components/ui/picker';
 import { QrCode } from '@/components/ui/qr-code';
 import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
-import { documents } from '@/lib/documents';
+import { documents } from '@/lib/documents/documents';
 import { useSession } from '@/stores/session';
 
 export function LabelsScreen(): ReactNode {

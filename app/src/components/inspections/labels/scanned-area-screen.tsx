@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
 import { recordScan } from '@/stores/round-drafts';
 
-import { tryToSave } from '../try-to-save';
 import { TaskCard } from '../task-card';
+import { tryToSave } from '../try-to-save';
 import { useRounds } from '../use-rounds';
 
 function openRound(task: Task): void {

@@ -10,8 +10,8 @@ import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
-import { tryToSave } from '../try-to-save';
 import { useQueuedRuns } from '../queued-runs';
+import { tryToSave } from '../try-to-save';
 import { useRounds } from '../use-rounds';
 import { QueueNotice } from './queue-notice';
 import { RoundRecord } from './round-record';

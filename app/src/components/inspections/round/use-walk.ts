@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/time/clock';
 import { discard } from '@/services/outbox.service';
 import {
   beginRound,
@@ -17,8 +17,8 @@ import {
   useRoundDrafts,
 } from '@/stores/round-drafts';
 
-import { tryToSave } from '../try-to-save';
 import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
+import { tryToSave } from '../try-to-save';
 
 interface Walk {
   /** Undefined until the first mark or scan. */

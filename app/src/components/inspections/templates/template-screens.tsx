@@ -10,7 +10,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
-import { EditorScreen } from '@/components/admin/editor-screen';
+import { EditorScreen } from '@/components/common/editor-screen';
 import { Banner } from '@/components/ui/banner';
 import { confirm } from '@/components/ui/confirm';
 import { Row, Section } from '@/components/ui/section';

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AddButton } from '@/components/admin/add-button';
+import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { factLine } from '@/components/people/describe';

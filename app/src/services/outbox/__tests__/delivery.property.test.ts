@@ -165,7 +165,11 @@ test('under drops, restarts and repeats, everything arrives once, whole, in orde
       for (const action of steps) await run(action);
       // The network heals, and each author corrects what was refused.
       for (let turn = 0; turn < PEOPLE.length; turn++) {
-        for (let attempt = 0; attempt <= made.length && currentOutbox().all().length > 0; attempt++) {
+        for (
+          let attempt = 0;
+          attempt <= made.length && currentOutbox().all().length > 0;
+          attempt++
+        ) {
           await run({ do: 'send', faults: [] });
           await run({ do: 'correct' });
         }

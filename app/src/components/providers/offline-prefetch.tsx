@@ -10,7 +10,7 @@ import { prefetchThumbnails } from '@/hooks/use-evidence-file';
 import { useMe } from '@/hooks/use-membership';
 import { useStructure } from '@/hooks/use-structure';
 import { fileStore } from '@/lib/evidence/file-store';
-import { log } from '@/lib/logging';
+import { log } from '@/lib/runtime/logging';
 import { currentScope } from '@/stores/outbox';
 import { selectScope, useSession } from '@/stores/session';
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
-import { SendingFooter } from '@/components/hazards/sending-footer';
 import type { ButtonVariant } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import type { ZodForm } from '@/hooks/use-zod-form';
+
+import { SendingFooter } from './sending-footer';
 
 interface FormSheetProps<In extends FieldValues, Out> {
   /** Names the deed, on the sheet and on its button. */

@@ -1,7 +1,8 @@
 import { DAY } from '@safety/domain/common/time';
 
+import { storage } from '@/lib/storage';
+
 import { noteServerTime, serverNow } from '../clock';
-import { storage } from '../storage';
 
 test("a full device still takes the server's time, and fails no request over it", () => {
   jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { SECOND } from '@safety/domain/common/time';
 
-import { log } from './logging';
-import { storage } from './storage';
+import { log } from '@/lib/runtime/logging';
+import { storage } from '@/lib/storage';
 
 const KEY = 'clock-offset';
 // A smaller difference is the network's delay, not the clock's error.

@@ -8,10 +8,11 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { i18n } from './i18n';
-import { log } from './logging';
+import { i18n } from '@/lib/i18n';
+import { log } from '@/lib/runtime/logging';
+import { storage } from '@/lib/storage';
+
 import type { LocalNotifier, TapTarget } from './notifier-type';
-import { storage } from './storage';
 
 const ASKED_KEY = 'notifications-asked';
 

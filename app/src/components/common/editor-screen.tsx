@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormFooter } from '@/components/common/form-footer';
-import { QueryView } from '@/components/common/query-view';
-import { goBack, Screen } from '@/components/common/screen';
-import { useLeaveGuard } from '@/components/common/use-leave-guard';
 import { toast } from '@/components/ui/toast';
 import type { ZodForm } from '@/hooks/use-zod-form';
+
+import { FormFooter } from './form-footer';
+import { QueryView } from './query-view';
+import { goBack, Screen } from './screen';
+import { useLeaveGuard } from './use-leave-guard';
 
 interface EditorScreenProps<In extends FieldValues, Out, Answer> {
   title: string;

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormFooter } from '@/components/common/form-footer';
 import { Banner } from '@/components/ui/banner';
 import type { ButtonVariant } from '@/components/ui/button';
 import type { ZodForm } from '@/hooks/use-zod-form';
+
+import { FormFooter } from './form-footer';
 
 interface SendingFooterProps<In extends FieldValues, Out> {
   form: ZodForm<In, Out>;
