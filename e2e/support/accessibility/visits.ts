@@ -54,7 +54,7 @@ async function queueAReport({ page, part, look, peek, visit }: ReturnType<typeof
   await describeHazard(page, 'Loose guard', '泵房');
   await page.route('**/api/media', (route) => route.abort());
   await part('form-submit').click();
-  await expect(part('receipt-screen')).toBeVisible();
+  await expect(part('saved-offline-screen')).toBeVisible();
   await look();
   await visit('/outbox');
 }
