@@ -19,7 +19,7 @@ export const ROLE_NAMES: Record<Role, Bilingual> = {
   question_author: { zh: '出题人', en: 'Question author' },
 };
 
-/** All that an agency's inspector can be in an enterprise. */
+/** The only roles that an agency's inspector can hold in an enterprise. */
 export const AGENCY_ROLES = ['safety_officer', 'question_author'] as const satisfies Role[];
 
 export const ORGANISATION_TYPES = ['enterprise', 'government', 'agency'] as const;

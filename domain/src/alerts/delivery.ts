@@ -37,7 +37,7 @@ export const FAULT_NAMES: Record<Fault, Bilingual> = {
   undelivered: { zh: '已发出，但未能送达', en: 'It went out but did not arrive' },
 };
 
-/** A queued message that has already failed is not merely waiting for its turn. */
+/** A queued message that has failed at least once. */
 export function isRetrying({ state, fault }: { state: AlertState; fault: unknown }): boolean {
   return state === 'queued' && fault !== null;
 }
@@ -51,7 +51,9 @@ export function stateName(alert: { state: AlertState; fault: unknown }): Bilingu
 /** Faults that concern one person, and say nothing about the channel. */
 export const PERSONAL_FAULTS: readonly Fault[] = ['recipient', 'undelivered'];
 
-/** A wrong set-up counts: once the operator has mended it, what waited goes out. */
+/**
+ * Faults that are retried. A wrong set-up is one, so that waiting messages go out once it is fixed.
+ */
 const PASSING_FAULTS: readonly Fault[] = ['unavailable', 'setup', 'quota'];
 
 /** Long enough for an outage that starts on a Friday evening. */
@@ -72,7 +74,7 @@ export function nextTry(
   now: number,
   chance: number,
 ): number | null {
-  // Whoever sends a test is waiting for its verdict.
+  // A test message is not retried, since its sender is waiting for the result.
   if (alert.event === 'test' || !PASSING_FAULTS.includes(fault)) return null;
   if (now - alert.createdAt >= RETRY_SPAN) return null;
   const longest = alert.urgent ? MINUTE : 5 * MINUTE;

@@ -24,11 +24,11 @@ const orderEnds: Rule = (change) =>
   workEnds(change) || (change.was.assigneeId ?? change.is.assigneeId) !== change.is.assigneeId;
 const deadlineMoves: Rule = ({ was, is }) => was.deadline !== is.deadline;
 
-/** What makes each call for action untrue. */
+/** For each alert that asks for action, the changes that make it outdated. */
 const CALLS = {
   escalated: neglectEnds,
   reminder: neglectEnds,
-  // Whoever makes a move has seen it.
+  // Any move shows that somebody has opened the hazard.
   hazard_unopened: ({ was }) => was.level === 'major',
   hazard_assigned: orderEnds,
   hazard_rejected: orderEnds,
@@ -36,10 +36,11 @@ const CALLS = {
   hazard_rectified: ends(({ state }) => state === 'awaiting_acceptance'),
 } satisfies Partial<Record<AlertEvent, Rule>>;
 
-/** What overtakes each piece of news. */
+/** For each informational alert, the changes that make it outdated. */
 const NEWS = {
   hazard_reported: ends(({ state }) => isOpen(state)),
-  // Even if it was downgraded, this is the head's only word of a hazard that nobody has assigned.
+  // Kept after a downgrade while the hazard is unassigned, since the head gets no other alert about
+  // it.
   major_hazard_reported: ends((hazard) => isOpenMajor(hazard) || hazard.state === 'reported'),
   hazard_upgraded: ends(isOpenMajor),
 } satisfies Partial<Record<AlertEvent, Rule>>;

@@ -11,7 +11,7 @@ import {
 import { escalationStepsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
 
-/** People whom only the alert's subject can name. */
+/** Recipients who depend on the subject, such as its assignee or reporter. */
 type Party =
   'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted' | 'gridOfficers';
 type Audience = Party | 'head' | 'safetyOfficers' | 'admins' | 'firstStep';
@@ -137,7 +137,7 @@ export function headlineOf(event: string): Bilingual {
   return ROUTING[event as AlertEvent].headline;
 }
 
-/** These press for action, so they must never go out once their subject is settled. */
+/** Alerts that press for action. They are withdrawn once their subject is settled. */
 export const REMINDERS: readonly AlertEvent[] = [
   'escalated',
   'reminder',
@@ -145,7 +145,7 @@ export const REMINDERS: readonly AlertEvent[] = [
   'hazard_unopened',
 ];
 
-/** These tell one person to do a piece of work. */
+/** Alerts that tell one person to do a piece of work. */
 export const ORDERS: readonly AlertEvent[] = [
   'hazard_assigned',
   'hazard_rejected',
@@ -154,14 +154,14 @@ export const ORDERS: readonly AlertEvent[] = [
   'round_taken_over',
 ];
 
-/** These call an order off. They are texted only to someone who was texted the order. */
+/** Alerts that cancel one of `ORDERS`. They are texted only to someone who was texted the order. */
 export const CANCELLATIONS: readonly AlertEvent[] = [
   'hazard_passed_on',
   'hazard_dismissed',
   'round_passed_on',
 ];
 
-/** Something that happened, as the feature that it happened in describes it. */
+/** Something that happened and may need alerts, as its feature describes it. */
 export interface Occurrence {
   event: AlertEvent;
   /** `path` is the app's screen for it, such as `/hazards/<id>`. */
@@ -178,9 +178,9 @@ export interface Occurrence {
   place: string;
   title: Bilingual;
   parties?: Partial<Record<Party, readonly (string | null)[]>>;
-  /** Whoever caused it needs no telling, unless they answer for the department. */
+  /** The person who caused it is not alerted, unless they are responsible for the department. */
   causedBy?: string;
-  /** Someone of whom it is not true, even as a stand-in. */
+  /** Someone who is never alerted, even as a stand-in. */
   except?: string | null;
 }
 
@@ -201,7 +201,7 @@ function membersOf(
 export interface Recipient {
   member: Member;
   channels: Set<Channel>;
-  /** Whom they are told for, unless they are also told in their own right. */
+  /** The absent person whom they stand in for, unless they are a recipient themselves. */
   standsInFor: string | null;
 }
 
@@ -219,7 +219,7 @@ export function actsFor(directory: Directory, userId: string, other: Member, now
   return [...covering].some((member) => member.userId === userId);
 }
 
-/** Each person once, with every channel that any of their capacities calls for. */
+/** Each recipient once, with the channels of all the audiences that they are in. */
 export function recipientsOf(
   directory: Directory,
   occurrence: Occurrence,
@@ -249,7 +249,7 @@ export function recipientsOf(
   }
 
   for (const [audience, channels] of Object.entries(tell)) add(audience as Audience, channels);
-  // Someone who has yet to join cannot act, and with no gateway or no phone does not even hear.
+  // People who have not joined cannot act, so the admins are alerted if nobody else can.
   const nobodyCanAct = [...recipients.keys()].every(({ joinedAt }) => joinedAt === null);
   if ((tell.head || tell.chain) && nobodyCanAct) add('admins', PUSH);
   return [...recipients.values()].filter(({ member }) => member.userId !== occurrence.except);

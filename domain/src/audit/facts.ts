@@ -96,7 +96,7 @@ function raw(value: unknown): string {
   return isNested(value) ? JSON.stringify(value) : String(value);
 }
 
-/** Long texts are cut to the stretch where they part. */
+/** Cuts two long texts down to the part where they differ. */
 function excerpts(one: string, other: string): string[] {
   const [first, second] = [[...one], [...other]];
   const parting = first.findIndex((character, index) => character !== second[index]);

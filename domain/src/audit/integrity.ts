@@ -26,7 +26,7 @@ export function parseCheckpoint(text: string): Checkpoint {
   }
 }
 
-/** Each reads on from the name of the thing that it is about. */
+/** Each text continues a sentence that starts with the thing's name. */
 const PROBLEMS = {
   event_changed: { zh: '在封存后被修改。', en: 'was changed after it was sealed.' },
   event_missing: { zh: '已被删除。', en: 'has been deleted.' },
@@ -131,7 +131,7 @@ export function describeFinding(finding: Finding): Bilingual {
 export const integrityReport = z.object({
   /** The first thing wrong, or null when the record is intact. */
   finding: finding.nullable(),
-  /** How many of each were found sound. */
+  /** How many of each passed the check. */
   events: z.number(),
   seals: z.number(),
   files: z.number(),

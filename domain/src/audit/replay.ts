@@ -39,7 +39,7 @@ interface Attempt {
   reason: string | null;
 }
 
-/** A hazard as its events alone tell it. */
+/** A hazard as rebuilt from its events alone. */
 export interface RecordedHazard extends Standing {
   report: AuditEvent & { detail: StepDetail };
   closedAt: string | null;

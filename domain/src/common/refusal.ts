@@ -40,7 +40,7 @@ export const idReused = (): Refusal =>
     en: 'This id or idempotency key was already used for something different.',
   });
 
-/** Unwraps a look-up. What is missing and what is hidden answer alike. */
+/** Throws 404 for a missing value, so that a missing thing and a hidden one look the same. */
 export function found<T>(thing: T | null | undefined): T {
   if (thing === null || thing === undefined) throw notFound();
   return thing;

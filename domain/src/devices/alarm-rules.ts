@@ -111,14 +111,15 @@ export function reasonToAlert(
   { severity, value }: { severity: Severity; value: number | null },
   now: number,
 ): 'graver' | 'risen' | 'renewed' | null {
-  // An unacknowledged alarm still climbs as it was alerted, so a return to that is no news.
+  // An unacknowledged alarm still escalates at the severity that was alerted, so returning to that
+  // severity needs no new alert.
   const known = alarm.outcome === null ? alarm.alertSeverity : alarm.severity;
   if (isMoreSevere(severity, known)) return 'graver';
   if (!isUndecided(alarm) && value !== null && hasRisen(alarm, own, value)) return 'risen';
   return now - alarm.lastAt >= QUIET_AFTER ? 'renewed' : null;
 }
 
-/** Nothing is known of a danger whose device has stopped speaking of it. */
+/** True when the device has not reported the alarm for so long that its state is unknown. */
 export function hasGoneQuiet(
   { source, heardAt }: { source: AlarmSource; heardAt: number },
   now: number,
@@ -126,7 +127,10 @@ export function hasGoneQuiet(
   return (source === 'device' || source === 'threshold') && now - heardAt >= QUIET_AFTER;
 }
 
-/** A person may clear what may never clear itself. Readings that still arrive outrank them. */
+/**
+ * A person may clear an alarm that might never clear itself, but not one that live readings keep
+ * active.
+ */
 export function needsClearing(alarm: {
   source: AlarmSource;
   clearedAt: unknown;
@@ -135,7 +139,7 @@ export function needsClearing(alarm: {
   return alarm.clearedAt === null && (alarm.source === 'device' || alarm.quietAt !== null);
 }
 
-/** Someone who has been to see an alarm of unknown state settles that too. */
+/** When an alarm's state is unknown, recording a final outcome also clears it. */
 export function outcomeClears(
   alarm: { clearedAt: unknown; quietAt: unknown },
   outcome: AlarmOutcome,

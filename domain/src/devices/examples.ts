@@ -1,7 +1,7 @@
 import { feedApi, topicOf } from './feed-api';
 import type { KeyedDevice } from './views';
 
-/** Shell commands that speak as the device. There is no MQTT one while MQTT is off. */
+/** Shell commands that send messages as the device. There is no MQTT one while MQTT is off. */
 export function exampleCommands({ id, key, feed }: KeyedDevice): {
   heartbeat: string;
   alarm: string;
@@ -12,7 +12,7 @@ export function exampleCommands({ id, key, feed }: KeyedDevice): {
   const login = feed.mqtt && `-h ${feed.mqtt.host} -p ${feed.mqtt.port} -u ${id} -P ${key}`;
   return {
     heartbeat: post(feedApi.heartbeat.path, '{}'),
-    // A critical one would text the safety officers, and climb the chain within minutes.
+    // Only a warning: a critical alarm would text the safety officers and escalate within minutes.
     alarm: post(feedApi.alarms.path, '{"type":"test","value":1,"severity":"warning"}'),
     mqtt: login && `mosquitto_pub ${login} -q 1 -t ${topicOf(id, 'heartbeat')} -m '{}'`,
   };

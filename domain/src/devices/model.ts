@@ -2,7 +2,9 @@ import type { Bilingual } from '../common/language';
 import { DAY, MINUTE } from '../common/time';
 
 export const OFFLINE_AFTER = 5 * MINUTE;
-/** After this long with no word of an alarm, its state is unknown and a signal alerts afresh. */
+/**
+ * After this long without a signal, an alarm's state is unknown and the next signal alerts again.
+ */
 export const QUIET_AFTER = 10 * MINUTE;
 export const DEFAULT_STALE_AFTER_MINUTES = 10;
 export const RAW_READINGS_KEPT = 2 * DAY;

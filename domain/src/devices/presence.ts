@@ -7,7 +7,9 @@ import {
   type SilenceType,
 } from './model';
 
-/** When each part was last heard from. A still never vouches for a sensor. */
+/**
+ * When the sensor and the camera were each last seen. A camera still does not count for the sensor.
+ */
 export interface LastSeenTimes {
   kind: DeviceKind;
   sensorSeenAt: number | null;
@@ -31,7 +33,9 @@ export function lastSeenOf(device: LastSeenTimes): number | null {
   return sensorSeenAt === null ? null : Math.min(sensorSeenAt, cameraSeenAt ?? Infinity);
 }
 
-/** The silence that is worth an alarm. What has never been heard from is not installed yet. */
+/**
+ * Which offline alarm is due, if any. A device that has never reported counts as not yet installed.
+ */
 export function silenceOf(device: LastSeenTimes, now: number): SilenceType | null {
   const { sensorSeenAt, cameraSeenAt } = device;
   const mainSeenAt = sensorSeenAt ?? cameraSeenAt;
@@ -46,7 +50,7 @@ export function isBack(device: LastSeenTimes, type: string, now: number): boolea
   const { sensorSeenAt, cameraSeenAt } = device;
   if (!isSilenceType(type)) return false;
   const seenAt = type === 'offline' ? (sensorSeenAt ?? cameraSeenAt) : cameraSeenAt;
-  // No sighting is left once an admin has taken that part away.
+  // Null means that an admin has removed that sensor or camera.
   return seenAt === null || statusAt(seenAt, now) === 'online';
 }
 

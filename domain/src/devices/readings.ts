@@ -13,7 +13,7 @@ export function hasThreshold(thresholds: readonly Typed[], { type }: Typed): boo
   return thresholds.some((threshold) => threshold.type === type);
 }
 
-/** The types whose thresholds no reading has matched, and which therefore guard nothing. */
+/** The threshold types for which no reading has arrived, so they cannot trip. */
 export function unmatchedTypes(device: {
   thresholds: readonly Typed[];
   readings: readonly Typed[];

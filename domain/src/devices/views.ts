@@ -23,7 +23,7 @@ export const alarm = z.object({
   area: z.string(),
   type: z.string(),
   source: z.enum(ALARM_SOURCES),
-  /** As it stands now. Once cleared, the gravest that it reached. */
+  /** The current severity. Once cleared, the highest that it reached. */
   severity: z.enum(SEVERITIES),
   peakSeverity: z.enum(SEVERITIES),
   /** Which way its values get worse. */
@@ -54,7 +54,7 @@ export const alarm = z.object({
   waiting: z.boolean(),
   /** Raised during maintenance, so nobody has been alerted. */
   silenced: z.boolean(),
-  /** Its device fell silent with many others, and one alert spoke for them all. */
+  /** Its device went offline with many others, and one alert covered them all. */
   inOutage: z.boolean(),
   escalationLevel: z.number(),
   hazardId: id.nullable(),
@@ -104,7 +104,7 @@ export const device = z.object({
   ),
   staleAfterMinutes: z.number(),
   thresholds: z.array(threshold),
-  /** The gravest active alarm, or else the last one. */
+  /** The most severe active alarm, or else the last one. */
   latestAlarm: alarm.nullable(),
   maintenance: z.object({ until: instant, reason: z.string() }).nullable(),
   retiredAt: instant.nullable(),

@@ -25,7 +25,7 @@ export const wrongFileType = (kind: MediaKind): Refusal =>
 export const blankSignature = (): Refusal =>
   new Refusal(400, 'blank_signature', { zh: '请先签名。', en: 'Sign before accepting.' });
 
-/** The client's cue to upload its files again. */
+/** Tells the client to upload its files again. */
 export const unknownMedia = (): Refusal =>
   new Refusal(400, 'unknown_media', {
     zh: '找不到已上传的文件，请重新上传。',

@@ -46,7 +46,7 @@ export const reportFields = z
     withMessage({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
   );
 
-// Evidence and alerts are filed by id alone, so a hazard with an alarm's id would share its file.
+// Evidence and alerts are keyed by id alone, so a hazard must not take an alarm's id.
 const madeId = id.refine(
   (value) => !/^(alarm|grid)-/.test(value),
   withMessage({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),

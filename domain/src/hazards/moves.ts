@@ -65,7 +65,7 @@ const mayLower: Guard = (hazard, actor) => {
   return hazard.level === 'major' && !can(actor, 'hazard.overrule') ? refuse.leaderNeeded() : null;
 };
 
-// With two levels, regrading a major hazard is a downgrade and anything else is an upgrade.
+// There are two levels, so only regrading a major hazard is a downgrade.
 const mayRegrade: Guard = (hazard, actor) =>
   hazard.level === 'major' ? mayLower(hazard, actor) : null;
 

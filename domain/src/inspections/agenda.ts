@@ -4,7 +4,9 @@ import { roundOf } from './round';
 import { periodsBegun } from './schedule';
 import type { Agenda, Task } from './views';
 
-/** Of a template's overdue rounds only the newest is offered: one walk cannot stand for several. */
+/**
+ * Only a template's newest overdue round is offered, since one inspection cannot complete several.
+ */
 function isSuperseded(task: Task, all: readonly Task[]): boolean {
   return all.some(
     ({ templateId, periodStart, state, late }) =>
@@ -23,7 +25,7 @@ export function roundsAt(agenda: Agenda, now: number, timeZone: string): Task[] 
         )
       : [],
   );
-  // What the server said comes last, so it wins.
+  // The server's rounds come last, so they replace those worked out here.
   const byId = new Map([...begun, ...agenda.items].map((task) => [task.id, task]));
   return [...byId.values()].map((task) => ({
     ...task,

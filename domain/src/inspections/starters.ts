@@ -7,7 +7,10 @@ export interface Starter {
   checkPoints: Bilingual[];
 }
 
-/** Somewhere to begin, not a standard: the editor offers them and creates none. */
+/**
+ * Example templates that the editor offers. They are not a standard, and none is created by
+ * default.
+ */
 export const STARTERS = {
   fire: {
     title: { zh: '消防安全巡查', en: 'Fire safety round' },

@@ -58,7 +58,7 @@ export function describeProblem({ kind, detail }: Problem): Bilingual {
   return WORDS[kind](detail);
 }
 
-/** These stop nothing yet. */
+/** Problems that do not yet stop anything from working. */
 export function isWarning({ kind }: Problem): boolean {
   return kind === 'disk_low' || kind === 'backup_failed';
 }

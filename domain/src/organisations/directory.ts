@@ -148,7 +148,7 @@ export function actorOf(directory: Directory, member: Member): Actor {
 
 const officeHolders = new WeakMap<Directory, Member[]>();
 
-/** Everyone but the plain workers, who are nearly everyone and need not be looked through. */
+/** Heads and members with a role beyond worker. Cached, so that look-ups skip most of the staff. */
 function inOffice(directory: Directory): Member[] {
   const known = officeHolders.get(directory);
   if (known) return known;
