@@ -105,7 +105,7 @@ program
   .description('after losing keys, evidence or records, carry on with what the settings name')
   .action(async () => (await import('./cli/backup')).adopt());
 
-/** What the operator can mend is said in words. Anything else is a bug, and keeps its stack. */
+/** A set-up error is printed as a message. Anything else is a bug, and keeps its stack. */
 function explain(error: unknown): unknown {
   if (error instanceof SetupError || error instanceof Refusal) return error.message;
   const { code = '', path, message } = Object(error) as NodeJS.ErrnoException;

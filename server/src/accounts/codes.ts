@@ -100,7 +100,8 @@ export async function redeemCode(
   const writes = [
     spend,
     update('memberships', { orgId, userId }, { joinedAt: now, language: typed.language }),
-    // An admin who could reset this account so far must not gain its new organisation.
+    // Voids earlier reset codes, so that an admin who issued one gains no access to the new
+    // organisation.
     voidResetCodes(userId),
     ownEvent(membership, 'join', now),
   ];

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-// The first match counts, since each browser also names those that it descends from.
+// The first match counts, since a user agent also names the browsers that it derives from.
 const BROWSERS = {
   WeChat: /MicroMessenger/,
   Edge: /Edg\w*\//,
@@ -8,7 +8,7 @@ const BROWSERS = {
   Chrome: /Chrome|CriOS/,
   Safari: /Safari/,
 };
-// The phone app goes by its system's network library.
+// The phone app is recognised by its system's network library.
 const SYSTEMS = {
   HarmonyOS: /Harmony/,
   Android: /Android|okhttp/,

@@ -2,7 +2,7 @@ import { guessablePassword } from '@safety/domain/accounts/refusals';
 
 import type { Contacts } from './logins';
 
-/** What comes first to mind in this product, and the pinyin that the English list lacks. */
+/** Obvious passwords for this product, and the pinyin ones that the English list lacks. */
 const OWN_WORDS =
   /^(workplace|safety|workplacesafety|inspection|admin|worker|anquan|xunjian|anquanxunjian|anquandiyi|anquanshengchan|guanliyuan|mima|woaini)$/;
 const REPEATED = /^(.{1,4})\1+.?$/su;

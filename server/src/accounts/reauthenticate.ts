@@ -8,7 +8,9 @@ import { accountById } from './logins';
 import { isPassword } from './passwords';
 import { throttle } from './throttle';
 
-/** A phone left unlocked is not enough to change how its account is guarded. */
+/**
+ * Asks for the password again, so that an unlocked phone is not enough to change security settings.
+ */
 export async function reauthenticate(
   platform: Platform,
   { caller, body, now }: { caller: Account; body: { currentPassword: string }; now: number },

@@ -53,7 +53,8 @@ function sentWrites(
   const { id, orgId, retries } = alert;
   const sent = { triedAt: now, sentAt: now, gatewayId, runAt: null, fault: null, faultCode: null };
   return [
-    // A receipt may have come first, and stands. A withdrawal came too late, and does not.
+    // Keeps the state if a receipt has already set it. Overrides a withdrawal, since the message
+    // did go out.
     updateAll('alerts', { id, state: ['queued', 'withdrawn'] }, { state: 'sent', ...sent }),
     alertEvent(system(orgId, now), directory, alert, 'send', { retries: retries || undefined }),
   ];
@@ -119,7 +120,8 @@ export function dispatcher(
     const withdrawal = [update('alerts', { id, state: 'queued' }, WITHDRAWN)];
     if (!member) return withdrawal;
     if (CANCELLATIONS.includes(alert.event) && !(await cancelledAlertWasSent(db, alert))) {
-      // The order may be in mid-send. If so, that has ended by the time this lease runs out.
+      // The alert that this cancels may be in mid-send, so decide again after the lease has run
+      // out.
       return Math.abs(clock() - alert.createdAt) < LEASE ? [] : withdrawal;
     }
     try {
@@ -178,7 +180,7 @@ export function dispatcher(
     return leaseShares(db, channel, share(backlogs, places), now);
   }
 
-  /** A pause that began in the future, by a clock since put back, is over. */
+  /** A pause that starts in the future is over: the clock has been set back. */
   function isPaused(): boolean {
     const now = clock();
     return now < pause.until && !isInFuture(pause.from, now);

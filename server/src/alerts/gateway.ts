@@ -41,12 +41,12 @@ export function isConnected(gateway: Gateway): boolean {
   return gateway !== localNotifier;
 }
 
-/** Holds only a code, since a gateway's own words can quote a token or a phone number. */
+/** Holds only a code, since a gateway's error text can quote a token or a phone number. */
 export class SendFailure extends Error {
   constructor(
     readonly fault: Fault,
     readonly code: string,
-    /** How long the gateway wants to be left alone. */
+    /** How long the gateway asked us to wait before the next try. */
     readonly pauseMs = 0,
   ) {
     super(`${fault}: ${code}`);

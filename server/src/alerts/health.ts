@@ -31,7 +31,7 @@ export function faultView({
 const MESSAGES_JUDGED = 5;
 /** With no receipt by then, the gateway may be one that reports only failures. */
 const RECEIPT_WAIT = 10 * MINUTE;
-/** How long a final failure speaks for the gateway, unless it was one of set-up. */
+/** How long a final failure marks the gateway as failing, unless it was a set-up fault. */
 const FAILURE_MEMORY = 15 * MINUTE;
 
 type Messages = ReturnType<typeof outgoing>;
@@ -42,7 +42,7 @@ async function gatewayVerdict(messages: Messages, now: number): Promise<Verdict>
   const last = await messages
     .select(['state', 'fault', 'faultCode', 'triedAt'])
     .where('triedAt', '>', now - DAY)
-    // A later one was stamped by a clock that has since been put back.
+    // Ignores tries dated in the future by a clock that has since been set back.
     .where('triedAt', '<=', now + CLOCK_TOLERANCE)
     .where((eb) => eb('fault', 'is', null).or('fault', 'not in', PERSONAL_FAULTS))
     .orderBy('triedAt', 'desc')
@@ -60,7 +60,7 @@ async function gatewayVerdict(messages: Messages, now: number): Promise<Verdict>
   return { status: fault ? 'failing' : 'idle', fault };
 }
 
-/** A gateway can take every message and deliver none. */
+/** Judges by delivery receipts, since a gateway can accept every message and deliver none. */
 async function receiptVerdict(messages: Messages, now: number): Promise<Verdict | null> {
   const latest = await messages
     .select(['fault', 'faultCode'])

@@ -24,7 +24,7 @@ export function withdraw(alerts: Alerts): Write[] {
   ];
 }
 
-/** For news that has been overtaken. The inbox keeps it, with its time. */
+/** Stops the SMS and WeChat messages of outdated news. The inbox keeps its notice. */
 export function withdrawTexts(alerts: Omit<Alerts, 'channel'>): Write[] {
   return withdraw({ ...alerts, channel: GATEWAY_CHANNELS });
 }
@@ -34,7 +34,7 @@ export function withdrawReminders(orgId: string, subjectId: string): Write[] {
   return withdraw({ orgId, subjectId, event: REMINDERS });
 }
 
-/** Those who hold an order about the subject that still stands, stand-ins included. */
+/** Those with a current alert that tells them to work on the subject, stand-ins included. */
 export async function peopleToldToAct(db: Database, subjectId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('alerts')
@@ -47,7 +47,7 @@ export async function peopleToldToAct(db: Database, subjectId: string): Promise<
   return rows.map(({ userId }) => userId);
 }
 
-/** Whether an order that this alert cancels ever left for the same person on the same channel. */
+/** Whether the alert that this one cancels was sent to the same person on the same channel. */
 export async function cancelledAlertWasSent(
   db: Database,
   cancellation: Row<'alerts'>,

@@ -30,7 +30,7 @@ export function mentioning(q: string | undefined): Expression<SqlBool> {
   return eb.and(searchPatterns(q).map((pattern) => contains('searchText', pattern)));
 }
 
-/** The definition of a match. The index only proposes rows to try it on. */
+/** The exact test for a match. The index only supplies candidates for it. */
 function matching(
   db: Database,
   orgId: string,

@@ -39,10 +39,11 @@ async function copyTables(from: Database, to: Database): Promise<void> {
   // PostgreSQL's list, since SQLite's includes the tables of its search index.
   const tables = await (isPostgres(from) ? from : to).introspection.getTables();
   const names = tables.map(({ name }) => name).filter((name) => !SEALING_QUEUES.includes(name));
-  // A server that was once started on the empty database has left its mark there.
+  // A server that was started on the empty database has already written these rows.
   await to.deleteFrom('installation').execute();
   for (const table of [...names, ...SEALING_QUEUES]) {
-    // Inserting events and the journal queued them all, and only those that were waiting belong there.
+    // Inserting events and journal entries queued them all for sealing. Keep only those that were
+    // queued in the source.
     if (SEALING_QUEUES.includes(table)) await sql`delete from ${sql.table(table)}`.execute(to);
     for await (const rows of rowsOf(from, table)) {
       await insertRows(to, [[table, table === 'auditEvents' ? rows.map(reindexed) : rows]]);

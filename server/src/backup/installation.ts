@@ -16,7 +16,7 @@ const IF_LOST = 'If they are lost for good, run "workplace-safety adopt".';
 
 type Part = Row<'installation'>['id'];
 
-/** Stands for both keys, and gives away neither. */
+/** A digest that identifies both keys and reveals neither. */
 export async function markOf(platform: Platform): Promise<string> {
   return platform.keys.digest('installation', (await signingKey(platform)).publicKey);
 }
@@ -75,7 +75,7 @@ export async function requireMarkedStore(platform: Platform): Promise<void> {
   );
 }
 
-/** A store is marked only after its keys are recorded, so a database without them is not its own. */
+/** Refuses a new, empty database beside a file store that an installation has already marked. */
 async function requireUsedDatabase(platform: Platform): Promise<void> {
   const { db, settings } = platform;
   if ((await recorded(db, 'keys')) || !(await needsSetup(db))) return;
@@ -133,7 +133,7 @@ export async function checkedForServing(platform: Platform): Promise<Platform> {
   return { ...platform, files: { ...files, ...checked } };
 }
 
-/** Makes whatever database, keys and files the settings lead to the installation's own. */
+/** Accepts the configured database, keys and files as one installation. */
 export async function adoptAsFound(platform: Platform): Promise<void> {
   await resetProgress(platform);
   await platform.db.deleteFrom('installation').execute();

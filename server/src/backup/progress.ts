@@ -35,7 +35,7 @@ export async function lostUpTo(db: Database): Promise<string | null> {
   return formatInZone(Number(row.mark), timeZone, "yyyy-MM-dd HH:mm 'UTC'xxx");
 }
 
-/** Notices a database that is older than its evidence, and returns the further of the two. */
+/** Detects a database that is older than its evidence, and returns whichever progress is later. */
 export async function compareProgress({ db, namedFiles }: Platform): Promise<Progress> {
   // The file is read first, since another process may move it on at any moment.
   const file = await namedFiles.read(PROGRESS_FILE);
@@ -43,7 +43,7 @@ export async function compareProgress({ db, namedFiles }: Platform): Promise<Pro
   const noted = progress.safeParse({ eventId, at }).data;
   const actual = await progressOf(db);
   if (!noted || noted.eventId <= actual.eventId) return actual;
-  // Stored, because new events soon make up the number.
+  // Stored, because new events would soon hide the gap.
   await db
     .insertInto('installation')
     .values({ id: 'lostUpTo', mark: String(noted.at) })

@@ -46,7 +46,7 @@ async function organisationsIn(db: Database): Promise<Map<string, string>> {
 function failure(finding: Finding, publicUrl: string): string {
   const { zh, en } = describeFinding(finding);
   const lines = [`FAILED. ${en}`, zh, ...(finding.path ? [publicUrl + finding.path] : [])];
-  // The words may be a forger's, and must not drive the terminal.
+  // The text may be forged, so control characters must not reach the terminal.
   return lines.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n  ');
 }
 

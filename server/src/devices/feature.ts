@@ -24,7 +24,7 @@ export function devicesFeature(services: Services): Feature {
     services.env,
   );
   let started = services.clock();
-  // A clock that goes back past the start takes the start with it.
+  // If the clock is set back past the start time, the start time moves back too.
   const startedAt = (): number => (started = Math.min(started, services.clock()));
   const intake = createIntake(services);
   let broker: Broker | undefined;

@@ -5,8 +5,8 @@ import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
 
 /**
- * A media key is a signed receipt for a stored file, so an upload writes no row.
- * It holds no time of issue: the same upload again gives the same key.
+ * What a media key holds. The key is signed, so an upload needs no row. It has no time of issue:
+ * the same upload gives the same key.
  */
 export type UploadedFile = Pick<
   Row<'evidence'>,

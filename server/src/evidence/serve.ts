@@ -24,7 +24,7 @@ async function locate(
     if (!file.copySha256) throw videoProcessing();
     return { path: await platform.files.localPath(file.copySha256), type: COPY_TYPE };
   }
-  // A picture too large or damaged for a thumbnail is not handed to a phone to draw either.
+  // Making the thumbnail throws for a picture that is too large or damaged for a phone to draw.
   if (size === 'full') await thumbnailPath(platform, file);
   return { path: await platform.files.localPath(file.sha256), type: file.mediaType };
 }

@@ -52,7 +52,7 @@ export function growingStructure(caller: Caller): GrowingStructure {
     return { id: randomUUID(), name, archived: false };
   }
 
-  /** A path may start at any department whose name is its own. */
+  /** A path may start at any department whose name is unique, or at a top-level one. */
   function standingNamed(name: string): string | undefined {
     const plain = comparable(name);
     const namesakes = standing.filter((each) => each.plain === plain);

@@ -51,7 +51,7 @@ function rowsOf(name, sheet) {
   const rows = Array.from(data.slice(0, limits.rows), (row = []) =>
     Array.from(row.slice(0, limits.columns), textOf),
   );
-  // A cell merged downwards, such as a department, speaks for each of its rows.
+  // A cell merged downwards, such as a department, applies to each of its rows.
   for (const { s, e } of sheet['!merges'] ?? []) {
     if (s.c >= limits.columns) continue;
     for (const row of rows.slice(s.r + 1, e.r + 1)) {

@@ -108,7 +108,8 @@ export function inspectionsFeature(services: Services): Feature {
       }),
     ],
     workers: [{ name: 'rounds', everyMs: MINUTE, run: (now) => sweepRounds(services, now) }],
-    // A round that a fast clock marked overdue has still to alert at its true time.
+    // Rounds that a fast clock marked overdue go back to pending, so that they alert at the true
+    // time.
     async resetFutureTimes(now) {
       const early = await services.db
         .selectFrom('tasks')

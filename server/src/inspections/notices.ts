@@ -41,7 +41,7 @@ export function withdrawRoundAlerts({ orgId, id, state }: TaskRow): Write[] {
   return state === 'overdue' ? withdraw({ orgId, subjectId: id, event: CALLS_TO_WALK }) : [];
 }
 
-/** Calls off the inspector who was told of an overdue round, and calls on the next. */
+/** Tells the previous inspector that an overdue round was reassigned, and alerts the new one. */
 export function reassignmentAlerts(
   directory: Directory,
   author: Author,

@@ -20,7 +20,7 @@ import { guardDirectory } from './directories';
 import { checkContactsFree, invite, personVersion, personView } from './invitations';
 import { personEvent } from './people';
 
-/** Their membership of an agency, which is where the agency's name on the record comes from. */
+/** Their membership of an agency, which gives the agency's name for the audit record. */
 async function employmentOf(
   db: Database,
   userId: string,

@@ -18,7 +18,7 @@ import { type Call, decide, respond } from '../platform/http/routes';
 import { chosenMember } from './choices';
 import { guardDirectory } from './directories';
 
-/** Has the next sweep work out afresh when each open hazard is due. It escalates none early. */
+/** Makes the next sweep recompute each open hazard's next escalation. None is escalated early. */
 export function retimeHazards({ orgId, now }: Author): Write {
   return updateAll('hazards', { orgId, state: OPEN_STATES }, { reviewAt: now });
 }

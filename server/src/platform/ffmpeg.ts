@@ -27,15 +27,15 @@ function withoutAddresses(text: string): string {
 }
 
 /**
- * Kills `pid` if this process dies, however it dies: the guard's input then ends without a line.
- * Returns the function that stands the guard down.
+ * Starts a watchdog that kills `pid` if this process dies in any way. Returns a function that stops
+ * the watchdog.
  */
 function guard(pid: number): () => void {
   const script = 'read done || kill -9 "$1"';
   const sentry = spawn('/bin/sh', ['-c', script, 'ffmpeg-guard', String(pid)], {
     stdio: ['pipe', 'ignore', 'ignore'],
   });
-  // Ctrl-C reaches the guard too, so it may be gone before it is stood down.
+  // Ctrl-C reaches the watchdog too, so it may be gone before it is stopped.
   sentry.on('error', () => undefined).stdin?.on('error', () => undefined);
   return () => void sentry.stdin?.end('\n');
 }

@@ -22,7 +22,9 @@ export function wander(at: number, level: number, spread: number): number {
   return Number((level + spread * wave).toFixed(1));
 }
 
-/** Smells gas for ten minutes of every hour, starting at `firstLeakAt`, and raises its own alarm. */
+/**
+ * Simulates a gas leak for ten minutes of every hour from `firstLeakAt`, and raises its own alarm.
+ */
 export function gasDetector(firstLeakAt: number): Sensor {
   return (at) => {
     const into = at < firstLeakAt ? Infinity : (at - firstLeakAt) % HOUR;
@@ -60,7 +62,7 @@ export async function report(
   if (alarm) await call(feedApi.alarms, { body: alarm, headers });
 }
 
-/** Reports every few seconds until `signal` aborts. A fault is told once, and it carries on. */
+/** Reports every few seconds until `signal` aborts. It reports a fault once and carries on. */
 export async function playSensor(
   link: SensorLink,
   sensor: Sensor,

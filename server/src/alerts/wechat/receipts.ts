@@ -21,7 +21,10 @@ export function holdReceipt(msgid: string, status: string, now: number): Write[]
   ];
 }
 
-/** A receipt names only WeChat's id, and can overtake the answer that tells us that id. */
+/**
+ * A receipt names only WeChat's message id, and can arrive before the send's answer gives us that
+ * id.
+ */
 export function receiptMatcher(services: Services): Worker {
   const { db, commit } = services;
 

@@ -44,7 +44,10 @@ export function withSignal(alarm: AlarmRow, signal: Signal, now: number): AlarmR
   return { ...latest, peak, peakAt, unit: unit ?? alarm.unit };
 }
 
-/** It needs a new acknowledgement and climbs from the start. Its events keep the earlier one. */
+/**
+ * Resets the acknowledgement and the escalation. The earlier acknowledgement stays in the audit
+ * record.
+ */
 export function alertedAfresh(device: DeviceRow, alarm: AlarmRow, now: number): AlarmRow {
   const afresh = { ...alarm, ...UNANSWERED, alertSeverity: alarm.severity };
   return inMaintenance(device, now)
@@ -60,7 +63,7 @@ export function newAlarm(
 ): AlarmRow {
   const { type, source, severity, direction = 'above' } = signal;
   const blank: AlarmRow = {
-    // A phone makes a hazard's id, and may not start it like this.
+    // Phones make hazard ids and may not use this prefix, so the two never collide.
     id: `alarm-${randomUUID()}`,
     orgId: device.orgId,
     deviceId: device.id,
@@ -112,7 +115,7 @@ export function hasMoved(directory: Directory, device: DeviceRow, alarm: AlarmRo
   return !isSamePlace || departmentId !== alarm.departmentId;
 }
 
-/** Takes an alarm to where its device is now. Another department's head is told of it. */
+/** Moves an alarm to its device's current place, and alerts the new department's head. */
 export function followDevice(
   author: Author,
   directory: Directory,
@@ -128,7 +131,7 @@ export function followDevice(
   return { writes: [...changeAlarm(was, is), ...told], answer: is };
 }
 
-/** An alarm that is no longer reported stays active, and climbs until it is acknowledged. */
+/** An alarm that is no longer reported stays active, and escalates until it is acknowledged. */
 export function markIfQuiet(author: Author, was: AlarmRow): Outcome<AlarmRow> {
   if (was.quietAt !== null || !hasGoneQuiet(was, author.now)) return { writes: [], answer: was };
   const is = { ...was, quietAt: author.now };
@@ -138,7 +141,7 @@ export function markIfQuiet(author: Author, was: AlarmRow): Outcome<AlarmRow> {
 export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): AlarmRow {
   return {
     ...alarm,
-    // What is over is remembered by its worst.
+    // A cleared alarm shows the highest severity that it reached.
     severity: alarm.peakSeverity,
     waiting: alarm.source === 'silence' ? 0 : alarm.waiting,
     activeType: null,
@@ -148,7 +151,9 @@ export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): A
   };
 }
 
-/** Nobody is pressed about an alarm that has been answered, or texted about one that is also over. */
+/**
+ * Withdraws reminders once the alarm is acknowledged, and unsent texts once it has also cleared.
+ */
 function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] {
   if (waiting) return [];
   const news = ['device_alarm', 'critical_alarm', 'device_offline', 'sensor_fault'] as const;
@@ -158,7 +163,7 @@ function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] 
   ];
 }
 
-/** A danger that has passed still waits to be acknowledged. A device that came back does not. */
+/** A cleared alarm still needs acknowledging, unless it was an offline alarm. */
 export function clearAlarm(author: Author, was: AlarmRow, clearCause: ClearCause): Write[] {
   const is = cleared(was, clearCause, author.now);
   return [

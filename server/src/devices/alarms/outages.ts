@@ -8,19 +8,24 @@ import { placeOf } from '../places';
 import type { AlarmRow } from '../tables';
 
 const SMALLEST_OUTAGE = 5;
-/** Each device reports at its own moment, so one cut silences them up to this far apart. */
+/**
+ * Devices report at different moments, so one power cut takes them offline up to this far apart.
+ */
 const SPREAD = 90 * SECOND;
-/** The spread, and the sweep that follows it. */
+/** `SPREAD`, plus time for the next sweep. */
 const GATHERS_FOR = 2 * MINUTE;
 const ALONE = { outageId: null, waiting: 1 } as const;
 
 type OutageAlarm = Pick<AlarmRow, 'id' | 'outageId' | 'alertedAt'>;
 
-/** One organisation's silent devices at one sweep. An outage is many of one department's. */
+/** One organisation's offline devices at one sweep. An outage is many in one department. */
 export interface Outages {
-  /** Maintenance held its alert back, or no outage speaks for it any longer. */
+  /** Its alert was held back by maintenance, or by an outage that no longer covers it. */
   needsAlert(alarm: OutageAlarm): boolean;
-  /** Puts an alarm that is about to be told in the outage under way, or at the head of a new one. */
+  /**
+   * Adds an alarm that is about to be alerted to the current outage, or starts a new outage with
+   * it.
+   */
   gather(alarm: AlarmRow): Pick<AlarmRow, 'outageId' | 'waiting'> & { others?: number };
 }
 

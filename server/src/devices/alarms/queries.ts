@@ -58,7 +58,7 @@ export function lastAlarmOf(
     .executeTakeFirst();
 }
 
-/** For each device, its gravest active alarm, or else its last. */
+/** For each device, its most severe active alarm, or else its last. */
 export async function latestAlarms(
   db: Database,
   deviceIds: readonly string[],

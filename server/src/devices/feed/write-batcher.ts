@@ -8,7 +8,7 @@ const MOST_BEATS_A_BATCH = 5000;
 
 /** Gathers devices' routine writes, so that thousands of them cost a few flushes a second. */
 export interface WriteBatcher {
-  /** Notes a sign of life, and resolves once it is stored. */
+  /** Records a heartbeat, and resolves once it is stored. */
   beat(deviceId: string, now: number): Promise<void>;
   commit(writes: Write[]): Promise<void>;
 }

@@ -5,7 +5,10 @@ import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 
 const DEFAULT_PORTS: Record<string, number> = { 'rtsp:': 554, 'http:': 80 };
 
-/** The server itself and its cloud's metadata service. A wider grant does not take these in. */
+/**
+ * The server itself and the cloud metadata service. Granting a wider network does not include
+ * these.
+ */
 const GUARDED = [
   '0.0.0.0/8',
   '127.0.0.0/8',

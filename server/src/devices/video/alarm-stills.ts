@@ -24,7 +24,10 @@ const EVIDENCE_SIDE = 1920;
 export function alarmStills(services: Services, stopping: AbortSignal): Worker {
   const { db, keys, clock, files, commit, directoryOf } = services;
 
-  /** What raised the alarm may have taken the camera too. Its last still then keeps its own time. */
+  /**
+   * The incident may have knocked out the camera too. Its last still is then used, with that
+   * still's time.
+   */
   async function shoot(camera: DeviceRow): Promise<Shot | null> {
     const options = { side: EVIDENCE_SIDE, signal: stopping };
     try {

@@ -27,7 +27,10 @@ export function cameraOf(keys: Keyring, { orgId, sealedCameraUrl }: DeviceRow): 
   return { orgId, url: keys.unseal(PURPOSE, found(sealedCameraUrl)) };
 }
 
-/** Cameras lock an account after a few wrong passwords, so viewers and alarms add none. */
+/**
+ * Cameras lock an account after a few wrong passwords, so viewers and alarms never retry a refused
+ * one.
+ */
 export function unlessPasswordRefused(device: DeviceRow): DeviceRow {
   if (device.passwordRefusedAt !== null) throw new CameraRefusal('camera_password_wrong');
   return device;

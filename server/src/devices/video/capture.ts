@@ -17,7 +17,7 @@ export interface Camera {
   url: string;
 }
 
-/** Each word as an argument. Only for options that are written here, never for anyone's input. */
+/** Splits options into arguments. Only for text written here, never for a user's input. */
 export function splitOptions(options: string): string[] {
   return options.trim().split(/\s+/);
 }

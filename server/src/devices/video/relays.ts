@@ -19,7 +19,7 @@ import { LEASE_MS, type Relay, runRelay } from './relay';
 
 const LOOK_EVERY_MS = 40;
 const TELL_HOLDER_EVERY_MS = 1000;
-/** A relay that nobody has asked for in this long gives way to another camera. */
+/** A relay that nobody has watched for this long can be stopped to make room for another camera. */
 const UNWATCHED_MS = 5000;
 
 const relaySettings = z.object({

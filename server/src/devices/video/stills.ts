@@ -21,7 +21,10 @@ export interface Shot {
 
 const stillName = (deviceId: string): string => `stills/${deviceId}`;
 
-/** Its time goes on a line before it, since the camera may be seen later than a still is kept. */
+/**
+ * The still's time is stored on a line before the picture, since the camera's last-seen time can be
+ * later.
+ */
 function keepStill({ namedFiles }: Platform, deviceId: string, shot: Shot): Promise<void> {
   return namedFiles.write(stillName(deviceId), [Buffer.from(`${shot.takenAt}\n`), shot.picture]);
 }

@@ -30,7 +30,8 @@ export function postgresDialect(connectionString: string, log: Logger): Dialect 
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
-  // Unheard, a dropped connection would end the process. Its query, if any, fails by itself.
+  // Without a listener, a dropped connection would crash the process. Its query, if any, fails by
+  // itself.
   const dropped = (error: Error): void => log.warn({ err: error }, 'database connection dropped');
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', dropped));

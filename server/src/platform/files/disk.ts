@@ -4,7 +4,7 @@ import { Refusal } from '@safety/domain/common/refusal';
 
 import { MEGABYTE, type Settings } from '../settings';
 
-/** A report needs its photo, so photos may use all of the floor but this share of it. */
+/** A report needs its photo, so photos may use the reserved space, except for this share of it. */
 const SHARE_FOR_DATABASE = 0.25;
 
 /** `large` is whatever can wait for space: videos, their watermarked copies and exports. */

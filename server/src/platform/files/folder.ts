@@ -32,7 +32,10 @@ export async function removeOlder(folder: string, before: number): Promise<void>
   }
 }
 
-/** A store in a folder, which processes may share. A file's shelf is named by its first two digits. */
+/**
+ * A store in a folder, which processes may share. Files go in subfolders named by their hash's
+ * first two digits.
+ */
 export async function openFolderStore(root: string): Promise<FileStore> {
   const [incoming, uploads] = [join(root, 'incoming'), join(root, 'uploads')];
   for (const folder of [incoming, uploads]) await mkdir(folder, { recursive: true, mode: 0o700 });

@@ -73,7 +73,7 @@ export async function openLocalCopies(
     incoming: folder.incoming,
     async pathOf(sha256, fetch) {
       const path = await folder.localPath(sha256);
-      // With one time of change everywhere, a player can ask any process for the next range.
+      // Every copy has the same modified time, so a player can ask any process for the next range.
       const markUsed = (): Promise<unknown> => unlessAbsent(utimes(path, new Date(), 0));
       if ((await markUsed()) !== null) return path;
       const copying =

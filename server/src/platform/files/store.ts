@@ -56,7 +56,7 @@ export interface NamedFiles {
 export class StoreUnavailable extends Refusal {
   constructor(
     reason: string,
-    /** The store answered, and will not have us. Waiting is no cure. */
+    /** The store refused our request, so retrying will not help. */
     readonly isRefusing = false,
   ) {
     super(503, 'file_store_unavailable', {

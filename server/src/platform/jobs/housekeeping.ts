@@ -5,7 +5,7 @@ import type { Worker } from './workers';
 
 const ANSWER_LIFETIME = 60 * DAY;
 
-/** Drops spent bookkeeping. Answers to what a phone made offline are kept for good. */
+/** Deletes expired bookkeeping rows. Answers to what a phone made offline are kept for good. */
 export function housekeeping(db: Database): Worker {
   return {
     name: 'housekeeping',

@@ -44,7 +44,9 @@ export async function leaseDue<T extends QueueTable>(
   return rows;
 }
 
-/** Makes all waiting work due, once the clock has gone back and its times mean nothing. */
+/**
+ * Makes all queued work due now. Used after the clock is set back, when the stored times are wrong.
+ */
 export async function releaseQueues(db: Database, now: number): Promise<void> {
   for (const table of QUEUES) {
     await sql`

@@ -205,7 +205,7 @@ export async function notice(context: ExportContext, subject: HazardCase): Promi
   const { timeline, instructions } = subject.hazard;
   const issuing = assignments(timeline).at(-1);
   const lastChange = deadlineChanges(timeline).at(-1);
-  // What was decided on another occasion must not pass for the issuer's.
+  // Names the author and time of anything that was not decided when the notice was issued.
   const credit = (name: string | null | undefined, at: string | undefined): string | null =>
     !at || (name === issuing?.actorName && at === issuing?.at)
       ? null

@@ -35,7 +35,7 @@ export interface Mismatch {
   difference?: { column: string; sealed: unknown; found: unknown };
 }
 
-/** One subject's rows as its journal tells them, as far as the first thing wrong. */
+/** One subject's rows as rebuilt from its journal, up to the first mismatch. */
 export interface Replay {
   rows: RowSet;
   /** The rows as an upgrade first found them, and the newest event at that time. */
