@@ -15,7 +15,7 @@ import { hasCode } from './errors';
 import { renew, tokensOf } from './sign-in';
 import { exchange, type HttpRequest, withRetries } from './transport';
 
-/** In whose name requests go. Each request keeps the caller that it began with. */
+/** Who requests are sent as. A request keeps the caller that it began with. */
 interface Caller {
   server: string;
   signInId: string | null;
@@ -26,7 +26,7 @@ interface Caller {
 
 let currentCaller: () => Caller;
 
-/** The session store lies above this layer, and introduces itself here. */
+/** This layer may not import the session store, so the store registers itself here. */
 export function identifyCallerWith(source: () => Caller): void {
   currentCaller = source;
 }
@@ -92,7 +92,7 @@ interface Delivery {
   signal?: AbortSignal;
 }
 
-/** What the typed signatures come down to. */
+/** The input of any endpoint, without its types. */
 export interface LooseInput extends Delivery {
   params?: Record<string, string>;
   query?: object;

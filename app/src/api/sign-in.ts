@@ -30,7 +30,7 @@ export async function tokensOf(signInId: string | null): Promise<SignIn> {
 
 async function rotate(server: string, expired: SignIn): Promise<SignIn> {
   const latest = await tokensOf(expired.id);
-  // Another request, or another browser tab, got there first.
+  // Another request or browser tab has already refreshed the token.
   if (latest.refreshToken !== expired.refreshToken || latest.token !== expired.token) return latest;
   const { data } = await exchange(server, {
     method: accountApi.refresh.method,
@@ -45,7 +45,7 @@ async function rotate(server: string, expired: SignIn): Promise<SignIn> {
 
 const renewals = new Map<string, Promise<SignIn>>();
 
-/** Everything that met the same expired token shares one refresh. */
+/** Requests that failed on the same expired token share one refresh. */
 export function renew(server: string, expired: SignIn): Promise<SignIn> {
   const renewal =
     renewals.get(expired.token) ??

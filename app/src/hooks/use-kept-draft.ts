@@ -13,8 +13,8 @@ interface KeptDraft extends DraftHandover {
 }
 
 /**
- * Writes each change to the slot, so the work outlives the app. Leaving the form gives it up, with
- * those of its files that the Outbox does not hold, unless it was the sign-in that ended.
+ * Saves the form's draft at each change, so that it survives a restart. Leaving the form discards
+ * the draft and any of its files that the Outbox does not hold. A sign-out keeps both.
  */
 export function useKeptDraft<Values extends { media: Capture[] }>(
   { getValues, watch }: Pick<UseFormReturn<Values>, 'getValues' | 'watch'>,

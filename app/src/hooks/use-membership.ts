@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { selectMembership, useSession } from '@/stores/session';
 
-/** A guarded screen renders once more on its way out, after what it needs has gone. */
+/** A guarded screen renders once more while it unmounts, when the value has already gone. */
 function useGuarded<T>(current: T | null): T {
   const [last, setLast] = useState(current);
   if (current !== null && current !== last) setLast(current);

@@ -70,7 +70,7 @@ export function useShutter(
       const capture = await (mode === 'video'
         ? captureVideo(() => film(signal), photographer)
         : capturePhoto(shoot, photographer));
-      // If the form went meanwhile, nothing would ever send or remove the file.
+      // If the form has closed meanwhile, nothing would ever send or remove the file.
       if (viewfinder.current) onCapture(capture);
       else discardCaptures([capture]);
     } catch (error) {

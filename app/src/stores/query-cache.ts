@@ -62,7 +62,7 @@ function save(scope: string): void {
     .slice(KEPT_QUERIES)
     .forEach((query) => cache.remove(query));
 
-  // What is being watched comes first, which includes all that is kept for working offline.
+  // Queries in use are stored first. They include everything that is prefetched for offline work.
   const watched = ({ queryHash }: StoredQuery): number =>
     Math.sign(cache.get(queryHash)?.getObserversCount() ?? 0);
   let room = STORED_CHARACTERS;
@@ -78,7 +78,7 @@ function save(scope: string): void {
   }
 }
 
-// A phone may update overnight and next be opened in a basement.
+// Kept across app updates, since a phone may update overnight and next be opened offline.
 const NEEDED_OFFLINE = [
   emergencyApi.get,
   organisationApi.structure,

@@ -121,7 +121,7 @@ async function endSession(expired: boolean): Promise<void> {
   await keepSignIn(null);
 }
 
-/** A shared phone changes hands even with no signal, so the server gets only a moment to hear. */
+/** Signing out must work offline on a shared phone, so it waits only briefly for the server. */
 export async function signOut(): Promise<void> {
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), 2 * SECOND);

@@ -51,7 +51,7 @@ export function Failure({ message }: { message: string | null }): ReactNode {
   return message ? <Banner testID="form-failure" tone="error" message={message} /> : null;
 }
 
-/** Leaves no screen of the previous organisation to go back to. */
+/** Clears the stack, so that Back cannot reach a screen of the previous organisation. */
 export function goHome(): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace('/');

@@ -25,7 +25,7 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
     const refuse = (message: string): void => form.setError('address', { message });
     const address = serverAddress(values.address);
     if (!address) return refuse(t('accounts:server.malformed'));
-    // A page may talk only to its own server, and the other one serves this app too.
+    // A page may call only its own server, so go to the other server's copy of the app.
     if (Platform.OS === 'web') return window.location.assign(address);
     // The system would drop the request, which looks just like having no signal.
     if (address.startsWith('http:') && Constants.expoConfig?.extra?.httpsOnly) {

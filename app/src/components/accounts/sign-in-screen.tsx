@@ -21,7 +21,7 @@ import { ServerButton } from './server-button';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  // An invite code that waits for its owner to sign in.
+  // An invite code to redeem once the person has signed in.
   const { code: inviteCode } = useLocalSearchParams<{ code?: string }>();
   const { status, expired, server } = useSession();
   const setup = useApi(organisationApi.setupStatus, { enabled: server !== '' });

@@ -15,7 +15,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { IssuedCode } from './issued-code';
 import { PersonStatus, shownStatus } from './person-status';
 
-/** Whether the person can get in, and the code that lets them. */
+/** Shows whether the person can sign in, and issues their invite or reset code. */
 export function PersonAccess({ person }: { person: Person }): ReactNode {
   const { id, name, status, agencyName: agency, lastDay } = person;
   const { t } = useTranslation();

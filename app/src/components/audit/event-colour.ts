@@ -16,7 +16,7 @@ const STEPS: Record<string, ColorToken> = {
   dismiss: 'neutral-solid',
 };
 
-/** Work in the field stands out from housekeeping, and its outcomes from its other steps. */
+/** Colours field work apart from administration, and outcomes apart from other steps. */
 export function eventColour({ entity, action, detail }: AuditEvent): ColorToken {
   if (detail.finding) return 'error-solid';
   return FIELD_WORK.includes(entity) ? (STEPS[action] ?? 'accent') : 'input';

@@ -40,7 +40,7 @@ function usePartNames(filter: AuditFilter, subject: string | undefined): Record<
 
 interface EventFilterPillsProps {
   filter: AuditFilter;
-  /** What the one thing whose history is shown is called. */
+  /** The name of the subject, when the list shows one subject's history. */
   subject: string | undefined;
   onChange: (filter: AuditFilter) => void;
 }

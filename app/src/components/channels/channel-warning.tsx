@@ -59,7 +59,7 @@ function Warning(): ReactNode {
   );
 }
 
-/** Going without a channel can be a choice, so that can be dismissed. A failure cannot. */
+/** Admins can dismiss the warning that a channel is not connected, but not that it is failing. */
 export function ChannelWarning(): ReactNode {
   return useCan('organisation.manage') ? <Warning /> : null;
 }

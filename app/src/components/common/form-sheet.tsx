@@ -9,7 +9,7 @@ import type { ZodForm } from '@/hooks/use-zod-form';
 import { SendingFooter } from './sending-footer';
 
 interface FormSheetProps<In extends FieldValues, Out> {
-  /** Names the deed, on the sheet and on its button. */
+  /** The action's name, used for both the heading and the button. */
   title: string;
   done: string;
   form: ZodForm<In, Out>;

@@ -28,7 +28,7 @@ interface TallyCardProps {
   parentName?: string | null;
   hasChildren?: boolean;
   period: Period;
-  /** What narrows a list to this card. */
+  /** The filter that narrows a list to what this card counts. */
   within: Pick<HazardFilter, 'departmentId' | 'group'>;
 }
 

@@ -21,18 +21,18 @@ export const SEVERITY_LOOKS = {
   },
 } as const satisfies Record<Severity, Record<string, string>>;
 
-/** The danger that a device is reporting now. Its silence shows as its status instead. */
+/** The device's current alarm. An offline alarm is left out, since the status shows that. */
 export function soundingAlarm({ latestAlarm: alarm }: Device): Alarm | null {
   return alarm && !alarm.clearedAt && alarm.source !== 'silence' ? alarm : null;
 }
 
-/** Those with a threshold that no longer come, though the sensor is online. */
+/** The readings that have a threshold but have stopped arriving, though the sensor is online. */
 export function stoppedReadings({ sensor, readings, thresholds }: Device): Device['readings'] {
   if (sensor?.status !== 'online') return [];
   return readings.filter((reading) => reading.stale && hasThreshold(thresholds, reading));
 }
 
-/** Why a device that is online still vouches for nothing. */
+/** Why the readings of an online device cannot be relied on, if they cannot. */
 export function readingTrouble(
   device: Device,
 ): 'readingsStopped' | 'thresholdUnmatched' | 'readingsOld' | null {

@@ -16,7 +16,7 @@ type Video = Evidence | Capture;
 
 const stampOf = (video: Video): string => video.watermarkText?.replaceAll('\n', ' · ') ?? '';
 
-/** Stands in for the watermark until it is in the pixels. */
+/** Shows the watermark's text until the server has made the watermarked copy. */
 function StampToCome({ video }: { video: Video }): ReactNode {
   const { t } = useTranslation();
   const delayed = 'url' in video && video.copyFailed;

@@ -73,7 +73,7 @@ export function GridHazardScreen({ id }: { id: string }): ReactNode {
 
   function afterLowering(): void {
     setMove(null);
-    // Only its raiser can still see it.
+    // Once it is downgraded or dismissed, only the officer who raised it may see it.
     if (query.data?.reporterId !== me.id) goBack();
   }
 

@@ -26,7 +26,7 @@ const TABLE_TYPES = [
 type Chosen = PickedUpload & { idempotencyKey: string };
 type Step = UseMutationResult<ImportResult, Error, Chosen>;
 
-/** An import's two steps: a dry run of the chosen file, then the same file in earnest. */
+/** An import's two steps: a dry run of the chosen file, then the real import. */
 export function useImport(kind: ImportKind): {
   choose(): Promise<void>;
   preview: Step;

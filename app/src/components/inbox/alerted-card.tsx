@@ -20,7 +20,7 @@ const OCCASIONS_AT_FIRST = 2;
 
 type Occasion = [SentAlert, ...SentAlert[]];
 
-/** Those who were told of one thing at one moment, with whoever got most channels first. */
+/** Groups alerts by event and time. In each group, people with the most channels come first. */
 function occasionsOf(told: SentAlert[]): Occasion[] {
   const occasions = new Map<string, Occasion>();
   for (const sentAlert of told) {

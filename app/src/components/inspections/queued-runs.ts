@@ -40,7 +40,7 @@ export function queueRun(draft: RoundDraft, id = newId()): void {
   });
 }
 
-/** Puts the answer in the cache, or a signal lost just now would offer the round a second time. */
+/** Caches the answer, so that the round is not offered again if the network drops now. */
 function noteArrival(scope: string, done: Task): void {
   if (scope !== currentScope()) return;
   queryClient.setQueriesData<Agenda>(

@@ -11,7 +11,7 @@ import type { CameraObstacle } from '@/lib/evidence/camera-type';
 import { Scanner } from './labels/scanner';
 
 interface ScanButtonProps {
-  /** Hears only of areas that this organisation has. */
+  /** Called only for an area of this organisation. */
   onArea: (areaId: string) => void;
   /** For a header, or beside a field. */
   compact?: boolean;

@@ -1,6 +1,6 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 
-// A browser allows this only just after a tap, and a desktop cannot turn. The page is filled anyway.
+// Errors are ignored: full screen needs a recent tap, and a desktop cannot rotate.
 const carryOn = (): void => undefined;
 
 export function takeWholeScreen(): () => void {

@@ -55,7 +55,8 @@ export function useLiveStream(id: string): StreamState & { retry: () => void } {
         loadStreamView(),
       ]);
       if (signal.aborted) return;
-      // A renewal that fails is made up for by the next, or shows as a lost stream.
+      // A failed renewal is ignored: the next one may succeed, and otherwise the stream shows as
+      // lost.
       const renew = (): void =>
         void call(videoApi.renew, { body: { streamUrl }, signal }).catch(() => undefined);
       renewal = setInterval(renew, RENEW_EVERY_MS);

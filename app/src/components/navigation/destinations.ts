@@ -29,7 +29,7 @@ export interface Destination {
   verb: Verb;
   /** A `tab` has its route in `(tabs)`. The `action` is the round button in the middle of the bar. */
   place: 'tab' | 'action' | 'drawer';
-  /** Whoever holds this verb has another tab in its place, and finds this one in the drawer. */
+  /** For people with this verb it moves to the drawer, to make room for another tab. */
   yieldsTo?: Verb;
   /** How many things there are waiting on this person. */
   useWaiting?: () => number | undefined;

@@ -15,7 +15,7 @@ interface ItemActionsProps {
   onCorrect?: () => void;
 }
 
-/** Only what the server will not take can be discarded. Anything else may have arrived already. */
+/** Only a refused item can be discarded, since any other may have reached the server already. */
 export function ItemActions({ item, onCorrect }: ItemActionsProps): ReactNode {
   const { t } = useTranslation();
   const { id, title, correctAt } = item;

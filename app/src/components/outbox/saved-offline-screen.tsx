@@ -13,7 +13,7 @@ import { useOutbox } from '@/stores/outbox';
 
 import { ItemCard } from './item-card';
 
-/** One item that is safe on the device. Once it arrives, the screen that shows it takes over. */
+/** Confirms that an item is saved on the device, and opens its own screen once it has been sent. */
 export function SavedOfflineScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, then } = useLocalSearchParams<{ id: string; then?: string }>();
@@ -24,7 +24,7 @@ export function SavedOfflineScreen(): ReactNode {
 
   useEffect(() => {
     if (!gone) return;
-    // One that was refused has been discarded, or corrected on another screen.
+    // A refused item that has gone was discarded or corrected, so there is nothing to show.
     if (last?.showAt && !isRefused(last) && then !== 'back') router.replace(last.showAt);
     else goBack();
   }, [gone, last, then]);

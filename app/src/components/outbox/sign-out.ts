@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n';
 import { countOwnItems } from '@/stores/outbox';
 import { signOut } from '@/stores/session';
 
-/** Nobody else can send what this person leaves behind, so they are told first. */
+/** Warns first if the person has unsent items, since nobody else can send them. */
 export async function confirmSignOut(): Promise<void> {
   const count = countOwnItems();
   const agreed =

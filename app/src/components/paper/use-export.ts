@@ -20,7 +20,9 @@ export interface Exporting {
   start: (request: ExportRequest) => void;
 }
 
-/** Asks for a file, follows its making, and hands it over. Leaving the screen stops the wait. */
+/**
+ * Requests an export, polls its progress, and saves the file. Leaving the screen stops the polling.
+ */
 export function useExport(): Exporting {
   const [current, setCurrent] = useState<Exporting['current']>(null);
   const waiting = useRef<AbortController | null>(null);

@@ -11,7 +11,7 @@ import { Text } from './text';
 interface Question {
   title: string;
   message?: string;
-  /** Names the deed: "Archive", not "OK". */
+  /** Names the action: "Archive", not "OK". */
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;

@@ -38,7 +38,7 @@ interface PickerButtonProps {
   testID?: string;
 }
 
-/** The closed face of any picker: what is chosen, in an input's frame. */
+/** A closed picker: the current choice, in an input's frame. */
 export function PickerButton({
   label,
   text,
@@ -92,7 +92,7 @@ function OptionRow({ item, onLayout }: Pick<ViewProps, 'onLayout'> & { item: Row
   );
 }
 
-// Phones know no such role.
+// This role exists only on the web.
 const LIST_OF_OPTIONS = Platform.select<object>({ web: { role: 'listbox' } });
 
 /** The library takes no name for its dialog, which a browser's screen reader needs. */

@@ -120,7 +120,7 @@ function Panel({
 function OpenSheet(props: SheetProps): ReactNode {
   const wide = useWide();
   const modal = useRef<BottomSheetModal>(null);
-  // Null once unmounted: the sheet slides away after that, and must not close its successor.
+  // Null once unmounted, so that this sheet's closing animation cannot close the next sheet.
   const latest = useRef<SheetProps | null>(props);
   useEffect(() => {
     latest.current = props;

@@ -10,7 +10,7 @@ export const cameraAccess: CameraAccess = {
     await askForLocation();
     return null;
   },
-  // On a phone, `onCameraReady` means what it says.
+  // On a phone the camera can take a picture as soon as `onCameraReady` fires.
   settle: () => Promise.resolve(),
   openSettings: () => Linking.openSettings(),
 };

@@ -10,7 +10,7 @@ const SIZES = {
 };
 const PATIENCE = 5 * SECOND;
 
-/** Gives up in the end, and leaves it to the shutter to say that the camera is not working. */
+/** Gives up after a while. Pressing the shutter then reports that the camera is not working. */
 async function until(isSo: () => boolean): Promise<void> {
   const end = performance.now() + PATIENCE;
   while (!isSo() && performance.now() < end) await new Promise(requestAnimationFrame);

@@ -20,7 +20,7 @@ export interface FileStore {
   removeScratch: (uri: string) => void;
   /** A file from the server, fetched only if no copy is at hand. The system may drop copies. */
   cached: (name: string, fetchFile: FetchFile, isVideo?: boolean) => Promise<LocalFile>;
-  /** Makes sure of a copy that `cached` will find with no connection. */
+  /** Downloads a copy now, so that `cached` finds it offline. */
   stock: (name: string, fetchFile: FetchFile) => Promise<unknown>;
   /** Removes every copy from the server, and nothing that was captured here. */
   dropCopies: () => Promise<void>;

@@ -22,7 +22,7 @@ const FIX_OPTIONS = {
 let latest: { fix: LocationObject; arrivedAt: number } | null = null;
 let search: Promise<void> | null = null;
 
-/** Denied, switched off and not installed all come to the same: no fix. */
+/** Returns no fix if location is denied, switched off or unavailable. */
 function searchForFix(): Promise<void> {
   search ??= getCurrentPositionAsync(FIX_OPTIONS)
     .then(

@@ -1,6 +1,6 @@
 /**
- * In a browser, holds the page while it has unsaved input: closing it asks first, and Back calls
- * `onBack` instead. A phone has no such ways out. Returns the function that lets go.
+ * Guards unsaved input in a browser: closing the page asks first, and Back calls `onBack`. Does
+ * nothing on a phone. Returns a function that removes the guard.
  */
 export function holdPage(_onBack: () => void): () => void {
   return () => undefined;

@@ -1,7 +1,7 @@
 export interface TurnTaker {
-  /** Holds the connection until the signal says that the turn is over. */
+  /** Keeps the connection open until the signal aborts, when another tab takes over. */
   hold(until: AbortSignal): void;
-  /** Hears what the holder passes on. */
+  /** Receives the messages that the connected tab passes on. */
   hear(news: string): void;
 }
 

@@ -2,7 +2,10 @@ import { AppState } from 'react-native';
 
 import type { Turn, TurnTaker } from './stream-turn-type';
 
-/** A phone runs one copy of the app. Each return to it starts afresh, as sleep kills sockets silently. */
+/**
+ * A phone runs one copy of the app. It reconnects on each return to the foreground, since sleep
+ * kills sockets silently.
+ */
 export function takeTurns({ hold }: TurnTaker): Turn {
   let turn = new AbortController();
   hold(turn.signal);

@@ -8,7 +8,7 @@ interface Presentation {
   orgId: string;
   path: string;
   urgent: boolean;
-  /** It was already waiting when the app was opened, so the bell is enough on screen. */
+  /** It arrived before the app was opened, so the bell's count is enough and no toast is shown. */
   quiet: boolean;
 }
 
@@ -22,6 +22,6 @@ export interface LocalNotifier extends Notifier<Presentation> {
   openSettings: (() => Promise<void>) | null;
   /** Called once, at launch. Also reports the tap that launched the app. */
   watchTaps(onTap: (target: TapTarget) => void): void;
-  /** Takes down whatever is still on show. */
+  /** Dismisses every notification that is still showing. */
   clear(): Promise<void>;
 }

@@ -29,7 +29,7 @@ function androidChannel(id: 'urgent' | 'ordinary'): Promise<string> {
 export const notifier: LocalNotifier = {
   async registerToken() {
     await Promise.all([androidChannel('urgent'), androidChannel('ordinary')]);
-    // No push vendor is taken, so this device has no address.
+    // The app uses no push service, so there is no token.
     return null;
   },
 

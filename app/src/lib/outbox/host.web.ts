@@ -6,7 +6,8 @@ import type { OutboxHost } from './host-type';
 const HANDOVER_MS = 200;
 
 export const host: OutboxHost = {
-  // Browsers offer locks only on HTTPS and localhost. Elsewhere the server drops the repeat.
+  // Browsers offer locks only on HTTPS and localhost. Elsewhere two tabs may both send, and the
+  // server ignores the duplicate.
   async exclusively(work) {
     if (!isSecureContext) return work();
     await navigator.locks.request('safety.outbox', async () => {

@@ -10,7 +10,7 @@ export const ITEM_FORMAT = 1;
 const ATTEMPTS_BEFORE_STUCK = 5;
 
 export interface Failure {
-  /** The server said no, so the same request will not do. Anything else is tried again. */
+  /** The server refused it, so resending would not help. Other failures are retried. */
   refused: boolean;
   status: number;
   code: string;
@@ -68,5 +68,8 @@ export function sendable(items: readonly OutboxItem[]): OutboxItem[] {
   return items.filter((item) => !isRefused(item) && !heldBy(item, items));
 }
 
-/** The server holds other content under this id, so neither a retry nor a correction can pass. */
+/**
+ * The server has stored other content under this id, so neither a retry nor a correction can
+ * succeed.
+ */
 export const arrivedBefore = ({ failure }: OutboxItem): boolean => failure?.code === 'id_reused';

@@ -15,7 +15,7 @@ export interface OutboxStorage {
   remove: (id: string) => void;
 }
 
-/** What this release cannot read is left as it is, for one that can. */
+/** An item that this release cannot read stays in storage, for a release that can. */
 function readItem(key: string): OutboxItem | undefined {
   try {
     const item = readJson<OutboxItem>(key);

@@ -13,18 +13,18 @@ import {
 import type { OutboxStorage } from '@/lib/outbox/storage';
 import { log } from '@/lib/runtime/logging';
 
-/** The way to the server, in the name of the shelf's owner. */
+/** Sends requests as the owner of the Outbox. */
 export interface Link {
   /** Aborted once the owner has signed out or left the organisation. */
   signal: AbortSignal;
   upload: (capture: Capture, onProgress: (fraction: number) => void) => Promise<string>;
   send: (item: OutboxItem, body: object) => Promise<unknown>;
   onProgress: (item: OutboxItem, fraction: number) => void;
-  /** The item has left the shelf, so its files may go. */
+  /** Called once the item has left the Outbox, so that its files can be removed. */
   onArrived: (item: OutboxItem, answer: unknown) => void;
 }
 
-// These say nothing about the item itself.
+// Statuses that are no fault of the item, so it is retried.
 const NOT_NOW = [401, 408, 425, 429];
 
 function failureOf(error: unknown): Failure {
@@ -42,8 +42,8 @@ function amend(outbox: OutboxStorage, id: string, change: Partial<OutboxItem>): 
 }
 
 /**
- * Sending is what frees a full device, so it goes on without the note. The same file gets the same
- * key again, so all that is risked is a second upload.
+ * A full device must go on sending, since that frees space. Failing to note the keys costs only a
+ * second upload.
  */
 function noteKeys(outbox: OutboxStorage, id: string, keys: OutboxItem['keys']): void {
   try {
@@ -53,7 +53,7 @@ function noteKeys(outbox: OutboxStorage, id: string, keys: OutboxItem['keys']): 
   }
 }
 
-/** A request takes the name of whoever is signed in when it begins. */
+/** A request is sent as whoever is signed in, so stop if that is no longer the owner. */
 function ensureOwner({ signal }: Link): void {
   if (signal.aborted) throw new Error('The owner of this Outbox has left');
 }
@@ -95,8 +95,8 @@ async function deliver(item: OutboxItem, outbox: OutboxStorage, link: Link): Pro
 }
 
 /**
- * Sends in order, with whatever is queued meanwhile, until the shelf is done or the link fails.
- * Rejects when storage will not take an outcome.
+ * Sends in order, including items queued meanwhile, until none is left or the connection fails.
+ * Rejects if an outcome cannot be stored.
  */
 export async function deliverAll(outbox: OutboxStorage, link: Link): Promise<void> {
   const passedOver = new Set<string>();

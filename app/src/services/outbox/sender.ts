@@ -96,7 +96,7 @@ export function keepOutboxMoving(): () => void {
       reloadOutbox();
       const now = useOutbox.getState().items.length;
       if (now < before) refreshAfterWrite();
-      // The tab that queued it may be closed before it has been sent.
+      // Send items that another tab queued, since that tab may be closed first.
       resume(now > before);
     }),
   ];

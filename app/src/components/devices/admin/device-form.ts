@@ -5,7 +5,7 @@ import { z } from 'zod';
 export type DeviceDraft = z.input<typeof newDevice>;
 export type DeviceControl = Control<DeviceDraft, unknown, z.output<typeof newDevice>>;
 
-/** What was typed for a part that the device turned out not to have is left out. */
+/** Drops the fields of a camera or sensor that the device does not have. */
 export const deviceForm = z.preprocess(
   (draft: DeviceDraft): DeviceDraft => ({
     ...draft,

@@ -29,7 +29,7 @@ const BLANK: DeviceDraft = {
   staleAfterMinutes: DEFAULT_STALE_AFTER_MINUTES,
 };
 
-/** Whoever is installing it sees it come online. */
+/** Polls the new device, so that the installer sees it come online. */
 function Connecting({ device }: { device: KeyedDevice }): ReactNode {
   const { t } = useTranslation();
   const now = useApi(deviceApi.get, { params: { id: device.id }, ...usePolling(2) }).data;

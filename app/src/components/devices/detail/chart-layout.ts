@@ -17,7 +17,7 @@ export interface ChartLayout {
   y: (value: number) => number;
   /** Round values that span the readings and the thresholds. */
   ticks: number[];
-  /** The points between one silence and the next. */
+  /** The line's unbroken stretches: a gap in the readings starts a new one. */
   runs: Series['points'][];
 }
 

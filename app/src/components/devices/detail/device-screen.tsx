@@ -26,7 +26,7 @@ import { ReadingNotices } from './reading-notices';
 import { ReadingsCard } from './readings-card';
 import { useDevice } from './use-device';
 
-/** Where there is a player, it says that the device is offline. */
+/** Banners about the device's state. A camera's player shows its own offline notice. */
 function Notices({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();

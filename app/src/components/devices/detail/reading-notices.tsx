@@ -11,7 +11,7 @@ import { useLanguage } from '@/lib/i18n';
 
 import { stoppedReadings } from '../looks';
 
-/** The thresholds that guard nothing: their readings have stopped, or never came. */
+/** Warns of thresholds that cannot trip, because their readings have stopped or never came. */
 export function ReadingNotices({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();

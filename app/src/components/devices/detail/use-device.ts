@@ -8,7 +8,7 @@ import { selectScope, useSession } from '@/stores/session';
 
 import { usePolling } from '../use-polling';
 
-/** The list's row stands in until the answer comes, so the still and the relay do not wait for it. */
+/** Shows the list's cached row while loading, so that the still and the video start at once. */
 export function useDevice(id: string): UseQueryResult<Device> {
   const queryClient = useQueryClient();
   const queryKey = [useSession(selectScope), deviceApi.list.path];

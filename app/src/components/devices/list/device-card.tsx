@@ -56,7 +56,7 @@ function Summary({ device }: { device: Device }): ReactNode {
     ? t('devices:lastSeen', { time: ago(lastSeen) })
     : t('devices:neverSeen');
   const stopped = stoppedReadings(device);
-  // A reading from a silent sensor would pass for the present one.
+  // Hidden while the sensor is offline, since an old reading would look current.
   const values = (sensor?.status === 'online' ? readings : [])
     .sort((a, b) => Number(stopped.includes(b)) - Number(stopped.includes(a)))
     .slice(0, READINGS_SHOWN)

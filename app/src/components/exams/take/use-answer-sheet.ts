@@ -32,7 +32,7 @@ export function useAnswerSheet({ id, answers, expiresAt }: ExamAttempt): AnswerS
   const [stalled, setStalled] = useState(false);
   const save = useMutation({
     scope: { id },
-    // At the default of 0, a save that waits its turn would be swept in a busy loop.
+    // At the default of 0, react-query would try to collect a queued save in a busy loop.
     gcTime: SECOND,
     mutationFn: (answer: GivenAnswers[number]) =>
       call(sittingApi.answer, { params: { id }, body: { answers: [answer] } }),

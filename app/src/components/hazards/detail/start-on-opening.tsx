@@ -25,7 +25,7 @@ export function StartOnOpening({ hazard, onMove }: DetailCardProps): ReactNode {
   const { mutate, error } = useMutation({
     mutationFn: async () =>
       enqueue(hazardApi.start, {
-        // The same however often this assignment is opened.
+        // A fixed id, so that opening the hazard again queues no second start.
         id: `start-${id}-${version}`,
         kind: 'start',
         kindName: { zh: '开始整改', en: 'Start of rectification' },

@@ -17,7 +17,7 @@ import type { DetailCardProps } from './card-props';
 
 const STEP_NAMES: Record<string, Bilingual> = HAZARD_STEP_NAMES;
 
-// A step's name implies the state, and the rest never change after the report.
+// Left out of the timeline: a step's name implies the state, and the rest are shown above.
 const SHOWN_ABOVE = ['state', 'description', 'category', 'area', 'department'];
 
 const nameOf = (event: AuditEvent): Bilingual => STEP_NAMES[event.action] ?? phraseFor(event);

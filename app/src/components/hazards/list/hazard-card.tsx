@@ -133,7 +133,7 @@ function EndedCard({ hazard, ...props }: CardProps): ReactNode {
   );
 }
 
-/** Loud while the danger lasts, and quiet afterwards. */
+/** Filled with its level's colour while the hazard is open, and plain afterwards. */
 export function HazardCard({ hazard, href }: { hazard: Hazard; href?: string }): ReactNode {
   const Face = isOpen(hazard.state) ? OpenCard : EndedCard;
   return (

@@ -17,7 +17,7 @@ import { type MoveProps, MoveSheet } from './move-sheet';
 
 const acceptance = hazardApi.accept.body.pick({ opinion: true }).extend({ strokes: signature });
 
-/** The same drawing keeps its key, so that a second try is the same request as the first. */
+/** Uploads a drawing only once, so that a retry is the same request as the first try. */
 function useSignatureKey(): (strokes: Stroke[]) => Promise<string> {
   const uploaded = useRef<{ path: string; key: string }>(undefined);
   return async (strokes) => {

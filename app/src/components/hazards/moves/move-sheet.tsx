@@ -13,7 +13,7 @@ import { toast } from '@/components/ui/toast';
 import { useApi } from '@/hooks/use-api';
 import type { ZodForm } from '@/hooks/use-zod-form';
 
-/** Starting has no form: opening the hazard is the move. */
+/** `start` has no sheet: it happens when the assignee opens the hazard. */
 export type SheetMove = Exclude<HazardMove, 'start'>;
 
 /** What the sheet of every move is given. */
@@ -61,7 +61,7 @@ export function MoveSheet<In extends FieldValues, Out>(props: MoveSheetProps<In,
       if (isOvertaken(error)) setVersion((await refetch()).data?.version ?? version);
       throw error;
     }
-    // The sheet closes onto the new state, never onto the button that was just used.
+    // Refetch before closing, so that the button that was just used does not show again.
     await refetch({ cancelRefetch: false });
     toast.success(t(`hazards:move.${move}.done`));
     onClose();

@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/use-format';
 
 const SHOWN = 5;
 
-/** Helps to avoid a duplicate, and never stands in the way: with no answer it shows nothing. */
+/** Lists open hazards nearby, to prevent duplicates. Shows nothing if they cannot be loaded. */
 export function OpenNearby({ areaId }: { areaId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

@@ -34,7 +34,7 @@ export function ScannedAreaScreen({ id }: { id: string }): ReactNode {
   const area = structure.data?.areas.find((each) => each.id === id && !each.archived);
   const due = rounds.filter(({ areaId, state }) => areaId === id && state !== 'done');
   const [only] = due;
-  // A round that is already known opens at once. That there is none is worth asking the server.
+  // A cached round opens at once. If none is cached, wait for the server before opening a report.
   const settled = Boolean(area) && (due.length === 1 || (due.length === 0 && !query.isFetching));
   const left = useRef(false);
 

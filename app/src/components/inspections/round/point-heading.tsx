@@ -15,7 +15,7 @@ interface PointHeadingProps {
   note?: string;
 }
 
-/** A check point beside its disc, which holds its number until it holds its result. */
+/** A check point with its marker, which shows its number until it has a result. */
 export function PointHeading({ index, text, ok, note }: PointHeadingProps): ReactNode {
   const marked = ok ? 'bg-success-solid' : 'bg-error-solid';
   return (

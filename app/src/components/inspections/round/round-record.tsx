@@ -45,7 +45,7 @@ function RunFacts({ run, queued }: { run: Run; queued: boolean }): ReactNode {
   );
 }
 
-/** A round that is not there to be walked: it has been, or it was missed. */
+/** The read-only view of a round that is done or was missed. */
 export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();

@@ -27,7 +27,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   const queued = useQueuedRuns().get(id);
   const task = queued?.task ?? [fetched, own].find((known) => known?.run) ?? own ?? fetched;
 
-  // Once a colleague has finished it, a half-done draft has nowhere to go.
+  // A colleague has finished this round, so the draft can no longer be submitted.
   const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
   useEffect(() => {
     if (!overtaken) return;
