@@ -8,15 +8,17 @@ import { hazard } from '../hazards/views';
 const tally = z.object({
   /** Rounds due in the period. */
   done: z.number(),
+  /** Those of `done` that were walked only after they fell overdue. */
+  late: z.number(),
   pending: z.number(),
   overdue: z.number(),
   /** Hazards open now, whenever they were reported. */
   open: z.number(),
   openMajor: z.number(),
   openOverdue: z.number(),
-  /** The period's hazards: `carriedIn` + `reported` − `fixed` = `carriedOut`. */
+  /** The period's hazards: `carriedIn` + `reported` − `dismissed` − `fixed` = `carriedOut`. */
   carriedIn: z.number(),
-  /** Received in the period, less `dismissed`. */
+  /** Received in the period, whatever became of them. */
   reported: z.number(),
   fixed: z.number(),
   carriedOut: z.number(),

@@ -21,9 +21,9 @@ export function completionPercent({
   return all === 0 ? null : Math.floor((100 * done) / all);
 }
 
-/** Carried in + reported − fixed = carried out. */
-export const BALANCE = ['carriedIn', 'reported', 'fixed', 'carriedOut'] as const;
-export const FIGURES = [...BALANCE, 'dismissed', 'cost'] as const;
+/** Carried in + reported − dismissed − fixed = carried out. */
+export const BALANCE = ['carriedIn', 'reported', 'dismissed', 'fixed', 'carriedOut'] as const;
+export const FIGURES = [...BALANCE, 'cost'] as const;
 export type Figure = (typeof FIGURES)[number];
 
 export const FIGURE_NAMES: Record<Figure, Bilingual> = {
@@ -54,8 +54,8 @@ interface Levels {
 }
 
 /**
- * What one hazard adds to a period's figures, for all levels or for one. `reported` is whatever
- * balances the rest, so a dismissal or a regrade corrects it in the period in which that was made.
+ * What one hazard adds to a period's figures, for all levels or for one. It enters a period at the
+ * level that it had first, and leaves at the level that it had last.
  */
 export function figuresOf(hazard: CountedHazard, { start, end }: Span, levels?: Levels): Figures {
   const { createdAt, closedAt, state, attempts } = hazard;
@@ -64,15 +64,12 @@ export function figuresOf(hazard: CountedHazard, { start, end }: Span, levels?: 
   const countsAtStart = levels?.atStart === levels?.wanted;
   const countsAtEnd = levels?.atEnd === levels?.wanted;
 
-  const carriedIn = Number(countsAtStart && isOpenAt(start));
-  const carriedOut = Number(countsAtEnd && isOpenAt(end));
-  const fixed = Number(countsAtEnd && state === 'closed' && isDuring(closedAt));
   const paid = attempts.filter(({ submittedAt }) => countsAtEnd && isDuring(submittedAt));
   return {
-    carriedIn,
-    reported: carriedOut + fixed - carriedIn,
-    fixed,
-    carriedOut,
+    carriedIn: Number(countsAtStart && isOpenAt(start)),
+    reported: Number(countsAtStart && isDuring(createdAt)),
+    fixed: Number(countsAtEnd && state === 'closed' && isDuring(closedAt)),
+    carriedOut: Number(countsAtEnd && isOpenAt(end)),
     dismissed: Number(countsAtEnd && state === 'dismissed' && isDuring(closedAt)),
     cost: paid.reduce((sum, { costFen }) => sum + costFen, 0),
   };
@@ -84,6 +81,6 @@ export function sumOfFigures(parts: readonly Figures[]): Figures {
 }
 
 /** The share that was fixed of what there was to fix. Null if there was nothing. */
-export function fixedShare({ carriedIn, reported, fixed }: Figures): number | null {
-  return carriedIn + reported > 0 ? fixed / (carriedIn + reported) : null;
+export function fixedShare({ fixed, carriedOut }: Figures): number | null {
+  return fixed + carriedOut > 0 ? fixed / (fixed + carriedOut) : null;
 }

@@ -89,6 +89,8 @@ export type NewRun = z.output<typeof newRun>;
 /** `from` and `to` are the first and last day that they are due on. */
 export const taskFilter = periodFilter.safeExtend({
   state: z.enum(TASK_STATES).optional(),
+  /** Only those walked after they fell overdue. */
+  late: flag.optional(),
   /** Includes the departments beneath it. */
   departmentId: id.optional(),
   group: departmentGroup.optional(),

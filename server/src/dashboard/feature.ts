@@ -19,7 +19,14 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
-import { openCounts, periodFigures, PRESSING_SHOWN, pressingHazards, roundCounts } from './queries';
+import {
+  lateCounts,
+  openCounts,
+  periodFigures,
+  PRESSING_SHOWN,
+  pressingHazards,
+  roundCounts,
+} from './queries';
 
 type Counts = Partial<
   Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'cost', number>
@@ -30,6 +37,7 @@ function tallyOf(rows: Counts[]): Tally {
     rows.reduce((total, row) => total + (row[key] ?? 0), 0);
   return {
     done: sum('rounds') - sum('pending') - sum('overdue'),
+    late: sum('late'),
     pending: sum('pending'),
     overdue: sum('overdue'),
     open: sum('open'),
@@ -67,13 +75,14 @@ async function dashboard(
   period: Period,
 ): Promise<AnswerOf<typeof dashboardApi.get>> {
   const { directory, now } = caller;
-  const [rounds, open, figures, pressing] = await Promise.all([
+  const [rounds, late, open, figures, pressing] = await Promise.all([
     roundCounts(db, caller, period),
+    lateCounts(db, caller, period),
     openCounts(db, caller),
     periodFigures(db, caller, period),
     pressingHazards(db, caller),
   ]);
-  const counts = [...rounds, ...open, ...figures];
+  const counts = [...rounds, ...late, ...open, ...figures];
   const view = hazardViewer(directory, now);
 
   function rowFor(department: Department | null): DepartmentTally[] {

@@ -53,6 +53,18 @@ export function roundCounts(
     .execute();
 }
 
+export function lateCounts(
+  db: Database,
+  caller: Caller,
+  period: Period,
+): Promise<ByDepartment<'late'>[]> {
+  return visibleTasks(db, caller)
+    .where(tasksMatching(caller, { ...period, group: 'overseen', late: true }))
+    .select(({ fn }) => ['departmentId', fn.countAll<number>().as('late')])
+    .groupBy('departmentId')
+    .execute();
+}
+
 export function openCounts(
   db: Database,
   caller: Caller,

@@ -122,7 +122,7 @@ function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Condition
   const endsAfter = (at: number): Condition => eb('closedAt', 'is', null).or('closedAt', '>=', at);
   const lists: Record<Figure, Condition[]> = {
     carriedIn: [eb('createdAt', '<', start), endsAfter(start)],
-    reported: [during('createdAt'), eb.or([eb('state', '!=', 'dismissed'), endsAfter(end)])],
+    reported: [during('createdAt')],
     fixed: [during('closedAt'), eb('state', '=', 'closed')],
     carriedOut: [eb('createdAt', '<', end), endsAfter(end)],
     dismissed: [during('closedAt'), eb('state', '=', 'dismissed')],
@@ -134,7 +134,7 @@ function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Condition
       ),
     ],
   };
-  return figure ? lists[figure] : [during('createdAt')];
+  return lists[figure ?? 'reported'];
 }
 
 function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {

@@ -34,6 +34,12 @@ export async function loadTemplate(db: Database, orgId: string, id: string): Pro
 
 const wasMissed = eb('completedAt', 'is', null).or('completedAt', '>=', eb.ref('overdueAt'));
 
+// The first half is the condition of the index of such rounds.
+const walkedLate = eb.and([
+  eb('completedAt', 'is', null).or('completedAt', '>', eb.ref('overdueAt')),
+  eb('completedAt', 'is not', null),
+]);
+
 /** Rounds that the person walked or missed, and that somebody else holds. */
 function heldByAnother(userId: string): Condition[] {
   return [
@@ -117,6 +123,7 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
   const { timeZone } = caller.directory.organisation;
   const conditions = [
     state && taskIsIn(state, caller.now),
+    filter.late && walkedLate,
     departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),

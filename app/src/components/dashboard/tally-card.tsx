@@ -120,7 +120,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
         />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {BALANCE.map((figure) => (
+        {BALANCE.filter((figure) => figure !== 'dismissed').map((figure) => (
           <Figure
             key={figure}
             testID={`hazards-${figure}`}
@@ -145,6 +145,16 @@ export function TallyCard(props: TallyCardProps): ReactNode {
             }
           />
         ))}
+        {tally.late > 0 ? (
+          <Row
+            testID="rounds-late"
+            className={ROW}
+            label={t('dashboard:late')}
+            detail={t('dashboard:lateHint')}
+            value={String(tally.late)}
+            onPress={() => router.push(list('/tasks/all', { ...period, late: 'true' }))}
+          />
+        ) : null}
         {tally.pressing?.map((hazard) => (
           <PressingHazard key={hazard.id} hazard={hazard} />
         ))}

@@ -63,14 +63,16 @@ test('two periods add up to the one that covers both', () => {
   );
 });
 
-test('the levels add up, and found is what was received less what was dismissed', () => {
+test('the levels add up, and found is what was received', () => {
   fc.assert(
     fc.property(life, edges, (lived, [start, , end]) => {
       const all = count(lived, start, end);
       const levels = ['general', 'major'].map((wanted) => count(lived, start, end, wanted));
       expect(sumOfFigures(levels)).toEqual(all);
       const [createdAt] = lived.times;
-      expect(all.reported).toBe(Number(start <= createdAt && createdAt < end) - all.dismissed);
+      expect(all.reported).toBe(Number(start <= createdAt && createdAt < end));
+      expect(all.carriedIn + all.reported - all.dismissed - all.fixed).toBe(all.carriedOut);
+      expect(Math.min(...levels.flatMap(Object.values))).toBeGreaterThanOrEqual(0);
     }),
     { numRuns: 2000 },
   );

@@ -67,6 +67,7 @@ function recount(departments, from, to) {
   const carriedIn = earlier.length - closed(earlier);
   return {
     done: due('done').length,
+    late: due('done').filter(({ late }) => late).length,
     pending: due('pending').length,
     overdue: due('overdue').length,
     open: open.length,
@@ -87,7 +88,12 @@ test('totals equal a plain recount, for any period and scope', async () => {
     head: [plant.workshop],
     otherHead: [plant.warehouse],
   };
-  const { carriedIn: _, dismissed: __, ...whole } = recount(scopes.leader, '2027', '2028');
+  const {
+    carriedIn: _,
+    dismissed: __,
+    late: ___,
+    ...whole
+  } = recount(scopes.leader, '2027', '2028');
   expect(Object.values(whole)).not.toContain(0);
   const day = fc
     .integer({ min: 20, max: 42 })
@@ -159,4 +165,18 @@ test('completion is a dash with no rounds, and 100 only when all are done', () =
   const percent = (done, pending, overdue) => completionPercent({ done, pending, overdue });
   expect([percent(0, 0, 0), percent(3, 0, 1), percent(999, 1, 0)]).toEqual([null, 75, 99]);
   expect(monthOf('2028-02-29')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test('a missed round that is walked the next month stays on show in its own', async () => {
+  const own = await createPlant(server);
+  const template = await createTemplate(own, { recurrence: 'monthly' });
+  const [round] = await roundsOf(own, template);
+  const query = monthOf(inShanghai(round.dueAt));
+  const total = async () => (await own.leader.call(dashboardApi.get, { query })).total;
+  server.clock.set(Date.parse(round.overdueAt) + 72 * HOUR);
+  expect(await total()).toMatchObject({ overdue: 1, done: 0, late: 0 });
+  await walk(own.officer, round, server.clock.now());
+  expect(await total()).toMatchObject({ overdue: 0, done: 1, late: 1 });
+  const { items } = await own.leader.call(taskApi.list, { query: { late: true } });
+  expect(items).toMatchObject([{ id: round.id, late: true }]);
 });

@@ -1,3 +1,4 @@
+import type { Bilingual } from '@safety/domain/common/language';
 import type { Span } from '@safety/domain/common/period';
 import { type Figures, figuresOf } from '@safety/domain/dashboard/figures';
 import { levelAndPlanAt } from '@safety/domain/dashboard/level-and-plan';
@@ -18,6 +19,16 @@ export interface Count {
   downgraded: boolean;
   /** Carried out as a major hazard, with a whole plan. */
   underPlan: boolean;
+}
+
+export const REGRADES = ['upgraded', 'downgraded'] as const;
+export const REGRADE_NAMES: Record<(typeof REGRADES)[number], Bilingual> = {
+  upgraded: { zh: '升为重大', en: 'Upgraded' },
+  downgraded: { zh: '降为一般', en: 'Downgraded' },
+};
+
+export function howMany(counts: Count[], key: (typeof REGRADES)[number] | 'underPlan'): number {
+  return counts.filter((count) => count[key]).length;
 }
 
 /** Counts each hazard by the level and the plan that it had at the time. */

@@ -24,7 +24,7 @@ import type { HazardRow } from '../../hazards/views';
 import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import type { ExportContext } from './context';
-import { countByLevel } from './counting';
+import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { ledgerSubtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
@@ -111,15 +111,17 @@ async function figuresLine(context: ExportContext, filter: HazardFilter): Promis
   if (!from || Object.values(changing).some(Boolean)) return [];
   const span = spanOf({ from, to }, caller.directory.organisation.timeZone);
   const hazards = await hazardsDuring(platform.db, caller, span, { departmentId, group, areaId });
+  const counts = level ? await countByLevel(context, hazards, span) : [];
   const figures = sumOfFigures(
-    level
-      ? (await countByLevel(context, hazards, span)).map((count) => count[level])
-      : hazards.map((hazard) => figuresOf(hazard, span)),
+    level ? counts.map((count) => count[level]) : hazards.map((hazard) => figuresOf(hazard, span)),
   );
   const shown = { ...figures, cost: formatYuan(toYuan(figures.cost)) };
-  return [
-    FIGURES.map((figure) => `${FIGURE_NAMES[figure][language]} ${shown[figure]}`).join(' · '),
-  ];
+  const parts = FIGURES.map((figure) => `${FIGURE_NAMES[figure][language]} ${shown[figure]}`);
+  // One level's figures balance only with what moved between the levels.
+  const regrades = REGRADES.filter((regrade) => howMany(counts, regrade) > 0).map(
+    (regrade) => `${REGRADE_NAMES[regrade][language]} ${howMany(counts, regrade)}`,
+  );
+  return [[...parts, ...regrades].join(' · ')];
 }
 
 export async function ledger(context: ExportContext, filter: HazardFilter): Promise<Readable> {

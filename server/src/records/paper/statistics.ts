@@ -16,7 +16,7 @@ import {
 
 import { hazardsDuring } from '../../hazards/figures';
 import type { ExportContext } from './context';
-import { type Count, countByLevel } from './counting';
+import { type Count, countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { subtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
@@ -27,22 +27,20 @@ const INDENT = '\u3000';
 
 const WORDS = {
   rate: { zh: '整改率', en: 'Rate' },
-  upgraded: { zh: '升为重大', en: 'Upgraded' },
-  downgraded: { zh: '降为一般', en: 'Downgraded' },
   underPlan: { zh: '结转的重大隐患中已列入治理方案', en: 'Major, carried out under a plan' },
   itself: { zh: '（本级）', en: ' (itself)' },
   unfinished: { zh: '本期尚未结束，数据截至导出时', en: 'The period is not over: figures so far' },
   balance: {
-    zh: '上期结转 + 本期排查 − 本期整改 = 结转下期。整改率 = 本期整改 ÷（上期结转 + 本期排查）。',
-    en: 'Carried in + found − fixed = carried out. The rate is fixed ÷ (carried in + found).',
+    zh: '上期结转 + 本期排查 − 本期撤销 − 本期整改 ± 等级调整 = 结转下期。整改率 = 本期整改 ÷（本期整改 + 结转下期）。',
+    en: 'Carried in + found − dismissed − fixed ± regrades = carried out. The rate is fixed ÷ (fixed + carried out).',
   },
   dates: {
     zh: '排查按系统收到上报的日期计，整改按验收通过的日期计，资金按提交整改的日期计。',
     en: 'A hazard counts as found when its report was received, and as fixed when it was accepted. Money counts when the work was submitted.',
   },
   corrections: {
-    zh: '撤销和等级调整在发生的当期冲减或转入“本期排查”，不改动往期。合计中每条隐患只计一次。',
-    en: 'A dismissal or a regrade corrects “found” in the period in which it was made, never an earlier one. The total counts each hazard once.',
+    zh: '排查按上报时的等级计。撤销和等级调整计入发生的当期，不改动往期。合计中每条隐患只计一次。',
+    en: 'A hazard is found at the level of its report. A dismissal or a regrade counts in the period in which it was made, never an earlier one. The total counts each hazard once.',
   },
 } satisfies Record<string, Bilingual>;
 
@@ -65,11 +63,11 @@ function headings({ language }: ExportContext): [string, number][] {
     ...HAZARD_LEVELS.flatMap((level) =>
       perLevel.map((name) => `${LEVEL_NAMES[level][language]}\n${name[language]}`),
     ),
-    ...[FIGURE_NAMES.dismissed, WORDS.upgraded, WORDS.downgraded].map((name) => name[language]),
+    ...REGRADES.map((regrade) => REGRADE_NAMES[regrade][language]),
   ];
   return [
     [label.department, 32],
-    ...counts.map((heading): [string, number] => [heading, 12]),
+    ...counts.map((heading): [string, number] => [heading, 11]),
     [WORDS.underPlan[language], 20],
     [label.cost, 16],
   ];
@@ -77,19 +75,15 @@ function headings({ language }: ExportContext): [string, number][] {
 
 function rowOf(name: string, counts: Count[]): Cell[] {
   const levels = HAZARD_LEVELS.map((level) => sumOfFigures(counts.map((count) => count[level])));
-  const { dismissed, cost } = sumOfFigures(levels);
-  const howMany = (key: keyof Count): number => counts.filter((count) => count[key]).length;
   return [
     name,
     ...levels.flatMap((figures) => {
       const share = fixedShare(figures);
       return [...BALANCE.map((figure) => figures[figure]), share === null ? null : { share }];
     }),
-    dismissed,
-    howMany('upgraded'),
-    howMany('downgraded'),
-    howMany('underPlan'),
-    { yuan: toYuan(cost) },
+    ...REGRADES.map((regrade) => howMany(counts, regrade)),
+    howMany(counts, 'underPlan'),
+    { yuan: toYuan(sumOfFigures(levels).cost) },
   ];
 }
 

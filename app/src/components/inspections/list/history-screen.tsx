@@ -21,7 +21,7 @@ import { useLanguage } from '@/lib/i18n';
 import { TaskCard } from '../task-card';
 import { HistoryFilterSheet } from './history-filter-sheet';
 
-const PARTS = ['departmentId', 'group', 'templateId', 'assigneeId', 'from', 'to'] as const;
+const PARTS = ['departmentId', 'group', 'templateId', 'assigneeId', 'from', 'to', 'late'] as const;
 
 function nameOn(task: Task, personId: string | undefined): string | null {
   if (task.run && task.run.byId === personId) return task.run.byName;
@@ -45,6 +45,7 @@ export function HistoryScreen(): ReactNode {
     assigneeId: sample && nameOn(sample, filter.assigneeId),
     from: t('hazards:filter.from', { day: filter.from }),
     to: t('hazards:filter.to', { day: filter.to }),
+    late: t('inspections:doneLate'),
   };
   const states = TASK_STATES.map((value) => ({ value, label: TASK_STATE_NAMES[value][language] }));
   const clear = { label: t('common:clear'), onPress: () => setFilter({}) };
