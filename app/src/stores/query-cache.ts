@@ -18,12 +18,14 @@ import { isTransient } from '@/api/errors';
 import { log } from '@/lib/runtime/logging';
 import { readJson, storage, writeJson } from '@/lib/storage';
 
+import { CACHE_FORMAT, upgradeAnswer } from './cache-upgrade';
 import { selectScope, useSession } from './session';
 
 const PREFIX = 'queries|';
 // A browser gives about five million characters, which the Outbox needs more than the cache does.
 const STORED_CHARACTERS = 1_000_000;
 const KEPT_QUERIES = 200;
+const RELEASE = `${Constants.expoConfig?.version}/${CACHE_FORMAT}`;
 
 /** Every key begins with the scope that it was fetched in. */
 export const queryClient = new QueryClient({
@@ -72,7 +74,7 @@ function save(scope: string): void {
     .map(trimmed)
     .filter((query) => (room -= JSON.stringify(query).length) >= 0);
   try {
-    writeJson(PREFIX + scope, { release: Constants.expoConfig?.version, mutations: [], queries });
+    writeJson(PREFIX + scope, { release: RELEASE, mutations: [], queries });
   } catch {
     log.warn('No room to keep the cache for offline use');
   }
@@ -87,10 +89,20 @@ const NEEDED_OFFLINE = [
   hazardApi.get,
 ];
 
-function isStillReadable({ queryKey, state: { data } }: StoredQuery): boolean {
-  const shape = NEEDED_OFFLINE.find(({ path }) => path === queryKey[1])?.response;
-  const { pages = [data] } = data as Partial<InfiniteData<unknown>>;
-  return pages.every((page) => shape?.safeParse(page).success);
+/** Another release's query in today's shape, or nothing if it is not needed or cannot be read. */
+function upgraded({ state, ...query }: StoredQuery): StoredQuery[] {
+  const endpoint = NEEDED_OFFLINE.find(({ path }) => path === query.queryKey[1]);
+  if (!endpoint) return [];
+  const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
+  try {
+    const answers = (pages ?? [state.data]).map((answer) =>
+      endpoint.response.parse(upgradeAnswer(endpoint.path, answer)),
+    );
+    const data = pages ? { pages: answers, pageParams } : answers[0];
+    return [{ ...query, state: { ...state, data } }];
+  } catch {
+    return [];
+  }
 }
 
 /** Drops, from memory and disk, everything that belongs to any other scope. */
@@ -101,8 +113,8 @@ function enter(scope: string): void {
   }
   const snapshot = readJson<Snapshot>(PREFIX + scope);
   if (!snapshot) return;
-  const sameRelease = snapshot.release === Constants.expoConfig?.version;
-  const queries = sameRelease ? snapshot.queries : snapshot.queries.filter(isStillReadable);
+  const queries =
+    snapshot.release === RELEASE ? snapshot.queries : snapshot.queries.flatMap(upgraded);
   hydrate(queryClient, { ...snapshot, queries });
 }
 
