@@ -110,6 +110,6 @@ export const exportFailed = (): Refusal =>
 
 export const recordInDoubt = (problem: Bilingual): Refusal =>
   new Refusal(409, 'record_in_doubt', {
-    zh: `此隐患的记录与封存时不符，无法签发证据包。${problem.zh}`,
-    en: `This hazard differs from what was sealed, so no pack was signed. ${problem.en}`,
+    zh: `此隐患的记录与封存时不符，无法出具文书或证据包。${problem.zh}`,
+    en: `This hazard differs from what was sealed, so no paper or pack was made. ${problem.en}`,
   });

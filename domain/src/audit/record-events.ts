@@ -4,7 +4,7 @@ import type { DetailField, EventWording } from './wording';
 export const recordCatalogue = {
   record: {
     verify: { zh: '校验了记录的完整性', en: 'checked the record for tampering', alone: true },
-    refuse_pack: { zh: '因记录不符，未能导出证据包：', en: 'was refused an evidence pack of' },
+    refuse_paper: { zh: '因记录不符，未能导出文书：', en: 'was refused a paper on' },
     save_checkpoint: { zh: '保存了校验点', en: 'saved checkpoint' },
   },
 } satisfies Record<string, EventWording>;

@@ -233,7 +233,7 @@ describe('on a server of its own', () => {
     const { items } = await leader.call(auditApi.search, {
       query: { entity: 'record', q: 'Nothing much' },
     });
-    expect(items.map(({ action }) => action)).toEqual(['verify', 'refuse_pack']);
+    expect(items.map(({ action }) => action)).toEqual(['verify', 'refuse_paper']);
     for (const event of items) {
       expect(detailLines(event, 'en').at(-1).value).toContain(words);
       expect(detailLines(event, 'zh').at(-1).value).toContain('标题：封存的是');

@@ -63,7 +63,10 @@ test('the cost is that of every attempt, and each alert says what it was about',
   await accept(plant.officer, hazard);
   const total =
     'Total cost ¥1,280.30 Rectification 1 · ¥1,200.10 · Rejected Rectification 2 · ¥80.20 · Accepted';
-  expect((await printed('acceptance', hazard)).at(-1)).toContain(total);
+  const [form, ...more] = await printed('acceptance', hazard);
+  expect(more).toEqual([]);
+  expect(form).toContain(total);
+  expect(form).toMatch(/Before · A-1 .* After · B2-1/);
   const dossier = (await printed('dossier', hazard)).join();
   expect(dossier).toContain(total);
   expect(dossier).toContain('Hugh Head · New hazard');
@@ -100,6 +103,21 @@ test('a dismissed hazard has no pending attempt and nothing to sign', async () =
   }
   expect((await printed('dossier', hazard)).join()).toContain('Result Void');
   expect(await verifyRecord(server.services, plant.orgId, {})).toMatchObject({ finding: null });
+});
+
+test('no form sets a signature under a forged fact', async () => {
+  const own = await createPlant(server);
+  const { id: hazardId } = await own.hazard('closed');
+  const attempts = server.db.updateTable('rectifications').where('hazardId', '=', hazardId);
+  await attempts.set({ verdictByName: 'Someone Else' }).execute();
+  for (const kind of ['dossier', 'notice', 'acceptance']) {
+    const body = { kind, language: 'en', hazardId };
+    const { id } = await own.officer.call(paperApi.start, { body });
+    await server.sweep();
+    expect(JSON.stringify(await own.officer.call(paperApi.get, { params: { id } }))).toMatch(
+      /failed.*Someone Else/,
+    );
+  }
 });
 
 test('a signature shares a page with its verdict, wherever the verdict falls', async () => {

@@ -78,7 +78,7 @@ test('spreadsheets keep text as text, and keep to the scope', async () => {
   const events = await rowsOf({ kind: 'events', filter: { q: other.number, entity: 'hazard' } });
   expect(events.map((row) => row[4])).toEqual([`Wen Worker reported ${other.number} ${TITLE}`]);
   const [workshop] = await rowsOf({ kind: 'statistics', year: 2027, quarter: 1 });
-  expect(workshop.slice(0, 6)).toEqual(['Workshop', 0, 2, 1, 1, 0.5]);
+  expect(workshop.slice(0, 7)).toEqual(['Workshop', 0, 2, 0, 1, 1, 0.5]);
   const { items } = await plant.leader.call(auditApi.search, { query: { entity: 'export' } });
   expect(items[0]).toMatchObject({ action: 'statistics', subject: '2027-Q1' });
 });

@@ -60,7 +60,7 @@ async function picturesOf(
   return pictures;
 }
 
-/** What every form begins with: the facts, the photos as found, and the plan. */
+/** What every form begins with: the facts and the plan, and between them the photos as found. */
 async function opening(
   context: ExportContext,
   subject: HazardCase,
@@ -96,8 +96,11 @@ async function opening(
     [label.position, hazard.lat === null ? null : `${hazard.lat}, ${hazard.lng}`],
     ...moreFacts,
   ]);
-  pages.heading(label.before, true);
-  pages.pictures(await picturesOf(context, subject, hazard.media));
+  // The acceptance form sets these beside the photos of the work.
+  if (paper !== 'acceptance') {
+    pages.heading(label.before, true);
+    pages.pictures(await picturesOf(context, subject, hazard.media));
+  }
   const plan = PLAN_PARTS.map((part): Fact => [PLAN_PART_NAMES[part][language], hazard.plan[part]]);
   if (plan.some(([, text]) => text)) pages.heading(label.plan);
   pages.facts(plan);
@@ -114,21 +117,13 @@ function totalCost({ language }: ExportContext, { costYuan, rectifications }: Ha
   return [label.totalCost, [formatYuan(costYuan), ...(parts.length > 1 ? parts : [])].join('\n')];
 }
 
-async function addWork(
-  pages: Pages,
-  context: ExportContext,
-  subject: HazardCase,
-  attempt: Rectification,
-  cost: Fact[] = [],
-): Promise<void> {
+function workFacts(context: ExportContext, attempt: Rectification): Fact[] {
   const label = labelsIn(context.language);
-  pages.facts([
+  return [
     [label.rectifier, attempt.byName],
     [label.completed, localTime(context, attempt.submittedAt)],
     [label.work, attempt.note],
-    ...cost,
-  ]);
-  pages.pictures(await picturesOf(context, subject, attempt.media));
+  ];
 }
 
 function verdictOn(context: ExportContext, attempt: Rectification): Statement {
@@ -168,9 +163,8 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
   for (const [index, attempt] of hazard.rectifications.entries()) {
     const heading = `${label.attempt} ${index + 1}`;
     pages.heading(heading);
-    await addWork(pages, context, subject, attempt, [
-      [label.attemptCost, formatYuan(attempt.costYuan)],
-    ]);
+    pages.facts([...workFacts(context, attempt), [label.attemptCost, formatYuan(attempt.costYuan)]]);
+    pages.pictures(await picturesOf(context, subject, attempt.media));
     const verdict = verdictOn(context, attempt);
     if (attempt.signature) {
       const signature = await picturesOf(context, subject, [attempt.signature]);
@@ -234,8 +228,17 @@ export async function acceptanceForm(context: ExportContext, subject: HazardCase
   const latest = subject.hazard.rectifications.at(-1);
   if (!latest) throw paperNotDue();
   const pages = await opening(context, subject, 'acceptance');
-  pages.heading(label.after);
-  await addWork(pages, context, subject, latest);
+  const captioned = async (stage: string, media: { id: string }[]): Promise<Picture[]> =>
+    (await picturesOf(context, subject, media)).map(({ jpeg, caption }) => ({
+      jpeg,
+      caption: `${stage} · ${caption}`,
+    }));
+  pages.heading(label.attempt);
+  pages.facts(workFacts(context, latest));
+  pages.pictures([
+    ...(await captioned(label.before, subject.hazard.media)),
+    ...(await captioned(label.after, latest.media)),
+  ]);
   const verdict = verdictOn(context, latest);
   const signature = latest.signature && (await picturesOf(context, subject, [latest.signature]));
   pages.signed({ ...verdict, words: [totalCost(context, subject.hazard), ...verdict.words] }, () =>

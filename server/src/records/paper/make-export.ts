@@ -5,10 +5,10 @@ import type { ExportContext } from './context';
 import { eventSheet } from './event-sheet';
 import { acceptanceForm, dossier, notice } from './forms';
 import { ledger } from './ledger';
-import { evidencePack } from './pack';
+import { evidencePack, provenEvents } from './pack';
 import { statistics } from './statistics';
 
-const HAZARD_PAPERS = { dossier, notice, acceptance: acceptanceForm, pack: evidencePack };
+const FORMS = { dossier, notice, acceptance: acceptanceForm };
 
 export async function makeExport(
   context: ExportContext,
@@ -17,9 +17,9 @@ export async function makeExport(
   if (request.kind === 'ledger') return ledger(context, request.filter);
   if (request.kind === 'events') return eventSheet(context, request.filter);
   if (request.kind === 'statistics') return statistics(context, request);
-  const made = await HAZARD_PAPERS[request.kind](
-    context,
-    await loadCase(context, request.hazardId),
-  );
-  return Buffer.isBuffer(made) ? [made] : made;
+  const subject = await loadCase(context, request.hazardId);
+  if (request.kind === 'pack') return evidencePack(context, subject);
+  // A lost picture is marked on the form, and must not stop it.
+  await provenEvents(context, subject, { withFiles: false });
+  return [await FORMS[request.kind](context, subject)];
 }

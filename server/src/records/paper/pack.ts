@@ -27,12 +27,19 @@ function evidencePaths({ files }: HazardCase): Record<string, string> {
   return paths;
 }
 
-/** Refuses, and puts that on record, unless the hazard's rows, events and files are as sealed. */
-async function provenEvents(context: ExportContext, { hazard }: HazardCase): Promise<EventProof[]> {
+/** Refuses, and puts that on record, unless the hazard is as it was sealed. */
+export async function provenEvents(
+  context: ExportContext,
+  { hazard }: HazardCase,
+  { withFiles }: { withFiles: boolean },
+): Promise<EventProof[]> {
   const { platform, caller } = context;
   const { orgId } = caller;
   try {
-    const proofs = await verifyHazard(platform, orgId, hazard.id, () => context.pause(null));
+    const proofs = await verifyHazard(platform, orgId, hazard.id, {
+      withFiles,
+      onPause: () => context.pause(null),
+    });
     return proofs.filter(({ event }) => hazard.timeline.some(({ id }) => id === event.id));
   } catch (error) {
     if (!(error instanceof Discrepancy)) throw error;
@@ -40,7 +47,7 @@ async function provenEvents(context: ExportContext, { hazard }: HazardCase): Pro
     const refusal = auditEvent(caller, {
       entity: 'record',
       entityId: orgId,
-      action: 'refuse_pack',
+      action: 'refuse_paper',
       subject: hazard.number,
       detail: { finding },
     });
@@ -53,7 +60,7 @@ export async function evidencePack(context: ExportContext, subject: HazardCase):
   const { platform, caller } = context;
   const { hazard } = subject;
   const key = await signingKey(platform);
-  const proofs = await provenEvents(context, subject);
+  const proofs = await provenEvents(context, subject, { withFiles: true });
   const evidence = evidencePaths(subject);
   const printed = await dossier(context, subject);
   const events = Buffer.from(JSON.stringify(proofs, null, 2));

@@ -7,12 +7,12 @@ import { checkReferences } from './references';
 import { checkSubjects } from './rows';
 import { startVerifyRun } from './run';
 
-/** Checks one hazard's rows, events and files, and proves the events. Throws a Discrepancy. */
+/** Checks one hazard's rows and events, and proves the events. Throws a Discrepancy. */
 export async function verifyHazard(
   platform: Platform,
   orgId: string,
   id: string,
-  onPause: () => Promise<void>,
+  { withFiles, onPause }: { withFiles: boolean; onPause: () => Promise<void> },
 ): Promise<EventProof[]> {
   const run = await startVerifyRun(platform, orgId, onPause);
   const replays = await checkSubjects(run, [id]);
@@ -37,6 +37,6 @@ export async function verifyHazard(
     if (proof && (await proofHolds(proof, run.publicKey))) continue;
     throw await aboutEvent(run, proof ? 'event_changed' : 'event_unsealed', event);
   }
-  await checkReferences(run, events);
+  if (withFiles) await checkReferences(run, events);
   return proofs;
 }

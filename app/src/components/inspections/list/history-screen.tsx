@@ -66,7 +66,11 @@ export function HistoryScreen(): ReactNode {
               selected
               testID="pill-part"
               icon={X}
-              label={key === 'group' ? names.group : (names[key] ?? t(`inspections:field.${key}`))}
+              label={
+                key === 'group' || key === 'late'
+                  ? names[key]
+                  : (names[key] ?? t(`inspections:field.${key}`))
+              }
               onPress={() => setFilter({ ...filter, [key]: undefined })}
             />
           ))}
