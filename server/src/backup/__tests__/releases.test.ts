@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { accountApi } from '@safety/domain/accounts/api';
 import { auditApi } from '@safety/domain/audit/api';
+import { paperApi } from '@safety/domain/audit/paper-api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi } from '@safety/domain/inspections/api';
 import Sqlite from 'better-sqlite3';
@@ -16,6 +17,7 @@ import { apiClient } from '../../client/api-client';
 import { withPlatform } from '../../platform/services';
 import { coreSettings } from '../../platform/settings';
 import { verifyRecord } from '../../records/verify/record';
+import { createDailyBackup } from '../daily';
 import { restoreBackup } from '../restore';
 
 // Each folder is a backup that one release wrote, with what it answered then. Never regenerate one.
@@ -40,6 +42,23 @@ test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (re
   expect(await admin.call(taskApi.list)).toMatchObject(then.rounds);
   expect(await admin.call(auditApi.search, { query: { q: '电箱' } })).toMatchObject(then.events);
   expect(await verifyRecord(server.services, then.orgId, {})).toMatchObject({ finding: null });
+
+  const body = { kind: 'acceptance', language: 'zh', hazardId: then.hazard.id };
+  const params = { id: (await admin.call(paperApi.start, { body })).id };
+  await server.sweep();
+  expect(await (await admin.send(paperApi.file, { params })).text()).toMatch(/^%PDF/);
+
+  // The journal that the upgrade began still guards the record after a backup and a restore.
+  const next = await createInstallation();
+  onTestFinished(next.destroy);
+  const backup = await createDailyBackup(server.services);
+  await restoreBackup(coreSettings.parse(next.env), pino({ level: 'silent' }), backup.folder);
+  const restored = await startServer({ installation: next, now: then.now });
+  onTestFinished(() => restored.close());
+  const finding = async () => (await verifyRecord(restored.services, then.orgId, {})).finding;
+  expect(await finding()).toBeNull();
+  await restored.db.updateTable('rectifications').set({ byName: 'Someone Else' }).execute();
+  expect(await finding()).toMatchObject({ problem: 'row_differs' });
 });
 
 test('an earlier SQLite database is copied before its upgrade, which a backup never starts', async () => {

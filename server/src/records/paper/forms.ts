@@ -163,7 +163,10 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
   for (const [index, attempt] of hazard.rectifications.entries()) {
     const heading = `${label.attempt} ${index + 1}`;
     pages.heading(heading);
-    pages.facts([...workFacts(context, attempt), [label.attemptCost, formatYuan(attempt.costYuan)]]);
+    pages.facts([
+      ...workFacts(context, attempt),
+      [label.attemptCost, formatYuan(attempt.costYuan)],
+    ]);
     pages.pictures(await picturesOf(context, subject, attempt.media));
     const verdict = verdictOn(context, attempt);
     if (attempt.signature) {
