@@ -3,7 +3,7 @@ import { authenticatorApi as api } from '@safety/domain/accounts/security-api';
 import { changedMeanwhile } from '@safety/domain/common/refusal';
 
 import type { Row } from '../platform/db/tables';
-import { update, type Write } from '../platform/db/writes';
+import { update, type Write, lock } from '../platform/db/writes';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { voidResetCodes } from './codes';
@@ -33,7 +33,7 @@ export async function secondFactor(
   now: number,
 ): Promise<Write[]> {
   const asRead = { id, authenticatorKey, authenticatorStep };
-  if (authenticatorKey === null) return [update('users', asRead, { id })];
+  if (authenticatorKey === null) return [lock('users', asRead)];
   if (!code) throw authenticatorNeeded();
   const guesses = throttle(platform, 'authenticator', id, now);
   await guesses.count();

@@ -2,7 +2,7 @@ import { accountApi, type Tokens } from '@safety/domain/accounts/api';
 import { badInviteCode, signInToJoin, wrongCredentials } from '@safety/domain/accounts/refusals';
 
 import type { Row } from '../platform/db/tables';
-import { type Outcome, update, type Write } from '../platform/db/writes';
+import { type Outcome, update, type Write, lock } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
@@ -55,7 +55,7 @@ async function signIn(
   const events = await ownEvents(db, account.id, 'sign_in', now);
   // A password that is being replaced at this very moment must not open a session.
   const { id, passwordHash } = account;
-  const stillTheirs = update('users', { id, passwordHash }, { passwordHash });
+  const stillTheirs = lock('users', { id, passwordHash });
   return commit({
     writes: [stillTheirs, ...spent, ...writes, ...guesses.forgive(), ...events],
     answer,

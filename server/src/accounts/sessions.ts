@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
 import type { FastifyRequest } from 'fastify';
 
 import type { Database, Row } from '../platform/db/tables';
-import { insert, type Outcome, update, updateAll, type Write } from '../platform/db/writes';
+import { insert, type Outcome, update, updateAll, type Write, lock } from '../platform/db/writes';
 import type { Account } from '../platform/http/caller';
 import type { Worker } from '../platform/jobs/workers';
 import type { Keyring } from '../platform/keyring';
@@ -52,7 +52,7 @@ export function endSessions(
 
 /** Makes a decision lose its race if the session has ended since the request was let in. */
 export function stillSignedIn(id: string): Write {
-  return update('sessions', { id, endedAt: null }, { id });
+  return lock('sessions', { id, endedAt: null });
 }
 
 /** Ends them by account and not by id, which takes in one that is being opened just now. */

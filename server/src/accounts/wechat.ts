@@ -2,7 +2,7 @@ import { statusOf } from '@safety/domain/organisations/directory';
 
 import { auditEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
-import { update, type Write } from '../platform/db/writes';
+import { update, type Write, raiseRevision } from '../platform/db/writes';
 import { membershipsOf } from './memberships';
 
 /** Binds the account to a WeChat, or with null to none. */
@@ -16,8 +16,8 @@ export async function setWechat(
   const action = wechatOpenid ? 'bind_wechat' : 'unbind_wechat';
   for (const membership of await membershipsOf(db, userId)) {
     const { orgId, name, departmentId } = membership;
-    // Touching the membership renews its organisation's directory, which holds the openid.
-    writes.push(update('memberships', { orgId, userId }, { userId }));
+    // The directory holds the openid.
+    writes.push(raiseRevision(orgId));
     if (statusOf(membership, now) !== 'active') continue;
     const event = {
       entity: 'alert',

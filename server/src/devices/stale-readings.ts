@@ -7,7 +7,7 @@ import type { Gauge, Threshold } from '@safety/domain/devices/thresholds';
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
-import { update, type Write } from '../platform/db/writes';
+import { type Write, lock } from '../platform/db/writes';
 import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 import { clearAlarm, raiseAlarm } from './alarms/lifecycle';
@@ -77,7 +77,7 @@ export function staleReadingWatch(services: Services, startedAt: () => number): 
       }
       // Loses its race to an edit, to maintenance and to retirement.
       if (writes.length > 0)
-        await commit([update('devices', { id, version }, { version }), ...writes]);
+        await commit([lock('devices', { id, version }), ...writes]);
     });
   }
 

@@ -13,7 +13,7 @@ import { guardDirectory, type Services } from '../organisations/directories';
 import { personView } from '../organisations/invitations';
 import { holdsOperatorRole } from '../organisations/operator-role';
 import { checkAdminRemains, personEvent } from '../organisations/people';
-import { type Outcome, update } from '../platform/db/writes';
+import { type Outcome, update, lock } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
@@ -41,7 +41,7 @@ async function deactivate(
   const account = await accountById(db, leaver.userId);
   if (await holdsOperatorRole(db, caller, account)) throw refuse.stillTheOperator(leaver.name);
   const { id, operator } = account;
-  const notMadeOperator = update('users', { id, operator }, { operator });
+  const notMadeOperator = lock('users', { id, operator });
   const successor = successorId ? chosenSuccessor(caller, leaver, successorId) : undefined;
   const asRead = await guardNoNewWork(db, caller.orgId, leaver.userId);
   if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {

@@ -107,6 +107,7 @@ export async function applyMoveAndTellGrid(
   return applyMove(mover, was, move, {
     ...effect,
     ordered: callsOff ? await peopleToldToAct(services.db, was.id) : [],
-    writes: [...(effect.writes ?? []), ...tellGrid(is), ...followUp],
+    // The follow-up withdraws older alerts, so it comes before the new ones.
+    writes: [...(effect.writes ?? []), ...followUp, ...tellGrid(is)],
   });
 }

@@ -21,7 +21,7 @@ import { memberName } from '@safety/domain/organisations/directory';
 import { historyOf } from '../audit/events';
 import { attachMedia, attachSignature, type AttachTarget } from '../evidence/attach';
 import { guardAssignee } from '../organisations/assignee-guards';
-import { insert, update, type Write } from '../platform/db/writes';
+import { insert, update, type Write, lock } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
@@ -194,10 +194,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     if (original === undefined) throw refuse.badDuplicate();
     return {
       set: { closedAt: caller.now, duplicateOfId },
-      // Changes nothing, but loses the race if the original has ended meanwhile.
-      writes: original
-        ? [update('hazards', { id: original.id, closedAt: null }, { closedAt: null })]
-        : [],
+      writes: original ? [lock('hazards', { id: original.id, closedAt: null })] : [],
       detail: { reason, duplicateOf: original?.number },
       alert: 'hazard_dismissed',
     };

@@ -6,7 +6,7 @@ import { assigneeNeverJoined } from '@safety/domain/organisations/people-refusal
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import type { Database } from '../platform/db/tables';
-import { keepingRevision, update, type Write } from '../platform/db/writes';
+import { keepingRevision, update, type Write, lock } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { chosenMember } from './choices';
 
@@ -35,5 +35,5 @@ export async function guardNoNewWork(db: Database, orgId: string, userId: string
     .select('lastEntrusted')
     .where((eb) => eb.and({ orgId, userId }))
     .executeTakeFirstOrThrow();
-  return update('memberships', { orgId, userId, lastEntrusted }, { lastEntrusted });
+  return lock('memberships', { orgId, userId, lastEntrusted });
 }

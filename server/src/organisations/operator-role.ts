@@ -2,7 +2,7 @@ import { statusOf } from '@safety/domain/organisations/directory';
 
 import { type MembershipRow, membershipsOf } from '../accounts/memberships';
 import type { Database } from '../platform/db/tables';
-import { remove, update, updateAll, type Write } from '../platform/db/writes';
+import { remove, update, updateAll, type Write, lock } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { personEvent } from './people';
 
@@ -22,7 +22,7 @@ export async function holdsOperatorRole(
 export function passOperatorRole(author: Author, successor: MembershipRow): Write[] {
   const { orgId, userId } = successor;
   return [
-    update('memberships', { orgId, userId, deactivatedAt: null }, { userId }),
+    lock('memberships', { orgId, userId, deactivatedAt: null }),
     updateAll('users', { operator: 1 }, { operator: null }),
     update('users', { id: userId }, { operator: 1 }),
     // Neither the last operator nor the successor's admin may keep a way into any account.

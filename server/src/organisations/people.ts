@@ -20,7 +20,7 @@ import { reauthenticate } from '../accounts/reauthenticate';
 import { endSessions } from '../accounts/sessions';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
-import { type Outcome, update, type Write } from '../platform/db/writes';
+import { type Outcome, update, type Write, lock } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
@@ -203,9 +203,9 @@ export async function issueCode(
   const stillNotJoined = memberships
     .filter(({ joinedAt }) => joinedAt === null)
     .map((other) =>
-      update('memberships', { orgId: other.orgId, userId, joinedAt: null }, { userId }),
+      lock('memberships', { orgId: other.orgId, userId, joinedAt: null }),
     );
-  const stillSoGuarded = update('users', { id: userId, authenticatorKey }, { id: userId });
+  const stillSoGuarded = lock('users', { id: userId, authenticatorKey });
   const writes = [stillSoGuarded, ...stillNotJoined, ...code.writes, event];
   return { writes, answer: code.answer };
 }

@@ -24,6 +24,7 @@ function signalsOf(write: Write): Signal[] {
     if (table === 'alerts' && channel === 'push') return [`notice:${userId}`, `changed:${orgId}`];
     return table === 'auditEvents' ? [`changed:${orgId}`] : [];
   }
+  if (write.kind === 'lock' || write.kind === 'revision') return [];
   const { where, set = {} } = write;
   if (table === 'alerts' && where.orgId) return [`changed:${where.orgId}`];
   const standing = ['endedAt', 'joinedAt', 'deactivatedAt', 'endsAt'].some((key) => key in set);

@@ -1,4 +1,4 @@
-import { update, type Write } from '../../platform/db/writes';
+import { update, type Write, lock } from '../../platform/db/writes';
 import type { AlarmRow } from '../tables';
 
 /** What decisions about an alarm rest on. Its values are left out, as any reading moves them. */
@@ -30,5 +30,5 @@ export function changeAlarm(was: AlarmRow, is: AlarmRow): Write[] {
 
 /** For an event that names the alarm's state and changes none of it. */
 export function unchangedAlarm(alarm: AlarmRow): Write {
-  return update('alarms', columnsOf(alarm, STATE), { severity: alarm.severity });
+  return lock('alarms', columnsOf(alarm, STATE));
 }

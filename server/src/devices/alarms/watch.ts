@@ -8,7 +8,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import type { Database, Tables } from '../../platform/db/tables';
-import { insert, update, type Write } from '../../platform/db/writes';
+import { insert, type Write, lock } from '../../platform/db/writes';
 import { eachRow, inBatches, oncePerKey } from '../../platform/jobs/each-row';
 import type { Worker } from '../../platform/jobs/workers';
 import type { AlarmRow, DeviceRow } from '../tables';
@@ -121,7 +121,7 @@ function reviewSilence(review: Review, alarms: AlarmRow[]): Write[] {
   const { others, ...standing } = outages.gather(alone);
   const alarm = { ...alone, ...standing };
   return [
-    update('devices', { id, version, ...asRead }, { watchedFrom }),
+    lock('devices', { id, version, ...asRead }),
     insert('alarms', alarm),
     ...announce(directory, alarm, 'raise', now, { others }),
   ];

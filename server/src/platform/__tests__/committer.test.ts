@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startServer } from '../../__tests__/support/server';
-import { insert, LostRace, remove, update, updateAll } from '../db/writes';
+import { insert, lock, LostRace, remove, update, updateAll } from '../db/writes';
 
 let server;
 beforeAll(async () => {
@@ -64,6 +65,52 @@ test('writes that share a transaction act as if one followed another', async () 
     commit([counter('d3')]),
   ]);
   expect(await stored('d')).toEqual(['d2', 'd3']);
+});
+
+test('the writes of one decision take effect in the order written', async () => {
+  const { commit, db } = server.services;
+  await commit([
+    counter('e1'),
+    counter('e2'),
+    update('counters', { name: 'e1' }, { value: 2 }),
+    remove('counters', { name: ['e2', 'e3'] }),
+    counter('e3'),
+    lock('counters', { name: 'e3' }),
+  ]);
+  const rows = db.selectFrom('counters').select(['name', 'value']).where('name', 'like', 'e_');
+  expect(await rows.orderBy('name').execute()).toEqual([
+    { name: 'e1', value: 2 },
+    { name: 'e3', value: 1 },
+  ]);
+  const freedTooLate = [counter('e1'), remove('counters', { name: 'e1' })];
+  await expect(commit(freedTooLate)).rejects.toBeInstanceOf(LostRace);
+});
+
+test('a lock loses its race once the row is no longer as it was read', async () => {
+  const { commit } = server.services;
+  await commit([counter('f')]);
+  const asRead = lock('counters', { name: 'f', value: 1 });
+  const [before, , after] = await Promise.allSettled([
+    commit([asRead, counter('f1')]),
+    commit([update('counters', { name: 'f' }, { value: 2 })]),
+    commit([asRead, counter('f2')]),
+  ]);
+  expect(before.status).toBe('fulfilled');
+  expect(after.reason).toBeInstanceOf(LostRace);
+  expect(await stored('f')).toEqual(['f', 'f1']);
+});
+
+test.runIf(process.env.TEST_POSTGRES_URL)('a lock waits for a change that is under way', async () => {
+  const { commit, db } = server.services;
+  await commit([counter('g')]);
+  const other = await db.startTransaction().execute();
+  await other.updateTable('counters').set({ value: 2 }).where('name', '=', 'g').execute();
+  const locking = commit([lock('counters', { name: 'g', value: 1 })]).catch((error) => error);
+  const waiters = sql`select 1 from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await waiters.execute(db)).rows, { timeout: 20_000 }).toHaveLength(1);
+  await other.commit().execute();
+  expect(await locking).toBeInstanceOf(LostRace);
 });
 
 test('updates that are joined keep their conditions and their order', async () => {

@@ -1,4 +1,4 @@
-import { type Expression, type Kysely, PostgresAdapter, sql, type SqlBool } from 'kysely';
+import { type Expression, type Kysely, PostgresAdapter, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 /** Where SQLite and PostgreSQL differ. Queries elsewhere are written once. */
 
@@ -11,6 +11,14 @@ export function isPostgres<T>(db: Kysely<T>): boolean {
  * one. A plan kept for a list could suit a small organisation and cripple a large one.
  */
 export const SAME_PLAN = '/* same plan */';
+
+/** Locks the rows until the transaction ends. On SQLite, a transaction already holds them all. */
+export function lockingRows<T, Table extends keyof T, Row>(
+  db: Kysely<T>,
+  query: SelectQueryBuilder<T, Table, Row>,
+): SelectQueryBuilder<T, Table, Row> {
+  return isPostgres(db) ? query.forNoKeyUpdate() : query;
+}
 
 function codeOf(error: unknown): string {
   return String((error as { code?: unknown } | null)?.code);

@@ -110,7 +110,7 @@ function wellFormed(values: Facts): Facts {
 export function withStorableText(write: Write): Write {
   if (!isJournalled(write.table)) return write;
   if (write.kind === 'insert') return { ...write, row: wellFormed(write.row) };
-  return write.set ? { ...write, set: wellFormed(write.set) } : write;
+  return write.kind === 'update' && write.set ? { ...write, set: wellFormed(write.set) } : write;
 }
 
 /** The entries that end a transaction. A new organisation is covered from its first moment. */

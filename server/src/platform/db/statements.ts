@@ -3,12 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
 
 import type { Keyring } from '../keyring';
-import { isDuplicateRow, isPostgres, SAME_PLAN } from './dialect';
+import { isDuplicateRow, SAME_PLAN, lockingRows } from './dialect';
 import { DuplicateIn, insertRows } from './inserts';
 import { changesCoveredColumns, ChangeSet, journalInserts, withStorableText } from './journal';
 import { isJournalled, type Journalled } from './journalled';
 import type { Database } from './tables';
-import { type Amendment, IDS_A_STATEMENT, type Insert, LostRace, type Write } from './writes';
+import { type Amendment, IDS_A_STATEMENT, type Insert, LostRace, type Write, type Lock } from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
 
@@ -25,6 +25,8 @@ const DIRECTORY_TABLES = new Set([
 ]);
 
 function revisedOrganisation(write: Write): string[] {
+  if (write.kind === 'revision') return [write.orgId];
+  if (write.kind === 'lock') return [];
   const values = write.kind === 'insert' ? write.row : write.where;
   if (write.table === ('organisations' as string)) return [values.id as string];
   if (!DIRECTORY_TABLES.has(write.table) || 'keepsRevision' in write) return [];
@@ -48,7 +50,14 @@ async function amend(db: Kysely<AnyTables>, write: Amendment): Promise<void> {
     await db.deleteFrom(write.table).where(where).execute();
     return;
   }
-  const result = await db.updateTable(write.table).set(write.set).where(where).executeTakeFirst();
+  const result = await db
+    .updateTable(write.table)
+    .set(write.set)
+    .where(where)
+    .executeTakeFirst()
+    .catch((error: unknown) => {
+      throw isDuplicateRow(error) ? new LostRace(write.table) : error;
+    });
   if (write.mustMatch && result.numUpdatedRows === 0n) throw new LostRace(write.table);
 }
 
@@ -59,12 +68,18 @@ async function amendJournalled(
   changes: ChangeSet,
 ): Promise<void> {
   const query = db.selectFrom(write.table).selectAll().where(matching(write.where));
-  const rows = await (isPostgres(db) ? query.forNoKeyUpdate() : query).execute();
+  const rows = await lockingRows(db, query).execute();
   if (write.mustMatch && rows.length === 0) throw new LostRace(write.table);
   for (const row of rows) changes.addAmended(write.table as Journalled, row, write);
   const ids = rows.map(({ id }) => id);
   while (ids.length > 0)
     await amend(db, { ...write, where: { id: ids.splice(0, IDS_A_STATEMENT) } });
+}
+
+async function lockRows(db: Kysely<AnyTables>, { table, where }: Lock): Promise<void> {
+  const query = db.selectFrom(table).select(sql`1`.as('found')).where(matching(where));
+  const rows = await lockingRows(db, query).execute();
+  if (rows.length === 0) throw new LostRace(table);
 }
 
 async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
@@ -80,15 +95,6 @@ async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
     const culprit = inserts.find(({ table }) => table === error.table);
     throw culprit?.ifDuplicate?.() ?? new LostRace(error.message);
   }
-}
-
-function covers({ table, where }: Amendment, { table: into, row }: Insert): boolean {
-  return (
-    table === into &&
-    Object.entries(where).every(([column, value]) =>
-      Array.isArray(value) ? value.includes(row[column]) : value === (row[column] ?? null),
-    )
-  );
 }
 
 /** A decision that only changes rows by id, and does not mind if they have gone. */
@@ -114,9 +120,9 @@ function joined(decisions: (readonly Write[])[]): (readonly Write[])[] {
 }
 
 /**
- * Runs each decision's writes as if one decision followed another, in as few statements as it can:
- * inserts wait for each other, unless a later decision would change one of their rows. Foreign
- * keys are checked at commit. Changes to journalled tables are entered in the journal.
+ * Applies the writes in the order given, and enters changes to journalled tables in the journal.
+ * Inserts are held back to share a statement, but never past another write to their table.
+ * Foreign keys are checked at commit.
  */
 export async function applyWrites(
   transaction: Database,
@@ -124,36 +130,28 @@ export async function applyWrites(
   ...decisions: (readonly Write[])[]
 ): Promise<void> {
   const db = transaction as unknown as Kysely<AnyTables>;
-  let waiting: Insert[] = [];
+  const all = joined(decisions).flat().map(withStorableText);
   const changes = new ChangeSet();
-  // Inserts are noted as they are stored, so that the journal has each row's changes in order.
-  const noteWaiting = (): void => {
-    for (const { table, row } of waiting) if (isJournalled(table)) changes.addInserted(table, row);
-  };
-  for (const decision of joined(decisions)) {
-    const writes = decision.map(withStorableText);
-    for (const write of writes) {
-      if (write.kind === 'insert') continue;
-      if (waiting.some((insert) => covers(write, insert))) {
-        noteWaiting();
-        await insertAll(transaction, waiting);
-        waiting = [];
-      }
-      const amending = changesCoveredColumns(write)
-        ? amendJournalled(db, write, changes)
-        : amend(db, write);
-      await amending.catch((error: unknown) => {
-        throw isDuplicateRow(error) ? new LostRace(write.table) : error;
-      });
+  const held: Insert[] = [];
+  const heldTables = new Set<string>();
+  for (const write of all) {
+    if (write.kind === 'revision') continue;
+    if (write.kind === 'insert') {
+      held.push(write);
+      heldTables.add(write.table);
+      if (isJournalled(write.table)) changes.addInserted(write.table, write.row);
+      continue;
     }
-    for (const write of writes) if (write.kind === 'insert') waiting.push(write);
+    if (heldTables.has(write.table)) {
+      await insertAll(transaction, held.splice(0));
+      heldTables.clear();
+    }
+    if (write.kind === 'lock') await lockRows(db, write);
+    else if (changesCoveredColumns(write)) await amendJournalled(db, write, changes);
+    else await amend(db, write);
   }
-  noteWaiting();
-  const all = decisions.flat();
-  await insertAll(transaction, [
-    ...waiting,
-    ...(await journalInserts(transaction, keys, changes, all)),
-  ]);
+  const entries = await journalInserts(transaction, keys, changes, all);
+  await insertAll(transaction, [...held, ...entries]);
   const revised = [...new Set(all.flatMap(revisedOrganisation))];
   if (revised.length === 0) return;
   await db

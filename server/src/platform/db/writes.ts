@@ -23,8 +23,20 @@ export interface Amendment {
   keepsRevision?: true;
 }
 
+export interface Lock {
+  kind: 'lock';
+  table: TableName;
+  where: Values;
+}
+
+interface Revision {
+  kind: 'revision';
+  table: 'organisations';
+  orgId: string;
+}
+
 /** A change to the database as plain data, for the committer to store. */
-export type Write = Insert | Amendment;
+export type Write = Insert | Amendment | Lock | Revision;
 
 /** Columns that must hold a value, be null, or hold one of several values. */
 type Match<T extends TableName> = { [C in keyof Row<T>]?: Row<T>[C] | readonly Row<T>[C][] };
@@ -78,6 +90,19 @@ export function remove<T extends TableName>(table: T, where: Match<T>): Write {
   return { kind: 'delete', table, where, mustMatch: false };
 }
 
+/**
+ * For a row that a decision relies on and does not change. Nobody else can change it until the
+ * commit. Name the values that were read in `where`: no match is a lost race.
+ */
+export function lock<T extends TableName>(table: T, where: Match<T>): Write {
+  return { kind: 'lock', table, where };
+}
+
+/** Makes every process read a directory again, after a change to what it takes from other tables. */
+export function raiseRevision(orgId: string): Write {
+  return { kind: 'revision', table: 'organisations', orgId };
+}
+
 /** For an update of a directory's row in columns that no directory holds. */
 export function keepingRevision(write: Write): Write {
   return write.kind === 'update' ? { ...write, keepsRevision: true } : write;
@@ -91,7 +116,7 @@ export function insertedInto<T extends TableName>(table: T, writes: readonly Wri
 }
 
 export interface Outcome<Answer = void> {
-  /** Updates and deletes are applied first, in order, then inserts. */
+  /** They take effect in this order. */
   writes: Write[];
   answer: Answer;
 }
