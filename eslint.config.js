@@ -99,6 +99,10 @@ export default defineConfig(
           selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(${JOURNALLED})\\b/]`,
           message: 'Write through commit(): a change that skips the journal reads as a forgery.',
         },
+        {
+          selector: `CallExpression[callee.object.name='JSON'][callee.property.name='parse'][arguments.0.type='MemberExpression']`,
+          message: 'Declare the column as Json<T>, and read it with fromJson().',
+        },
       ],
     },
   },

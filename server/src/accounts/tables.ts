@@ -1,4 +1,7 @@
 import type { Language } from '@safety/domain/common/language';
+import type { Role } from '@safety/domain/accounts/roles';
+import type { StandIn } from '@safety/domain/organisations/directory';
+import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -23,9 +26,9 @@ declare module '../platform/db/tables' {
       phone: string | null;
       email: string | null;
       language: Language;
-      roles: string;
+      roles: Json<Role[]>;
       departmentId: string | null;
-      jobTypeIds: string;
+      jobTypeIds: Json<string[]>;
       /** For an invited inspector: the agency that they act for, and its name at the time. */
       agencyId: string | null;
       agencyName: string | null;
@@ -34,8 +37,7 @@ declare module '../platform/db/tables' {
       deactivatedAt: number | null;
       invitationExpiredAt: number | null;
       endsAt: number | null;
-      /** A `StandIn` as JSON. */
-      standIn: string | null;
+      standIn: Json<StandIn> | null;
       /** Changes whenever they are given work. It is no part of the directory. */
       lastEntrusted: string | null;
     };

@@ -12,6 +12,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database, NewRow, Tables } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
+import { toJson } from '../platform/db/json';
 
 /** The rows that tell one person of an occurrence, on each channel where they have an address. */
 export function noticeRows(
@@ -40,7 +41,7 @@ export function noticeRows(
       urgent: urgent ? 1 : 0,
       title,
       body,
-      facts: channel === 'push' ? null : JSON.stringify(facts),
+      facts: channel === 'push' ? null : toJson(facts),
       state: 'queued',
       retries: 0,
       createdAt: now,

@@ -8,10 +8,11 @@ import type { Services } from '../organisations/directories';
 import type { NewRow } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
+import { fromJson } from '../platform/db/json';
 
 /** Of an SMS or WeChat alert. A push has none. */
 export function factsOf(alert: NewRow<'alerts'>): Facts {
-  return JSON.parse(alert.facts ?? '{}') as Facts;
+  return fromJson(alert.facts ?? null) ?? ({} as Facts);
 }
 
 /** Named as its subject is, so that a search for a hazard's number finds its alerts too. */

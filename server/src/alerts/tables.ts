@@ -1,6 +1,7 @@
 import type { Fault } from '@safety/domain/alerts/delivery';
 import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
-import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
+import type { AlertEvent, Occurrence, Facts } from '@safety/domain/alerts/routing';
+import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -22,8 +23,8 @@ declare module '../platform/db/tables' {
       urgent: 0 | 1;
       title: string;
       body: string;
-      /** `Facts` as JSON. Null for a push, which fills no template. */
-      facts: string | null;
+      /** Null for a push, which fills no template. */
+      facts: Json<Facts> | null;
       state: AlertState;
       /** Sends that failed for a reason that may pass. */
       retries: number;

@@ -21,6 +21,7 @@ import type { Database } from '../platform/db/tables';
 import { inBatches } from '../platform/jobs/each-row';
 import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
+import { fromJson } from '../platform/db/json';
 
 const SUBJECTS_AT_ONCE = 500;
 
@@ -35,8 +36,8 @@ async function coveragesOf(db: Database, keys: Keyring): Promise<Map<string, Cov
   const coverages = new Map<string, Coverage[]>();
   for (const row of rows.sort((a, b) => a.id - b.id)) {
     if (row.mac !== macOf(keys, row)) continue;
-    const earlier = coverages.get(row.orgId) ?? [];
-    coverages.set(row.orgId, [...earlier, JSON.parse(row.content).coverage]);
+    const { coverage } = fromJson(row.content);
+    if (coverage) coverages.set(row.orgId, [...(coverages.get(row.orgId) ?? []), coverage]);
   }
   return coverages;
 }

@@ -4,11 +4,12 @@ import { toIso } from '@safety/domain/common/time';
 import type { Row } from '../platform/db/tables';
 import { isSignedBy, sha256, type SigningKey } from './signing';
 import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
+import type { Entry } from './tables';
+import { fromJson, toJson } from '../platform/db/json';
 
 /** The arithmetic of the chain. docs/audit.md specifies it, so it can never change. */
 
 export type Seal = Row<'auditSeals'>;
-export type Entry = [id: number, digest: string];
 
 export const BEFORE_FIRST_SEAL = { number: 0, events: 0, hash: '0'.repeat(64) };
 
@@ -25,11 +26,11 @@ export function linkHash(previous: string, digests: readonly string[]): string {
 }
 
 export function entriesOf(seal: Pick<Seal, 'entries'>): Entry[] {
-  return JSON.parse(seal.entries);
+  return fromJson(seal.entries);
 }
 
 export function journalEntriesOf(seal: Pick<Seal, 'journalEntries'>): Entry[] {
-  return JSON.parse(seal.journalEntries);
+  return fromJson(seal.journalEntries);
 }
 
 export function digestsIn(...lists: Entry[][]): string[] {
@@ -68,8 +69,8 @@ export function nextSeal(
   return {
     ...facts,
     sealedAt,
-    entries: JSON.stringify(entries),
-    journalEntries: JSON.stringify(journalEntries),
+    entries: toJson(entries),
+    journalEntries: toJson(journalEntries),
     lastEventId: Math.max(0, ...entries.map(([id]) => id)),
     signature: key.sign('checkpoint', statementOf({ ...facts, sealedAt: toIso(sealedAt) })),
   };

@@ -12,6 +12,7 @@ import type { Author } from '../platform/http/caller';
 import { searchable } from '../platform/search-text';
 import { termsOf } from './indexing';
 import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
+import { fromJson, toJson } from '../platform/db/json';
 
 type Detail = Record<string, unknown>;
 
@@ -49,7 +50,7 @@ export function auditEvent<E extends Entity>(author: Author, event: NewEvent<E>)
     departmentId: event.departmentId ?? null,
     areaId: event.areaId ?? null,
     at: author.now,
-    detail: JSON.stringify(detail),
+    detail: toJson(detail),
   };
   // Whatever a reader of either language sees in the event finds it.
   const words = LANGUAGES.flatMap((language) => [
@@ -87,7 +88,7 @@ function outline(row: StoredEvent): Omit<AuditEvent, 'detail'> {
 }
 
 export function eventView(row: StoredEvent): AuditEvent {
-  return { ...outline(row), detail: JSON.parse(row.detail) };
+  return { ...outline(row), detail: fromJson(row.detail) };
 }
 
 /** The same as JSON. The detail is stored as that, and is the larger part of a page's cost. */

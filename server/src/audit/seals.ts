@@ -12,7 +12,6 @@ import {
   digestOfJournalEntry,
   digestsIn,
   entriesOf,
-  type Entry,
   type EventProof,
   journalEntriesOf,
   nextSeal,
@@ -20,6 +19,7 @@ import {
 } from './chain';
 import { loadSigningKey, sha256, type SigningKey } from './signing';
 import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
+import type { Entry } from './tables';
 
 const SEAL_EVERY_MS = 500;
 const EVENTS_PER_SEAL = 500;

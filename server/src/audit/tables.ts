@@ -1,4 +1,9 @@
 import type { ColumnType, Generated } from 'kysely';
+import type { Checkpoint, IntegrityReport } from '@safety/domain/audit/integrity';
+import type { Json } from '../platform/db/json';
+
+/** What a seal holds of one event, or of one entry of the journal. */
+export type Entry = [id: number, digest: string];
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -14,7 +19,7 @@ declare module '../platform/db/tables' {
       departmentId: string | null;
       areaId: string | null;
       at: number;
-      detail: string;
+      detail: Json<Record<string, unknown>>;
       searchText: string;
       /** Written for the index, and never read back. */
       terms: ColumnType<unknown, string, never>;
@@ -30,10 +35,8 @@ declare module '../platform/db/tables' {
       /** How many events this seal and those before it hold. */
       events: number;
       sealedAt: number;
-      /** A JSON list of `[event id, digest]`. */
-      entries: string;
-      /** The same for entries of the journal. */
-      journalEntries: string;
+      entries: Json<Entry[]>;
+      journalEntries: Json<Entry[]>;
       /** 0 in a seal that holds no event. */
       lastEventId: number;
       hash: string;
@@ -45,12 +48,12 @@ declare module '../platform/db/tables' {
       orgId: string;
       askerId: string;
       askerName: string;
-      checkpoint: string | null;
+      checkpoint: Json<Checkpoint> | null;
       startedAt: number;
       runAt: number | null;
       progress: number;
       finishedAt: number | null;
-      report: string | null;
+      report: Json<IntegrityReport> | null;
     };
   }
 }

@@ -6,7 +6,6 @@ import type { DeviceChanges } from '@safety/domain/devices/api';
 import { DEFAULT_STALE_AFTER_MINUTES, type DeviceKind } from '@safety/domain/devices/model';
 import { inMaintenance } from '@safety/domain/devices/presence';
 import { cameraAddressNeeded, deviceRetired } from '@safety/domain/devices/refusals';
-import type { Threshold } from '@safety/domain/devices/thresholds';
 
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -19,6 +18,7 @@ import { activeAlarms } from './alarms/queries';
 import { placeFrom, placeOf } from './places';
 import type { DeviceRow } from './tables';
 import { sealCameraUrl } from './video/camera';
+import { fromJson, toJson } from '../platform/db/json';
 
 type Detail = Record<string, unknown>;
 
@@ -28,7 +28,7 @@ const NO_CAMERA = {
   passwordRefusedAt: null,
   runAt: null,
 };
-const NO_SENSOR = { sensorSeenAt: null, gauges: '[]', thresholds: '[]' };
+const NO_SENSOR = { sensorSeenAt: null, gauges: toJson([]), thresholds: toJson([]) };
 
 function deviceEvent(
   caller: Caller,
@@ -48,7 +48,7 @@ function factsOf(caller: Caller, device: DeviceRow): Detail {
     name,
     area,
     deviceKind: kind,
-    thresholds: JSON.parse(thresholds),
+    thresholds: fromJson(thresholds),
     ...(kind !== 'camera' && { staleAfterMinutes }),
   };
 }
@@ -78,7 +78,7 @@ async function settingsFrom(
     areaId: place.areaId,
     area: place.area,
     searchText: foldForSearch(`${name}\n${place.area}`),
-    ...(thresholds && { thresholds: JSON.stringify(thresholds) }),
+    ...(thresholds && { thresholds: toJson(thresholds) }),
     ...(staleAfterMinutes && { staleAfterMinutes }),
     ...(sealedCameraUrl && { sealedCameraUrl, passwordRefusedAt: null, runAt: now }),
     ...(kind === 'sensor' && NO_CAMERA),
@@ -152,7 +152,7 @@ export async function editDevice(
   const cameraChanged = input.cameraUrl ? true : undefined;
   const outcome = changeDevice(caller, device, 'edit', set, { ...changes, cameraChanged });
   // Nothing else could ever clear the alarm of a threshold that is gone.
-  const watched = (JSON.parse(edited.thresholds) as Threshold[]).map(({ type }) => type);
+  const watched = fromJson(edited.thresholds).map(({ type }) => type);
   for (const alarm of await activeAlarms(services.db, [device.id])) {
     const writes =
       alarm.source === 'threshold' && !watched.includes(alarm.type)

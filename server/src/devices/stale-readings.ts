@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@safety/domain/common/time';
 import { OFFLINE_AFTER, staleAlarmType, staleTypeOf } from '@safety/domain/devices/model';
 import { inMaintenance, statusAt } from '@safety/domain/devices/presence';
 import { hasThreshold, isStale } from '@safety/domain/devices/readings';
-import type { Gauge, Threshold } from '@safety/domain/devices/thresholds';
+import type { Gauge } from '@safety/domain/devices/thresholds';
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
@@ -13,12 +13,13 @@ import type { Worker } from '../platform/jobs/workers';
 import { clearAlarm, raiseAlarm } from './alarms/lifecycle';
 import { activeAlarms } from './alarms/queries';
 import type { AlarmRow, DeviceRow } from './tables';
+import { fromJson, toJson } from '../platform/db/json';
 
 const FAULT = { source: 'silence', severity: 'warning', value: null, unit: null } as const;
 
 function watchedGauges(device: DeviceRow): Gauge[] {
-  const thresholds: Threshold[] = JSON.parse(device.thresholds);
-  const gauges: Gauge[] = JSON.parse(device.gauges);
+  const thresholds = fromJson(device.thresholds);
+  const gauges = fromJson(device.gauges);
   return gauges.filter((gauge) => hasThreshold(thresholds, gauge));
 }
 
@@ -50,7 +51,7 @@ async function devicesToCheck(db: Database): Promise<string[]> {
     .selectFrom('devices')
     .select('id')
     .where('retiredAt', 'is', null)
-    .where('thresholds', '!=', '[]')
+    .where('thresholds', '!=', toJson([]))
     .union(silent)
     .execute();
   return rows.map(({ id }) => id);

@@ -9,6 +9,8 @@ import type {
 import type { Generated } from 'kysely';
 
 import type { Row } from '../platform/db/tables';
+import type { Threshold, Gauge } from '@safety/domain/devices/thresholds';
+import type { Json } from '../platform/db/json';
 
 export type DeviceRow = Row<'devices'>;
 export type AlarmRow = Omit<Row<'alarms'>, 'ordinal'>;
@@ -27,9 +29,9 @@ declare module '../platform/db/tables' {
       keyHash: string | null;
       /** Null for a sensor, and once retired. Never in an answer, event or log. */
       sealedCameraUrl: string | null;
-      thresholds: string;
+      thresholds: Json<Threshold[]>;
       /** The latest reading of each type. */
-      gauges: string;
+      gauges: Json<Gauge[]>;
       /** A reading this old no longer stands for the present. */
       staleAfterMinutes: number;
       sensorSeenAt: number | null;

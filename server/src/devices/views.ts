@@ -2,7 +2,6 @@ import { toIso } from '@safety/domain/common/time';
 import type { DeviceChanges } from '@safety/domain/devices/api';
 import { hasSensor, inMaintenance, lastSeenOf, statusAt } from '@safety/domain/devices/presence';
 import { isStale } from '@safety/domain/devices/readings';
-import type { Gauge } from '@safety/domain/devices/thresholds';
 import type { Device } from '@safety/domain/devices/views';
 import { departmentName } from '@safety/domain/organisations/directory';
 
@@ -14,6 +13,7 @@ import { alarmView } from './alarms/views';
 import { placeOf } from './places';
 import type { AlarmRow, DeviceRow } from './tables';
 import { cameraLinks } from './video/camera';
+import { fromJson } from '../platform/db/json';
 
 /** Of its settings alone: the row's own counter also moves with what the device reports. */
 export function settingsVersion(row: DeviceRow): number {
@@ -44,7 +44,7 @@ function deviceView(
     status: statusAt(seenAt, now),
     lastSeen: toIso(seenAt),
   });
-  const gauges: Gauge[] = JSON.parse(row.gauges);
+  const gauges = fromJson(row.gauges);
   const until = inMaintenance(row, now) ? toIso(row.maintenanceUntil) : null;
   return {
     id: row.id,
@@ -67,7 +67,7 @@ function deviceView(
       stale: isStale(at, row.staleAfterMinutes, now),
     })),
     staleAfterMinutes: row.staleAfterMinutes,
-    thresholds: JSON.parse(row.thresholds),
+    thresholds: fromJson(row.thresholds),
     latestAlarm: latestAlarm ? alarmView(latestAlarm) : null,
     maintenance: until ? { until, reason: row.maintenanceReason } : null,
     retiredAt: toIso(row.retiredAt),

@@ -8,6 +8,7 @@ import { auditEvent, type NewEvent } from '../audit/events';
 import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
+import { fromJson } from '../platform/db/json';
 
 export type AttemptRow = Row<'examAttempts'>;
 /** An attempt without its bulky copy of the questions. */
@@ -19,7 +20,7 @@ const SITTING_COLUMNS = [
 ];
 
 export function marked<A extends Sitting>(attempt: A, submittedAt: number): A {
-  const score = scoreOf(JSON.parse(attempt.key), JSON.parse(attempt.answers));
+  const score = scoreOf(fromJson(attempt.key), fromJson(attempt.answers));
   return { ...attempt, score, submittedAt };
 }
 
@@ -70,9 +71,9 @@ export async function attemptView(
   const over = submittedAt !== null;
   return {
     ...{ id, examId, userId, title, passMark, score },
-    questions: JSON.parse(attempt.questions),
-    answers: JSON.parse(attempt.answers),
-    key: over && !(await isSitting(db, caller, id)) ? JSON.parse(attempt.key) : null,
+    questions: fromJson(attempt.questions),
+    answers: fromJson(attempt.answers),
+    key: over && !(await isSitting(db, caller, id)) ? fromJson(attempt.key) : null,
     passed: over ? standingOf(attempt) === 'passed' : null,
     startedAt: toIso(attempt.startedAt),
     expiresAt: toIso(attempt.expiresAt),

@@ -18,6 +18,7 @@ import { pageFrom } from '../platform/http/paging';
 import { searchable, searchPatterns } from '../platform/search-text';
 import { archivableFilter, newArchivable, revise, type Revision } from './archivable';
 import type { Archivable } from './tables';
+import { fromJson, toJson } from '../platform/db/json';
 
 type QuestionRow = Row<'questions'>;
 
@@ -25,9 +26,9 @@ export function questionView(row: QuestionRow): Question {
   const { id, type, text, version } = row;
   return {
     ...{ id, type, text, version },
-    options: JSON.parse(row.options),
-    answer: JSON.parse(row.answer),
-    jobTypeIds: JSON.parse(row.jobTypeIds),
+    options: fromJson(row.options),
+    answer: fromJson(row.answer),
+    jobTypeIds: fromJson(row.jobTypeIds),
     archived: row.archivedAt !== null,
   };
 }
@@ -36,9 +37,9 @@ function columnsOf(fields: QuestionFields): Omit<QuestionRow, keyof Archivable> 
   return {
     type: fields.type,
     text: fields.text,
-    options: JSON.stringify(fields.options),
-    answer: JSON.stringify(fields.answer),
-    jobTypeIds: JSON.stringify(fields.jobTypeIds),
+    options: toJson(fields.options),
+    answer: toJson(fields.answer),
+    jobTypeIds: toJson(fields.jobTypeIds),
     searchText: searchable([fields.text, ...fields.options].join('\n')),
     fingerprint: createHash('sha256').update(questionIdentity(fields)).digest('hex'),
   };
@@ -64,7 +65,7 @@ export async function listQuestions(
   query: QueryOf<typeof questionApi.list>,
 ): Promise<Page<Question>> {
   const wanted = searchPatterns(query.q).map((pattern) => contains('searchText', pattern));
-  if (query.jobTypeId) wanted.push(contains('jobTypeIds', JSON.stringify(query.jobTypeId)));
+  if (query.jobTypeId) wanted.push(contains('jobTypeIds', toJson(query.jobTypeId)));
   const rows = await db
     .selectFrom('questions')
     .selectAll()
@@ -83,7 +84,7 @@ export async function bankOf(
 ): Promise<Pick<Question, 'id' | 'jobTypeIds'>[]> {
   const query = db.selectFrom('questions').select(['id', 'jobTypeIds']);
   const rows = await query.where(archivableFilter('questions', orgId, {})).execute();
-  return rows.map(({ id, jobTypeIds }) => ({ id, jobTypeIds: JSON.parse(jobTypeIds) }));
+  return rows.map(({ id, jobTypeIds }) => ({ id, jobTypeIds: fromJson(jobTypeIds) }));
 }
 
 /** The `questionIdentity` of every question of an organisation, archived ones too. */

@@ -11,10 +11,11 @@ import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { newArchivable, revise, type Revision } from './archivable';
 import { bankOf } from './questions';
+import { fromJson, toJson } from '../platform/db/json';
 
 export function examView(row: Row<'exams'>): Exam {
   const { id, title, mode, count, passMark, minutes, version } = row;
-  const [targetIds, archived] = [JSON.parse(row.targetIds), row.archivedAt !== null];
+  const [targetIds, archived] = [fromJson(row.targetIds), row.archivedAt !== null];
   return { id, title, mode, targetIds, count, passMark, minutes, archived, version };
 }
 
@@ -57,7 +58,7 @@ export async function createExam(
   exam: ExamSettings,
 ): Promise<Outcome<Exam>> {
   await checkSettings(db, caller, exam);
-  const row = { ...newArchivable(caller), ...exam, targetIds: JSON.stringify(exam.targetIds) };
+  const row = { ...newArchivable(caller), ...exam, targetIds: toJson(exam.targetIds) };
   return {
     writes: [
       insert('exams', row),
@@ -88,7 +89,7 @@ export async function editExam(
     ...row,
     ...revision.fields,
     ...revised,
-    targetIds: JSON.stringify(exam.targetIds),
+    targetIds: toJson(exam.targetIds),
   };
   if (next.archivedAt === null || revision.fields) await checkSettings(db, caller, exam, was);
   const detail = { ...changesBetween(describe(directory, was), describe(directory, exam)) };

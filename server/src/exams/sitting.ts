@@ -4,7 +4,7 @@ import { found, notFound } from '@safety/domain/common/refusal';
 import { MINUTE } from '@safety/domain/common/time';
 import type { ExamAttempt, GivenAnswers, Question } from '@safety/domain/exams/api';
 import { draw, isExaminee, poolFor } from '@safety/domain/exams/matching';
-import { type AskedQuestion, isPossibleAnswer } from '@safety/domain/exams/question';
+import { isPossibleAnswer } from '@safety/domain/exams/question';
 import {
   alreadySat,
   answerMisfits,
@@ -29,6 +29,7 @@ import {
 } from './attempts';
 import { bankOf, questionView } from './questions';
 import { examView, loadExam } from './setup';
+import { fromJson, toJson } from '../platform/db/json';
 
 async function questionsInOrder(db: Database, ids: string[]): Promise<Question[]> {
   const rows = await db.selectFrom('questions').selectAll().where('id', 'in', ids).execute();
@@ -58,11 +59,11 @@ export async function startAttempt(
     number: (latest?.number ?? 0) + 1,
     title: exam.title,
     passMark: exam.passMark,
-    questions: JSON.stringify(
+    questions: toJson(
       paper.map(({ id, type, text, options }) => ({ id, type, text, options })),
     ),
-    key: JSON.stringify(paper.map(({ answer }) => answer)),
-    answers: JSON.stringify(paper.map(() => [])),
+    key: toJson(paper.map(({ answer }) => answer)),
+    answers: toJson(paper.map(() => [])),
     score: null,
     startedAt: now,
     expiresAt: now + exam.minutes * MINUTE,
@@ -76,14 +77,14 @@ export async function startAttempt(
 }
 
 function withAnswers(attempt: AttemptRow, given: GivenAnswers): AttemptRow {
-  const questions: AskedQuestion[] = JSON.parse(attempt.questions);
-  const answers: number[][] = JSON.parse(attempt.answers);
+  const questions = fromJson(attempt.questions);
+  const answers = fromJson(attempt.answers);
   for (const { index, choices } of given) {
     const question = questions[index];
     if (!question || !isPossibleAnswer(question, choices)) throw answerMisfits();
     answers[index] = choices;
   }
-  return { ...attempt, answers: JSON.stringify(answers) };
+  return { ...attempt, answers: toJson(answers) };
 }
 
 /** Loses its race to another answer or to the marking, so a score always fits its answers. */

@@ -1,5 +1,7 @@
 import type { Audience } from '@safety/domain/exams/matching';
 import type { QuestionType } from '@safety/domain/exams/question';
+import type { Json } from '../platform/db/json';
+import type { ExamAttempt } from '@safety/domain/exams/api';
 
 export interface Archivable {
   id: string;
@@ -14,9 +16,9 @@ declare module '../platform/db/tables' {
     questions: Archivable & {
       type: QuestionType;
       text: string;
-      options: string;
-      answer: string;
-      jobTypeIds: string;
+      options: Json<string[]>;
+      answer: Json<number[]>;
+      jobTypeIds: Json<string[]>;
       searchText: string;
       /** The hash of its `questionIdentity`, so that no paper asks one thing twice. */
       fingerprint: string;
@@ -24,7 +26,7 @@ declare module '../platform/db/tables' {
     exams: Archivable & {
       title: string;
       mode: Audience['mode'];
-      targetIds: string;
+      targetIds: Json<string[]>;
       count: number;
       passMark: number;
       minutes: number;
@@ -40,9 +42,9 @@ declare module '../platform/db/tables' {
       title: string;
       passMark: number;
       /** As the examinee sees them. The right answers are apart, in `key`. */
-      questions: string;
-      key: string;
-      answers: string;
+      questions: Json<ExamAttempt['questions']>;
+      key: Json<number[][]>;
+      answers: Json<number[][]>;
       score: number | null;
       startedAt: number;
       expiresAt: number;

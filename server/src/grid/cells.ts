@@ -5,7 +5,6 @@ import { found } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
 import { type Cell, cellApi } from '@safety/domain/grid/cells-api';
 import { cellInUse, cellNameTaken, governmentOnly } from '@safety/domain/grid/refusals';
-import type { Shape } from '@safety/domain/grid/shape';
 import { holdersOf, type Member } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
@@ -17,6 +16,7 @@ import type { Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { storedShape } from './geometry';
+import { fromJson } from '../platform/db/json';
 
 type CellRow = Row<'gridCells'>;
 type Summary = Pick<CellRow, 'id' | 'name' | 'archivedAt' | 'version'>;
@@ -167,7 +167,7 @@ export function cellRoutes(db: Database): Route[] {
     }),
     respond(cellApi.get, async ({ caller, params }): Promise<AnswerOf<typeof cellApi.get>> => {
       const { cell, officers } = await loadCell(db, caller, params.id);
-      return { ...cellView(cell, officers), shape: JSON.parse(cell.shape) as Shape };
+      return { ...cellView(cell, officers), shape: fromJson(cell.shape) };
     }),
     respond(cellApi.officers, ({ caller, now }) => {
       governmentOf(caller);

@@ -25,6 +25,7 @@ import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { loadGridHazard, newestRaised, raisedCursor, watchedHazards } from './queries';
 import { enterpriseView, forOfficer, gridHazardDetail, listedHazard } from './views';
+import { fromJson } from '../platform/db/json';
 
 async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Promise<Officer> {
   const enterprise = await enterprisesOf(db, caller).where('id', '=', orgId).executeTakeFirst();
@@ -86,7 +87,7 @@ export function officerRoutes(services: Services): Route[] {
           .map((enterprise) => enterpriseView(services, enterprise, watched, now));
         const enterprises = await Promise.all(views);
         enterprises.sort((a, b) => b.hazards.length - a.hazards.length);
-        return { id, name, shape: JSON.parse(shape), enterprises };
+        return { id, name, shape: fromJson(shape), enterprises };
       });
       return { cells: await Promise.all(cells) };
     }),

@@ -13,6 +13,7 @@ import type { Author } from '../platform/http/caller';
 import { gridAlerts, gridFollowUp } from './grid-notices';
 import { hazardAlerts, nextReview, retractions } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
+import { fromJson } from '../platform/db/json';
 
 /** What one move does, beyond what they all do. */
 export interface Effect {
@@ -41,7 +42,7 @@ export function checkMove(
 function audited(directory: Directory, hazard: HazardRow): Record<string, unknown> {
   const { state, level, deadline, assigneeId } = hazard;
   const assignee = memberName(directory, assigneeId);
-  return { state, level, assignee, assigneeId, deadline, ...JSON.parse(hazard.plan) };
+  return { state, level, assignee, assigneeId, deadline, ...fromJson(hazard.plan) };
 }
 
 function voidPendingAttempt(hazardId: string): Write {

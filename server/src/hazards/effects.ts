@@ -27,6 +27,7 @@ import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
 import { visibleHazards } from './queries';
 import { factsOf, type HazardRow } from './views';
+import { fromJson, toJson } from '../platform/db/json';
 
 export interface MoveInput<M extends HazardMove> {
   platform: Platform;
@@ -123,7 +124,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     };
     return {
       set: {
-        rectifierIds: JSON.stringify(rectifierIds),
+        rectifierIds: toJson(rectifierIds),
         costFen: hazard.costFen + attempt.costFen,
       },
       writes: [insert('rectifications', attempt, idReused), ...media.writes],
@@ -201,6 +202,6 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
   },
 
   plan: ({ hazard, body }) => ({
-    set: { plan: JSON.stringify({ ...JSON.parse(hazard.plan), ...body.plan }) },
+    set: { plan: toJson({ ...fromJson(hazard.plan), ...body.plan }) },
   }),
 };

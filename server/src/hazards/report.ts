@@ -23,6 +23,7 @@ import type { Caller } from '../platform/http/caller';
 import { gridAlerts } from './grid-notices';
 import { hazardAlerts, nextReview } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
+import { toJson } from '../platform/db/json';
 
 const NUMBERS_A_YEAR = 1e8;
 
@@ -105,11 +106,11 @@ export async function reportHazard(
         reporterName: name,
         assignerId: null,
         assigneeId: null,
-        rectifierIds: '[]',
+        rectifierIds: toJson([]),
         deadline,
         originalDeadline: deadline,
         costFen: 0,
-        plan: '{}',
+        plan: toJson({}),
         duplicateOfId: null,
         escalationLevel: 0,
         escalatedAt: null,

@@ -1,5 +1,7 @@
 import type { HazardLevel, HazardSource, HazardState, Verdict } from '@safety/domain/hazards/model';
 import type { LastMove } from '@safety/domain/hazards/refusals';
+import type { Plan } from '@safety/domain/hazards/plan';
+import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -28,11 +30,11 @@ declare module '../platform/db/tables' {
       assignerId: string | null;
       assigneeId: string | null;
       /** Who submitted each attempt, in order. */
-      rectifierIds: string;
+      rectifierIds: Json<string[]>;
       deadline: string;
       originalDeadline: string;
       costFen: number;
-      plan: string;
+      plan: Json<Plan>;
       duplicateOfId: string | null;
       escalationLevel: number;
       escalatedAt: number | null;

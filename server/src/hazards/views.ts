@@ -10,6 +10,7 @@ import { departmentName, type Directory, memberName } from '@safety/domain/organ
 import { historyOf } from '../audit/events';
 import { evidenceOf, evidenceView } from '../evidence/attach';
 import type { Database, Row } from '../platform/db/tables';
+import { fromJson } from '../platform/db/json';
 
 export type HazardRow = Row<'hazards'>;
 
@@ -47,7 +48,7 @@ export const SHOWN_COLUMNS = [
 export type ShownRow = Pick<HazardRow, (typeof SHOWN_COLUMNS)[number]>;
 
 export function factsOf(row: HazardRow): HazardFacts {
-  return { ...row, rectifierIds: JSON.parse(row.rectifierIds) };
+  return { ...row, rectifierIds: fromJson(row.rectifierIds) };
 }
 
 /** How the audit record names a hazard. */
@@ -148,7 +149,7 @@ export async function hazardDetail(
     rectifications: attempts.map((attempt) => attemptView(attempt, filesOf(attempt.id))),
     ...deadlineHistory(timeline, row, directory.organisation.timeZone),
     instructions: instructionsIn(timeline),
-    plan: JSON.parse(row.plan),
+    plan: fromJson(row.plan),
     duplicateOf,
     timeline,
     moves,

@@ -7,6 +7,7 @@ import type { Author } from '../platform/http/caller';
 import { roundsOwed } from './sweep';
 import { versionWrites } from './templates';
 import { aboutTask, fieldsOf, missedBy, type TaskRow, type TemplateRow } from './views';
+import { fromJson, toJson } from '../platform/db/json';
 
 /** If the round is already overdue, the miss stays where it is. */
 function reassignment(
@@ -25,8 +26,8 @@ function reassignment(
     before: { assignee: memberName(directory, formerAssigneeId) },
     after: { assignee: memberName(directory, assigneeId) },
   };
-  const formerAssigneeIds = JSON.stringify([
-    ...JSON.parse(task.formerAssigneeIds),
+  const formerAssigneeIds = toJson([
+    ...fromJson(task.formerAssigneeIds),
     formerAssigneeId,
   ]);
   return {
@@ -77,7 +78,7 @@ export async function handOverInspections(
       ...versionWrites(directory, author, was, {
         ...was,
         assigneeId: to,
-        definition: JSON.stringify({ ...fieldsOf(was), assigneeId: to }),
+        definition: toJson({ ...fieldsOf(was), assigneeId: to }),
         nextPeriod,
         version: was.version + 1,
       }),

@@ -27,6 +27,7 @@ import {
   type TemplateRow,
   templateView,
 } from './views';
+import { fromJson, toJson } from '../platform/db/json';
 
 interface Walk {
   template: TemplateRow;
@@ -47,7 +48,7 @@ export async function loadRoundToWalk(db: Database, caller: Caller, id: string):
   const template = await loadTemplate(db, orgId, templateId);
   const stored = await db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst();
   const { departmentId, assigneeId } = stored ?? fieldsOf(template);
-  const held = stored && (JSON.parse(stored.formerAssigneeIds) as string[]).includes(userId);
+  const held = stored && fromJson(stored.formerAssigneeIds).includes(userId);
   if (assigneeId !== userId && !held && !oversees(caller, departmentId)) {
     const versions = db.selectFrom('taskTemplateVersions').select('version');
     found(
@@ -111,7 +112,7 @@ function inUtc(instant: string): string {
 
 export function refuseIfDone({ directory }: Caller, { run, completedAt }: TaskRow): void {
   if (run === null || completedAt === null) return;
-  const { byName } = JSON.parse(run) as Run;
+  const { byName } = fromJson(run);
   throw refuse.alreadyWalked(byName, formatInZone(completedAt, directory.organisation.timeZone));
 }
 
@@ -157,8 +158,8 @@ export async function submitRun(
     state: 'done',
     completedAt,
     completedById: userId,
-    results: JSON.stringify(results),
-    run: JSON.stringify(run),
+    results: toJson(results),
+    run: toJson(run),
   } as const;
   const done = { ...round, ...outcome };
   const detail = {

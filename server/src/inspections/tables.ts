@@ -1,5 +1,8 @@
 import type { TaskState } from '@safety/domain/inspections/model';
 import type { Recurrence } from '@safety/domain/inspections/schedule';
+import type { TemplateFields } from '@safety/domain/inspections/api';
+import type { PointResult, Run } from '@safety/domain/inspections/views';
+import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -7,8 +10,7 @@ declare module '../platform/db/tables' {
       id: string;
       orgId: string;
       assigneeId: string;
-      /** Its `TemplateFields`. */
-      definition: string;
+      definition: Json<TemplateFields>;
       /** The first day that no round has been issued for. Null while it is paused or archived. */
       nextPeriod: string | null;
       createdAt: number;
@@ -21,7 +23,7 @@ declare module '../platform/db/tables' {
       templateId: string;
       version: number;
       assigneeId: string;
-      definition: string;
+      definition: Json<TemplateFields>;
       /** No round of this version can begin earlier. Null if it was saved paused. */
       firstPeriod: string | null;
     };
@@ -34,9 +36,9 @@ declare module '../platform/db/tables' {
       departmentId: string;
       areaId: string | null;
       area: string;
-      checkPoints: string;
+      checkPoints: Json<string[]>;
       assigneeId: string;
-      formerAssigneeIds: string;
+      formerAssigneeIds: Json<string[]>;
       /** Who held it when it fell overdue. Set only if it was reassigned after that. */
       missedById: string | null;
       recurrence: Recurrence;
@@ -49,8 +51,8 @@ declare module '../platform/db/tables' {
       /** A round is late if this is not before `overdueAt`. */
       completedAt: number | null;
       completedById: string | null;
-      results: string;
-      run: string | null;
+      results: Json<PointResult[]>;
+      run: Json<Run> | null;
     };
   }
 }

@@ -18,6 +18,7 @@ import type { Author, Caller } from '../platform/http/caller';
 import { loadTemplate } from './queries';
 import { advanceTemplate, roundsOwed } from './sweep';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
+import { toJson } from '../platform/db/json';
 
 type Action = NewEvent<'task_template'>['action'];
 
@@ -120,7 +121,7 @@ export function createTemplate(caller: Caller, fields: TemplateFields): Outcome<
     id: randomUUID(),
     orgId: caller.orgId,
     assigneeId: fields.assigneeId,
-    definition: JSON.stringify(fields),
+    definition: toJson(fields),
     nextPeriod: null,
     createdAt: caller.now,
     archivedAt: null,
@@ -143,7 +144,7 @@ export async function editTemplate(
   const row = {
     ...was,
     assigneeId: fields.assigneeId,
-    definition: JSON.stringify(fields),
+    definition: toJson(fields),
     archivedAt: archived === false ? null : (was.archivedAt ?? (archived ? now : null)),
     version: was.version + 1,
   };

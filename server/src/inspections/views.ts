@@ -7,12 +7,13 @@ import type { Task, TaskTemplate } from '@safety/domain/inspections/views';
 import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import type { Row } from '../platform/db/tables';
+import { fromJson, toJson } from '../platform/db/json';
 
 export type TemplateRow = Row<'taskTemplates'>;
 export type TaskRow = Row<'tasks'>;
 
-export function fieldsOf({ definition }: { definition: string }): TemplateFields {
-  return JSON.parse(definition);
+export function fieldsOf({ definition }: Pick<TemplateRow, 'definition'>): TemplateFields {
+  return fromJson(definition);
 }
 
 export function templateView(directory: Directory, row: TemplateRow): TaskTemplate {
@@ -40,13 +41,13 @@ export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePer
   return {
     ...round,
     orgId,
-    checkPoints: JSON.stringify(round.checkPoints),
-    formerAssigneeIds: '[]',
+    checkPoints: toJson(round.checkPoints),
+    formerAssigneeIds: toJson([]),
     dueAt: period.dueAt,
     overdueAt: Date.parse(round.overdueAt),
     completedAt: null,
     completedById: null,
-    results: '[]',
+    results: toJson([]),
     run: null,
   };
 }
@@ -72,14 +73,14 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     assigneeName: memberName(directory, row.assigneeId),
     missedById,
     missedByName: memberName(directory, missedById),
-    checkPoints: JSON.parse(row.checkPoints),
+    checkPoints: fromJson(row.checkPoints),
     dueAt: toIso(row.dueAt),
     overdueAt: toIso(overdueAt),
     state: stateAt({ done: completedAt !== null, overdueAt }, now),
     late: completedAt !== null && completedAt >= overdueAt,
     completedAt: toIso(completedAt),
-    results: JSON.parse(row.results),
-    run: row.run === null ? null : JSON.parse(row.run),
+    results: fromJson(row.results),
+    run: fromJson(row.run),
   };
 }
 

@@ -1,12 +1,13 @@
 import { actsFor } from '@safety/domain/alerts/routing';
 import { found } from '@safety/domain/common/refusal';
-import type { Bounds } from '@safety/domain/grid/shape';
+import type { Bounds, Shape } from '@safety/domain/grid/shape';
 import type { Directory, Member } from '@safety/domain/organisations/directory';
 import { holdersOf, presentMember } from '@safety/domain/organisations/directory';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
+import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -16,7 +17,7 @@ declare module '../platform/db/tables' {
       orgId: string;
       name: string;
       /** GeoJSON in WGS-84. */
-      shape: string;
+      shape: Json<Shape>;
       archivedAt: number | null;
       /** Placing an enterprise raises it too, so that no cell is archived with one inside. */
       version: number;

@@ -6,6 +6,7 @@ import type { MembershipRow } from '../accounts/memberships';
 import type { Database, Row } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
+import { fromJson } from '../platform/db/json';
 
 const MOST_CACHED_MEMBERS = 100_000;
 
@@ -30,9 +31,9 @@ export function guardDirectory(directory: Directory): Write {
 export function memberOf(row: MembershipRow & { wechatOpenid?: string | null }): Member {
   return {
     ...row,
-    roles: JSON.parse(row.roles),
-    jobTypeIds: JSON.parse(row.jobTypeIds),
-    standIn: row.standIn ? JSON.parse(row.standIn) : null,
+    roles: fromJson(row.roles),
+    jobTypeIds: fromJson(row.jobTypeIds),
+    standIn: fromJson(row.standIn),
     wechatOpenid: row.joinedAt === null ? null : (row.wechatOpenid ?? null),
   };
 }
@@ -78,7 +79,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
       .execute(),
   ]);
   const directory = {
-    organisation: { id, name, type, timeZone, categories: JSON.parse(categories) },
+    organisation: { id, name, type, timeZone, categories: fromJson(categories) },
     members: byName(members.map(memberOf), ({ userId }) => userId),
     departments: namedIn(departments),
     areas: namedIn(areas),

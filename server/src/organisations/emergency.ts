@@ -11,18 +11,19 @@ import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Services } from './directories';
+import { fromJson, type Json, toJson } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
     /** `id` is the organisation's. */
-    emergencyPages: { id: string; contacts: string; plan: string; version: number };
+    emergencyPages: { id: string; contacts: Json<EmergencyContact[]>; plan: string; version: number };
   }
 }
 
 async function readPage(db: Database, orgId: string): Promise<EmergencyPage> {
   const stored = db.selectFrom('emergencyPages').selectAll().where('id', '=', orgId);
-  const { contacts = '[]', plan = '', version = 0 } = (await stored.executeTakeFirst()) ?? {};
-  return { contacts: JSON.parse(contacts), plan, version };
+  const { contacts = null, plan = '', version = 0 } = (await stored.executeTakeFirst()) ?? {};
+  return { contacts: fromJson(contacts) ?? [], plan, version };
 }
 
 /** The part of the page that an enterprise's grid officers see too. */
@@ -48,7 +49,7 @@ async function savePage(
   if (!detail) return { writes: [], answer: was };
   checkVersion(body.version, was.version);
   const answer = { ...body, version: was.version + 1 };
-  const row = { ...answer, contacts: JSON.stringify(body.contacts) };
+  const row = { ...answer, contacts: toJson(body.contacts) };
   const subject = caller.directory.organisation.name;
   return {
     writes: [

@@ -21,6 +21,7 @@ import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
 import { structureRoutes } from './structure';
+import { toJson } from '../platform/db/json';
 
 function membershipView(caller: Caller, account: Contacts): Membership {
   const { id, name, type, timeZone } = caller.directory.organisation;
@@ -61,7 +62,7 @@ function editOrganisation({
   const detail = changesBetween({ ...was }, is);
   if (!detail) return { writes: [], answer: withVersion(is) };
   const { id, name, timeZone } = is;
-  const categories = JSON.stringify(is.categories);
+  const categories = toJson(is.categories);
   const event = { entityId: id, action: 'update', subject: name, detail } as const;
   return {
     writes: [

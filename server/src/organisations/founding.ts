@@ -21,6 +21,7 @@ import type { Call } from '../platform/http/routes';
 import { type Keyring, sameSecret } from '../platform/keyring';
 import type { Platform } from '../platform/services';
 import { existingAccountId, invite, type Invitee } from './invitations';
+import { toJson } from '../platform/db/json';
 
 type Founder = Pick<Author, 'userId' | 'name' | 'now'>;
 
@@ -42,7 +43,7 @@ function establish(
     categories: [...DEFAULT_CATEGORIES],
   };
   const author = { ...founder, orgId: organisation.id };
-  const categories = JSON.stringify(organisation.categories);
+  const categories = toJson(organisation.categories);
   const criticalMinutes = DEFAULT_CRITICAL_MINUTES;
   const none = new Map<string, never>();
   return {

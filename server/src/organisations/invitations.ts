@@ -26,6 +26,7 @@ import type { Author } from '../platform/http/caller';
 import type { Keyring } from '../platform/keyring';
 import { chosen } from './choices';
 import { memberOf } from './directories';
+import { toJson } from '../platform/db/json';
 
 export function personVersion(member: Member): number {
   const { name, phone, email, roles, departmentId, jobTypeIds, endsAt, deactivatedAt } = member;
@@ -122,9 +123,9 @@ export function invite(
     phone,
     email,
     language: 'zh' as const,
-    roles: JSON.stringify([...new Set(invitee.roles)]),
+    roles: toJson([...new Set(invitee.roles)]),
     departmentId: invitee.departmentId ?? null,
-    jobTypeIds: JSON.stringify([...new Set(invitee.jobTypeIds)]),
+    jobTypeIds: toJson([...new Set(invitee.jobTypeIds)]),
     agencyId: agency?.id ?? null,
     agencyName: agency?.name ?? null,
     createdAt: now,

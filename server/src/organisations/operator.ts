@@ -24,6 +24,8 @@ import type { Services } from './directories';
 import { foundOrganisation } from './founding';
 import { passOperatorRole } from './operator-role';
 import { issueCode } from './people';
+import { toJson } from '../platform/db/json';
+import { contains } from '../platform/db/dialect';
 
 /** The operator acts in organisations that they are no member of, under their first name given. */
 async function actingAs(
@@ -56,7 +58,7 @@ async function listOrganisations(
     .selectFrom('memberships')
     .selectAll()
     .where('orgId', 'in', orgIds)
-    .where('roles', 'like', '%"admin"%')
+    .where(contains('roles', toJson('admin')))
     .where('deactivatedAt', 'is', null)
     .orderBy('createdAt')
     .execute();

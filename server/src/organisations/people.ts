@@ -36,6 +36,7 @@ import {
   personVersion,
   personView,
 } from './invitations';
+import { toJson } from '../platform/db/json';
 
 export function personEvent(
   author: Author,
@@ -162,8 +163,8 @@ async function editPerson(
     ...contacts,
     name: is.name,
     departmentId: is.departmentId,
-    roles: JSON.stringify(roles),
-    jobTypeIds: JSON.stringify(jobTypeIds),
+    roles: toJson(roles),
+    jobTypeIds: toJson(jobTypeIds),
   };
   return {
     writes: [

@@ -1,4 +1,5 @@
 import type { OrganisationType } from '@safety/domain/accounts/roles';
+import type { Json } from '../platform/db/json';
 
 interface NamedRow {
   id: string;
@@ -14,7 +15,7 @@ declare module '../platform/db/tables' {
       name: string;
       type: OrganisationType;
       timeZone: string;
-      categories: string;
+      categories: Json<string[]>;
       criticalMinutes: number;
       /** Raised by the committer with every change to the directory. */
       revision: number;

@@ -17,6 +17,7 @@ import { decide, respond } from '../platform/http/routes';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Platform } from '../platform/services';
 import { verifyRecord } from './verify/record';
+import { fromJson, toJson } from '../platform/db/json';
 
 const LEASE = MINUTE;
 const PROGRESS_EVERY = SECOND;
@@ -31,7 +32,7 @@ function verificationView({ askerName, progress, report, ...job }: Job): Verific
     askerName,
     progress,
     ...times,
-    report: report ? { ...unchecked, ...JSON.parse(report) } : null,
+    report: report ? { ...unchecked, ...fromJson(report) } : null,
   };
 }
 
@@ -42,7 +43,7 @@ async function runVerification(platform: Platform, job: Job, signal: AbortSignal
   let toldAt = clock();
   await sealPending(platform, orgId);
   const report = await verifyRecord(platform, orgId, {
-    checkpoint: job.checkpoint ? JSON.parse(job.checkpoint) : undefined,
+    checkpoint: fromJson(job.checkpoint) ?? undefined,
     async onProgress(progress) {
       signal.throwIfAborted();
       if (clock() - toldAt < PROGRESS_EVERY) return;
@@ -51,7 +52,7 @@ async function runVerification(platform: Platform, job: Job, signal: AbortSignal
     },
   });
   const now = clock();
-  const result = { progress: 1, runAt: null, finishedAt: now, report: JSON.stringify(report) };
+  const result = { progress: 1, runAt: null, finishedAt: now, report: toJson(report) };
   await commit([
     update('verifications', unfinished, result),
     auditEvent(
@@ -106,7 +107,7 @@ export function integrityFeature(platform: Platform): Feature {
           orgId,
           askerId: caller.userId,
           askerName: caller.name,
-          checkpoint: checkpoint ? JSON.stringify(checkpoint) : null,
+          checkpoint: checkpoint ? toJson(checkpoint) : null,
           startedAt: now,
           runAt: now,
           progress: 0,

@@ -29,6 +29,7 @@ import {
   withSignal,
 } from './lifecycle';
 import { lastAlarmOf } from './queries';
+import { fromJson } from '../../platform/db/json';
 
 /** After this, the same trouble is another incident with a record of its own. */
 const REOPENS_WITHIN = DAY;
@@ -40,7 +41,7 @@ interface Scene {
 }
 
 function ownThresholds(device: DeviceRow, alarm: AlarmRow): Threshold[] {
-  return thresholdsOf(JSON.parse(device.thresholds), alarm);
+  return thresholdsOf(fromJson(device.thresholds), alarm);
 }
 
 /** Only the source that raised an alarm can lower its severity. */

@@ -10,7 +10,7 @@ import { type Direction, MAX_TYPES, OFFLINE_AFTER } from '@safety/domain/devices
 import { hasSensor, statusAt } from '@safety/domain/devices/presence';
 import { hasThreshold } from '@safety/domain/devices/readings';
 import { tooManyTypes } from '@safety/domain/devices/refusals';
-import { type Gauge, judgeReading, type Threshold } from '@safety/domain/devices/thresholds';
+import { judgeReading } from '@safety/domain/devices/thresholds';
 
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
@@ -19,6 +19,7 @@ import { clearAlarm, type Signal } from '../alarms/lifecycle';
 import { activeAlarms } from '../alarms/queries';
 import { takeCalmReading, takeSignal } from '../alarms/signals';
 import type { AlarmRow, DeviceRow } from '../tables';
+import { fromJson, toJson } from '../../platform/db/json';
 
 /** A message as it arrives from a device whose key is good. */
 export interface Arrival {
@@ -55,7 +56,7 @@ async function triggerAlarm(
   const { services, device, now } = arrival;
   const { type, value } = signal;
   const directory = await services.directoryOf(device.orgId);
-  const direction = directionOf(JSON.parse(device.thresholds), type, value);
+  const direction = directionOf(fromJson(device.thresholds), type, value);
   const hasWaited = !active && pastSince < now;
   const leadUp = hasWaited ? await worstReading(arrival, type, direction, pastSince) : undefined;
   const scene = { directory, device, now };
@@ -78,8 +79,8 @@ async function welcomeBack({ services, device, now }: Arrival): Promise<Write[]>
 
 async function onReading(arrival: Arrival, { type, value, unit }: Reading): Promise<Write[]> {
   const { services, device, now } = arrival;
-  const gauges: Gauge[] = JSON.parse(device.gauges);
-  const thresholds: Threshold[] = JSON.parse(device.thresholds);
+  const gauges = fromJson(device.gauges);
+  const thresholds = fromJson(device.thresholds);
   const before = gauges.find((gauge) => gauge.type === type);
   if (!before && gauges.length >= MAX_TYPES) {
     // A type that is no longer sent gives up its place, unless a threshold misses it.
@@ -99,7 +100,7 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
       'devices',
       { id: device.id, version: device.version, gauges: device.gauges },
       {
-        gauges: JSON.stringify(latest),
+        gauges: toJson(latest),
         sensorSeenAt: now,
         ...(device.thinnedTo === null && { thinnedTo: now }),
       },
@@ -146,7 +147,7 @@ async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]
   // Alarms that are no longer reported must never shut out a new one.
   const sounding = alarms.filter((alarm) => !hasGoneQuiet(alarm, now));
   if (!active && sounding.length >= MAX_TYPES) throw tooManyTypes();
-  const gauges: Gauge[] = JSON.parse(device.gauges);
+  const gauges = fromJson(device.gauges);
   const knownUnit = unit || (gauges.find((gauge) => gauge.type === type)?.unit ?? null);
   const signal: Signal = { type, severity, value, unit: knownUnit, source: 'device' };
   return [...writes, ...(await triggerAlarm(arrival, active, signal))];

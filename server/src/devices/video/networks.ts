@@ -5,6 +5,7 @@ import type { Database } from '../../platform/db/tables';
 import { insert, type Outcome, remove } from '../../platform/db/writes';
 import type { Author } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
+import { fromJson, toJson } from '../../platform/db/json';
 
 const PRIVATE_RANGES = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16'];
 
@@ -19,7 +20,7 @@ export async function cameraNetworksOf(db: Database, orgId: string): Promise<str
       .where('o.id', '=', orgId)
       .executeTakeFirst(),
   );
-  if (networks !== null) return JSON.parse(networks);
+  if (networks !== null) return fromJson(networks);
   return firstId === orgId ? PRIVATE_RANGES : [];
 }
 
@@ -40,6 +41,6 @@ export async function grantCameraNetworks(
     subject: (await organisation.executeTakeFirstOrThrow()).name,
     detail: { before, after: { cameraNetworks: networks } },
   });
-  const grant = insert('cameraGrants', { id, networks: JSON.stringify(networks) });
+  const grant = insert('cameraGrants', { id, networks: toJson(networks) });
   return { writes: [remove('cameraGrants', { id }), grant, event], answer: { networks } };
 }

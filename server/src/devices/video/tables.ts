@@ -1,9 +1,10 @@
 import type { CameraFault } from '@safety/domain/devices/video/refusals';
+import type { Json } from '../../platform/db/json';
 
 declare module '../../platform/db/tables' {
   interface Tables {
-    /** By organisation. `networks` is a JSON list. */
-    cameraGrants: { id: string; networks: string };
+    /** By organisation. */
+    cameraGrants: { id: string; networks: Json<string[]> };
     /** By device: which process, if any, is relaying it. Its times are real, not the clock's. */
     relays: {
       id: string;

@@ -37,12 +37,12 @@ function intoPostgres(db: Database, tables: [string, Rows][]): Promise<void> {
     return `t${index} as (insert into "${table}" (${columns})
       select ${columns} from json_populate_recordset(null::"${table}", $${index + 1}))`;
   });
-  const values = tables.map(([, rows]) => toJson(rows));
+  const values = tables.map(([, rows]) => asParameter(rows));
   return run(db, `with ${parts.join(', ')} select 1 ${SAME_PLAN}`, values);
 }
 
 /** Half of an emoji comes out as an escape that PostgreSQL refuses. Mending every text is slow. */
-function toJson(rows: Rows): string {
+function asParameter(rows: Rows): string {
   const json = JSON.stringify(rows);
   if (!json.includes('\\ud')) return json;
   return JSON.stringify(rows, (_, value) =>

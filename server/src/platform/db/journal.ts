@@ -18,6 +18,7 @@ import {
 } from './journalled';
 import type { Database, NewRow } from './tables';
 import { type Amendment, type Insert, insertedInto, type Write } from './writes';
+import { toJson } from './json';
 
 type Entry = NewRow<'journal'>;
 
@@ -47,7 +48,7 @@ export function journalEntry(
   content: EntryContent,
 ): Entry {
   // The nonce makes each entry unique, so that a copy of an old one shows.
-  const entry = { orgId, subjectId, content: JSON.stringify({ ...content, nonce: randomUUID() }) };
+  const entry = { orgId, subjectId, content: toJson({ ...content, nonce: randomUUID() }) };
   return { ...entry, mac: macOf(keys, entry) };
 }
 

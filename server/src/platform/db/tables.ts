@@ -1,17 +1,19 @@
 import type { Generated, Insertable, Kysely, Selectable } from 'kysely';
+import type { EntryContent } from './journalled';
+import type { Json } from './json';
 
 /**
  * Each feature adds its own tables to this interface in its `tables.ts`.
- * Instants are epoch milliseconds, money is fen, and lists are JSON text.
+ * Instants are epoch milliseconds, money is fen, and lists and objects are `Json`.
  */
 export interface Tables {
   counters: { name: string; value: number; expiresAt: number | null };
-  /** Every change to a row of a hazard, round or alarm. `content` is an `EntryContent`. */
+  /** Every change to a row of a hazard, round or alarm. */
   journal: {
     id: Generated<number>;
     orgId: string;
     subjectId: string;
-    content: string;
+    content: Json<EntryContent>;
     mac: string;
   };
   storedAnswers: {

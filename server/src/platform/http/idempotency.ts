@@ -7,6 +7,7 @@ import { insert, type Write } from '../db/writes';
 import type { Platform } from '../services';
 import type { Account, Caller } from './caller';
 import type { DecidingCall } from './routes';
+import { fromJson, type Json, toJson } from '../db/json';
 
 const LONGEST_KEY = 200;
 
@@ -50,7 +51,7 @@ export function repeatable(
 
   return {
     remember(result) {
-      const text = JSON.stringify(result);
+      const text = toJson(result);
       const answer = endpoint.secret ? keys.seal('stored-answer', text) : text;
       return insert('storedAnswers', { owner, key, madeId, fingerprint, answer, at: call.now });
     },
@@ -64,7 +65,7 @@ export function repeatable(
       if (!stored) return null;
       if (stored.fingerprint !== fingerprint) throw idReused();
       const text = endpoint.secret ? keys.unseal('stored-answer', stored.answer) : stored.answer;
-      return { answer: JSON.parse(text) };
+      return { answer: fromJson(text as Json<unknown>) };
     },
   };
 }

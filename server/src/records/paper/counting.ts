@@ -7,6 +7,7 @@ import { missingPlanParts } from '@safety/domain/hazards/plan';
 import { historiesOf } from '../../audit/events';
 import type { PlacedHazard } from '../../hazards/figures';
 import type { ExportContext } from './context';
+import { fromJson } from '../../platform/db/json';
 
 const BATCH = 100;
 
@@ -50,7 +51,7 @@ export async function countByLevel(
     const histories = await historiesOf(db, caller.orgId, 'hazard', ids);
     for (const { id, level, plan } of rows) {
       const hazard = batch.get(id) as PlacedHazard;
-      const [today, history] = [{ ...JSON.parse(plan), level }, histories.get(id) ?? []];
+      const [today, history] = [{ ...fromJson(plan), level }, histories.get(id) ?? []];
       const atStart = levelAndPlanAt(today, history, span.start).level;
       const { level: atEnd, ...planAtEnd } = levelAndPlanAt(today, history, span.end);
       const major = figuresOf(hazard, span, { wanted: 'major', atStart, atEnd });

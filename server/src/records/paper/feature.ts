@@ -1,17 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  type ExportJob,
-  type ExportKind,
-  exportNotReady,
-  type ExportRequest,
-  MOST_ROWS,
-  paperApi,
-  paperNotDue,
-  papersOf,
-  tooManyExports,
-  tooManyRows,
-} from '@safety/domain/audit/paper-api';
+import { type ExportJob, type ExportKind, exportNotReady, type ExportRequest, MOST_ROWS, paperApi, paperNotDue, papersOf, tooManyExports, tooManyRows } from '@safety/domain/audit/paper-api';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
@@ -27,6 +16,7 @@ import type { Feature } from '../../platform/feature';
 import type { Caller } from '../../platform/http/caller';
 import { decide, respond } from '../../platform/http/routes';
 import { exportWorkers, fileOf, type Job } from './jobs';
+import { fromJson, toJson } from '../../platform/db/json';
 
 const MOST_UNFINISHED = 3;
 
@@ -118,7 +108,7 @@ export function paperFeature(services: Services): Feature {
           id: randomUUID(),
           orgId: caller.orgId,
           askerId: caller.userId,
-          request: JSON.stringify(body),
+          request: toJson(body),
           language,
           name: `${PAPER_NAMES[kind][language].replaceAll(' ', '-')}-${tag}.${FORMATS[kind].extension}`,
           runAt: now,
@@ -142,7 +132,7 @@ export function paperFeature(services: Services): Feature {
         if (jobView(job).state !== 'ready') throw exportNotReady();
         // The cache may be emptied at any time, and no backup holds it.
         const { content, bytes } = found(await services.namedFiles.read(fileOf(job)));
-        const { kind }: ExportRequest = JSON.parse(job.request);
+        const { kind } = fromJson(job.request);
         return reply
           .type(FORMATS[kind].type)
           .header('content-length', bytes)

@@ -12,6 +12,7 @@ import { LostRace, remove, update } from '../../platform/db/writes';
 import { eachRow } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
+import { fromJson } from '../../platform/db/json';
 
 const LEASE = MINUTE;
 const KEPT_FOR = HOUR;
@@ -45,7 +46,7 @@ async function write(services: Services, job: Job, signal: AbortSignal): Promise
   const { makeExport } = await import('./make-export');
   const content = await makeExport(
     { platform: services, caller, language, pause },
-    JSON.parse(job.request),
+    fromJson(job.request),
   );
   await services.namedFiles.write(fileOf(job), content, signal);
 }

@@ -28,6 +28,7 @@ import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { ledgerSubtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
+import { fromJson } from '../../platform/db/json';
 
 const BATCH = 100;
 
@@ -142,7 +143,7 @@ export async function ledger(context: ExportContext, filter: HazardFilter): Prom
         const entry = {
           ...hazard,
           ...deadlines,
-          parts: JSON.parse(hazard.plan),
+          parts: fromJson(hazard.plan),
           last: latest.get(hazard.id),
         };
         return columns.map(([, , cell]) => cell(entry));

@@ -1,4 +1,6 @@
 import type { Language } from '@safety/domain/common/language';
+import type { ExportRequest } from '@safety/domain/audit/paper-api';
+import type { Json } from '../../platform/db/json';
 
 declare module '../../platform/db/tables' {
   interface Tables {
@@ -6,8 +8,7 @@ declare module '../../platform/db/tables' {
       id: string;
       orgId: string;
       askerId: string;
-      /** An `ExportRequest` as JSON. */
-      request: string;
+      request: Json<ExportRequest>;
       language: Language;
       name: string;
       runAt: number | null;

@@ -1,12 +1,13 @@
 import type { AuditEvent } from '@safety/domain/audit/api';
 import { type RecordedHazard, replayHazard } from '@safety/domain/audit/replay';
-import { PLAN_PARTS } from '@safety/domain/hazards/plan';
+import { PLAN_PARTS, type Plan } from '@safety/domain/hazards/plan';
 
 import { historiesOf } from '../../audit/events';
 import type { Facts, Journalled } from '../../platform/db/journalled';
 import { aboutRow } from './findings';
 import type { Mismatch, Replay, RowSet } from './row-set';
 import type { VerifyRun } from './run';
+import { fromJson, type Json } from '../../platform/db/json';
 
 /**
  * Release 0.1.0 kept no journal, so its hazards entered it as the upgrade found them. That state is
@@ -37,7 +38,7 @@ function compareHazard(row: Facts, told: RecordedHazard): Mismatch | undefined {
   const [number, ...title] = report.subject.split(' ');
   return firstDifference(
     'hazards',
-    { ...row, plan: planIn(JSON.parse(String(row.plan))) },
+    { ...row, plan: planIn(fromJson(row.plan as Json<Plan>)) },
     {
       ...{ number, title: title.join(' '), description, area, category, source, lat, lng },
       ...{ state, level, deadline, assigneeId, plan: planIn(told) },

@@ -7,7 +7,6 @@ import {
   digestOf,
   digestsIn,
   entriesOf,
-  type Entry,
   isAuthentic,
   journalEntriesOf,
   linkHash,
@@ -19,6 +18,7 @@ import { inBatches } from '../../platform/jobs/each-row';
 import { aboutEvent, aboutMissingEvent } from './findings';
 import { checkReferences } from './references';
 import { discrepancy, type VerifyRun } from './run';
+import type { Entry } from '../../audit/tables';
 
 const SEALS_AT_ONCE = 100;
 const EVENTS_AT_ONCE = 500;

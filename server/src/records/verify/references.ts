@@ -2,9 +2,11 @@ import type { StoredEvent } from '../../audit/stored-event';
 import { storedHash } from '../../platform/files/store';
 import { aboutEvent } from './findings';
 import type { VerifyRun } from './run';
+import { fromJson } from '../../platform/db/json';
 
 export function hashesIn({ detail }: StoredEvent): string[] {
-  return (detail.includes('"evidence":') && JSON.parse(detail).evidence) || [];
+  if (!detail.includes('"evidence":')) return [];
+  return (fromJson(detail).evidence as string[] | undefined) ?? [];
 }
 
 async function checkFiles(run: VerifyRun, events: StoredEvent[]): Promise<void> {

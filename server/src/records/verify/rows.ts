@@ -17,6 +17,7 @@ import { checkAdoptedHazards } from './adopted-hazards';
 import { aboutRow } from './findings';
 import { type Mismatch, type Replay, RowSet } from './row-set';
 import type { VerifyRun } from './run';
+import { fromJson } from '../../platform/db/json';
 
 const SUBJECTS_AT_ONCE = 100;
 
@@ -61,7 +62,7 @@ function replay({ keys }: VerifyRun, entries: Entries): Replay {
       return { ...told, mismatch: { problem: 'journal_forged' } };
     }
     seen.add(entry.mac);
-    const { changes, events = 0, adoptedAtEvent }: EntryContent = JSON.parse(entry.content);
+    const { changes, events = 0, adoptedAtEvent } = fromJson(entry.content);
     told.events += events;
     for (const change of changes) {
       const mismatch = apply(told.rows, change);
