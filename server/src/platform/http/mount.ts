@@ -1,18 +1,17 @@
 import type { Endpoint } from '@safety/domain/common/endpoint';
 import { languageOf } from '@safety/domain/common/language';
-import { changedMeanwhile, notFound, Refusal } from '@safety/domain/common/refusal';
+import { notFound } from '@safety/domain/common/refusal';
 import { parseInput } from '@safety/domain/common/validation';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { LostRace, mapDecision, type Write } from '../db/writes';
+import { mapDecision, type Write } from '../db/writes';
 import type { Platform } from '../services';
 import type { Gate } from './caller';
 import { repeatable } from './idempotency';
 import { requestLimiter } from './request-limits';
 import type { Call, DecidingCall, Route } from './routes';
 import { readUpload } from './upload';
-
-const MOST_DECISIONS = 25;
+import { retryLostRaces } from './retry';
 
 function requireAuditEvent(endpoint: Endpoint, writes: Write[]): void {
   if (endpoint.unaudited || writes.length === 0) return;
@@ -54,26 +53,17 @@ export function mountRoutes(
     first: Call,
   ): Promise<unknown> {
     const file = endpoint.upload && (await readUpload(first.request));
-    let call = { ...first, file } as DecidingCall;
-    const identity = repeatable(platform, endpoint, call);
-    for (let attempt = 0; attempt < MOST_DECISIONS; attempt++) {
-      try {
-        return await platform.commit(
-          mapDecision(await decide(call), ({ writes, answer }) => {
-            requireAuditEvent(endpoint, writes);
-            return { writes: identity ? [identity.remember(answer), ...writes] : writes, answer };
-          }),
-        );
-      } catch (error) {
-        if (!(error instanceof Refusal || error instanceof LostRace)) throw error;
-        // A repeat always ends up here, so a first try pays for no look-up.
-        const earlier = await identity?.recall();
-        if (earlier) return earlier.answer;
-        if (error instanceof Refusal) throw error;
-        call = { ...(await admit(endpoint, first.request, first.reply)), file } as DecidingCall;
-      }
-    }
-    throw changedMeanwhile();
+    const identity = repeatable(platform, endpoint, { ...first, file } as DecidingCall);
+    return retryLostRaces(identity, async (isRetry) => {
+      const call = isRetry ? await admit(endpoint, first.request, first.reply) : first;
+      const decision = await decide({ ...call, file } as DecidingCall);
+      return platform.commit(
+        mapDecision(decision, ({ writes, answer }) => {
+          requireAuditEvent(endpoint, writes);
+          return { writes: identity ? [identity.remember(answer), ...writes] : writes, answer };
+        }),
+      );
+    });
   }
 
   for (const route of routes) {

@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@safety/domain/common/time';
 
 import type { Settings } from '../settings';
 import type { Call } from './routes';
+import { rateLimiter } from '../rate-limiter';
 
 const tooManyRequests = (): Refusal =>
   new Refusal(429, 'too_many_requests', {
@@ -18,20 +19,15 @@ export type RequestLimiter = (call: Call) => void;
  * make the server hash a password are counted by address.
  */
 export function requestLimiter(settings: Settings): RequestLimiter {
-  const counts = new Map<string, number>();
-  let minute = 0;
+  const allows = rateLimiter();
 
   return ({ caller, body, request, reply, now }) => {
     const hashesPassword = 'password' in Object(body);
     if (!caller && !hashesPassword) return;
-    if (minute !== Math.floor(now / MINUTE)) counts.clear();
-    minute = Math.floor(now / MINUTE);
     const [who, most] = !caller
       ? [request.ip, settings.SIGN_INS_A_MINUTE]
       : [caller.userId, settings.REQUESTS_A_MINUTE];
-    const count = (counts.get(who) ?? 0) + 1;
-    counts.set(who, count);
-    if (count <= most) return;
+    if (allows(who, most, now)) return;
     void reply.header('retry-after', Math.ceil((MINUTE - (now % MINUTE)) / SECOND));
     throw tooManyRequests();
   };
