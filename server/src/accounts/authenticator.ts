@@ -3,7 +3,7 @@ import { authenticatorApi as api } from '@safety/domain/accounts/security-api';
 import { changedMeanwhile } from '@safety/domain/common/refusal';
 
 import type { Row } from '../platform/db/tables';
-import { update, type Write, lock } from '../platform/db/writes';
+import { lock, update, type Write } from '../platform/db/writes';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
 import { voidResetCodes } from './codes';

@@ -2,7 +2,7 @@ import { accountApi, type Tokens } from '@safety/domain/accounts/api';
 import { badInviteCode, signInToJoin, wrongCredentials } from '@safety/domain/accounts/refusals';
 
 import type { Row } from '../platform/db/tables';
-import { type Outcome, update, type Write, lock } from '../platform/db/writes';
+import { lock, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';

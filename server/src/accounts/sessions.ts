@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
 import type { FastifyRequest } from 'fastify';
 
 import type { Database, Row } from '../platform/db/tables';
-import { insert, type Outcome, update, updateAll, type Write, lock } from '../platform/db/writes';
+import { insert, lock, type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Account } from '../platform/http/caller';
 import type { Worker } from '../platform/jobs/workers';
 import type { Keyring } from '../platform/keyring';

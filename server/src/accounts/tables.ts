@@ -1,6 +1,7 @@
-import type { Language } from '@safety/domain/common/language';
 import type { Role } from '@safety/domain/accounts/roles';
+import type { Language } from '@safety/domain/common/language';
 import type { StandIn } from '@safety/domain/organisations/directory';
+
 import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {

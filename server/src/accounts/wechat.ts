@@ -2,7 +2,7 @@ import { statusOf } from '@safety/domain/organisations/directory';
 
 import { auditEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
-import { update, type Write, raiseRevision } from '../platform/db/writes';
+import { raiseRevision, update, type Write } from '../platform/db/writes';
 import { membershipsOf } from './memberships';
 
 /** Binds the account to a WeChat, or with null to none. */

@@ -10,9 +10,9 @@ import {
 import type { Directory } from '@safety/domain/organisations/directory';
 import type { SelectQueryBuilder } from 'kysely';
 
+import { toJson } from '../platform/db/json';
 import type { Database, NewRow, Tables } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
-import { toJson } from '../platform/db/json';
 
 /** The rows that tell one person of an occurrence, on each channel where they have an address. */
 export function noticeRows(

@@ -5,10 +5,10 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 
 import { auditEvent, system } from '../audit/events';
 import type { Services } from '../organisations/directories';
+import { fromJson } from '../platform/db/json';
 import type { NewRow } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
-import { fromJson } from '../platform/db/json';
 
 /** Of an SMS or WeChat alert. A push has none. */
 export function factsOf(alert: NewRow<'alerts'>): Facts {

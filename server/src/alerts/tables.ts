@@ -1,6 +1,7 @@
 import type { Fault } from '@safety/domain/alerts/delivery';
 import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
-import type { AlertEvent, Occurrence, Facts } from '@safety/domain/alerts/routing';
+import type { AlertEvent, Facts, Occurrence } from '@safety/domain/alerts/routing';
+
 import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {

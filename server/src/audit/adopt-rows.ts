@@ -17,11 +17,11 @@ import {
   type Journalled,
   JOURNALLED_TABLES,
 } from '../platform/db/journalled';
+import { fromJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { inBatches } from '../platform/jobs/each-row';
 import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
-import { fromJson } from '../platform/db/json';
 
 const SUBJECTS_AT_ONCE = 500;
 

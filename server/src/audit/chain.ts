@@ -1,11 +1,11 @@
 import type { Checkpoint } from '@safety/domain/audit/integrity';
 import { toIso } from '@safety/domain/common/time';
 
+import { fromJson, toJson } from '../platform/db/json';
 import type { Row } from '../platform/db/tables';
 import { isSignedBy, sha256, type SigningKey } from './signing';
 import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
 import type { Entry } from './tables';
-import { fromJson, toJson } from '../platform/db/json';
 
 /** The arithmetic of the chain. docs/audit.md specifies it, so it can never change. */
 

@@ -6,13 +6,13 @@ import { detailLines } from '@safety/domain/audit/details';
 import { LANGUAGES } from '@safety/domain/common/language';
 import { toIso } from '@safety/domain/common/time';
 
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { searchable } from '../platform/search-text';
 import { termsOf } from './indexing';
 import { EVENT_COLUMNS, type StoredEvent } from './stored-event';
-import { fromJson, toJson } from '../platform/db/json';
 
 type Detail = Record<string, unknown>;
 

@@ -1,5 +1,6 @@
-import type { ColumnType, Generated } from 'kysely';
 import type { Checkpoint, IntegrityReport } from '@safety/domain/audit/integrity';
+import type { ColumnType, Generated } from 'kysely';
+
 import type { Json } from '../platform/db/json';
 
 /** What a seal holds of one event, or of one entry of the journal. */

@@ -2,10 +2,10 @@ import { CLOCK_TOLERANCE, isInFuture } from '@safety/domain/common/time';
 import { OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { sql } from 'kysely';
 
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { updateEach } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
-import { fromJson, toJson } from '../platform/db/json';
 
 /** A reading from the future counts as taken now, so it grows old like any other. */
 async function resetReadings(db: Database, now: number): Promise<void> {
@@ -15,7 +15,10 @@ async function resetReadings(db: Database, now: number): Promise<void> {
     .where('deviceId', 'in', db.selectFrom('devices').select('id'))
     .where('at', '>', now + CLOCK_TOLERANCE)
     .execute();
-  const devices = db.selectFrom('devices').select(['id', 'gauges']).where('gauges', '!=', toJson([]));
+  const devices = db
+    .selectFrom('devices')
+    .select(['id', 'gauges'])
+    .where('gauges', '!=', toJson([]));
   for (const { id, gauges } of await devices.execute()) {
     const stored = fromJson(gauges);
     if (!stored.some(({ at }) => isInFuture(at, now))) continue;

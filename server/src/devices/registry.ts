@@ -9,6 +9,7 @@ import { cameraAddressNeeded, deviceRetired } from '@safety/domain/devices/refus
 
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -18,7 +19,6 @@ import { activeAlarms } from './alarms/queries';
 import { placeFrom, placeOf } from './places';
 import type { DeviceRow } from './tables';
 import { sealCameraUrl } from './video/camera';
-import { fromJson, toJson } from '../platform/db/json';
 
 type Detail = Record<string, unknown>;
 

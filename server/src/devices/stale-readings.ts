@@ -6,14 +6,14 @@ import type { Gauge } from '@safety/domain/devices/thresholds';
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
-import { type Write, lock } from '../platform/db/writes';
+import { lock, type Write } from '../platform/db/writes';
 import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 import { clearAlarm, raiseAlarm } from './alarms/lifecycle';
 import { activeAlarms } from './alarms/queries';
 import type { AlarmRow, DeviceRow } from './tables';
-import { fromJson, toJson } from '../platform/db/json';
 
 const FAULT = { source: 'silence', severity: 'warning', value: null, unit: null } as const;
 
@@ -77,8 +77,7 @@ export function staleReadingWatch(services: Services, startedAt: () => number): 
         writes.push(...raiseAlarm(await directoryOf(orgId), device, { ...FAULT, type }, now));
       }
       // Loses its race to an edit, to maintenance and to retirement.
-      if (writes.length > 0)
-        await commit([lock('devices', { id, version }), ...writes]);
+      if (writes.length > 0) await commit([lock('devices', { id, version }), ...writes]);
     });
   }
 

@@ -6,11 +6,11 @@ import type {
   Direction,
   Severity,
 } from '@safety/domain/devices/model';
+import type { Gauge, Threshold } from '@safety/domain/devices/thresholds';
 import type { Generated } from 'kysely';
 
-import type { Row } from '../platform/db/tables';
-import type { Threshold, Gauge } from '@safety/domain/devices/thresholds';
 import type { Json } from '../platform/db/json';
+import type { Row } from '../platform/db/tables';
 
 export type DeviceRow = Row<'devices'>;
 export type AlarmRow = Omit<Row<'alarms'>, 'ordinal'>;

@@ -7,13 +7,13 @@ import { departmentName } from '@safety/domain/organisations/directory';
 
 import type { Services } from '../organisations/directories';
 import { contentVersion } from '../platform/content-version';
+import { fromJson } from '../platform/db/json';
 import type { Caller } from '../platform/http/caller';
 import { latestAlarms } from './alarms/queries';
 import { alarmView } from './alarms/views';
 import { placeOf } from './places';
 import type { AlarmRow, DeviceRow } from './tables';
 import { cameraLinks } from './video/camera';
-import { fromJson } from '../platform/db/json';
 
 /** Of its settings alone: the row's own counter also moves with what the device reports. */
 export function settingsVersion(row: DeviceRow): number {

@@ -5,10 +5,10 @@ import { scoreOf, standingOf } from '@safety/domain/exams/marking';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { auditEvent, type NewEvent } from '../audit/events';
+import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
-import { fromJson } from '../platform/db/json';
 
 export type AttemptRow = Row<'examAttempts'>;
 /** An attempt without its bulky copy of the questions. */

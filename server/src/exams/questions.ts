@@ -11,6 +11,7 @@ import type { Directory } from '@safety/domain/organisations/directory';
 import { auditEvent, changesBetween } from '../audit/events';
 import { chosen } from '../organisations/choices';
 import { contains } from '../platform/db/dialect';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
@@ -18,7 +19,6 @@ import { pageFrom } from '../platform/http/paging';
 import { searchable, searchPatterns } from '../platform/search-text';
 import { archivableFilter, newArchivable, revise, type Revision } from './archivable';
 import type { Archivable } from './tables';
-import { fromJson, toJson } from '../platform/db/json';
 
 type QuestionRow = Row<'questions'>;
 

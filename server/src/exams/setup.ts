@@ -6,12 +6,12 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 
 import { auditEvent, changesBetween } from '../audit/events';
 import { chosen, chosenMember } from '../organisations/choices';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { newArchivable, revise, type Revision } from './archivable';
 import { bankOf } from './questions';
-import { fromJson, toJson } from '../platform/db/json';
 
 export function examView(row: Row<'exams'>): Exam {
   const { id, title, mode, count, passMark, minutes, version } = row;

@@ -14,6 +14,7 @@ import {
 
 import { system } from '../audit/events';
 import type { Services } from '../organisations/directories';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -29,7 +30,6 @@ import {
 } from './attempts';
 import { bankOf, questionView } from './questions';
 import { examView, loadExam } from './setup';
-import { fromJson, toJson } from '../platform/db/json';
 
 async function questionsInOrder(db: Database, ids: string[]): Promise<Question[]> {
   const rows = await db.selectFrom('questions').selectAll().where('id', 'in', ids).execute();
@@ -59,9 +59,7 @@ export async function startAttempt(
     number: (latest?.number ?? 0) + 1,
     title: exam.title,
     passMark: exam.passMark,
-    questions: toJson(
-      paper.map(({ id, type, text, options }) => ({ id, type, text, options })),
-    ),
+    questions: toJson(paper.map(({ id, type, text, options }) => ({ id, type, text, options }))),
     key: toJson(paper.map(({ answer }) => answer)),
     answers: toJson(paper.map(() => [])),
     score: null,

@@ -1,7 +1,8 @@
+import type { ExamAttempt } from '@safety/domain/exams/api';
 import type { Audience } from '@safety/domain/exams/matching';
 import type { QuestionType } from '@safety/domain/exams/question';
+
 import type { Json } from '../platform/db/json';
-import type { ExamAttempt } from '@safety/domain/exams/api';
 
 export interface Archivable {
   id: string;

@@ -10,13 +10,13 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { auditEvent, changesBetween } from '../audit/events';
 import { servingOfficers } from '../organisations/cells';
+import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, remove, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { storedShape } from './geometry';
-import { fromJson } from '../platform/db/json';
 
 type CellRow = Row<'gridCells'>;
 type Summary = Pick<CellRow, 'id' | 'name' | 'archivedAt' | 'version'>;

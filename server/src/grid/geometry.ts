@@ -1,8 +1,18 @@
-import { type Bounds, boundsOf, type Datum, polygonsOf, type Shape } from '@safety/domain/grid/shape';
+import {
+  type Bounds,
+  boundsOf,
+  type Datum,
+  polygonsOf,
+  type Shape,
+} from '@safety/domain/grid/shape';
+
 import { fromJson, type Json, toJson } from '../platform/db/json';
 
 /** A shape as its row holds it: in WGS-84, without heights, and with the box around it. */
-export async function storedShape(given: Shape, datum: Datum): Promise<Bounds & { shape: Json<Shape> }> {
+export async function storedShape(
+  given: Shape,
+  datum: Datum,
+): Promise<Bounds & { shape: Json<Shape> }> {
   const { default: gcoord } = await import('gcoord');
   const convert = (ring: number[][]): number[][] =>
     ring.map(([lng = 0, lat = 0]) =>

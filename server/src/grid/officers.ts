@@ -18,6 +18,7 @@ import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cel
 import type { Services } from '../organisations/directories';
 import { emergencyContactsOf } from '../organisations/emergency';
 import { withVersion } from '../platform/content-version';
+import { fromJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { mapDecision, type Outcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -25,7 +26,6 @@ import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { loadGridHazard, newestRaised, raisedCursor, watchedHazards } from './queries';
 import { enterpriseView, forOfficer, gridHazardDetail, listedHazard } from './views';
-import { fromJson } from '../platform/db/json';
 
 async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Promise<Officer> {
   const enterprise = await enterprisesOf(db, caller).where('id', '=', orgId).executeTakeFirst();

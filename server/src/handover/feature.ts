@@ -13,7 +13,7 @@ import { guardDirectory, type Services } from '../organisations/directories';
 import { personView } from '../organisations/invitations';
 import { holdsOperatorRole } from '../organisations/operator-role';
 import { checkAdminRemains, personEvent } from '../organisations/people';
-import { type Outcome, update, lock } from '../platform/db/writes';
+import { lock, type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';

@@ -8,12 +8,12 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 import { peopleToldToAct } from '../alerts/withdrawal';
 import { auditEvent, changesBetween } from '../audit/events';
 import type { Services } from '../organisations/directories';
+import { fromJson } from '../platform/db/json';
 import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { gridAlerts, gridFollowUp } from './grid-notices';
 import { hazardAlerts, nextReview, retractions } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
-import { fromJson } from '../platform/db/json';
 
 /** What one move does, beyond what they all do. */
 export interface Effect {

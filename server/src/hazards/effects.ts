@@ -21,13 +21,13 @@ import { memberName } from '@safety/domain/organisations/directory';
 import { historyOf } from '../audit/events';
 import { attachMedia, attachSignature, type AttachTarget } from '../evidence/attach';
 import { guardAssignee } from '../organisations/assignee-guards';
-import { insert, update, type Write, lock } from '../platform/db/writes';
+import { fromJson, toJson } from '../platform/db/json';
+import { insert, lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
 import { visibleHazards } from './queries';
 import { factsOf, type HazardRow } from './views';
-import { fromJson, toJson } from '../platform/db/json';
 
 export interface MoveInput<M extends HazardMove> {
   platform: Platform;

@@ -18,12 +18,12 @@ import { auditEvent } from '../audit/events';
 import { attachMedia } from '../evidence/attach';
 import { chosen } from '../organisations/choices';
 import type { Services } from '../organisations/directories';
+import { toJson } from '../platform/db/json';
 import { insert, type NumberedOutcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { gridAlerts } from './grid-notices';
 import { hazardAlerts, nextReview } from './notices';
 import { type HazardRow, hazardViewer, subjectOf } from './views';
-import { toJson } from '../platform/db/json';
 
 const NUMBERS_A_YEAR = 1e8;
 

@@ -1,6 +1,7 @@
 import type { HazardLevel, HazardSource, HazardState, Verdict } from '@safety/domain/hazards/model';
-import type { LastMove } from '@safety/domain/hazards/refusals';
 import type { Plan } from '@safety/domain/hazards/plan';
+import type { LastMove } from '@safety/domain/hazards/refusals';
+
 import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {

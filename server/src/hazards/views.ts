@@ -9,8 +9,8 @@ import { departmentName, type Directory, memberName } from '@safety/domain/organ
 
 import { historyOf } from '../audit/events';
 import { evidenceOf, evidenceView } from '../evidence/attach';
-import type { Database, Row } from '../platform/db/tables';
 import { fromJson } from '../platform/db/json';
+import type { Database, Row } from '../platform/db/tables';
 
 export type HazardRow = Row<'hazards'>;
 

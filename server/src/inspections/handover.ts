@@ -1,13 +1,13 @@
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import { auditEvent } from '../audit/events';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { roundsOwed } from './sweep';
 import { versionWrites } from './templates';
 import { aboutTask, fieldsOf, missedBy, type TaskRow, type TemplateRow } from './views';
-import { fromJson, toJson } from '../platform/db/json';
 
 /** If the round is already overdue, the miss stays where it is. */
 function reassignment(
@@ -26,10 +26,7 @@ function reassignment(
     before: { assignee: memberName(directory, formerAssigneeId) },
     after: { assignee: memberName(directory, assigneeId) },
   };
-  const formerAssigneeIds = toJson([
-    ...fromJson(task.formerAssigneeIds),
-    formerAssigneeId,
-  ]);
+  const formerAssigneeIds = toJson([...fromJson(task.formerAssigneeIds), formerAssigneeId]);
   return {
     set: { assigneeId, formerAssigneeIds, missedById },
     event: auditEvent(author, { ...aboutTask(task), action: 'reassign', detail }),

@@ -12,6 +12,7 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { subjectsAlertedTo } from '../alerts/queue';
 import { auditEvent } from '../audit/events';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
@@ -27,7 +28,6 @@ import {
   type TemplateRow,
   templateView,
 } from './views';
-import { fromJson, toJson } from '../platform/db/json';
 
 interface Walk {
   template: TemplateRow;

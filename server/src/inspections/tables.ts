@@ -1,7 +1,8 @@
+import type { TemplateFields } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
 import type { Recurrence } from '@safety/domain/inspections/schedule';
-import type { TemplateFields } from '@safety/domain/inspections/api';
 import type { PointResult, Run } from '@safety/domain/inspections/views';
+
 import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {

@@ -12,13 +12,13 @@ import type { Directory } from '@safety/domain/organisations/directory';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
 import { guardAssignee } from '../organisations/assignee-guards';
 import { chosen } from '../organisations/choices';
+import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { loadTemplate } from './queries';
 import { advanceTemplate, roundsOwed } from './sweep';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
-import { toJson } from '../platform/db/json';
 
 type Action = NewEvent<'task_template'>['action'];
 

@@ -6,8 +6,8 @@ import type { DuePeriod } from '@safety/domain/inspections/schedule';
 import type { Task, TaskTemplate } from '@safety/domain/inspections/views';
 import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import type { Row } from '../platform/db/tables';
 import { fromJson, toJson } from '../platform/db/json';
+import type { Row } from '../platform/db/tables';
 
 export type TemplateRow = Row<'taskTemplates'>;
 export type TaskRow = Row<'tasks'>;

@@ -6,7 +6,7 @@ import { assigneeNeverJoined } from '@safety/domain/organisations/people-refusal
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import type { Database } from '../platform/db/tables';
-import { keepingRevision, update, type Write, lock } from '../platform/db/writes';
+import { keepingRevision, lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { chosenMember } from './choices';
 

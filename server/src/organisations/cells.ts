@@ -5,9 +5,9 @@ import type { Directory, Member } from '@safety/domain/organisations/directory';
 import { holdersOf, presentMember } from '@safety/domain/organisations/directory';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
+import type { Json } from '../platform/db/json';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import type { Json } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {

@@ -3,10 +3,10 @@ import type { Directory, Member, Named } from '@safety/domain/organisations/dire
 import { LRUCache } from 'lru-cache';
 
 import type { MembershipRow } from '../accounts/memberships';
+import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Platform } from '../platform/services';
-import { fromJson } from '../platform/db/json';
 
 const MOST_CACHED_MEMBERS = 100_000;
 

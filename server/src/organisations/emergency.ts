@@ -6,17 +6,22 @@ import {
 } from '@safety/domain/emergency/api';
 
 import { auditEvent, changesBetween } from '../audit/events';
+import { fromJson, type Json, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Services } from './directories';
-import { fromJson, type Json, toJson } from '../platform/db/json';
 
 declare module '../platform/db/tables' {
   interface Tables {
     /** `id` is the organisation's. */
-    emergencyPages: { id: string; contacts: Json<EmergencyContact[]>; plan: string; version: number };
+    emergencyPages: {
+      id: string;
+      contacts: Json<EmergencyContact[]>;
+      plan: string;
+      version: number;
+    };
   }
 }
 

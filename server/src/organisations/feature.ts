@@ -9,6 +9,7 @@ import { accountById, type Contacts, newLogin } from '../accounts/logins';
 import { membershipsOf } from '../accounts/memberships';
 import { auditEvent, changesBetween } from '../audit/events';
 import { contentVersion, withVersion } from '../platform/content-version';
+import { toJson } from '../platform/db/json';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
@@ -21,7 +22,6 @@ import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
 import { structureRoutes } from './structure';
-import { toJson } from '../platform/db/json';
 
 function membershipView(caller: Caller, account: Contacts): Membership {
   const { id, name, type, timeZone } = caller.directory.organisation;

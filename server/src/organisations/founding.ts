@@ -14,6 +14,7 @@ import { readContacts } from '../accounts/logins';
 import { hashPassword } from '../accounts/passwords';
 import { openSession } from '../accounts/sessions';
 import { auditEvent } from '../audit/events';
+import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, insertedInto, type Outcome, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
@@ -21,7 +22,6 @@ import type { Call } from '../platform/http/routes';
 import { type Keyring, sameSecret } from '../platform/keyring';
 import type { Platform } from '../platform/services';
 import { existingAccountId, invite, type Invitee } from './invitations';
-import { toJson } from '../platform/db/json';
 
 type Founder = Pick<Author, 'userId' | 'name' | 'now'>;
 

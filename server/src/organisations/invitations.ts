@@ -20,13 +20,13 @@ import { firstCode, type IssuedCode } from '../accounts/codes';
 import { accountsWith, type Contacts } from '../accounts/logins';
 import { auditEvent } from '../audit/events';
 import { contentVersion } from '../platform/content-version';
+import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import type { Keyring } from '../platform/keyring';
 import { chosen } from './choices';
 import { memberOf } from './directories';
-import { toJson } from '../platform/db/json';
 
 export function personVersion(member: Member): number {
   const { name, phone, email, roles, departmentId, jobTypeIds, endsAt, deactivatedAt } = member;

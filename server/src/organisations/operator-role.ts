@@ -2,7 +2,7 @@ import { statusOf } from '@safety/domain/organisations/directory';
 
 import { type MembershipRow, membershipsOf } from '../accounts/memberships';
 import type { Database } from '../platform/db/tables';
-import { remove, update, updateAll, type Write, lock } from '../platform/db/writes';
+import { lock, remove, update, updateAll, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { personEvent } from './people';
 

@@ -14,6 +14,8 @@ import {
 
 import { membershipOfLogin, membershipsOf } from '../accounts/memberships';
 import { reauthenticate } from '../accounts/reauthenticate';
+import { contains } from '../platform/db/dialect';
+import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -24,8 +26,6 @@ import type { Services } from './directories';
 import { foundOrganisation } from './founding';
 import { passOperatorRole } from './operator-role';
 import { issueCode } from './people';
-import { toJson } from '../platform/db/json';
-import { contains } from '../platform/db/dialect';
 
 /** The operator acts in organisations that they are no member of, under their first name given. */
 async function actingAs(

@@ -19,8 +19,9 @@ import { membershipsOf, ownEvents } from '../accounts/memberships';
 import { reauthenticate } from '../accounts/reauthenticate';
 import { endSessions } from '../accounts/sessions';
 import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
+import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
-import { type Outcome, update, type Write, lock } from '../platform/db/writes';
+import { lock, type Outcome, update, type Write } from '../platform/db/writes';
 import type { Author, Caller } from '../platform/http/caller';
 import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
@@ -36,7 +37,6 @@ import {
   personVersion,
   personView,
 } from './invitations';
-import { toJson } from '../platform/db/json';
 
 export function personEvent(
   author: Author,
@@ -203,9 +203,7 @@ export async function issueCode(
   // Joining voids only the codes that are stored by then, so a later one must be decided again.
   const stillNotJoined = memberships
     .filter(({ joinedAt }) => joinedAt === null)
-    .map((other) =>
-      lock('memberships', { orgId: other.orgId, userId, joinedAt: null }),
-    );
+    .map((other) => lock('memberships', { orgId: other.orgId, userId, joinedAt: null }));
   const stillSoGuarded = lock('users', { id: userId, authenticatorKey });
   const writes = [stillSoGuarded, ...stillNotJoined, ...code.writes, event];
   return { writes, answer: code.answer };

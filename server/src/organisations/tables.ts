@@ -1,4 +1,5 @@
 import type { OrganisationType } from '@safety/domain/accounts/roles';
+
 import type { Json } from '../platform/db/json';
 
 interface NamedRow {

@@ -10,6 +10,7 @@ import { auditEvent } from '../audit/events';
 import { latestSeal, sealer, sealPending, signingKey } from '../audit/seals';
 import { fingerprintOf } from '../audit/signing';
 import { ignoreLostRace } from '../platform/db/committer';
+import { fromJson, toJson } from '../platform/db/json';
 import type { Row } from '../platform/db/tables';
 import { insert, remove, update } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
@@ -17,7 +18,6 @@ import { decide, respond } from '../platform/http/routes';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Platform } from '../platform/services';
 import { verifyRecord } from './verify/record';
-import { fromJson, toJson } from '../platform/db/json';
 
 const LEASE = MINUTE;
 const PROGRESS_EVERY = SECOND;

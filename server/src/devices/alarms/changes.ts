@@ -1,4 +1,4 @@
-import { update, type Write, lock } from '../../platform/db/writes';
+import { lock, update, type Write } from '../../platform/db/writes';
 import type { AlarmRow } from '../tables';
 
 /** What decisions about an alarm rest on. Its values are left out, as any reading moves them. */

@@ -14,6 +14,7 @@ import type { Threshold } from '@safety/domain/devices/thresholds';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { system } from '../../audit/events';
+import { fromJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import type { Write } from '../../platform/db/writes';
 import type { AlarmRow, DeviceRow } from '../tables';
@@ -29,7 +30,6 @@ import {
   withSignal,
 } from './lifecycle';
 import { lastAlarmOf } from './queries';
-import { fromJson } from '../../platform/db/json';
 
 /** After this, the same trouble is another incident with a record of its own. */
 const REOPENS_WITHIN = DAY;

@@ -8,7 +8,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import type { Database, Tables } from '../../platform/db/tables';
-import { insert, type Write, lock } from '../../platform/db/writes';
+import { insert, lock, type Write } from '../../platform/db/writes';
 import { eachRow, inBatches, oncePerKey } from '../../platform/jobs/each-row';
 import type { Worker } from '../../platform/jobs/workers';
 import type { AlarmRow, DeviceRow } from '../tables';

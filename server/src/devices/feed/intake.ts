@@ -4,11 +4,11 @@ import { messageTooLarge, tooManyMessages } from '@safety/domain/devices/refusal
 
 import type { Services } from '../../organisations/directories';
 import type { Repeatable } from '../../platform/http/idempotency';
+import { retryLostRaces } from '../../platform/http/retry';
+import { rateLimiter } from '../../platform/rate-limiter';
 import { deviceWithKey } from '../keys';
 import { decideMessage } from './messages';
 import { createWriteBatcher } from './write-batcher';
-import { retryLostRaces } from '../../platform/http/retry';
-import { rateLimiter } from '../../platform/rate-limiter';
 
 export interface Message {
   key: string;
@@ -36,12 +36,12 @@ export function createIntake(services: Services): Intake {
     const first = await deviceWithKey(db, key);
     if (!allows(`${kind} ${first.id}`, MAX_MESSAGES_A_MINUTE, clock())) throw tooManyMessages();
     await retryLostRaces(identity, async (isRetry) => {
-    const device = isRetry ? await deviceWithKey(db, key) : first;
-    const now = clock();
-    const writes = await decideMessage({ services, device, now }, kind, body);
-    if (kind === 'heartbeat' && writes.length === 0) return batcher.beat(device.id, now);
-    if (identity) writes.push(identity.remember({}));
-      // An alarm waits for no round.
+      const device = isRetry ? await deviceWithKey(db, key) : first;
+      const now = clock();
+      const writes = await decideMessage({ services, device, now }, kind, body);
+      if (kind === 'heartbeat' && writes.length === 0) return batcher.beat(device.id, now);
+      if (identity) writes.push(identity.remember({}));
+      // An alarm waits for no batch.
       await (kind === 'alarms' ? commit(writes) : batcher.commit(writes));
     });
   }

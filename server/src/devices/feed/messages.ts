@@ -14,12 +14,12 @@ import { judgeReading } from '@safety/domain/devices/thresholds';
 
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
+import { fromJson, toJson } from '../../platform/db/json';
 import { insert, update, updateAll, type Write } from '../../platform/db/writes';
 import { clearAlarm, type Signal } from '../alarms/lifecycle';
 import { activeAlarms } from '../alarms/queries';
 import { takeCalmReading, takeSignal } from '../alarms/signals';
 import type { AlarmRow, DeviceRow } from '../tables';
-import { fromJson, toJson } from '../../platform/db/json';
 
 /** A message as it arrives from a device whose key is good. */
 export interface Arrival {

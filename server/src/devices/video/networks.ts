@@ -1,11 +1,11 @@
 import { found } from '@safety/domain/common/refusal';
 
 import { auditEvent } from '../../audit/events';
+import { fromJson, toJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import { insert, type Outcome, remove } from '../../platform/db/writes';
 import type { Author } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
-import { fromJson, toJson } from '../../platform/db/json';
 
 const PRIVATE_RANGES = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16'];
 

@@ -1,4 +1,5 @@
 import type { CameraFault } from '@safety/domain/devices/video/refusals';
+
 import type { Json } from '../../platform/db/json';
 
 declare module '../../platform/db/tables' {

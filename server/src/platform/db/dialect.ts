@@ -1,4 +1,11 @@
-import { type Expression, type Kysely, PostgresAdapter, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  type Kysely,
+  PostgresAdapter,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
 /** Where SQLite and PostgreSQL differ. Queries elsewhere are written once. */
 

@@ -16,9 +16,9 @@ import {
   type RowChange,
   subjectIdOf,
 } from './journalled';
+import { toJson } from './json';
 import type { Database, NewRow } from './tables';
 import { type Amendment, type Insert, insertedInto, type Write } from './writes';
-import { toJson } from './json';
 
 type Entry = NewRow<'journal'>;
 

@@ -3,12 +3,19 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Expression, expressionBuilder, type Kysely, sql, type SqlBool } from 'kysely';
 
 import type { Keyring } from '../keyring';
-import { isDuplicateRow, SAME_PLAN, lockingRows } from './dialect';
+import { isDuplicateRow, lockingRows, SAME_PLAN } from './dialect';
 import { DuplicateIn, insertRows } from './inserts';
 import { changesCoveredColumns, ChangeSet, journalInserts, withStorableText } from './journal';
 import { isJournalled, type Journalled } from './journalled';
 import type { Database } from './tables';
-import { type Amendment, IDS_A_STATEMENT, type Insert, LostRace, type Write, type Lock } from './writes';
+import {
+  type Amendment,
+  IDS_A_STATEMENT,
+  type Insert,
+  type Lock,
+  LostRace,
+  type Write,
+} from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
 
@@ -77,7 +84,10 @@ async function amendJournalled(
 }
 
 async function lockRows(db: Kysely<AnyTables>, { table, where }: Lock): Promise<void> {
-  const query = db.selectFrom(table).select(sql`1`.as('found')).where(matching(where));
+  const query = db
+    .selectFrom(table)
+    .select(sql`1`.as('found'))
+    .where(matching(where));
   const rows = await lockingRows(db, query).execute();
   if (rows.length === 0) throw new LostRace(table);
 }

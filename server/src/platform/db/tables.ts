@@ -1,4 +1,5 @@
 import type { Generated, Insertable, Kysely, Selectable } from 'kysely';
+
 import type { EntryContent } from './journalled';
 import type { Json } from './json';
 

@@ -3,11 +3,11 @@ import { createHash } from 'node:crypto';
 import type { Endpoint } from '@safety/domain/common/endpoint';
 import { idReused, invalidInput } from '@safety/domain/common/refusal';
 
+import { fromJson, type Json, toJson } from '../db/json';
 import { insert, type Write } from '../db/writes';
 import type { Platform } from '../services';
 import type { Account, Caller } from './caller';
 import type { DecidingCall } from './routes';
-import { fromJson, type Json, toJson } from '../db/json';
 
 const LONGEST_KEY = 200;
 

@@ -9,9 +9,9 @@ import type { Platform } from '../services';
 import type { Gate } from './caller';
 import { repeatable } from './idempotency';
 import { requestLimiter } from './request-limits';
+import { retryLostRaces } from './retry';
 import type { Call, DecidingCall, Route } from './routes';
 import { readUpload } from './upload';
-import { retryLostRaces } from './retry';
 
 function requireAuditEvent(endpoint: Endpoint, writes: Write[]): void {
   if (endpoint.unaudited || writes.length === 0) return;

@@ -1,9 +1,9 @@
 import { Refusal } from '@safety/domain/common/refusal';
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 
+import { rateLimiter } from '../rate-limiter';
 import type { Settings } from '../settings';
 import type { Call } from './routes';
-import { rateLimiter } from '../rate-limiter';
 
 const tooManyRequests = (): Refusal =>
   new Refusal(429, 'too_many_requests', {

@@ -6,8 +6,8 @@ import { missingPlanParts } from '@safety/domain/hazards/plan';
 
 import { historiesOf } from '../../audit/events';
 import type { PlacedHazard } from '../../hazards/figures';
-import type { ExportContext } from './context';
 import { fromJson } from '../../platform/db/json';
+import type { ExportContext } from './context';
 
 const BATCH = 100;
 

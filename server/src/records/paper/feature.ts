@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ExportJob, type ExportKind, exportNotReady, type ExportRequest, MOST_ROWS, paperApi, paperNotDue, papersOf, tooManyExports, tooManyRows } from '@safety/domain/audit/paper-api';
+import {
+  type ExportJob,
+  type ExportKind,
+  exportNotReady,
+  type ExportRequest,
+  MOST_ROWS,
+  paperApi,
+  paperNotDue,
+  papersOf,
+  tooManyExports,
+  tooManyRows,
+} from '@safety/domain/audit/paper-api';
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
@@ -10,13 +21,13 @@ import { auditEvent, type NewEvent } from '../../audit/events';
 import { filteredHazards, loadHazard } from '../../hazards/queries';
 import { hazardDetail, subjectOf } from '../../hazards/views';
 import type { Services } from '../../organisations/directories';
+import { fromJson, toJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import { insert } from '../../platform/db/writes';
 import type { Feature } from '../../platform/feature';
 import type { Caller } from '../../platform/http/caller';
 import { decide, respond } from '../../platform/http/routes';
 import { exportWorkers, fileOf, type Job } from './jobs';
-import { fromJson, toJson } from '../../platform/db/json';
 
 const MOST_UNFINISHED = 3;
 

@@ -7,12 +7,12 @@ import { HOUR, MINUTE, SECOND } from '@safety/domain/common/time';
 import type { Services } from '../../organisations/directories';
 import { callerIn } from '../../organisations/gate';
 import { ignoreLostRace } from '../../platform/db/committer';
+import { fromJson } from '../../platform/db/json';
 import type { Row } from '../../platform/db/tables';
 import { LostRace, remove, update } from '../../platform/db/writes';
 import { eachRow } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
-import { fromJson } from '../../platform/db/json';
 
 const LEASE = MINUTE;
 const KEPT_FOR = HOUR;

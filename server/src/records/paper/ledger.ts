@@ -21,6 +21,7 @@ import { historiesOf } from '../../audit/events';
 import { hazardsDuring } from '../../hazards/figures';
 import { filteredHazards } from '../../hazards/queries';
 import type { HazardRow } from '../../hazards/views';
+import { fromJson } from '../../platform/db/json';
 import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import type { ExportContext } from './context';
@@ -28,7 +29,6 @@ import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { ledgerSubtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
-import { fromJson } from '../../platform/db/json';
 
 const BATCH = 100;
 

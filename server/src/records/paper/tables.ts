@@ -1,5 +1,6 @@
-import type { Language } from '@safety/domain/common/language';
 import type { ExportRequest } from '@safety/domain/audit/paper-api';
+import type { Language } from '@safety/domain/common/language';
+
 import type { Json } from '../../platform/db/json';
 
 declare module '../../platform/db/tables' {

@@ -1,13 +1,13 @@
 import type { AuditEvent } from '@safety/domain/audit/api';
 import { type RecordedHazard, replayHazard } from '@safety/domain/audit/replay';
-import { PLAN_PARTS, type Plan } from '@safety/domain/hazards/plan';
+import { type Plan, PLAN_PARTS } from '@safety/domain/hazards/plan';
 
 import { historiesOf } from '../../audit/events';
 import type { Facts, Journalled } from '../../platform/db/journalled';
+import { fromJson, type Json } from '../../platform/db/json';
 import { aboutRow } from './findings';
 import type { Mismatch, Replay, RowSet } from './row-set';
 import type { VerifyRun } from './run';
-import { fromJson, type Json } from '../../platform/db/json';
 
 /**
  * Release 0.1.0 kept no journal, so its hazards entered it as the upgrade found them. That state is

@@ -14,11 +14,11 @@ import {
 } from '../../audit/chain';
 import { eventsById, journalDigests, sealHolding, sealNumbered } from '../../audit/seals';
 import type { StoredEvent } from '../../audit/stored-event';
+import type { Entry } from '../../audit/tables';
 import { inBatches } from '../../platform/jobs/each-row';
 import { aboutEvent, aboutMissingEvent } from './findings';
 import { checkReferences } from './references';
 import { discrepancy, type VerifyRun } from './run';
-import type { Entry } from '../../audit/tables';
 
 const SEALS_AT_ONCE = 100;
 const EVENTS_AT_ONCE = 500;

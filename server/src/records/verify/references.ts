@@ -1,8 +1,8 @@
 import type { StoredEvent } from '../../audit/stored-event';
+import { fromJson } from '../../platform/db/json';
 import { storedHash } from '../../platform/files/store';
 import { aboutEvent } from './findings';
 import type { VerifyRun } from './run';
-import { fromJson } from '../../platform/db/json';
 
 export function hashesIn({ detail }: StoredEvent): string[] {
   if (!detail.includes('"evidence":')) return [];

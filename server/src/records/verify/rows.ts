@@ -12,12 +12,12 @@ import {
   type RowChange,
   subjectIdOf,
 } from '../../platform/db/journalled';
+import { fromJson } from '../../platform/db/json';
 import type { Row } from '../../platform/db/tables';
 import { checkAdoptedHazards } from './adopted-hazards';
 import { aboutRow } from './findings';
 import { type Mismatch, type Replay, RowSet } from './row-set';
 import type { VerifyRun } from './run';
-import { fromJson } from '../../platform/db/json';
 
 const SUBJECTS_AT_ONCE = 100;
 
