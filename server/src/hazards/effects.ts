@@ -26,8 +26,8 @@ import { insert, lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { Effect } from './apply-move';
-import { visibleHazards } from './queries';
 import { factsOf, type HazardRow } from './views';
+import { visibleHazards } from './access';
 
 export interface MoveInput<M extends HazardMove> {
   platform: Platform;

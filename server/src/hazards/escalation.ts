@@ -17,8 +17,8 @@ import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
 import { resetHazardTimes } from './future-times';
 import { raiserAlerts } from './grid-notices';
 import { hazardAlerts } from './notices';
-import { loadHazard } from './queries';
 import { type HazardRow, subjectOf } from './views';
+import { loadHazard } from './access';
 
 function namesOf(directory: Directory, { userIds }: PlannedAlert): string[] {
   return userIds.flatMap((userId) => memberName(directory, userId) ?? []);

@@ -18,9 +18,11 @@ import { decide, respond } from '../platform/http/routes';
 import { applyMoveAndTellGrid, checkMove } from './apply-move';
 import { EFFECTS, type MoveInput } from './effects';
 import { actorOn } from './escalated';
-import { countHazards, loadHazard, newestHazards } from './queries';
 import { reportHazard } from './report';
 import { factsOf, hazardDetail, hazardViewer } from './views';
+import { loadHazard } from './access';
+import { countHazards } from './filters';
+import { newestHazards } from './search';
 
 async function makeMove<M extends HazardMove>(
   services: Services,

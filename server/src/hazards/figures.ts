@@ -5,7 +5,7 @@ import type { HazardFilter } from '@safety/domain/hazards/api';
 import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { attemptsDuring, filteredHazards } from './queries';
+import { attemptsDuring, filteredHazards } from './filters';
 
 export type PlacedHazard = CountedHazard & { id: string; departmentId: string | null };
 

@@ -1,0 +1,124 @@
+import { scopeOf } from '@safety/domain/accounts/access';
+import type { AnswerOf } from '@safety/domain/common/endpoint';
+import { type Span, spanOf } from '@safety/domain/common/period';
+import { dayOf } from '@safety/domain/common/time';
+import type { Figure } from '@safety/domain/dashboard/figures';
+import type { hazardApi, HazardFilter } from '@safety/domain/hazards/api';
+import { OPEN_STATES } from '@safety/domain/hazards/model';
+import { expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+
+import { mentioning } from '../audit/search';
+import { inBranch, inDepartments, inGroup } from '../organisations/department-groups';
+import type { Database, Tables } from '../platform/db/tables';
+import type { Caller } from '../platform/http/caller';
+import { escalatedTo } from './escalated';
+import { type Condition, type HazardQuery, ownedBy, attemptsBy, visibleHazards } from './access';
+
+const eb = expressionBuilder<Tables, 'hazards'>();
+
+export function attemptsDuring(
+  db: Database,
+  { orgId }: Caller,
+  { start, end }: Span,
+): SelectQueryBuilder<Tables, 'rectifications', object> {
+  return db
+    .selectFrom('rectifications')
+    .where('orgId', '=', orgId)
+    .where('submittedAt', '>=', start)
+    .where('submittedAt', '<', end);
+}
+
+/** The caller can assign it, has to rectify it, or can accept it. */
+function waitingOn(db: Database, caller: Caller): Condition {
+  const { userId } = caller;
+  const scope = scopeOf(caller);
+  const toRectify = eb('assigneeId', '=', userId).and('state', 'in', ['assigned', 'rectifying']);
+  const toAccept = eb.and([
+    eb('state', '=', 'awaiting_acceptance'),
+    eb('assigneeId', '!=', userId),
+    eb('id', 'not in', attemptsBy(db, userId)),
+  ]);
+  const toManage = eb.or([eb('state', '=', 'reported'), toAccept]);
+  if (scope === 'all') return eb.or([toRectify, toManage]);
+  const managed = eb.or([inDepartments(scope), eb('id', 'in', escalatedTo(db, caller))]);
+  return eb.or([toRectify, eb.and([managed, toManage])]);
+}
+
+export function pastDeadline({ directory, now }: Caller): Condition {
+  return eb('deadline', '<', dayOf(now, directory.organisation.timeZone));
+}
+
+/** A hazard is found by any one step of its history, each of which carries its number and title. */
+function historyMentions(db: Database, q: string): Condition {
+  const step = db
+    .selectFrom('auditEvents as step')
+    .select('step.id')
+    .where(sql<SqlBool>`step."entityId" = hazards.id and step.entity = 'hazard'`)
+    .where(mentioning(q))
+    .limit(1);
+  // Written with `exists`, PostgreSQL may choose to read every event.
+  return sql`${step} is not null`;
+}
+
+/** The hazards that `figuresOf` counts towards a figure. With none, all that were received. */
+export function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Condition[] {
+  const { from, to, figure } = filter;
+  if (!from && !to && !figure) return [];
+  const { start, end } = spanOf(filter, caller.directory.organisation.timeZone);
+  const during = (column: 'createdAt' | 'closedAt'): Condition =>
+    eb(column, '>=', start).and(column, '<', end);
+  const endsAfter = (at: number): Condition => eb('closedAt', 'is', null).or('closedAt', '>=', at);
+  const lists: Record<Figure, Condition[]> = {
+    carriedIn: [eb('createdAt', '<', start), endsAfter(start)],
+    reported: [during('createdAt')],
+    fixed: [during('closedAt'), eb('state', '=', 'closed')],
+    carriedOut: [eb('createdAt', '<', end), endsAfter(end)],
+    dismissed: [during('closedAt'), eb('state', '=', 'dismissed')],
+    cost: [
+      eb(
+        'id',
+        'in',
+        attemptsDuring(db, caller, { start, end }).select('hazardId').where('costFen', '>', 0),
+      ),
+    ],
+  };
+  return lists[figure ?? 'reported'];
+}
+
+export function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {
+  const { state, level, departmentId, areaId, mine, waiting, overdue } = filter;
+  const conditions = [
+    (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
+    state && state !== 'open' && eb('state', '=', state),
+    level && eb('level', '=', level),
+    departmentId && inBranch(caller.directory, departmentId),
+    filter.group && inGroup(caller, filter.group),
+    areaId && eb('areaId', '=', areaId),
+    mine && eb.or(ownedBy(caller.userId)),
+    waiting && waitingOn(db, caller),
+    overdue && pastDeadline(caller),
+    ...inPeriod(db, caller, filter),
+    filter.q && historyMentions(db, filter.q),
+  ];
+  return eb.and(conditions.flatMap((condition) => condition || []));
+}
+
+export function filteredHazards(db: Database, caller: Caller, filter: HazardFilter): HazardQuery {
+  return visibleHazards(db, caller).where(matching(db, caller, filter));
+}
+
+export function countHazards(
+  db: Database,
+  caller: Caller,
+): Promise<AnswerOf<typeof hazardApi.counts>> {
+  const count = eb.fn.countAll<number>();
+  return filteredHazards(db, caller, { state: 'open' })
+    .select(OPEN_STATES.map((state) => count.filterWhere('state', '=', state).as(state)))
+    .select([
+      count.as('open'),
+      count.filterWhere('level', '=', 'major').as('major'),
+      count.filterWhere(pastDeadline(caller)).as('overdue'),
+      count.filterWhere(waitingOn(db, caller)).as('waiting'),
+    ])
+    .executeTakeFirstOrThrow();
+}
