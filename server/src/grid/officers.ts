@@ -7,11 +7,9 @@ import {
   objectionToOfficer,
   type Officer,
 } from '@safety/domain/grid/moves';
-import { hazardChangedMeanwhile } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../evidence/serve';
-import { applyMoveAndTellGrid, checkMove, type Effect } from '../hazards/apply-move';
 import { reportHazard } from '../hazards/report';
 import { factsOf, type HazardRow } from '../hazards/views';
 import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cells';
@@ -26,6 +24,7 @@ import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { loadGridHazard, newestRaised, raisedCursor, watchedHazards } from './queries';
 import { enterpriseView, forOfficer, gridHazardDetail, listedHazard } from './views';
+import { makeMove } from '../hazards/make-move';
 
 async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Promise<Officer> {
   const enterprise = await enterprisesOf(db, caller).where('id', '=', orgId).executeTakeFirst();
@@ -35,40 +34,35 @@ async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Pr
   };
 }
 
-async function lower(
+/** The officer acts in the enterprise's record under their own agency's name, with no role there. */
+async function visiting(services: Services, officer: Caller, orgId: string): Promise<Caller> {
+  return {
+    ...officer,
+    orgId,
+    directory: await services.directoryOf(orgId),
+    agencyName: officer.directory.organisation.name,
+    roles: [],
+    departmentId: null,
+  };
+}
+
+async function moveAsOfficer(
   services: Services,
   caller: Caller,
   id: string,
   move: GridMove,
-  { reason, version }: BodyOf<typeof gridApi.dismiss>,
+  body: BodyOf<typeof gridApi.dismiss>,
 ): Promise<Outcome<Hazard>> {
-  const { userId, name, now } = caller;
   const hazard = await loadGridHazard(services.db, caller, id);
   const objection = objectionToOfficer(
     factsOf(hazard),
     await asOfficer(services.db, caller, hazard),
   );
   if (objection) throw objection;
-  const state = checkMove(hazard, move, version);
-  if (move === 'regrade' && hazard.level !== 'major') throw hazardChangedMeanwhile(hazard);
-  const effect: Effect =
-    move === 'regrade'
-      ? { set: { level: 'general' } }
-      : { set: { state, closedAt: now }, alert: 'hazard_dismissed' };
-  const { orgId } = hazard;
-  const agencyName = caller.directory.organisation.name;
-  const mover = {
-    orgId,
-    userId,
-    name,
-    now,
-    agencyName,
-    directory: await services.directoryOf(orgId),
-  };
-  const { writes, answer } = await applyMoveAndTellGrid(services, mover, hazard, move, {
-    ...effect,
-    detail: { reason },
-  });
+  const visitor = await visiting(services, caller, hazard.orgId);
+  const { writes, answer } = await (move === 'regrade'
+    ? makeMove(services, visitor, hazard, move, { ...body, level: 'general' })
+    : makeMove(services, visitor, hazard, move, body));
   return { writes, answer: forOfficer(answer) };
 }
 
@@ -146,7 +140,7 @@ export function officerRoutes(services: Services): Route[] {
     }),
     ...(['regrade', 'dismiss'] as const).map((move) =>
       decide(gridApi[move], ({ caller, params, body }) =>
-        lower(services, caller, params.id, move, body),
+        moveAsOfficer(services, caller, params.id, move, body),
       ),
     ),
   ];

@@ -15,21 +15,20 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
-import { applyMoveAndTellGrid, checkMove } from './apply-move';
-import { EFFECTS, type MoveInput } from './effects';
 import { actorOn } from './escalated';
 import { reportHazard } from './report';
 import { factsOf, hazardDetail, hazardViewer } from './views';
 import { loadHazard } from './access';
 import { countHazards } from './filters';
 import { newestHazards } from './search';
+import { makeMove, type MoveBody } from './make-move';
 
-async function makeMove<M extends HazardMove>(
+async function moveAsMember<M extends HazardMove>(
   services: Services,
   caller: Caller,
   id: string,
   move: M,
-  body: MoveInput<M>['body'] & { version?: number },
+  body: MoveBody<M>,
 ): Promise<Outcome<Hazard>> {
   const hazard = await loadHazard(services.db, caller, id);
   const objection = objectionTo(move, factsOf(hazard), await actorOn(services.db, caller, hazard));
@@ -37,12 +36,7 @@ async function makeMove<M extends HazardMove>(
   if (move === 'start' && hazard.state === 'rectifying') {
     return { writes: [], answer: hazardViewer(caller.directory, caller.now)(hazard) };
   }
-  const state = checkMove(hazard, move, body.version);
-  const effect = await EFFECTS[move]({ platform: services, caller, hazard, body });
-  return applyMoveAndTellGrid(services, caller, hazard, move, {
-    ...effect,
-    set: { ...effect.set, state },
-  });
+  return makeMove(services, caller, hazard, move, body);
 }
 
 export function hazardsFeature(services: Services): Feature {
@@ -77,7 +71,7 @@ export function hazardsFeature(services: Services): Feature {
       }),
       ...HAZARD_MOVES.map((move) =>
         decide(hazardApi[move], ({ caller, params, body }) =>
-          makeMove(services, caller, params.id, move, body),
+          moveAsMember(services, caller, params.id, move, body),
         ),
       ),
     ],
