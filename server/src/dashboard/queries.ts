@@ -9,12 +9,12 @@ import {
 import { sql } from 'kysely';
 
 import { hazardsDuring } from '../hazards/figures';
+import { filteredHazards, pastDeadline } from '../hazards/filters';
 import type { HazardRow } from '../hazards/views';
 import { taskIsIn, tasksMatching, visibleTasks } from '../inspections/queries';
 import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { filteredHazards, pastDeadline } from '../hazards/filters';
 
 /** Each count is built on the conditions of the list that it drills down to. */
 

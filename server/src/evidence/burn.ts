@@ -3,10 +3,11 @@ import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { EntityWith } from '@safety/domain/audit/catalogue';
 import { HOUR, MINUTE } from '@safety/domain/common/time';
 
-import { auditEvent, historyOf, system } from '../audit/events';
-import type { Row } from '../platform/db/tables';
+import { auditEvent, type NewEvent, system } from '../audit/events';
+import type { Database, Row } from '../platform/db/tables';
 import { insert, update, updateAll } from '../platform/db/writes';
 import type { IncomingFile } from '../platform/files/store';
 import { leaseDue } from '../platform/jobs/lease';
@@ -17,6 +18,8 @@ import { thumbnailPath } from './previews';
 import { burnCopy, COPY_TYPE, LONGEST_BURN } from './video';
 
 type Job = Row<'videoBurns'>;
+/** Whatever takes videos lists a `watermark` action among its events. */
+type Owner = Omit<NewEvent<EntityWith<'watermark'>>, 'action'>;
 
 const LEASE = LONGEST_BURN + 2 * MINUTE;
 const LONGEST_PAUSE = 6 * HOUR;
@@ -37,6 +40,19 @@ async function storeCopy(
   }
 }
 
+/** What a video belongs to, as its first event names it. */
+async function ownerOf(db: Database, { orgId, ownerId }: EvidenceRow): Promise<Owner> {
+  const events = await db
+    .selectFrom('auditEvents')
+    .select(['id', 'orgId', 'entity', 'entityId', 'subject', 'departmentId', 'areaId'])
+    .where('entityId', '=', ownerId)
+    .execute();
+  const [first] = events.filter((event) => event.orgId === orgId).sort((a, b) => a.id - b.id);
+  if (!first) throw new Error(`No event names ${ownerId}, which a video belongs to`);
+  const { entity, entityId, subject, departmentId, areaId } = first;
+  return { entity: entity as Owner['entity'], entityId, subject, departmentId, areaId };
+}
+
 /** The copy is evidence of its own, so it is as unchangeable and as verifiable as the original. */
 async function burn(platform: Platform, job: Job, signal: AbortSignal): Promise<void> {
   const { db, clock } = platform;
@@ -45,20 +61,16 @@ async function burn(platform: Platform, job: Job, signal: AbortSignal): Promise<
     .selectAll()
     .where('id', '=', job.id)
     .executeTakeFirstOrThrow();
+  const owner = await ownerOf(db, video);
   const { sha256, bytes } = await storeCopy(platform, video, signal);
   await thumbnailPath(platform, { ...video, copySha256: sha256 });
-  const [report] = await historyOf(db, video.orgId, 'hazard', video.ownerId);
   const now = clock();
   const copy = { id: randomUUID(), originalId: video.id, authorId: null };
   await platform.commit([
     update('videoBurns', { id: job.id, runAt: job.runAt }, { runAt: null, failures: 0 }),
     insert('evidence', { ...video, ...copy, sha256, bytes, mediaType: COPY_TYPE, receivedAt: now }),
     auditEvent(system(video.orgId, now), {
-      subject: report?.subject ?? video.sha256,
-      departmentId: report?.departmentId,
-      areaId: report?.areaId,
-      entity: 'hazard',
-      entityId: video.ownerId,
+      ...owner,
       action: 'watermark',
       detail: { evidence: [sha256], original: video.sha256, rectificationId: video.attemptId },
     }),

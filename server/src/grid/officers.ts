@@ -10,6 +10,7 @@ import {
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../evidence/serve';
+import { makeMove } from '../hazards/make-move';
 import { reportHazard } from '../hazards/report';
 import { factsOf, type HazardRow } from '../hazards/views';
 import { cellsOf, enterpriseInCellOf, enterprisesOf } from '../organisations/cells';
@@ -24,7 +25,6 @@ import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { loadGridHazard, newestRaised, raisedCursor, watchedHazards } from './queries';
 import { enterpriseView, forOfficer, gridHazardDetail, listedHazard } from './views';
-import { makeMove } from '../hazards/make-move';
 
 async function asOfficer(db: Database, caller: Caller, { orgId }: HazardRow): Promise<Officer> {
   const enterprise = await enterprisesOf(db, caller).where('id', '=', orgId).executeTakeFirst();

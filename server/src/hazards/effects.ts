@@ -25,9 +25,9 @@ import { fromJson, toJson } from '../platform/db/json';
 import { insert, lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
+import { visibleHazards } from './access';
 import type { Effect } from './apply-move';
 import { factsOf, type HazardRow } from './views';
-import { visibleHazards } from './access';
 
 export interface MoveInput<M extends HazardMove> {
   platform: Platform;

@@ -14,11 +14,11 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import { eachRow, inBatches, oncePerKey } from '../platform/jobs/each-row';
+import { loadHazard } from './access';
 import { resetHazardTimes } from './future-times';
 import { raiserAlerts } from './grid-notices';
 import { hazardAlerts } from './notices';
 import { type HazardRow, subjectOf } from './views';
-import { loadHazard } from './access';
 
 function namesOf(directory: Directory, { userIds }: PlannedAlert): string[] {
   return userIds.flatMap((userId) => memberName(directory, userId) ?? []);

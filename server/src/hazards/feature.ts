@@ -15,13 +15,13 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
-import { actorOn } from './escalated';
-import { reportHazard } from './report';
-import { factsOf, hazardDetail, hazardViewer } from './views';
 import { loadHazard } from './access';
+import { actorOn } from './escalated';
 import { countHazards } from './filters';
-import { newestHazards } from './search';
 import { makeMove, type MoveBody } from './make-move';
+import { reportHazard } from './report';
+import { newestHazards } from './search';
+import { factsOf, hazardDetail, hazardViewer } from './views';
 
 async function moveAsMember<M extends HazardMove>(
   services: Services,

@@ -11,8 +11,8 @@ import { mentioning } from '../audit/search';
 import { inBranch, inDepartments, inGroup } from '../organisations/department-groups';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
+import { attemptsBy, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
 import { escalatedTo } from './escalated';
-import { type Condition, type HazardQuery, ownedBy, attemptsBy, visibleHazards } from './access';
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 

@@ -7,9 +7,9 @@ import { inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
+import { claimsOf, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
+import { filteredHazards, inPeriod, matching } from './filters';
 import { SHOWN_COLUMNS, type ShownRow } from './views';
-import { type Condition, type HazardQuery, ownedBy, claimsOf, visibleHazards } from './access';
-import { inPeriod, matching, filteredHazards } from './filters';
 
 const STEPS_A_BATCH = 500;
 /** The index ranges over every hazard, so it is sooner given up for someone who sees few. */

@@ -8,6 +8,7 @@ import type { NewHazard } from '@safety/domain/hazards/api';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../../evidence/serve';
+import { loadHazard } from '../../hazards/access';
 import { reportHazard } from '../../hazards/report';
 import type { Services } from '../../organisations/directories';
 import type { Database } from '../../platform/db/tables';
@@ -21,7 +22,6 @@ import { unchangedAlarm } from './changes';
 import { acknowledgeAlarm, clearAlarm, cleared } from './lifecycle';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
-import { loadHazard } from '../../hazards/access';
 
 /** A report that waited offline does not answer an alert that went out again meanwhile. */
 function concludes({ foundAt }: Hazard, alarm: AlarmRow): boolean {

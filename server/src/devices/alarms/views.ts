@@ -7,11 +7,11 @@ import type { Evidence } from '@safety/domain/evidence/api';
 
 import { historyOf } from '../../audit/events';
 import { evidenceOf, evidenceView } from '../../evidence/attach';
+import { visibleHazards } from '../../hazards/access';
 import type { Database } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import { cameraShowing, visibleDevices } from '../queries';
 import type { AlarmRow } from '../tables';
-import { visibleHazards } from '../../hazards/access';
 
 const UPS_AND_DOWNS = ['clear', 'reopen', 'ease', 'worsen'];
 const MOST_UPS_AND_DOWNS = 20;

@@ -8,9 +8,11 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { createInstallation, START, startServer } from '../../__tests__/support/server';
+import { auditEvent, system } from '../../audit/events';
 import { apiClient } from '../../client/api-client';
 import { mainFont } from '../../platform/print/fonts';
 import { verifyRecord } from '../../records/verify/record';
+import { attachMedia } from '../attach';
 import { browserClip, clip, ffmpeg, frameOf, made, onDisk, probed, scene } from './clips';
 import { look } from './pixels';
 
@@ -74,6 +76,24 @@ test('the original is kept, and its copy has a hash of its own in the sealed rec
   await rename(path, `${path}.away`);
   expect(await findings()).toContain('file_missing');
   await rename(`${path}.away`, path);
+});
+
+test("a copy's event is about whatever its video belongs to", async () => {
+  const { services, db, clock } = server;
+  const { orgId } = plant;
+  const userId = plant.worker.id;
+  const now = clock.now();
+  const key = await upload(await made(`${scene()} -metadata title=alarm -f mov`));
+  const target = { orgId, ownerId: 'alarm-1', attemptId: null, authorId: userId, receivedAt: now };
+  const { writes } = await attachMedia(services, { orgId, userId, now }, [key], target);
+  const about = { entity: 'alarm', entityId: 'alarm-1', subject: 'Pump room gas' };
+  await services.commit([...writes, auditEvent(system(orgId, now), { ...about, action: 'raise' })]);
+  await server.sweep();
+  const events = db.selectFrom('auditEvents').selectAll().where('entityId', '=', 'alarm-1');
+  expect(await events.orderBy('id').execute()).toMatchObject([
+    { ...about, action: 'raise' },
+    { ...about, action: 'watermark' },
+  ]);
 });
 
 test('100%, quotes, markup and a long Chinese name are in the pixels of every frame', async () => {

@@ -3,9 +3,9 @@ import type { HazardDetail } from '@safety/domain/hazards/views';
 
 import { sentAlertsAbout } from '../../alerts/inbox/sent-alerts';
 import { type EvidenceFile, evidenceOf } from '../../evidence/attach';
+import { loadHazard } from '../../hazards/access';
 import { hazardDetail } from '../../hazards/views';
 import type { ExportContext } from './context';
-import { loadHazard } from '../../hazards/access';
 
 /** All that is known of one hazard. */
 export interface HazardCase {

@@ -18,6 +18,8 @@ import { dayOf } from '@safety/domain/common/time';
 import { departmentName } from '@safety/domain/organisations/directory';
 
 import { auditEvent, type NewEvent } from '../../audit/events';
+import { loadHazard } from '../../hazards/access';
+import { filteredHazards } from '../../hazards/filters';
 import { hazardDetail, subjectOf } from '../../hazards/views';
 import type { Services } from '../../organisations/directories';
 import { fromJson, toJson } from '../../platform/db/json';
@@ -27,8 +29,6 @@ import type { Feature } from '../../platform/feature';
 import type { Caller } from '../../platform/http/caller';
 import { decide, respond } from '../../platform/http/routes';
 import { exportWorkers, fileOf, type Job } from './jobs';
-import { loadHazard } from '../../hazards/access';
-import { filteredHazards } from '../../hazards/filters';
 
 const MOST_UNFINISHED = 3;
 

@@ -19,6 +19,7 @@ import { departmentName, memberName } from '@safety/domain/organisations/directo
 
 import { historiesOf } from '../../audit/events';
 import { hazardsDuring } from '../../hazards/figures';
+import { filteredHazards } from '../../hazards/filters';
 import type { HazardRow } from '../../hazards/views';
 import { fromJson } from '../../platform/db/json';
 import type { Database, Row } from '../../platform/db/tables';
@@ -28,7 +29,6 @@ import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { ledgerSubtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
-import { filteredHazards } from '../../hazards/filters';
 
 const BATCH = 100;
 

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { macOf } from '../../platform/db/journal';
 import {
   digestOfRow,
-  type EntryContent,
   type Facts,
   factsIn,
   JOURNALLED,
