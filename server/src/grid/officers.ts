@@ -43,6 +43,7 @@ async function visiting(services: Services, officer: Caller, orgId: string): Pro
     agencyName: officer.directory.organisation.name,
     roles: [],
     departmentId: null,
+    headOf: [],
   };
 }
 
