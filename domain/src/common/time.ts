@@ -4,7 +4,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** How far the clocks of one installation's machines may differ. */
-export const CLOCK_TOLERANCE = MINUTE;
+export const CLOCK_TOLERANCE = 60 * SECOND;
 
 /** True of a time that was stored before the clock was set back, which says nothing about now. */
 export function isInFuture(at: number, now: number): boolean {
