@@ -64,4 +64,12 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   await page.getByTestId('field-to').fill('2027-03-11');
   await expect(workshop.getByTestId('completion')).toHaveText('巡检完成率 100%');
   await showScreen(page, 'dashboard-zh');
+
+  await walk(plant.rectifier, (await roundsOf(plant, template)).at(-1), server.clock.now());
+  await page.reload();
+  await expect(workshop.getByTestId('rounds-late')).toContainText('逾期补检');
+  await showScreen(page, 'dashboard-late');
+  await workshop.getByTestId('rounds-late').click();
+  await expect(page.getByTestId(`task-${params.id}`)).toBeVisible();
+  await expect(page.getByText('Fire round').filter({ visible: true })).toHaveCount(1);
 });
