@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DAY, MINUTE } from '@safety/domain/common/time';
@@ -123,11 +123,28 @@ test('a deleted SQLite file takes no more, is rescued, and the operator is texte
   expect(texts()).toMatchObject([{ to: `+86${plant.admin.phone}` }]);
 
   await server.close();
+  // SQLite would replay what is left in it over the rescued file, and so destroy that.
+  expect(statSync(join(DATA_DIR, 'safety.db-wal')).size).toBe(0);
   await expect(startServer({ installation })).rejects.toThrow('whose database is missing');
   const rescued = readdirSync(DATA_DIR).filter((name) => name.includes('rescued'));
   expect(rescued).toHaveLength(1);
   renameSync(join(DATA_DIR, rescued[0]), join(DATA_DIR, 'safety.db'));
   const again = await startServer({ installation });
+  const listing = apiClient(again.url, plant.officer.tokens).call(hazardApi.list);
+  expect((await listing.finally(again.close)).items).toMatchObject([{ id }]);
+});
+
+test('a SQLite file that is deleted just before a stop is rescued too', async () => {
+  const { installation, server, plant } = await watched({ DATABASE_URL: '' });
+  const { DATA_DIR } = installation.env;
+  const { id } = await plant.hazard();
+  await server.sweep();
+  rmSync(join(DATA_DIR, 'safety.db'));
+  await server.close();
+
+  const [rescued] = readdirSync(DATA_DIR).filter((name) => name.includes('rescued'));
+  renameSync(join(DATA_DIR, rescued), join(DATA_DIR, 'safety.db'));
+  const again = await startServer({ installation, env: { DATABASE_URL: '' } });
   const listing = apiClient(again.url, plant.officer.tokens).call(hazardApi.list);
   expect((await listing.finally(again.close)).items).toMatchObject([{ id }]);
 });

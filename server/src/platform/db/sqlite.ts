@@ -63,7 +63,10 @@ function watchFile(database: Sqlite.Database, path: string): () => void {
   function rescue(): string {
     const copy = `${path}.rescued-${Date.now()}`;
     try {
+      // Whatever stays in the log would be replayed over the next file of this name, and ruin it.
+      database.pragma('wal_checkpoint(TRUNCATE)');
       database.prepare('vacuum into ?').run(copy);
+      database.pragma('query_only = ON');
       return `What it held is saved as ${copy}. Stop the server, and rename that to ${path}.`;
     } catch (error) {
       return `What it held could not be saved (${(error as Error).message}). Restore a backup.`;
@@ -71,7 +74,11 @@ function watchFile(database: Sqlite.Database, path: string): () => void {
   }
 
   return () => {
-    if (fileId() === opened) return void (outcome = '');
+    if (fileId() === opened) {
+      if (outcome) database.pragma('query_only = OFF');
+      outcome = '';
+      return;
+    }
     outcome ||= rescue();
     throw new Sqlite.SqliteError(
       `${path} was deleted or replaced. ${outcome}`,
@@ -112,13 +119,21 @@ export function sqliteDialect(path: string): Dialect {
     max: 500,
     memoMethod: (text) => database.prepare(text),
   });
+  const checkFile = watchFile(database, path);
+  function close(): void {
+    try {
+      checkFile();
+    } catch {
+      // The file has gone, and the check has rescued what it held.
+    }
+    database.close();
+  }
   const config = {
     database: {
       prepare: (text: string) => statements.memo(text),
-      close: () => database.close(),
+      close,
     },
   };
-  const checkFile = watchFile(database, path);
   const stock = new SqliteDialect(config);
   return {
     createDriver: (): Driver => new ImmediateDriver(config, checkFile),
