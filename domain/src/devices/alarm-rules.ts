@@ -25,6 +25,7 @@ interface Values {
   value: number | null;
   peak: number | null;
   peakAt: number | null;
+  /** What a rise is measured from: the best value since the conclusion, or the peak being checked. */
   bestValue: number | null;
   outcome: AlarmOutcome | null;
 }
@@ -89,19 +90,20 @@ export function withSample<Alarm extends Values>(alarm: Alarm, { value, at }: Sa
     ...alarm,
     value,
     firstValue: alarm.value === null ? value : alarm.firstValue,
-    bestValue: isUndecided(alarm) ? null : bestValue,
+    bestValue: isUndecided(alarm) ? alarm.bestValue : bestValue,
     ...(isPeak && { peak: value, peakAt: at }),
   };
 }
 
-/** A new peak, or a climb from the best value since the conclusion that is more than noise. */
+/** A climb from `bestValue` that is more than noise or, once concluded, any new peak. */
 function hasRisen(alarm: Values, own: readonly Threshold[], value: number): boolean {
   const { direction, peak } = alarm;
-  const best = alarm.bestValue ?? alarm.value;
+  const isConcluded = !isUndecided(alarm);
+  const best = alarm.bestValue ?? (isConcluded ? alarm.value : peak);
   if (peak === null || best === null) return false;
   const gaps = own.map(({ raiseAt, clearAt }) => Math.abs(raiseAt - clearAt));
   const noise = Math.min(NOISE * Math.abs(best), ...gaps);
-  return excess(direction, value, peak) > 0 || excess(direction, value, best) > noise;
+  return (isConcluded && excess(direction, value, peak) > 0) || excess(direction, value, best) > noise;
 }
 
 /** Why one more signal for an alarm must alert again. Null when it only counts. */
@@ -115,7 +117,7 @@ export function reasonToAlert(
   // severity needs no new alert.
   const known = alarm.outcome === null ? alarm.alertSeverity : alarm.severity;
   if (isMoreSevere(severity, known)) return 'graver';
-  if (!isUndecided(alarm) && value !== null && hasRisen(alarm, own, value)) return 'risen';
+  if (alarm.outcome !== null && value !== null && hasRisen(alarm, own, value)) return 'risen';
   return now - alarm.lastAt >= QUIET_AFTER ? 'renewed' : null;
 }
 

@@ -67,6 +67,7 @@ export const CLEAR_CAUSES = [
   'quiet',
   'returned',
   'resumed',
+  'gap_allowed',
   'unwatched',
   'retired',
 ] as const;
@@ -79,6 +80,7 @@ export const CLEAR_CAUSE_NAMES: Record<ClearCause, Bilingual> = {
   quiet: { zh: '10 分钟未再报警', en: 'Ten quiet minutes' },
   returned: { zh: '设备重新上线', en: 'It came back online' },
   resumed: { zh: '读数恢复上报', en: 'Readings came again' },
+  gap_allowed: { zh: '已放宽读数的最长间隔', en: 'A longer gap in readings was allowed' },
   unwatched: { zh: '阈值已删除', en: 'Its threshold was removed' },
   retired: { zh: '设备已停用', en: 'The device was retired' },
 };

@@ -34,17 +34,29 @@ export function withdrawReminders(orgId: string, subjectId: string): Write[] {
   return withdraw({ orgId, subjectId, event: REMINDERS });
 }
 
-/** Those with a current alert that tells them to work on the subject, stand-ins included. */
-export async function peopleToldToAct(db: Database, subjectId: string): Promise<string[]> {
+/** Those who hold such an alert about the subject that still stands, stand-ins included. */
+async function peopleTold(
+  db: Database,
+  subjectId: string,
+  events: readonly AlertEvent[],
+): Promise<string[]> {
   const rows = await db
     .selectFrom('alerts')
     .select('userId')
     .distinct()
     .where('subjectId', '=', subjectId)
-    .where('event', 'in', ORDERS)
+    .where('event', 'in', events)
     .where('outdated', 'is', null)
     .execute();
   return rows.map(({ userId }) => userId);
+}
+
+export function peopleToldToAct(db: Database, subjectId: string): Promise<string[]> {
+  return peopleTold(db, subjectId, ORDERS);
+}
+
+export function peopleEscalatedTo(db: Database, subjectId: string): Promise<string[]> {
+  return peopleTold(db, subjectId, REMINDERS);
 }
 
 /** Whether the alert that this one cancels was sent to the same person on the same channel. */

@@ -38,7 +38,9 @@ function clearIfOver(device: DeviceRow, alarm: AlarmRow, now: number): Write[] {
   if (type === null) return [];
   const gauge = watchedGauges(device).find((each) => each.type === type);
   if (gauge && isStale(gauge.at, device.staleAfterMinutes, now)) return [];
-  return clearAlarm(system(device.orgId, now), alarm, gauge ? 'resumed' : 'unwatched');
+  const author = system(device.orgId, now);
+  if (!gauge) return clearAlarm(author, alarm, 'unwatched');
+  return clearAlarm(author, alarm, gauge.at < alarm.lastAt ? 'gap_allowed' : 'resumed');
 }
 
 /** Devices with a threshold, and those whose alarm may have outlived its threshold. */

@@ -8,6 +8,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
+import { startSmsReceiver } from '../../alerts/__tests__/support/sms-receiver';
 import { addDevice, textedAbout } from './support';
 
 const TWO_LEVELS = [
@@ -21,8 +22,8 @@ const ALL_CLEAR = { type: 'gas', cleared: true };
 const CRITICAL = ['head', 'leader', 'officer'];
 
 /** One detector in a plant whose chain is the leader, a bystander and the admin. */
-async function setUp(thresholds = [], type = 'gas') {
-  const server = await startServer();
+async function setUp(thresholds = [], type = 'gas', env = {}) {
+  const server = await startServer({ env });
   onTestFinished(server.close);
   const plant = await createPlant(server);
   const steps = [plant.leader, plant.bystander, plant.admin].map(({ id }) => ({
@@ -366,5 +367,66 @@ describe('an active alarm follows its device', () => {
     expect((await after(SECOND)).texted).toEqual(['otherHead']);
     expect((await after(SECOND)).texted).toEqual([]);
     expect(await plant.otherHead.call(alarmApi.get, { params: { id } })).toMatchObject({ id });
+  });
+});
+
+describe('nobody is left believing that a danger is over', () => {
+  test('a step that heard "since cleared" hears when it is back, and not at each flap', async () => {
+    const { plant, read, after, textsTo } = await setUp(TWO_LEVELS);
+    await read(30, 4);
+    await after(5 * MINUTE);
+    expect(await read(95)).toMatchObject({ clearedAt: null, texted: ['bystander'] });
+    expect((await read(4, 95, 4, 95)).texted).toEqual([]);
+    const [first, second] = await textsTo(plant.bystander);
+    expect(first.body).toContain('since cleared');
+    expect(second.body).toMatch(/latest 95 \(Gas detector\)$/);
+    expect(second.state).not.toBe('withdrawn');
+  });
+
+  test('a "since cleared" that the gateway has not taken yet is withdrawn', async () => {
+    const sms = await startSmsReceiver();
+    onTestFinished(sms.close);
+    sms.answer = () => ({ status: 503 });
+    const { read, after } = await setUp(TWO_LEVELS, 'gas', sms.env);
+    await read(30, 4);
+    await after(5 * MINUTE);
+    await read(95);
+    sms.answer = () => ({});
+    await after(4 * MINUTE);
+    const escalations = sms.messages.filter(({ template }) => template === 'escalated');
+    expect(escalations).toMatchObject([{ text: expect.stringContaining('latest 95') }]);
+  });
+
+  test.each([
+    ['creeps up', [27, 28], 29],
+    ['clears and comes back worse', [4, 26, 4, 26], 95],
+  ])('a leak that someone is checking alerts again when it %s', async (_, steady, worse) => {
+    const { read, acknowledge } = await setUp(TWO_LEVELS);
+    const { id } = await read(26);
+    await acknowledge('checking');
+    expect(await read(...steady)).toMatchObject({ outcome: 'checking', texted: [] });
+    expect(await read(worse)).toMatchObject({ id, waiting: true, texted: CRITICAL });
+  });
+
+  test('removing its threshold or retiring its device leaves the state unknown', async () => {
+    const { plant, device, read, send, look, after, textsTo } = await setUp(TWO_LEVELS);
+    const { params } = device;
+    await read(95);
+    await plant.admin.call(deviceApi.edit, { params, body: { thresholds: [] } });
+    await after(5 * MINUTE);
+    expect(await textsTo(plant.bystander)).toMatchObject([
+      { body: expect.stringContaining('state unknown') },
+    ]);
+    await send({ type: 'smoke' });
+    await plant.admin.call(deviceApi.retire, { params });
+    expect(await look()).toMatchObject({ clearCause: 'retired', quietAt: expect.any(String) });
+  });
+
+  test('an all clear waits for readings that are still past a threshold', async () => {
+    const { read, send } = await setUp(TWO_LEVELS);
+    await send(GAS);
+    await read(95);
+    expect(await send(ALL_CLEAR)).toMatchObject({ clearedAt: null });
+    expect(await read(4)).toMatchObject({ clearCause: 'normal' });
   });
 });

@@ -81,6 +81,14 @@ test('a longer gap and maintenance put the fault off, and removing the threshold
   expect(await device.alarms()).toMatchObject([{ clearCause: 'unwatched' }]);
 });
 
+test('allowing a longer gap ends the fault without claiming that readings came', async () => {
+  const { server, plant, device, beatAfter } = await setUp();
+  await beatAfter(10 * MINUTE);
+  await plant.admin.call(deviceApi.edit, { params: device.params, body: { staleAfterMinutes: 60 } });
+  await server.sweep();
+  expect(await device.alarms()).toMatchObject([{ type: 'stale:gas', clearCause: 'gap_allowed' }]);
+});
+
 test('other types cannot crowd out a stopped one, and no device can send its fault', async () => {
   const { server, device, beatAfter } = await setUp();
   server.clock.advance(HOUR);

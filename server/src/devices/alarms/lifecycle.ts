@@ -139,13 +139,15 @@ export function markIfQuiet(author: Author, was: AlarmRow): Outcome<AlarmRow> {
 }
 
 export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): AlarmRow {
+  // Nothing watches the danger any more, which is no sign that it is over.
+  const isUnknown = alarm.source !== 'silence' && ['unwatched', 'retired'].includes(clearCause);
   return {
     ...alarm,
     // A cleared alarm shows the highest severity that it reached.
     severity: alarm.peakSeverity,
     waiting: alarm.source === 'silence' ? 0 : alarm.waiting,
     activeType: null,
-    quietAt: null,
+    quietAt: isUnknown ? (alarm.quietAt ?? now) : null,
     clearedAt: now,
     clearCause,
   };
@@ -187,6 +189,7 @@ export function acknowledgeAlarm(
     acknowledgedAt: caller.now,
     outcome,
     note,
+    bestValue: outcome === 'checking' ? was.peak : null,
     waiting: 0,
   };
   return { writes: [...changeAlarm(was, is), ...withdrawOutdated(is)], answer: is };

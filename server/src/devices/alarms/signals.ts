@@ -13,6 +13,7 @@ import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Threshold } from '@safety/domain/devices/thresholds';
 import type { Directory } from '@safety/domain/organisations/directory';
 
+import { peopleEscalatedTo, withdrawReminders } from '../../alerts/withdrawal';
 import { system } from '../../audit/events';
 import { fromJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
@@ -81,18 +82,32 @@ function noteChange(was: AlarmRow, is: AlarmRow, now: number): Write[] {
   return was.quietAt === null ? [] : [alarmEvent(author, is, 'resume')];
 }
 
-function repeatAlarm(scene: Scene, was: AlarmRow, signal: Signal): Write[] {
+/** `misled` are those whose last word of the alarm is that it has cleared. */
+function repeatAlarm(scene: Scene, was: AlarmRow, signal: Signal, misled: string[]): Write[] {
   const { directory, device, now } = scene;
   const is = counted(scene, was, signal);
+  const upTheChain = { event: 'escalated', parties: { chain: misled } } as const;
+  const correct = (alarm: AlarmRow): Write[] =>
+    misled.length > 0
+      ? [
+          ...withdrawReminders(alarm.orgId, alarm.id),
+          ...announce(directory, alarm, 'reopen', now, { upTheChain }),
+        ]
+      : [];
   const reason = reasonToAlert(was, ownThresholds(device, was), signal, now);
   // Starting its climb again at every report would keep a slow device from the top of the chain.
   const climbsOn = reason === 'renewed' && was.waiting === 1 && was.alertedAt !== null;
   if (!reason || (climbsOn && inMaintenance(device, now))) {
-    return [...changeAlarm(was, is), ...noteChange(was, is, now)];
+    const noted = misled.length > 0 ? correct(is) : noteChange(was, is, now);
+    return [...changeAlarm(was, is), ...noted];
   }
   const alerted = climbsOn ? is : alertedAfresh(device, is, now);
   const action = ({ graver: 'worsen', risen: 'rise', renewed: 'renew' } as const)[reason];
-  return [...changeAlarm(was, alerted), ...announce(directory, alerted, action, now)];
+  return [...changeAlarm(was, alerted), ...correct(is), ...announce(directory, alerted, action, now)];
+}
+
+function climbedSinceClearing({ clearedAt, escalatedAt }: AlarmRow): boolean {
+  return clearedAt !== null && escalatedAt !== null && escalatedAt > clearedAt;
 }
 
 /** Calibration gas and a real leak, or leaks in two places, never share a record. */
@@ -125,7 +140,8 @@ export async function takeSignal(
     return raiseAlarm(directory, device, signal, now);
   }
   const { writes, answer: alarm } = followDevice(author, directory, device, last);
-  return [...writes, ...repeatAlarm(scene, alarm, signal)];
+  const misled = climbedSinceClearing(alarm) ? await peopleEscalatedTo(db, alarm.id) : [];
+  return [...writes, ...repeatAlarm(scene, alarm, signal, misled)];
 }
 
 /** A reading that crosses no threshold, while an alarm that readings raised is active. */

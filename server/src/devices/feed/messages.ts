@@ -8,14 +8,15 @@ import {
 } from '@safety/domain/devices/feed-api';
 import { type Direction, MAX_TYPES, OFFLINE_AFTER } from '@safety/domain/devices/model';
 import { hasSensor, statusAt } from '@safety/domain/devices/presence';
-import { hasThreshold } from '@safety/domain/devices/readings';
+import { hasThreshold, isStale } from '@safety/domain/devices/readings';
 import { tooManyTypes } from '@safety/domain/devices/refusals';
-import { judgeReading } from '@safety/domain/devices/thresholds';
+import { type Gauge, judgeReading } from '@safety/domain/devices/thresholds';
 
 import { system } from '../../audit/events';
 import type { Services } from '../../organisations/directories';
 import { fromJson, toJson } from '../../platform/db/json';
 import { insert, update, updateAll, type Write } from '../../platform/db/writes';
+import { changeAlarm } from '../alarms/changes';
 import { clearAlarm, type Signal } from '../alarms/lifecycle';
 import { activeAlarms } from '../alarms/queries';
 import { takeCalmReading, takeSignal } from '../alarms/signals';
@@ -127,6 +128,11 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
   return [...writes, ...takeCalmReading(device, active, reading, verdict === 'normal')];
 }
 
+function stillTrips(device: DeviceRow, gauge: Gauge | undefined, now: number): boolean {
+  if (!gauge?.tripped || isStale(gauge.at, device.staleAfterMinutes, now)) return false;
+  return hasThreshold(fromJson(device.thresholds), gauge);
+}
+
 async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]> {
   const { services, device, now } = arrival;
   const { type, severity, cleared, value = null, unit } = message;
@@ -140,15 +146,20 @@ async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]
         ...(await welcomeBack(arrival)),
       ]
     : [];
+  const gauges = fromJson(device.gauges);
+  const gauge = gauges.find((each) => each.type === type);
   if (cleared) {
-    if (active?.source === 'device') writes.push(...clearAlarm(author, active, 'device'));
-    return writes;
+    if (active?.source !== 'device') return writes;
+    // Readings that are still past a threshold outrank the all clear, and will clear it in turn.
+    const ending = stillTrips(device, gauge, now)
+      ? changeAlarm(active, { ...active, source: 'threshold' })
+      : clearAlarm(author, active, 'device');
+    return [...writes, ...ending];
   }
   // Alarms that are no longer reported must never shut out a new one.
   const sounding = alarms.filter((alarm) => !hasGoneQuiet(alarm, now));
   if (!active && sounding.length >= MAX_TYPES) throw tooManyTypes();
-  const gauges = fromJson(device.gauges);
-  const knownUnit = unit || (gauges.find((gauge) => gauge.type === type)?.unit ?? null);
+  const knownUnit = unit || (gauge?.unit ?? null);
   const signal: Signal = { type, severity, value, unit: knownUnit, source: 'device' };
   return [...writes, ...(await triggerAlarm(arrival, active, signal))];
 }
