@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
+import { alertOnRefusedUpload } from './alerts/refused-uploads';
 import { adoptRows } from './audit/adopt-rows';
 import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
@@ -49,7 +50,7 @@ import { paperFeature } from './records/paper/feature';
 const FEATURES: ((services: Services) => Feature)[] = [
   accountsFeature,
   organisationsFeature,
-  evidenceFeature,
+  (services) => evidenceFeature(services, alertOnRefusedUpload(services)),
   alertsFeature,
   hazardsFeature,
   inspectionsFeature,

@@ -103,7 +103,9 @@ function hasRisen(alarm: Values, own: readonly Threshold[], value: number): bool
   if (peak === null || best === null) return false;
   const gaps = own.map(({ raiseAt, clearAt }) => Math.abs(raiseAt - clearAt));
   const noise = Math.min(NOISE * Math.abs(best), ...gaps);
-  return (isConcluded && excess(direction, value, peak) > 0) || excess(direction, value, best) > noise;
+  return (
+    (isConcluded && excess(direction, value, peak) > 0) || excess(direction, value, best) > noise
+  );
 }
 
 /** Why one more signal for an alarm must alert again. Null when it only counts. */

@@ -1,3 +1,4 @@
+import { Refusal } from '@safety/domain/common/refusal';
 import { parseInput } from '@safety/domain/common/validation';
 import {
   type CaptureFacts,
@@ -10,6 +11,7 @@ import { fileTypeFromBuffer } from 'file-type';
 
 import type { Feature } from '../platform/feature';
 import type { IncomingFile } from '../platform/files/store';
+import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
 import { openUpload } from '../platform/http/upload';
 import type { Platform } from '../platform/services';
@@ -26,6 +28,10 @@ const MEDIA_TYPES: Record<MediaKind, string[]> = {
   signature: PICTURES,
   video: ['video/mp4', 'video/quicktime', 'video/webm', 'video/matroska'],
 };
+
+function lacksRoom(error: unknown): boolean {
+  return error instanceof Refusal && ['storage_full', 'upload_quota'].includes(error.code);
+}
 
 async function vet(
   platform: Platform,
@@ -53,7 +59,10 @@ async function vet(
   };
 }
 
-export function evidenceFeature(platform: Platform): Feature {
+export function evidenceFeature(
+  platform: Platform,
+  onNoRoom: (caller: Caller, sha256: string) => Promise<void>,
+): Feature {
   const { files, keys, disk, settings } = platform;
   const withinQuota = uploadQuota(settings.UPLOAD_MB_A_DAY);
   const stopping = new AbortController();
@@ -69,7 +78,11 @@ export function evidenceFeature(platform: Platform): Feature {
           files.putUpload(content, (file) => vet(platform, capture, file));
         const uploaded = await withinQuota(caller, mostBytes, () =>
           disk.withRoom(size, mostBytes, store),
-        );
+        ).catch(async (error: unknown) => {
+          if (lacksRoom(error) && capture.kind !== 'signature')
+            await onNoRoom(caller, capture.sha256);
+          throw error;
+        });
         return { key: signMediaKey(keys, caller, uploaded) };
       }),
     ],

@@ -84,7 +84,10 @@ test('a longer gap and maintenance put the fault off, and removing the threshold
 test('allowing a longer gap ends the fault without claiming that readings came', async () => {
   const { server, plant, device, beatAfter } = await setUp();
   await beatAfter(10 * MINUTE);
-  await plant.admin.call(deviceApi.edit, { params: device.params, body: { staleAfterMinutes: 60 } });
+  await plant.admin.call(deviceApi.edit, {
+    params: device.params,
+    body: { staleAfterMinutes: 60 },
+  });
   await server.sweep();
   expect(await device.alarms()).toMatchObject([{ type: 'stale:gas', clearCause: 'gap_allowed' }]);
 });

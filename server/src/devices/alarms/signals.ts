@@ -103,7 +103,11 @@ function repeatAlarm(scene: Scene, was: AlarmRow, signal: Signal, misled: string
   }
   const alerted = climbsOn ? is : alertedAfresh(device, is, now);
   const action = ({ graver: 'worsen', risen: 'rise', renewed: 'renew' } as const)[reason];
-  return [...changeAlarm(was, alerted), ...correct(is), ...announce(directory, alerted, action, now)];
+  return [
+    ...changeAlarm(was, alerted),
+    ...correct(is),
+    ...announce(directory, alerted, action, now),
+  ];
 }
 
 function climbedSinceClearing({ clearedAt, escalatedAt }: AlarmRow): boolean {
