@@ -15,6 +15,7 @@ import { insert, type Outcome, update, type Write } from '../platform/db/writes'
 import type { Caller } from '../platform/http/caller';
 import { foldForSearch } from '../platform/search-text';
 import { clearAlarm, followDevice } from './alarms/lifecycle';
+import { alarmOnCurrentReadings } from './alarms/new-thresholds';
 import { activeAlarms } from './alarms/queries';
 import { placeFrom, placeOf } from './places';
 import type { DeviceRow } from './tables';
@@ -153,12 +154,16 @@ export async function editDevice(
   const outcome = changeDevice(caller, device, 'edit', set, { ...changes, cameraChanged });
   // Nothing else could ever clear the alarm of a threshold that is gone.
   const watched = fromJson(edited.thresholds).map(({ type }) => type);
-  for (const alarm of await activeAlarms(services.db, [device.id])) {
+  const active = await activeAlarms(services.db, [device.id]);
+  for (const alarm of active) {
     const writes =
       alarm.source === 'threshold' && !watched.includes(alarm.type)
         ? clearAlarm(caller, alarm, 'unwatched')
         : followDevice(caller, caller.directory, edited, alarm).writes;
     outcome.writes.push(...writes);
+  }
+  if (edited.thresholds !== device.thresholds) {
+    outcome.writes.push(...alarmOnCurrentReadings(caller, edited, active));
   }
   return outcome;
 }

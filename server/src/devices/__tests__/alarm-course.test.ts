@@ -430,3 +430,20 @@ describe('nobody is left believing that a danger is over', () => {
     expect(await read(4)).toMatchObject({ clearCause: 'normal' });
   });
 });
+
+describe('a threshold', () => {
+  test('that the current reading is already past alarms when it is saved', async () => {
+    const { plant, device, look, read } = await setUp();
+    await device.read({ type: 'gas', value: 80 });
+    const body = { thresholds: TWO_LEVELS };
+    await plant.admin.call(deviceApi.edit, { params: device.params, body });
+    expect(await look()).toMatchObject({ peak: 80, severity: 'critical', texted: CRITICAL });
+    expect(await read(4)).toMatchObject({ clearCause: 'normal' });
+  });
+
+  test('is not shut out by twenty other types of reading', async () => {
+    const { device, read } = await setUp(TWO_LEVELS);
+    for (let n = 0; n < 20; n++) await device.read({ type: `other ${n}`, value: 0 });
+    expect((await read(80)).texted).toEqual(CRITICAL);
+  });
+});

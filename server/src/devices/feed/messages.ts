@@ -85,11 +85,14 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
   const before = gauges.find((gauge) => gauge.type === type);
   if (!before && gauges.length >= MAX_TYPES) {
     // A type that is no longer sent gives up its place, unless a threshold misses it.
-    const stale = gauges.findIndex(
-      (gauge) => statusAt(gauge.at, now) === 'offline' && !hasThreshold(thresholds, gauge),
+    // One that has a threshold always gets a place.
+    const isWatched = hasThreshold(thresholds, { type });
+    const spare = gauges.findIndex(
+      (gauge) =>
+        !hasThreshold(thresholds, gauge) && (isWatched || statusAt(gauge.at, now) === 'offline'),
     );
-    if (stale < 0) throw tooManyTypes();
-    gauges.splice(stale, 1);
+    if (spare < 0) throw tooManyTypes();
+    gauges.splice(spare, 1);
   }
   const reading = { type, value, at: now };
   const { pastSince, verdict } = judgeReading(thresholds, before, reading);
