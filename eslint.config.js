@@ -77,6 +77,11 @@ export default defineConfig(
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // How a feature gives one payload to all the events of one kind of thing.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
     },
   },
   {

@@ -21,6 +21,7 @@ import { escalationFeature } from './hazards/escalation';
 import { hazardsFeature } from './hazards/feature';
 import { importsFeature } from './imports/feature';
 import { inspectionsFeature } from './inspections/feature';
+import { LISTENERS } from './listeners';
 import { monitoringFeature } from './monitoring/feature';
 import { chainFeature } from './organisations/chain';
 import { type Services, withDirectories } from './organisations/directories';
@@ -71,7 +72,7 @@ const FEATURES: ((services: Services) => Feature)[] = [
   recordsFeature,
 ];
 
-export interface ServerOptions extends PlatformOptions {
+export interface ServerOptions extends Omit<PlatformOptions, 'listeners'> {
   /** The app's web export. Without it only the API is served. */
   webDir?: string;
   /** Node's arguments for running `workplace-safety`. Without them there is no daily backup. */
@@ -106,7 +107,8 @@ async function listen(http: FastifyInstance, host: string, port: number): Promis
 
 export async function launchServer(options: ServerOptions): Promise<RunningServer> {
   let url = '';
-  const services = withDirectories(await checkedForServing(await openPlatform(options, () => url)));
+  const platform = await openPlatform({ ...options, listeners: LISTENERS }, () => url);
+  const services = withDirectories(await checkedForServing(platform));
   const { db, keys, settings } = services;
   await adoptRows(services);
   const runs: WorkerRuns = new Map();

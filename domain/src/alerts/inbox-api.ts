@@ -115,7 +115,7 @@ export const inboxApi = {
     method: 'GET',
     path: '/inbox/stream',
     summary:
-      'Server-sent events: `notices` holds pending alerts not yet sent on this stream, and `changed` the id of an organisation in which something has changed',
+      'Server-sent events: `notices` holds pending alerts not yet sent on this stream, `changed` the id of an organisation in which something that the caller can see has changed, and `topics`, just before it, what kinds of thing',
     access: 'account',
     produces: 'text/event-stream',
   }),

@@ -38,7 +38,6 @@ export const CATALOGUE = {
 
 export type Entity = keyof typeof CATALOGUE;
 export type ActionOn<E extends Entity> = keyof (typeof CATALOGUE)[E] & string;
-export type EntityWith<Action> = { [E in Entity]: Action extends ActionOn<E> ? E : never }[Entity];
 
 export function phraseFor(event: { entity: string; action: string }): Phrase {
   const wordings: Record<string, EventWording> = CATALOGUE;

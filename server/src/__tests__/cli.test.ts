@@ -3,7 +3,7 @@ import { operatorApi } from '@safety/domain/organisations/operator-api';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { apiClient } from '../client/api-client';
-import { update } from '../platform/db/writes';
+import { raiseRevision, update } from '../platform/db/writes';
 import { command } from './support/command';
 import { refused } from './support/expectations';
 import { addPerson, createOrganisation } from './support/plant';
@@ -47,7 +47,10 @@ test('an operator whom an earlier release let leave has no powers, and is replac
   const leaver = await createOrganisation(server);
   const heir = await addPerson(server, leaver, 'Heir', ['admin']);
   const membership = { orgId: leaver.orgId, userId: leaver.id };
-  await server.services.commit([update('memberships', membership, { deactivatedAt: Date.now() })]);
+  await server.services.commit([
+    update('memberships', membership, { deactivatedAt: Date.now() }),
+    raiseRevision(leaver.orgId),
+  ]);
   await refused(leaver.call(operatorApi.list), 403, 'forbidden');
 
   expect((await run('set-operator', heir.phone)).stdout).toBe('Heir is now the operator.\n');

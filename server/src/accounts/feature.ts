@@ -2,7 +2,7 @@ import { accountApi, type Tokens } from '@safety/domain/accounts/api';
 import { badInviteCode, signInToJoin, wrongCredentials } from '@safety/domain/accounts/refusals';
 
 import type { Row } from '../platform/db/tables';
-import { lock, type Outcome, update, type Write } from '../platform/db/writes';
+import { lock, type Outcome, raiseRevision, update, type Write } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Platform } from '../platform/services';
@@ -91,7 +91,7 @@ async function redeemWithPassword(
     writes: [
       ...writes,
       await setPassword(platform, account, body.password),
-      endSessions({ userId: account.id }, now),
+      ...endSessions({ userId: account.id }, now),
       ...signInThrottle(platform, { account: account.id, address: request.ip }, now).forgive(),
       ...session.writes,
       ...(purpose === 'reset' ? await afterReset(platform, account, now) : []),
@@ -132,7 +132,7 @@ export function accountsFeature(platform: Platform): Feature {
       decide(accountApi.redeemInvite, (call) => redeemWithPassword(platform, call)),
       decide(accountApi.signOut, async ({ caller, now }) => ({
         writes: [
-          endSessions({ id: caller.sessionId }, now),
+          ...endSessions({ id: caller.sessionId }, now),
           ...(await ownEvents(db, caller.userId, 'sign_out', now)),
         ],
         answer: {},
@@ -152,7 +152,10 @@ export function accountsFeature(platform: Platform): Feature {
       decide(accountApi.setLanguage, async ({ caller: { userId }, body }) => ({
         writes: (await membershipsOf(db, userId))
           .filter(({ language }) => language !== body.language)
-          .map(({ orgId }) => update('memberships', { orgId, userId }, body)),
+          .flatMap(({ orgId }) => [
+            update('memberships', { orgId, userId }, body),
+            raiseRevision(orgId),
+          ]),
         answer: {},
       })),
     ],

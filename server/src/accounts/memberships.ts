@@ -1,8 +1,9 @@
+import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { statusOf } from '@safety/domain/organisations/directory';
 
-import { auditEvent, type NewEvent } from '../audit/events';
 import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import { accountsWith, contactsOfLogin } from './logins';
 
 export type MembershipRow = Omit<Row<'memberships'>, 'lastEntrusted'>;
@@ -32,21 +33,17 @@ export async function membershipOfLogin(
 }
 
 /** Records something that a person did to their own account. */
-export function ownEvent(
-  membership: MembershipRow,
-  action: NewEvent<'user'>['action'],
-  now: number,
-): Write {
+export function ownEvent(membership: MembershipRow, action: ActionOn<'user'>, now: number): Write {
   const { userId, name, departmentId } = membership;
-  const event = { entity: 'user', entityId: userId, action, subject: name, departmentId } as const;
-  return auditEvent({ ...membership, now }, event);
+  const author = { ...membership, now };
+  return emit(`user.${action}`, { author, entityId: userId, subject: name, departmentId });
 }
 
 /** The same, in each organisation where they are active. */
 export async function ownEvents(
   db: Database,
   userId: string,
-  action: NewEvent<'user'>['action'],
+  action: ActionOn<'user'>,
   now: number,
 ): Promise<Write[]> {
   return (await membershipsOf(db, userId))

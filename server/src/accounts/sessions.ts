@@ -7,11 +7,18 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Database, Row } from '../platform/db/tables';
 import { insert, lock, type Outcome, update, updateAll, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Account } from '../platform/http/caller';
 import type { Worker } from '../platform/jobs/workers';
 import type { Keyring } from '../platform/keyring';
 import type { Platform } from '../platform/services';
 import { deviceName } from './device-name';
+
+declare module '../platform/events' {
+  interface Events {
+    'session.end': { id?: string; userId?: string };
+  }
+}
 
 const TOKEN_LIFETIME = 15 * MINUTE;
 const IDLE_LIFETIME = 90 * DAY;
@@ -46,8 +53,11 @@ export function openSession(
 export function endSessions(
   which: { id: string } | { userId: string; id?: string },
   now: number,
-): Write {
-  return updateAll('sessions', { ...which, endedAt: null }, { endedAt: now });
+): Write[] {
+  return [
+    updateAll('sessions', { ...which, endedAt: null }, { endedAt: now }),
+    emit('session.end', which),
+  ];
 }
 
 /** Makes a decision lose its race if the session has ended since the request was let in. */
@@ -59,7 +69,7 @@ export function stillSignedIn(id: string): Write {
 export function endOtherSessions({ userId, sessionId }: Account, now: number): Write[] {
   return [
     stillSignedIn(sessionId),
-    endSessions({ userId }, now),
+    ...endSessions({ userId }, now),
     update('sessions', { id: sessionId }, { endedAt: null }),
   ];
 }
@@ -92,7 +102,7 @@ export async function rotateSession(
     .executeTakeFirst();
   if (!isLive(session, now)) throw refreshRefused();
   if (generation < session.generation - 1) {
-    await commit([endSessions({ id }, now)]);
+    await commit(endSessions({ id }, now));
     throw refreshRefused();
   }
   const expiresAt = Math.min(now + IDLE_LIFETIME, session.startedAt + WHOLE_LIFETIME);

@@ -47,7 +47,7 @@ export function signInsRoutes(platform: Platform): Route[] {
       const { userId } = caller;
       const { writes } = await reauthenticate(platform, call);
       const ending = body.signInId
-        ? [endSessions({ userId, id: body.signInId }, now)]
+        ? endSessions({ userId, id: body.signInId }, now)
         : endOtherSessions(caller, now);
       const events = await ownEvents(db, userId, 'end_sign_ins', now);
       return { writes: [...ending, ...writes, ...events], answer: {} };

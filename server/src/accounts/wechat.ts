@@ -1,8 +1,8 @@
 import { statusOf } from '@safety/domain/organisations/directory';
 
-import { auditEvent } from '../audit/events';
 import type { Database } from '../platform/db/tables';
 import { raiseRevision, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import { membershipsOf } from './memberships';
 
 /** Binds the account to a WeChat, or with null to none. */
@@ -19,14 +19,8 @@ export async function setWechat(
     // The directory holds the openid.
     writes.push(raiseRevision(orgId));
     if (statusOf(membership, now) !== 'active') continue;
-    const event = {
-      entity: 'alert',
-      entityId: userId,
-      action,
-      subject: name,
-      departmentId,
-    } as const;
-    writes.push(auditEvent({ ...membership, now }, event));
+    const author = { ...membership, now };
+    writes.push(emit(`alert.${action}`, { author, entityId: userId, subject: name, departmentId }));
   }
   return writes;
 }

@@ -20,12 +20,12 @@ import {
 
 import type { Services } from '../organisations/directories';
 import type { NewRow } from '../platform/db/tables';
-import { insert, update } from '../platform/db/writes';
+import { update } from '../platform/db/writes';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { type Gateways, isConnected } from './gateway';
 import { faultView, healthOf, outgoing } from './health';
-import { noticeRows } from './queue';
+import { insertAlerts, noticeRows } from './queue';
 import { alertEvent } from './record';
 import { atMostHourly } from './throttle';
 
@@ -126,7 +126,7 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
             { id, state: original.state, resentAt: null, outdated: null },
             { resentAt: now },
           ),
-          insert('alerts', copy),
+          ...insertAlerts([copy]),
           alertEvent(caller, directory, copy, 'resend', { originalId: id }),
         ],
         answer: view(directory, copy),
@@ -140,7 +140,7 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       const recipient = { member, channels: new Set([channel]), standsInFor: null };
       const test = found(noticeRows(orgId, testOf(directory, channel), recipient, now)[0]);
       return atMostHourly(TESTS_AN_HOUR, `test-message:${orgId}`, now, {
-        writes: [insert('alerts', test), alertEvent(caller, directory, test, 'test')],
+        writes: [...insertAlerts([test]), alertEvent(caller, directory, test, 'test')],
         answer: view(directory, test),
       });
     }),

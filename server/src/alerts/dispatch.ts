@@ -6,7 +6,7 @@ import { CANCELLATIONS } from '@safety/domain/alerts/routing';
 import { formatInZone, isInFuture, SECOND } from '@safety/domain/common/time';
 import { alertableMember, type Directory } from '@safety/domain/organisations/directory';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { ignoreLostRace } from '../platform/db/committer';
 import type { NewRow, Row } from '../platform/db/tables';
@@ -205,7 +205,7 @@ export function dispatcher(
     name: `${channel} alerts`,
     everyMs: (isConnected(gateway) ? 1 : 5) * SECOND,
     // Without an Official Account nobody can have linked WeChat, so there is nothing to wake for.
-    wakeOn: channel === 'sms' || isConnected(gateway) ? ['alerts'] : [],
+    wakeOn: channel === 'sms' || isConnected(gateway) ? ['alerts.queue'] : [],
     run: () => drain().finally(() => Promise.all(inFlight.keys())),
   };
 }

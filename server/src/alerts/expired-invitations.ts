@@ -2,11 +2,11 @@ import type { Occurrence } from '@safety/domain/alerts/routing';
 import { MINUTE } from '@safety/domain/common/time';
 import { type Directory, type Member, presentMember } from '@safety/domain/organisations/directory';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { personEvent } from '../organisations/people';
 import type { Database, Row } from '../platform/db/tables';
-import { update, type Write } from '../platform/db/writes';
+import { raiseRevision, update, type Write } from '../platform/db/writes';
 import { eachRow } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 import { queueAlerts } from './queue';
@@ -83,7 +83,7 @@ async function review(
   const members = new Map(directory.members);
   for (const member of expired) members.set(member.userId, { ...member, invitationExpiredAt: now });
   await services.commit([
-    ...whose(true).map((member) => mark(directory, member, null)),
+    ...whose(true).flatMap((member) => [mark(directory, member, null), raiseRevision(orgId)]),
     ...expired.flatMap((member) => [
       mark(directory, member, now),
       personEvent(system(orgId, now), member, 'invitation_expire'),
@@ -99,7 +99,7 @@ export function invitationWatch(services: Services): Worker {
   return {
     name: 'expired invitations',
     everyMs: MINUTE,
-    wakeOn: ['inviteCodes'],
+    wakeOn: ['user.reinvite'],
     async run(now) {
       const changed = await wronglyMarked(services.db, now);
       const orgIds = [...new Set(changed.map(({ orgId }) => orgId))];

@@ -13,6 +13,13 @@ import type { SelectQueryBuilder } from 'kysely';
 import { toJson } from '../platform/db/json';
 import type { Database, NewRow, Tables } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
+import { type Audience, emit, on, overseersOf } from '../platform/events';
+
+declare module '../platform/events' {
+  interface Events {
+    'alerts.queue': { alerts: NewRow<'alerts'>[] };
+  }
+}
 
 /** The rows that tell one person of an occurrence, on each channel where they have an address. */
 export function noticeRows(
@@ -49,11 +56,35 @@ export function noticeRows(
     }));
 }
 
-/** The alerts for an occurrence, to be committed with it. Sending starts right after. */
+/** Sending starts right after the commit. */
+export function insertAlerts(alerts: NewRow<'alerts'>[]): Write[] {
+  if (alerts.length === 0) return [];
+  return [...alerts.map((row) => insert('alerts', row)), emit('alerts.queue', { alerts })];
+}
+
+/** The alerts for an occurrence, to be committed with it. */
 export function queueAlerts(directory: Directory, occurrence: Occurrence, now: number): Write[] {
-  return recipientsOf(directory, occurrence, now)
-    .flatMap((recipient) => noticeRows(directory.organisation.id, occurrence, recipient, now))
-    .map((row) => insert('alerts', row));
+  return insertAlerts(
+    recipientsOf(directory, occurrence, now).flatMap((recipient) =>
+      noticeRows(directory.organisation.id, occurrence, recipient, now),
+    ),
+  );
+}
+
+export type AlertSubject = Pick<
+  NewRow<'alerts'>,
+  'orgId' | 'subjectKind' | 'subjectId' | 'departmentId'
+>;
+
+/** Who sees how an alert fares: whoever sees its subject. */
+export function viewersOf({ subjectKind, subjectId, departmentId }: AlertSubject): Audience[] {
+  const viewers: Audience[] = [...overseersOf(departmentId), `involved:${subjectId}`];
+  if (subjectKind === 'hazard' && departmentId) viewers.push(`department:${departmentId}`);
+  return viewers;
+}
+
+export function refreshViewers(alert: AlertSubject): Write {
+  return emit('apps.refresh', { orgId: alert.orgId, topic: 'alert', audiences: viewersOf(alert) });
 }
 
 /** The ids of whatever this person has been alerted about, as a subquery. */
@@ -66,3 +97,19 @@ export function subjectsAlertedTo(
     .select('subjectId')
     .where((eb) => eb.and({ userId, orgId }));
 }
+
+export const alertListeners = [
+  on(['alerts.queue'], ({ alerts }) =>
+    alerts
+      .filter(({ channel }) => channel === 'push')
+      .flatMap((alert) => [
+        refreshViewers(alert),
+        // An alert can give its recipient sight of something new, in any part of the app.
+        emit('apps.refresh', {
+          orgId: alert.orgId,
+          topic: 'everything',
+          audiences: [`user:${alert.userId}`],
+        }),
+      ]),
+  ),
+];

@@ -3,12 +3,14 @@ import type { Facts } from '@safety/domain/alerts/routing';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { auditEvent, system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { fromJson } from '../platform/db/json';
 import type { NewRow } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
+import { viewersOf } from './queue';
 
 /** Of an SMS or WeChat alert. A push has none. */
 export function factsOf(alert: NewRow<'alerts'>): Facts {
@@ -26,13 +28,13 @@ export function alertEvent(
   const { id, userId, channel, departmentId, subjectKind, subjectId } = alert;
   const { number, summary, headline } = factsOf(alert);
   const recipient = memberName(directory, userId);
-  return auditEvent(author, {
-    entity: 'alert',
+  return emit(`alert.${action}`, {
+    author,
     entityId: id,
-    action,
     subject: [number, summary].filter(Boolean).join(' '),
     departmentId,
     detail: { recipient, userId, channel, headline, subjectKind, subjectId, ...detail },
+    seenBy: viewersOf(alert),
   });
 }
 

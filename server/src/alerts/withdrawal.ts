@@ -3,6 +3,7 @@ import { type AlertEvent, ORDERS, REMINDERS } from '@safety/domain/alerts/routin
 
 import type { Database, Row } from '../platform/db/tables';
 import { updateAll, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 
 export const WITHDRAWN = { state: 'withdrawn', runAt: null, fault: null, faultCode: null } as const;
 
@@ -21,6 +22,11 @@ export function withdraw(alerts: Alerts): Write[] {
   return [
     updateAll('alerts', { ...alerts, outdated: null }, { outdated: 1 }),
     updateAll('alerts', { ...alerts, state: 'queued' }, WITHDRAWN),
+    emit('apps.refresh', {
+      orgId: alerts.orgId,
+      topic: 'inbox',
+      audiences: [`involved:${alerts.subjectId}`],
+    }),
   ];
 }
 

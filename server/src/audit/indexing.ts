@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@safety/domain/common/time';
 
 import { termList, tidyTermIndex } from '../platform/db/term-index';
-import { insertedInto } from '../platform/db/writes';
+import { AUDITED_EVENTS, eventsIn } from '../platform/events';
 import type { Worker } from '../platform/jobs/workers';
 import { tagTerm, textTerms } from '../platform/search-text';
 import type { Platform } from '../platform/services';
@@ -62,7 +62,7 @@ export function termsOf(event: Omit<StoredEvent, 'id'>, searchText: string): str
 
 export function indexTidier({ db, onCommit }: Platform): Worker {
   let added = 0;
-  onCommit((writes) => (added += insertedInto('auditEvents', writes).length));
+  onCommit((writes) => (added += eventsIn(writes, AUDITED_EVENTS).length));
   return {
     name: 'index tidier',
     everyMs: SECOND / 2,

@@ -3,7 +3,7 @@ import { newOrganisation } from '@safety/domain/organisations/api';
 import { statusOf } from '@safety/domain/organisations/directory';
 
 import { membershipOfLogin } from '../accounts/memberships';
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import { memberOf } from '../organisations/directories';
 import { foundOrganisation } from '../organisations/founding';
 import { passOperatorRole } from '../organisations/operator-role';

@@ -11,9 +11,9 @@ import { EXIT_DAMAGED, EXIT_UNDER_WAY } from '../backup/schedule';
 import { requireNoRestore } from '../platform/data-folder';
 import { awaitsUpgrade, SQLITE_FILE } from '../platform/db/database';
 import { isOpenElsewhere } from '../platform/db/sqlite';
-import { createLogger, withPlatform } from '../platform/services';
+import { createLogger } from '../platform/services';
 import { coreSettings, readSettings, type Settings, SetupError } from '../platform/settings';
-import { withServices } from './task';
+import { withPlatform, withServices } from './task';
 
 const MOST_NAMED = 1000;
 

@@ -1,7 +1,7 @@
 import { parseInput } from '@safety/domain/common/validation';
 import { cameraNetworks } from '@safety/domain/devices/video/api';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import { cameraNetworksOf, grantCameraNetworks } from '../devices/video/networks';
 import type { Database } from '../platform/db/tables';
 import { SetupError } from '../platform/settings';

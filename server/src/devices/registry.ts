@@ -7,11 +7,12 @@ import { DEFAULT_STALE_AFTER_MINUTES, type DeviceKind } from '@safety/domain/dev
 import { inMaintenance } from '@safety/domain/devices/presence';
 import { cameraAddressNeeded, deviceRetired } from '@safety/domain/devices/refusals';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import type { Services } from '../organisations/directories';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { foldForSearch } from '../platform/search-text';
 import { clearAlarm, followDevice } from './alarms/lifecycle';
@@ -39,7 +40,7 @@ function deviceEvent(
 ): Write {
   const { departmentId, areaId } = placeOf(caller.directory, device);
   const about = { entityId: device.id, subject: device.name, departmentId, areaId };
-  return auditEvent(caller, { entity: 'device', action, ...about, detail });
+  return emit(`device.${action}`, { author: caller, ...about, detail });
 }
 
 function factsOf(caller: Caller, device: DeviceRow): Detail {

@@ -4,7 +4,7 @@ import { inMaintenance, statusAt } from '@safety/domain/devices/presence';
 import { hasThreshold, isStale } from '@safety/domain/devices/readings';
 import type { Gauge } from '@safety/domain/devices/thresholds';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';

@@ -7,8 +7,15 @@ import { isClockSuspect } from '@safety/domain/evidence/watermark';
 
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Platform } from '../platform/services';
 import { readMediaKeys, type UploadedFile, type Uploader } from './media-keys';
+
+declare module '../platform/events' {
+  interface Events {
+    'video.attach': { id: string };
+  }
+}
 
 export type EvidenceRow = Row<'evidence'>;
 
@@ -39,7 +46,10 @@ export function attach(uploads: readonly UploadedFile[], target: AttachTarget): 
   }));
   const burns = rows
     .filter(({ kind }) => kind === 'video')
-    .map(({ id }) => insert('videoBurns', { id, runAt: target.receivedAt, failures: 0 }));
+    .flatMap(({ id }) => [
+      insert('videoBurns', { id, runAt: target.receivedAt, failures: 0 }),
+      emit('video.attach', { id }),
+    ]);
   return {
     rows,
     writes: [...rows.map((row) => insert('evidence', row, evidenceReused)), ...burns],

@@ -3,12 +3,12 @@ import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { EntityWith } from '@safety/domain/audit/catalogue';
 import { HOUR, MINUTE } from '@safety/domain/common/time';
 
-import { auditEvent, type NewEvent, system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, update, updateAll } from '../platform/db/writes';
+import { type Audited, AUDITED_EVENTS, type AuditedName, emit } from '../platform/events';
 import type { IncomingFile } from '../platform/files/store';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Worker } from '../platform/jobs/workers';
@@ -19,7 +19,7 @@ import { burnCopy, COPY_TYPE, LONGEST_BURN } from './video';
 
 type Job = Row<'videoBurns'>;
 /** Whatever takes videos lists a `watermark` action among its events. */
-type Owner = Omit<NewEvent<EntityWith<'watermark'>>, 'action'>;
+type Owner = Omit<Audited, 'author'> & { name: Extract<AuditedName, `${string}.watermark`> };
 
 const LEASE = LONGEST_BURN + 2 * MINUTE;
 const LONGEST_PAUSE = 6 * HOUR;
@@ -50,7 +50,9 @@ async function ownerOf(db: Database, { orgId, ownerId }: EvidenceRow): Promise<O
   const [first] = events.filter((event) => event.orgId === orgId).sort((a, b) => a.id - b.id);
   if (!first) throw new Error(`No event names ${ownerId}, which a video belongs to`);
   const { entity, entityId, subject, departmentId, areaId } = first;
-  return { entity: entity as Owner['entity'], entityId, subject, departmentId, areaId };
+  const name = AUDITED_EVENTS.find((each) => each === `${entity}.watermark`);
+  if (!name) throw new Error(`The audit catalogue lists no ${entity}.watermark`);
+  return { name: name as Owner['name'], entityId, subject, departmentId, areaId };
 }
 
 /** The copy is evidence of its own, so it is as unchangeable and as verifiable as the original. */
@@ -61,7 +63,7 @@ async function burn(platform: Platform, job: Job, signal: AbortSignal): Promise<
     .selectAll()
     .where('id', '=', job.id)
     .executeTakeFirstOrThrow();
-  const owner = await ownerOf(db, video);
+  const { name, ...owner } = await ownerOf(db, video);
   const { sha256, bytes } = await storeCopy(platform, video, signal);
   await thumbnailPath(platform, { ...video, copySha256: sha256 });
   const now = clock();
@@ -69,10 +71,11 @@ async function burn(platform: Platform, job: Job, signal: AbortSignal): Promise<
   await platform.commit([
     update('videoBurns', { id: job.id, runAt: job.runAt }, { runAt: null, failures: 0 }),
     insert('evidence', { ...video, ...copy, sha256, bytes, mediaType: COPY_TYPE, receivedAt: now }),
-    auditEvent(system(video.orgId, now), {
+    emit(name, {
+      author: system(video.orgId, now),
       ...owner,
-      action: 'watermark',
       detail: { evidence: [sha256], original: video.sha256, rectificationId: video.attemptId },
+      seenBy: [`involved:${video.ownerId}`],
     }),
   ]);
 }
@@ -90,7 +93,7 @@ export function videoBurner(platform: Platform, stopping: AbortSignal): Worker {
   return {
     name: 'video watermarks',
     everyMs: MINUTE,
-    wakeOn: ['videoBurns'],
+    wakeOn: ['video.attach'],
     async run() {
       while (!stopping.aborted && (await disk.hasRoom('large'))) {
         const [job] = await leaseDue(db, 'videoBurns', { now: clock(), forMs: LEASE, limit: 1 });

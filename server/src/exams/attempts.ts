@@ -1,13 +1,14 @@
+import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { found } from '@safety/domain/common/refusal';
 import { toIso } from '@safety/domain/common/time';
 import type { ExamAttempt } from '@safety/domain/exams/api';
 import { scoreOf, standingOf } from '@safety/domain/exams/marking';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { auditEvent, type NewEvent } from '../audit/events';
 import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 
 export type AttemptRow = Row<'examAttempts'>;
@@ -85,17 +86,17 @@ export function attemptEvent(
   author: Author,
   directory: Directory,
   attempt: Sitting,
-  action: NewEvent<'exam'>['action'],
+  action: ActionOn<'exam'>,
 ): Write {
   const { id, userId, score, passMark } = attempt;
   const examinee = directory.members.get(userId);
   const mark = score === null ? {} : { score, passMark, passed: standingOf(attempt) === 'passed' };
-  return auditEvent(author, {
-    entity: 'exam',
+  return emit(`exam.${action}`, {
+    author,
     entityId: attempt.examId,
-    action,
     subject: attempt.title,
     departmentId: examinee?.departmentId,
     detail: { attemptId: id, examineeId: userId, examinee: examinee?.name, ...mark },
+    seenBy: [`user:${userId}`],
   });
 }

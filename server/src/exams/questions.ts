@@ -8,12 +8,13 @@ import { type QuestionFields, questionIdentity } from '@safety/domain/exams/ques
 import { duplicateQuestion } from '@safety/domain/exams/refusals';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { chosen } from '../organisations/choices';
 import { contains } from '../platform/db/dialect';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { searchable, searchPatterns } from '../platform/search-text';
@@ -103,12 +104,12 @@ export function newQuestion(
   return {
     writes: [
       insert('questions', row),
-      auditEvent(author, {
-        entity: 'question',
+      emit('question.create', {
+        author,
         entityId: row.id,
-        action: 'create',
         subject: row.text,
         detail: describe(directory, fields),
+        seenBy: ['can:question.manage'],
       }),
     ],
     answer: questionView(row),
@@ -155,7 +156,13 @@ export async function editQuestion(
   return {
     writes: [
       update('questions', { id, version: row.version }, next),
-      auditEvent(caller, { entity: 'question', entityId: id, action, subject: next.text, detail }),
+      emit(`question.${action}`, {
+        author: caller,
+        entityId: id,
+        subject: next.text,
+        detail,
+        seenBy: ['can:question.manage'],
+      }),
     ],
     answer: questionView({ ...row, ...next }),
   };

@@ -4,11 +4,12 @@ import { shortfallsOf } from '@safety/domain/exams/matching';
 import { tooFewQuestions } from '@safety/domain/exams/refusals';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { chosen, chosenMember } from '../organisations/choices';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { newArchivable, revise, type Revision } from './archivable';
 import { bankOf } from './questions';
@@ -62,12 +63,12 @@ export async function createExam(
   return {
     writes: [
       insert('exams', row),
-      auditEvent(caller, {
-        entity: 'exam',
+      emit('exam.create', {
+        author: caller,
         entityId: row.id,
-        action: 'create',
         subject: row.title,
         detail: describe(caller.directory, exam),
+        seenBy: ['can:member'],
       }),
     ],
     answer: examView(row),
@@ -99,7 +100,13 @@ export async function editExam(
   return {
     writes: [
       update('exams', { id, version: row.version }, next),
-      auditEvent(caller, { entity: 'exam', entityId: id, action, subject: next.title, detail }),
+      emit(`exam.${action}`, {
+        author: caller,
+        entityId: id,
+        subject: next.title,
+        detail,
+        seenBy: ['can:member'],
+      }),
     ],
     answer: examView(next),
   };

@@ -12,7 +12,7 @@ import {
   paperUnavailable,
 } from '@safety/domain/exams/refusals';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';

@@ -8,11 +8,12 @@ import { cellInUse, cellNameTaken, governmentOnly } from '@safety/domain/grid/re
 import { holdersOf, type Member } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { servingOfficers } from '../organisations/cells';
 import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, remove, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
@@ -99,12 +100,17 @@ export async function newCell(
   const officers = chosenOfficers(caller, officerIds);
   const stored = await storedShape(shape, datum);
   const cell = { id, orgId: caller.orgId, name, ...stored, archivedAt: null, version: 1 };
-  const event = { entity: 'grid_cell', entityId: id, action: 'create', subject: name } as const;
   return {
     writes: [
       insert('gridCells', cell),
       ...appoint(id, officers),
-      auditEvent(caller, { ...event, detail: audited(cell, officers) }),
+      emit('grid_cell.create', {
+        author: caller,
+        entityId: id,
+        subject: name,
+        detail: audited(cell, officers),
+        seenBy: ['can:grid.manage'],
+      }),
     ],
     answer: cellView(cell, officers),
   };
@@ -138,12 +144,12 @@ async function editCell(
       update('gridCells', { id, version: was.version }, set),
       remove('cellOfficers', { cellId: id }),
       ...appoint(id, officers),
-      auditEvent(caller, {
-        entity: 'grid_cell',
+      emit('grid_cell.update', {
+        author: caller,
         entityId: id,
-        action: 'update',
         subject: name,
         detail: { ...changes, shapeChanged: is.shape !== was.shape || undefined },
+        seenBy: ['can:grid.manage'],
       }),
     ],
     answer,

@@ -1,9 +1,10 @@
 import type { Directory, Member } from '@safety/domain/organisations/directory';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { servingOfficers } from '../organisations/cells';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, remove, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import { auditedOfficers } from './cells';
 
@@ -50,12 +51,12 @@ export async function handOverCells(
       update('gridCells', { id, version }, { version: version + 1 }),
       remove('cellOfficers', { cellId: id }),
       ...after.map((userId) => insert('cellOfficers', { cellId: id, userId })),
-      auditEvent(author, {
-        entity: 'grid_cell',
+      emit('grid_cell.update', {
+        author,
         entityId: id,
-        action: 'update',
         subject: name,
         detail,
+        seenBy: ['can:grid.manage'],
       }),
     );
   }

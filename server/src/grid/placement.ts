@@ -5,9 +5,9 @@ import { placementApi } from '@safety/domain/grid/cells-api';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { auditEvent } from '../audit/events';
 import type { Database, Row, Tables } from '../platform/db/tables';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import { cellsHolding } from './geometry';
 
@@ -81,10 +81,13 @@ async function place(
     cell: Omit<CellFacts, 'version'>,
   ): Write[] =>
     [...new Set([orgId, cell.orgId])].map((id) =>
-      auditEvent(
-        { orgId: id, userId, name, now },
-        { entity: 'grid_cell', entityId: cell.id, action, subject: cell.name, detail },
-      ),
+      emit(`grid_cell.${action}`, {
+        author: { orgId: id, userId, name, now },
+        entityId: cell.id,
+        subject: cell.name,
+        detail,
+        seenBy: ['can:grid.manage'],
+      }),
     );
   return {
     writes: [

@@ -3,7 +3,6 @@ import type { ChainStep, Directory, Member } from '@safety/domain/organisations/
 
 import { voidCodes } from '../accounts/codes';
 import { peopleToldToAct } from '../alerts/withdrawal';
-import { auditEvent } from '../audit/events';
 import { handOverCells } from '../grid/handover';
 import { applyMove } from '../hazards/apply-move';
 import type { HazardRow } from '../hazards/views';
@@ -13,6 +12,7 @@ import { guardDirectory } from '../organisations/directories';
 import { personEvent } from '../organisations/people';
 import type { Database } from '../platform/db/tables';
 import { update, updateAll, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import { acceptanceCheck, hazardsRelyingOn } from './acceptance';
 import { departmentsHeadedBy, hazardsHeldBy } from './holdings';
@@ -58,14 +58,7 @@ function passHeadships({ author, directory, leaver, successor }: Departure): Wri
   };
   return departmentsHeadedBy(directory, leaver.userId).flatMap(({ id, name }) => [
     update('departments', { id, orgId: author.orgId }, { headUserId }),
-    auditEvent(author, {
-      entity: 'department',
-      entityId: id,
-      action: 'update',
-      subject: name,
-      departmentId: id,
-      detail,
-    }),
+    emit('department.update', { author, entityId: id, subject: name, departmentId: id, detail }),
   ]);
 }
 
@@ -89,7 +82,6 @@ async function passHazards(
     const { writes } = applyMove(mover, hazard, 'reassign', {
       set: { assigneeId, state: restarted ?? hazard.state },
       detail: { handedOverBy: leaver.name },
-      alert: restarted ? 'hazard_assigned' : undefined,
       ordered: await peopleToldToAct(db, hazard.id),
     });
     plan.writes.push(...writes);

@@ -2,7 +2,7 @@ import { found } from '@safety/domain/common/refusal';
 import { holdersOf, statusOf } from '@safety/domain/organisations/directory';
 import { needsSuccessor } from '@safety/domain/organisations/handover-api';
 
-import { system } from '../audit/events';
+import { system } from '../audit/author';
 import { guardNoNewWork } from '../organisations/assignee-guards';
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';

@@ -1,4 +1,3 @@
-import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
 import { hazardChangedMeanwhile } from '@safety/domain/hazards/refusals';
@@ -6,23 +5,25 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import { peopleToldToAct } from '../alerts/withdrawal';
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import type { Services } from '../organisations/directories';
 import { fromJson } from '../platform/db/json';
 import { type Outcome, update, updateAll, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
-import { gridAlerts, gridFollowUp } from './grid-notices';
-import { hazardAlerts, nextReview, retractions } from './notices';
-import { type HazardRow, hazardViewer, subjectOf } from './views';
+import type { GridContacts } from './events';
+import { gridContacts } from './grid-notices';
+import { nextReview } from './notices';
+import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 /** What one move does, beyond what they all do. */
 export interface Effect {
   set?: Partial<HazardRow>;
   detail?: Record<string, unknown>;
   writes?: Write[];
-  alert?: AlertEvent;
   /** Those who were told to rectify it, if the move calls that off. */
   ordered?: string[];
+  grid?: GridContacts;
 }
 
 export type MoveAuthor = Author & { directory: Directory };
@@ -49,7 +50,7 @@ function voidPendingAttempt(hazardId: string): Write {
   return updateAll('rectifications', { hazardId, verdict: 'pending' }, { verdict: 'void' });
 }
 
-/** The only way that people change a hazard: the row, its audit event and its alerts together. */
+/** The only way that people change a hazard: the row and its event together. */
 export function applyMove(
   mover: MoveAuthor,
   was: HazardRow,
@@ -57,7 +58,7 @@ export function applyMove(
   effect: Effect,
 ): Outcome<Hazard> {
   const { directory, now } = mover;
-  const { id, version, departmentId, areaId } = was;
+  const { id, version } = was;
   const set = {
     ...effect.set,
     lastAction: move,
@@ -76,24 +77,23 @@ export function applyMove(
       ),
       ...(effect.writes ?? []),
       ...(move === 'dismiss' ? [voidPendingAttempt(id)] : []),
-      auditEvent(mover, {
-        entity: 'hazard',
-        entityId: id,
-        action: move,
-        subject: subjectOf(is),
-        departmentId,
-        areaId,
+      emit(`hazard.${move}`, {
+        author: mover,
+        ...aboutHazard(is),
         // The id keeps every step in the assignee's own history, a rejection too.
         detail: { ...effect.detail, ...changes, assigneeId: is.assigneeId },
+        directory,
+        was,
+        is,
+        ordered: effect.ordered ?? [],
+        grid: effect.grid,
       }),
-      ...retractions(directory, mover, { was, is }, effect.ordered),
-      ...(effect.alert ? hazardAlerts(directory, mover, is, effect.alert, effect.ordered) : []),
     ],
     answer: hazardViewer(directory, now)(is),
   };
 }
 
-/** The move, with the alerts that take a query: to grid officers, and to call off an order. */
+/** The move, with what its listeners need read: the grid's officers, and whom to call off. */
 export async function applyMoveAndTellGrid(
   services: Services,
   mover: MoveAuthor,
@@ -102,13 +102,11 @@ export async function applyMoveAndTellGrid(
   effect: Effect,
 ): Promise<Outcome<Hazard>> {
   const is = { ...was, ...effect.set };
-  const tellGrid = await gridAlerts(services, mover.directory, mover, { was, is });
-  const followUp = await gridFollowUp(services, mover.directory, mover, { was, is });
   const callsOff = move === 'reassign' || move === 'dismiss';
   return applyMove(mover, was, move, {
     ...effect,
     ordered: callsOff ? await peopleToldToAct(services.db, was.id) : [],
     // The follow-up withdraws older alerts, so it comes before the new ones.
-    writes: [...(effect.writes ?? []), ...followUp, ...tellGrid(is)],
+    grid: await gridContacts(services, was, is, mover.now),
   });
 }

@@ -18,7 +18,7 @@ import { acceptorsOf, type HazardMove } from '@safety/domain/hazards/moves';
 import * as refuse from '@safety/domain/hazards/refusals';
 import { memberName } from '@safety/domain/organisations/directory';
 
-import { historyOf } from '../audit/events';
+import { historyOf } from '../audit/history';
 import { attachMedia, attachSignature, type AttachTarget } from '../evidence/attach';
 import { guardAssignee } from '../organisations/assignee-guards';
 import { fromJson, toJson } from '../platform/db/json';
@@ -52,7 +52,7 @@ function handTo(
   if (acceptorsOf(directory, { ...factsOf(hazard), assigneeId }, now).length === 0) {
     throw refuse.nobodyLeftToAccept(name);
   }
-  return { set: { assigneeId, assignerId: caller.userId }, writes, alert: 'hazard_assigned' };
+  return { set: { assigneeId, assignerId: caller.userId }, writes };
 }
 
 /** Giving a colleague more time and then taking the work over would be giving it to oneself. */
@@ -129,14 +129,12 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       },
       writes: [insert('rectifications', attempt, idReused), ...media.writes],
       detail: { note, costYuan, rectificationId: id, evidence: media.hashes },
-      alert: 'hazard_rectified',
     };
   },
 
   reject: ({ caller, hazard, body: { reason } }) => ({
     writes: [judge(caller, hazard, 'failed', reason)],
     detail: { reason },
-    alert: 'hazard_rejected',
   }),
 
   async accept({ platform, caller, hazard, body: { signatureKey, opinion } }) {
@@ -156,7 +154,6 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       set: { closedAt: caller.now },
       writes: [judge(caller, hazard, 'passed', opinion || null), ...signature.writes],
       detail: { opinion, rectificationId: id, evidence: signature.hashes },
-      alert: 'hazard_closed',
     };
   },
 
@@ -179,7 +176,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     if (level === hazard.level) throw refuse.hazardChangedMeanwhile(hazard);
     if (level === 'general') return { set: { level }, detail: { reason } };
     const deadline = deadlineAtRegrade(hazard.deadline, level, todayFor(caller));
-    return { set: { level, deadline }, detail: { reason }, alert: 'hazard_upgraded' };
+    return { set: { level, deadline }, detail: { reason } };
   },
 
   async dismiss({ platform, caller, hazard, body: { reason, duplicateOfId = null } }) {
@@ -197,7 +194,6 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       set: { closedAt: caller.now, duplicateOfId },
       writes: original ? [lock('hazards', { id: original.id, closedAt: null })] : [],
       detail: { reason, duplicateOf: original?.number },
-      alert: 'hazard_dismissed',
     };
   },
 

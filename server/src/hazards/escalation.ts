@@ -6,10 +6,11 @@ import { type Directory, memberName } from '@safety/domain/organisations/directo
 
 import { sentAlertsAbout } from '../alerts/inbox/sent-alerts';
 import { noticesAbout } from '../alerts/past-notices';
-import { auditEvent, system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { respond } from '../platform/http/routes';
@@ -18,7 +19,7 @@ import { loadHazard } from './access';
 import { resetHazardTimes } from './future-times';
 import { raiserAlerts } from './grid-notices';
 import { hazardAlerts } from './notices';
-import { type HazardRow, subjectOf } from './views';
+import { aboutHazard, type HazardRow } from './views';
 
 function namesOf(directory: Directory, { userIds }: PlannedAlert): string[] {
   return userIds.flatMap((userId) => memberName(directory, userId) ?? []);
@@ -34,13 +35,10 @@ function climbEvent(
   planned: PlannedAlert,
   now: number,
 ): Write {
-  return auditEvent(system(hazard.orgId, now), {
-    entity: 'hazard',
-    entityId: hazard.id,
-    action: planned.event === 'reminder' ? 'remind' : 'escalate',
-    subject: subjectOf(hazard),
-    departmentId: hazard.departmentId,
-    areaId: hazard.areaId,
+  const name = planned.event === 'reminder' ? 'hazard.remind' : 'hazard.escalate';
+  return emit(name, {
+    author: system(hazard.orgId, now),
+    ...aboutHazard(hazard),
     detail: {
       escalationLevel: hazard.escalationLevel,
       escalatedTo: namesOf(directory, planned),

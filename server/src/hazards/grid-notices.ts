@@ -11,22 +11,21 @@ import { withdrawTexts } from '../alerts/withdrawal';
 import { possibleRaisers, watchersOf } from '../organisations/cells';
 import type { Services } from '../organisations/directories';
 import type { Write } from '../platform/db/writes';
+import { type Audited, on } from '../platform/events';
 import type { Author } from '../platform/http/caller';
+import { type GridContacts, type HazardMoved, MOVE_EVENTS, type Officers } from './events';
 import type { HazardRow } from './views';
 
 type Standing = Pick<HazardRow, 'level' | 'state'>;
-type Cause = Pick<Author, 'userId' | 'now'>;
 
-function newsOf(was: Standing | null, is: Standing): AlertEvent | null {
-  if (was?.level !== 'major') {
-    if (is.level !== 'major') return null;
-    return was ? 'grid_upgraded' : 'grid_major_hazard';
-  }
+function newsForCell(was: Standing, is: Standing): AlertEvent | null {
+  if (was.level !== 'major') return is.level === 'major' ? 'grid_upgraded' : null;
   if (is.state === 'dismissed') return 'grid_dismissed';
   return is.level === 'major' ? null : 'grid_downgraded';
 }
 
 function newsForRaiser(was: HazardRow, is: HazardRow): AlertEvent | null {
+  if (was.source !== 'grid') return null;
   if (is.state === 'closed') return 'grid_closed';
   if (is.state === 'dismissed') return 'grid_overruled';
   return is.deadline > was.deadline ? 'grid_extended' : null;
@@ -37,15 +36,16 @@ function isWatched({ level, state }: Standing): boolean {
   return level === 'major' && isOpen(state);
 }
 
-function occurrenceOf(
+/** Alerts grid officers in their own organisation. */
+function alertOfficers(
+  { government, userIds }: Officers,
+  { userId, now }: Author,
   { organisation }: Directory,
   hazard: HazardRow,
-  event: AlertEvent,
-  gridOfficers: string[],
-): Occurrence {
+  news: Pick<Occurrence, 'event'> & Partial<Occurrence>,
+): Write[] {
   const { id, level, number, title } = hazard;
-  return {
-    event,
+  const occurrence: Occurrence = {
     subject: { kind: 'hazard', id: gridSubjectId(id), path: `/grid/hazards/${id}` },
     departmentId: null,
     urgent: isWatched(hazard),
@@ -53,16 +53,19 @@ function occurrenceOf(
     number,
     place: organisation.name,
     title: verbatim(title),
-    parties: { gridOfficers },
+    parties: { gridOfficers: userIds },
+    causedBy: userId ?? undefined,
+    ...news,
   };
+  return queueAlerts(government, occurrence, now);
 }
 
 /** Who watches the cell that an enterprise is in, if it is in one. */
-async function cellOf(
+export async function officersWatching(
   { db, directoryOf }: Services,
   enterpriseId: string,
   now: number,
-): Promise<{ government: Directory; watcherIds: string[] } | null> {
+): Promise<Officers | null> {
   const posts = await db
     .selectFrom('placements')
     .innerJoin('gridCells', 'gridCells.id', 'placements.cellId')
@@ -73,55 +76,16 @@ async function cellOf(
   if (!posts[0]) return null;
   const government = await directoryOf(posts[0].orgId);
   const officerIds = posts.flatMap(({ userId }) => userId ?? []);
-  const watcherIds = watchersOf(government, officerIds, now).map(({ userId }) => userId);
-  return { government, watcherIds };
+  const userIds = watchersOf(government, officerIds, now).map(({ userId }) => userId);
+  return { government, userIds };
 }
 
-/**
- * Prepares the alerts that a change owes the enterprise's grid officers, in their own
- * organisation. The database is asked only when a major hazard appears or is lowered.
- */
-export async function gridAlerts(
+/** The officer who raised a hazard or, if they have left, those who can still see it. */
+async function raiserOf(
   services: Services,
-  directory: Directory,
-  { userId, now }: Cause,
-  change: { was: Standing | null; is: Standing },
-): Promise<(hazard: HazardRow) => Write[]> {
-  const { id } = directory.organisation;
-  const event = newsOf(change.was, change.is);
-  const cell = event && (await cellOf(services, id, now));
-  if (!event || !cell) return () => [];
-
-  return (hazard) => {
-    const occurrence = occurrenceOf(directory, hazard, event, cell.watcherIds);
-    // Once it is lowered the hazard is out of their sight, and its enterprise is not.
-    const enterprise = { kind: 'hazard', id, path: `/grid/enterprises/${id}` } as const;
-    const raiserIsTold = event === 'grid_dismissed' && hazard.source === 'grid';
-    return queueAlerts(
-      cell.government,
-      {
-        ...occurrence,
-        subject: isWatched(hazard) ? occurrence.subject : enterprise,
-        causedBy: userId ?? undefined,
-        except: raiserIsTold ? hazard.reporterId : null,
-      },
-      now,
-    );
-  };
-}
-
-/** Tells the officer who raised a hazard or, if they have left, those who can still see it. */
-export async function raiserAlerts(
-  services: Services,
-  directory: Directory,
-  { userId, now }: Cause,
   hazard: HazardRow,
-  event: AlertEvent,
-): Promise<Write[]> {
-  const tell = (government: Directory, userIds: string[]): Write[] => {
-    const occurrence = occurrenceOf(directory, hazard, event, userIds);
-    return queueAlerts(government, { ...occurrence, causedBy: userId ?? undefined }, now);
-  };
+  now: number,
+): Promise<Officers | null> {
   const { orgId } = await services.db
     .selectFrom('gridCells')
     .select('orgId')
@@ -129,32 +93,79 @@ export async function raiserAlerts(
     .executeTakeFirstOrThrow();
   const government = await services.directoryOf(orgId);
   if (possibleRaisers(government, now).some((raiser) => raiser.userId === hazard.reporterId)) {
-    return tell(government, [hazard.reporterId]);
+    return { government, userIds: [hazard.reporterId] };
   }
-  const cell = isWatched(hazard) && (await cellOf(services, hazard.orgId, now));
-  return cell ? tell(cell.government, cell.watcherIds) : [];
+  return isWatched(hazard) ? officersWatching(services, hazard.orgId, now) : null;
 }
 
-/** Withdraws what a move makes untrue of the grid's alerts, and tells a raiser how theirs fares. */
-export async function gridFollowUp(
+export async function raiserAlerts(
   services: Services,
   directory: Directory,
-  cause: Cause,
-  { was, is }: { was: HazardRow; is: HazardRow },
+  author: Author,
+  hazard: HazardRow,
+  event: AlertEvent,
 ): Promise<Write[]> {
-  if (was.level !== 'major' && was.source !== 'grid') return [];
-  const subjectId = gridSubjectId(was.id);
-  const today = dayOf(cause.now, directory.organisation.timeZone);
-  const event = outdatedBy({ was, is, today }).gridNews;
-  const told = services.db
+  const raiser = await raiserOf(services, hazard, author.now);
+  return raiser ? alertOfficers(raiser, author, directory, hazard, { event }) : [];
+}
+
+/** Asks the database only about a hazard that is or was major, or that an officer raised. */
+export async function gridContacts(
+  services: Services,
+  was: HazardRow,
+  is: HazardRow,
+  now: number,
+): Promise<GridContacts> {
+  const alerted = services.db
     .selectFrom('alerts')
     .select('orgId')
     .distinct()
-    .where('subjectId', '=', subjectId);
-  const governments = event.length > 0 ? await told.execute() : [];
-  const news = was.source === 'grid' && newsForRaiser(was, is);
-  return [
-    ...governments.flatMap(({ orgId }) => withdrawTexts({ orgId, subjectId, event })),
-    ...(news ? await raiserAlerts(services, directory, cause, is, news) : []),
-  ];
+    .where('subjectId', '=', gridSubjectId(was.id));
+  const rows = was.level === 'major' || was.source === 'grid' ? await alerted.execute() : [];
+  return {
+    cell: newsForCell(was, is) && (await officersWatching(services, was.orgId, now)),
+    raiser: newsForRaiser(was, is) && (await raiserOf(services, is, now)),
+    alertedOrgIds: rows.map(({ orgId }) => orgId),
+  };
 }
+
+function withdrawOutdated({ author, directory, was, is, grid }: Audited & HazardMoved): Write[] {
+  const today = dayOf(author.now, directory.organisation.timeZone);
+  const about = {
+    subjectId: gridSubjectId(was.id),
+    event: outdatedBy({ was, is, today }).gridNews,
+  };
+  return grid?.alertedOrgIds.flatMap((orgId) => withdrawTexts({ orgId, ...about })) ?? [];
+}
+
+function alertCell({ author, directory, was, is, grid }: Audited & HazardMoved): Write[] {
+  const event = newsForCell(was, is);
+  if (!event || !grid?.cell) return [];
+  // Once it is lowered the hazard is out of their sight, and its enterprise is not.
+  const enterprise = {
+    kind: 'hazard',
+    id: is.orgId,
+    path: `/grid/enterprises/${is.orgId}`,
+  } as const;
+  const raiserIsTold = event === 'grid_dismissed' && is.source === 'grid';
+  return alertOfficers(grid.cell, author, directory, is, {
+    event,
+    ...(!isWatched(is) && { subject: enterprise }),
+    except: raiserIsTold ? is.reporterId : null,
+  });
+}
+
+function alertRaiser({ author, directory, was, is, grid }: Audited & HazardMoved): Write[] {
+  const event = newsForRaiser(was, is);
+  return event && grid?.raiser ? alertOfficers(grid.raiser, author, directory, is, { event }) : [];
+}
+
+export const gridListeners = [
+  on(['hazard.report'], ({ author, directory, hazard, cell }) =>
+    cell ? alertOfficers(cell, author, directory, hazard, { event: 'grid_major_hazard' }) : [],
+  ),
+  // First, or it would withdraw the move's own alerts too.
+  on(MOVE_EVENTS, withdrawOutdated),
+  on(MOVE_EVENTS, alertCell),
+  on(MOVE_EVENTS, alertRaiser),
+];

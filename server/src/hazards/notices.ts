@@ -10,7 +10,9 @@ import { answerableFor, type Directory, holdersOf } from '@safety/domain/organis
 import { queueAlerts } from '../alerts/queue';
 import { withdraw, withdrawTexts } from '../alerts/withdrawal';
 import type { Write } from '../platform/db/writes';
+import { type Audited, on } from '../platform/events';
 import type { Author } from '../platform/http/caller';
+import { type HazardMoved, MOVE_EVENTS } from './events';
 import { factsOf, type HazardRow } from './views';
 
 /** Whoever assigned it hears of the result. If they cannot accept it, the nearest who can do. */
@@ -66,16 +68,8 @@ export function hazardAlerts(
   );
 }
 
-/**
- * Withdraws the alerts that a move makes untrue, and tells whoever loses the hazard to another.
- * `ordered` are those who were told to rectify it.
- */
-export function retractions(
-  directory: Directory,
-  author: Author,
-  { was, is }: { was: HazardRow; is: HazardRow },
-  ordered: string[] = [],
-): Write[] {
+/** Withdraws the alerts that a move makes untrue, and tells whoever loses the hazard to another. */
+function retractions({ author, directory, was, is, ordered }: Audited & HazardMoved): Write[] {
   const about = { orgId: is.orgId, subjectId: is.id };
   const today = dayOf(author.now, directory.organisation.timeZone);
   const { calls, news } = outdatedBy({ was, is, today });
@@ -91,6 +85,34 @@ export function retractions(
     ...hazardAlerts(directory, author, was, 'hazard_passed_on', ordered, is.assigneeId),
   ];
 }
+
+type AlertsByMove = Partial<
+  Record<(typeof MOVE_EVENTS)[number], (is: HazardRow) => AlertEvent | null>
+>;
+
+const ALERTS: AlertsByMove = {
+  'hazard.assign': () => 'hazard_assigned',
+  // Work that is already done can be handed over too, which asks nothing of its new holder.
+  'hazard.reassign': ({ state }) => (state === 'assigned' ? 'hazard_assigned' : null),
+  'hazard.rectify': () => 'hazard_rectified',
+  'hazard.reject': () => 'hazard_rejected',
+  'hazard.accept': () => 'hazard_closed',
+  'hazard.regrade': ({ level }) => (level === 'major' ? 'hazard_upgraded' : null),
+  'hazard.dismiss': () => 'hazard_dismissed',
+};
+
+export const hazardListeners = [
+  on(['hazard.report'], ({ author, directory, hazard }) => {
+    const alert = hazard.level === 'major' ? 'major_hazard_reported' : 'hazard_reported';
+    return hazardAlerts(directory, author, hazard, alert);
+  }),
+  // First, or it would withdraw the move's own alerts too.
+  on(MOVE_EVENTS, retractions),
+  on(MOVE_EVENTS, ({ author, directory, is, ordered }, name) => {
+    const alert = ALERTS[name]?.(is);
+    return alert ? hazardAlerts(directory, author, is, alert, ordered) : [];
+  }),
+];
 
 /** When the sweep next has to look. Without the hazard's past alerts, this errs on the early side. */
 export function nextReview(directory: Directory, hazard: HazardRow, now: number): number | null {

@@ -14,16 +14,16 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
-import { auditEvent } from '../audit/events';
 import { attachMedia } from '../evidence/attach';
 import { chosen } from '../organisations/choices';
 import type { Services } from '../organisations/directories';
 import { toJson } from '../platform/db/json';
 import { insert, type NumberedOutcome } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
-import { gridAlerts } from './grid-notices';
-import { hazardAlerts, nextReview } from './notices';
-import { type HazardRow, hazardViewer, subjectOf } from './views';
+import { officersWatching } from './grid-notices';
+import { nextReview } from './notices';
+import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 const NUMBERS_A_YEAR = 1e8;
 
@@ -76,8 +76,7 @@ export async function reportHazard(
     authorId: userId,
     receivedAt: now,
   });
-  const is = { level, state: 'reported' } as const;
-  const tellGrid = await gridAlerts(services, directory, caller, { was: null, is });
+  const cell = level === 'major' ? await officersWatching(services, orgId, now) : null;
   const today = dayOf(now, timeZone);
   const year = Number(today.slice(0, 4));
   const deadline = defaultDeadline(level, today);
@@ -125,18 +124,16 @@ export async function reportHazard(
       row.reviewAt = nextReview(directory, row, now);
       const department = departmentName(directory, place.departmentId);
       const facts = { level, category, area: place.area, department, description, deadline };
-      const event = level === 'major' ? 'major_hazard_reported' : 'hazard_reported';
       return {
         writes: [
           insert('hazards', row, idReused),
           ...media.writes,
-          auditEvent(author, {
-            entity: 'hazard',
-            entityId: id,
-            action: 'report',
-            subject: subjectOf(row),
-            departmentId: place.departmentId,
-            areaId: place.areaId,
+          emit('hazard.report', {
+            author,
+            ...aboutHazard(row),
+            directory,
+            hazard: row,
+            cell,
             detail: {
               ...facts,
               source,
@@ -147,8 +144,6 @@ export async function reportHazard(
               evidence: media.hashes,
             },
           }),
-          ...hazardAlerts(directory, author, row, event),
-          ...tellGrid(row),
         ],
         answer: hazardViewer(directory, now)(row),
       };

@@ -7,10 +7,11 @@ import type { HazardFacts, HazardMove } from '@safety/domain/hazards/moves';
 import type { Hazard, HazardDetail, Rectification } from '@safety/domain/hazards/views';
 import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { historyOf } from '../audit/events';
+import { historyOf } from '../audit/history';
 import { evidenceOf, evidenceView } from '../evidence/attach';
 import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
+import type { Audience, Audited } from '../platform/events';
 
 export type HazardRow = Row<'hazards'>;
 
@@ -51,9 +52,12 @@ export function factsOf(row: HazardRow): HazardFacts {
   return { ...row, rectifierIds: fromJson(row.rectifierIds) };
 }
 
-/** How the audit record names a hazard. */
-export function subjectOf({ number, title }: HazardRow): string {
-  return `${number} ${title}`;
+/** How an event names a hazard, and who can see it. */
+export function aboutHazard(hazard: HazardRow): Omit<Audited, 'author'> {
+  const { id, number, title, departmentId, areaId } = hazard;
+  const seenBy: Audience[] = [`involved:${id}`];
+  if (departmentId) seenBy.push(`department:${departmentId}`);
+  return { entityId: id, subject: `${number} ${title}`, departmentId, areaId, seenBy };
 }
 
 function mediaUrl(hazardId: string, evidenceId: string): string {

@@ -13,7 +13,6 @@ import { decide, respond, type Route } from '../platform/http/routes';
 import { sharedAddress } from '../platform/http/shared-address';
 import { reassignRound } from './handover';
 import { labelSheet } from './labels';
-import { reassignmentAlerts } from './notices';
 import {
   agendaOf,
   filteredTasks,
@@ -87,9 +86,8 @@ function taskRoutes(services: Services): Route[] {
       const { directory } = caller;
       const guard = guardAssignee(caller, assigneeId);
       const { writes, reassigned } = reassignRound(directory, caller, task, assigneeId);
-      const alerts = reassignmentAlerts(directory, caller, task, assigneeId);
       return {
-        writes: assigneeId === task.assigneeId ? [] : [guard, ...writes, ...alerts],
+        writes: assigneeId === task.assigneeId ? [] : [guard, ...writes],
         answer: taskView(directory, reassigned, now),
       };
     }),

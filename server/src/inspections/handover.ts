@@ -1,9 +1,9 @@
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { auditEvent } from '../audit/events';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import { roundsOwed } from './sweep';
 import { versionWrites } from './templates';
@@ -15,6 +15,7 @@ function reassignment(
   author: Author,
   task: TaskRow,
   assigneeId: string,
+  quiet: boolean,
 ): { set: Partial<TaskRow>; event: Write } {
   const formerAssigneeId = task.assigneeId;
   const missedById = missedBy(task, author.now);
@@ -29,7 +30,16 @@ function reassignment(
   const formerAssigneeIds = toJson([...fromJson(task.formerAssigneeIds), formerAssigneeId]);
   return {
     set: { assigneeId, formerAssigneeIds, missedById },
-    event: auditEvent(author, { ...aboutTask(task), action: 'reassign', detail }),
+    event: emit('task.reassign', {
+      author,
+      ...aboutTask(task),
+      detail,
+      seenBy: [`user:${formerAssigneeId}`, `user:${assigneeId}`],
+      directory,
+      was: task,
+      assigneeId,
+      quiet,
+    }),
   };
 }
 
@@ -38,9 +48,10 @@ export function reassignRound(
   author: Author,
   task: TaskRow,
   to: string,
+  { quiet = false } = {},
 ): { writes: Write[]; reassigned: TaskRow } {
   const { id, state, assigneeId } = task;
-  const { set, event } = reassignment(directory, author, task, to);
+  const { set, event } = reassignment(directory, author, task, to, quiet);
   return {
     writes: [update('tasks', { id, state, assigneeId }, set), event],
     reassigned: { ...task, ...set },
@@ -67,7 +78,8 @@ export async function handOverInspections(
     .where((eb) => eb.and(theirs))
     .where('completedAt', 'is', null)
     .execute();
-  const pass = (task: TaskRow): Write[] => reassignRound(directory, author, task, to).writes;
+  const pass = (task: TaskRow): Write[] =>
+    reassignRound(directory, author, task, to, { quiet: true }).writes;
   const passTemplate = (was: TemplateRow): Write[] => {
     // Periods that have begun were the leaver's, even if no sweep has seen them.
     const { rounds, nextPeriod } = roundsOwed(directory, was, author.now);
@@ -80,7 +92,7 @@ export async function handOverInspections(
         version: was.version + 1,
       }),
       ...rounds.flatMap((round) => {
-        const { set, event } = reassignment(directory, author, round, to);
+        const { set, event } = reassignment(directory, author, round, to, true);
         return [insert('tasks', { ...round, ...set }), event];
       }),
     ];

@@ -5,8 +5,19 @@ import type { Directory } from '@safety/domain/organisations/directory';
 import { queueAlerts } from '../alerts/queue';
 import { withdraw } from '../alerts/withdrawal';
 import type { Write } from '../platform/db/writes';
+import { on, type Payloads } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import type { TaskRow } from './views';
+
+declare module '../platform/events' {
+  interface Events {
+    /** `superseded` if a later round of the same template is overdue too. */
+    'task.overdue': { directory: Directory; task: TaskRow; superseded: boolean };
+    /** `quiet` for a hand-over, which alerts nobody. */
+    'task.reassign': { directory: Directory; was: TaskRow; assigneeId: string; quiet: boolean };
+    'task.complete': { was: TaskRow };
+  }
+}
 
 const CALLS_TO_WALK = ['round_overdue', 'round_taken_over'] as const;
 
@@ -36,19 +47,10 @@ export function roundAlerts(
   );
 }
 
-/** For a round that has now been walked, given as it was. */
-export function withdrawRoundAlerts({ orgId, id, state }: TaskRow): Write[] {
-  return state === 'overdue' ? withdraw({ orgId, subjectId: id, event: CALLS_TO_WALK }) : [];
-}
-
 /** Tells the previous inspector that an overdue round was reassigned, and alerts the new one. */
-export function reassignmentAlerts(
-  directory: Directory,
-  author: Author,
-  was: TaskRow,
-  assigneeId: string,
-): Write[] {
-  if (was.state !== 'overdue') return [];
+function reassignmentAlerts(event: Payloads['task.reassign']): Write[] {
+  const { author, directory, was, assigneeId, quiet } = event;
+  if (quiet || was.state !== 'overdue') return [];
   const about = { orgId: was.orgId, subjectId: was.id };
   return [
     ...withdraw({ ...about, event: CALLS_TO_WALK, userId: was.assigneeId }),
@@ -58,3 +60,14 @@ export function reassignmentAlerts(
     ...roundAlerts(directory, author, { ...was, assigneeId }, 'round_taken_over'),
   ];
 }
+
+export const roundListeners = [
+  on(['task.overdue'], ({ author, directory, task, superseded }) =>
+    // After downtime, one message a template says all that there is to do.
+    superseded ? [] : roundAlerts(directory, author, task, 'round_overdue'),
+  ),
+  on(['task.reassign'], reassignmentAlerts),
+  on(['task.complete'], ({ was: { orgId, id, state } }) =>
+    state === 'overdue' ? withdraw({ orgId, subjectId: id, event: CALLS_TO_WALK }) : [],
+  ),
+];

@@ -11,12 +11,11 @@ import type { PointResult, Run, Task } from '@safety/domain/inspections/views';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { subjectsAlertedTo } from '../alerts/queue';
-import { auditEvent } from '../audit/events';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
-import { withdrawRoundAlerts } from './notices';
 import { loadTemplate } from './queries';
 import { advanceTemplate, roundsOwed } from './sweep';
 import {
@@ -180,12 +179,12 @@ export async function submitRun(
   return {
     writes: [
       ...(stored
-        ? [update('tasks', { id, state: stored.state }, outcome), ...withdrawRoundAlerts(stored)]
+        ? [update('tasks', { id, state: stored.state }, outcome)]
         : [
             advanceTemplate(template, { nextPeriod: owed.nextPeriod }),
             ...[...others, done].map((row) => insert('tasks', row)),
           ]),
-      auditEvent(caller, { ...aboutTask(round), action: 'complete', detail }),
+      emit('task.complete', { author: caller, ...aboutTask(round), detail, was: round }),
     ],
     answer: taskView(directory, done, now),
   };

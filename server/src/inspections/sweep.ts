@@ -2,11 +2,11 @@ import { dayOf, formatInZone } from '@safety/domain/common/time';
 import { periodsBegun } from '@safety/domain/inspections/schedule';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
-import { auditEvent, system } from '../audit/events';
+import { system } from '../audit/author';
 import type { Services } from '../organisations/directories';
 import { insert, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import { drainRows, eachRow, oncePerKey } from '../platform/jobs/each-row';
-import { roundAlerts } from './notices';
 import { isSuperseded } from './queries';
 import {
   aboutTask,
@@ -100,11 +100,14 @@ function markOverdue(services: Services, now: number): Promise<void> {
       };
       return [
         update('tasks', { id, assigneeId, state: 'pending' }, { state: 'overdue' }),
-        auditEvent(system(orgId, now), { ...aboutTask(task), action: 'overdue', detail }),
-        // After downtime, one message a template says all that there is to do.
-        ...(task.superseded
-          ? []
-          : roundAlerts(directory, system(orgId, now), task, 'round_overdue')),
+        emit('task.overdue', {
+          author: system(orgId, now),
+          ...aboutTask(task),
+          detail,
+          directory,
+          task,
+          superseded: Boolean(task.superseded),
+        }),
       ];
     },
   );

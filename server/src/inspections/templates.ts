@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ActionOn } from '@safety/domain/audit/catalogue';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { dayOf, shiftDay } from '@safety/domain/common/time';
 import { checkVersion } from '@safety/domain/common/version';
@@ -9,18 +10,19 @@ import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/sch
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { guardAssignee } from '../organisations/assignee-guards';
 import { chosen } from '../organisations/choices';
 import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { loadTemplate } from './queries';
 import { advanceTemplate, roundsOwed } from './sweep';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
 
-type Action = NewEvent<'task_template'>['action'];
+type Action = ActionOn<'task_template'>;
 
 /** Only what is new is checked, so a template whose area has gone can still be paused. */
 function checkChoices(caller: Caller, fields: TemplateFields, was?: TemplateFields): void {
@@ -76,14 +78,14 @@ export function versionWrites(
       definition,
       firstPeriod,
     }),
-    auditEvent(author, {
-      entity: 'task_template',
+    emit(`task_template.${actionOf(before, after)}`, {
+      author,
       entityId: id,
-      action: actionOf(before, after),
       subject: after.title,
       departmentId: after.departmentId,
       areaId: after.areaId,
       detail: { ...changes, assigneeId, version },
+      seenBy: [`user:${assigneeId}`, `user:${was?.assigneeId ?? assigneeId}`],
     }),
   ];
 }

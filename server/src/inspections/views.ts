@@ -8,6 +8,7 @@ import { departmentName, type Directory, memberName } from '@safety/domain/organ
 
 import { fromJson, toJson } from '../platform/db/json';
 import type { Row } from '../platform/db/tables';
+import type { Audited } from '../platform/events';
 
 export type TemplateRow = Row<'taskTemplates'>;
 export type TaskRow = Row<'tasks'>;
@@ -85,12 +86,8 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
 }
 
 /** What every audit event about a round says it is about. */
-export function aboutTask(
-  task: TaskRow,
-): { entity: 'task'; entityId: string; subject: string } & Pick<
-  TaskRow,
-  'departmentId' | 'areaId'
-> {
-  const { id, title, periodStart, departmentId, areaId } = task;
-  return { entity: 'task', entityId: id, subject: `${title} ${periodStart}`, departmentId, areaId };
+export function aboutTask(task: TaskRow): Omit<Audited, 'author'> {
+  const { id, title, periodStart, departmentId, areaId, assigneeId, missedById } = task;
+  const seenBy = [assigneeId, missedById ?? assigneeId].map((userId) => `user:${userId}` as const);
+  return { entityId: id, subject: `${title} ${periodStart}`, departmentId, areaId, seenBy };
 }

@@ -11,7 +11,7 @@ import {
 
 import { membershipsOf } from '../accounts/memberships';
 import { envelopeOf } from '../alerts/dispatch';
-import { noticeRows } from '../alerts/queue';
+import { insertAlerts, noticeRows } from '../alerts/queue';
 import { smsGateway } from '../alerts/sms/gateways';
 import type { Services } from '../organisations/directories';
 import { ignoreLostRace } from '../platform/db/committer';
@@ -102,7 +102,7 @@ export function operatorAlerts(
       was
         ? update('serverProblems', { id, alertedAt: was.alertedAt }, times)
         : insert('serverProblems', { id, ...times }),
-      ...alerts.map((row) => insert('alerts', row)),
+      ...insertAlerts(alerts),
     ]);
     if (!isKnown) log.error({ problem: id }, describeProblem(problem).en);
   }

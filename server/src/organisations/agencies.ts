@@ -9,7 +9,7 @@ import * as refuse from '@safety/domain/organisations/people-refusals';
 import type { IssuedCode } from '../accounts/codes';
 import { accountsWith, contactsOfLogin } from '../accounts/logins';
 import type { MembershipRow } from '../accounts/memberships';
-import { changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import type { Database } from '../platform/db/tables';
 import { type Outcome, update } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';

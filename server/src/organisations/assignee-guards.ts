@@ -6,7 +6,7 @@ import { assigneeNeverJoined } from '@safety/domain/organisations/people-refusal
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import type { Database } from '../platform/db/tables';
-import { keepingRevision, lock, update, type Write } from '../platform/db/writes';
+import { lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { chosenMember } from './choices';
 
@@ -23,8 +23,10 @@ export function guardAssignee({ directory, orgId, now }: Caller, userId: string)
 
 /** Of this write and that person's departure, whichever is second loses its race. */
 export function guardActiveMember({ orgId, userId }: { orgId: string; userId: string }): Write {
-  return keepingRevision(
-    update('memberships', { orgId, userId, deactivatedAt: null }, { lastEntrusted: randomUUID() }),
+  return update(
+    'memberships',
+    { orgId, userId, deactivatedAt: null },
+    { lastEntrusted: randomUUID() },
   );
 }
 

@@ -9,9 +9,10 @@ import {
   memberName,
 } from '@safety/domain/organisations/directory';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { contentVersion } from '../platform/content-version';
 import { insert, type Outcome, remove, updateAll, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import type { Author, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
@@ -64,7 +65,7 @@ export function chainWrites(
     ),
     updateAll('organisations', { id: orgId }, { criticalMinutes }),
     retimeHazards(author),
-    auditEvent(author, { entity: 'chain', entityId: orgId, action: 'update', subject, detail }),
+    emit('chain.update', { author, entityId: orgId, subject, detail }),
   ];
 }
 

@@ -5,10 +5,11 @@ import {
   type EmergencyPage,
 } from '@safety/domain/emergency/api';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { fromJson, type Json, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import { type Call, decide, respond } from '../platform/http/routes';
 import type { Services } from './directories';
@@ -61,7 +62,13 @@ async function savePage(
       was.version === 0
         ? insert('emergencyPages', { id, ...row })
         : update('emergencyPages', { id, version: was.version }, row),
-      auditEvent(caller, { entity: 'emergency', entityId: id, action: 'update', subject, detail }),
+      emit('emergency.update', {
+        author: caller,
+        entityId: id,
+        subject,
+        detail,
+        seenBy: ['can:member'],
+      }),
     ],
     answer,
   };

@@ -7,10 +7,11 @@ import { type Organisation, statusOf } from '@safety/domain/organisations/direct
 
 import { accountById, type Contacts, newLogin } from '../accounts/logins';
 import { membershipsOf } from '../accounts/memberships';
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { contentVersion, withVersion } from '../platform/content-version';
 import { toJson } from '../platform/db/json';
 import { type Outcome, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
@@ -63,13 +64,12 @@ function editOrganisation({
   if (!detail) return { writes: [], answer: withVersion(is) };
   const { id, name, timeZone } = is;
   const categories = toJson(is.categories);
-  const event = { entityId: id, action: 'update', subject: name, detail } as const;
   return {
     writes: [
       guardDirectory(caller.directory),
       update('organisations', { id }, { name, timeZone, categories }),
       ...(timeZone === was.timeZone ? [] : [retimeHazards(caller)]),
-      auditEvent(caller, { entity: 'organisation', ...event }),
+      emit('organisation.update', { author: caller, entityId: id, subject: name, detail }),
     ],
     answer: withVersion(is),
   };

@@ -13,10 +13,10 @@ import { refuseGuessable } from '../accounts/guessable';
 import { readContacts } from '../accounts/logins';
 import { hashPassword } from '../accounts/passwords';
 import { openSession } from '../accounts/sessions';
-import { auditEvent } from '../audit/events';
 import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, insertedInto, type Outcome, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import type { Call } from '../platform/http/routes';
 import { type Keyring, sameSecret } from '../platform/keyring';
@@ -65,10 +65,9 @@ function establish(
         revision: 0,
         createdAt: founder.now,
       }),
-      auditEvent(author, {
-        entity: 'organisation',
+      emit('organisation.create', {
+        author,
         entityId: organisation.id,
-        action: 'create',
         subject: name,
         detail: { type, timeZone },
       }),

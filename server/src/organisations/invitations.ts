@@ -18,11 +18,11 @@ import { roleNotOffered } from '@safety/domain/organisations/refusals';
 
 import { firstCode, type IssuedCode } from '../accounts/codes';
 import { accountsWith, type Contacts } from '../accounts/logins';
-import { auditEvent } from '../audit/events';
 import { contentVersion } from '../platform/content-version';
 import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import type { Keyring } from '../platform/keyring';
 import { chosen } from './choices';
@@ -144,10 +144,9 @@ export function invite(
       ...(accountId ? [] : [insert('users', account)]),
       insert('memberships', membership),
       ...code.writes,
-      auditEvent(author, {
-        entity: 'user',
+      emit('user.invite', {
+        author,
         entityId: userId,
-        action: 'invite',
         subject: name,
         departmentId: member.departmentId,
         detail: { ...personDetail(directory, member), name: undefined, ...term },

@@ -1,4 +1,5 @@
 import { inviteAfresh, loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
+import type { ActionOn } from '@safety/domain/audit/catalogue';
 import type { Page } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
@@ -18,10 +19,11 @@ import {
 import { membershipsOf, ownEvents } from '../accounts/memberships';
 import { reauthenticate } from '../accounts/reauthenticate';
 import { endSessions } from '../accounts/sessions';
-import { auditEvent, changesBetween, type NewEvent } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { lock, type Outcome, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
@@ -41,16 +43,16 @@ import {
 export function personEvent(
   author: Author,
   { userId, name, departmentId }: Pick<Member, 'userId' | 'name' | 'departmentId'>,
-  action: NewEvent<'user'>['action'],
+  action: ActionOn<'user'>,
   detail?: Record<string, unknown>,
 ): Write {
-  return auditEvent(author, {
-    entity: 'user',
+  return emit(`user.${action}`, {
+    author,
     entityId: userId,
-    action,
     subject: name,
     departmentId,
     detail,
+    seenBy: [`user:${userId}`],
   });
 }
 
@@ -233,7 +235,7 @@ export function peopleRoutes(platform: Platform): Route[] {
       // Any admin can invite any number, which must give no hold over its account.
       if (statusOf(member, now) !== 'active') throw notFound();
       const ending = endSessions({ userId: member.userId }, now);
-      return { writes: [ending, personEvent(caller, member, 'force_sign_out')], answer: {} };
+      return { writes: [...ending, personEvent(caller, member, 'force_sign_out')], answer: {} };
     }),
     decide(peopleApi.issueCode, ({ caller, params }) =>
       issueCode(platform, caller, found(caller.directory.members.get(params.id))),

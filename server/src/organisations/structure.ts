@@ -20,9 +20,10 @@ import {
 } from '@safety/domain/organisations/directory';
 import { departmentInUse, departmentLoop, nameTaken } from '@safety/domain/organisations/refusals';
 
-import { auditEvent, changesBetween } from '../audit/events';
+import { changesBetween } from '../audit/changes';
 import { contentVersion, withVersion } from '../platform/content-version';
 import { insert, type Outcome, update, type Write } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { chosen, chosenMember } from './choices';
@@ -81,14 +82,14 @@ function save<T extends Named>(kind: Kind<T>, caller: Caller, item: T): Write[] 
   const was = kind.all(directory).get(id);
   const row = { ...fields, name: item.name, archivedAt: archived ? now : null };
   const about = {
-    entity: kind.entity,
+    author: caller,
     entityId: id,
     subject: item.name,
     departmentId: kind.departmentOf(item),
   };
   const described = kind.describe(directory, item);
   if (!was) {
-    const event = auditEvent(caller, { ...about, action: 'create', detail: described });
+    const event = emit(`${kind.entity}.create`, { ...about, detail: described });
     return [insert(kind.table, { ...row, id, orgId }), event];
   }
   const detail = changesBetween(
@@ -96,7 +97,7 @@ function save<T extends Named>(kind: Kind<T>, caller: Caller, item: T): Write[] 
     { ...item, ...described },
   );
   if (!detail) return [];
-  const event = auditEvent(caller, { ...about, action: 'update', detail });
+  const event = emit(`${kind.entity}.update`, { ...about, detail });
   return [update(kind.table, { id, orgId }, row), event];
 }
 

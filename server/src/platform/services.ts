@@ -5,6 +5,7 @@ import { requireNoRestore } from './data-folder';
 import { type Committer, createCommitter } from './db/committer';
 import { openDatabase } from './db/database';
 import type { Database } from './db/tables';
+import type { Listener } from './events';
 import { type Disk, watchDisk } from './files/disk';
 import { openStores, type Stores } from './files/open';
 import { type Keyring, openKeyring } from './keyring';
@@ -32,6 +33,7 @@ export interface Platform extends Committer, Stores, WatchedClock {
 
 export interface PlatformOptions {
   env: Environment;
+  listeners: readonly Listener[];
   clock?: Clock;
   /** `:memory:` gives a database that ends with the process. */
   sqlitePath?: string;
@@ -75,14 +77,6 @@ export async function openPlatform(
     publicUrl,
     peerUrl,
     ...stores,
-    ...createCommitter(db, keys, log),
+    ...createCommitter(db, keys, log, options.listeners),
   };
-}
-
-export async function withPlatform<T>(
-  env: Environment,
-  task: (platform: Platform) => Promise<T>,
-): Promise<T> {
-  const platform = await openPlatform({ env });
-  return task(platform).finally(() => platform.db.destroy());
 }

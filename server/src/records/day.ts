@@ -9,7 +9,7 @@ import {
   type SqlBool,
 } from 'kysely';
 
-import { historiesOf } from '../audit/events';
+import { historiesOf } from '../audit/history';
 import type { HazardRow } from '../hazards/views';
 import { overdueAtInstant, pageOfTasks } from '../inspections/queries';
 import type { Database, Tables } from '../platform/db/tables';

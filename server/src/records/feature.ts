@@ -1,6 +1,6 @@
 import { auditApi } from '@safety/domain/audit/api';
 
-import { eventJson } from '../audit/events';
+import { eventJson } from '../audit/history';
 import { indexTidier } from '../audit/indexing';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';

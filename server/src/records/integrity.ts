@@ -6,18 +6,24 @@ import { found } from '@safety/domain/common/refusal';
 import { MINUTE, SECOND, toIso } from '@safety/domain/common/time';
 
 import { checkpointOf } from '../audit/chain';
-import { auditEvent } from '../audit/events';
 import { latestSeal, sealer, sealPending, signingKey } from '../audit/seals';
 import { fingerprintOf } from '../audit/signing';
 import { ignoreLostRace } from '../platform/db/committer';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Row } from '../platform/db/tables';
 import { insert, remove, update } from '../platform/db/writes';
+import { emit } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import { decide, respond } from '../platform/http/routes';
 import { leaseDue } from '../platform/jobs/lease';
 import type { Platform } from '../platform/services';
 import { verifyRecord } from './verify/record';
+
+declare module '../platform/events' {
+  interface Events {
+    'verification.request': { id: string };
+  }
+}
 
 const LEASE = MINUTE;
 const PROGRESS_EVERY = SECOND;
@@ -55,16 +61,12 @@ async function runVerification(platform: Platform, job: Job, signal: AbortSignal
   const result = { progress: 1, runAt: null, finishedAt: now, report: toJson(report) };
   await commit([
     update('verifications', unfinished, result),
-    auditEvent(
-      { orgId, now, userId: job.askerId, name: job.askerName },
-      {
-        entity: 'record',
-        entityId: orgId,
-        action: 'verify',
-        subject: '',
-        detail: { intact: !report.finding, sealedEvents: report.events, finding: report.finding },
-      },
-    ),
+    emit('record.verify', {
+      author: { orgId, now, userId: job.askerId, name: job.askerName },
+      entityId: orgId,
+      subject: '',
+      detail: { intact: !report.finding, sealedEvents: report.events, finding: report.finding },
+    }),
   ]);
 }
 
@@ -116,7 +118,11 @@ export function integrityFeature(platform: Platform): Feature {
         };
         const replacing = earlier ? [remove('verifications', { id: earlier.id })] : [];
         return {
-          writes: [...replacing, insert('verifications', job)],
+          writes: [
+            ...replacing,
+            insert('verifications', job),
+            emit('verification.request', { id: job.id }),
+          ],
           answer: verificationView(job),
         };
       }),
@@ -124,10 +130,9 @@ export function integrityFeature(platform: Platform): Feature {
         const { orgId } = caller;
         await sealPending(platform, orgId);
         const seal = found(await latestSeal(db, orgId));
-        const event = auditEvent(caller, {
-          entity: 'record',
+        const event = emit('record.save_checkpoint', {
+          author: caller,
           entityId: orgId,
-          action: 'save_checkpoint',
           subject: String(seal.number),
           detail: { sealedEvents: seal.events, hash: seal.hash },
         });
@@ -137,7 +142,7 @@ export function integrityFeature(platform: Platform): Feature {
     ],
     workers: [
       sealer(platform),
-      { name: 'verifier', everyMs: LEASE, wakeOn: ['verifications'], run: runJobs },
+      { name: 'verifier', everyMs: LEASE, wakeOn: ['verification.request'], run: runJobs },
     ],
     stop: () => stopping.abort(),
   };

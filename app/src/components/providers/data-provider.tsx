@@ -21,7 +21,7 @@ function AccountSync(): null {
   const scope = useSession(selectScope);
   const language = useLanguage();
   useQuery({
-    queryKey: [scope, 'account', language],
+    queryKey: [scope, accountApi.me.path, 'sync', language],
     queryFn: async () => {
       const me = await refreshMe();
       if (me.language !== language) await call(accountApi.setLanguage, { body: { language } });

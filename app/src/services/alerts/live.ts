@@ -1,3 +1,4 @@
+import type { Topic } from '@safety/domain/alerts/topics';
 import { MINUTE, SECOND } from '@safety/domain/common/time';
 import type { EventSourceMessage } from 'eventsource-parser';
 
@@ -10,6 +11,7 @@ import { catchUp, present } from './present';
 import { createRefresher } from './refresh';
 import { readStream } from './stream';
 
+const EVERYTHING: string = 'everything' satisfies Topic;
 const FIRST_PAUSE = SECOND;
 const LONGEST_PAUSE = 30 * SECOND;
 
@@ -29,19 +31,24 @@ function pause(milliseconds: number, until: AbortSignal): Promise<void> {
 export function startLiveUpdates(): () => void {
   const refresher = createRefresher();
   let justOpened = true;
+  /** What the next `changed` is about. A server that does not say may have changed anything. */
+  let topics = EVERYTHING;
 
-  function changed(orgId: string): void {
-    if (orgId === useSession.getState().orgId) refresher.request();
+  /** `news` is an organisation's id and its topics, with spaces between. */
+  function changed(news: string): void {
+    const [orgId, ...changedTopics] = news.split(' ');
+    if (orgId === useSession.getState().orgId) refresher.request(changedTopics);
   }
 
-  function announce(orgId: string | null): void {
+  function announce(orgId: string | null, about: string): void {
     if (!orgId) return;
-    changed(orgId);
-    turn.passOn(orgId);
+    changed(`${orgId} ${about}`);
+    turn.passOn(`${orgId} ${about}`);
   }
 
   function onEvent({ event, data }: EventSourceMessage): void {
-    if (event === 'changed') announce(data);
+    if (event === 'changed') announce(data, topics);
+    topics = event === 'topics' ? data : EVERYTHING;
     if (event !== 'notices') return;
     present(JSON.parse(data)).catch(() => log.warn('An alert could not be marked delivered'));
   }
@@ -56,7 +63,7 @@ export function startLiveUpdates(): () => void {
         // This also renews the token, and brings alerts through a proxy that passes no stream.
         await catchUp({ quiet, signal: until });
         // Whatever changed before the stream opened went unheard.
-        await readStream(until, () => announce(useSession.getState().orgId), onEvent);
+        await readStream(until, () => announce(useSession.getState().orgId, EVERYTHING), onEvent);
       } catch {
         // Being offline is ordinary, and the screens say so themselves.
       }

@@ -8,6 +8,7 @@ import pg from 'pg';
 import { MIGRATED_DATABASE } from '../../../../testing/postgres';
 import { launchServer } from '../../app';
 import { apiClient } from '../../client/api-client';
+import { unannouncedDirectoryChanges } from './directory-changes';
 
 /** 09:00 on a Wednesday in Shanghai. */
 export const START = Date.parse('2027-03-10T01:00:00Z');
@@ -83,6 +84,8 @@ export async function startServer(options: TestServerOptions = {}) {
     webDir: options.webDir,
     command: options.command,
   });
+  const stale: string[] = [];
+  server.services.onCommit((writes) => stale.push(...unannouncedDirectoryChanges(writes)));
   return {
     ...server,
     clock,
@@ -95,6 +98,8 @@ export async function startServer(options: TestServerOptions = {}) {
       server.http.server.closeAllConnections();
       await closing;
       if (!options.installation) await installation.destroy();
+      if (stale.length > 0)
+        throw new Error(`Changed with no event to renew its directory: ${stale}`);
     },
   };
 }

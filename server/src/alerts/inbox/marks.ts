@@ -3,12 +3,15 @@ import type { BodyOf } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
 
 import { updateAll, type Write } from '../../platform/db/writes';
+import { emit } from '../../platform/events';
 import type { Caller } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
+import { type AlertSubject, refreshViewers } from '../queue';
 import { withdrawTexts } from '../withdrawal';
 import { activeOrganisations, inboxOf } from './queries';
 
 const IDS_A_STATEMENT = 1000;
+const COLUMNS = ['id', 'orgId', 'subjectKind', 'subjectId', 'departmentId'] as const;
 
 /** Each mark is made once, so the first time stands. */
 function delivered(orgId: string, userId: string, id: string[], now: number): Write {
@@ -19,10 +22,13 @@ function delivered(orgId: string, userId: string, id: string[], now: number): Wr
   );
 }
 
-function read({ orgId, userId, now }: Caller, id: string[]): Write[] {
+function read({ orgId, userId, now }: Caller, rows: (AlertSubject & { id: string })[]): Write[] {
+  const id = rows.map((row) => row.id);
   return [
     delivered(orgId, userId, id, now),
     updateAll('alerts', { id, orgId, readAt: null }, { readAt: now }),
+    emit('apps.refresh', { orgId, topic: 'inbox', audiences: [`user:${userId}`] }),
+    ...rows.map(refreshViewers),
   ];
 }
 
@@ -34,14 +40,17 @@ export async function markDelivered(
 ): Promise<void> {
   const waiting = await db
     .selectFrom('alerts')
-    .select('orgId')
-    .distinct()
+    .select(COLUMNS)
     .where('id', 'in', ids)
     .where((eb) => eb.and({ userId, channel: 'push', state: 'queued' }))
     .execute();
   const active = await activeOrganisations(db, userId, now);
   const reached = waiting.filter(({ orgId }) => active.includes(orgId));
-  await commit(reached.map(({ orgId }) => delivered(orgId, userId, ids, now)));
+  const orgIds = [...new Set(reached.map(({ orgId }) => orgId))];
+  await commit([
+    ...orgIds.map((orgId) => delivered(orgId, userId, ids, now)),
+    ...reached.map(refreshViewers),
+  ]);
 }
 
 /** Stops at the alert that the person saw, so one that has just arrived stays unread. */
@@ -50,13 +59,12 @@ export async function markRead(
   caller: Caller,
   { id, andEarlier }: BodyOf<typeof inboxApi.read>,
 ): Promise<void> {
-  const inbox = inboxOf(db, caller).select(['id', 'createdAt']);
+  const inbox = inboxOf(db, caller).select([...COLUMNS, 'createdAt']);
   const seen = found(await inbox.where('id', '=', id).executeTakeFirst());
   const rows = andEarlier
     ? await inbox.where('readAt', 'is', null).where('createdAt', '<=', seen.createdAt).execute()
     : [seen];
-  const ids = rows.map((row) => row.id);
-  while (ids.length > 0) await commit(read(caller, ids.splice(0, IDS_A_STATEMENT)));
+  while (rows.length > 0) await commit(read(caller, rows.splice(0, IDS_A_STATEMENT)));
 }
 
 /** Answers how many alerts this was the first opening of. */
@@ -67,14 +75,14 @@ export async function markOpened(
 ): Promise<number> {
   const { orgId, now } = caller;
   const rows = await inboxOf(db, caller)
-    .select('id')
+    .select(COLUMNS)
     .where('subjectId', '=', subjectId)
     .where('openedAt', 'is', null)
     .execute();
   const id = rows.map((row) => row.id);
   if (id.length === 0) return 0;
   await commit([
-    ...read(caller, id),
+    ...read(caller, rows),
     updateAll('alerts', { id, orgId, openedAt: null }, { openedAt: now }),
     ...withdrawTexts({ orgId, subjectId, event: ['hazard_unopened'] }),
   ]);

@@ -1,34 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { Topic } from '@safety/domain/alerts/topics';
 import { SECOND } from '@safety/domain/common/time';
 import { sql } from 'kysely';
 import type { Client } from 'pg';
 
+import { MEMBER_CHANGES } from '../../organisations/listeners';
 import type { Write } from '../../platform/db/writes';
+import { type Audience, eventsIn } from '../../platform/events';
 import type { Platform } from '../../platform/services';
 
-/** What a commit means for open streams. `missed` says that some signals may have been lost. */
-export type Signal = `changed:${string}` | `notice:${string}` | 'access' | 'missed';
+/**
+ * What a commit means for open streams: `changed` has an organisation, a topic and an audience, and
+ * `notice` a person. `missed` says that some signals may have been lost.
+ */
+export type Signal =
+  `changed/${string}/${Topic}/${Audience}` | `notice/${string}` | 'access' | 'missed';
 
 const CHANNEL = 'safety_signals';
 // PostgreSQL takes a payload of under 8,000 bytes.
-const SIGNALS_A_MESSAGE = 150;
+const SIGNALS_A_MESSAGE = 40;
 const GATHER_FOR = 50;
 const RECONNECT_AFTER = SECOND;
 
-function signalsOf(write: Write): Signal[] {
-  const { table } = write;
-  if (write.kind === 'insert') {
-    const { orgId, userId, channel } = write.row;
-    if (table === 'alerts' && channel === 'push') return [`notice:${userId}`, `changed:${orgId}`];
-    return table === 'auditEvents' ? [`changed:${orgId}`] : [];
-  }
-  if (write.kind === 'lock' || write.kind === 'revision') return [];
-  const { where, set = {} } = write;
-  if (table === 'alerts' && where.orgId) return [`changed:${where.orgId}`];
-  const standing = ['endedAt', 'joinedAt', 'deactivatedAt', 'endsAt'].some((key) => key in set);
-  return standing && (table === 'sessions' || table === 'memberships') ? ['access'] : [];
+function signalsOf(writes: readonly Write[]): Signal[] {
+  const changes = eventsIn(writes, ['apps.refresh']).flatMap(({ payload }) =>
+    payload.audiences.map((to): Signal => `changed/${payload.orgId}/${payload.topic}/${to}`),
+  );
+  const notices = eventsIn(writes, ['alerts.queue'])
+    .flatMap(({ payload }) => payload.alerts.filter(({ channel }) => channel === 'push'))
+    .map(({ userId }): Signal => `notice/${userId}`);
+  const mayEndAccess = eventsIn(writes, ['session.end', ...MEMBER_CHANGES]).length > 0;
+  return [
+    ...new Set<Signal>([...(mayEndAccess ? ['access' as const] : []), ...notices, ...changes]),
+  ];
 }
 
 /** Hears what other processes send, over a connection of its own that it keeps remaking. */
@@ -118,7 +124,7 @@ export function watchSignals(
 ): () => Promise<void> {
   const others = platform.settings.DATABASE_URL ? relay(platform, hear) : null;
   const stopWatching = platform.onCommit((writes) => {
-    const signals = [...new Set(writes.flatMap(signalsOf))];
+    const signals = signalsOf(writes);
     if (signals.length === 0) return;
     hear(signals);
     others?.send(signals);

@@ -1,12 +1,15 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 
 import { notAMember } from '@safety/domain/accounts/refusals';
+import type { Topic } from '@safety/domain/alerts/topics';
 import { statusOf } from '@safety/domain/organisations/directory';
 import type { FastifyReply } from 'fastify';
 
 import type { Services } from '../../organisations/directories';
 import type { Database } from '../../platform/db/tables';
+import type { Audience } from '../../platform/events';
 import type { Account } from '../../platform/http/caller';
+import { topicsFor } from './audiences';
 import { activeOrganisations, pendingNotices } from './queries';
 import type { Signal } from './signals';
 
@@ -22,8 +25,8 @@ interface Stream extends Account {
   response: ServerResponse;
   /** The pending notices that it has been sent. */
   sent: Set<string>;
-  /** A `changed` on its way, by organisation. */
-  timers: Map<string, NodeJS.Timeout>;
+  /** A `changed` on its way, with the topics gathered for it, by organisation. */
+  unsent: Map<string, { topics: Set<string>; timer: NodeJS.Timeout }>;
 }
 
 interface Streams {
@@ -58,24 +61,22 @@ async function accessOf(
 export function createStreams(services: Services): Streams {
   const { db, clock, log } = services;
   const all = new Set<Stream>();
-  /** By the signal that concerns them. */
-  const audiences = new Map<Signal, Set<Stream>>();
-  const owed = new Set<Signal>();
+  /** By the id of their person, and of each of their organisations. */
+  const byId = new Map<string, Set<Stream>>();
+  let isAccessInDoubt = false;
+  const peopleWithNotices = new Set<string>();
+  /** By organisation. */
+  const changes = new Map<string, Set<Signal>>();
   let working: Promise<void> | null = null;
   let stopped = false;
 
-  function signalsFor({ userId, orgIds }: Stream): Signal[] {
-    return [`notice:${userId}`, ...orgIds.map((orgId) => `changed:${orgId}` as const)];
-  }
-
   function end(stream: Stream): void {
     if (!all.delete(stream)) return;
-    for (const signal of signalsFor(stream)) {
-      const audience = audiences.get(signal);
-      audience?.delete(stream);
-      if (audience?.size === 0) audiences.delete(signal);
+    for (const id of [stream.userId, ...stream.orgIds]) {
+      byId.get(id)?.delete(stream);
+      if (byId.get(id)?.size === 0) byId.delete(id);
     }
-    stream.timers.forEach(clearTimeout);
+    stream.unsent.forEach(({ timer }) => clearTimeout(timer));
     // A peer that has stopped reading would never let a polite end finish.
     if (stream.response.writableLength > 0) stream.response.destroy();
     else stream.response.end();
@@ -86,23 +87,32 @@ export function createStreams(services: Services): Streams {
     if (all.has(stream)) stream.response.write(text);
   }
 
-  function announceChange(orgId: string, audience: Set<Stream>): void {
-    const spread = Math.max(LEAST_SPREAD, audience.size * SPREAD_PER_APP);
-    for (const stream of audience) {
-      if (stream.timers.has(orgId)) continue;
-      const send = (): void => {
-        stream.timers.delete(orgId);
-        write(stream, `event: changed\ndata: ${orgId}\n\n`);
-      };
-      stream.timers.set(orgId, setTimeout(send, (spread * (1 + 2 * Math.random())) / 3));
+  function sendChangeSoon(stream: Stream, orgId: string, topics: Set<string>, crowd: number): void {
+    const gathering = stream.unsent.get(orgId);
+    if (gathering) return topics.forEach((topic) => gathering.topics.add(topic));
+    const send = (): void => {
+      stream.unsent.delete(orgId);
+      const what = `event: topics\ndata: ${[...topics].join(' ')}\n\n`;
+      write(stream, `${what}event: changed\ndata: ${orgId}\n\n`);
+    };
+    const spread = Math.max(LEAST_SPREAD, crowd * SPREAD_PER_APP);
+    const timer = setTimeout(send, (spread * (1 + 2 * Math.random())) / 3);
+    stream.unsent.set(orgId, { topics, timer });
+  }
+
+  async function announceChanges(orgId: string, signals: Set<Signal>): Promise<void> {
+    const parsed = [...signals].map((signal) => signal.split('/').slice(2) as [Topic, Audience]);
+    const topicsByPerson = await topicsFor(services, orgId, parsed);
+    const reached = [...(byId.get(orgId) ?? [])].filter(({ userId }) => topicsByPerson.has(userId));
+    for (const stream of reached) {
+      sendChangeSoon(stream, orgId, new Set(topicsByPerson.get(stream.userId)), reached.length);
     }
   }
 
-  async function sendNotices(audience: Set<Stream> | undefined): Promise<void> {
-    const [first] = audience ?? [];
-    if (!audience || !first) return;
-    const pending = await pendingNotices(services, first.userId, clock());
-    for (const stream of audience) {
+  async function sendNotices(userId: string): Promise<void> {
+    if (!byId.has(userId)) return;
+    const pending = await pendingNotices(services, userId, clock());
+    for (const stream of byId.get(userId) ?? []) {
       const fresh = pending.filter(({ id }) => !stream.sent.has(id));
       stream.sent = new Set(pending.map(({ id }) => id));
       if (fresh.length > 0) write(stream, `event: notices\ndata: ${JSON.stringify(fresh)}\n\n`);
@@ -126,35 +136,55 @@ export function createStreams(services: Services): Streams {
     }
   }
 
+  async function checkAccessIfInDoubt(): Promise<void> {
+    if (!isAccessInDoubt) return;
+    isAccessInDoubt = false;
+    await checkAccess();
+  }
+
   // One query at a time, so that a burst of alerts cannot take the database from people's requests.
   async function work(): Promise<void> {
-    for (const signal of owed) {
-      try {
-        if (owed.delete('access')) await checkAccess();
-        if (owed.delete(signal)) await sendNotices(audiences.get(signal));
-      } catch (error) {
-        log.warn({ err: error }, 'event streams were ended, for their apps to catch up');
-        all.forEach(end);
-      }
+    for (const userId of [...peopleWithNotices]) {
+      await checkAccessIfInDoubt();
+      peopleWithNotices.delete(userId);
+      await sendNotices(userId);
+    }
+    await checkAccessIfInDoubt();
+    for (const [orgId, signals] of [...changes]) {
+      changes.delete(orgId);
+      await announceChanges(orgId, signals);
     }
   }
 
   function startWork(): void {
-    if (working || owed.size === 0) return;
-    working = work().finally(() => {
-      working = null;
-      startWork();
-    });
+    if (working || !(isAccessInDoubt || peopleWithNotices.size > 0 || changes.size > 0)) return;
+    working = work()
+      .catch((error: unknown) => {
+        log.warn({ err: error }, 'event streams were ended, for their apps to catch up');
+        all.forEach(end);
+      })
+      .finally(() => {
+        working = null;
+        startWork();
+      });
+  }
+
+  function everySignal(): Signal[] {
+    const ofStreams = [...all].flatMap(({ userId, orgIds }): Signal[] => [
+      `notice/${userId}`,
+      ...orgIds.map((orgId) => `changed/${orgId}/everything/can:member` as const),
+    ]);
+    return ['access', ...ofStreams];
   }
 
   function hear(signals: Signal[]): void {
     if (all.size === 0) return;
-    const heard = signals.includes('missed') ? ['access' as const, ...audiences.keys()] : signals;
-    for (const signal of heard) {
-      const audience = audiences.get(signal);
-      const [kind, id = ''] = signal.split(':');
-      if (kind === 'changed' && audience) announceChange(id, audience);
-      else if (kind === 'access' || audience) owed.add(signal);
+    for (const signal of signals.includes('missed') ? everySignal() : signals) {
+      const [kind, id = ''] = signal.split('/');
+      if (kind === 'access') isAccessInDoubt = true;
+      if (!byId.has(id)) continue;
+      if (kind === 'notice') peopleWithNotices.add(id);
+      else changes.set(id, (changes.get(id) ?? new Set()).add(signal));
     }
     startWork();
   }
@@ -177,16 +207,16 @@ export function createStreams(services: Services): Streams {
         return void response.end();
 
       // The oldest gives way: it is most likely a phone that lost its signal without a goodbye.
-      const own = [...(audiences.get(`notice:${account.userId}`) ?? [])];
+      const own = [...(byId.get(account.userId) ?? [])];
       own.slice(0, 1 - MOST_PER_PERSON).forEach(end);
-      const stream: Stream = { ...account, orgIds, response, sent: new Set(), timers: new Map() };
+      const stream: Stream = { ...account, orgIds, response, sent: new Set(), unsent: new Map() };
       all.add(stream);
-      for (const signal of signalsFor(stream)) {
-        audiences.set(signal, (audiences.get(signal) ?? new Set()).add(stream));
+      for (const id of [account.userId, ...orgIds]) {
+        byId.set(id, (byId.get(id) ?? new Set()).add(stream));
       }
       response.on('close', () => end(stream));
       write(stream, ':\n\n');
-      hear([`notice:${account.userId}`]);
+      hear([`notice/${account.userId}`]);
     },
     async beat() {
       for (const stream of all) write(stream, ':\n\n');

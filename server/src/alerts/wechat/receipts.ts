@@ -3,10 +3,17 @@ import { MINUTE, SECOND } from '@safety/domain/common/time';
 import type { Services } from '../../organisations/directories';
 import type { Row } from '../../platform/db/tables';
 import { insert, remove, type Write } from '../../platform/db/writes';
+import { emit } from '../../platform/events';
 import { drainRows } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
 import { receiptWrites } from '../record';
+
+declare module '../../platform/events' {
+  interface Events {
+    'wechat.receipt': { msgid: string };
+  }
+}
 
 const EVERY = 2 * SECOND;
 /** One that matches nothing by then is for a message that another system sent. */
@@ -18,6 +25,7 @@ export function holdReceipt(msgid: string, status: string, now: number): Write[]
   return [
     remove('wechatReceipts', { id: msgid }),
     insert('wechatReceipts', { id: msgid, fault, at: now, runAt: now }),
+    emit('wechat.receipt', { msgid }),
   ];
 }
 
@@ -43,7 +51,7 @@ export function receiptMatcher(services: Services): Worker {
   return {
     name: 'wechat receipts',
     everyMs: EVERY,
-    wakeOn: ['wechatReceipts'],
+    wakeOn: ['wechat.receipt'],
     run: (now) =>
       drainRows(
         (limit) => leaseDue(db, 'wechatReceipts', { now, forMs: EVERY, limit }),

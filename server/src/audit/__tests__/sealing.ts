@@ -1,8 +1,9 @@
+import { system } from '../author';
 import { entriesOf } from '../chain';
-import { auditEvent, system } from '../events';
+import { auditRow } from '../listeners';
 
 export const someEvent = (orgId, subject) =>
-  auditEvent(system(orgId, 0), { entity: 'area', entityId: 'area', action: 'update', subject });
+  auditRow('area.update', { author: system(orgId, 0), entityId: 'area', subject });
 
 export const storedIds = async (db) =>
   (await db.selectFrom('auditEvents').select('id').orderBy('id').execute()).map(({ id }) => id);

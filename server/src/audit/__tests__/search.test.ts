@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { START, startServer } from '../../__tests__/support/server';
 import { isPostgres } from '../../platform/db/dialect';
-import { auditEvent } from '../events';
+import { auditRow } from '../listeners';
 import { findEvents } from '../search';
 
 const PIECES = [
@@ -102,9 +102,9 @@ beforeAll(async () => {
     await server.services.commit(
       events.map(({ id, orgId, now, userId, note, assigneeId, ...event }) => {
         const author = { orgId, now, userId, name: null };
-        const write = auditEvent(author, {
+        const write = auditRow(`${event.entity}.update`, {
+          author,
           ...event,
-          action: 'update',
           detail: { note, assigneeId },
         });
         return { ...write, row: { ...write.row, id } };

@@ -13,8 +13,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { command } from '../../__tests__/support/command';
 import { createInstallation, startServer } from '../../__tests__/support/server';
+import { withPlatform } from '../../cli/task';
 import { apiClient } from '../../client/api-client';
-import { withPlatform } from '../../platform/services';
 import { coreSettings } from '../../platform/settings';
 import { verifyRecord } from '../../records/verify/record';
 import { createDailyBackup } from '../daily';

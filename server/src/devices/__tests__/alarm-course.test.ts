@@ -97,7 +97,7 @@ describe('after a person has concluded an alarm', () => {
       { action: 'raise' },
       { actorId: plant.head.id, detail: { alarmOutcome: 'resolved', note: 'Valve shut' } },
       { action: 'ease', detail: { severity: 'warning' } },
-      { action: 'worsen', detail: { alarmFacts: { peak: 95, outcome: null } } },
+      { action: 'worsen', detail: { severity: 'critical' } },
       { actorId: plant.officer.id, detail: { alarmOutcome: 'false_alarm' } },
     ]);
   });

@@ -7,11 +7,12 @@ import { formatValue, SEVERITY_NAMES, staleTypeOf } from '@safety/domain/devices
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../../alerts/queue';
-import { auditEvent, system } from '../../audit/events';
+import { withdrawReminders, withdrawTexts } from '../../alerts/withdrawal';
+import { system } from '../../audit/author';
 import type { Write } from '../../platform/db/writes';
+import { type AuditedName, emit, eventsOf, on } from '../../platform/events';
 import type { Author } from '../../platform/http/caller';
 import type { AlarmRow } from '../tables';
-import { columnsOf } from './changes';
 import { followsAnother } from './outages';
 
 interface Circumstances {
@@ -22,26 +23,15 @@ interface Circumstances {
   author?: Author;
 }
 
-/** Sealed in each event, for programs. Values and the count may move on until the next event. */
-const FACTS = [
-  'source',
-  'severity',
-  'peakSeverity',
-  'direction',
-  'firstValue',
-  'value',
-  'peak',
-  'peakAt',
-  'unit',
-  'area',
-  'count',
-  'waiting',
-  'outcome',
-  'acknowledgedAt',
-  'escalationLevel',
-  'quietAt',
-  'clearedAt',
-] as const;
+interface AlarmChanged {
+  alarm: AlarmRow;
+  /** What people are to be alerted about. The event's detail names who they are. */
+  news?: { directory: Directory; occurrence: Occurrence };
+}
+
+declare module '../../platform/events' {
+  interface Events extends Record<AuditedName<'alarm'>, AlarmChanged> {}
+}
 
 function stateShown(alarm: AlarmRow): Record<string, unknown> {
   const { severity, value, peak, unit } = alarm;
@@ -49,7 +39,6 @@ function stateShown(alarm: AlarmRow): Record<string, unknown> {
     severity,
     reading: value === null ? null : formatValue(value, unit),
     peakReading: peak === null || peak === value ? undefined : formatValue(peak, unit),
-    alarmFacts: columnsOf(alarm, FACTS),
   };
 }
 
@@ -58,17 +47,20 @@ export function alarmEvent(
   alarm: AlarmRow,
   action: ActionOn<'alarm'>,
   detail: Record<string, unknown> = {},
+  news?: AlarmChanged['news'],
 ): Write {
   // A still is taken from a read that is seconds old, and changes nothing in the alarm.
   const state = action === 'still' ? null : stateShown(alarm);
-  return auditEvent(author, {
-    entity: 'alarm',
+  return emit(`alarm.${action}`, {
+    author,
     entityId: alarm.id,
-    action,
     subject: alarm.deviceName,
     departmentId: alarm.departmentId,
     areaId: alarm.areaId,
     detail: { alarmType: alarm.type, deviceId: alarm.deviceId, ...state, ...detail },
+    seenBy: [`involved:${alarm.id}`],
+    alarm,
+    news,
   });
 }
 
@@ -124,7 +116,8 @@ export function announce(
 ): Write[] {
   const { id, alertSeverity, area } = alarm;
   const { upTheChain, others, author = system(alarm.orgId, now) } = circumstances;
-  const record = (detail: object): Write => alarmEvent(author, alarm, action, { area, ...detail });
+  const record = (detail: object, news?: AlarmChanged['news']): Write =>
+    alarmEvent(author, alarm, action, { area, ...detail }, news);
   if (alarm.alertedAt === null) return [record({ silenced: true })];
   if (followsAnother(alarm)) return [record({ toldWithOthers: true, outageId: alarm.outageId })];
   const occurrence: Occurrence = {
@@ -139,12 +132,23 @@ export function announce(
     ...upTheChain,
   };
   const alarmTold = recipientsOf(directory, occurrence, now).map(({ member }) => member.name);
+  const escalationLevel = upTheChain && alarm.escalationLevel;
+  return [record({ alarmTold, othersSilent: others, escalationLevel }, { directory, occurrence })];
+}
+
+/** Withdraws reminders once the alarm is acknowledged, and unsent texts once it has also cleared. */
+function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] {
+  if (waiting) return [];
+  const news = ['device_alarm', 'critical_alarm', 'device_offline', 'sensor_fault'] as const;
   return [
-    record({
-      alarmTold,
-      othersSilent: others,
-      escalationLevel: upTheChain && alarm.escalationLevel,
-    }),
-    ...queueAlerts(directory, occurrence, now),
+    ...withdrawReminders(orgId, id),
+    ...(clearedAt === null ? [] : withdrawTexts({ orgId, subjectId: id, event: news })),
   ];
 }
+
+export const alarmListeners = [
+  on(['alarm.acknowledge', 'alarm.report', 'alarm.clear'], ({ alarm }) => withdrawOutdated(alarm)),
+  on(eventsOf('alarm'), ({ author, news }) =>
+    news ? queueAlerts(news.directory, news.occurrence, author.now) : [],
+  ),
+];

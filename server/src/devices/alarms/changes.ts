@@ -15,7 +15,7 @@ const STATE = [
   'areaId',
 ] as const;
 
-export function columnsOf(alarm: AlarmRow, keys: readonly (keyof AlarmRow)[]): Partial<AlarmRow> {
+function columnsOf(alarm: AlarmRow, keys: readonly (keyof AlarmRow)[]): Partial<AlarmRow> {
   return Object.fromEntries(keys.map((key) => [key, alarm[key]]));
 }
 

@@ -10,7 +10,6 @@ import {
 import { inMaintenance } from '@safety/domain/devices/presence';
 import type { Directory } from '@safety/domain/organisations/directory';
 
-import { withdrawReminders, withdrawTexts } from '../../alerts/withdrawal';
 import { insert, type Outcome, type Write } from '../../platform/db/writes';
 import type { Author, Caller } from '../../platform/http/caller';
 import { placeOf } from '../places';
@@ -153,25 +152,12 @@ export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): A
   };
 }
 
-/**
- * Withdraws reminders once the alarm is acknowledged, and unsent texts once it has also cleared.
- */
-function withdrawOutdated({ orgId, id, waiting, clearedAt }: AlarmRow): Write[] {
-  if (waiting) return [];
-  const news = ['device_alarm', 'critical_alarm', 'device_offline', 'sensor_fault'] as const;
-  return [
-    ...withdrawReminders(orgId, id),
-    ...(clearedAt === null ? [] : withdrawTexts({ orgId, subjectId: id, event: news })),
-  ];
-}
-
 /** A cleared alarm still needs acknowledging, unless it was an offline alarm. */
 export function clearAlarm(author: Author, was: AlarmRow, clearCause: ClearCause): Write[] {
   const is = cleared(was, clearCause, author.now);
   return [
     ...changeAlarm(was, is),
     alarmEvent(author, is, 'clear', { clearCause, alarmCount: is.count }),
-    ...withdrawOutdated(is),
   ];
 }
 
@@ -192,5 +178,5 @@ export function acknowledgeAlarm(
     bestValue: outcome === 'checking' ? was.peak : null,
     waiting: 0,
   };
-  return { writes: [...changeAlarm(was, is), ...withdrawOutdated(is)], answer: is };
+  return { writes: changeAlarm(was, is), answer: is };
 }

@@ -14,7 +14,7 @@ import type { Threshold } from '@safety/domain/devices/thresholds';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { peopleEscalatedTo, withdrawReminders } from '../../alerts/withdrawal';
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import { fromJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import type { Write } from '../../platform/db/writes';

@@ -5,7 +5,7 @@ import { alarmApi } from '@safety/domain/devices/alarm-api';
 import type { Alarm, AlarmDetail } from '@safety/domain/devices/views';
 import type { Evidence } from '@safety/domain/evidence/api';
 
-import { historyOf } from '../../audit/events';
+import { historyOf } from '../../audit/history';
 import { evidenceOf, evidenceView } from '../../evidence/attach';
 import { visibleHazards } from '../../hazards/access';
 import type { Database } from '../../platform/db/tables';

@@ -5,7 +5,7 @@ import { inMaintenance, isBack, silenceOf } from '@safety/domain/devices/presenc
 import type { Directory } from '@safety/domain/organisations/directory';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import type { Services } from '../../organisations/directories';
 import type { Database, Tables } from '../../platform/db/tables';
 import { insert, lock, type Write } from '../../platform/db/writes';

@@ -12,7 +12,7 @@ import { hasThreshold, isStale } from '@safety/domain/devices/readings';
 import { tooManyTypes } from '@safety/domain/devices/refusals';
 import { type Gauge, judgeReading } from '@safety/domain/devices/thresholds';
 
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import type { Services } from '../../organisations/directories';
 import { fromJson, toJson } from '../../platform/db/json';
 import { insert, update, updateAll, type Write } from '../../platform/db/writes';

@@ -3,7 +3,7 @@ import { alarmTitle } from '@safety/domain/devices/alarm-words';
 import { statusAt } from '@safety/domain/devices/presence';
 import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import { attach } from '../../evidence/attach';
 import { burnWatermark } from '../../evidence/watermark';
 import type { Services } from '../../organisations/directories';
@@ -78,7 +78,7 @@ export function alarmStills(services: Services, stopping: AbortSignal): Worker {
   return {
     name: 'alarm stills',
     everyMs: 10_000,
-    wakeOn: ['alarms'],
+    wakeOn: ['alarm.raise'],
     run: () => drain(lease, illustrate, services, stopping),
   };
 }

@@ -1,9 +1,9 @@
 import { found } from '@safety/domain/common/refusal';
 
-import { auditEvent } from '../../audit/events';
 import { fromJson, toJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import { insert, type Outcome, remove } from '../../platform/db/writes';
+import { emit } from '../../platform/events';
 import type { Author } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
 
@@ -34,10 +34,9 @@ export async function grantCameraNetworks(
   const networks = [...new Set(granted)];
   const before = { cameraNetworks: await cameraNetworksOf(db, id) };
   const organisation = db.selectFrom('organisations').select('name').where('id', '=', id);
-  const event = auditEvent(author, {
-    entity: 'organisation',
+  const event = emit('organisation.update', {
+    author,
     entityId: id,
-    action: 'update',
     subject: (await organisation.executeTakeFirstOrThrow()).name,
     detail: { before, after: { cameraNetworks: networks } },
   });

@@ -74,7 +74,7 @@ export function periodicStills(platform: Platform, stopping: AbortSignal): Worke
   return {
     name: 'camera stills',
     everyMs: 5000,
-    wakeOn: ['devices'],
+    wakeOn: ['device.register'],
     run: () => drain(lease, refresh, platform, stopping),
   };
 }

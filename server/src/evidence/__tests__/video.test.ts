@@ -8,8 +8,9 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { createInstallation, START, startServer } from '../../__tests__/support/server';
-import { auditEvent, system } from '../../audit/events';
+import { system } from '../../audit/author';
 import { apiClient } from '../../client/api-client';
+import { AUDITED_EVENTS, emit } from '../../platform/events';
 import { mainFont } from '../../platform/print/fonts';
 import { verifyRecord } from '../../records/verify/record';
 import { attachMedia } from '../attach';
@@ -87,7 +88,9 @@ test("a copy's event is about whatever its video belongs to", async () => {
   const target = { orgId, ownerId: 'alarm-1', attemptId: null, authorId: userId, receivedAt: now };
   const { writes } = await attachMedia(services, { orgId, userId, now }, [key], target);
   const about = { entity: 'alarm', entityId: 'alarm-1', subject: 'Pump room gas' };
-  await services.commit([...writes, auditEvent(system(orgId, now), { ...about, action: 'raise' })]);
+  // Only hazards take videos so far. Another kind would list this in the catalogue.
+  AUDITED_EVENTS.push('alarm.watermark');
+  await services.commit([...writes, emit('alarm.raise', { author: system(orgId, now), ...about })]);
   await server.sweep();
   const events = db.selectFrom('auditEvents').selectAll().where('entityId', '=', 'alarm-1');
   expect(await events.orderBy('id').execute()).toMatchObject([

@@ -12,7 +12,7 @@ import { addPerson, createOrganisation, createPlant } from '../../__tests__/supp
 import { startServer } from '../../__tests__/support/server';
 import { createAgency, invitation } from '../../organisations/__tests__/agency-support';
 import { up } from '../../platform/db/migrations/260-agency-of-invitation';
-import { update } from '../../platform/db/writes';
+import { raiseRevision, update } from '../../platform/db/writes';
 
 let server, plant;
 beforeAll(async () => {
@@ -83,7 +83,10 @@ test('the upgrade ends the invitations of those already dismissed, and links the
   await server.db.schema.alterTable('memberships').dropColumn('agencyId').execute();
   const employment = { orgId: gone.boss.orgId, userId: gone.inspector.id };
   const deactivatedAt = server.clock.now();
-  await server.services.commit([update('memberships', employment, { deactivatedAt })]);
+  await server.services.commit([
+    update('memberships', employment, { deactivatedAt }),
+    raiseRevision(employment.orgId),
+  ]);
   await up(server.db);
   // A server reads its directories afresh when it starts.
   await plant.admin.call(organisationApi.update, { body: { name: 'Upgraded' } });

@@ -9,7 +9,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } fr
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { update } from '../../platform/db/writes';
+import { raiseRevision, update } from '../../platform/db/writes';
 import { escalationFeature } from '../escalation';
 import { alertsAbout, move, rowOf, setChain } from './support';
 
@@ -125,7 +125,10 @@ describe('an unassigned hazard', () => {
     const leaver = await plant.add('Lev Leaver', ['leader']);
     await setChain(plant, [plant.head, 4], [leaver, 4]);
     const membership = { orgId: plant.orgId, userId: leaver.id };
-    await server.services.commit([update('memberships', membership, { deactivatedAt: START })]);
+    await server.services.commit([
+      update('memberships', membership, { deactivatedAt: START }),
+      raiseRevision(plant.orgId),
+    ]);
     expect((await plant.admin.call(chainApi.get)).steps.map(({ hasLeft }) => hasLeft)).toEqual([
       false,
       true,

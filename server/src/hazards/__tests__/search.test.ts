@@ -3,7 +3,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
-import { auditEvent, system } from '../../audit/events';
+import { system } from '../../audit/author';
+import { emit } from '../../platform/events';
 
 let server, plant;
 const hazards = [];
@@ -11,10 +12,9 @@ const hazards = [];
 const reminders = ({ id }, count, note) =>
   server.services.commit(
     Array.from({ length: count }, () =>
-      auditEvent(system(plant.orgId, 0), {
-        entity: 'hazard',
+      emit('hazard.remind', {
+        author: system(plant.orgId, 0),
         entityId: id,
-        action: 'remind',
         subject: '',
         detail: { note },
       }),

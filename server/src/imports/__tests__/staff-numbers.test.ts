@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { addPerson, createOrganisation, PASSWORD } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
-import { update } from '../../platform/db/writes';
+import { raiseRevision, update } from '../../platform/db/writes';
 
 let server, admin;
 beforeAll(async () => {
@@ -79,6 +79,7 @@ test('someone stored with a mistyped number still signs in, is edited, and is no
   await server.services.commit([
     update('users', { id }, { phone }),
     update('memberships', { orgId, userId: id }, { phone }),
+    raiseRevision(orgId),
   ]);
   const body = { login: '1591234008', password: PASSWORD };
   await server.anonymous.call(accountApi.signIn, { body });

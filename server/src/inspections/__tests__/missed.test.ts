@@ -7,7 +7,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import { up } from '../../platform/db/migrations/250-figures';
 import { handOverInspections } from '../handover';
 import { createTemplate, roundsOf, walk } from './support';

@@ -9,7 +9,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { system } from '../../audit/events';
+import { system } from '../../audit/author';
 import { handOverInspections } from '../handover';
 import { overdueAtInstant } from '../queries';
 import { sweepRounds } from '../sweep';

@@ -1,19 +1,27 @@
 import type { Logger } from 'pino';
 
+import { applyListeners, type Listener } from '../events';
 import type { Keyring } from '../keyring';
 import { isBrokenConstraint, isDeadlock } from './dialect';
 import { applyWrites, drawNumbers } from './statements';
 import type { Database } from './tables';
-import { type Decision, LostRace, type Outcome, type Write } from './writes';
+import {
+  type Decision,
+  LostRace,
+  mapDecision,
+  type Outcome,
+  withoutEvents,
+  type Write,
+} from './writes';
 
 const MOST_PER_TRANSACTION = 100;
 
 export interface Committer {
-  /** Stores all of the writes or none, and resolves once they are durable. */
+  /** Stores the writes and what their events cause, all or none, and resolves once they are durable. */
   commit(writes: Write[]): Promise<void>;
   commit<Answer>(decision: Decision<Answer>): Promise<Answer>;
-  /** Hears what this process has just stored. Returns a function that stops listening. */
-  onCommit(listener: (writes: readonly Write[]) => void): () => void;
+  /** Hears what this process has just stored, with its events. Returns a function that stops. */
+  onCommit(observer: (writes: readonly Write[]) => void): () => void;
 }
 
 interface Waiting {
@@ -43,17 +51,22 @@ async function outcomesOf(db: Database, batch: Waiting[]): Promise<Outcome<unkno
  * The one path to the database for changes. Decisions that arrive while a transaction runs share
  * the next one, which turns many flushes and statements into a few.
  */
-export function createCommitter(db: Database, keys: Keyring, log: Logger): Committer {
+export function createCommitter(
+  db: Database,
+  keys: Keyring,
+  log: Logger,
+  listeners: readonly Listener[],
+): Committer {
   const queue: Waiting[] = [];
-  const listeners = new Set<(writes: readonly Write[]) => void>();
+  const observers = new Set<(writes: readonly Write[]) => void>();
   let draining = false;
 
   function announce(writes: Write[]): void {
-    for (const listener of listeners) {
+    for (const observer of observers) {
       try {
-        listener(writes);
+        observer(writes);
       } catch (error) {
-        log.error({ err: error }, 'a commit listener failed');
+        log.error({ err: error }, 'a commit observer failed');
       }
     }
   }
@@ -63,7 +76,7 @@ export function createCommitter(db: Database, keys: Keyring, log: Logger): Commi
     try {
       const outcomes = await db.transaction().execute(async (transaction) => {
         const decided = await outcomesOf(transaction, batch);
-        await applyWrites(transaction, keys, ...decided.map(({ writes }) => writes));
+        await applyWrites(transaction, keys, ...decided.map(({ writes }) => withoutEvents(writes)));
         applied = true;
         return decided;
       });
@@ -85,13 +98,17 @@ export function createCommitter(db: Database, keys: Keyring, log: Logger): Commi
     draining = false;
   }
 
+  function withConsequences({ writes, answer }: Outcome<unknown>): Outcome<unknown> {
+    return { writes: applyListeners(listeners, writes), answer };
+  }
+
   function commit(given: Write[] | Decision<unknown>): Promise<unknown> {
     const decision = Array.isArray(given) ? { writes: given, answer: undefined } : given;
     if ('writes' in decision && decision.writes.length === 0) {
       return Promise.resolve(decision.answer);
     }
     return new Promise((resolve, reject) => {
-      queue.push({ decision, resolve, reject });
+      queue.push({ decision: mapDecision(decision, withConsequences), resolve, reject });
       if (draining) return;
       draining = true;
       setImmediate(() => void drain());
@@ -100,9 +117,9 @@ export function createCommitter(db: Database, keys: Keyring, log: Logger): Commi
 
   return {
     commit: commit as Committer['commit'],
-    onCommit(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    onCommit(observer) {
+      observers.add(observer);
+      return () => observers.delete(observer);
     },
   };
 }

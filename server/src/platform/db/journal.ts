@@ -18,7 +18,7 @@ import {
 } from './journalled';
 import { toJson } from './json';
 import type { Database, NewRow } from './tables';
-import { type Amendment, type Insert, insertedInto, type Write } from './writes';
+import { type Amendment, type Insert, insertedInto, type RowWrite } from './writes';
 
 type Entry = NewRow<'journal'>;
 
@@ -108,7 +108,7 @@ function wellFormed(values: Facts): Facts {
 }
 
 /** Each database mangles half of an emoji in its own way, and the row must match its entry. */
-export function withStorableText(write: Write): Write {
+export function withStorableText(write: RowWrite): RowWrite {
   if (!isJournalled(write.table)) return write;
   if (write.kind === 'insert') return { ...write, row: wellFormed(write.row) };
   return write.kind === 'update' && write.set ? { ...write, set: wellFormed(write.set) } : write;
@@ -119,7 +119,7 @@ export async function journalInserts(
   db: Database,
   keys: Keyring,
   changes: ChangeSet,
-  writes: readonly Write[],
+  writes: readonly RowWrite[],
 ): Promise<Insert[]> {
   const events = new Map<string, number>();
   for (const { orgId, entityId } of insertedInto('auditEvents', writes)) {

@@ -14,32 +14,10 @@ import {
   type Insert,
   type Lock,
   LostRace,
-  type Write,
+  type RowWrite,
 } from './writes';
 
 type AnyTables = Record<string, Record<string, unknown>>;
-
-/**
- * Tables whose rows make up an organisation's cached directory. Writing to one raises the
- * organisation's revision, so no process can go on granting access from a stale copy.
- */
-const DIRECTORY_TABLES = new Set([
-  'memberships',
-  'departments',
-  'areas',
-  'jobTypes',
-  'escalationSteps',
-]);
-
-function revisedOrganisation(write: Write): string[] {
-  if (write.kind === 'revision') return [write.orgId];
-  if (write.kind === 'lock') return [];
-  const values = write.kind === 'insert' ? write.row : write.where;
-  if (write.table === ('organisations' as string)) return [values.id as string];
-  if (!DIRECTORY_TABLES.has(write.table) || 'keepsRevision' in write) return [];
-  if (typeof values.orgId !== 'string') throw new Error(`A write to ${write.table} needs an orgId`);
-  return [values.orgId];
-}
 
 function matching(where: Amendment['where']): Expression<SqlBool> {
   const eb = expressionBuilder<AnyTables, string>();
@@ -108,18 +86,18 @@ async function insertAll(db: Database, inserts: Insert[]): Promise<void> {
 }
 
 /** A decision that only changes rows by id, and does not mind if they have gone. */
-function plainUpdate([write, ...more]: readonly Write[] = []): Amendment | null {
+function plainUpdate([write, ...more]: readonly RowWrite[] = []): Amendment | null {
   const isPlain = write?.kind === 'update' && !write.mustMatch && write.where.id && !more.length;
   return isPlain ? write : null;
 }
 
 /** Makes one of neighbouring decisions that differ only in their row, as a sweep's often do. */
-function joined(decisions: (readonly Write[])[]): (readonly Write[])[] {
-  const withIds = (write: Amendment, id: unknown[]): Write => ({
+function joined(decisions: (readonly RowWrite[])[]): (readonly RowWrite[])[] {
+  const withIds = (write: Amendment, id: unknown[]): RowWrite => ({
     ...write,
     where: { ...write.where, id },
   });
-  const fewer: (readonly Write[])[] = [];
+  const fewer: (readonly RowWrite[])[] = [];
   for (const writes of decisions) {
     const [last, next] = [plainUpdate(fewer.at(-1)), plainUpdate(writes)];
     if (last && next && isDeepStrictEqual(withIds(last, []), withIds(next, []))) {
@@ -137,7 +115,7 @@ function joined(decisions: (readonly Write[])[]): (readonly Write[])[] {
 export async function applyWrites(
   transaction: Database,
   keys: Keyring,
-  ...decisions: (readonly Write[])[]
+  ...decisions: (readonly RowWrite[])[]
 ): Promise<void> {
   const db = transaction as unknown as Kysely<AnyTables>;
   const all = joined(decisions).flat().map(withStorableText);
@@ -162,7 +140,9 @@ export async function applyWrites(
   }
   const entries = await journalInserts(transaction, keys, changes, all);
   await insertAll(transaction, [...held, ...entries]);
-  const revised = [...new Set(all.flatMap(revisedOrganisation))];
+  const revised = [
+    ...new Set(all.flatMap((write) => (write.kind === 'revision' ? write.orgId : []))),
+  ];
   if (revised.length === 0) return;
   await db
     .updateTable('organisations')

@@ -20,7 +20,6 @@ export interface Amendment {
   where: Values;
   set?: Values;
   mustMatch: boolean;
-  keepsRevision?: true;
 }
 
 export interface Lock {
@@ -36,7 +35,17 @@ interface Revision {
 }
 
 /** A change to the database as plain data, for the committer to store. */
-export type Write = Insert | Amendment | Lock | Revision;
+export type RowWrite = Insert | Amendment | Lock | Revision;
+
+/** Made by `emit`, which knows the names and their payloads. */
+export interface AnyEvent {
+  kind: 'event';
+  name: string;
+  payload: unknown;
+}
+
+/** What a decision returns: changes, and the events from which listeners derive more. */
+export type Write = RowWrite | AnyEvent;
 
 /** Columns that must hold a value, be null, or hold one of several values. */
 type Match<T extends TableName> = { [C in keyof Row<T>]?: Row<T>[C] | readonly Row<T>[C][] };
@@ -98,14 +107,13 @@ export function lock<T extends TableName>(table: T, where: Match<T>): Write {
   return { kind: 'lock', table, where };
 }
 
-/** Makes every process read a directory again, after a change to what it takes from other tables. */
+/** Makes every process read a directory again. An audited change to one does this by its event. */
 export function raiseRevision(orgId: string): Write {
   return { kind: 'revision', table: 'organisations', orgId };
 }
 
-/** For an update of a directory's row in columns that no directory holds. */
-export function keepingRevision(write: Write): Write {
-  return write.kind === 'update' ? { ...write, keepsRevision: true } : write;
+export function withoutEvents(writes: readonly Write[]): RowWrite[] {
+  return writes.filter((write) => write.kind !== 'event');
 }
 
 /** The rows that these writes add to one table. */

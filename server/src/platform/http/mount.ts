@@ -5,6 +5,7 @@ import { parseInput } from '@safety/domain/common/validation';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { mapDecision, type Write } from '../db/writes';
+import { AUDITED_EVENTS, eventsIn } from '../events';
 import type { Platform } from '../services';
 import type { Gate } from './caller';
 import { repeatable } from './idempotency';
@@ -15,7 +16,7 @@ import { readUpload } from './upload';
 
 function requireAuditEvent(endpoint: Endpoint, writes: Write[]): void {
   if (endpoint.unaudited || writes.length === 0) return;
-  if (writes.some(({ table }) => table === ('auditEvents' as string))) return;
+  if (eventsIn(writes, AUDITED_EVENTS).length > 0) return;
   throw new Error(`${endpoint.method} ${endpoint.path} changed something without an audit event`);
 }
 

@@ -1,6 +1,6 @@
 import { SECOND } from '@safety/domain/common/time';
 
-import type { TableName } from '../db/tables';
+import { type EventName, eventsIn } from '../events';
 import type { Platform } from '../services';
 
 /** A daily worker that has failed does not wait another day. */
@@ -10,8 +10,8 @@ const RETRY_AFTER = 30 * SECOND;
 export interface Worker {
   name: string;
   everyMs: number;
-  /** Also runs as soon as this process adds a row to one of these tables. */
-  wakeOn?: TableName[];
+  /** Also runs as soon as this process commits one of these events. */
+  wakeOn?: EventName[];
   run(now: number): Promise<void>;
 }
 
@@ -69,8 +69,7 @@ export function createScheduler(
   }
 
   onCommit((writes) => {
-    const added = new Set(writes.map(({ kind, table }) => kind === 'insert' && table));
-    workers.filter(({ wakeOn }) => wakeOn?.some((table) => added.has(table))).forEach(wake);
+    workers.filter(({ wakeOn }) => wakeOn && eventsIn(writes, wakeOn).length > 0).forEach(wake);
   });
 
   return {

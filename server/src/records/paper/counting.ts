@@ -4,7 +4,7 @@ import { type Figures, figuresOf } from '@safety/domain/dashboard/figures';
 import { levelAndPlanAt } from '@safety/domain/dashboard/level-and-plan';
 import { missingPlanParts } from '@safety/domain/hazards/plan';
 
-import { historiesOf } from '../../audit/events';
+import { historiesOf } from '../../audit/history';
 import type { PlacedHazard } from '../../hazards/figures';
 import { fromJson } from '../../platform/db/json';
 import type { ExportContext } from './context';

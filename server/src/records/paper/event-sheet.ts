@@ -9,7 +9,7 @@ import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { sentenceOf, SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Language } from '@safety/domain/common/language';
 
-import { eventView } from '../../audit/events';
+import { eventView } from '../../audit/history';
 import { searchRecord } from '../search';
 import { type ExportContext, localTime } from './context';
 import { eventsSubtitle } from './filter-text';

@@ -17,14 +17,14 @@ import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
 import { departmentName } from '@safety/domain/organisations/directory';
 
-import { auditEvent, type NewEvent } from '../../audit/events';
 import { loadHazard } from '../../hazards/access';
 import { filteredHazards } from '../../hazards/filters';
-import { hazardDetail, subjectOf } from '../../hazards/views';
+import { aboutHazard, hazardDetail } from '../../hazards/views';
 import type { Services } from '../../organisations/directories';
 import { fromJson, toJson } from '../../platform/db/json';
 import type { Database } from '../../platform/db/tables';
 import { insert } from '../../platform/db/writes';
+import { type Audited, emit } from '../../platform/events';
 import type { Feature } from '../../platform/feature';
 import type { Caller } from '../../platform/http/caller';
 import { decide, respond } from '../../platform/http/routes';
@@ -48,7 +48,7 @@ const FORMATS: Record<ExportKind, typeof PDF> = {
 };
 
 /** `tag` ends the file's name, and is never text that a user typed. */
-type Subject = Pick<NewEvent<'export'>, 'subject' | 'departmentId' | 'areaId' | 'detail'> & {
+type Subject = Pick<Audited, 'subject' | 'departmentId' | 'areaId' | 'detail'> & {
   tag: string;
 };
 
@@ -62,12 +62,8 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
     const row = await loadHazard(db, caller, request.hazardId);
     if (!papersOf(await hazardDetail(db, caller, row, [])).includes(request.kind))
       throw paperNotDue();
-    return {
-      tag: row.number,
-      subject: subjectOf(row),
-      departmentId: row.departmentId,
-      areaId: row.areaId,
-    };
+    const { subject, departmentId, areaId } = aboutHazard(row);
+    return { tag: row.number, subject, departmentId, areaId };
   }
   if (request.kind === 'ledger') {
     const beyond = filteredHazards(db, caller, request.filter)
@@ -129,11 +125,10 @@ export function paperFeature(services: Services): Feature {
           failure: null,
           expiresAt: null,
         };
-        const event = auditEvent(caller, {
+        const event = emit(`export.${kind}`, {
+          author: caller,
           ...about,
-          entity: 'export',
           entityId: job.id,
-          action: kind,
           detail: { ...detail, request: body },
         });
         return { writes: [insert('exports', job), event], answer: jobView(job) };

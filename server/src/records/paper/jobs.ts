@@ -10,6 +10,7 @@ import { ignoreLostRace } from '../../platform/db/committer';
 import { fromJson } from '../../platform/db/json';
 import type { Row } from '../../platform/db/tables';
 import { LostRace, remove, update } from '../../platform/db/writes';
+import { eventsOf } from '../../platform/events';
 import { eachRow } from '../../platform/jobs/each-row';
 import { leaseDue } from '../../platform/jobs/lease';
 import type { Worker } from '../../platform/jobs/workers';
@@ -92,7 +93,7 @@ export function exportWorkers(services: Services, signal: AbortSignal): Worker[]
   const exporters = Array.from({ length: AT_ONCE }, (_, lane): Worker => ({
     name: `exporter-${lane + 1}`,
     everyMs: LEASE,
-    wakeOn: ['exports'],
+    wakeOn: eventsOf('export'),
     run: drain,
   }));
   return [...exporters, { name: 'export-clearer', everyMs: MINUTE, run: clear }];

@@ -17,7 +17,7 @@ import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
 import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, memberName } from '@safety/domain/organisations/directory';
 
-import { historiesOf } from '../../audit/events';
+import { historiesOf } from '../../audit/history';
 import { hazardsDuring } from '../../hazards/figures';
 import { filteredHazards } from '../../hazards/filters';
 import type { HazardRow } from '../../hazards/views';

@@ -7,9 +7,9 @@ import { fileName } from '@safety/domain/evidence/file-name';
 import { ZipFile } from 'yazl';
 
 import type { EventProof } from '../../audit/chain';
-import { auditEvent } from '../../audit/events';
 import { signingKey } from '../../audit/seals';
 import { sha256 } from '../../audit/signing';
+import { emit } from '../../platform/events';
 import { verifyHazard } from '../verify/hazard';
 import { Discrepancy } from '../verify/run';
 import type { HazardCase } from './case';
@@ -44,10 +44,9 @@ export async function provenEvents(
   } catch (error) {
     if (!(error instanceof Discrepancy)) throw error;
     const { finding } = error;
-    const refusal = auditEvent(caller, {
-      entity: 'record',
+    const refusal = emit('record.refuse_paper', {
+      author: caller,
       entityId: orgId,
-      action: 'refuse_paper',
       subject: hazard.number,
       detail: { finding },
     });

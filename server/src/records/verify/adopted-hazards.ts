@@ -2,7 +2,7 @@ import type { AuditEvent } from '@safety/domain/audit/api';
 import { type RecordedHazard, replayHazard } from '@safety/domain/audit/replay';
 import { type Plan, PLAN_PARTS } from '@safety/domain/hazards/plan';
 
-import { historiesOf } from '../../audit/events';
+import { historiesOf } from '../../audit/history';
 import type { Facts, Journalled } from '../../platform/db/journalled';
 import { fromJson, type Json } from '../../platform/db/json';
 import { aboutRow } from './findings';

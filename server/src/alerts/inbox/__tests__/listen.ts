@@ -17,6 +17,7 @@ export async function listen(client) {
     ended: false,
     notices: () => dataOf('notices').flatMap((data) => JSON.parse(data)),
     paths: () => stream.notices().map(({ path }) => path),
+    topics: () => [...new Set(dataOf('topics').flatMap((data) => data.split(' ')))].sort(),
     changes: () => dataOf('changed'),
   };
   const sink = new WritableStream({ write: (text) => void (stream.text += text) });

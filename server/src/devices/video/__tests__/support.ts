@@ -3,7 +3,7 @@ import { createServer, get } from 'node:http';
 
 import type { Plant } from '../../../__tests__/support/plant';
 import type { TestServer } from '../../../__tests__/support/server';
-import { system } from '../../../audit/events';
+import { system } from '../../../audit/author';
 import { startCamera } from '../../../simulator/camera';
 import { grantCameraNetworks } from '../networks';
 

@@ -1,0 +1,19 @@
+import { alertListeners } from './alerts/queue';
+import { auditListeners } from './audit/listeners';
+import { alarmListeners } from './devices/alarms/announce';
+import { gridListeners } from './hazards/grid-notices';
+import { hazardListeners } from './hazards/notices';
+import { roundListeners } from './inspections/notices';
+import { directoryListeners } from './organisations/listeners';
+import type { Listener } from './platform/events';
+
+/** The server and the command both commit through these. */
+export const LISTENERS: Listener[] = [
+  ...auditListeners,
+  ...directoryListeners,
+  ...alertListeners,
+  ...hazardListeners,
+  ...gridListeners,
+  ...roundListeners,
+  ...alarmListeners,
+];
