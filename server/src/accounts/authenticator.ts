@@ -25,7 +25,10 @@ async function stepOf(key: string, typed: string, now: number): Promise<number> 
   return totp.counter({ timestamp: now }) + drift;
 }
 
-/** Spends a code, if the account asks for one. Either way, it must still do so when this is stored. */
+/**
+ * Uses up an authenticator code if the account needs one. The write fails if its two-step setting
+ * changes meanwhile.
+ */
 export async function secondFactor(
   platform: Platform,
   { id, authenticatorKey, authenticatorStep }: Row<'users'>,
@@ -64,7 +67,7 @@ async function turnOn(platform: Platform, call: Call<typeof api.turnOn>): Promis
     update('users', { id, authenticatorKey: null }, { authenticatorKey, authenticatorStep }),
     ...writes,
     ...endOtherSessions(caller, now),
-    // From now on only the operator's code may get past it.
+    // Voids admins' reset codes: from now on only the operator may reset this account.
     voidResetCodes(id),
     ...(await ownEvents(platform.db, id, 'authenticator_on', now)),
   ];

@@ -53,7 +53,7 @@ async function signIn(
   const spent = await secondFactor(platform, account, body.code, now);
   const { writes, answer } = openSession(keys, account.id, { request, now });
   const events = await ownEvents(db, account.id, 'sign_in', now);
-  // A password that is being replaced at this very moment must not open a session.
+  // The write fails if the password changes meanwhile, so an old password opens no session.
   const { id, passwordHash } = account;
   const stillTheirs = lock('users', { id, passwordHash });
   return commit({
@@ -62,7 +62,7 @@ async function signIn(
   });
 }
 
-/** Whoever held the account before may have given it their own WeChat and authenticator. */
+/** Removes the WeChat link and authenticator, which whoever had the account before may have set. */
 async function afterReset(
   platform: Platform,
   { id: userId, wechatOpenid, authenticatorKey }: Row<'users'>,

@@ -65,7 +65,7 @@ export function stillSignedIn(id: string): Write {
   return lock('sessions', { id, endedAt: null });
 }
 
-/** Ends them by account and not by id, which takes in one that is being opened just now. */
+/** Ends them by account and not by id, to include a session that is being opened right now. */
 export function endOtherSessions({ userId, sessionId }: Account, now: number): Write[] {
   return [
     stillSignedIn(sessionId),
@@ -86,8 +86,8 @@ function isLive(session: Row<'sessions'> | undefined, now: number): session is R
 }
 
 /**
- * Each refresh token yields the next. The one before still works until its successor is used, so
- * a lost answer signs nobody out. Anything older is a copy in other hands, and ends the session.
+ * Each refresh token yields the next. The previous one works until its successor is used, so a lost
+ * answer signs nobody out. An older one must be a stolen copy, and ends the session.
  */
 export async function rotateSession(
   { db, keys, commit }: Platform,

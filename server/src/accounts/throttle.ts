@@ -54,7 +54,10 @@ export function throttle(
   };
 }
 
-/** Guesses at an account's password on signing in. An address that has had its share adds no more. */
+/**
+ * Limits password guesses by address and by account. An address over its limit adds nothing to the
+ * account's count.
+ */
 export function signInThrottle(
   platform: Platform,
   { account, address }: { account: string; address: string },

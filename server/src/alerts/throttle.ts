@@ -3,7 +3,7 @@ import { HOUR } from '@safety/domain/common/time';
 
 import type { NumberedOutcome, Outcome } from '../platform/db/writes';
 
-/** For what one person can spend of the operator's messages and quota at the press of a button. */
+/** Limits actions that let one person use up the operator's SMS or WeChat quota. */
 export function atMostHourly<Answer>(
   most: number,
   name: string,

@@ -90,8 +90,8 @@ async function adoptOrganisation(
 }
 
 /**
- * After an upgrade, enters the tables and columns that the journal did not cover, as they stand.
- * What it covered already is left alone, so an upgrade cannot make a forgery good.
+ * After an upgrade, adds newly covered tables and columns to the journal with their current values.
+ * What was already covered is left alone, so an upgrade cannot hide a forgery.
  */
 export async function adoptRows({ db, keys, log }: Platform): Promise<void> {
   const isCurrent = (coverages: Coverage[] = []): boolean =>

@@ -47,7 +47,7 @@ export function checkpointOf(seal: Seal, publicKey: string): Checkpoint {
   return { orgId, number, events, sealedAt: toIso(seal.sealedAt), hash, signature, publicKey };
 }
 
-/** Whether it was signed by the key that it names. Whose key that is, the caller must judge. */
+/** Whether it was signed by the key that it names. The caller decides whether to trust that key. */
 export function isAuthentic(checkpoint: Checkpoint): Promise<boolean> {
   const { publicKey, signature } = checkpoint;
   return isSignedBy(publicKey, 'checkpoint', statementOf(checkpoint), signature);

@@ -36,7 +36,8 @@ async function resetReadings(db: Database, now: number): Promise<void> {
 export async function resetDeviceTimes({ db, commit }: Platform, now: number): Promise<void> {
   const future = now + CLOCK_TOLERANCE;
   const devices = db.updateTable('devices');
-  // A sighting from the future proves nothing. The device gets as long to report as after a start.
+  // A last-seen time in the future is discarded. The device then gets the same grace as after a
+  // server start.
   const watchedFrom = now + OFFLINE_AFTER;
   for (const seenAt of ['sensorSeenAt', 'cameraSeenAt'] as const) {
     const unseen = { [seenAt]: now - OFFLINE_AFTER, watchedFrom };

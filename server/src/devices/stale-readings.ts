@@ -23,7 +23,10 @@ function watchedGauges(device: DeviceRow): Gauge[] {
   return gauges.filter((gauge) => hasThreshold(thresholds, gauge));
 }
 
-/** Measured against the sensor's last word, so that a device that dies whole is only offline. */
+/**
+ * Measured from the sensor's last message, so that a device that is wholly offline gets only an
+ * offline alarm.
+ */
 function stoppedTypes(device: DeviceRow, now: number): string[] {
   const { sensorSeenAt, staleAfterMinutes, watchedFrom } = device;
   if (sensorSeenAt === null || statusAt(sensorSeenAt, now) === 'offline') return [];
@@ -78,7 +81,7 @@ export function staleReadingWatch(services: Services, startedAt: () => number): 
         if (own.some((alarm) => alarm.type === type)) continue;
         writes.push(...raiseAlarm(await directoryOf(orgId), device, { ...FAULT, type }, now));
       }
-      // Loses its race to an edit, to maintenance and to retirement.
+      // Fails as a lost race if the device was edited, retired or put in maintenance meanwhile.
       if (writes.length > 0) await commit([lock('devices', { id, version }), ...writes]);
     });
   }

@@ -75,10 +75,10 @@ declare module '../platform/db/tables' {
       /** Its type until it clears. A unique index on this allows one active alarm of a type. */
       activeType: string | null;
       source: AlarmSource;
-      /** As it stands now. Once cleared, the gravest that it reached. */
+      /** The current severity. Once cleared, the highest that it reached. */
       severity: Severity;
       peakSeverity: Severity;
-      /** What people were last alerted to, which sets the pace of its climb. */
+      /** The severity of the last alert, which sets how fast it escalates. */
       alertSeverity: Severity;
       /** Which way its values get worse. */
       direction: Direction;
@@ -101,7 +101,10 @@ declare module '../platform/db/tables' {
       /** Null while maintenance holds its alert back. */
       alertedAt: number | null;
       waiting: 0 | 1;
-      /** Of devices that fell silent together, the one alarm that alerts and climbs for them all. */
+      /**
+       * For devices that went offline together: the one alarm that alerts and escalates for them
+       * all.
+       */
       outageId: string | null;
       escalationLevel: number;
       escalatedAt: number | null;

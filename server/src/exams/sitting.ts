@@ -85,7 +85,10 @@ function withAnswers(attempt: AttemptRow, given: GivenAnswers): AttemptRow {
   return { ...attempt, answers: toJson(answers) };
 }
 
-/** Loses its race to another answer or to the marking, so a score always fits its answers. */
+/**
+ * Fails as a lost race if another answer or the marking came first, so a score always fits its
+ * answers.
+ */
 function advance(was: AttemptRow, { answers, score, submittedAt }: AttemptRow): Write {
   const unchanged = { id: was.id, answers: was.answers, submittedAt: null };
   return update('examAttempts', unchanged, { answers, score, submittedAt });

@@ -55,7 +55,9 @@ function handTo(
   return { set: { assigneeId, assignerId: caller.userId }, writes };
 }
 
-/** Giving a colleague more time and then taking the work over would be giving it to oneself. */
+/**
+ * Nobody may take over work whose deadline they extended, since that would be extending their own.
+ */
 function refuseOwnExtension(caller: Caller, hazard: HazardRow, timeline: AuditEvent[]): void {
   const { timeZone } = caller.directory.organisation;
   const { defaultDeadline } = deadlineHistory(timeline, hazard, timeZone);
@@ -161,7 +163,7 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
     const handing = handTo(caller, hazard, assigneeId);
     const timeline = await historyOf(platform.db, hazard.orgId, 'hazard', hazard.id);
     if (assigneeId === caller.userId) refuseOwnExtension(caller, hazard, timeline);
-    // Words that are sent back unchanged stay their author's.
+    // Unchanged instructions stay credited to their original author.
     const isKept = note === (instructionsIn(timeline)?.text ?? '');
     return { ...handing, detail: { reason, note: isKept ? undefined : note } };
   },

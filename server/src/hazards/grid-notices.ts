@@ -31,7 +31,7 @@ function newsForRaiser(was: HazardRow, is: HazardRow): AlertEvent | null {
   return is.deadline > was.deadline ? 'grid_extended' : null;
 }
 
-/** Only then do a cell's officers see a hazard that they did not raise. */
+/** A cell's officers see a hazard that they did not raise only while it is major and open. */
 function isWatched({ level, state }: Standing): boolean {
   return level === 'major' && isOpen(state);
 }
@@ -141,7 +141,7 @@ function withdrawOutdated({ author, directory, was, is, grid }: Audited & Hazard
 function alertCell({ author, directory, was, is, grid }: Audited & HazardMoved): Write[] {
   const event = newsForCell(was, is);
   if (!event || !grid?.cell) return [];
-  // Once it is lowered the hazard is out of their sight, and its enterprise is not.
+  // Officers cannot open a hazard once it is lowered, so the alert links to the enterprise.
   const enterprise = {
     kind: 'hazard',
     id: is.orgId,

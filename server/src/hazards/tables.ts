@@ -47,7 +47,9 @@ declare module '../platform/db/tables' {
       closedAt: number | null;
       lastAction: LastMove['lastAction'];
       lastActorName: string;
-      /** Counts people's moves. The sweep leaves it alone, so it never overtakes anyone. */
+      /**
+       * Counts people's moves. The sweep leaves it alone, so it never makes a person's move stale.
+       */
       version: number;
     };
     rectifications: {

@@ -33,7 +33,8 @@ function selfCheck(services: Services, checks: Checks): Worker {
     async run(now) {
       await checks.probe();
       const problems = await checks.problems(now);
-      // Only what two checks in a row have found, so that a database's restart wakes nobody.
+      // Only problems that two checks in a row have found, so that a database restart alerts
+      // nobody.
       const lasting = problems.filter(({ kind }) => before.some((each) => each.kind === kind));
       before = problems;
       await alertOperator(lasting, now);
@@ -41,7 +42,7 @@ function selfCheck(services: Services, checks: Checks): Worker {
   };
 }
 
-/** The server's care of itself: health, metrics, the daily backup and alerts to the operator. */
+/** Health, metrics, the daily backup and alerts to the operator. */
 export function monitoringFeature(
   services: Services,
   runs: WorkerRuns,
@@ -71,7 +72,8 @@ export function monitoringFeature(
         await sql`select 1`.execute(db);
         const problems = (await checks.problems(now)).map(({ kind }) => kind);
         const answer = { version: VERSION, problems };
-        // A load balancer drops a server that answers 503, so one that can take alarms must not.
+        // A load balancer drops a server that answers 503, so answer it only when alarms cannot be
+        // stored.
         if (problems.includes('database_unwritable'))
           return reply.code(503).send({ status: 'failing', ...answer });
         return { status: problems.length > 0 ? 'degraded' : 'ok', ...answer } as const;

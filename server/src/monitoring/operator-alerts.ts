@@ -20,7 +20,7 @@ import { insert, update } from '../platform/db/writes';
 import { sharedAddress } from '../platform/http/shared-address';
 
 const REMIND_AFTER = DAY;
-/** A problem that has been away this long is news when it comes back. */
+/** A problem that has been gone this long is alerted again if it returns. */
 const OVER_AFTER = HOUR;
 
 interface Audience {

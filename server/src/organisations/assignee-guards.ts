@@ -11,8 +11,8 @@ import type { Caller } from '../platform/http/caller';
 import { chosenMember } from './choices';
 
 /**
- * Checks that someone can be given a hazard, a template or a round, and returns the write that
- * must go with it.
+ * Checks that someone can be given a hazard, template or round. Returns a write to commit with the
+ * assignment, which fails if they leave meanwhile.
  */
 export function guardAssignee({ directory, orgId, now }: Caller, userId: string): Write {
   const assignee = chosenMember(directory, userId, 'assigneeId', now);
@@ -21,7 +21,7 @@ export function guardAssignee({ directory, orgId, now }: Caller, userId: string)
   return guardActiveMember({ orgId, userId });
 }
 
-/** Of this write and that person's departure, whichever is second loses its race. */
+/** If this write and the person's departure race, the second fails and is decided again. */
 export function guardActiveMember({ orgId, userId }: { orgId: string; userId: string }): Write {
   return update(
     'memberships',
@@ -30,7 +30,10 @@ export function guardActiveMember({ orgId, userId }: { orgId: string; userId: st
   );
 }
 
-/** Loses its race if they are given anything after this call, so make it before reading their work. */
+/**
+ * A write that fails if the person is given work after this call. Call it before reading their
+ * work.
+ */
 export async function guardNoNewWork(db: Database, orgId: string, userId: string): Promise<Write> {
   const { lastEntrusted } = await db
     .selectFrom('memberships')

@@ -19,7 +19,10 @@ declare module '../platform/db/tables' {
       /** GeoJSON in WGS-84. */
       shape: Json<Shape>;
       archivedAt: number | null;
-      /** Placing an enterprise raises it too, so that no cell is archived with one inside. */
+      /**
+       * Placing an enterprise also raises it, so that a cell cannot be archived while one is being
+       * placed.
+       */
       version: number;
     };
     cellOfficers: { cellId: string; userId: string };

@@ -18,7 +18,7 @@ export interface Services extends Platform {
 
 const revisions = new WeakMap<Directory, number>();
 
-/** Makes a decision lose its race if anything in the directory has changed since it was read. */
+/** A write that fails as a lost race if the directory has changed since it was read. */
 export function guardDirectory(directory: Directory): Write {
   const revision = revisions.get(directory) ?? -1;
   return update(
@@ -56,7 +56,7 @@ function namedIn<R extends Row<'jobTypes'>>(
 }
 
 async function readDirectory(db: Database, orgId: string): Promise<Directory> {
-  // Read first: a change that slips in below then leaves this copy marked as outdated.
+  // The revision is read first, so a change during the reads below marks this copy as outdated.
   const { id, name, type, timeZone, categories, criticalMinutes, revision } = found(
     await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
   );

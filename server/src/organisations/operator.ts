@@ -27,7 +27,10 @@ import { foundOrganisation } from './founding';
 import { passOperatorRole } from './operator-role';
 import { issueCode } from './people';
 
-/** The operator acts in organisations that they are no member of, under their first name given. */
+/**
+ * The operator acts in organisations that they are not a member of, under the name in their oldest
+ * membership.
+ */
 async function actingAs(
   db: Database,
   { userId }: Account,

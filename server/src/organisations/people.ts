@@ -112,7 +112,10 @@ async function loginCorrection(
   return [update('users', { id: userId }, contacts)];
 }
 
-/** What no admin may do for a shared account, its holder may. */
+/**
+ * Lets a person make this organisation's phone or e-mail their sign-in. No admin may do that for a
+ * shared account.
+ */
 async function adoptContacts(
   platform: Platform,
   call: Call<typeof peopleApi.adoptContacts>,
@@ -202,7 +205,7 @@ export async function issueCode(
   }
   const code = replacementCode(keys, { orgId, userId }, now, isReset ? 'reset' : 'join');
   const event = personEvent(author, member, isReset ? 'issue_reset' : 'reinvite');
-  // Joining voids only the codes that are stored by then, so a later one must be decided again.
+  // Fails if they join meanwhile, since joining voids only the codes that are already stored.
   const stillNotJoined = memberships
     .filter(({ joinedAt }) => joinedAt === null)
     .map((other) => lock('memberships', { orgId: other.orgId, userId, joinedAt: null }));
@@ -232,7 +235,8 @@ export function peopleRoutes(platform: Platform): Route[] {
     decide(peopleApi.update, (call) => editPerson(db, call)),
     decide(peopleApi.signOut, ({ caller, params, now }) => {
       const member = found(caller.directory.members.get(params.id));
-      // Any admin can invite any number, which must give no hold over its account.
+      // Any admin can invite any phone number, so an invitation must give no control over that
+      // account.
       if (statusOf(member, now) !== 'active') throw notFound();
       const ending = endSessions({ userId: member.userId }, now);
       return { writes: [...ending, personEvent(caller, member, 'force_sign_out')], answer: {} };

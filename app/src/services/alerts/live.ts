@@ -62,14 +62,14 @@ export function startLiveUpdates(): () => void {
         justOpened = false;
         // This also renews the token, and brings alerts through a proxy that passes no stream.
         await catchUp({ quiet, signal: until });
-        // Whatever changed before the stream opened went unheard.
+        // Changes made before the stream opened were missed, so refresh once it is open.
         await readStream(until, () => announce(useSession.getState().orgId, EVERYTHING), onEvent);
       } catch {
         // Being offline is ordinary, and the screens say so themselves.
       }
       if (until.aborted) return;
       wait = Date.now() - began > MINUTE ? FIRST_PAUSE : Math.min(2 * wait, LONGEST_PAUSE);
-      // At random, so that a restarted server is not met by every app at once.
+      // A random delay, so that apps do not all reconnect to a restarted server at once.
       await pause(wait * (0.25 + 0.75 * Math.random()), until);
     }
   }

@@ -11,10 +11,10 @@ const MOST_REMEMBERED = 300;
 const MOST_SHOWN_AT_ONCE = 4;
 
 interface Shown {
-  /** Another sign-in starts with none. */
+  /** The list is reset when the sign-in changes. */
   signInId: string | null;
   ids: string[];
-  /** Received, which the server has yet to hear. */
+  /** Notices whose delivery has not yet been reported to the server. */
   unconfirmed: string[];
 }
 

@@ -25,7 +25,7 @@ export function createRefresher(): { request(topics: string[]): void; stop(): vo
     const affected = showing(wanted);
     // A request under way is left to finish, and may have been answered before the change.
     wanted = new Set(queryClient.isFetching(affected) > 0 ? wanted : []);
-    // An app that nobody is looking at fetches when they come back to it.
+    // An app in the background refetches when it returns to the foreground.
     const refetchType = focusManager.isFocused() ? 'active' : 'none';
     void queryClient.invalidateQueries({ ...affected, refetchType }, { cancelRefetch: false });
     resting = setTimeout(run, AT_MOST_EVERY);

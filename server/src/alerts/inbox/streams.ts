@@ -16,7 +16,7 @@ import type { Signal } from './signals';
 const MOST_PER_PERSON = 10;
 const MOST_UNSENT_BYTES = 256 * 1024;
 const SESSIONS_A_QUERY = 1000;
-// Each app that hears of a change asks for its screen again, so a crowd hears of it in turn.
+// Each app refetches when told of a change, so the signals to many apps are spread over time.
 const SPREAD_PER_APP = 50;
 const LEAST_SPREAD = 400;
 
@@ -32,7 +32,7 @@ interface Stream extends Account {
 interface Streams {
   open(account: Account, reply: FastifyReply): Promise<void>;
   hear(signals: Signal[]): void;
-  /** Ends the streams whose access has lapsed, and tells the rest that the line is alive. */
+  /** Ends the streams whose access has lapsed, and sends a heartbeat to the rest. */
   beat(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -206,7 +206,7 @@ export function createStreams(services: Services): Streams {
       if (stopped || response.destroyed || reply.request.method === 'HEAD')
         return void response.end();
 
-      // The oldest gives way: it is most likely a phone that lost its signal without a goodbye.
+      // Closes the oldest stream, which is most likely a phone that lost its connection.
       const own = [...(byId.get(account.userId) ?? [])];
       own.slice(0, 1 - MOST_PER_PERSON).forEach(end);
       const stream: Stream = { ...account, orgIds, response, sent: new Set(), unsent: new Map() };

@@ -100,13 +100,16 @@ function summaryOf(
 function eventOf(alarm: AlarmRow, action: ActionOn<'alarm'>): AlertEvent {
   if (staleTypeOf(alarm.type) !== null) return 'sensor_fault';
   if (alarm.source === 'silence') return 'device_offline';
-  // A move is news only to the head who now answers for it.
+  // A move is alerted only to the department head who is now responsible.
   return alarm.alertSeverity === 'critical' && action !== 'move'
     ? 'critical_alarm'
     : 'device_alarm';
 }
 
-/** An event with the alerts that it causes: none while it is silenced, or another speaks for it. */
+/**
+ * An event with its alerts. There are none in maintenance, or when an outage's alert covers the
+ * alarm.
+ */
 export function announce(
   directory: Directory,
   alarm: AlarmRow,

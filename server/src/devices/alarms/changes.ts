@@ -1,7 +1,7 @@
 import { lock, update, type Write } from '../../platform/db/writes';
 import type { AlarmRow } from '../tables';
 
-/** What decisions about an alarm rest on. Its values are left out, as any reading moves them. */
+/** The columns that decisions depend on. Values are left out, since every reading changes them. */
 const STATE = [
   'id',
   'severity',
@@ -19,10 +19,13 @@ function columnsOf(alarm: AlarmRow, keys: readonly (keyof AlarmRow)[]): Partial<
   return Object.fromEntries(keys.map((key) => [key, alarm[key]]));
 }
 
-/** Stores what differs. It loses its race if the alarm's state, or any of that, has changed. */
+/**
+ * Stores the changed columns. Fails as a lost race if they or the alarm's state have changed since
+ * the read.
+ */
 export function changeAlarm(was: AlarmRow, is: AlarmRow): Write[] {
   const changed = (Object.keys(is) as (keyof AlarmRow)[]).filter((key) => is[key] !== was[key]);
-  // An alarm must not be called quiet or over on the strength of a stale read.
+  // A signal that arrived since the read must stop the alarm from being marked quiet or cleared.
   const ends = changed.includes('quietAt') || changed.includes('clearedAt');
   const asRead = columnsOf(was, [...STATE, ...changed, ...(ends ? (['heardAt'] as const) : [])]);
   return changed.length > 0 ? [update('alarms', asRead, columnsOf(is, changed))] : [];

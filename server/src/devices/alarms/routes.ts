@@ -23,7 +23,7 @@ import { acknowledgeAlarm, clearAlarm, cleared } from './lifecycle';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
 
-/** A report that waited offline does not answer an alert that went out again meanwhile. */
+/** Whether the report settles the alarm. One made before the alarm's latest alert does not. */
 function concludes({ foundAt }: Hazard, alarm: AlarmRow): boolean {
   const hasAlertedSince = (alarm.alertedAt ?? 0) > Math.max(alarm.at, Date.parse(foundAt));
   return isUndecided(alarm) && !hasAlertedSince;

@@ -95,7 +95,8 @@ function repeatAlarm(scene: Scene, was: AlarmRow, signal: Signal, misled: string
         ]
       : [];
   const reason = reasonToAlert(was, ownThresholds(device, was), signal, now);
-  // Starting its climb again at every report would keep a slow device from the top of the chain.
+  // Keeps the escalation level, or a device that reports rarely would never reach the top of the
+  // chain.
   const climbsOn = reason === 'renewed' && was.waiting === 1 && was.alertedAt !== null;
   if (!reason || (climbsOn && inMaintenance(device, now))) {
     const noted = misled.length > 0 ? correct(is) : noteChange(was, is, now);

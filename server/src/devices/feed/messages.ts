@@ -64,7 +64,7 @@ async function triggerAlarm(
   return takeSignal(services.db, scene, active, { ...signal, direction, leadUp });
 }
 
-/** A device's first word after a silence clears its offline alarm. */
+/** A device's first message after being offline clears its offline alarm. */
 async function welcomeBack({ services, device, now }: Arrival): Promise<Write[]> {
   const { id, orgId, sensorSeenAt, cameraSeenAt } = device;
   if (statusAt(sensorSeenAt, now) === 'online' || (sensorSeenAt ?? cameraSeenAt) === null)
@@ -84,7 +84,7 @@ async function onReading(arrival: Arrival, { type, value, unit }: Reading): Prom
   const thresholds = fromJson(device.thresholds);
   const before = gauges.find((gauge) => gauge.type === type);
   if (!before && gauges.length >= MAX_TYPES) {
-    // A type that is no longer sent gives up its place, unless a threshold misses it.
+    // Makes room by dropping a type that is no longer sent and has no threshold.
     // One that has a threshold always gets a place.
     const isWatched = hasThreshold(thresholds, { type });
     const spare = gauges.findIndex(
@@ -167,7 +167,7 @@ async function onAlarm(arrival: Arrival, message: AlarmMessage): Promise<Write[]
   return [...writes, ...(await triggerAlarm(arrival, active, signal))];
 }
 
-/** What a message changes. A plain heartbeat has no writes of its own: it joins a round. */
+/** The writes for a message. A plain heartbeat has none, since the write batcher stores it. */
 export function decideMessage(
   arrival: Arrival,
   kind: MessageKind,

@@ -124,7 +124,7 @@ export function createCommitter(
   };
 }
 
-/** For sweeps: a row that someone else changed first is left for the next round. */
+/** For sweeps: a row that someone else changed first is left for the next run. */
 export async function ignoreLostRace(committing: Promise<unknown>): Promise<void> {
   try {
     await committing;

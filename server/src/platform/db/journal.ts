@@ -67,7 +67,7 @@ export class ChangeSet {
     this.add(table, row, { kind: 'insert', set: factsIn(table, row) });
   }
 
-  /** `row` is as the write found it. A forgery in it goes on record, and is not written over. */
+  /** `row` is the row before the write. Recording it keeps an earlier forgery detectable. */
   addAmended(table: Journalled, row: Facts, { kind, set = {} }: Amendment): void {
     const changed = Object.keys(set).filter(
       (column) =>

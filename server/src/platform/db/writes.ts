@@ -50,7 +50,7 @@ export type Write = RowWrite | AnyEvent;
 /** Columns that must hold a value, be null, or hold one of several values. */
 type Match<T extends TableName> = { [C in keyof Row<T>]?: Row<T>[C] | readonly Row<T>[C][] };
 
-/** Someone else changed what a decision was based on. Deciding again is the cure. */
+/** Someone else changed what a decision was based on, so it has to be decided again. */
 export class LostRace extends Error {}
 
 /** Breaking a unique index gives `ifDuplicate`, or else a lost race. */

@@ -128,7 +128,7 @@ export async function checkChain(run: VerifyRun, lastSeal: number): Promise<numb
   return sealedIds;
 }
 
-/** An event outside the seals must be queued for the next, and its files must be sound. */
+/** An unsealed event must be queued for the next seal, and its files must be intact. */
 export async function checkUnsealed(run: VerifyRun, sealedIds: number[]): Promise<void> {
   const { db, orgId } = run;
   const sealed = Float64Array.from(sealedIds).sort();

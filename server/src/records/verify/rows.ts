@@ -33,7 +33,9 @@ function differing(table: Journalled, sealed: Facts, found: Facts, columns: stri
     }));
 }
 
-/** Applies a change, unless it found the row otherwise than the changes before it left it. */
+/**
+ * Applies a change, unless its recorded starting values differ from what earlier changes produced.
+ */
 function apply(rows: RowSet, change: RowChange): Mismatch | undefined {
   const { kind, table, id, set, before = {}, digest } = change;
   const row = rows.get(table, id);
@@ -75,7 +77,7 @@ function replay({ keys }: VerifyRun, entries: Entries): Replay {
 }
 
 function compare(told: Replay, stored: RowSet): Mismatch | undefined {
-  // A digest says only that something differed, so a value that still differs is named instead.
+  // A digest cannot say what differed, so name a value that still differs, if there is one.
   if (told.mismatch && told.mismatch.problem !== 'row_was_altered') return told.mismatch;
   for (const [table, sealed] of told.rows) {
     const row = stored.get(table, sealed.id);
@@ -114,8 +116,8 @@ async function storedRows(
       where ${sql.ref(subject)} in (${sql.join(ids)})`.execute(db);
     for (const row of rows) {
       const id = subjectIdOf(table, row);
-      // A hazard shows its attempts and files whatever organisation they name. Alerts about it
-      // may truly be another's, such as a grid's.
+      // A hazard shows its attempts and files even if their `orgId` was altered, so those are
+      // checked too. Its alerts may really belong to another organisation, such as a government's.
       const isShown =
         subject !== 'id' && table !== 'alerts' && replays.get(id)?.rows.get('hazards', id);
       if (row.orgId === orgId || isShown) stored.get(id)?.set(table, row);
