@@ -11,18 +11,23 @@ import { adoptRows } from './audit/adopt-rows';
 import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
 import { dashboardFeature } from './dashboard/feature';
+import { alarmObligations } from './devices/alarms/obligation';
 import { devicesFeature } from './devices/feature';
 import { liveViewFeature } from './devices/video/feature';
 import { evidenceFeature } from './evidence/feature';
 import { examsFeature } from './exams/feature';
+import { examObligations } from './exams/obligation';
 import { gridFeature } from './grid/feature';
 import { handoverFeature } from './handover/feature';
-import { escalationFeature } from './hazards/escalation';
 import { hazardsFeature } from './hazards/feature';
+import { hazardObligations } from './hazards/obligation';
 import { importsFeature } from './imports/feature';
 import { inspectionsFeature } from './inspections/feature';
+import { roundObligations } from './inspections/obligation';
 import { LISTENERS } from './listeners';
 import { monitoringFeature } from './monitoring/feature';
+import { createObligations, type Obligations, obligationsFeature } from './obligations/feature';
+import type { ObligationKind } from './obligations/kind';
 import { chainFeature } from './organisations/chain';
 import { type Services, withDirectories } from './organisations/directories';
 import { emergencyFeature } from './organisations/emergency';
@@ -48,7 +53,16 @@ import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
 import { paperFeature } from './records/paper/feature';
 
-const FEATURES: ((services: Services) => Feature)[] = [
+type KindFactory = (services: Services) => ObligationKind;
+
+const OBLIGATION_KINDS: KindFactory[] = [
+  hazardObligations,
+  alarmObligations,
+  roundObligations,
+  examObligations,
+];
+
+const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = [
   accountsFeature,
   organisationsFeature,
   (services) => evidenceFeature(services, alertOnRefusedUpload(services)),
@@ -60,7 +74,7 @@ const FEATURES: ((services: Services) => Feature)[] = [
   chainFeature,
   standInsFeature,
   liveViewFeature,
-  escalationFeature,
+  obligationsFeature,
   paperFeature,
   examsFeature,
   gridFeature,
@@ -77,6 +91,8 @@ export interface ServerOptions extends Omit<PlatformOptions, 'listeners'> {
   webDir?: string;
   /** Node's arguments for running `workplace-safety`. Without them there is no daily backup. */
   command?: string[];
+  /** Kinds of waiting work beyond the product's own. */
+  obligationKinds?: KindFactory[];
 }
 
 export interface RunningServer {
@@ -112,8 +128,13 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
   const { db, keys, settings } = services;
   await adoptRows(services);
   const runs: WorkerRuns = new Map();
+  const kinds = [...OBLIGATION_KINDS, ...(options.obligationKinds ?? [])];
+  const obligations = createObligations(
+    services,
+    kinds.map((create) => create(services)),
+  );
   const features = [
-    ...FEATURES.map((create) => create(services)),
+    ...FEATURES.map((create) => create(services, obligations)),
     monitoringFeature(services, runs, options.command),
   ];
   const featureRoutes = features.flatMap(({ routes }) => routes);

@@ -1,5 +1,6 @@
 import type { Bilingual, Language } from '../common/language';
 import { dayOf } from '../common/time';
+import { escalationStepsOf } from '../obligations/escalation';
 import {
   alertableMember,
   answerableFor,
@@ -8,7 +9,6 @@ import {
   invitationExpired,
   type Member,
 } from '../organisations/directory';
-import { escalationStepsOf } from './escalation';
 import { type Channel, CHANNELS } from './notifier';
 
 /** Recipients who depend on the subject, such as its assignee or reporter. */

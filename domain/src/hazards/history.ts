@@ -53,6 +53,19 @@ export function otherDeadlines({
   };
 }
 
+/** Who put the deadline past its default. Null unless it stands there. */
+export function extendedBy(
+  timeline: readonly AuditEvent[],
+  current: Terms,
+  timeZone: string,
+): { userId: string | null; defaultDeadline: Day } | null {
+  const { defaultDeadline } = deadlineHistory(timeline, current, timeZone);
+  // A regrade only ever brings the deadline in.
+  const granting = deadlineChanges(timeline).findLast(({ action }) => action !== 'regrade');
+  if (!granting || current.deadline <= defaultDeadline) return null;
+  return { userId: granting.actorId, defaultDeadline };
+}
+
 export function deadlineChanges(timeline: readonly AuditEvent[]): AuditEvent[] {
   return timeline.filter((event) => changedBy(event).deadline);
 }

@@ -5,7 +5,7 @@ import { id } from '../common/fields';
 import { person } from './people-api';
 
 /** How many of each thing would pass to a successor. */
-const holdings = z.object({
+const counts = z.object({
   hazards: z.number(),
   templates: z.number(),
   rounds: z.number(),
@@ -14,11 +14,17 @@ const holdings = z.object({
   /** These pass only to another grid officer. The admins watch any that are left with none. */
   cells: z.number(),
 });
+const holdings = counts.extend({
+  /** Any other kinds of work that they hold. */
+  other: z
+    .array(z.object({ label: z.object({ zh: z.string(), en: z.string() }), count: z.number() }))
+    .optional(),
+});
 export type Holdings = z.output<typeof holdings>;
-export const HOLDING_KINDS = holdings.keyof().options;
+export const HOLDING_KINDS = counts.keyof().options;
 
 export function needsSuccessor(held: Holdings): boolean {
-  return HOLDING_KINDS.some((kind) => kind !== 'cells' && held[kind] > 0);
+  return Boolean(held.other) || HOLDING_KINDS.some((kind) => kind !== 'cells' && held[kind] > 0);
 }
 
 export const handoverApi = {

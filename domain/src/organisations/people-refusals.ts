@@ -14,6 +14,23 @@ export const nobodyCouldAccept = (number: string): Refusal =>
     en: `Nobody would be left who can accept ${number}. Choose another successor, or first make someone a safety officer or leader.`,
   });
 
+export const lastAcceptor = (number: string): Refusal =>
+  new Refusal(409, 'nobody_could_accept', {
+    zh: `这样将无人能验收 ${number}。请先增设一名安全员或领导。`,
+    en: `Nobody would be left who can accept ${number}. First make someone else a safety officer or leader.`,
+  });
+
+export const successorExtendedIt = (number: string): Refusal =>
+  new Refusal(
+    400,
+    'own_deadline',
+    {
+      zh: `您把 ${number} 的期限定在了默认期限之后，不能再由自己接手。请另选接手人，或先由其他管理人员改派。`,
+      en: `You set the deadline of ${number} past the default, so you cannot take it over yourself. Choose another successor, or have another manager reassign it first.`,
+    },
+    'successorId',
+  );
+
 export const onlyEnterprisesInvite = (): Refusal =>
   new Refusal(403, 'only_enterprises_invite', {
     zh: '只有企业可以邀请服务机构人员。',

@@ -1,4 +1,4 @@
-import type { PastNotice } from '@safety/domain/alerts/hazard-agenda';
+import type { PastNotice } from '@safety/domain/obligations/agenda';
 
 import type { Database } from '../platform/db/tables';
 

@@ -4,7 +4,7 @@ import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { readSettings } from '../platform/settings';
 import { alarmRoutes } from './alarms/routes';
-import { alarmWatch } from './alarms/watch';
+import { startTime } from './alarms/watch';
 import { feedRoutes } from './feed/http';
 import { createIntake } from './feed/intake';
 import type { Broker } from './feed/mqtt';
@@ -23,9 +23,6 @@ export function devicesFeature(services: Services): Feature {
     mqttSettings,
     services.env,
   );
-  let started = services.clock();
-  // If the clock is set back past the start time, the start time moves back too.
-  const startedAt = (): number => (started = Math.min(started, services.clock()));
   const intake = createIntake(services);
   let broker: Broker | undefined;
   return {
@@ -34,11 +31,7 @@ export function devicesFeature(services: Services): Feature {
       ...feedRoutes(services, intake),
       ...alarmRoutes(services),
     ],
-    workers: [
-      alarmWatch(services, startedAt),
-      staleReadingWatch(services, startedAt),
-      readingsThinner(services.db),
-    ],
+    workers: [staleReadingWatch(services, startTime(services)), readingsThinner(services.db)],
     resetFutureTimes: (now) => resetDeviceTimes(services, now),
     async start() {
       if (MQTT_PORT === undefined) return;

@@ -53,7 +53,7 @@ export async function resetDeviceTimes({ db, commit }: Platform, now: number): P
     })
     .where('maintenanceFrom', '>', future)
     .execute();
-  for (const time of ['lastAt', 'heardAt', 'alertedAt', 'escalatedAt'] as const) {
+  for (const time of ['lastAt', 'heardAt', 'alertedAt'] as const) {
     const ahead = await db.selectFrom('alarms').select('id').where(time, '>', future).execute();
     await commit(updateEach('alarms', ahead, { [time]: now }));
   }

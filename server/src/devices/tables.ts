@@ -108,6 +108,8 @@ declare module '../platform/db/tables' {
       outageId: string | null;
       escalationLevel: number;
       escalatedAt: number | null;
+      /** When the sweep next has to look at it. */
+      reviewAt: number | null;
       acknowledgedBy: string | null;
       acknowledgedByName: string | null;
       acknowledgedAt: number | null;

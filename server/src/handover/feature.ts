@@ -7,6 +7,7 @@ import * as refuse from '@safety/domain/organisations/people-refusals';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { accountById } from '../accounts/logins';
+import type { Obligations } from '../obligations/feature';
 import { guardNoNewWork } from '../organisations/assignee-guards';
 import { chosenMember } from '../organisations/choices';
 import { guardDirectory, type Services } from '../organisations/directories';
@@ -18,7 +19,7 @@ import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { planDeparture } from './departure';
-import { holdingsOf } from './holdings';
+import { type HandoverServices, holdingsOf } from './holdings';
 import { endClientInvitations, endInvitations } from './invitations';
 
 function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string): Member {
@@ -30,7 +31,7 @@ function chosenSuccessor({ directory, now }: Caller, leaver: Member, id: string)
 }
 
 async function deactivate(
-  services: Services,
+  services: HandoverServices,
   { caller, params, body: { successorId }, now }: Call<typeof handoverApi.deactivate>,
 ): Promise<Outcome<Person>> {
   const { db } = services;
@@ -44,18 +45,18 @@ async function deactivate(
   const notMadeOperator = lock('users', { id, operator });
   const successor = successorId ? chosenSuccessor(caller, leaver, successorId) : undefined;
   const asRead = await guardNoNewWork(db, caller.orgId, leaver.userId);
-  if (!successor && needsSuccessor(await holdingsOf(db, directory, leaver.userId))) {
+  if (!successor && needsSuccessor(await holdingsOf(services, directory, leaver.userId))) {
     throw refuse.successorNeeded(leaver.name);
   }
-  const plan = await planDeparture(db, {
+  const plan = await planDeparture(services, {
     author: caller,
     directory,
     leaver,
     successor,
     action: 'deactivate',
   });
-  const [stranded] = plan.stranded;
-  if (stranded) throw refuse.nobodyCouldAccept(stranded.number);
+  const [objection] = plan.objections;
+  if (objection) throw objection;
   const answer = personView(directory, { ...leaver, deactivatedAt: now }, now);
   const atClients = await endClientInvitations(services, caller, leaver.userId);
   return { writes: [...plan.writes, asRead, notMadeOperator, ...atClients], answer };
@@ -78,7 +79,8 @@ function reactivate({ caller, params, now }: Call<typeof handoverApi.reactivate>
   };
 }
 
-export function handoverFeature(services: Services): Feature {
+export function handoverFeature(shared: Services, obligations: Obligations): Feature {
+  const services = { ...shared, obligations };
   const { db } = services;
   return {
     routes: [
@@ -86,7 +88,7 @@ export function handoverFeature(services: Services): Feature {
         const { userId } = found(caller.directory.members.get(params.id));
         const operator = await holdsOperatorRole(db, caller, await accountById(db, userId));
         return {
-          ...(await holdingsOf(db, caller.directory, userId)),
+          ...(await holdingsOf(services, caller.directory, userId)),
           operator: operator || undefined,
         };
       }),

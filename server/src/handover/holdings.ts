@@ -1,18 +1,12 @@
-import { OPEN_STATES } from '@safety/domain/hazards/model';
 import type { Department, Directory } from '@safety/domain/organisations/directory';
-import type { Holdings } from '@safety/domain/organisations/handover-api';
+import { HOLDING_KINDS, type Holdings } from '@safety/domain/organisations/handover-api';
 
 import { cellsHeldBy } from '../grid/handover';
-import type { HazardRow } from '../hazards/views';
-import type { Database } from '../platform/db/tables';
+import type { Obligations } from '../obligations/feature';
+import type { Services } from '../organisations/directories';
 
-export function hazardsHeldBy(db: Database, orgId: string, userId: string): Promise<HazardRow[]> {
-  return db
-    .selectFrom('hazards')
-    .selectAll()
-    .where((eb) => eb.and({ orgId, assigneeId: userId }))
-    .where('state', 'in', OPEN_STATES)
-    .execute();
+export interface HandoverServices extends Services {
+  obligations: Obligations;
 }
 
 export function departmentsHeadedBy(directory: Directory, userId: string): Department[] {
@@ -20,30 +14,23 @@ export function departmentsHeadedBy(directory: Directory, userId: string): Depar
 }
 
 export async function holdingsOf(
-  db: Database,
+  { db, obligations }: HandoverServices,
   directory: Directory,
   userId: string,
 ): Promise<Holdings> {
-  const theirs = { orgId: directory.organisation.id, assigneeId: userId };
-  const [hazards, templates, rounds] = await Promise.all([
-    hazardsHeldBy(db, theirs.orgId, userId),
-    db
-      .selectFrom('taskTemplates')
-      .select('id')
-      .where((eb) => eb.and({ ...theirs, archivedAt: null }))
-      .execute(),
-    db
-      .selectFrom('tasks')
-      .select('id')
-      .where((eb) => eb.and({ ...theirs, completedAt: null }))
-      .execute(),
-  ]);
+  const orgId = directory.organisation.id;
+  const work = await obligations.heldBy(orgId, userId);
+  const countOf = (sort: string): number => work.find(({ name }) => name === sort)?.count ?? 0;
+  const other = work
+    .filter(({ name, count }) => count > 0 && !HOLDING_KINDS.some((known) => known === name))
+    .map(({ label, count }) => ({ label, count }));
   return {
-    hazards: hazards.length,
-    templates: templates.length,
-    rounds: rounds.length,
+    hazards: countOf('hazards'),
+    templates: countOf('templates'),
+    rounds: countOf('rounds'),
     departments: departmentsHeadedBy(directory, userId).filter(({ archived }) => !archived).length,
-    cells: (await cellsHeldBy(db, theirs.orgId, userId)).length,
+    cells: (await cellsHeldBy(db, orgId, userId)).length,
     chainSteps: directory.chain.filter((step) => step.userId === userId).length,
+    other: other.length > 0 ? other : undefined,
   };
 }

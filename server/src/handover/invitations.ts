@@ -3,42 +3,48 @@ import { holdersOf, statusOf } from '@safety/domain/organisations/directory';
 import { needsSuccessor } from '@safety/domain/organisations/handover-api';
 
 import { system } from '../audit/author';
+import type { HandoverPlan } from '../obligations/kind';
 import { guardNoNewWork } from '../organisations/assignee-guards';
-import type { Services } from '../organisations/directories';
-import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import type { Author } from '../platform/http/caller';
 import { eachRow } from '../platform/jobs/each-row';
-import { type Departure, type DeparturePlan, planDeparture } from './departure';
-import { holdingsOf } from './holdings';
+import { type Departure, planDeparture } from './departure';
+import { type HandoverServices, holdingsOf } from './holdings';
 
-/** This end cannot be refused, so the admin who leaves the fewest hazards stranded takes over. */
-async function handToAnAdmin(db: Database, ending: Omit<Departure, 'successor'>): Promise<Write[]> {
+/** This end cannot be refused, so the admin with the fewest objections takes over. */
+async function handToAnAdmin(
+  services: HandoverServices,
+  ending: Omit<Departure, 'successor'>,
+): Promise<Write[]> {
   const { author, directory, leaver } = ending;
-  const asRead = await guardNoNewWork(db, author.orgId, leaver.userId);
-  const holds = needsSuccessor(await holdingsOf(db, directory, leaver.userId));
+  const asRead = await guardNoNewWork(services.db, author.orgId, leaver.userId);
+  const holds = needsSuccessor(await holdingsOf(services, directory, leaver.userId));
   const admins = holdersOf(directory, 'admin', author.now).filter(
     ({ joinedAt }) => joinedAt !== null,
   );
-  let best: DeparturePlan | undefined;
+  let best: HandoverPlan | undefined;
   for (const successor of holds ? admins : [undefined]) {
-    const plan = await planDeparture(db, { ...ending, successor });
-    if (!best || plan.stranded.length < best.stranded.length) best = plan;
-    if (best.stranded.length === 0) break;
+    const plan = await planDeparture(services, { ...ending, successor });
+    if (!best || plan.objections.length < best.objections.length) best = plan;
+    if (best.objections.length === 0) break;
   }
   return [...found(best).writes, asRead];
 }
 
-async function endExpired(services: Services, author: Author, userId: string): Promise<void> {
+async function endExpired(
+  services: HandoverServices,
+  author: Author,
+  userId: string,
+): Promise<void> {
   const directory = await services.directoryOf(author.orgId);
   const leaver = found(directory.members.get(userId));
   // It was extended, or another process has dealt with it.
   if (leaver.deactivatedAt !== null || statusOf(leaver, author.now) !== 'deactivated') return;
   const ending = { author, directory, leaver, action: 'invitation_end' } as const;
-  await services.commit(await handToAnAdmin(services.db, ending));
+  await services.commit(await handToAnAdmin(services, ending));
 }
 
-export async function endInvitations(services: Services, now: number): Promise<void> {
+export async function endInvitations(services: HandoverServices, now: number): Promise<void> {
   const ended = await services.db
     .selectFrom('memberships')
     .select(['orgId', 'userId as id'])
@@ -50,10 +56,11 @@ export async function endInvitations(services: Services, now: number): Promise<v
 
 /** Ends every invitation that someone holds on behalf of the agency that they are leaving. */
 export async function endClientInvitations(
-  { db, directoryOf }: Services,
+  services: HandoverServices,
   { orgId: agencyId, now }: Author,
   userId: string,
 ): Promise<Write[]> {
+  const { db, directoryOf } = services;
   const invitations = await db
     .selectFrom('memberships')
     .select('orgId')
@@ -71,7 +78,7 @@ export async function endClientInvitations(
       action: 'leave_agency',
     } as const;
     writes.push(
-      ...(await handToAnAdmin(db, ending)),
+      ...(await handToAnAdmin(services, ending)),
       update('memberships', { orgId, userId }, { endsAt: now }),
     );
   }

@@ -1,4 +1,5 @@
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
+import { nextReview } from '@safety/domain/hazards/agenda';
 import { type HazardMove, stateAfter } from '@safety/domain/hazards/moves';
 import { hazardChangedMeanwhile } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';
@@ -13,7 +14,6 @@ import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
 import type { GridContacts } from './events';
 import { gridContacts } from './grid-notices';
-import { nextReview } from './notices';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 /** What one move does, beyond what they all do. */

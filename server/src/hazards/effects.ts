@@ -6,7 +6,7 @@ import { toFen } from '@safety/domain/common/money';
 import { idReused } from '@safety/domain/common/refusal';
 import { type Day, dayOf } from '@safety/domain/common/time';
 import type { hazardApi } from '@safety/domain/hazards/api';
-import { deadlineChanges, deadlineHistory, instructionsIn } from '@safety/domain/hazards/history';
+import { extendedBy, instructionsIn } from '@safety/domain/hazards/history';
 import {
   deadlineAtAssignment,
   deadlineAtRegrade,
@@ -59,13 +59,8 @@ function handTo(
  * Nobody may take over work whose deadline they extended, since that would be extending their own.
  */
 function refuseOwnExtension(caller: Caller, hazard: HazardRow, timeline: AuditEvent[]): void {
-  const { timeZone } = caller.directory.organisation;
-  const { defaultDeadline } = deadlineHistory(timeline, hazard, timeZone);
-  // A regrade only ever brings the deadline in.
-  const granting = deadlineChanges(timeline).findLast(({ action }) => action !== 'regrade');
-  if (hazard.deadline > defaultDeadline && granting?.actorId === caller.userId) {
-    throw refuse.ownExtension(defaultDeadline);
-  }
+  const extension = extendedBy(timeline, hazard, caller.directory.organisation.timeZone);
+  if (extension?.userId === caller.userId) throw refuse.ownExtension(extension.defaultDeadline);
 }
 
 function attachTarget(

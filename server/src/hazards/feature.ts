@@ -1,3 +1,4 @@
+import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import {
   HAZARD_MOVES,
@@ -19,6 +20,7 @@ import { loadHazard } from './access';
 import { actorOn } from './escalated';
 import { countHazards } from './filters';
 import { makeMove, type MoveBody } from './make-move';
+import { alertsOf } from './obligation';
 import { reportHazard } from './report';
 import { newestHazards } from './search';
 import { factsOf, hazardDetail, hazardViewer } from './views';
@@ -64,6 +66,7 @@ export function hazardsFeature(services: Services): Feature {
         if (objection) throw objection;
         return listPeople({ caller, query, now });
       }),
+      respond(inboxApi.ofHazard, ({ caller, params }) => alertsOf(services, caller, params.id)),
       respond(hazardApi.file, async ({ caller, params, query, reply }) => {
         const { id, orgId } = await loadHazard(db, caller, params.id);
         const which = { orgId, ownerId: id, id: params.evidenceId };

@@ -1,4 +1,3 @@
-import { agendaOf } from '@safety/domain/alerts/hazard-agenda';
 import { outdatedBy } from '@safety/domain/alerts/outdated';
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
@@ -113,8 +112,3 @@ export const hazardListeners = [
     return alert ? hazardAlerts(directory, author, is, alert, ordered) : [];
   }),
 ];
-
-/** When the sweep next has to look. Without the hazard's past alerts, this errs on the early side. */
-export function nextReview(directory: Directory, hazard: HazardRow, now: number): number | null {
-  return agendaOf(directory, hazard, null, now)[0]?.at ?? null;
-}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { idReused } from '@safety/domain/common/refusal';
 import { dayOf, toIso } from '@safety/domain/common/time';
+import { nextReview } from '@safety/domain/hazards/agenda';
 import type { NewHazard } from '@safety/domain/hazards/api';
 import {
   defaultDeadline,
@@ -22,7 +23,6 @@ import { insert, type NumberedOutcome } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { officersWatching } from './grid-notices';
-import { nextReview } from './notices';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 const NUMBERS_A_YEAR = 1e8;

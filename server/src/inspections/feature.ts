@@ -1,5 +1,4 @@
 import { found } from '@safety/domain/common/refusal';
-import { MINUTE } from '@safety/domain/common/time';
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { reportHazard } from '../hazards/report';
@@ -22,7 +21,6 @@ import {
   pageOfTasks,
 } from './queries';
 import { loadRoundToWalk, refuseIfDone, submitRun } from './runs';
-import { sweepRounds } from './sweep';
 import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
 
@@ -105,7 +103,6 @@ export function inspectionsFeature(services: Services): Feature {
         return reply.type('application/pdf').send(sheet);
       }),
     ],
-    workers: [{ name: 'rounds', everyMs: MINUTE, run: (now) => sweepRounds(services, now) }],
     // Rounds that a fast clock marked overdue go back to pending, so that they alert at the true
     // time.
     async resetFutureTimes(now) {
@@ -115,7 +112,8 @@ export function inspectionsFeature(services: Services): Feature {
         .where('state', '=', 'overdue')
         .where('overdueAt', '>', now)
         .execute();
-      await services.commit(updateEach('tasks', early, { state: 'pending' }, { state: 'overdue' }));
+      const pending = { state: 'pending', reviewAt: now } as const;
+      await services.commit(updateEach('tasks', early, pending, { state: 'overdue' }));
     },
   };
 }

@@ -1,11 +1,12 @@
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
+import { type Handover, type Holding, REVIEW_SOON } from '../obligations/kind';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, update, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
-import { roundsOwed } from './sweep';
+import { roundsOwed } from './issue';
 import { versionWrites } from './templates';
 import { aboutTask, fieldsOf, missedBy, type TaskRow, type TemplateRow } from './views';
 
@@ -29,7 +30,7 @@ function reassignment(
   };
   const formerAssigneeIds = toJson([...fromJson(task.formerAssigneeIds), formerAssigneeId]);
   return {
-    set: { assigneeId, formerAssigneeIds, missedById },
+    set: { assigneeId, formerAssigneeIds, missedById, reviewAt: REVIEW_SOON },
     event: emit('task.reassign', {
       author,
       ...aboutTask(task),
@@ -58,44 +59,55 @@ export function reassignRound(
   };
 }
 
-/** Gives one person's templates and unfinished rounds to another, whom the caller has checked. */
-export async function handOverInspections(
-  db: Database,
-  directory: Directory,
-  author: Author,
-  { from, to }: { from: string; to: string },
-): Promise<Write[]> {
-  const theirs = { assigneeId: from, orgId: author.orgId };
-  // Read first: a round issued after this makes the template's update lose its race.
-  const templates = await db
-    .selectFrom('taskTemplates')
-    .selectAll()
-    .where((eb) => eb.and(theirs))
-    .execute();
-  const unfinished = await db
-    .selectFrom('tasks')
-    .selectAll()
-    .where((eb) => eb.and(theirs))
-    .where('completedAt', 'is', null)
-    .execute();
-  const pass = (task: TaskRow): Write[] =>
-    reassignRound(directory, author, task, to, { quiet: true }).writes;
-  const passTemplate = (was: TemplateRow): Write[] => {
-    // Periods that have begun were the leaver's, even if no sweep has seen them.
-    const { rounds, nextPeriod } = roundsOwed(directory, was, author.now);
-    return [
-      ...versionWrites(directory, author, was, {
-        ...was,
-        assigneeId: to,
-        definition: toJson({ ...fieldsOf(was), assigneeId: to }),
-        nextPeriod,
-        version: was.version + 1,
-      }),
-      ...rounds.flatMap((round) => {
-        const { set, event } = reassignment(directory, author, round, to, true);
-        return [insert('tasks', { ...round, ...set }), event];
-      }),
-    ];
+function passTemplateOn(was: TemplateRow, { author, before, successor }: Handover): Write[] {
+  const assigneeId = successor.userId;
+  // Periods that have begun were the leaver's, even if no sweep has seen them.
+  const { rounds, nextPeriod } = roundsOwed(before, was, author.now);
+  return [
+    ...versionWrites(before, author, was, {
+      ...was,
+      assigneeId,
+      definition: toJson({ ...fieldsOf(was), assigneeId }),
+      nextPeriod,
+      version: was.version + 1,
+    }),
+    ...rounds.flatMap((round) => {
+      const { set, event } = reassignment(before, author, round, assigneeId, true);
+      return [insert('tasks', { ...round, ...set }), event];
+    }),
+  ];
+}
+
+export function roundHoldings(db: Database): Holding[] {
+  const templates: Holding<TemplateRow> = {
+    name: 'templates',
+    label: { zh: '巡检模板', en: 'Inspection templates' },
+    heldBy: (orgId, assigneeId) =>
+      db
+        .selectFrom('taskTemplates')
+        .selectAll()
+        .where((eb) => eb.and({ assigneeId, orgId }))
+        .execute(),
+    isCounted: ({ archivedAt }) => archivedAt === null,
+    passOn: (template, handover) => ({
+      writes: passTemplateOn(template, handover),
+      objections: [],
+    }),
   };
-  return [...templates.flatMap(passTemplate), ...unfinished.flatMap(pass)];
+  const rounds: Holding<TaskRow> = {
+    name: 'rounds',
+    label: { zh: '未完成的巡检', en: 'Unfinished rounds' },
+    heldBy: (orgId, assigneeId) =>
+      db
+        .selectFrom('tasks')
+        .selectAll()
+        .where((eb) => eb.and({ assigneeId, orgId, completedAt: null }))
+        .execute(),
+    passOn: (task, { author, before, successor }) => ({
+      writes: reassignRound(before, author, task, successor.userId, { quiet: true }).writes,
+      objections: [],
+    }),
+  };
+  // Templates are read first: a round issued after that makes its template's update lose the race.
+  return [templates, rounds];
 }

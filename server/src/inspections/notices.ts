@@ -21,7 +21,7 @@ declare module '../platform/events' {
 
 const CALLS_TO_WALK = ['round_overdue', 'round_taken_over'] as const;
 
-export function roundAlerts(
+function roundAlerts(
   directory: Directory,
   { userId, now }: Author,
   task: TaskRow,

@@ -118,6 +118,14 @@ export function isSuperseded(db: Database, now: number): Condition {
   );
 }
 
+/** The unfinished rounds that are still offered to their inspectors. */
+export function roundsToWalk(db: Database, orgId: string, now: number): TaskQuery {
+  return db
+    .selectFrom('tasks')
+    .where(eb.and({ orgId, completedAt: null }))
+    .where(eb('overdueAt', '>', now).or(eb.not(isSuperseded(db, now))));
+}
+
 export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
   const { state, departmentId, templateId, assigneeId, from, to } = filter;
   const { timeZone } = caller.directory.organisation;
@@ -185,9 +193,9 @@ export async function agendaOf(db: Database, caller: Caller): Promise<Agenda> {
     .selectFrom('tasks')
     .selectAll()
     .where(eb.and({ assigneeId: userId, orgId }));
-  const rows = await own
-    .where('completedAt', 'is', null)
-    .where(eb('overdueAt', '>', now).or(eb.not(isSuperseded(db, now))))
+  const rows = await roundsToWalk(db, orgId, now)
+    .selectAll()
+    .where('assigneeId', '=', userId)
     // No period is longer than a month.
     .unionAll(
       own

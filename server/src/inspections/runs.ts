@@ -16,8 +16,8 @@ import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
+import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
-import { advanceTemplate, roundsOwed } from './sweep';
 import {
   aboutTask,
   fieldsOf,
@@ -155,6 +155,7 @@ export async function submitRun(
   };
   const outcome = {
     state: 'done',
+    reviewAt: null,
     completedAt,
     completedById: userId,
     results: toJson(results),

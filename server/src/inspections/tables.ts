@@ -49,6 +49,8 @@ declare module '../platform/db/tables' {
       overdueAt: number;
       /** As of the last sweep. Reads go by `completedAt` and `overdueAt`, which never lag. */
       state: TaskState;
+      /** When the sweep next has to look at it. */
+      reviewAt: number | null;
       /** A round is late if this is not before `overdueAt`. */
       completedAt: number | null;
       completedById: string | null;

@@ -18,8 +18,8 @@ import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
+import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
-import { advanceTemplate, roundsOwed } from './sweep';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
 
 type Action = ActionOn<'task_template'>;
@@ -106,7 +106,8 @@ function save(
   const { rounds, nextPeriod } = roundsOwed(directory, { ...row, nextPeriod: first }, now);
   const is = { ...row, nextPeriod };
   const isRestored = row.archivedAt === null && was?.archivedAt !== null;
-  const isNewWork = row.assigneeId !== was?.assigneeId || isRestored;
+  const resumes = running && was?.nextPeriod === null;
+  const isNewWork = row.assigneeId !== was?.assigneeId || isRestored || resumes;
   return {
     writes: [
       ...(isNewWork ? [guardAssignee(caller, row.assigneeId)] : []),
@@ -142,7 +143,6 @@ export async function editTemplate(
   const was = await loadTemplate(db, orgId, id);
   checkVersion(version, was.version);
   const fields = { ...fieldsOf(was), ...edits };
-  checkChoices(caller, fields, fieldsOf(was));
   const row = {
     ...was,
     assigneeId: fields.assigneeId,
@@ -153,6 +153,8 @@ export async function editTemplate(
   if (row.definition === was.definition && row.archivedAt === was.archivedAt) {
     return { writes: [], answer: templateView(directory, was) };
   }
+  const resumes = was.nextPeriod === null && fields.active && row.archivedAt === null;
+  checkChoices(caller, fields, resumes ? undefined : fieldsOf(was));
   const stored = await db
     .selectFrom('tasks')
     .select(['recurrence', 'periodStart', 'periodEnd'])

@@ -6,6 +6,7 @@ import type { DuePeriod } from '@safety/domain/inspections/schedule';
 import type { Task, TaskTemplate } from '@safety/domain/inspections/views';
 import { departmentName, type Directory, memberName } from '@safety/domain/organisations/directory';
 
+import { REVIEW_SOON } from '../obligations/kind';
 import { fromJson, toJson } from '../platform/db/json';
 import type { Row } from '../platform/db/tables';
 import type { Audited } from '../platform/events';
@@ -46,6 +47,7 @@ export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePer
     formerAssigneeIds: toJson([]),
     dueAt: period.dueAt,
     overdueAt: Date.parse(round.overdueAt),
+    reviewAt: REVIEW_SOON,
     completedAt: null,
     completedById: null,
     results: toJson([]),
@@ -63,6 +65,7 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     orgId: _,
     completedById: __,
     formerAssigneeIds: ___,
+    reviewAt: ____,
     completedAt,
     overdueAt,
     ...copied

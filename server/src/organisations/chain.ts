@@ -1,6 +1,5 @@
 import { type Chain, chainApi } from '@safety/domain/alerts/chain-api';
 import { checkVersion } from '@safety/domain/common/version';
-import { OPEN_STATES } from '@safety/domain/hazards/model';
 import {
   alertableMember,
   type ChainStep,
@@ -17,12 +16,8 @@ import type { Feature } from '../platform/feature';
 import type { Author, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { chosenMember } from './choices';
-import { guardDirectory } from './directories';
-
-/** Makes the next sweep recompute each open hazard's next escalation. None is escalated early. */
-export function retimeHazards({ orgId, now }: Author): Write {
-  return updateAll('hazards', { orgId, state: OPEN_STATES }, { reviewAt: now });
-}
+import { guardDirectory, type Services } from './directories';
+import type { WaitingWork } from './directory-change';
 
 function chainView(
   { directory, now }: Caller,
@@ -64,12 +59,14 @@ export function chainWrites(
       insert('escalationSteps', { orgId, position: index + 1, ...step }),
     ),
     updateAll('organisations', { id: orgId }, { criticalMinutes }),
-    retimeHazards(author),
     emit('chain.update', { author, entityId: orgId, subject, detail }),
   ];
 }
 
-function setChain({ caller, body }: Call<typeof chainApi.set>): Outcome<Chain> {
+async function setChain(
+  work: WaitingWork,
+  { caller, body }: Call<typeof chainApi.set>,
+): Promise<Outcome<Chain>> {
   const { directory, now } = caller;
   const { steps, version, criticalMinutes = directory.criticalMinutes } = body;
   checkVersion(version, chainView(caller).version);
@@ -77,17 +74,19 @@ function setChain({ caller, body }: Call<typeof chainApi.set>): Outcome<Chain> {
     chosenMember(directory, userId, `steps.${index}.userId`, now),
   );
   const writes = chainWrites(caller, directory, steps, criticalMinutes);
+  const after = { ...directory, chain: steps, criticalMinutes };
+  const following = await work.followChange({ author: caller, before: directory, after });
   return {
-    writes: writes.length > 0 ? [guardDirectory(directory), ...writes] : [],
+    writes: writes.length > 0 ? [guardDirectory(directory), ...writes, ...following] : [],
     answer: chainView(caller, steps, criticalMinutes),
   };
 }
 
-export function chainFeature(): Feature {
+export function chainFeature(_: Services, work: WaitingWork): Feature {
   return {
     routes: [
       respond(chainApi.get, ({ caller }) => chainView(caller)),
-      decide(chainApi.set, setChain),
+      decide(chainApi.set, (call) => setChain(work, call)),
     ],
   };
 }

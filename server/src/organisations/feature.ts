@@ -16,9 +16,9 @@ import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { agencyRoutes } from './agencies';
-import { retimeHazards } from './chain';
 import { codeSheetRoute } from './code-sheet';
 import { guardDirectory, type Services } from './directories';
+import type { WaitingWork } from './directory-change';
 import { needsSetup, setUp } from './founding';
 import { callerIn } from './gate';
 import { peopleRoutes } from './people';
@@ -53,11 +53,12 @@ async function describeAccount(services: Services, account: Account, now: number
   return { id, name, phone, email, language, isOperator: account.isOperator, memberships };
 }
 
-function editOrganisation({
-  caller,
-  body: { version, ...body },
-}: Call<typeof organisationApi.update>): Outcome<Organisation & { version: number }> {
-  const was = caller.directory.organisation;
+async function editOrganisation(
+  work: WaitingWork,
+  { caller, body: { version, ...body } }: Call<typeof organisationApi.update>,
+): Promise<Outcome<Organisation & { version: number }>> {
+  const before = caller.directory;
+  const was = before.organisation;
   checkVersion(version, contentVersion(was));
   const is = { ...was, ...body, categories: [...new Set(body.categories ?? was.categories)] };
   const detail = changesBetween({ ...was }, is);
@@ -68,22 +69,26 @@ function editOrganisation({
     writes: [
       guardDirectory(caller.directory),
       update('organisations', { id }, { name, timeZone, categories }),
-      ...(timeZone === was.timeZone ? [] : [retimeHazards(caller)]),
       emit('organisation.update', { author: caller, entityId: id, subject: name, detail }),
+      ...(await work.followChange({
+        author: caller,
+        before,
+        after: { ...before, organisation: is },
+      })),
     ],
     answer: withVersion(is),
   };
 }
 
-export function organisationsFeature(services: Services): Feature {
+export function organisationsFeature(services: Services, work: WaitingWork): Feature {
   return {
     routes: [
       respond(organisationApi.setupStatus, async () => ({ needed: await needsSetup(services.db) })),
       decide(organisationApi.setUp, (call) => setUp(services, call)),
       respond(accountApi.me, ({ caller, now }) => describeAccount(services, caller, now)),
-      decide(organisationApi.update, editOrganisation),
-      ...structureRoutes(),
-      ...peopleRoutes(services),
+      decide(organisationApi.update, (call) => editOrganisation(work, call)),
+      ...structureRoutes(work),
+      ...peopleRoutes(services, work),
       ...agencyRoutes(services),
       codeSheetRoute(services),
     ],

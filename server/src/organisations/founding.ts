@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@safety/domain/accounts/api';
 import { loginTaken } from '@safety/domain/accounts/refusals';
-import { DEFAULT_CRITICAL_MINUTES } from '@safety/domain/alerts/escalation';
+import { DEFAULT_CRITICAL_MINUTES } from '@safety/domain/obligations/escalation';
 import type { NewOrganisation, organisationApi } from '@safety/domain/organisations/api';
 import { DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
 import type { Directory } from '@safety/domain/organisations/directory';

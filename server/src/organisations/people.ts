@@ -30,6 +30,7 @@ import { type Call, decide, respond, type Route } from '../platform/http/routes'
 import { foldForSearch, searchWords } from '../platform/search-text';
 import type { Platform } from '../platform/services';
 import { guardDirectory } from './directories';
+import type { WaitingWork } from './directory-change';
 import {
   checkContactsFree,
   checkPersonFields,
@@ -142,6 +143,7 @@ export function checkAdminRemains({ directory, now }: Caller, leaving: Member): 
 
 async function editPerson(
   db: Database,
+  work: WaitingWork,
   { caller, params, body }: Call<typeof peopleApi.update>,
 ): Promise<Outcome<PersonDetail>> {
   const { directory, orgId } = caller;
@@ -164,6 +166,8 @@ async function editPerson(
   const newContacts = contacts.phone !== was.phone || contacts.email !== was.email;
   if (newContacts) checkContactsFree(directory, contacts, userId);
   const correction = newContacts ? await loginCorrection(db, caller, userId, contacts) : [];
+  const after = { ...directory, members: new Map(directory.members).set(userId, is) };
+  const following = await work.followChange({ author: caller, before: directory, after });
   const row = {
     ...contacts,
     name: is.name,
@@ -177,6 +181,7 @@ async function editPerson(
       update('memberships', { orgId, userId }, row),
       ...correction,
       personEvent(caller, is, 'update', changes),
+      ...following,
     ],
     answer: correction.length > 0 ? { ...answer, signInDiffers: false } : answer,
   };
@@ -214,7 +219,7 @@ export async function issueCode(
   return { writes, answer: code.answer };
 }
 
-export function peopleRoutes(platform: Platform): Route[] {
+export function peopleRoutes(platform: Platform, work: WaitingWork): Route[] {
   const { db, keys } = platform;
   return [
     respond(peopleApi.list, listPeople),
@@ -232,7 +237,7 @@ export function peopleRoutes(platform: Platform): Route[] {
       const accountId = await existingAccountId(db, contacts);
       return invite(keys, caller, caller.directory, { ...body, ...contacts, accountId });
     }),
-    decide(peopleApi.update, (call) => editPerson(db, call)),
+    decide(peopleApi.update, (call) => editPerson(db, work, call)),
     decide(peopleApi.signOut, ({ caller, params, now }) => {
       const member = found(caller.directory.members.get(params.id));
       // Any admin can invite any phone number, so an invitation must give no control over that

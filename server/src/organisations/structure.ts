@@ -28,6 +28,7 @@ import type { Caller } from '../platform/http/caller';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { chosen, chosenMember } from './choices';
 import { guardDirectory } from './directories';
+import type { WaitingWork } from './directory-change';
 
 /** How departments, areas and job types differ. Saving one is otherwise the same. */
 interface Kind<T extends Named> {
@@ -169,15 +170,29 @@ function edited<T extends Named>(
   return { ...was, ...changes };
 }
 
-function exclusively<T>(caller: Caller, { writes, answer }: Outcome<T>): Outcome<T> {
-  return { writes: writes.length > 0 ? [guardDirectory(caller.directory), ...writes] : [], answer };
+function withItems<T extends Named>(all: ReadonlyMap<string, T>, items: T[]): Map<string, T> {
+  return new Map([...all, ...items.map((item) => [item.id, item] as const)]);
+}
+
+/** Adds to an edit what waiting work needs of it, and makes it lose to any other edit. */
+async function guardedEdit<T>(
+  work: WaitingWork,
+  caller: Caller,
+  changed: Partial<Directory>,
+  { writes, answer }: Outcome<T>,
+): Promise<Outcome<T>> {
+  if (writes.length === 0) return { writes, answer };
+  const before = caller.directory;
+  const after = { ...before, ...changed };
+  const following = await work.followChange({ author: caller, before, after });
+  return { writes: [guardDirectory(before), ...writes, ...following], answer };
 }
 
 function departmentsOf(directory: Directory): DepartmentView[] {
   return [...directory.departments.values()].map((each) => departmentView(directory, each));
 }
 
-export function structureRoutes(): Route[] {
+export function structureRoutes(work: WaitingWork): Route[] {
   const api = organisationApi;
   const fresh = (): Omit<Named, 'name'> => ({ id: randomUUID(), archived: false });
   return [
@@ -200,17 +215,23 @@ export function structureRoutes(): Route[] {
     ),
     decide(api.updateDepartment, ({ caller, params, body }) => {
       const is = edited(caller.directory.departments.get(params.id), body);
-      return exclusively(caller, saveDepartment(caller, is));
+      const changed = {
+        departments: withItems(caller.directory.departments, [is]),
+        areas: withItems(caller.directory.areas, areasFollowing(caller, is)),
+      };
+      return guardedEdit(work, caller, changed, saveDepartment(caller, is));
     }),
     decide(api.createArea, ({ caller, body }) => saveArea(caller, { ...fresh(), ...body })),
     decide(api.updateArea, ({ caller, params, body }) => {
       const is = edited(caller.directory.areas.get(params.id), body);
-      return exclusively(caller, saveArea(caller, is));
+      const areas = withItems(caller.directory.areas, [is]);
+      return guardedEdit(work, caller, { areas }, saveArea(caller, is));
     }),
     decide(api.createJobType, ({ caller, body }) => saveJobType(caller, { ...fresh(), ...body })),
     decide(api.updateJobType, ({ caller, params, body }) => {
       const is = edited(caller.directory.jobTypes.get(params.id), body);
-      return exclusively(caller, saveJobType(caller, is));
+      const jobTypes = withItems(caller.directory.jobTypes, [is]);
+      return guardedEdit(work, caller, { jobTypes }, saveJobType(caller, is));
     }),
   ];
 }

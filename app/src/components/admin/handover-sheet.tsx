@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/text';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { useLanguage } from '@/lib/i18n';
 
 export interface PersonSheetProps {
   person: Person;
@@ -27,6 +28,7 @@ export interface PersonSheetProps {
 
 export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { name } = person;
   const { orgType } = useMembership();
   const params = { id: person.id };
@@ -60,6 +62,9 @@ export function HandoverSheet({ person, ...sheet }: PersonSheetProps): ReactNode
                     label={t(`admin:leaving.kinds.${kind}`)}
                     value={`${held[kind]}`}
                   />
+                ))}
+                {held.other?.map(({ label, count }) => (
+                  <Row key={label.en} label={label[language]} value={`${count}`} />
                 ))}
               </Section>
               <PersonField

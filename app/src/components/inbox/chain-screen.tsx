@@ -1,5 +1,5 @@
 import { chainApi, MOST_STEPS } from '@safety/domain/alerts/chain-api';
-import { DEFAULT_AFTER_HOURS } from '@safety/domain/alerts/escalation';
+import { DEFAULT_AFTER_HOURS } from '@safety/domain/obligations/escalation';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { DEFAULT_AFTER_HOURS, hoursUntilAlerted } from '@safety/domain/alerts/escalation';
+import { DEFAULT_AFTER_HOURS, hoursUntilAlerted } from '@safety/domain/obligations/escalation';
 import type { ChainStep } from '@safety/domain/organisations/directory';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 import type { ReactNode } from 'react';

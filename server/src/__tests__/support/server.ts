@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 import { MIGRATED_DATABASE } from '../../../../testing/postgres';
-import { launchServer } from '../../app';
+import { launchServer, type ServerOptions } from '../../app';
 import { apiClient } from '../../client/api-client';
 import { unannouncedDirectoryChanges } from './directory-changes';
 
@@ -58,6 +58,7 @@ export function onAnotherMachine(installation: Awaited<ReturnType<typeof createI
 export interface TestServerOptions {
   webDir?: string;
   command?: string[];
+  obligationKinds?: ServerOptions['obligationKinds'];
   env?: Record<string, string>;
   /** The clock stands still at this time. With `ticking`, it runs on from there. */
   now?: number;
@@ -83,6 +84,7 @@ export async function startServer(options: TestServerOptions = {}) {
     sqlitePath: options.installation ? undefined : ':memory:',
     webDir: options.webDir,
     command: options.command,
+    obligationKinds: options.obligationKinds,
   });
   const stale: string[] = [];
   server.services.onCommit((writes) => stale.push(...unannouncedDirectoryChanges(writes)));

@@ -1,3 +1,4 @@
+import { REVIEW_SOON } from '../../obligations/kind';
 import { lock, update, type Write } from '../../platform/db/writes';
 import type { AlarmRow } from '../tables';
 
@@ -15,8 +16,15 @@ const STATE = [
   'areaId',
 ] as const;
 
+/** What its climb up the chain depends on. */
+const TIMING = ['waiting', 'alertedAt', 'alertSeverity', 'escalatedAt', 'clearedAt'] as const;
+
 function columnsOf(alarm: AlarmRow, keys: readonly (keyof AlarmRow)[]): Partial<AlarmRow> {
   return Object.fromEntries(keys.map((key) => [key, alarm[key]]));
+}
+
+export function alarmState(alarm: AlarmRow): Partial<AlarmRow> {
+  return columnsOf(alarm, STATE);
 }
 
 /**
@@ -28,10 +36,12 @@ export function changeAlarm(was: AlarmRow, is: AlarmRow): Write[] {
   // A signal that arrived since the read must stop the alarm from being marked quiet or cleared.
   const ends = changed.includes('quietAt') || changed.includes('clearedAt');
   const asRead = columnsOf(was, [...STATE, ...changed, ...(ends ? (['heardAt'] as const) : [])]);
-  return changed.length > 0 ? [update('alarms', asRead, columnsOf(is, changed))] : [];
+  const isRetimed = TIMING.some((key) => changed.includes(key));
+  const set = { ...columnsOf(is, changed), ...(isRetimed && { reviewAt: REVIEW_SOON }) };
+  return changed.length > 0 ? [update('alarms', asRead, set)] : [];
 }
 
 /** For an event that names the alarm's state and changes none of it. */
 export function unchangedAlarm(alarm: AlarmRow): Write {
-  return lock('alarms', columnsOf(alarm, STATE));
+  return lock('alarms', alarmState(alarm));
 }

@@ -92,6 +92,7 @@ export function newAlarm(
     clearedAt: null,
     clearCause: null,
     hazardId: null,
+    reviewAt: now,
     runAt: source === 'silence' ? null : now,
   };
   return alertedAfresh(device, withSignal(blank, signal, now), now);

@@ -2,14 +2,13 @@ import { auditApi } from '@safety/domain/audit/api';
 import { DAY, HOUR } from '@safety/domain/common/time';
 import { dashboardApi } from '@safety/domain/dashboard/api';
 import { taskApi } from '@safety/domain/inspections/api';
+import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { system } from '../../audit/author';
 import { up } from '../../platform/db/migrations/250-figures';
-import { handOverInspections } from '../handover';
 import { createTemplate, roundsOf, walk } from './support';
 
 let server, plant, template, round;
@@ -69,11 +68,11 @@ test('nobody missed a round that was walked in time and arrived after it was pas
 
 test('a leaver keeps their misses, even those that no sweep had seen', async () => {
   server.clock.advance(2 * DAY);
-  const { services } = server;
   const people = { from: plant.worker.id, to: plant.rectifier.id };
-  const author = system(plant.orgId, server.clock.now());
-  const directory = await services.directoryOf(plant.orgId);
-  await services.commit(await handOverInspections(server.db, directory, author, people));
+  await plant.admin.call(handoverApi.deactivate, {
+    params: { id: people.from },
+    body: { successorId: people.to },
+  });
   server.clock.advance(11 * HOUR);
   await server.sweep();
   expect(await blamed()).toEqual([

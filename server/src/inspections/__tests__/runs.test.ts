@@ -4,16 +4,14 @@ import { DAY, HOUR, toIso } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { roundsAt } from '@safety/domain/inspections/agenda';
 import { taskApi } from '@safety/domain/inspections/api';
+import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
-import { system } from '../../audit/author';
-import { handOverInspections } from '../handover';
 import { overdueAtInstant } from '../queries';
-import { sweepRounds } from '../sweep';
-import { createTemplate, editTemplate, roundsOf, walk } from './support';
+import { createTemplate, editTemplate, roundsOf, sweepRounds, walk } from './support';
 
 let server, plant, template, round;
 beforeAll(async () => {
@@ -217,11 +215,11 @@ test('what was overdue at an instant is known after it has been done', async () 
 test('a handover moves templates and unfinished rounds, and leaves finished ones', async () => {
   await walk(plant.worker, round, START);
   await pass(DAY);
-  const { services } = server;
   const people = { from: plant.worker.id, to: plant.rectifier.id };
-  const author = system(plant.orgId, server.clock.now());
-  const directory = await services.directoryOf(plant.orgId);
-  await services.commit(await handOverInspections(server.db, directory, author, people));
+  await plant.admin.call(handoverApi.deactivate, {
+    params: { id: people.from },
+    body: { successorId: people.to },
+  });
   await pass(DAY);
   expect((await roundsOf(plant, template)).map(({ assigneeId }) => assigneeId)).toEqual([
     people.from,

@@ -6,8 +6,7 @@ import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'v
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { createInstallation, START, startServer } from '../../__tests__/support/server';
-import { sweepRounds } from '../sweep';
-import { createTemplate, editTemplate, roundsOf, walk } from './support';
+import { createTemplate, editTemplate, roundsOf, sweepRounds, walk } from './support';
 
 let server, plant;
 beforeAll(async () => {

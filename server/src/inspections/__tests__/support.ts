@@ -1,6 +1,11 @@
 import { toIso } from '@safety/domain/common/time';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
 
+import { sweep } from '../../obligations/sweep';
+import { roundObligations } from '../obligation';
+
+export const sweepRounds = (services, now) => sweep(services, roundObligations(services), now);
+
 /** A daily round of the workshop, for `worker`, due at 17:00 with two hours' grace. */
 export const templateBody = (plant, more = {}) => ({
   title: 'Fire round',

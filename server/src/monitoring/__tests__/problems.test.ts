@@ -62,15 +62,15 @@ test('a job that keeps failing shows in health and metrics, and the operator is 
   });
   expect((await metrics()).split('\n')).toEqual(
     expect.arrayContaining([
-      'workplace_safety_worker_failing{worker="rounds"} 1',
-      'workplace_safety_worker_failing{worker="escalation"} 0',
-      `workplace_safety_worker_last_success_timestamp_seconds{worker="rounds"} ${succeededAt}`,
+      'workplace_safety_worker_failing{worker="round-sweep"} 1',
+      'workplace_safety_worker_failing{worker="hazard-sweep"} 0',
+      `workplace_safety_worker_last_success_timestamp_seconds{worker="round-sweep"} ${succeededAt}`,
       'workplace_safety_problem{kind="worker_failing"} 1',
       'workplace_safety_http_request_duration_seconds_count{method="GET",route="/api/health",status="200"} 2',
     ]),
   );
   expect(texts()).toMatchObject([
-    { to: `+86${plant.admin.phone}`, text: expect.stringMatching(/keep failing \(rounds\)/) },
+    { to: `+86${plant.admin.phone}`, text: expect.stringMatching(/keep failing \(round-sweep\)/) },
   ]);
 
   server.clock.advance(DAY);

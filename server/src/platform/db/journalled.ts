@@ -16,10 +16,14 @@ const SCHEDULE = 'Says only when a job next looks at the row, and is never shown
 /** Each table needs the columns `id` and `orgId`, and an index on its subject. */
 export const JOURNALLED = {
   hazards: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
-  tasks: { subject: 'id', ignored: {} },
+  tasks: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
   alarms: {
     subject: 'id',
-    ignored: { runAt: SCHEDULE, ordinal: 'Is given by the database, and only orders lists.' },
+    ignored: {
+      reviewAt: SCHEDULE,
+      runAt: SCHEDULE,
+      ordinal: 'Is given by the database, and only orders lists.',
+    },
   },
   rectifications: { subject: 'hazardId', ignored: {} },
   evidence: { subject: 'ownerId', ignored: {} },

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '../common/time';
-import type { Severity } from '../devices/model';
 import { alertableMember, type Directory, holdersOf } from '../organisations/directory';
+import type { EscalationState, Urgency } from './model';
 
 export const DEFAULT_AFTER_HOURS = 4;
 export const DEFAULT_CRITICAL_MINUTES = 5;
@@ -22,43 +22,41 @@ export function escalationStepsOf(directory: Directory, now: number): Escalation
   return [first ?? { userIds: admins(), afterHours: DEFAULT_AFTER_HOURS }, ...rest];
 }
 
-/** A hazard of either level, or an alarm by its severity. */
-type Urgency = 'hazard' | Severity;
-
-interface Pace {
+interface Policy {
   /** How long a step has before the next one is told. */
   waitAt(chainStep: EscalationStep): number;
   /** How often the last step is reminded. */
   remindEvery: number;
+  /** Whether step 1 is told together with step 2, given whether an earlier alert reached them. */
+  tellsFirstStep(hasHeard: boolean): boolean;
 }
 
-/** How fast each kind of neglect climbs the chain. */
-export function paceOf(
+/** How work of each urgency climbs the chain. */
+export function policyOf(
   { criticalMinutes }: Pick<Directory, 'criticalMinutes'>,
   urgency: Urgency,
-): Pace {
+): Policy {
   switch (urgency) {
     case 'critical':
-      return { waitAt: () => criticalMinutes * MINUTE, remindEvery: 30 * MINUTE };
+      return {
+        waitAt: () => criticalMinutes * MINUTE,
+        remindEvery: 30 * MINUTE,
+        // Step 1 was told at once.
+        tellsFirstStep: () => false,
+      };
     case 'warning':
-      return { waitAt: () => HOUR, remindEvery: DAY };
-    case 'hazard':
-      return { waitAt: ({ afterHours }) => afterHours * HOUR, remindEvery: DAY };
+      return { waitAt: () => HOUR, remindEvery: DAY, tellsFirstStep: () => true };
+    case 'major':
+    case 'normal':
+      return {
+        waitAt: ({ afterHours }) => afterHours * HOUR,
+        remindEvery: DAY,
+        tellsFirstStep: (hasHeard) => !hasHeard,
+      };
   }
 }
 
-/** How far something has climbed, and why it may climb further. */
-interface Neglect {
-  level: number;
-  /** When the chain was last told. */
-  escalatedAt: number | null;
-  /** Since when nobody has taken it on: an unassigned hazard, an unacknowledged alarm. */
-  waitingSince: number | null;
-  /** The end of its deadline, while it is open. */
-  overdueFrom: number | null;
-}
-
-export interface Escalation {
+interface Escalation {
   at: number;
   /** The same as before for a reminder. */
   level: number;
@@ -67,19 +65,20 @@ export interface Escalation {
 }
 
 /** Level L is heard by step L+1, or by the last step of a shorter chain. */
-function rungAt(ladder: EscalationSteps, level: number): EscalationStep {
-  return ladder[Math.min(level, ladder.length - 1)] ?? ladder[0];
+function stepAt(steps: EscalationSteps, level: number): EscalationStep {
+  return steps[Math.min(level, steps.length - 1)] ?? steps[0];
 }
 
-/** What happens next if nobody acts, for hazards and alarms alike. Null when nothing will. */
+/** What happens next if nobody acts. Null when nothing will. */
 export function nextEscalation(
-  neglect: Neglect,
-  ladder: EscalationSteps,
-  pace: Pace,
+  state: EscalationState,
+  steps: EscalationSteps,
+  policy: Policy,
 ): Escalation | null {
-  const { level, escalatedAt, waitingSince, overdueFrom } = neglect;
-  const isReminder = level >= Math.max(1, ladder.length - 1);
-  const pause = isReminder ? pace.remindEvery : pace.waitAt(rungAt(ladder, level));
+  const { level, escalatedAt, waitingSince, overdueFrom } = state;
+  const isReminder = level >= Math.max(1, steps.length - 1);
+  if (isReminder && state.withoutReminders) return null;
+  const pause = isReminder ? policy.remindEvery : policy.waitAt(stepAt(steps, level));
   const times: number[] = [];
   if (waitingSince !== null) times.push((escalatedAt ?? waitingSince) + pause);
   if (overdueFrom !== null) {
@@ -89,7 +88,7 @@ export function nextEscalation(
   }
   if (times.length === 0) return null;
   const next = isReminder ? level : level + 1;
-  return { at: Math.min(...times), level: next, isReminder, chainStep: rungAt(ladder, next) };
+  return { at: Math.min(...times), level: next, isReminder, chainStep: stepAt(steps, next) };
 }
 
 /** How many hours after a report each step hears of a hazard that nobody assigns. */
