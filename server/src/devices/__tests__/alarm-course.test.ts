@@ -447,3 +447,23 @@ describe('a threshold', () => {
     expect((await read(80)).texted).toEqual(CRITICAL);
   });
 });
+
+describe('an unacknowledged alarm goes on climbing', () => {
+  test('after its device is retired', async () => {
+    const { server, plant, device, read, look } = await setUp(TWO_LEVELS);
+    await read(95);
+    await plant.admin.call(deviceApi.retire, { params: device.params });
+    server.clock.advance(5 * MINUTE);
+    await server.sweep();
+    expect((await look()).texted).toEqual(['bystander']);
+  });
+
+  test('after maintenance in which it worsened and cleared', async () => {
+    const { plant, device, read, after } = await setUp(TWO_LEVELS);
+    await read(12);
+    const body = { minutes: 10, reason: 'Calibration' };
+    await plant.admin.call(deviceApi.startMaintenance, { params: device.params, body });
+    await read(50, 0);
+    expect((await after(HOUR)).texted).toContain('bystander');
+  });
+});

@@ -146,6 +146,8 @@ export function cleared(alarm: AlarmRow, clearCause: ClearCause, now: number): A
     // A cleared alarm shows the highest severity that it reached.
     severity: alarm.peakSeverity,
     waiting: alarm.source === 'silence' ? 0 : alarm.waiting,
+    // One that was already waiting when maintenance silenced it goes on climbing.
+    alertedAt: alarm.alertedAt ?? (alarm.waiting ? now : null),
     activeType: null,
     quietAt: isUnknown ? (alarm.quietAt ?? now) : null,
     clearedAt: now,

@@ -15,7 +15,7 @@ import { startTime, watchDevices } from './watch';
 
 const CLIMBS_AFTER_CLEARING = 7 * DAY;
 
-type WaitingAlarm = AlarmRow & Pick<DeviceRow, 'maintenanceUntil' | 'retiredAt'>;
+type WaitingAlarm = AlarmRow & Pick<DeviceRow, 'maintenanceUntil'>;
 
 function withDevices(
   alarms: SelectQueryBuilder<Tables, 'alarms', object>,
@@ -24,18 +24,15 @@ function withDevices(
     .selectAll()
     .select((eb) => {
       const device = eb.selectFrom('devices').whereRef('devices.id', '=', 'alarms.deviceId');
-      return [
-        device.select('maintenanceUntil').as('maintenanceUntil'),
-        device.select('retiredAt').as('retiredAt'),
-      ];
+      return [device.select('maintenanceUntil').as('maintenanceUntil')];
     })
     .execute();
 }
 
 /** An alarm climbs until it is acknowledged, or has been over for a week. */
 function escalationOf(alarm: WaitingAlarm, now: number): EscalationState {
-  const { waiting, retiredAt, clearedAt } = alarm;
-  const climbs = waiting && retiredAt === null && (clearedAt ?? now) > now - CLIMBS_AFTER_CLEARING;
+  const { waiting, clearedAt } = alarm;
+  const climbs = waiting && (clearedAt ?? now) > now - CLIMBS_AFTER_CLEARING;
   return {
     level: alarm.escalationLevel,
     escalatedAt: alarm.escalatedAt,
