@@ -1,4 +1,6 @@
+import { invitationListeners } from './alerts/expired-invitations';
 import { alertListeners } from './alerts/queue';
+import { refusedUploadListeners } from './alerts/refused-uploads';
 import { auditListeners } from './audit/listeners';
 import { alarmListeners } from './devices/alarms/announce';
 import { gridListeners } from './hazards/grid-notices';
@@ -12,6 +14,8 @@ export const LISTENERS: Listener[] = [
   ...auditListeners,
   ...directoryListeners,
   ...alertListeners,
+  ...invitationListeners,
+  ...refusedUploadListeners,
   ...hazardListeners,
   ...gridListeners,
   ...roundListeners,

@@ -7,9 +7,17 @@ import type { Services } from '../organisations/directories';
 import { personEvent } from '../organisations/people';
 import type { Database, Row } from '../platform/db/tables';
 import { raiseRevision, update, type Write } from '../platform/db/writes';
+import { emit, on } from '../platform/events';
 import { eachRow } from '../platform/jobs/each-row';
 import type { Worker } from '../platform/jobs/workers';
 import { queueAlerts } from './queue';
+
+declare module '../platform/events' {
+  interface Events {
+    /** All that one look found in an organisation, which make one alert. */
+    'invitations.expire': { directory: Directory; expired: Member[]; now: number };
+  }
+}
 
 const NAMES_SHOWN = 3;
 
@@ -80,17 +88,13 @@ async function review(
       // Another process may have got there first.
       .filter(({ invitationExpiredAt }) => (invitationExpiredAt !== null) === wasMarked);
   const expired = whose(false);
-  const members = new Map(directory.members);
-  for (const member of expired) members.set(member.userId, { ...member, invitationExpiredAt: now });
   await services.commit([
     ...whose(true).flatMap((member) => [mark(directory, member, null), raiseRevision(orgId)]),
     ...expired.flatMap((member) => [
       mark(directory, member, now),
       personEvent(system(orgId, now), member, 'invitation_expire'),
     ]),
-    ...(expired.length > 0
-      ? queueAlerts({ ...directory, members }, newsOf(directory, expired), now)
-      : []),
+    ...(expired.length > 0 ? [emit('invitations.expire', { directory, expired, now })] : []),
   ]);
 }
 
@@ -107,3 +111,12 @@ export function invitationWatch(services: Services): Worker {
     },
   };
 }
+
+export const invitationListeners = [
+  on(['invitations.expire'], ({ directory, expired, now }) => {
+    const members = new Map(directory.members);
+    for (const member of expired)
+      members.set(member.userId, { ...member, invitationExpiredAt: now });
+    return queueAlerts({ ...directory, members }, newsOf(directory, expired), now);
+  }),
+];

@@ -1,10 +1,17 @@
 import type { Occurrence } from '@safety/domain/alerts/routing';
 import { Refusal } from '@safety/domain/common/refusal';
 
+import { emit, on } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import { queueAlerts } from './queue';
 import { atMostHourly } from './throttle';
+
+declare module '../platform/events' {
+  interface Events {
+    'upload.refuse': { caller: Caller; subjectId: string };
+  }
+}
 
 function occurrenceOf({ directory, userId, name }: Caller, subjectId: string): Occurrence {
   return {
@@ -32,14 +39,20 @@ export function alertOnRefusedUpload({
   log,
 }: Platform): (caller: Caller, sha256: string) => Promise<void> {
   return async (caller, sha256) => {
-    const { orgId, userId, directory, now } = caller;
+    const { orgId, userId, now } = caller;
     const subjectId = `upload:${sha256}`;
     const earlier = db.selectFrom('alerts').select('id');
     if (await earlier.where((eb) => eb.and({ orgId, subjectId })).executeTakeFirst()) return;
-    const writes = queueAlerts(directory, occurrenceOf(caller, subjectId), now);
+    const writes = [emit('upload.refuse', { caller, subjectId })];
     const name = `refused-upload:${orgId}:${userId}`;
     await commit(atMostHourly(1, name, now, { writes, answer: null })).catch((err: unknown) => {
       if (!(err instanceof Refusal)) log.error({ err }, 'a refused upload alerted nobody');
     });
   };
 }
+
+export const refusedUploadListeners = [
+  on(['upload.refuse'], ({ caller, subjectId }) =>
+    queueAlerts(caller.directory, occurrenceOf(caller, subjectId), caller.now),
+  ),
+];
