@@ -1,6 +1,7 @@
 import { organisationApi } from '@safety/domain/organisations/api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 
+import { createTemplate } from '../server/src/inspections/__tests__/support';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
 
@@ -21,7 +22,7 @@ test('a department is moved and given a head found by search', async ({ open, pl
   await expect(page.getByText('Workshop · Head: Ray Rectifier')).toBeVisible();
 });
 
-test('an area is refused a taken name, then added, archived and restored', async ({
+test('an area is refused a taken name, then added, archived and restored, but kept while in use', async ({
   open,
   plant,
 }) => {
@@ -47,6 +48,13 @@ test('an area is refused a taken name, then added, archived and restored', async
   await row.click();
   await page.getByTestId('restore').click();
   await expect(archived).toBeHidden();
+
+  await createTemplate(plant);
+  await page.getByRole('button', { name: /^Workshop/ }).click();
+  await page.getByTestId('archive').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('form-notice')).toContainText('templates: Fire round.');
+  await showScreen(page, 'area-in-use');
 });
 
 test('a save whose answers were lost is stored once', async ({ open, plant }) => {

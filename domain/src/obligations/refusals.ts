@@ -28,7 +28,12 @@ export const stillInUse = (dependents: Dependents[]): Refusal =>
   });
 
 export const stillHoldsWork = (name: string, dependents: Dependents[]): Refusal =>
-  new Refusal(409, 'still_holds_work', {
-    zh: `这样 ${name} 将无法完成名下的工作，请先改派。${listed(dependents, 'zh')}`,
-    en: `${name} could no longer do the work that they hold. Reassign it first. ${listed(dependents, 'en')}`,
-  });
+  new Refusal(
+    409,
+    'still_holds_work',
+    {
+      zh: `这样 ${name} 将无法完成名下的工作，请先改派。${listed(dependents, 'zh')}`,
+      en: `${name} could no longer do the work that they hold. Reassign it first. ${listed(dependents, 'en')}`,
+    },
+    'roles',
+  );

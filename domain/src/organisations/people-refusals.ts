@@ -15,10 +15,15 @@ export const nobodyCouldAccept = (number: string): Refusal =>
   });
 
 export const lastAcceptor = (number: string): Refusal =>
-  new Refusal(409, 'nobody_could_accept', {
-    zh: `这样将无人能验收 ${number}。请先增设一名安全员或领导。`,
-    en: `Nobody would be left who can accept ${number}. First make someone else a safety officer or leader.`,
-  });
+  new Refusal(
+    409,
+    'nobody_could_accept',
+    {
+      zh: `这样将无人能验收 ${number}。请先增设一名安全员或领导。`,
+      en: `Nobody would be left who can accept ${number}. First make someone else a safety officer or leader.`,
+    },
+    'roles',
+  );
 
 export const successorExtendedIt = (number: string): Refusal =>
   new Refusal(

@@ -15,6 +15,7 @@ function AreaEditor(editor: EditorProps<AreaView>): ReactNode {
   const { t } = useTranslation();
   const { name = '', departmentId = '', version } = editor.item ?? {};
   const form = useEditForm(organisationApi.createArea.body, {
+    banner: true,
     values: { name, departmentId },
     version,
   });

@@ -18,6 +18,7 @@ function DepartmentEditor(editor: EditorProps<Placed<DepartmentView>>): ReactNod
   const { t } = useTranslation();
   const { id, name = '', parentId = null, headUserId = null, version } = editor.item ?? {};
   const form = useEditForm(organisationApi.createDepartment.body, {
+    banner: true,
     values: { name, parentId, headUserId },
     version,
   });

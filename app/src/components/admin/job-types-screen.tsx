@@ -10,6 +10,7 @@ import { type EditorProps, StructureSheet } from './structure-sheet';
 
 function JobTypeEditor(editor: EditorProps<JobTypeView>): ReactNode {
   const form = useEditForm(organisationApi.createJobType.body, {
+    banner: true,
     values: { name: editor.item?.name ?? '' },
     version: editor.item?.version,
   });

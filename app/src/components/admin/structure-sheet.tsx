@@ -68,7 +68,7 @@ export function StructureSheet<In extends { name: string }, Out>({
       dirty={isDirty}
       footer={
         <FormFooter
-          notice={form.formState.errors.root?.message}
+          notice={form.failure ?? form.formState.errors.root?.message}
           loading={isSubmitting}
           onSubmit={save}
         />
