@@ -108,10 +108,10 @@ test('coming back to the app catches up, and another sign-in takes notifications
   await screen.findByTestId('bell');
   notifee.cancelDisplayedNotifications.mockClear();
   AppState.addEventListener.mockClear();
-  await act(() => beginSession(plant.rectifier.tokens));
+  await act(() => beginSession(plant.head.tokens));
   expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
-  const assignment = { body: 'Yours to rectify: Blocked fire exit' };
-  await waitFor(() => expect(displayed()).toMatchObject([assignment]));
+  const unread = { body: 'New hazard: Blocked fire exit' };
+  await waitFor(() => expect(displayed()).toMatchObject([unread]));
 
   fetch.mockClear();
   const [[, onState]] = AppState.addEventListener.mock.calls;
