@@ -119,6 +119,12 @@ test('the feed refuses bad, oversized and ever-new messages, and takes a keyed r
   for (let n = 1; n < MAX_TYPES; n++) await device.alarm({ type: `fault ${n}` });
   await refused(device.alarm({ type: 'one more' }), 422);
   await device.alarm({ type: 'gas' });
+
+  // A repeat gets its first answer, even when the message would now be refused.
+  await device.alarm({ type: 'gas', cleared: true });
+  await device.alarm({ type: 'one more' });
+  await refused(device.alarm({ type: 'gas' }), 422);
+  expect(await device.alarm({ type: 'gas' }, once)).toEqual({});
 });
 
 test('a flood of one kind of message is cut off for the minute, and shuts out no other', async () => {
