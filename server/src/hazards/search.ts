@@ -9,7 +9,7 @@ import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { claimsOf, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
 import { filteredHazards, inPeriod, matching } from './filters';
-import { SHOWN_COLUMNS, type ShownRow } from './views';
+import type { HazardRow } from './views';
 
 const STEPS_A_BATCH = 500;
 /** The index ranges over every hazard, so it is sooner given up for someone who sees few. */
@@ -34,7 +34,7 @@ async function newestByIndex(
   caller: Caller,
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
-): Promise<ShownRow[]> {
+): Promise<HazardRow[]> {
   const { state = 'closed', waiting, overdue, mine, areaId, group, from, to } = filter;
   const bounds = from || to ? [await numberedIn(db, caller, filter)] : [];
   const wanted = eb.and([...bounds, eb('ordinal', '<', below), matching(db, caller, filter)]);
@@ -44,14 +44,14 @@ async function newestByIndex(
   const claims = mine ? ownedBy(caller.userId) : (claimsOf(db, caller) ?? unplaced);
   // Nearly all of a long history is closed, so any other state leaves few, as one area does.
   if (!claims || state !== 'closed' || waiting || overdue || areaId) {
-    return newest(visibleHazards(db, caller).where(wanted)).select(SHOWN_COLUMNS).execute();
+    return newest(visibleHazards(db, caller).where(wanted)).selectAll().execute();
   }
   const hazards = db.selectFrom('hazards');
   const branches = claims.map((claim) =>
     newest(hazards.where(eb.and([alsoInOrganisation(caller.orgId), claim, wanted]))).select('id'),
   );
   return newest(hazards.where('id', 'in', rowsOfEach(branches)))
-    .select(SHOWN_COLUMNS)
+    .selectAll()
     .execute();
 }
 
@@ -74,16 +74,16 @@ export async function newestHazards(
   caller: Caller,
   filter: HazardFilter,
   { below, limit }: { below: number; limit: number },
-): Promise<ShownRow[]> {
+): Promise<HazardRow[]> {
   if (!filter.q) return newestByIndex(db, caller, filter, { below, limit });
   const { orgId } = caller;
   const newest = filteredHazards(db, caller, filter)
-    .select(SHOWN_COLUMNS)
+    .selectAll()
     .orderBy('ordinal', 'desc')
     .limit(limit);
 
-  let page: ShownRow[] = [];
-  async function add(rows: Promise<ShownRow[]>): Promise<void> {
+  let page: HazardRow[] = [];
+  async function add(rows: Promise<HazardRow[]>): Promise<void> {
     const byId = new Map([...page, ...(await rows)].map((row) => [row.id, row]));
     page = [...byId.values()].sort((a, b) => b.ordinal - a.ordinal).slice(0, limit);
   }

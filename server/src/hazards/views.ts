@@ -15,39 +15,6 @@ import type { Audience, Audited } from '../platform/events';
 
 export type HazardRow = Row<'hazards'>;
 
-/** All that a list needs. Reading a page costs by the column. */
-export const SHOWN_COLUMNS = [
-  'id',
-  'ordinal',
-  'number',
-  'title',
-  'description',
-  'level',
-  'category',
-  'state',
-  'source',
-  'sourceId',
-  'departmentId',
-  'areaId',
-  'area',
-  'lat',
-  'lng',
-  'coverId',
-  'reporterId',
-  'reporterName',
-  'assigneeId',
-  'deadline',
-  'originalDeadline',
-  'costFen',
-  'escalationLevel',
-  'foundAt',
-  'createdAt',
-  'closedAt',
-  'version',
-] as const;
-
-export type ShownRow = Pick<HazardRow, (typeof SHOWN_COLUMNS)[number]>;
-
 export function factsOf(row: HazardRow): HazardFacts {
   return { ...row, rectifierIds: fromJson(row.rectifierIds) };
 }
@@ -65,7 +32,7 @@ function mediaUrl(hazardId: string, evidenceId: string): string {
 }
 
 /** Shows the rows of one organisation as they stand at `now`. */
-export function hazardViewer(directory: Directory, now: number): (row: ShownRow) => Hazard {
+export function hazardViewer(directory: Directory, now: number): (row: HazardRow) => Hazard {
   const today = dayOf(now, directory.organisation.timeZone);
   return (row) => ({
     id: row.id,

@@ -1,7 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
 
 import { Kysely, type Migration, Migrator, sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -91,8 +90,6 @@ async function migrationsDone(db: Database): Promise<string[]> {
 }
 
 async function migrate(db: Database, sqlitePath: string | null): Promise<void> {
-  // Spares an ordinary start the migrator, which reads the shape of every table several times.
-  if (isDeepStrictEqual(await migrationsDone(db), Object.keys(MIGRATIONS))) return;
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const migrator = new Migrator({ db, provider });
   if (sqlitePath) await copyBeforeUpgrade(db, migrator, sqlitePath);

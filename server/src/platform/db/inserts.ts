@@ -41,10 +41,8 @@ function intoPostgres(db: Database, tables: [string, Rows][]): Promise<void> {
   return run(db, `with ${parts.join(', ')} select 1 ${SAME_PLAN}`, values);
 }
 
-/** Half of an emoji comes out as an escape that PostgreSQL refuses. Mending every text is slow. */
+/** Half of an emoji comes out as an escape that PostgreSQL refuses. */
 function asParameter(rows: Rows): string {
-  const json = JSON.stringify(rows);
-  if (!json.includes('\\ud')) return json;
   return JSON.stringify(rows, (_, value) =>
     typeof value === 'string' ? value.toWellFormed() : value,
   );

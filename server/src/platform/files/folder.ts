@@ -6,22 +6,6 @@ import { readIfThere, syncFolder, unlessAbsent } from '../durable';
 import { type FileStore, type IncomingFile, isFileName, subfolderOf } from './store';
 
 const HEAD_BYTES = 4096;
-const WRITE_BYTES = 512 * 1024;
-
-/** Few large writes cost much less than one for each chunk from the network. */
-async function* inLargePieces(
-  content: AsyncIterable<Buffer> | Iterable<Buffer>,
-): AsyncGenerator<Buffer> {
-  const held: Buffer[] = [];
-  let bytes = 0;
-  for await (const chunk of content) {
-    held.push(chunk);
-    if ((bytes += chunk.length) < WRITE_BYTES) continue;
-    bytes = 0;
-    yield Buffer.concat(held.splice(0));
-  }
-  yield Buffer.concat(held);
-}
 
 /** Removes whatever in a folder was last written before that time. */
 export async function removeOlder(folder: string, before: number): Promise<void> {
@@ -63,8 +47,9 @@ export async function openFolderStore(root: string): Promise<FileStore> {
       let head: Buffer = Buffer.alloc(0);
       let bytes = 0;
       async function* measured(): AsyncGenerator<Buffer> {
-        for await (const chunk of inLargePieces(content)) {
-          if (bytes === 0) head = chunk.subarray(0, HEAD_BYTES);
+        for await (const chunk of content) {
+          if (bytes < HEAD_BYTES)
+            head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES - bytes)]);
           bytes += chunk.length;
           hash.update(chunk);
           yield chunk;

@@ -1,5 +1,3 @@
-import { transcode } from 'node:buffer';
-
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import { notFound } from '@safety/domain/common/refusal';
@@ -68,11 +66,6 @@ export async function createHttpServer(
       reply.header('cache-control', namedByHash ? 'max-age=31536000, immutable' : 'no-cache');
     }
     done();
-  });
-  // Node measures and then encodes a text with Chinese in it, which takes three times as long.
-  http.addHook('onSend', (_, __, payload, done) => {
-    if (typeof payload !== 'string') return done(null, payload);
-    done(null, transcode(Buffer.from(payload.toWellFormed(), 'utf16le'), 'utf16le', 'utf8'));
   });
   // The route's pattern is logged, never the address, which can hold a code or a search.
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
