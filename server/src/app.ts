@@ -10,6 +10,7 @@ import { alertOnRefusedUpload } from './alerts/refused-uploads';
 import { adoptRows } from './audit/adopt-rows';
 import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
+import { checklistsFeature } from './checklists/feature';
 import { dashboardFeature } from './dashboard/feature';
 import { alarmObligations } from './devices/alarms/obligation';
 import { devicesFeature } from './devices/feature';
@@ -68,6 +69,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   (services) => evidenceFeature(services, alertOnRefusedUpload(services)),
   alertsFeature,
   hazardsFeature,
+  checklistsFeature,
   inspectionsFeature,
   devicesFeature,
   inboxFeature,

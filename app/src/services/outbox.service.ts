@@ -6,8 +6,10 @@ import { ApiError } from '@/api/errors';
 import { i18n } from '@/lib/i18n';
 import { host } from '@/lib/outbox/host';
 import { heldBy, ITEM_FORMAT, type OutboxItem } from '@/lib/outbox/item';
+import { isMentionedUnder } from '@/lib/storage';
 import { serverNow } from '@/lib/time/clock';
 import { currentOutbox, useOutbox } from '@/stores/outbox';
+import { forgetHazard, ROUND_DRAFT_PREFIX } from '@/stores/round-drafts';
 
 import { discardCaptures } from './capture.service';
 import { answerListeners, sendOutbox } from './outbox/sender';
@@ -132,6 +134,8 @@ export function discard(id: string): void {
   const outbox = currentOutbox();
   const media = outbox.get(id)?.media ?? [];
   outbox.remove(id);
-  discardCaptures(media);
+  // A round's draft outlives its queued run, and can be submitted again.
+  discardCaptures(media.filter((file) => !isMentionedUnder(ROUND_DRAFT_PREFIX, file.id)));
+  forgetHazard(id);
   void sendOutbox();
 }

@@ -1,3 +1,4 @@
+import { type StoredResult, upgradeResults } from '@safety/domain/checklists/marks';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { instructionsIn } from '@safety/domain/hazards/history';
 import type { Hazard, HazardDetail } from '@safety/domain/hazards/views';
@@ -5,7 +6,7 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { organisationApi } from '@safety/domain/organisations/api';
 
 /** Raise it whenever an answer gains a field that a screen relies on, and fill that in below. */
-export const CACHE_FORMAT = 2;
+export const CACHE_FORMAT = 3;
 
 type Answer = Record<string, unknown>;
 
@@ -28,7 +29,10 @@ const UPGRADES: Record<string, (answer: Answer) => Answer> = {
   }),
   [taskApi.agenda.path]: (agenda) => ({
     ...agenda,
-    items: withDefaults(agenda.items, { missedById: null, missedByName: null }),
+    items: withDefaults(agenda.items, { missedById: null, missedByName: null }).map((task) => ({
+      ...task,
+      results: upgradeResults(task.results as StoredResult[]),
+    })),
   }),
   [hazardApi.list.path]: (page) => ({ ...page, items: (page.items as Answer[]).map(withFoundAt) }),
   [hazardApi.get.path]: (hazard) => ({

@@ -1,11 +1,17 @@
+import { checksOf } from '@safety/domain/checklists/checks';
+import type { Result } from '@safety/domain/checklists/marks';
 import type { Task } from '@safety/domain/inspections/views';
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMMKVString } from 'react-native-mmkv';
 
-import { readJson, storage, writeJson } from '@/lib/storage';
+import type { Capture } from '@/lib/evidence/capture';
+import { storage, writeJson } from '@/lib/storage';
 import { serverNow } from '@/lib/time/clock';
 
 import { selectScope, useSession } from './session';
+
+export const ROUND_DRAFT_PREFIX = 'round-drafts|';
+const FORMAT = 2;
 
 export interface LinkedHazard {
   id: string;
@@ -14,41 +20,76 @@ export interface LinkedHazard {
   number?: string;
 }
 
+/** What has been said of a check so far, which may not yet be enough. */
 export interface DraftMark {
   markedAt: number;
-  /** Null when the point is OK. */
-  hazard: LinkedHazard | null;
+  result?: Result;
+  /** As it was typed. */
+  value?: string;
+  reason?: string;
+  hazard?: LinkedHazard;
+  photos?: Capture[];
 }
+
+/** By the check's key. */
+export type DraftMarks = Record<string, DraftMark | undefined>;
 
 /** A round being walked. It keeps its own copy, so no edit can move the points under its marks. */
 export interface RoundDraft {
+  format?: typeof FORMAT;
   task: Task;
   startedAt: number;
   scannedAt: number | null;
-  /** By the point's position. */
-  marks: Record<number, DraftMark>;
+  marks: DraftMarks;
 }
 
 type Drafts = Record<string, RoundDraft>;
 
-const keyOf = (scope: string): string => `round-drafts|${scope}`;
+const keyOf = (scope: string): string => ROUND_DRAFT_PREFIX + scope;
+const currentKey = (): string => keyOf(selectScope(useSession.getState()));
+
+/** The first format kept marks by position, each with a hazard or null. */
+function upgraded(draft: RoundDraft): RoundDraft {
+  if (draft.format === FORMAT) return draft;
+  const marks: DraftMarks = {};
+  for (const { key, index } of checksOf(draft.task)) {
+    const mark = draft.marks[index];
+    if (!mark) continue;
+    const { markedAt, hazard } = mark;
+    marks[key] = hazard ? { markedAt, hazard, result: 'hazard' } : { markedAt, result: 'ok' };
+  }
+  return { ...draft, format: FORMAT, marks };
+}
+
+let parsed: { text?: string; drafts: Drafts } = { drafts: {} };
+
+/** Parsed once for every reader. What has not changed keeps its identity, and is not redrawn. */
+function draftsIn(text: string | undefined): Drafts {
+  if (text !== parsed.text) {
+    const stored = Object.entries<RoundDraft>(JSON.parse(text ?? '{}'));
+    const drafts = Object.fromEntries(stored.map(([id, draft]) => [id, upgraded(draft)]));
+    parsed = { text, drafts: replaceEqualDeep(parsed.drafts, drafts) };
+  }
+  return parsed.drafts;
+}
+
+const storedDrafts = (): Drafts => draftsIn(storage.getString(currentKey()));
 
 /** Goes straight to disk, and throws if it cannot, so the screen never shows a mark that is not kept. */
 function change(taskId: string, to: (draft?: RoundDraft) => RoundDraft | undefined): void {
-  const key = keyOf(selectScope(useSession.getState()));
-  const drafts = readJson<Drafts>(key);
-  writeJson(key, { ...drafts, [taskId]: to(drafts?.[taskId]) });
+  const drafts = storedDrafts();
+  writeJson(currentKey(), { ...drafts, [taskId]: to(drafts[taskId]) });
 }
 
 /** The signed-in person's own, in this organisation. They outlast signing out. */
 export function useRoundDrafts(): Drafts {
-  const [text] = useMMKVString(keyOf(useSession(selectScope)), storage);
-  return useMemo(() => JSON.parse(text ?? '{}'), [text]);
+  return draftsIn(useMMKVString(keyOf(useSession(selectScope)), storage)[0]);
 }
 
 /** Leaves a round that has already been begun as it is. */
 export function beginRound(task: Task, startedAt: number): void {
-  change(task.id, (draft) => draft ?? { task, startedAt, scannedAt: null, marks: {} });
+  if (storedDrafts()[task.id]) return;
+  change(task.id, () => ({ format: FORMAT, task, startedAt, scannedAt: null, marks: {} }));
 }
 
 export function recordScan(task: Task): void {
@@ -57,10 +98,31 @@ export function recordScan(task: Task): void {
   change(task.id, (draft) => draft && { ...draft, scannedAt: draft.scannedAt ?? now });
 }
 
-/** Marks a point of a round that has been begun: as a hazard, or as OK with null. */
-export function markHazard(taskId: string, point: number, hazard: DraftMark['hazard']): void {
-  const mark = { markedAt: serverNow(), hazard };
-  change(taskId, (draft) => draft && { ...draft, marks: { ...draft.marks, [point]: mark } });
+/** Sets or clears a mark of a round that has been begun. */
+export function markCheck(taskId: string, key: string, mark: DraftMark | undefined): void {
+  change(taskId, (draft) => draft && { ...draft, marks: { ...draft.marks, [key]: mark } });
+}
+
+/** A fault that was already marked keeps the time at which it was seen. */
+export function withHazard(was: DraftMark | undefined, hazard: LinkedHazard): DraftMark {
+  const markedAt = was?.result === 'hazard' ? was.markedAt : serverNow();
+  return { result: 'hazard', hazard, markedAt, value: was?.value, photos: was?.photos };
+}
+
+/** `index` is the check's. */
+export function markHazard(taskId: string, index: number, hazard: LinkedHazard): void {
+  const draft = storedDrafts()[taskId];
+  const check = draft && checksOf(draft.task)[index];
+  if (check) markCheck(taskId, check.key, withHazard(draft.marks[check.key], hazard));
+}
+
+/** Checks whose report was discarded have to be reported again, or marked otherwise. */
+export function forgetHazard(hazardId: string): void {
+  for (const [taskId, { marks }] of Object.entries(storedDrafts())) {
+    for (const [key, mark] of Object.entries(marks)) {
+      if (mark?.hazard?.id === hazardId) markCheck(taskId, key, { ...mark, hazard: undefined });
+    }
+  }
 }
 
 export function dropDraft(taskId: string): void {

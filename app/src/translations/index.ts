@@ -2,6 +2,7 @@ import enAccounts from './en/accounts.json';
 import enAdmin from './en/admin.json';
 import enAudit from './en/audit.json';
 import enChannels from './en/channels.json';
+import enChecklists from './en/checklists.json';
 import enCommon from './en/common.json';
 import enDashboard from './en/dashboard.json';
 import enDevices from './en/devices.json';
@@ -24,6 +25,7 @@ import zhAccounts from './zh/accounts.json';
 import zhAdmin from './zh/admin.json';
 import zhAudit from './zh/audit.json';
 import zhChannels from './zh/channels.json';
+import zhChecklists from './zh/checklists.json';
 import zhCommon from './zh/common.json';
 import zhDashboard from './zh/dashboard.json';
 import zhDevices from './zh/devices.json';
@@ -64,6 +66,7 @@ const en = {
   devices: enDevices,
   inbox: enInbox,
   channels: enChannels,
+  checklists: enChecklists,
   outbox: enOutbox,
   inspections: enInspections,
 };
@@ -89,6 +92,7 @@ const zh: typeof en = {
   devices: zhDevices,
   inbox: zhInbox,
   channels: zhChannels,
+  checklists: zhChecklists,
   outbox: zhOutbox,
   inspections: zhInspections,
 };

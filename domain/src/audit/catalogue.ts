@@ -1,6 +1,7 @@
 import { userEvents } from '../accounts/events';
 import { chainCatalogue } from '../alerts/chain-events';
 import { deliveryCatalogue } from '../alerts/events';
+import { checklistEvents } from '../checklists/events';
 import { deviceCatalogue } from '../devices/events';
 import { emergencyCatalogue } from '../emergency/events';
 import { examCatalogue } from '../exams/events';
@@ -25,6 +26,7 @@ export const CATALOGUE = {
   department: departmentEvents,
   area: areaEvents,
   job_type: jobTypeEvents,
+  checklist: checklistEvents,
   ...emergencyCatalogue,
   ...gridCatalogue,
   ...examCatalogue,

@@ -2,6 +2,7 @@ import { userFields } from '../accounts/events';
 import { type Role, ROLE_NAMES } from '../accounts/roles';
 import { chainFields } from '../alerts/chain-events';
 import { deliveryFields } from '../alerts/events';
+import { checklistDetailFields } from '../checklists/events';
 import { formatYuan } from '../common/money';
 import { deviceFields } from '../devices/events';
 import { emergencyFields } from '../emergency/events';
@@ -57,6 +58,7 @@ const DETAIL_FIELDS = mergeFields([
   recordFields,
   deviceFields,
   inspectionFields,
+  checklistDetailFields,
   chainFields,
   deliveryFields,
 ]);

@@ -11,6 +11,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   device: { zh: '设备', en: 'Devices' },
   alert: { zh: '通知', en: 'Alerts' },
   task_template: { zh: '巡检模板', en: 'Inspection templates' },
+  checklist: { zh: '检查表', en: 'Checklists' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
   stand_in: { zh: '代班', en: 'Stand-ins' },
   exam: { zh: '考试', en: 'Exams' },

@@ -42,10 +42,24 @@ export const importApi = {
     summary: 'Add questions from an .xlsx, .xls or CSV table. A dry run changes nothing',
     access: 'question.manage',
   }),
+  checklists: endpoint({
+    ...importing,
+    path: '/checklists/import',
+    summary:
+      'Add a checklist from each sheet of an .xlsx, .xls or CSV file. A dry run changes nothing',
+    access: 'template.manage',
+  }),
 };
 export type ImportKind = keyof typeof importApi;
 
 export const importTemplateApi = {
+  checklists: endpoint({
+    method: 'GET',
+    path: '/checklists/import/template',
+    summary: 'A checklist to fill in',
+    access: 'template.manage',
+    produces: XLSX_TYPE,
+  }),
   staff: endpoint({
     method: 'GET',
     path: '/users/import/template',

@@ -37,6 +37,11 @@ export interface Table<Key extends string> {
   ignoredColumns: string[];
 }
 
+export interface FoundTable<Key extends string> extends Table<Key> {
+  /** The rows above its header: a title block, if it has one. */
+  above: string[][];
+}
+
 const ROWS_BEFORE_HEADER = 50;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL)!|NAME\?|##+)$/;
@@ -97,7 +102,7 @@ function headerReader<Key extends string>(
 }
 
 /** Finds the one sheet with this layout, and reads the rows beneath its header. */
-export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>): Table<Key> {
+export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>): FoundTable<Key> {
   const columns = Object.entries(layout.columns) as [Key, Column][];
   const keysOf = headerReader(layout);
   const candidates = sheets.flatMap((sheet) =>
@@ -109,7 +114,7 @@ export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>
     }),
   );
 
-  function readBelow({ sheet, at, headers, keys }: (typeof candidates)[number]): Table<Key> {
+  function readBelow({ sheet, at, headers, keys }: (typeof candidates)[number]): FoundTable<Key> {
     keys.forEach((key, position) => {
       const first = keys.indexOf(key);
       if (!key || first === position) return;
@@ -125,7 +130,8 @@ export function tableIn<Key extends string>(sheets: Sheet[], layout: Layout<Key>
       return { row: index + 1, cells: Object.fromEntries(cells) as Record<Key, string> };
     });
     if (rows.length > MOST_ROWS) throw tableTooLarge();
-    return { rows, ignoredColumns: shown(headers.filter((_, position) => !keys[position])) };
+    const above = sheet.rows.slice(0, at).map((line) => line.map(tidy));
+    return { rows, above, ignoredColumns: shown(headers.filter((_, position) => !keys[position])) };
   }
 
   const tables = sheets.flatMap((sheet) => {

@@ -13,6 +13,21 @@ export const TEMPLATES: Record<ImportKind, Record<Language, string[][]>> = {
       ['Example (replace)', '13800138000', '', 'Production/Line 1', 'Welder, Fitter', 'Worker'],
     ],
   },
+  // prettier-ignore
+  checklists: {
+    zh: [
+      ['检查项目', '检查内容', '检查标准', '依据', '计量单位', '下限', '上限', '合格选项', '不合格选项', '须拍照', '可不涉及'],
+      ['环境', '挡鼠板完好', '高度不低于 40 厘米', '厂规 4.1', '', '', '', '', '', '是'],
+      ['', '室内温度', '', '厂规 4.2', '℃', '', '35'],
+      ['消防', '灭火器压力表指针', '', '', '', '', '', '绿区', '红区、黄区', '', '是'],
+    ],
+    en: [
+      ['Section', 'Check point', 'Standard', 'Basis', 'Unit', 'Minimum', 'Maximum', 'Passing options', 'Failing options', 'Photo required', 'May not apply'],
+      ['Room', 'Rodent boards are sound', 'At least 40 cm high', 'Rule 4.1', '', '', '', '', '', 'Yes'],
+      ['', 'Room temperature', '', 'Rule 4.2', '℃', '', '35'],
+      ['Fire', 'Extinguisher gauge', '', '', '', '', '', 'Green', 'Red, Yellow', '', 'Yes'],
+    ],
+  },
   questions: {
     zh: [
       ['题型', '题目', '选项A', '选项B', '选项C', '选项D', '答案', '工种'],

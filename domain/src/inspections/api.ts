@@ -1,18 +1,19 @@
 import { z } from 'zod';
 
+import { marksFields } from '../checklists/marks';
+import { MAX_POINTS } from '../checklists/point';
 import { endpoint } from '../common/endpoint';
 import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { periodFilter } from '../common/period';
 import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
-import { newHazard } from '../hazards/api';
+import { evidence } from '../evidence/api';
+import { hazardApi, newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
 import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
 import { PERIOD_END, RECURRENCES } from './schedule';
-import { agenda, task, taskTemplate } from './views';
-
-const MOST_CHECK_POINTS = 100;
+import { agenda, task, type TaskTemplate, taskTemplate } from './views';
 
 export const templateFields = z.object({
   title: requiredText(100),
@@ -20,7 +21,9 @@ export const templateFields = z.object({
   areaId: id.nullable(),
   /** A place in words, when it is none of the listed areas. */
   area: text(100),
-  checkPoints: z.array(requiredText(300)).min(1).max(MOST_CHECK_POINTS),
+  /** Typed lines, unless `checklistId` names a checklist in the library. */
+  checkPoints: z.array(requiredText(300)).max(MAX_POINTS),
+  checklistId: id.nullish(),
   recurrence: z.enum(RECURRENCES),
   dueTime: z
     .string()
@@ -34,7 +37,12 @@ export const templateFields = z.object({
   graceHours: z.number().int().min(0).max(720),
   active: z.boolean(),
 });
-export type TemplateFields = z.output<typeof templateFields>;
+export type TemplateContent = Pick<
+  TaskTemplate,
+  'checkPoints' | 'checklistId' | 'checklistVersion' | 'checklistTitle' | 'points'
+>;
+/** As it is stored: with a copy of the library checklist that it names. */
+export type TemplateFields = z.output<typeof templateFields> & TemplateContent;
 
 export const TEMPLATE_DEFAULTS = {
   ...PERIOD_END,
@@ -48,6 +56,7 @@ const { shape } = templateFields;
 const newTemplate = templateFields.extend({
   areaId: shape.areaId.default(TEMPLATE_DEFAULTS.areaId),
   area: shape.area.default(TEMPLATE_DEFAULTS.area),
+  checkPoints: shape.checkPoints.default([]),
   dueTime: shape.dueTime.default(TEMPLATE_DEFAULTS.dueTime),
   dueWeekday: shape.dueWeekday.default(TEMPLATE_DEFAULTS.dueWeekday),
   dueDayOfMonth: shape.dueDayOfMonth.default(TEMPLATE_DEFAULTS.dueDayOfMonth),
@@ -55,25 +64,12 @@ const newTemplate = templateFields.extend({
   active: shape.active.default(TEMPLATE_DEFAULTS.active),
 });
 
-const mark = z.object({ ok: z.boolean(), markedAt: instant, hazardId: id.nullish() }).refine(
-  ({ ok, hazardId }) => ok === !hazardId,
-  withMessage(
-    {
-      zh: '有隐患的项须关联隐患，正常项不能关联',
-      en: 'Name a hazard if, and only if, it is not OK',
-    },
-    ['hazardId'],
-  ),
-);
-export type Mark = z.output<typeof mark>;
-
 const newRun = z
   .object({
     id: id.optional(),
     /** The version of the template that was walked, if it may not be the round's own. */
     templateVersion: z.number().int().min(1).max(1e9).optional(),
-    /** One for each check point, in order. */
-    marks: z.array(mark).min(1).max(MOST_CHECK_POINTS),
+    ...marksFields,
     startedAt: instant,
     finishedAt: instant,
     /** The phone's uncorrected clock at `finishedAt`. */
@@ -159,7 +155,14 @@ export const taskApi = {
     response: task.extend({
       /** False once it is done, or a newer round of its template has fallen overdue. */
       offered: z.boolean(),
+      /** The files that its results name. */
+      evidence: z.array(evidence),
     }),
+  }),
+  file: endpoint({
+    ...hazardApi.file,
+    path: '/tasks/:id/media/:evidenceId',
+    summary: 'A photo taken on this round',
   }),
   run: endpoint({
     method: 'POST',

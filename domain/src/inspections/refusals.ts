@@ -1,4 +1,4 @@
-import { Refusal } from '../common/refusal';
+import { invalidInput, Refusal } from '../common/refusal';
 
 export const alreadyWalked = (name: string, when: string): Refusal =>
   new Refusal(409, 'already_done', {
@@ -12,26 +12,10 @@ export const notBegun = (): Refusal =>
     en: "This round's period has not begun. Check the phone's clock, and retry once it has.",
   });
 
-export const pointsUnmarked = (count: number): Refusal =>
-  new Refusal(
-    400,
-    'points_unmarked',
-    {
-      zh: `本次巡检共 ${count} 项，每项都须标记一次。`,
-      en: `This round has ${count} check points, and each needs one mark.`,
-    },
-    'marks',
-  );
-
-export const hazardMissing = (point: string): Refusal =>
-  new Refusal(
-    400,
-    'hazard_missing',
-    {
-      zh: `“${point}”关联的隐患没有上报成功，请重新标记该项。`,
-      en: `The hazard for “${point}” was never received. Mark that point again.`,
-    },
-    'marks',
+export const pointsNeeded = (): Refusal =>
+  invalidInput(
+    { zh: '请填写检查项，或选择一张检查表', en: 'Type the check points, or pick a checklist' },
+    'checkPoints',
   );
 
 export const placeNeeded = (): Refusal =>

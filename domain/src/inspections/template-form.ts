@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { checkPointsFrom } from '../checklists/lines';
 import { withMessage } from '../common/validation';
 import { templateFields } from './api';
-import { checkPointsFrom } from './check-points';
-import { placeNeeded } from './refusals';
+import { placeNeeded, pointsNeeded } from './refusals';
 
 const { checkPoints } = templateFields.shape;
 
@@ -19,6 +19,10 @@ export const templateForm = templateFields
         withMessage({ zh: '有一行太长，请拆成几项', en: 'One line is too long. Split it up' }),
       )
       .pipe(checkPoints),
+  })
+  .refine(({ checklistId, checkPoints }) => Boolean(checklistId) || checkPoints.length > 0, {
+    ...withMessage(pointsNeeded().text, ['checkPoints']),
+    when: () => true,
   })
   .refine(({ areaId, area }) => Boolean(areaId || area), {
     ...withMessage(placeNeeded().text, ['area']),

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { item } from '../checklists/checks';
+import { pointResult } from '../checklists/marks';
+import { point } from '../checklists/point';
 import { day, id, instant } from '../common/fields';
 import { TASK_STATES } from './model';
 import { RECURRENCES } from './schedule';
@@ -11,13 +14,19 @@ const copied = z.object({
   departmentName: z.string().nullable(),
   areaId: id.nullable(),
   area: z.string(),
+  /** The text of each point. */
   checkPoints: z.array(z.string()),
+  /** These three come from a library checklist. Typed lines have none. */
+  points: z.array(point).nullish(),
+  checklistId: id.nullish(),
+  checklistVersion: z.number().nullish(),
   assigneeId: id,
   assigneeName: z.string().nullable(),
   recurrence: z.enum(RECURRENCES),
 });
 
 export const taskTemplate = copied.extend({
+  checklistTitle: z.string().nullish(),
   dueTime: z.string(),
   dueWeekday: z.number(),
   dueDayOfMonth: z.number(),
@@ -30,15 +39,6 @@ export const taskTemplate = copied.extend({
   version: z.number(),
 });
 export type TaskTemplate = z.output<typeof taskTemplate>;
-
-const result = z.object({
-  point: z.string(),
-  ok: z.boolean(),
-  markedAt: instant,
-  hazardId: id.nullable(),
-  hazardNumber: z.string().nullable(),
-});
-export type PointResult = z.output<typeof result>;
 
 const run = z.object({
   byId: id,
@@ -57,6 +57,8 @@ export type Run = z.output<typeof run>;
 export const task = copied.extend({
   templateId: id,
   templateVersion: z.number(),
+  /** What its points are repeated for, if anything. */
+  items: z.array(item).nullish(),
   periodStart: day,
   periodEnd: day,
   dueAt: instant,
@@ -69,7 +71,7 @@ export const task = copied.extend({
   missedByName: z.string().nullable(),
   completedAt: instant.nullable(),
   /** The points as they were walked. */
-  results: z.array(result),
+  results: z.array(pointResult),
   run: run.nullable(),
 });
 export type Task = z.output<typeof task>;

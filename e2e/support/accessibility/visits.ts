@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { checklistApi } from '@safety/domain/checklists/api';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
@@ -142,6 +143,7 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       { route: '/exam-setup/[id]/edit', id: first(examApi.list) },
       { route: '/questions/[id]', id: first(questionApi.list) },
       { route: '/tasks/templates/[id]', id: first(templateApi.list) },
+      { route: '/checklists/[id]', id: first(checklistApi.list) },
       { route: '/tasks/all', sheets: ['open-filter'] },
       { route: '/devices' },
       { route: '/devices', desktop: true },

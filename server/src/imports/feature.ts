@@ -1,3 +1,4 @@
+import { checklistApi } from '@safety/domain/checklists/api';
 import {
   importApi,
   type ImportKind,
@@ -9,6 +10,7 @@ import { TEMPLATES } from '@safety/domain/imports/templates';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { decide, respond, type Route } from '../platform/http/routes';
+import { importChecklists, readPasted } from './checklists';
 import { importQuestions } from './questions';
 import { writeSheet } from './sheets';
 import { importStaff } from './staff';
@@ -26,6 +28,11 @@ export function importsFeature(services: Services): Feature {
     routes: [
       decide(importApi.staff, (call) => importStaff(services, call)),
       decide(importApi.questions, (call) => importQuestions(services.db, call)),
+      decide(importApi.checklists, (call) => importChecklists(services.db, call)),
+      respond(checklistApi.readPasted, ({ caller, body, language }) =>
+        readPasted(caller, body.text, language),
+      ),
+      templateRoute('checklists'),
       templateRoute('staff'),
       templateRoute('questions'),
     ],

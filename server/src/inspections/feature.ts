@@ -1,6 +1,9 @@
+import { pathTo } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
+import { evidenceOf, evidenceView } from '../evidence/attach';
+import { sendEvidence } from '../evidence/serve';
 import { reportHazard } from '../hazards/report';
 import { guardAssignee } from '../organisations/assignee-guards';
 import type { Services } from '../organisations/directories';
@@ -10,6 +13,7 @@ import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { sharedAddress } from '../platform/http/shared-address';
+import { checklistEditRoute } from './checklist-edit';
 import { reassignRound } from './handover';
 import { labelSheet } from './labels';
 import {
@@ -20,6 +24,7 @@ import {
   openableTasks,
   pageOfTasks,
 } from './queries';
+import { readingRoutes } from './readings';
 import { loadRoundToWalk, refuseIfDone, submitRun } from './runs';
 import { createTemplate, editTemplate } from './templates';
 import { taskView, templateView } from './views';
@@ -47,7 +52,7 @@ function templateRoutes(db: Database): Route[] {
     respond(templateApi.get, async ({ caller, params }) =>
       templateView(caller.directory, await loadTemplate(db, caller.orgId, params.id)),
     ),
-    decide(templateApi.create, ({ caller, body }) => createTemplate(caller, body)),
+    decide(templateApi.create, ({ caller, body }) => createTemplate(db, caller, body)),
     decide(templateApi.update, ({ caller, params, body }) =>
       editTemplate(db, caller, params.id, body),
     ),
@@ -71,9 +76,19 @@ function taskRoutes(services: Services): Route[] {
       );
       const task = taskView(caller.directory, row, now);
       const offered = task.state === 'pending' || (task.state === 'overdue' && !superseded);
-      return { ...task, offered };
+      const files = task.run ? await evidenceOf(db, caller.orgId, task.id) : [];
+      const evidence = files.map((file) =>
+        evidenceView(file, pathTo(taskApi.file, { id: task.id, evidenceId: file.id })),
+      );
+      return { ...task, offered, evidence };
     }),
-    decide(taskApi.run, ({ caller, params, body }) => submitRun(db, caller, params.id, body)),
+    respond(taskApi.file, async ({ caller, params, query, reply }) => {
+      const round = openableTasks(db, caller).select('id').where('id', '=', params.id);
+      const { id: ownerId } = found(await round.executeTakeFirst());
+      const which = { orgId: caller.orgId, ownerId, id: params.evidenceId };
+      return sendEvidence(services, reply, which, query.size);
+    }),
+    decide(taskApi.run, ({ caller, params, body }) => submitRun(services, caller, params.id, body)),
     decide(taskApi.report, async ({ caller, params: { id }, body }) => {
       await loadRoundToWalk(db, caller, id);
       return reportHazard(services, caller, body, { source: 'inspection', sourceId: id });
@@ -97,6 +112,8 @@ export function inspectionsFeature(services: Services): Feature {
     routes: [
       ...templateRoutes(services.db),
       ...taskRoutes(services),
+      ...readingRoutes(services.db),
+      checklistEditRoute(services.db),
       respond(labelApi.sheet, async ({ caller, query, language, request, reply }) => {
         const address = sharedAddress(services, request);
         const sheet = await labelSheet(caller.directory, query, address, language);

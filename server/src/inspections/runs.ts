@@ -1,13 +1,14 @@
 import { oversees } from '@safety/domain/accounts/access';
+import { checksOf } from '@safety/domain/checklists/checks';
 import { day } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
 import { dayOf, formatInZone, instantOn, toIso } from '@safety/domain/common/time';
-import type { Mark, NewRun } from '@safety/domain/inspections/api';
+import type { NewRun } from '@safety/domain/inspections/api';
 import { partsOfTaskId } from '@safety/domain/inspections/model';
 import * as refuse from '@safety/domain/inspections/refusals';
 import { judgeRun } from '@safety/domain/inspections/run';
 import { beginsOn, periodFrom } from '@safety/domain/inspections/schedule';
-import type { PointResult, Run, Task } from '@safety/domain/inspections/views';
+import type { Run, Task } from '@safety/domain/inspections/views';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { subjectsAlertedTo } from '../alerts/queue';
@@ -16,8 +17,10 @@ import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
+import type { Platform } from '../platform/services';
 import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
+import { recordMarks } from './results';
 import {
   aboutTask,
   fieldsOf,
@@ -86,25 +89,6 @@ function unissuedRound(
   return newTaskRow(orgId, walked, periodFrom(walked, periodStart, timeZone));
 }
 
-async function resultsOf(
-  db: Database,
-  orgId: string,
-  points: string[],
-  marks: Mark[],
-): Promise<PointResult[]> {
-  if (marks.length !== points.length) throw refuse.pointsUnmarked(points.length);
-  const named = marks.flatMap(({ hazardId }) => hazardId ?? []);
-  const hazards = db.selectFrom('hazards').select(['id', 'number']).where('orgId', '=', orgId);
-  const known = named.length > 0 ? await hazards.where('id', 'in', named).execute() : [];
-  return marks.map(({ ok, markedAt, hazardId }, index) => {
-    const point = points[index] ?? '';
-    const hazard = known.find(({ id }) => id === hazardId);
-    if (!ok && !hazard) throw refuse.hazardMissing(point);
-    const linked = { hazardId: hazard?.id ?? null, hazardNumber: hazard?.number ?? null };
-    return { point, ok, markedAt: inUtc(markedAt), ...linked };
-  });
-}
-
 function inUtc(instant: string): string {
   return toIso(Date.parse(instant));
 }
@@ -116,12 +100,13 @@ export function refuseIfDone({ directory }: Caller, { run, completedAt }: TaskRo
 }
 
 export async function submitRun(
-  db: Database,
+  platform: Platform,
   caller: Caller,
   id: string,
   body: NewRun,
 ): Promise<Outcome<Task>> {
-  const { orgId, userId, directory, now } = caller;
+  const { db } = platform;
+  const { userId, directory, now } = caller;
   const { timeZone } = directory.organisation;
   const walk = await loadRoundToWalk(db, caller, id);
   const { template, stored } = walk;
@@ -134,7 +119,7 @@ export async function submitRun(
   const version = body.templateVersion ?? issued?.templateVersion ?? template.version;
   const walked = await loadVersion(db, template.id, version);
   const round = issued ?? unissuedRound(caller, walk, walked);
-  const results = await resultsOf(db, orgId, fieldsOf(walked).checkPoints, body.marks);
+  const recorded = await recordMarks(platform, caller, checksOf(fieldsOf(walked)), body, id);
 
   const { completedAt, late, clockSuspect } = judgeRun(
     { beganAt: instantOn(round.periodStart, timeZone), overdueAt: round.overdueAt },
@@ -158,7 +143,7 @@ export async function submitRun(
     reviewAt: null,
     completedAt,
     completedById: userId,
-    results: toJson(results),
+    results: toJson(recorded.results),
     run: toJson(run),
   } as const;
   const done = { ...round, ...outcome };
@@ -169,12 +154,11 @@ export async function submitRun(
     finished: formatInZone(completedAt, timeZone),
     late,
     scanned: run.scannedAt !== null,
-    findings: results.flatMap(({ ok, point, hazardNumber }) =>
-      ok ? [] : `${hazardNumber} ${point}`,
-    ),
+    checklist: fieldsOf(walked).checklistTitle,
+    checklistVersion: fieldsOf(walked).checklistVersion,
     templateVersion: version,
     run,
-    results,
+    ...recorded.detail,
   };
   const others = owed.rounds.filter((other) => other.id !== id);
   return {
@@ -185,6 +169,7 @@ export async function submitRun(
             advanceTemplate(template, { nextPeriod: owed.nextPeriod }),
             ...[...others, done].map((row) => insert('tasks', row)),
           ]),
+      ...recorded.writes,
       emit('task.complete', { author: caller, ...aboutTask(round), detail, was: round }),
     ],
     answer: taskView(directory, done, now),

@@ -1,7 +1,9 @@
+import type { StoredResult } from '@safety/domain/checklists/marks';
+import type { Point } from '@safety/domain/checklists/point';
 import type { TemplateFields } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
 import type { Recurrence } from '@safety/domain/inspections/schedule';
-import type { PointResult, Run } from '@safety/domain/inspections/views';
+import type { Run } from '@safety/domain/inspections/views';
 
 import type { Json } from '../platform/db/json';
 
@@ -12,6 +14,8 @@ declare module '../platform/db/tables' {
       orgId: string;
       assigneeId: string;
       definition: Json<TemplateFields>;
+      /** The library checklist that its definition names. */
+      checklistId: string | null;
       /** The first day that no round has been issued for. Null while it is paused or archived. */
       nextPeriod: string | null;
       createdAt: number;
@@ -38,6 +42,10 @@ declare module '../platform/db/tables' {
       areaId: string | null;
       area: string;
       checkPoints: Json<string[]>;
+      /** These three are null where lines were typed. */
+      points: Json<Point[]> | null;
+      checklistId: string | null;
+      checklistVersion: number | null;
       assigneeId: string;
       formerAssigneeIds: Json<string[]>;
       /** Who held it when it fell overdue. Set only if it was reassigned after that. */
@@ -54,7 +62,7 @@ declare module '../platform/db/tables' {
       /** A round is late if this is not before `overdueAt`. */
       completedAt: number | null;
       completedById: string | null;
-      results: Json<PointResult[]>;
+      results: Json<StoredResult[]>;
       run: Json<Run> | null;
     };
   }

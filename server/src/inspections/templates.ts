@@ -4,7 +4,7 @@ import type { ActionOn } from '@safety/domain/audit/catalogue';
 import type { BodyOf } from '@safety/domain/common/endpoint';
 import { dayOf, shiftDay } from '@safety/domain/common/time';
 import { checkVersion } from '@safety/domain/common/version';
-import type { templateApi, TemplateFields } from '@safety/domain/inspections/api';
+import type { templateApi, TemplateContent, TemplateFields } from '@safety/domain/inspections/api';
 import { placeNeeded } from '@safety/domain/inspections/refusals';
 import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/schedule';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
@@ -20,6 +20,7 @@ import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
+import { contentOf } from './template-content';
 import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
 
 type Action = ActionOn<'task_template'>;
@@ -45,7 +46,9 @@ function describe(template: TaskTemplate): Record<string, unknown> {
     dueDayOfMonth: recurrence === 'monthly' ? template.dueDayOfMonth : null,
     dueTime,
     graceHours,
-    checkPoints,
+    checklist: template.checklistTitle ?? null,
+    checklistVersion: template.checklistVersion ?? null,
+    checkPoints: template.checklistId ? null : checkPoints,
     active,
     archived: archived || null,
   };
@@ -104,7 +107,7 @@ function save(
     ? openingPeriod(fields, issued, now, directory.organisation.timeZone)
     : null;
   const { rounds, nextPeriod } = roundsOwed(directory, { ...row, nextPeriod: first }, now);
-  const is = { ...row, nextPeriod };
+  const is = { ...row, nextPeriod, checklistId: fields.checklistId ?? null };
   const isRestored = row.archivedAt === null && was?.archivedAt !== null;
   const resumes = running && was?.nextPeriod === null;
   const isNewWork = row.assigneeId !== was?.assigneeId || isRestored || resumes;
@@ -118,13 +121,19 @@ function save(
   };
 }
 
-export function createTemplate(caller: Caller, fields: TemplateFields): Outcome<TaskTemplate> {
+export async function createTemplate(
+  db: Database,
+  caller: Caller,
+  body: TemplateFields,
+): Promise<Outcome<TaskTemplate>> {
+  const fields = { ...body, ...(await contentOf(db, caller.orgId, body)) };
   checkChoices(caller, fields);
   const row = {
     id: randomUUID(),
     orgId: caller.orgId,
     assigneeId: fields.assigneeId,
     definition: toJson(fields),
+    checklistId: null,
     nextPeriod: null,
     createdAt: caller.now,
     archivedAt: null,
@@ -133,16 +142,19 @@ export function createTemplate(caller: Caller, fields: TemplateFields): Outcome<
   return save(caller, null, row, { issued: [], unstored: [] });
 }
 
+/** `revised` is its checklist's new version, which is saved in the same transaction. */
 export async function editTemplate(
   db: Database,
   caller: Caller,
   id: string,
   { version, archived, ...edits }: BodyOf<typeof templateApi.update>,
+  revised?: TemplateContent,
 ): Promise<Outcome<TaskTemplate>> {
   const { orgId, directory, now } = caller;
   const was = await loadTemplate(db, orgId, id);
   checkVersion(version, was.version);
-  const fields = { ...fieldsOf(was), ...edits };
+  const content = revised ?? (await contentOf(db, orgId, edits, fieldsOf(was)));
+  const fields = { ...fieldsOf(was), ...edits, ...content };
   const row = {
     ...was,
     assigneeId: fields.assigneeId,

@@ -1,3 +1,4 @@
+import { upgradeResults } from '@safety/domain/checklists/marks';
 import { toIso } from '@safety/domain/common/time';
 import type { TemplateFields } from '@safety/domain/inspections/api';
 import { stateAt } from '@safety/domain/inspections/model';
@@ -44,6 +45,9 @@ export function newTaskRow(orgId: string, template: TaskTemplate, period: DuePer
     ...round,
     orgId,
     checkPoints: toJson(round.checkPoints),
+    points: round.points ? toJson(round.points) : null,
+    checklistId: round.checklistId ?? null,
+    checklistVersion: round.checklistVersion ?? null,
     formerAssigneeIds: toJson([]),
     dueAt: period.dueAt,
     overdueAt: Date.parse(round.overdueAt),
@@ -78,12 +82,13 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     missedById,
     missedByName: memberName(directory, missedById),
     checkPoints: fromJson(row.checkPoints),
+    points: fromJson(row.points),
     dueAt: toIso(row.dueAt),
     overdueAt: toIso(overdueAt),
     state: stateAt({ done: completedAt !== null, overdueAt }, now),
     late: completedAt !== null && completedAt >= overdueAt,
     completedAt: toIso(completedAt),
-    results: fromJson(row.results),
+    results: upgradeResults(fromJson(row.results)),
     run: fromJson(row.run),
   };
 }

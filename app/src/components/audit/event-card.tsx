@@ -29,6 +29,7 @@ function useSubjectRoute({ entity, entityId, detail }: AuditEvent): Href | false
   const routes: Record<string, Href | false> = {
     hazard: `/hazards/${entityId}`,
     task: `/tasks/${entityId}`,
+    checklist: verbs.includes('template.manage') && `/checklists/${entityId}`,
     task_template: verbs.includes('template.manage') && `/tasks/templates/${entityId}`,
     record: (detail.finding as Finding | null | undefined)?.path ?? false,
     device: `/devices/${entityId}`,

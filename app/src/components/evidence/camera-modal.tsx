@@ -45,10 +45,16 @@ interface CameraModalProps {
   taken: readonly Capture[];
   onCapture: (capture: Capture) => void;
   onClose: () => void;
+  photosOnly?: boolean;
 }
 
 /** Stays open for several photos, and closes itself after the last one allowed or a video. */
-export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): ReactNode {
+export function CameraModal({
+  taken,
+  onCapture,
+  onClose,
+  photosOnly,
+}: CameraModalProps): ReactNode {
   const { t } = useTranslation();
   const camera = useRef<CameraView>(null);
   const viewfinder = useRef<View>(null);
@@ -125,7 +131,7 @@ export function CameraModal({ taken, onCapture, onClose }: CameraModalProps): Re
       </View>
       <View className="min-h-16 items-center justify-end">
         {shutter.recording ? <Countdown elapsed={elapsed} /> : null}
-        {shutter.recording || latest ? null : (
+        {shutter.recording || latest || photosOnly ? null : (
           <ModeSwitch mode={mode} disabled={!ready || shutter.busy} onChange={switchTo} />
         )}
       </View>

@@ -51,6 +51,32 @@ export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): Reac
   );
 }
 
+interface RemovePhotoButtonProps {
+  index: number;
+  isVideo?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** For the corner of a thumbnail. */
+export function RemovePhotoButton({ index, isVideo, ...props }: RemovePhotoButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      {...props}
+      testID={`remove-photo-${index}`}
+      aria-label={
+        isVideo ? t('evidence:video.remove') : t('evidence:remove', { number: index + 1 })
+      }
+      className="absolute -right-1 -top-1 h-12 w-12 items-center justify-center"
+    >
+      <View className="rounded-full border border-paper bg-ink p-1">
+        <Icon as={X} color="paper" size={14} />
+      </View>
+    </Tappable>
+  );
+}
+
 /** Photos or one video, from the app's own camera. There is deliberately no way to pick from the gallery. */
 export function PhotosField<Values extends FieldValues, Output>({
   control,
@@ -96,19 +122,7 @@ export function PhotosField<Values extends FieldValues, Output>({
     </Tappable>
   );
   const removeButton = (index: number): ReactNode => (
-    <Tappable
-      testID={`remove-photo-${index}`}
-      aria-label={
-        isVideo ? t('evidence:video.remove') : t('evidence:remove', { number: index + 1 })
-      }
-      disabled={locked}
-      onPress={() => remove(index)}
-      className="absolute -right-1 -top-1 h-12 w-12 items-center justify-center"
-    >
-      <View className="rounded-full border border-paper bg-ink p-1">
-        <Icon as={X} color="paper" size={14} />
-      </View>
-    </Tappable>
+    <RemovePhotoButton {...{ index, isVideo }} disabled={locked} onPress={() => remove(index)} />
   );
 
   return (

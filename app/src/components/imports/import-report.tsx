@@ -24,8 +24,8 @@ function Rows({ title, rows, note, testID }: RowsProps): ReactNode {
   if (rows.length === 0) return null;
   return (
     <Card title={title} testID={testID} className="gap-3">
-      {rows.slice(0, shown).map((each) => (
-        <View key={each.row} className="gap-0.5">
+      {rows.slice(0, shown).map((each, at) => (
+        <View key={at} className="gap-0.5">
           <Text variant="label">
             {[t('imports:row', { row: each.row }), each.title].filter(Boolean).join(' · ')}
           </Text>

@@ -23,7 +23,11 @@ import { documents } from '@/lib/documents/documents';
 import { ImportReport } from './import-report';
 import { useImport } from './use-import';
 
-const NEXT_STEP = { staff: '/admin/codes', questions: '/questions' } as const;
+const NEXT_STEP = {
+  staff: '/admin/codes',
+  questions: '/questions',
+  checklists: '/checklists',
+} as const;
 
 function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
   const { t } = useTranslation();
@@ -110,3 +114,4 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
 
 export const StaffImportScreen = (): ReactNode => <ImportScreen kind="staff" />;
 export const QuestionImportScreen = (): ReactNode => <ImportScreen kind="questions" />;
+export const ChecklistImportScreen = (): ReactNode => <ImportScreen kind="checklists" />;

@@ -12,7 +12,7 @@ import { currentScope } from '@/stores/outbox';
 import { queryClient } from '@/stores/query-cache';
 import { dropDraft, type RoundDraft, useRoundDrafts } from '@/stores/round-drafts';
 
-import { asDone, runOf } from './draft-run';
+import { asDone, type Finish, runOf } from './draft-run';
 import { tryToSave } from './try-to-save';
 
 export interface QueuedRun {
@@ -21,11 +21,15 @@ export interface QueuedRun {
   /** The round as done, unless the server has refused it. */
   task: Task | null;
   refusal: string | null;
+  /** Set where the walk was whole and only a hazard's report was lost, so a correction keeps it. */
+  finish?: Finish;
 }
 
 /** The draft stays until the run has arrived, so a refused one is corrected under the same id. */
-export function queueRun(draft: RoundDraft, id = newId()): void {
-  const { task, marks } = draft;
+export function queueRun(draft: RoundDraft, refused?: QueuedRun): void {
+  const { task } = draft;
+  const id = refused?.id ?? newId();
+  const { body, media } = runOf(draft, id, refused?.finish);
   const screen = `/tasks/${task.id}`;
   enqueue(taskApi.run, {
     id,
@@ -33,8 +37,9 @@ export function queueRun(draft: RoundDraft, id = newId()): void {
     kindName: { zh: '巡检记录', en: 'Inspection round' },
     title: `${task.title} ${task.periodStart}`,
     params: { id: task.id },
-    body: runOf(draft, id),
-    refersTo: Object.values(marks).flatMap(({ hazard }) => hazard?.id ?? []),
+    body,
+    media,
+    refersTo: body.marks.flatMap(({ hazardId }) => hazardId ?? []),
     correctAt: screen,
     showAt: screen,
   });
@@ -76,7 +81,10 @@ export function useQueuedRuns(): ReadonlyMap<string, QueuedRun> {
       const draft = drafts[taskId];
       const refusal = isRefused(item) ? (item.failure?.message ?? '') : null;
       const task = draft && refusal === null ? asDone(draft, body, me) : null;
-      return [taskId, { id: item.id, task, refusal }];
+      const { finishedAt, deviceTime } = body;
+      const finish =
+        item.failure?.code === 'hazard_missing' ? { finishedAt, deviceTime } : undefined;
+      return [taskId, { id: item.id, task, refusal, finish }];
     });
     return new Map(runs);
   }, [items, drafts, me]);

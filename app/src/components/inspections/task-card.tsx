@@ -19,6 +19,7 @@ import { useQueuedRuns } from './queued-runs';
 import { RoundProgress } from './round/round-progress';
 import { TaskBadge, toneOf } from './task-badge';
 import { useDueText } from './use-due-text';
+import { useFetchedReadings } from './use-last-readings';
 import { usePeopleText } from './use-people-text';
 
 export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }): ReactNode {
@@ -26,7 +27,9 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
   const me = useMe();
   const draft = useRoundDrafts()[task.id];
   const queued = useQueuedRuns().get(task.id);
-  const found = task.results.filter(({ ok }) => !ok).length;
+  const found = task.results.filter(({ hazardId }) => hazardId).length;
+  const unchecked = task.results.filter(({ result }) => result === 'unchecked').length;
+  useFetchedReadings(task);
   const people = usePeopleText(task, me.id);
   const points = t('inspections:points', { number: task.checkPoints.length });
   return (
@@ -51,7 +54,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
         </Text>
       </View>
       {draft && task.state !== 'done' ? <RoundProgress draft={draft} /> : null}
-      {found > 0 || queued ? (
+      {found > 0 || unchecked > 0 || queued ? (
         <View className="flex-row flex-wrap gap-2">
           {found > 0 ? (
             <Badge
@@ -59,6 +62,9 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
               icon={TriangleAlert}
               label={t('inspections:found', { number: found })}
             />
+          ) : null}
+          {unchecked > 0 ? (
+            <Badge tone="warning" label={t('checklists:unchecked', { number: unchecked })} />
           ) : null}
           {queued ? (
             <Badge

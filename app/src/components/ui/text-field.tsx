@@ -22,7 +22,7 @@ const KINDS = {
 } satisfies Record<string, InputProps>;
 
 /** Text that is no number stays text, so that the schema refuses it rather than taking it as empty. */
-function toNumber(text: string): number | string | null {
+export function toNumber(text: string): number | string | null {
   const plain = text.normalize('NFKC').trim();
   if (plain === '') return null;
   return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : text;

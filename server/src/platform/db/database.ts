@@ -34,6 +34,7 @@ import * as hazardFacts from './migrations/240-hazard-facts';
 import * as figures from './migrations/250-figures';
 import * as agencyOfInvitation from './migrations/260-agency-of-invitation';
 import * as obligations from './migrations/300-obligations';
+import * as checklists from './migrations/400-checklists';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -66,6 +67,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '250-figures': figures,
   '260-agency-of-invitation': agencyOfInvitation,
   '300-obligations': obligations,
+  '400-checklists': checklists,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

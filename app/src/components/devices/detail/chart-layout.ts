@@ -3,7 +3,7 @@ import { OFFLINE_AFTER, SEVERITIES } from '@safety/domain/devices/model';
 import type { Threshold } from '@safety/domain/devices/thresholds';
 import type { Series } from '@safety/domain/devices/views';
 
-const LINES = 4;
+import { ticksAround } from '@/components/common/chart-ticks';
 
 export interface Plot {
   left: number;
@@ -19,16 +19,6 @@ export interface ChartLayout {
   ticks: number[];
   /** The line's unbroken stretches: a gap in the readings starts a new one. */
   runs: Series['points'][];
-}
-
-function ticksAround(values: number[]): number[] {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const rough = (high - low || Math.abs(high) || 1) / LINES;
-  const power = 10 ** Math.floor(Math.log10(rough));
-  const step = ([1, 2, 5].find((each) => each * power >= rough) ?? 10) * power;
-  const first = Math.floor(low / step);
-  const count = Math.floor(high / step) + 2 - first;
-  return Array.from({ length: count }, (_, index) => (first + index) * step);
 }
 
 export function layOutChart(series: Series, limits: number[], plot: Plot): ChartLayout {

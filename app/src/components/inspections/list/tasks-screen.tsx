@@ -4,6 +4,7 @@ import type { Task } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
@@ -63,6 +64,12 @@ function Shortcuts(): ReactNode {
             icon={ListChecks}
             label={t('inspections:templates.short')}
             onPress={() => router.push('/tasks/templates')}
+          />
+          <Pill
+            testID="open-checklists"
+            icon={ClipboardList}
+            label={t('checklists:library.title')}
+            onPress={() => router.push('/checklists')}
           />
           <Pill
             testID="open-labels"

@@ -1,15 +1,26 @@
-import type { ReactNode } from 'react';
+import { checksOf } from '@safety/domain/checklists/checks';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { type Progress, progressOf } from '@/components/checklists/walk/draft-marks';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/use-membership';
 import type { RoundDraft } from '@/stores/round-drafts';
 
-export function RoundProgress({ draft }: { draft: Pick<RoundDraft, 'task' | 'marks'> }): ReactNode {
+type Walked = Pick<RoundDraft, 'task' | 'marks'>;
+
+export function useRoundProgress({ task, marks }: Walked): Progress {
+  const { timeZone } = useMembership();
+  const checks = useMemo(() => checksOf(task), [task]);
+  return useMemo(() => progressOf(checks, marks, timeZone), [checks, marks, timeZone]);
+}
+
+export function RoundProgress({ draft }: { draft: Walked }): ReactNode {
   const { t } = useTranslation();
-  const marked = Object.keys(draft.marks).length;
-  const total = draft.task.checkPoints.length;
+  const { shown, left } = useRoundProgress(draft);
+  const [marked, total] = [shown.length - left.length, shown.length];
   const label = t('inspections:round.progress', { marked, total });
   return (
     <View className="flex-row items-center gap-3">

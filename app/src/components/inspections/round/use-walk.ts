@@ -1,17 +1,19 @@
+import type { Check } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reportPrefill } from '@/components/checklists/walk/draft-marks';
 import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
 import { serverNow } from '@/lib/time/clock';
 import { discard } from '@/services/outbox.service';
 import {
   beginRound,
+  type DraftMark,
   dropDraft,
-  type LinkedHazard,
-  markHazard,
+  markCheck,
   recordScan,
   type RoundDraft,
   useRoundDrafts,
@@ -25,10 +27,9 @@ interface Walk {
   draft: RoundDraft | undefined;
   /** An earlier submission that the server would not take. */
   refused: QueuedRun | undefined;
-  markOk: (point: number) => Promise<void>;
-  link: (point: number, hazard: LinkedHazard) => void;
-  /** The report screen marks the point once the report is safe. */
-  report: (point: number) => void;
+  mark: (check: Check, mark: DraftMark | undefined) => void;
+  /** The report screen marks the check once the report is safe. */
+  report: (check: Check, mark: DraftMark | undefined) => void;
   scanned: (areaId: string) => void;
   submit: () => void;
   discard: () => Promise<void>;
@@ -40,36 +41,27 @@ export function useWalk(task: Task): Walk {
   const refused = useQueuedRuns().get(task.id);
   const [openedAt] = useState(serverNow);
 
-  function mark(point: number, hazard: LinkedHazard | null): void {
-    tryToSave(() => {
-      beginRound(task, openedAt);
-      markHazard(task.id, point, hazard);
-    });
-  }
-
-  const ask = (about: 'unlink' | 'discard'): Promise<boolean> =>
-    confirm({
-      title: t(`inspections:${about}.title`),
-      message: t(`inspections:${about}.message`),
-      confirmLabel: t(`inspections:${about}.confirm`),
-      danger: about === 'discard',
-    });
-
   return {
     draft,
     refused,
-    link: mark,
-    async markOk(point) {
-      const before = draft?.marks[point];
-      if (!before || (before.hazard && (await ask('unlink')))) mark(point, null);
-    },
-    report(point) {
-      const { id, areaId, area, title, checkPoints } = draft?.task ?? task;
-      const description = t('inspections:round.foundAt', { title, point: checkPoints[point] });
-      const place = areaId ? { areaId } : { area };
+    mark({ key }, mark) {
       tryToSave(() => {
         beginRound(task, openedAt);
-        router.push({ pathname: '/report', params: { taskId: id, point, description, ...place } });
+        markCheck(task.id, key, mark);
+      });
+    },
+    report(check, mark) {
+      const { id, areaId, area, title } = draft?.task ?? task;
+      const params = {
+        taskId: id,
+        point: check.index,
+        ...(check.item ? { itemId: check.item.id } : null),
+        ...(areaId ? { areaId } : { area }),
+        ...reportPrefill(check, mark, title),
+      };
+      tryToSave(() => {
+        beginRound(task, openedAt);
+        router.push({ pathname: '/report', params });
       });
     },
     scanned(areaId) {
@@ -77,10 +69,16 @@ export function useWalk(task: Task): Walk {
       else toast.error(t('inspections:scan.elsewhere', { area: task.area }));
     },
     submit() {
-      if (draft) tryToSave(() => queueRun(draft, refused?.id));
+      if (draft) tryToSave(() => queueRun(draft, refused));
     },
     async discard() {
-      if (!(await ask('discard'))) return;
+      const agreed = await confirm({
+        title: t('inspections:discard.title'),
+        message: t('inspections:discard.message'),
+        confirmLabel: t('inspections:discard.confirm'),
+        danger: true,
+      });
+      if (!agreed) return;
       if (refused) discard(refused.id);
       tryToSave(() => dropDraft(task.id));
     },

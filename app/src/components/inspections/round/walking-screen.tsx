@@ -1,61 +1,54 @@
+import type { Check } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
+import { useLocalSearchParams } from 'expo-router';
+import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ReadingsSheet } from '@/components/checklists/readings-sheet';
+import { CheckList, type CheckListHandle } from '@/components/checklists/walk/check-list';
 import { Screen } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
 import { useCan, useMe } from '@/hooks/use-membership';
-import type { LinkedHazard } from '@/stores/round-drafts';
+import type { DraftMarks, LinkedHazard } from '@/stores/round-drafts';
 
 import { ScanButton } from '../scan-button';
+import { useLastReadings } from '../use-last-readings';
 import { useOpenHazards } from '../use-open-hazards';
-import { LinkHazardSheet } from './link-hazard-sheet';
-import { PointCard } from './point-card';
 import { QueueNotice } from './queue-notice';
 import { ReassignButton } from './reassign-button';
-import { RoundProgress } from './round-progress';
+import { RoundProgress, useRoundProgress } from './round-progress';
 import { RoundSummary } from './round-summary';
 import { useWalk } from './use-walk';
+
+const NO_MARKS: DraftMarks = {};
 
 /** There is deliberately no way to mark every point at once. */
 export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
+  const { group } = useLocalSearchParams<{ group?: string }>();
   const me = useMe();
   const reassigns = useCan('template.manage');
   const walk = useWalk(task);
-  const [linking, setLinking] = useState<number | null>(null);
-  const { task: walked = task, marks = {}, scannedAt } = walk.draft ?? {};
-  const left = walked.checkPoints.length - Object.keys(marks).length;
+  const list = useRef<CheckListHandle>(null);
+  const [charted, setCharted] = useState<Check | null>(null);
+  const { task: walked = task, marks = NO_MARKS, scannedAt } = walk.draft ?? {};
+  const progress = useRoundProgress({ task: walked, marks });
+  const lastReadings = useLastReadings(walked);
+  const left = progress.left.length;
 
   const known = new Map<string, LinkedHazard>();
-  for (const { hazard } of Object.values(marks)) if (hazard) known.set(hazard.id, hazard);
+  for (const mark of Object.values(marks)) if (mark?.hazard) known.set(mark.hazard.id, mark.hazard);
   for (const { id, title, number } of useOpenHazards(task)) known.set(id, { id, title, number });
 
   const scanButton = task.areaId ? <ScanButton onArea={walk.scanned} /> : null;
-  const footer = (
+  const header = (
     <>
-      <RoundProgress draft={{ task: walked, marks }} />
-      <Button
-        testID="submit-round"
-        className="min-h-14"
-        disabled={left > 0}
-        label={left > 0 ? t('inspections:round.left', { left }) : t('inspections:round.submit')}
-        onPress={walk.submit}
-      />
-    </>
-  );
-  return (
-    <Screen
-      testID="round-screen"
-      title={t('inspections:round.title')}
-      width="form"
-      footer={footer}
-      actions={reassigns ? <ReassignButton task={task} /> : null}
-    >
       <QueueNotice queued={walk.refused} />
       <RoundSummary task={task}>
         {scannedAt ? (
@@ -72,39 +65,67 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
       {task.assigneeId === me.id ? null : (
         <Banner message={t('inspections:round.standingIn', { name: task.assigneeName })} />
       )}
-      {walked.checkPoints.map((text, index) => (
-        <PointCard
-          key={index}
-          {...{ index, text }}
-          mark={marks[index]}
-          onOk={() => void walk.markOk(index)}
-          onHazard={() => (known.size > 0 ? setLinking(index) : walk.report(index))}
-        />
-      ))}
-      {walk.draft ? (
+    </>
+  );
+  const footer = (
+    <>
+      <RoundProgress draft={{ task: walked, marks }} />
+      <View className="flex-row gap-3">
         <Button
-          testID="discard-round"
-          variant="ghost"
-          label={t('inspections:discard.confirm')}
-          onPress={walk.discard}
+          testID="submit-round"
+          className="min-h-14 flex-1"
+          disabled={left > 0}
+          label={left > 0 ? t('inspections:round.left', { left }) : t('inspections:round.submit')}
+          onPress={walk.submit}
+        />
+        {left > 0 && walk.draft ? (
+          <IconButton
+            testID="next-unmarked"
+            icon={ArrowDownToDot}
+            className="h-auto w-14 rounded border border-input"
+            label={t('checklists:walk.nextUnmarked')}
+            onPress={() => list.current?.showFirstUnmarked()}
+          />
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <Screen
+      testID="round-screen"
+      title={t('inspections:round.title')}
+      width="form"
+      scroll={false}
+      footer={footer}
+      actions={reassigns ? <ReassignButton task={task} /> : null}
+    >
+      <CheckList
+        key={group}
+        ref={list}
+        {...{ progress, marks, lastReadings, header }}
+        initialItemId={group}
+        knownHazards={[...known.values()]}
+        onMark={walk.mark}
+        onReport={walk.report}
+        onChart={setCharted}
+        footer={
+          walk.draft ? (
+            <Button
+              testID="discard-round"
+              variant="ghost"
+              label={t('inspections:discard.confirm')}
+              onPress={walk.discard}
+            />
+          ) : null
+        }
+      />
+      {charted ? (
+        <ReadingsSheet
+          templateId={task.templateId}
+          point={{ ...charted.point, itemId: charted.item?.id }}
+          onClose={() => setCharted(null)}
         />
       ) : null}
-      {linking === null ? null : (
-        <LinkHazardSheet
-          point={walked.checkPoints[linking] ?? ''}
-          known={[...known.values()]}
-          chosen={marks[linking]?.hazard?.id}
-          onClose={() => setLinking(null)}
-          onReport={() => {
-            setLinking(null);
-            walk.report(linking);
-          }}
-          onLink={(hazard) => {
-            setLinking(null);
-            walk.link(linking, hazard);
-          }}
-        />
-      )}
     </Screen>
   );
 }

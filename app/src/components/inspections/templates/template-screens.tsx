@@ -1,5 +1,5 @@
+import { checkPointsAsText } from '@safety/domain/checklists/lines';
 import { TEMPLATE_DEFAULTS, templateApi } from '@safety/domain/inspections/api';
-import { checkPointsAsText } from '@safety/domain/inspections/check-points';
 import { templateForm } from '@safety/domain/inspections/template-form';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
@@ -28,6 +28,7 @@ const BLANK = {
   title: '',
   departmentId: '',
   checkPoints: '',
+  checklistId: null,
   recurrence: 'daily' as const,
   assigneeId: '',
 };
@@ -102,6 +103,7 @@ export function TemplateScreen({ id }: { id: string }): ReactNode {
       template && {
         ...template,
         area: template.areaId ? '' : template.area,
+        checklistId: template.checklistId ?? null,
         checkPoints: checkPointsAsText(template.checkPoints),
       },
     [template],

@@ -1,0 +1,1 @@
+export { ChecklistImportScreen as default } from '@/components/imports/import-screen';
