@@ -4,6 +4,7 @@ const SERVER_ROWS = [
   ['monitoring'],
   ['records', 'dashboard', 'handover', 'imports', 'backup'],
   ['inspections', 'devices', 'grid'],
+  ['equipment'],
   ['hazards', 'exams', 'checklists'],
   ['obligations'],
   ['alerts'],
@@ -25,6 +26,7 @@ const APP_ROWS = [
 const COMPONENT_ROWS = [
   ['navigation', 'providers', 'operator', 'grid'],
   ['hazards', 'admin', 'settings'],
+  ['equipment'],
   ['inspections', 'devices', 'inbox'],
   ['checklists'],
   ['audit', 'accounts'],

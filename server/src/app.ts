@@ -15,6 +15,8 @@ import { dashboardFeature } from './dashboard/feature';
 import { alarmObligations } from './devices/alarms/obligation';
 import { devicesFeature } from './devices/feature';
 import { liveViewFeature } from './devices/video/feature';
+import { equipmentFeature } from './equipment/feature';
+import { equipmentObligations } from './equipment/obligation';
 import { evidenceFeature } from './evidence/feature';
 import { examsFeature } from './exams/feature';
 import { examObligations } from './exams/obligation';
@@ -61,6 +63,7 @@ const OBLIGATION_KINDS: KindFactory[] = [
   alarmObligations,
   roundObligations,
   examObligations,
+  equipmentObligations,
 ];
 
 const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = [
@@ -70,6 +73,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   alertsFeature,
   hazardsFeature,
   checklistsFeature,
+  equipmentFeature,
   inspectionsFeature,
   devicesFeature,
   inboxFeature,

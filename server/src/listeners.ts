@@ -3,6 +3,7 @@ import { alertListeners } from './alerts/queue';
 import { refusedUploadListeners } from './alerts/refused-uploads';
 import { auditListeners } from './audit/listeners';
 import { alarmListeners } from './devices/alarms/announce';
+import { equipmentListeners } from './equipment/register';
 import { gridListeners } from './hazards/grid-notices';
 import { hazardListeners } from './hazards/notices';
 import { roundListeners } from './inspections/notices';
@@ -19,5 +20,6 @@ export const LISTENERS: Listener[] = [
   ...hazardListeners,
   ...gridListeners,
   ...roundListeners,
+  ...equipmentListeners,
   ...alarmListeners,
 ];

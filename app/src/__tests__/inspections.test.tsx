@@ -46,8 +46,8 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
   const viewfinder = await screen.findByTestId('viewfinder');
   const show = (data) => act(async () => viewfinder.props.onBarcodeScanned({ data }));
   await show('https://example.com/menu');
-  await screen.findByText('This code is not an area label.');
-  await show(labelLink(plant.url, area.id));
+  await screen.findByText('This is not the label of an area or an item.');
+  await show(labelLink(plant.url, { kind: 'area', id: area.id }));
   await screen.findByTestId('scanned');
 
   fireEvent.press(screen.getByTestId('point-0-ok'));

@@ -7,6 +7,7 @@ import enCommon from './en/common.json';
 import enDashboard from './en/dashboard.json';
 import enDevices from './en/devices.json';
 import enEmergency from './en/emergency.json';
+import enEquipment from './en/equipment.json';
 import enErrors from './en/errors.json';
 import enEvidence from './en/evidence.json';
 import enExams from './en/exams.json';
@@ -30,6 +31,7 @@ import zhCommon from './zh/common.json';
 import zhDashboard from './zh/dashboard.json';
 import zhDevices from './zh/devices.json';
 import zhEmergency from './zh/emergency.json';
+import zhEquipment from './zh/equipment.json';
 import zhErrors from './zh/errors.json';
 import zhEvidence from './zh/evidence.json';
 import zhExams from './zh/exams.json';
@@ -60,6 +62,7 @@ const en = {
   emergency: enEmergency,
   dashboard: enDashboard,
   grid: enGrid,
+  equipment: enEquipment,
   exams: enExams,
   paper: enPaper,
   live: enLive,
@@ -86,6 +89,7 @@ const zh: typeof en = {
   emergency: zhEmergency,
   dashboard: zhDashboard,
   grid: zhGrid,
+  equipment: zhEquipment,
   exams: zhExams,
   paper: zhPaper,
   live: zhLive,

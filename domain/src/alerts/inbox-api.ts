@@ -14,7 +14,7 @@ const notice = z.object({
   orgId: id,
   userId: id,
   event: z.string(),
-  subjectKind: z.enum(['hazard', 'task', 'alarm', 'channel', 'server', 'person']),
+  subjectKind: z.enum(['hazard', 'task', 'alarm', 'channel', 'server', 'person', 'equipment']),
   /** The app's screen for its subject. */
   path: z.string(),
   urgent: z.boolean(),

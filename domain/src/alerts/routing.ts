@@ -13,7 +13,14 @@ import { type Channel, CHANNELS } from './notifier';
 
 /** Recipients who depend on the subject, such as its assignee or reporter. */
 type Party =
-  'rectifier' | 'assigner' | 'reporter' | 'inspector' | 'chain' | 'alerted' | 'gridOfficers';
+  | 'rectifier'
+  | 'assigner'
+  | 'reporter'
+  | 'inspector'
+  | 'keeper'
+  | 'chain'
+  | 'alerted'
+  | 'gridOfficers';
 type Audience = Party | 'head' | 'safetyOfficers' | 'admins' | 'firstStep';
 
 interface Routing {
@@ -113,6 +120,14 @@ const ROUTING = {
     headline: { zh: '逾期巡检已改派给您', en: 'Overdue round reassigned to you' },
     tell: { inspector: ALL },
   },
+  equipment_due: {
+    headline: { zh: '器材设备即将到期', en: 'Equipment due soon' },
+    tell: { keeper: ALL },
+  },
+  equipment_overdue: {
+    headline: { zh: '器材设备已过期', en: 'Equipment past its date' },
+    tell: { keeper: ALL, head: ALL },
+  },
   device_alarm: {
     headline: { zh: '设备报警', en: 'Device alarm' },
     tell: { head: ALL, safetyOfficers: PUSH },
@@ -170,7 +185,7 @@ export interface Occurrence {
   event: AlertEvent;
   /** `path` is the app's screen for it, such as `/hazards/<id>`. */
   subject: {
-    kind: 'hazard' | 'task' | 'alarm' | 'channel' | 'server' | 'person';
+    kind: 'hazard' | 'task' | 'alarm' | 'channel' | 'server' | 'person' | 'equipment';
     id: string;
     path: string;
   };

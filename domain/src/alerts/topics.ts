@@ -6,6 +6,7 @@ import { dashboardApi } from '../dashboard/api';
 import { alarmApi } from '../devices/alarm-api';
 import { deviceApi } from '../devices/api';
 import { emergencyApi } from '../emergency/api';
+import { equipmentApi } from '../equipment/api';
 import { examApi, questionApi, sittingApi } from '../exams/api';
 import { hazardApi } from '../hazards/api';
 import { taskApi, templateApi } from '../inspections/api';
@@ -29,9 +30,11 @@ const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] 
   [inboxApi, ['inbox']],
   [[inboxApi.ofHazard], ['hazard', 'alert']],
   [channelApi, ['alert']],
-  [templateApi, ['task_template']],
-  [taskApi, ['task', 'task_template']],
-  [[taskApi.get], ['task', 'task_template', 'hazard']],
+  [equipmentApi, ['equipment', 'hazard']],
+  [templateApi, ['task_template', 'equipment']],
+  [[templateApi.openHazards], ['task_template', 'hazard']],
+  [taskApi, ['task', 'task_template', 'equipment']],
+  [[taskApi.get], ['task', 'task_template', 'equipment', 'hazard']],
   [deviceApi, ['device', 'alarm']],
   [alarmApi, ['device', 'alarm', 'hazard', 'alert']],
   [[alarmApi.counts], ['alarm']],

@@ -4,6 +4,7 @@ import { deliveryCatalogue } from '../alerts/events';
 import { checklistEvents } from '../checklists/events';
 import { deviceCatalogue } from '../devices/events';
 import { emergencyCatalogue } from '../emergency/events';
+import { equipmentEvents } from '../equipment/events';
 import { examCatalogue } from '../exams/events';
 import { gridCatalogue } from '../grid/events';
 import { hazardEvents } from '../hazards/events';
@@ -27,6 +28,7 @@ export const CATALOGUE = {
   area: areaEvents,
   job_type: jobTypeEvents,
   checklist: checklistEvents,
+  equipment: equipmentEvents,
   ...emergencyCatalogue,
   ...gridCatalogue,
   ...examCatalogue,

@@ -6,6 +6,7 @@ import { checklistDetailFields } from '../checklists/events';
 import { formatYuan } from '../common/money';
 import { deviceFields } from '../devices/events';
 import { emergencyFields } from '../emergency/events';
+import { equipmentDetailFields } from '../equipment/events';
 import { examFields } from '../exams/events';
 import { gridFields } from '../grid/events';
 import { LEVEL_NAMES, STATE_NAMES } from '../hazards/model';
@@ -57,6 +58,7 @@ const DETAIL_FIELDS = mergeFields([
   paperFields,
   recordFields,
   deviceFields,
+  equipmentDetailFields,
   inspectionFields,
   checklistDetailFields,
   chainFields,

@@ -9,6 +9,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   alarm: { zh: '报警', en: 'Alarms' },
   user: { zh: '人员', en: 'People' },
   device: { zh: '设备', en: 'Devices' },
+  equipment: { zh: '器材设备', en: 'Equipment' },
   alert: { zh: '通知', en: 'Alerts' },
   task_template: { zh: '巡检模板', en: 'Inspection templates' },
   checklist: { zh: '检查表', en: 'Checklists' },

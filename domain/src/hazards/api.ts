@@ -38,11 +38,13 @@ export const reportFields = z
     area: text(100).nullish(),
     /** Used only with a place in words, by a reporter who has no department. */
     departmentId: id.nullish(),
+    /** The item of equipment that it is about. Its area counts when no `areaId` is given. */
+    equipmentId: id.nullish(),
     lat: latitude.nullish(),
     lng: longitude.nullish(),
   })
   .refine(
-    ({ areaId, area }) => Boolean(areaId || area),
+    ({ areaId, area, equipmentId }) => Boolean(areaId || area || equipmentId),
     withMessage({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
   );
 
@@ -65,6 +67,7 @@ export const hazardFilter = periodFilter.safeExtend({
   departmentId: id.optional(),
   group: departmentGroup.optional(),
   areaId: id.optional(),
+  equipmentId: id.optional(),
   /** Reported by, or assigned to, the caller. */
   mine: flag.optional(),
   /** The caller has the next move. */

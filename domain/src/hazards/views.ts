@@ -23,6 +23,9 @@ export const hazard = z.object({
   departmentName: z.string().nullable(),
   areaId: id.nullable(),
   area: z.string(),
+  /** The item of equipment that it is about, with its code and type. */
+  equipmentId: id.nullable(),
+  equipmentName: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   reporterId: id,
@@ -45,6 +48,15 @@ export const hazard = z.object({
   version: z.number(),
 });
 export type Hazard = z.output<typeof hazard>;
+
+/** Enough to know that a fault has been reported already. */
+export const openHazard = hazard
+  .pick({ id: true, number: true, title: true, level: true, state: true, equipmentId: true })
+  .extend({
+    /** Whether the caller may see the rest of it. */
+    canOpen: z.boolean(),
+  });
+export type OpenHazard = z.output<typeof openHazard>;
 
 const rectification = z.object({
   id,

@@ -49,6 +49,12 @@ export const importApi = {
       'Add a checklist from each sheet of an .xlsx, .xls or CSV file. A dry run changes nothing',
     access: 'template.manage',
   }),
+  equipment: endpoint({
+    ...importing,
+    path: '/equipment/import',
+    summary: 'Add equipment from an .xlsx, .xls or CSV table. A dry run changes nothing',
+    access: 'template.manage',
+  }),
 };
 export type ImportKind = keyof typeof importApi;
 
@@ -57,6 +63,13 @@ export const importTemplateApi = {
     method: 'GET',
     path: '/checklists/import/template',
     summary: 'A checklist to fill in',
+    access: 'template.manage',
+    produces: XLSX_TYPE,
+  }),
+  equipment: endpoint({
+    method: 'GET',
+    path: '/equipment/import/template',
+    summary: 'An equipment table to fill in',
     access: 'template.manage',
     produces: XLSX_TYPE,
   }),

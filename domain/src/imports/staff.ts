@@ -2,7 +2,7 @@ import { type Role, ROLE_NAMES, ROLES } from '../accounts/roles';
 import { peopleApi } from '../organisations/people-api';
 import { JOB_TYPES_COLUMN, jobTypesIn } from './job-types';
 import { skip } from './refusals';
-import { type Layout, listIn, parseCell, vocabulary } from './table';
+import { type Layout, listIn, parseCell, unlessNone, vocabulary } from './table';
 
 type StaffColumn = 'name' | 'phone' | 'email' | 'department' | 'jobTypes' | 'roles';
 
@@ -79,11 +79,6 @@ function rolesIn(cell: string): Role[] {
     );
   });
   return roles.length > 0 ? [...new Set(roles)] : ['worker'];
-}
-
-/** People write a dash or "none" in a cell that has nothing to say. */
-function unlessNone(cell: string): string {
-  return /^([-—–/]+|无|n\/a|none)$/i.test(cell) ? '' : cell;
 }
 
 /** Of several numbers, the first that is not a landline. */

@@ -73,6 +73,11 @@ function shown(headers: string[]): string[] {
   return headers.filter(Boolean).map((header) => [...header].slice(0, 40).join(''));
 }
 
+/** People write a dash or "none" in a cell that has nothing to say. */
+export function unlessNone(cell: string): string {
+  return /^([-—–/]+|无|n\/a|none)$/i.test(cell) ? '' : cell;
+}
+
 export function listIn(cell: string): string[] {
   const items = cell.split(/[,，、;；/／|\n]/).map((item) => item.trim());
   return [...new Set(items.filter(Boolean))];

@@ -1,7 +1,7 @@
 import type { Language } from '../common/language';
 import type { ImportKind } from './api';
 
-/** A header and examples, all of which import as they stand. */
+/** A header and examples, which import as they stand, given the area that they name. */
 export const TEMPLATES: Record<ImportKind, Record<Language, string[][]>> = {
   staff: {
     zh: [
@@ -26,6 +26,17 @@ export const TEMPLATES: Record<ImportKind, Record<Language, string[][]>> = {
       ['Room', 'Rodent boards are sound', 'At least 40 cm high', 'Rule 4.1', '', '', '', '', '', 'Yes'],
       ['', 'Room temperature', '', 'Rule 4.2', '℃', '', '35'],
       ['Fire', 'Extinguisher gauge', '', '', '', '', '', 'Green', 'Red, Yellow', '', 'Yes'],
+    ],
+  },
+  // prettier-ignore
+  equipment: {
+    zh: [
+      ['编号', '类型', '规格型号', '区域', '位置', '保管人', '下次检验日期', '报废日期', '状态'],
+      ['MHQ-001', '灭火器', 'MFZ/ABC4', '一车间', '东门内侧', '', '2030-06-01', '2035-06-01', '在用'],
+    ],
+    en: [
+      ['Code', 'Type', 'Model', 'Area', 'Position', 'Keeper', 'Next inspection', 'Scrap date', 'Status'],
+      ['FE-001', 'Extinguisher', 'ABC 4 kg', 'Line 1', 'East door', '', '2030-06-01', '2035-06-01', 'In use'],
     ],
   },
   questions: {

@@ -7,9 +7,10 @@ import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../com
 import { periodFilter } from '../common/period';
 import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
+import { equipmentFilter } from '../equipment/api';
 import { evidence } from '../evidence/api';
 import { hazardApi, newHazard } from '../hazards/api';
-import { hazard } from '../hazards/views';
+import { hazard, openHazard } from '../hazards/views';
 import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
 import { PERIOD_END, RECURRENCES } from './schedule';
@@ -129,6 +130,13 @@ export const templateApi = {
     body: templateFields.extend({ archived: z.boolean(), ...versionRead }).partial(),
     response: taskTemplate,
   }),
+  openHazards: endpoint({
+    method: 'GET',
+    path: '/task-templates/:id/open-hazards',
+    summary: "The hazards that are open where a template's rounds go, for those who walk them",
+    access: 'member',
+    response: z.object({ items: z.array(openHazard) }),
+  }),
 };
 
 export const taskApi = {
@@ -193,6 +201,14 @@ export const taskApi = {
 };
 
 export const labelApi = {
+  equipment: endpoint({
+    method: 'GET',
+    path: '/equipment-labels',
+    summary: 'An A4 sheet of QR labels: for the unscrapped equipment that matches, or for one item',
+    access: 'template.manage',
+    query: equipmentFilter.extend({ equipmentId: id.optional() }),
+    produces: 'application/pdf',
+  }),
   sheet: endpoint({
     method: 'GET',
     path: '/area-labels',

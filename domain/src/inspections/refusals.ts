@@ -28,6 +28,6 @@ export const placeNeeded = (): Refusal =>
 
 export const labelCount = (most: number): Refusal =>
   new Refusal(400, 'label_count', {
-    zh: `一次可打印 1 至 ${most} 个区域的标签，请换一个部门或区域。`,
-    en: `A sheet takes from 1 to ${most} areas. Pick another department or area.`,
+    zh: `一次可打印 1 至 ${most} 张标签，请调整筛选条件。`,
+    en: `A sheet takes from 1 to ${most} labels. Change the filter.`,
   });

@@ -2,6 +2,7 @@ import { type Actor, can, oversees } from '../accounts/access';
 import type { OrganisationType, Role } from '../accounts/roles';
 import type { Language } from '../common/language';
 import type { Day } from '../common/time';
+import type { EquipmentItem } from '../equipment/model';
 
 export interface Organisation {
   id: string;
@@ -67,6 +68,8 @@ export interface Directory {
   departments: ReadonlyMap<string, Department>;
   areas: ReadonlyMap<string, Area>;
   jobTypes: ReadonlyMap<string, Named>;
+  /** By code. */
+  equipment: ReadonlyMap<string, EquipmentItem>;
   chain: readonly ChainStep[];
   /** How long each step of the chain has to acknowledge a critical alarm. */
   criticalMinutes: number;

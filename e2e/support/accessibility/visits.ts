@@ -3,6 +3,7 @@ import { checklistApi } from '@safety/domain/checklists/api';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
+import { equipmentApi } from '@safety/domain/equipment/api';
 import { examApi, questionApi, sittingApi } from '@safety/domain/exams/api';
 import { gridApi } from '@safety/domain/grid/api';
 import { hazardApi } from '@safety/domain/hazards/api';
@@ -147,6 +148,16 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       { route: '/tasks/all', sheets: ['open-filter'] },
       { route: '/devices' },
       { route: '/devices', desktop: true },
+    ],
+  },
+  {
+    name: 'equipment',
+    by: CAST.officer,
+    visits: [
+      { route: '/equipment', sheets: ['open-filters'] },
+      { route: '/equipment/[id]', id: first(equipmentApi.list), sheets: ['service-item'] },
+      { route: '/equipment/[id]/edit', id: first(equipmentApi.list) },
+      { route: '/scan/equipment/[id]', id: first(equipmentApi.list) },
     ],
   },
   {

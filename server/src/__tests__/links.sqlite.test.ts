@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 
 import { deviceApi } from '@safety/domain/devices/api';
 import { labelApi } from '@safety/domain/inspections/api';
-import { areaIdIn } from '@safety/domain/inspections/labels';
+import { labelIn } from '@safety/domain/inspections/labels';
 import { peopleApi } from '@safety/domain/organisations/people-api';
 import { expect, onTestFinished, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
@@ -56,7 +56,7 @@ test.for([
   const sheet = await admin.send(labelApi.sheet, { query: { areaId: area.id }, headers });
   const [label] = await codesIn(Buffer.from(await sheet.arrayBuffer()), context);
   expect(label).toBe(`${address ?? 'workplace-safety:/'}/scan/${area.id}`);
-  expect(areaIdIn(label)).toBe(area.id);
+  expect(labelIn(label)).toEqual({ kind: 'area', id: area.id });
 
   const body = { name: 'New', phone: nextPhone(), roles: ['worker' as const] };
   await admin.call(peopleApi.invite, { body });

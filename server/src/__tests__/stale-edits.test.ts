@@ -3,6 +3,7 @@ import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { deviceApi } from '@safety/domain/devices/api';
 import { emergencyApi } from '@safety/domain/emergency/api';
+import { equipmentApi } from '@safety/domain/equipment/api';
 import { examApi, questionApi } from '@safety/domain/exams/api';
 import { cellApi, placementApi } from '@safety/domain/grid/cells-api';
 import { templateApi } from '@safety/domain/inspections/api';
@@ -47,6 +48,7 @@ const EDITORS = [
   { edit: standInApi.set, read: standInApi.get, change: (n) => ({ to: `2031-01-0${n}` }) },
   { edit: templateApi.update, read: templateApi.get, change: titled },
   { edit: checklistApi.update, read: checklistApi.get, change: titled },
+  { edit: equipmentApi.update, read: equipmentApi.get, change: (n) => ({ place: `Door ${n}` }) },
   { edit: deviceApi.edit, read: deviceApi.get, change: (n) => ({ staleAfterMinutes: 20 + n }) },
   { edit: questionApi.update, read: questionApi.get, change: (n) => ({ text: `Question ${n}` }) },
   { edit: examApi.update, read: examApi.get, change: titled },

@@ -94,6 +94,7 @@ export function matching(db: Database, caller: Caller, filter: HazardFilter): Co
     departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     areaId && eb('areaId', '=', areaId),
+    filter.equipmentId && eb('equipmentId', '=', filter.equipmentId),
     mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),
     overdue && pastDeadline(caller),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { idReused } from '@safety/domain/common/refusal';
 import { dayOf, toIso } from '@safety/domain/common/time';
+import { equipmentNameIn } from '@safety/domain/equipment/register';
 import { nextReview } from '@safety/domain/hazards/agenda';
 import type { NewHazard } from '@safety/domain/hazards/api';
 import {
@@ -32,18 +33,24 @@ export interface Origin {
   sourceId: string | null;
   /** The organisation that the hazard is in, when the reporter comes from another. */
   directory?: Directory;
+  /** Who answers for a place in words, if not the reporter's own department. */
+  departmentId?: string;
 }
 
 function placeOf(
   directory: Directory,
   report: NewHazard,
   ownDepartmentId: string | null,
-): Pick<HazardRow, 'areaId' | 'area' | 'departmentId'> {
-  if (report.areaId) {
+): Pick<HazardRow, 'areaId' | 'area' | 'departmentId' | 'equipmentId'> {
+  const equipmentId = report.equipmentId ?? null;
+  const item = equipmentId && directory.equipment.get(equipmentId);
+  if (item === undefined) throw unknownChoice('equipmentId');
+  const areaId = report.areaId ?? (item && item.areaId);
+  if (areaId) {
     // An archived area is accepted, since the report may have waited offline.
-    const area = directory.areas.get(report.areaId);
+    const area = directory.areas.get(areaId);
     if (!area) throw unknownChoice('areaId');
-    return { areaId: area.id, area: area.name, departmentId: area.departmentId };
+    return { areaId: area.id, area: area.name, departmentId: area.departmentId, equipmentId };
   }
   const picked = report.departmentId;
   const departmentId =
@@ -51,7 +58,7 @@ function placeOf(
   if (!departmentId && [...directory.departments.values()].some(({ archived }) => !archived)) {
     throw departmentNeeded();
   }
-  return { areaId: null, area: report.area ?? '', departmentId };
+  return { areaId: null, area: report.area ?? '', departmentId, equipmentId };
 }
 
 /** A new hazard with its evidence, audit event and alerts, however it was found. */
@@ -59,7 +66,7 @@ export async function reportHazard(
   services: Services,
   caller: Caller,
   report: NewHazard,
-  { source, sourceId, directory = caller.directory }: Origin,
+  { source, sourceId, directory = caller.directory, departmentId }: Origin,
 ): Promise<NumberedOutcome<Hazard>> {
   const { id: orgId, timeZone } = directory.organisation;
   const { userId, name, now } = caller;
@@ -68,7 +75,11 @@ export async function reportHazard(
   const author = isVisitor
     ? { orgId, userId, name, now, agencyName: caller.directory.organisation.name }
     : caller;
-  const place = placeOf(directory, report, isVisitor ? null : caller.departmentId);
+  const place = placeOf(
+    directory,
+    report,
+    departmentId ?? (isVisitor ? null : caller.departmentId),
+  );
   const media = await attachMedia(services, caller, report.media, {
     orgId,
     ownerId: id,
@@ -136,6 +147,7 @@ export async function reportHazard(
             cell,
             detail: {
               ...facts,
+              equipment: equipmentNameIn(directory, row.equipmentId) ?? undefined,
               source,
               sourceId,
               lat: row.lat,

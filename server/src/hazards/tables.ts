@@ -25,6 +25,7 @@ declare module '../platform/db/tables' {
       lat: number | null;
       lng: number | null;
       /** The evidence that lists show. */
+      equipmentId: string | null;
       coverId: string;
       reporterId: string;
       reporterName: string;

@@ -1,5 +1,6 @@
 import { toYuan } from '@safety/domain/common/money';
 import { dayOf, toIso } from '@safety/domain/common/time';
+import { equipmentNameIn } from '@safety/domain/equipment/register';
 import type { Evidence } from '@safety/domain/evidence/api';
 import { deadlineHistory, instructionsIn } from '@safety/domain/hazards/history';
 import { isOverdue } from '@safety/domain/hazards/model';
@@ -49,6 +50,8 @@ export function hazardViewer(directory: Directory, now: number): (row: HazardRow
     departmentName: departmentName(directory, row.departmentId),
     areaId: row.areaId,
     area: row.area,
+    equipmentId: row.equipmentId,
+    equipmentName: equipmentNameIn(directory, row.equipmentId),
     lat: row.lat,
     lng: row.lng,
     reporterId: row.reporterId,

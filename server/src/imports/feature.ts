@@ -11,6 +11,7 @@ import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { importChecklists, readPasted } from './checklists';
+import { importEquipment } from './equipment';
 import { importQuestions } from './questions';
 import { writeSheet } from './sheets';
 import { importStaff } from './staff';
@@ -33,6 +34,8 @@ export function importsFeature(services: Services): Feature {
         readPasted(caller, body.text, language),
       ),
       templateRoute('checklists'),
+      decide(importApi.equipment, importEquipment),
+      templateRoute('equipment'),
       templateRoute('staff'),
       templateRoute('questions'),
     ],

@@ -5,7 +5,7 @@
 export const SHEET_WORKER = `
 const { parentPort, workerData } = require('node:worker_threads');
 const zlib = require('node:zlib');
-const { library, source, limits, holdsPhones } = workerData;
+const { library, source, limits, holdsPhones, holdsDates } = workerData;
 const XLSX = require(library);
 
 // A zip can lie about its sizes, so what it really unpacks to is counted.
@@ -28,6 +28,9 @@ XLSX.CFB.utils.use_zlib({
 
 function textOf(cell) {
   if (!cell) return '';
+  if (holdsDates && cell.t === 'n' && cell.z && XLSX.SSF.is_date(cell.z)) {
+    return XLSX.SSF.format('yyyy-mm-dd', cell.v, { date1904: book.Workbook?.WBProps?.date1904 });
+  }
   if (cell.t !== 'n' || cell.v < 1e10) return String(cell.w ?? cell.v ?? '');
   // A long number is read in full, but a phone with no more digits than survive rounding is suspect.
   return holdsPhones && cell.v % 1e5 === 0 ? cell.v.toExponential() : String(cell.v);
@@ -74,6 +77,7 @@ const book = XLSX.read(isText ? source : Buffer.from(source), {
   dense: true,
   cellFormula: false,
   cellHTML: false,
+  cellNF: holdsDates,
 });
 const names = book.SheetNames.filter((name, at) => !book.Workbook?.Sheets?.[at]?.Hidden);
 if (names.length > limits.sheets) refuse();

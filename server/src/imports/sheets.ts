@@ -44,12 +44,18 @@ async function sourceOf(content: Buffer): Promise<Buffer | string> {
   return iconv.decode(content, likeliest?.name ?? 'UTF-8');
 }
 
-async function open(source: Buffer | string, holdsPhones: boolean): Promise<Sheet[]> {
+interface Contents {
+  holdsPhones?: boolean;
+  /** A date cell is read as 2027-03-15, however it is formatted. */
+  holdsDates?: boolean;
+}
+
+async function open(source: Buffer | string, contents: Contents): Promise<Sheet[]> {
   const library = createRequire(import.meta.url).resolve('@e965/xlsx');
   const worker = new Worker(SHEET_WORKER, {
     eval: true,
     execArgv: [],
-    workerData: { library, source, limits: LIMITS, holdsPhones },
+    workerData: { library, source, limits: LIMITS, ...contents },
     resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
   });
   try {
@@ -69,8 +75,8 @@ function checkQuotesClosed({ rows }: Sheet): void {
 let turn: Promise<unknown> = Promise.resolve();
 
 /** The visible sheets of an .xlsx, .xls or CSV file. Files take turns, which bounds memory. */
-export async function readSheets(content: Buffer, { holdsPhones = false } = {}): Promise<Sheet[]> {
-  const reading = turn.then(async () => open(await sourceOf(content), holdsPhones));
+export async function readSheets(content: Buffer, contents: Contents = {}): Promise<Sheet[]> {
+  const reading = turn.then(async () => open(await sourceOf(content), contents));
   turn = Promise.allSettled([reading]).then(() => undefined);
   const sheets = await reading.catch(({ code, farRow }: { code?: string; farRow?: FarRow }) => {
     if (farRow) throw rowTooFarDown(farRow);

@@ -1,6 +1,6 @@
 import { pathTo } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
-import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
+import { taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { evidenceOf, evidenceView } from '../evidence/attach';
 import { sendEvidence } from '../evidence/serve';
@@ -12,10 +12,10 @@ import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
-import { sharedAddress } from '../platform/http/shared-address';
 import { checklistEditRoute } from './checklist-edit';
 import { reassignRound } from './handover';
-import { labelSheet } from './labels';
+import { labelRoutes } from './labels';
+import { hazardsOnRoute } from './open-hazards';
 import {
   agendaOf,
   filteredTasks,
@@ -27,7 +27,7 @@ import {
 import { readingRoutes } from './readings';
 import { loadRoundToWalk, refuseIfDone, submitRun } from './runs';
 import { createTemplate, editTemplate } from './templates';
-import { taskView, templateView } from './views';
+import { fieldsOf, taskView, templateView } from './views';
 
 function templateRoutes(db: Database): Route[] {
   return [
@@ -52,6 +52,9 @@ function templateRoutes(db: Database): Route[] {
     respond(templateApi.get, async ({ caller, params }) =>
       templateView(caller.directory, await loadTemplate(db, caller.orgId, params.id)),
     ),
+    respond(templateApi.openHazards, async ({ caller, params }) => ({
+      items: await hazardsOnRoute(db, caller, params.id),
+    })),
     decide(templateApi.create, ({ caller, body }) => createTemplate(db, caller, body)),
     decide(templateApi.update, ({ caller, params, body }) =>
       editTemplate(db, caller, params.id, body),
@@ -90,8 +93,13 @@ function taskRoutes(services: Services): Route[] {
     }),
     decide(taskApi.run, ({ caller, params, body }) => submitRun(services, caller, params.id, body)),
     decide(taskApi.report, async ({ caller, params: { id }, body }) => {
-      await loadRoundToWalk(db, caller, id);
-      return reportHazard(services, caller, body, { source: 'inspection', sourceId: id });
+      const { stored, template } = await loadRoundToWalk(db, caller, id);
+      const { departmentId } = stored ?? fieldsOf(template);
+      return reportHazard(services, caller, body, {
+        source: 'inspection',
+        sourceId: id,
+        departmentId,
+      });
     }),
     decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
       const task = found((await loadRoundToWalk(db, caller, params.id)).stored);
@@ -114,11 +122,7 @@ export function inspectionsFeature(services: Services): Feature {
       ...taskRoutes(services),
       ...readingRoutes(services.db),
       checklistEditRoute(services.db),
-      respond(labelApi.sheet, async ({ caller, query, language, request, reply }) => {
-        const address = sharedAddress(services, request);
-        const sheet = await labelSheet(caller.directory, query, address, language);
-        return reply.type('application/pdf').send(sheet);
-      }),
+      ...labelRoutes(services),
     ],
     // Rounds that a fast clock marked overdue go back to pending, so that they alert at the true
     // time.

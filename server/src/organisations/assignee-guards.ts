@@ -14,9 +14,13 @@ import { chosenMember } from './choices';
  * Checks that someone can be given a hazard, template or round. Returns a write to commit with the
  * assignment, which fails if they leave meanwhile.
  */
-export function guardAssignee({ directory, orgId, now }: Caller, userId: string): Write {
-  const assignee = chosenMember(directory, userId, 'assigneeId', now);
-  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice('assigneeId');
+export function guardAssignee(
+  { directory, orgId, now }: Caller,
+  userId: string,
+  field = 'assigneeId',
+): Write {
+  const assignee = chosenMember(directory, userId, field, now);
+  if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice(field);
   if (invitationExpired(assignee)) throw assigneeNeverJoined(assignee.name);
   return guardActiveMember({ orgId, userId });
 }

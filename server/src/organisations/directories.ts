@@ -1,4 +1,5 @@
 import { found } from '@safety/domain/common/refusal';
+import { compareCodes, type EquipmentItem } from '@safety/domain/equipment/model';
 import type { Directory, Member, Named } from '@safety/domain/organisations/directory';
 import { LRUCache } from 'lru-cache';
 
@@ -55,6 +56,17 @@ function namedIn<R extends Row<'jobTypes'>>(
   return byName(items, ({ id }) => id);
 }
 
+async function readEquipment(db: Database, orgId: string): Promise<Map<string, EquipmentItem>> {
+  const items = await db
+    .selectFrom('equipment')
+    .select(['id', 'code', 'type', 'model', 'areaId', 'place', 'keeperId'])
+    .select(['nextInspectionDate', 'scrapDate', 'status', 'version'])
+    .where('orgId', '=', orgId)
+    .execute();
+  items.sort((a, b) => compareCodes(a.code, b.code));
+  return new Map(items.map((item) => [item.id, item]));
+}
+
 async function readDirectory(db: Database, orgId: string): Promise<Directory> {
   // The revision is read first, so a change during the reads below marks this copy as outdated.
   const { id, name, type, timeZone, categories, criticalMinutes, revision } = found(
@@ -84,6 +96,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     departments: namedIn(departments),
     areas: namedIn(areas),
     jobTypes: namedIn(jobTypes),
+    equipment: await readEquipment(db, orgId),
     chain,
     criticalMinutes,
   };

@@ -54,6 +54,7 @@ function establish(
       departments: none,
       areas: none,
       jobTypes: none,
+      equipment: new Map(),
       chain: [],
       criticalMinutes,
     },

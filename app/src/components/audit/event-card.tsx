@@ -33,6 +33,7 @@ function useSubjectRoute({ entity, entityId, detail }: AuditEvent): Href | false
     task_template: verbs.includes('template.manage') && `/tasks/templates/${entityId}`,
     record: (detail.finding as Finding | null | undefined)?.path ?? false,
     device: `/devices/${entityId}`,
+    equipment: `/equipment/${entityId}`,
     alarm: typeof detail.deviceId === 'string' && `/devices/${detail.deviceId}`,
     user: verbs.includes('organisation.manage') && `/admin/people/${entityId}`,
   };

@@ -27,6 +27,7 @@ const NEXT_STEP = {
   staff: '/admin/codes',
   questions: '/questions',
   checklists: '/checklists',
+  equipment: '/equipment',
 } as const;
 
 function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
@@ -115,3 +116,4 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
 export const StaffImportScreen = (): ReactNode => <ImportScreen kind="staff" />;
 export const QuestionImportScreen = (): ReactNode => <ImportScreen kind="questions" />;
 export const ChecklistImportScreen = (): ReactNode => <ImportScreen kind="checklists" />;
+export const EquipmentImportScreen = (): ReactNode => <ImportScreen kind="equipment" />;

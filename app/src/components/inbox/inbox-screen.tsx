@@ -4,6 +4,7 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import Cctv from 'lucide-react-native/icons/cctv';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -30,6 +31,7 @@ const KIND_ICONS = {
   channel: BellIcon,
   server: Server,
   person: UserX,
+  equipment: FireExtinguisher,
 };
 
 function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {

@@ -13,11 +13,13 @@ import { Scanner } from './labels/scanner';
 interface ScanButtonProps {
   /** Called only for an area of this organisation. */
   onArea: (areaId: string) => void;
+  /** Called for any item's label, since a phone with no signal cannot tell whose it is. */
+  onItem: (equipmentId: string) => void;
   /** For a header, or beside a field. */
   compact?: boolean;
 }
 
-export function ScanButton({ onArea, compact }: ScanButtonProps): ReactNode {
+export function ScanButton({ onArea, onItem, compact }: ScanButtonProps): ReactNode {
   const { t } = useTranslation();
   const [shown, setShown] = useState<CameraObstacle | 'scanner' | null>(null);
   const close = (): void => setShown(null);
@@ -35,9 +37,9 @@ export function ScanButton({ onArea, compact }: ScanButtonProps): ReactNode {
       {shown === 'scanner' ? (
         <Scanner
           onClose={close}
-          onArea={(areaId) => {
+          onLabel={({ kind, id }) => {
             close();
-            onArea(areaId);
+            (kind === 'area' ? onArea : onItem)(id);
           }}
         />
       ) : null}

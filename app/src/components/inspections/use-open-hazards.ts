@@ -1,15 +1,13 @@
 import { MINUTE } from '@safety/domain/common/time';
-import { hazardApi } from '@safety/domain/hazards/api';
-import type { Hazard } from '@safety/domain/hazards/views';
-import type { Task } from '@safety/domain/inspections/views';
+import type { OpenHazard } from '@safety/domain/hazards/views';
+import { templateApi } from '@safety/domain/inspections/api';
 
 import { useApi } from '@/hooks/use-api';
 
-export type RoundPlace = Pick<Task, 'areaId' | 'departmentId'>;
+const NONE: OpenHazard[] = [];
 
-/** What is already open where a round goes, from the cache when there is no signal. */
-export function useOpenHazards({ areaId, departmentId }: RoundPlace): Hazard[] {
-  const place = areaId ? { areaId } : { departmentId };
-  const query = { ...place, state: 'open', limit: 20 } as const;
-  return useApi(hazardApi.list, { query, staleTime: MINUTE }).data?.items ?? [];
+/** What is already open where a template's rounds go, from the cache when there is no signal. */
+export function useOpenHazards({ templateId: id }: { templateId: string }): OpenHazard[] {
+  const options = { params: { id }, staleTime: MINUTE };
+  return useApi(templateApi.openHazards, options).data?.items ?? NONE;
 }

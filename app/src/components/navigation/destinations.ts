@@ -6,6 +6,7 @@ import Building from 'lucide-react-native/icons/building';
 import Cctv from 'lucide-react-native/icons/cctv';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
@@ -67,6 +68,7 @@ const DESTINATIONS: readonly Destination[] = [
     place: 'drawer',
     useWaiting: useWaitingAlarms,
   },
+  { name: 'equipment', icon: FireExtinguisher, verb: 'records.read', place: 'drawer' },
   { name: 'audit', icon: ScrollText, verb: 'records.read', place: 'drawer' },
   { name: 'ledger', icon: Table, verb: 'records.read', place: 'drawer' },
   { name: 'emergency', icon: Siren, verb: 'member', place: 'drawer' },

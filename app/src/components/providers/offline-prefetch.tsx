@@ -4,7 +4,7 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
 import { type ReactNode, useEffect } from 'react';
 
-import { type RoundPlace, useOpenHazards } from '@/components/inspections/use-open-hazards';
+import { useOpenHazards } from '@/components/inspections/use-open-hazards';
 import { useApi, useApiList } from '@/hooks/use-api';
 import { prefetchThumbnails } from '@/hooks/use-evidence-file';
 import { useMe } from '@/hooks/use-membership';
@@ -37,8 +37,8 @@ function Detail({ hazard, listedAt }: { hazard: Hazard; listedAt: number }): nul
 }
 
 /** So that a round links a hazard that is already open, rather than report it a second time. */
-function OpenHazards({ place }: { place: RoundPlace }): null {
-  useOpenHazards(place);
+function OpenHazards(round: { templateId: string }): null {
+  useOpenHazards(round);
   return null;
 }
 
@@ -60,12 +60,14 @@ export function OfflinePrefetch(): ReactNode {
   useApiList(hazardApi.list, { query: {} });
   useApiList(hazardApi.list, { query: { mine: true } });
   const waiting = useApiList(hazardApi.list, { query: { waiting: true } });
+  const walked = new Set([
+    ...items.filter(({ run }) => !run).map(({ templateId }) => templateId),
+    ...templates.map(({ id }) => id),
+  ]);
   return [
     ...waiting.items
       .filter(({ assigneeId }) => assigneeId === me.id)
       .map((hazard) => <Detail key={hazard.id} hazard={hazard} listedAt={waiting.dataUpdatedAt} />),
-    ...[...items.filter(({ run }) => !run), ...templates].map((place) => (
-      <OpenHazards key={place.id} place={place} />
-    )),
+    ...[...walked].map((id) => <OpenHazards key={id} templateId={id} />),
   ];
 }

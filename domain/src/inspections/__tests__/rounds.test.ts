@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { HOUR, MINUTE } from '../../common/time';
 import { offeredAt, roundsAt } from '../agenda';
-import { areaIdIn, labelLink } from '../labels';
+import { labelIn, labelLink } from '../labels';
 import { judgeRun } from '../run';
 import { PERIOD_END } from '../schedule';
 
@@ -59,9 +59,13 @@ test.each([
 });
 
 test('a label is read under any server name, and other codes are not', () => {
-  expect(areaIdIn(labelLink('https://safety.example', 'area-1'))).toBe('area-1');
-  expect(areaIdIn('http://10.0.0.8:8080/scan/area-1')).toBe('area-1');
+  const area = { kind: 'area', id: 'area-1' } as const;
+  const item = { kind: 'equipment', id: 'item-1' } as const;
+  expect(labelIn(labelLink('https://safety.example', area))).toEqual(area);
+  expect(labelIn(labelLink('https://safety.example', item))).toEqual(item);
+  expect(labelIn(labelLink(null, item))).toEqual(item);
+  expect(labelIn('http://10.0.0.8:8080/scan/area-1')).toEqual(area);
   for (const other of ['area-1', 'https://safety.example/join?code=1', 'WIFI:S:/scan/x']) {
-    expect(areaIdIn(other)).toBeNull();
+    expect(labelIn(other)).toBeNull();
   }
 });

@@ -16,6 +16,12 @@ export const cases: AccessCase[] = [
     allowed: ['admin', 'author'],
     request: () => csv(`Type,Question,Answer\nTrue or false,${unique('Imported')},true`),
   },
+  {
+    endpoint: importApi.equipment,
+    allowed: ['admin', 'officer'],
+    request: ({ plant }) => csv(`Code,Type,Area\n${unique('FE')},Extinguisher,${plant.area.name}`),
+  },
+  { endpoint: importTemplateApi.equipment, allowed: ['admin', 'officer'] },
   { endpoint: importTemplateApi.staff, allowed: ['admin'] },
   { endpoint: importTemplateApi.questions, allowed: ['admin', 'author'] },
 ];

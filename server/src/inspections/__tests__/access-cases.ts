@@ -1,6 +1,7 @@
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { type AccessCase, MEMBERS, OVERSEERS } from '../../__tests__/support/access';
+import { addItem } from '../../equipment/__tests__/support';
 import { createTemplate, roundsOf, runBody, templateBody } from './support';
 
 const AUTHORS = ['admin', 'officer'];
@@ -25,7 +26,13 @@ export const cases: AccessCase[] = [
     request: ({ plant }) => ({ body: templateBody(plant) }),
   },
   { endpoint: templateApi.update, allowed: AUTHORS, request: onTemplate({ active: false }) },
+  { endpoint: templateApi.openHazards, allowed: INVOLVED, request: onTemplate() },
   { endpoint: labelApi.sheet, allowed: AUTHORS },
+  {
+    endpoint: labelApi.equipment,
+    allowed: AUTHORS,
+    request: async ({ plant }) => ({ query: { equipmentId: (await addItem(plant)).id } }),
+  },
   { endpoint: taskApi.agenda, allowed: MEMBERS },
   { endpoint: taskApi.list, allowed: MEMBERS },
   { endpoint: taskApi.get, allowed: INVOLVED, request: onRound() },

@@ -3,6 +3,7 @@ import type { AuditFilter } from '@safety/domain/audit/api';
 import { actionNames, KIND_NAMES } from '@safety/domain/audit/kinds';
 import type { Bilingual } from '@safety/domain/common/language';
 import { FIGURE_NAMES } from '@safety/domain/dashboard/figures';
+import { equipmentNameIn } from '@safety/domain/equipment/register';
 import type { HazardFilter } from '@safety/domain/hazards/api';
 import { LEVEL_NAMES, STATE_NAMES } from '@safety/domain/hazards/model';
 import { DEPARTMENT_GROUP_NAMES } from '@safety/domain/organisations/department-groups';
@@ -64,7 +65,7 @@ export function subtitle(context: ExportContext, parts: (string | false | undefi
 
 export function ledgerSubtitle(context: ExportContext, filter: HazardFilter): string {
   const { language } = context;
-  const { state, level, group, figure } = filter;
+  const { state, level, group, figure, equipmentId } = filter;
   const part = labeller(context);
   const parts: Parts<HazardFilter> = {
     ...sharedParts(context, filter),
@@ -72,6 +73,8 @@ export function ledgerSubtitle(context: ExportContext, filter: HazardFilter): st
     group: part('department', group && DEPARTMENT_GROUP_NAMES[group][language]),
     level: part('level', level && LEVEL_NAMES[level][language]),
     state: part('state', state && { ...STATE_NAMES, open: WORDS.open }[state][language]),
+    equipmentId:
+      equipmentId && (equipmentNameIn(context.caller.directory, equipmentId) ?? equipmentId),
     mine: filter.mine && WORDS.mine[language],
     waiting: filter.waiting && WORDS.waiting[language],
     overdue: filter.overdue && WORDS.overdue[language],

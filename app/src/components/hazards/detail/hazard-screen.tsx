@@ -7,6 +7,7 @@ import { HazardHistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { AlarmOrigin } from '@/components/devices/alarm-origin';
+import { HazardItem } from '@/components/equipment/hazard-item';
 import { AlertedCard } from '@/components/inbox/alerted-card';
 import { RoundOrigin } from '@/components/inspections/round-origin';
 import { HazardPapers } from '@/components/paper/hazard-papers';
@@ -36,6 +37,7 @@ function Cards(props: DetailCardProps): ReactNode {
         <SummaryCard {...props} />
         <AttemptCards {...props} />
         <EvidenceCard {...props} />
+        <HazardItem hazard={props.hazard} />
         <RoundOrigin hazard={props.hazard} />
         <AlarmOrigin hazard={props.hazard} />
         <PlanCard {...props} />

@@ -19,17 +19,25 @@ export interface ReportOrigin {
   href: string;
   /** Those of another organisation, when the hazard is not in the reporter's own. */
   places?: Places;
+  /** A place in words goes to the origin's department, so the form asks for none. */
+  hasDepartment?: boolean;
   /** Takes over as soon as the report is queued, with no wait for the server. */
   onQueued?: (hazard: { id: string; title: string }) => void;
   /** The screen that shows the hazard once it has arrived. Defaults to its detail. */
   showAt?: (hazardId: string) => string;
 }
 
-export function originOf({ taskId, point, alarmId }: Record<string, unknown>): ReportOrigin {
+export function originOf({
+  taskId,
+  point,
+  alarmId,
+  equipmentId,
+}: Record<string, unknown>): ReportOrigin {
   if (typeof taskId === 'string') {
     return {
       endpoint: taskApi.report,
       params: { id: taskId },
+      hasDepartment: true,
       href: `/report?taskId=${encodeURIComponent(taskId)}&point=${Number(point)}`,
       onQueued: (hazard) => markHazard(taskId, Number(point), hazard),
     };
@@ -41,5 +49,8 @@ export function originOf({ taskId, point, alarmId }: Record<string, unknown>): R
       href: `/report?alarmId=${encodeURIComponent(alarmId)}`,
     };
   }
-  return { endpoint: hazardApi.report, params: {}, href: '/report' };
+  // Each item has its own draft, so that a report begun elsewhere is not taken for this item's.
+  const item =
+    typeof equipmentId === 'string' ? `?equipmentId=${encodeURIComponent(equipmentId)}` : '';
+  return { endpoint: hazardApi.report, params: {}, href: `/report${item}` };
 }

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReportedItem } from '@/components/equipment/hazard-item';
 import { ScanButton } from '@/components/inspections/scan-button';
 import { AreaField } from '@/components/people/area-field';
 import { DepartmentField } from '@/components/people/department-field';
@@ -25,12 +26,16 @@ interface PlaceFieldsProps {
   form: ReportForm;
   /** Another organisation's, when the reporter is a visitor there. */
   places?: Places;
+  hasDepartment?: boolean;
 }
 
-export function PlaceFields({ form, places }: PlaceFieldsProps): ReactNode {
+export function PlaceFields({ form, places, hasDepartment }: PlaceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, clearErrors, setValue } = form;
-  const [areaId, area, media] = useWatch({ control, name: ['areaId', 'area', 'media'] });
+  const [areaId, area, media, equipmentId] = useWatch({
+    control,
+    name: ['areaId', 'area', 'media', 'equipmentId'],
+  });
   const structure = useStructure().data;
   const { areas = [], departments = [] } = places ?? structure ?? {};
   const likely = useLikelyAreas(form, places);
@@ -38,18 +43,30 @@ export function PlaceFields({ form, places }: PlaceFieldsProps): ReactNode {
   const hasAreas = areas.some(({ archived }) => !archived);
   // An area belongs to a department, and a place in words goes to the reporter's own.
   const needsDepartment =
-    (places || !ownDepartmentId) && departments.some(({ archived }) => !archived);
+    !hasDepartment &&
+    !equipmentId &&
+    (places || !ownDepartmentId) &&
+    departments.some(({ archived }) => !archived);
   const position = firstPosition(media);
 
   const chooseArea = (id: string): void => setValue('areaId', id, { shouldDirty: true });
 
+  const setItem = (id: string | null): void => setValue('equipmentId', id, { shouldDirty: true });
+
+  /** The server puts the hazard in the item's area. */
+  function chooseItem(id: string): void {
+    setItem(id);
+    setValue('areaId', null);
+  }
+
   useEffect(() => {
-    if (areaId) clearErrors(['area', 'departmentId']);
-  }, [areaId, clearErrors]);
+    if (areaId || equipmentId) clearErrors(['area', 'departmentId']);
+  }, [areaId, equipmentId, clearErrors]);
 
   return (
     <Card>
-      {hasAreas ? (
+      {equipmentId ? <ReportedItem id={equipmentId} onRemove={() => setItem(null)} /> : null}
+      {hasAreas && (areaId || !equipmentId) ? (
         <View className="flex-row items-end gap-1">
           <AreaField
             className="flex-1"
@@ -60,20 +77,20 @@ export function PlaceFields({ form, places }: PlaceFieldsProps): ReactNode {
             placeholder={t('common:choose')}
             noneLabel={t('hazards:report.notListed')}
           />
-          {places ? null : <ScanButton compact onArea={chooseArea} />}
+          {places ? null : <ScanButton compact onArea={chooseArea} onItem={chooseItem} />}
         </View>
       ) : null}
       <QuickChoices
         testID="quick-area"
         className="-my-2"
         options={likely
-          .filter(({ id }) => id !== areaId)
+          .filter(({ id }) => id !== areaId && !equipmentId)
           .slice(0, QUICK_AREAS)
           .map(({ id, name }) => ({ value: id, label: name }))}
         onChoose={chooseArea}
       />
       {areaId && !places ? <OpenNearby key={areaId} areaId={areaId} /> : null}
-      {areaId ? null : (
+      {areaId || equipmentId ? null : (
         <TextField
           control={control}
           name="area"

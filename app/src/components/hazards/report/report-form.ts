@@ -17,6 +17,7 @@ export const EMPTY_REPORT: ReportValues = {
   areaId: null,
   area: '',
   departmentId: null,
+  equipmentId: null,
   attachGps: true,
   level: 'general',
   category: '',
@@ -24,7 +25,15 @@ export const EMPTY_REPORT: ReportValues = {
   description: '',
 };
 
-const PREFILLED = ['areaId', 'area', 'title', 'description', 'level', 'category'] as const;
+const PREFILLED = [
+  'areaId',
+  'area',
+  'equipmentId',
+  'title',
+  'description',
+  'level',
+  'category',
+] as const;
 
 /** What a link fills in. Text that is too long stays, to be shortened in the form. */
 export function prefillOf(params: Record<string, unknown>): Partial<ReportValues> {

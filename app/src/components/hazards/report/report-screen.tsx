@@ -134,7 +134,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       <Card>
         <PhotosField control={form.control} name="media" label={t('evidence:photos')} />
       </Card>
-      <PlaceFields form={form} places={origin.places} />
+      <PlaceFields form={form} places={origin.places} hasDepartment={origin.hasDepartment} />
       <ProblemFields form={form} places={origin.places} />
     </Screen>
   );

@@ -89,7 +89,10 @@ export function LabelsScreen(): ReactNode {
                   {sample.name}
                 </Text>
                 <QrCode
-                  value={labelLink(isLoopback(server) ? null : server, sample.id)}
+                  value={labelLink(isLoopback(server) ? null : server, {
+                    kind: 'area',
+                    id: sample.id,
+                  })}
                   label={sample.name}
                 />
                 <Text variant="meta">{t('inspections:labels.paper')}</Text>

@@ -1,4 +1,4 @@
-import { areaIdIn } from '@safety/domain/inspections/labels';
+import { labelIn, type Labelled } from '@safety/domain/inspections/labels';
 import { CameraView } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -16,11 +16,11 @@ import { useStructure } from '@/hooks/use-structure';
 import { prepareReader } from '@/lib/scanner/reader';
 
 interface ScannerProps {
-  onArea: (areaId: string) => void;
+  onLabel: (label: Labelled) => void;
   onClose: () => void;
 }
 
-export function Scanner({ onArea, onClose }: ScannerProps): ReactNode {
+export function Scanner({ onLabel, onClose }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const structure = useStructure();
   const [status, setStatus] = useState<'loading' | 'ready' | 'broken'>('loading');
@@ -28,10 +28,11 @@ export function Scanner({ onArea, onClose }: ScannerProps): ReactNode {
   // The camera reports a code many times a second, and on the web keeps its first handler.
   const [code, setCode] = useState<string | null>(null);
   const reported = useRef(false);
-  const areaId = code && areaIdIn(code);
-  const area = structure.data?.areas.find(({ id, archived }) => id === areaId && !archived);
-  const unknown = areaId ? 'unknownArea' : 'notALabel';
-  const refused = code && !area && !structure.isFetching ? unknown : null;
+  const label = code ? labelIn(code) : null;
+  const isArea = structure.data?.areas.some(({ id, archived }) => id === label?.id && !archived);
+  const accepted = isArea || label?.kind === 'equipment' ? label : null;
+  const unknown = label ? 'unknownArea' : 'notALabel';
+  const refused = code && !accepted && !structure.isFetching ? unknown : null;
   const problem = status === 'broken' ? status : refused;
 
   useEffect(() => {
@@ -42,10 +43,10 @@ export function Scanner({ onArea, onClose }: ScannerProps): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (!area || reported.current) return;
+    if (!accepted || reported.current) return;
     reported.current = true;
-    onArea(area.id);
-  }, [area, onArea]);
+    onLabel(accepted);
+  }, [accepted, onLabel]);
 
   return (
     <DarkModal testID="scanner" label={t('inspections:scan.title')} onClose={onClose}>

@@ -113,7 +113,15 @@ export function TasksScreen(): ReactNode {
     <Screen
       testID="tasks-screen"
       title={t('navigation:tasks')}
-      actions={scans ? <ScanButton compact onArea={(id) => router.push(`/scan/${id}`)} /> : null}
+      actions={
+        scans ? (
+          <ScanButton
+            compact
+            onArea={(id) => router.push(`/scan/${id}`)}
+            onItem={(id) => router.push(`/scan/equipment/${id}`)}
+          />
+        ) : null
+      }
       toolbar={<Shortcuts />}
       onRefresh={query.refetch}
       className="gap-4 pt-2"

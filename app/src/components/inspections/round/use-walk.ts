@@ -55,7 +55,7 @@ export function useWalk(task: Task): Walk {
       const params = {
         taskId: id,
         point: check.index,
-        ...(check.item ? { itemId: check.item.id } : null),
+        ...(check.item ? { equipmentId: check.item.id } : null),
         ...(areaId ? { areaId } : { area }),
         ...reportPrefill(check, mark, title),
       };

@@ -1,6 +1,6 @@
 import type { Check } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useRef, useState } from 'react';
@@ -46,7 +46,9 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   for (const mark of Object.values(marks)) if (mark?.hazard) known.set(mark.hazard.id, mark.hazard);
   for (const { id, title, number } of useOpenHazards(task)) known.set(id, { id, title, number });
 
-  const scanButton = task.areaId ? <ScanButton onArea={walk.scanned} /> : null;
+  const scanButton = task.areaId ? (
+    <ScanButton onArea={walk.scanned} onItem={(id) => router.push(`/scan/equipment/${id}`)} />
+  ) : null;
   const header = (
     <>
       <QueueNotice queued={walk.refused} />

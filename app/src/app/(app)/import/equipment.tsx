@@ -1,0 +1,1 @@
+export { EquipmentImportScreen as default } from '@/components/imports/import-screen';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ItemScreen } from '@/components/equipment/item-screen';
+
+export default function ScannedItemRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ItemScreen key={id} id={id} scanned />;
+}
