@@ -2,7 +2,7 @@
 const SERVER_ROWS = [
   ['cli', 'app', 'demo', 'simulator'],
   ['monitoring'],
-  ['records', 'dashboard', 'handover', 'imports', 'backup'],
+  ['records', 'dashboard', 'handover', 'imports', 'backup', 'shifts'],
   ['inspections', 'devices', 'grid'],
   ['equipment'],
   ['hazards', 'exams', 'checklists'],
@@ -29,7 +29,7 @@ const COMPONENT_ROWS = [
   ['equipment'],
   ['inspections', 'devices', 'inbox'],
   ['checklists'],
-  ['audit', 'accounts'],
+  ['audit', 'accounts', 'shifts'],
   ['dashboard', 'exams', 'emergency', 'imports', 'paper', 'channels', 'outbox', 'live'],
   ['people', 'evidence'],
   ['common'],

@@ -55,6 +55,7 @@ import { openPlatform, type PlatformOptions } from './platform/services';
 import { SetupError } from './platform/settings';
 import { recordsFeature } from './records/feature';
 import { paperFeature } from './records/paper/feature';
+import { shiftsFeature } from './shifts/feature';
 
 type KindFactory = (services: Services) => ObligationKind;
 
@@ -75,6 +76,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   checklistsFeature,
   equipmentFeature,
   inspectionsFeature,
+  shiftsFeature,
   devicesFeature,
   inboxFeature,
   chainFeature,

@@ -2,6 +2,8 @@ import type { AnswerOf, Endpoint } from '@safety/domain/common/endpoint';
 import type { Page } from '@safety/domain/common/fields';
 import {
   type InfiniteData,
+  type QueryFunction,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -29,16 +31,26 @@ interface Reading {
   refetchInterval?: number;
 }
 
+/** One read's key and request. `useApi` suits all but a varying number of reads. */
+export function apiQuery<E extends Endpoint>(
+  scope: string,
+  endpoint: E,
+  { params, query }: LooseInput,
+): { queryKey: QueryKey; queryFn: QueryFunction<AnswerOf<E>> } {
+  return {
+    queryKey: [scope, endpoint.path, { params, query }],
+    queryFn: ({ signal }) => callLoosely(endpoint, { params, query, signal }),
+  };
+}
+
 export function useApi<E extends Endpoint>(
   endpoint: E,
   ...[options]: OptionsArgument<Target<E> & Reading>
 ): UseQueryResult<AnswerOf<E>> {
   const { params, query, ...reading } = (options ?? {}) as LooseInput & Reading;
-  const scope = useSession(selectScope);
   return useQuery({
     ...reading,
-    queryKey: [scope, endpoint.path, { params, query }],
-    queryFn: ({ signal }) => callLoosely(endpoint, { params, query, signal }),
+    ...apiQuery(useSession(selectScope), endpoint, { params, query }),
   });
 }
 

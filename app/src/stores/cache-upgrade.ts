@@ -1,9 +1,12 @@
 import { type StoredResult, upgradeResults } from '@safety/domain/checklists/marks';
+import { toIso } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { instructionsIn } from '@safety/domain/hazards/history';
 import type { Hazard, HazardDetail } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
+import { SCHEDULE_DEFAULTS } from '@safety/domain/inspections/schedule-fields';
 import { organisationApi } from '@safety/domain/organisations/api';
+import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
 
 /** Raise it whenever an answer gains a field that a screen relies on, and fill that in below. */
 export const CACHE_FORMAT = 3;
@@ -12,6 +15,8 @@ type Answer = Record<string, unknown>;
 
 const withDefaults = (items: unknown, defaults: Answer): Answer[] =>
   (items as Answer[]).map((item) => ({ ...defaults, ...item }));
+
+const FOR_ONE_PERSON = { assignTo: 'person', crewId: null, crewName: null, crewIds: [] };
 
 const withFoundAt = (hazard: Answer): Answer => ({
   foundAt: (hazard as Hazard).createdAt,
@@ -28,11 +33,17 @@ const UPGRADES: Record<string, (answer: Answer) => Answer> = {
     jobTypes: withDefaults(structure.jobTypes, { version: 0 }),
   }),
   [taskApi.agenda.path]: (agenda) => ({
+    crewRounds: [],
+    roster: EMPTY_ROSTER,
     ...agenda,
-    items: withDefaults(agenda.items, { missedById: null, missedByName: null }).map((task) => ({
-      ...task,
-      results: upgradeResults(task.results as StoredResult[]),
-    })),
+    items: withDefaults(agenda.items, {
+      ...FOR_ONE_PERSON,
+      missedById: null,
+      missedByName: null,
+      opensAt: toIso(0),
+      waiver: null,
+    }).map((task) => ({ ...task, results: upgradeResults(task.results as StoredResult[]) })),
+    templates: withDefaults(agenda.templates, { ...SCHEDULE_DEFAULTS, ...FOR_ONE_PERSON }),
   }),
   [hazardApi.list.path]: (page) => ({ ...page, items: (page.items as Answer[]).map(withFoundAt) }),
   [hazardApi.get.path]: (hazard) => ({

@@ -22,6 +22,7 @@ import enOperator from './en/operator.json';
 import enOutbox from './en/outbox.json';
 import enPaper from './en/paper.json';
 import enSettings from './en/settings.json';
+import enShifts from './en/shifts.json';
 import zhAccounts from './zh/accounts.json';
 import zhAdmin from './zh/admin.json';
 import zhAudit from './zh/audit.json';
@@ -46,6 +47,7 @@ import zhOperator from './zh/operator.json';
 import zhOutbox from './zh/outbox.json';
 import zhPaper from './zh/paper.json';
 import zhSettings from './zh/settings.json';
+import zhShifts from './zh/shifts.json';
 
 const en = {
   accounts: enAccounts,
@@ -57,6 +59,7 @@ const en = {
   hazards: enHazards,
   navigation: enNavigation,
   settings: enSettings,
+  shifts: enShifts,
   imports: enImports,
   operator: enOperator,
   emergency: enEmergency,
@@ -84,6 +87,7 @@ const zh: typeof en = {
   hazards: zhHazards,
   navigation: zhNavigation,
   settings: zhSettings,
+  shifts: zhShifts,
   imports: zhImports,
   operator: zhOperator,
   emergency: zhEmergency,

@@ -108,6 +108,15 @@ const ROUTING = {
   },
   escalated: { headline: { zh: '未处理，逐级上报', en: 'Escalated to you' }, tell: { chain: ALL } },
   reminder: { headline: { zh: '仍未处理', en: 'Still not handled' }, tell: { chain: ALL } },
+  round_due_soon: {
+    headline: { zh: '巡检即将到期', en: 'Round due soon' },
+    // A crew can get a dozen a day, which is too many to text.
+    tell: { inspector: ['push', 'wechat'] },
+  },
+  round_assigned: {
+    headline: { zh: '巡检已改派给您', en: 'Round reassigned to you' },
+    tell: { inspector: ALL },
+  },
   round_overdue: {
     headline: { zh: '巡检已逾期', en: 'Round overdue' },
     tell: { inspector: ALL, head: ALL },
@@ -169,6 +178,7 @@ export const ORDERS: readonly AlertEvent[] = [
   'hazard_assigned',
   'hazard_rejected',
   'hazard_due_tomorrow',
+  'round_assigned',
   'round_overdue',
   'round_taken_over',
 ];

@@ -12,6 +12,7 @@ import { hazardApi } from '../hazards/api';
 import { taskApi, templateApi } from '../inspections/api';
 import { organisationApi } from '../organisations/api';
 import { peopleApi } from '../organisations/people-api';
+import { calendarApi, shiftApi } from '../shifts/api';
 import { chainApi } from './chain-api';
 import { channelApi } from './channels-api';
 import { inboxApi } from './inbox-api';
@@ -50,6 +51,8 @@ const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] 
   [organisationApi, []],
   [chainApi, []],
   [standInApi, []],
+  [shiftApi, []],
+  [calendarApi, []],
 ];
 
 const TOPICS_BY_PATH = new Map(

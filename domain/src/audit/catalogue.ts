@@ -15,6 +15,7 @@ import {
   jobTypeEvents,
   organisationEvents,
 } from '../organisations/events';
+import { shiftCatalogue } from '../shifts/events';
 import { paperCatalogue } from './paper-events';
 import { recordCatalogue } from './record-events';
 import type { EventWording, Phrase } from './wording';
@@ -36,6 +37,7 @@ export const CATALOGUE = {
   ...recordCatalogue,
   ...deviceCatalogue,
   ...inspectionCatalogue,
+  ...shiftCatalogue,
   ...chainCatalogue,
   ...deliveryCatalogue,
 };

@@ -3,7 +3,8 @@ import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '../alerts/notifier';
 import { CLEAR_CAUSE_NAMES, OUTCOME_NAMES, SEVERITY_NAMES, typeName } from '../devices/model';
 import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
-import { RECURRENCE_NAMES, TASK_STATE_NAMES } from '../inspections/model';
+import { TASK_STATE_NAMES } from '../inspections/model';
+import { ASSIGNMENT_NAMES, RECURRENCE_NAMES } from '../inspections/schedule-names';
 import { categoryName } from '../organisations/categories';
 import { type DetailField, type DetailFields, namedBy } from './wording';
 
@@ -103,6 +104,12 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     completedAt: { zh: '完成于', en: 'Finished' },
     completedById: { zh: '巡检人', en: 'Walked by' },
     missedById: { zh: '漏检人', en: 'Missed by' },
+    assignTo: { zh: '由谁巡检', en: 'Goes to', show: namedBy(ASSIGNMENT_NAMES) },
+    crewId: { zh: '班组', en: 'Crew' },
+    opensAt: { zh: '最早可巡检时间', en: 'Opens' },
+    remindAt: { zh: '提醒时间', en: 'Reminds' },
+    waivedAt: { zh: '免检时间', en: 'Waived' },
+    waiver: { zh: '免检', en: 'Waiver' },
     results: { zh: '检查结果', en: 'Results' },
     run: { zh: '巡检过程', en: 'Walk' },
   },

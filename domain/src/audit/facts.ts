@@ -3,6 +3,7 @@ import { type Bilingual, type Language, verbatim } from '../common/language';
 import { formatYuan, toYuan } from '../common/money';
 import { DEFAULT_TIME_ZONE, formatInZone } from '../common/time';
 import { typeName } from '../devices/model';
+import { roundName } from '../inspections/model';
 import type { Directory } from '../organisations/directory';
 import { FACT_NAMES, INNER_FACT_NAMES, SHARED_FACT_NAMES } from './fact-names';
 import type { Difference } from './integrity';
@@ -31,7 +32,7 @@ function nameOfId(id: unknown, directory: Names): string {
   const key = String(id ?? '');
   const named =
     directory?.members.get(key) ?? directory?.departments.get(key) ?? directory?.areas.get(key);
-  return named?.name ?? key;
+  return (named ?? directory?.roster.crews.find(({ id }) => id === key))?.name ?? key;
 }
 
 export function nameOfRow(table: string, row: Values, directory: Names): Bilingual {
@@ -43,7 +44,7 @@ export function nameOfRow(table: string, row: Values, directory: Names): Bilingu
     return { zh: `隐患“${title}”`, en: `Hazard “${title}”` };
   }
   if (table === 'tasks') {
-    const title = text('title', 'periodStart');
+    const title = roundName({ id: text('id'), title: text('title') });
     return { zh: `巡检“${title}”`, en: `Round “${title}”` };
   }
   if (table === 'alarms') {

@@ -13,6 +13,7 @@ import { LEVEL_NAMES, STATE_NAMES } from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
 import { inspectionFields } from '../inspections/events';
 import { categoryName } from '../organisations/categories';
+import { shiftFields } from '../shifts/events';
 import { paperFields } from './paper-events';
 import { recordFields } from './record-events';
 import { type DetailField, type DetailFields, mergeFields, namedBy } from './wording';
@@ -61,6 +62,7 @@ const DETAIL_FIELDS = mergeFields([
   equipmentDetailFields,
   inspectionFields,
   checklistDetailFields,
+  shiftFields,
   chainFields,
   deliveryFields,
 ]);

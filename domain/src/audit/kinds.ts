@@ -13,6 +13,8 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   alert: { zh: '通知', en: 'Alerts' },
   task_template: { zh: '巡检模板', en: 'Inspection templates' },
   checklist: { zh: '检查表', en: 'Checklists' },
+  crew: { zh: '班组', en: 'Crews' },
+  roster: { zh: '班次、换班与日历', en: 'Shifts, swaps and calendar' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
   stand_in: { zh: '代班', en: 'Stand-ins' },
   exam: { zh: '考试', en: 'Exams' },

@@ -39,6 +39,17 @@ export const day = z.iso
     withMessage({ zh: '日期超出范围', en: 'This date is out of range' }),
   );
 
+/** `HH:mm` in the organisation's time zone. */
+export const timeOfDay = z
+  .string()
+  .refine(
+    (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
+    withMessage({ zh: '请按 17:30 的格式填写', en: 'Write a time such as 17:30' }),
+  );
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekday = z.number().int().min(1).max(7);
+
 export const yuan = z
   .number()
   .min(0)

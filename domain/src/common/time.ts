@@ -87,6 +87,11 @@ export function shiftDay(from: Day, days: number): Day {
   return toIso(Date.parse(from) + days * DAY).slice(0, 10);
 }
 
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay() || 7;
+}
+
 /**
  * The instant at which the zone's clocks show that day and `HH:mm`. Of a time that they repeat it
  * is the first, and one that they skip moves on with them.

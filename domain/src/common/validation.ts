@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Bilingual, Language } from './language';
 import { invalidInput } from './refusal';
 
-const REQUIRED: Bilingual = { zh: '请填写此项', en: 'This is required' };
+export const REQUIRED: Bilingual = { zh: '请填写此项', en: 'This is required' };
 const MALFORMED: Bilingual = { zh: '格式不正确', en: 'This is not in the expected form' };
 
 /** Options for `refine` that carry its message in both languages. */

@@ -13,7 +13,7 @@ import { hazardApi, newHazard } from '../hazards/api';
 import { hazard, openHazard } from '../hazards/views';
 import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
-import { PERIOD_END, RECURRENCES } from './schedule';
+import { SCHEDULE_DEFAULTS, scheduleFields, scheduleInput } from './schedule-fields';
 import { agenda, task, type TaskTemplate, taskTemplate } from './views';
 
 export const templateFields = z.object({
@@ -25,17 +25,7 @@ export const templateFields = z.object({
   /** Typed lines, unless `checklistId` names a checklist in the library. */
   checkPoints: z.array(requiredText(300)).max(MAX_POINTS),
   checklistId: id.nullish(),
-  recurrence: z.enum(RECURRENCES),
-  dueTime: z
-    .string()
-    .refine(
-      (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-      withMessage({ zh: '请按 17:30 的格式填写', en: 'Write a time such as 17:30' }),
-    ),
-  dueWeekday: z.number().int().min(1).max(7),
-  dueDayOfMonth: z.number().int().min(1).max(31),
-  assigneeId: id,
-  graceHours: z.number().int().min(0).max(720),
+  ...scheduleFields.shape,
   active: z.boolean(),
 });
 export type TemplateContent = Pick<
@@ -46,22 +36,21 @@ export type TemplateContent = Pick<
 export type TemplateFields = z.output<typeof templateFields> & TemplateContent;
 
 export const TEMPLATE_DEFAULTS = {
-  ...PERIOD_END,
+  ...SCHEDULE_DEFAULTS,
   areaId: null,
   area: '',
-  graceHours: 0,
   active: true,
 };
+
+/** Given with a pause or an archiving, it waives the template's unfinished rounds. */
+export const waiveReason = text(200);
 
 const { shape } = templateFields;
 const newTemplate = templateFields.extend({
   areaId: shape.areaId.default(TEMPLATE_DEFAULTS.areaId),
   area: shape.area.default(TEMPLATE_DEFAULTS.area),
   checkPoints: shape.checkPoints.default([]),
-  dueTime: shape.dueTime.default(TEMPLATE_DEFAULTS.dueTime),
-  dueWeekday: shape.dueWeekday.default(TEMPLATE_DEFAULTS.dueWeekday),
-  dueDayOfMonth: shape.dueDayOfMonth.default(TEMPLATE_DEFAULTS.dueDayOfMonth),
-  graceHours: shape.graceHours.default(TEMPLATE_DEFAULTS.graceHours),
+  ...scheduleInput.shape,
   active: shape.active.default(TEMPLATE_DEFAULTS.active),
 });
 
@@ -92,7 +81,7 @@ export const taskFilter = periodFilter.safeExtend({
   departmentId: id.optional(),
   group: departmentGroup.optional(),
   templateId: id.optional(),
-  /** Whoever walked it, missed it, or holds it while it is pending. */
+  /** The person or crew that walked it, missed it, or holds it while it is pending. */
   assigneeId: id.optional(),
 });
 export type TaskFilter = z.output<typeof taskFilter>;
@@ -111,7 +100,10 @@ export const templateApi = {
     path: '/task-templates/:id',
     summary: 'One inspection template',
     access: 'template.manage',
-    response: taskTemplate,
+    response: taskTemplate.extend({
+      /** How many of its rounds are neither done nor waived. */
+      outstanding: z.number(),
+    }),
   }),
   create: endpoint({
     method: 'POST',
@@ -127,7 +119,7 @@ export const templateApi = {
     path: '/task-templates/:id',
     summary: 'Edit, pause or archive a template. Rounds that have begun stay as they are',
     access: 'template.manage',
-    body: templateFields.extend({ archived: z.boolean(), ...versionRead }).partial(),
+    body: templateFields.extend({ archived: z.boolean(), waiveReason, ...versionRead }).partial(),
     response: taskTemplate,
   }),
   openHazards: endpoint({
@@ -196,6 +188,14 @@ export const taskApi = {
     summary: 'Give one unfinished round to someone else',
     access: 'template.manage',
     body: z.object({ assigneeId: id }),
+    response: task,
+  }),
+  waive: endpoint({
+    method: 'POST',
+    path: '/tasks/:id/waive',
+    summary: 'Waive one unfinished round, so that it counts as neither done nor missed',
+    access: 'template.manage',
+    body: z.object({ reason: requiredText(200) }),
     response: task,
   }),
 };

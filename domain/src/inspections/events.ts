@@ -1,5 +1,6 @@
 import { type DetailField, type EventWording, namedBy } from '../audit/wording';
-import { RECURRENCE_NAMES, WEEKDAY_NAMES } from './model';
+import { weekdayNames } from '../common/weekdays';
+import { ASSIGNMENT_NAMES, RECURRENCE_NAMES } from './schedule-names';
 
 export const inspectionCatalogue = {
   task_template: {
@@ -13,6 +14,7 @@ export const inspectionCatalogue = {
     complete: { zh: '完成了巡检', en: 'finished the round' },
     overdue: { zh: '标记巡检逾期：', en: 'marked as overdue the round' },
     reassign: { zh: '改派了巡检', en: 'reassigned the round' },
+    waive: { zh: '批准免检', en: 'waived the round' },
   },
 } satisfies Record<string, EventWording>;
 
@@ -20,7 +22,17 @@ export const inspectionFields: Record<string, DetailField> = {
   checkPoints: { zh: '检查项', en: 'Check points' },
   recurrence: { zh: '周期', en: 'Repeats', show: namedBy(RECURRENCE_NAMES) },
   dueTime: { zh: '截止时刻', en: 'Due time' },
-  dueWeekday: { zh: '截止星期', en: 'Due weekday', show: namedBy(WEEKDAY_NAMES) },
+  dueWeekday: { zh: '截止星期', en: 'Due weekday', show: weekdayNames },
+  everyHours: { zh: '间隔（小时）', en: 'Every (hours)' },
+  dailyHours: { zh: '每天的时段', en: 'Hours of the day' },
+  weekdays: { zh: '星期', en: 'Weekdays', show: weekdayNames },
+  dueMonth: { zh: '截止月', en: 'Due month' },
+  startDate: { zh: '开始日', en: 'Opens on' },
+  dueDate: { zh: '截止日期', en: 'Due on' },
+  workingDaysOnly: { zh: '仅工作日', en: 'Working days only' },
+  windowMinutes: { zh: '最早可巡检（截止前分钟数）', en: 'Opens (minutes before it is due)' },
+  remindMinutes: { zh: '提醒（截止前分钟数）', en: 'Reminds (minutes before it is due)' },
+  assignTo: { zh: '由谁巡检', en: 'Goes to', show: namedBy(ASSIGNMENT_NAMES) },
   dueDayOfMonth: { zh: '截止日', en: 'Due day of the month' },
   graceHours: { zh: '宽限（小时）', en: 'Grace (hours)' },
   active: { zh: '启用', en: 'Active' },

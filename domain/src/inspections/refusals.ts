@@ -6,11 +6,42 @@ export const alreadyWalked = (name: string, when: string): Refusal =>
     en: `${name} already finished this round, at ${when}. Hazards reported from it still stand.`,
   });
 
-export const notBegun = (): Refusal =>
-  new Refusal(409, 'round_not_begun', {
-    zh: '本次巡检的周期尚未开始。请检查手机时间，并在周期开始后重试。',
-    en: "This round's period has not begun. Check the phone's clock, and retry once it has.",
+export const alreadyWaived = (name: string): Refusal =>
+  new Refusal(409, 'already_waived', {
+    zh: `${name} 已批准本次巡检免检。`,
+    en: `${name} has already waived this round.`,
   });
+
+export const notBegun = (opens: string): Refusal =>
+  new Refusal(409, 'round_not_begun', {
+    zh: `本次巡检从 ${opens} 起才能开始。请检查手机时间，并在那之后重试。`,
+    en: `This round opens at ${opens}. Check the phone's clock, and retry after that.`,
+  });
+
+export const dueDateNotAhead = (): Refusal =>
+  new Refusal(
+    400,
+    'due_date_not_ahead',
+    {
+      zh: '截止时间须晚于现在，且不早于开始日',
+      en: 'It must be due in the future, and not before it opens',
+    },
+    'dueDate',
+  );
+
+export const noShifts = (): Refusal =>
+  new Refusal(400, 'no_shifts', { zh: '请先设置班次', en: 'Set the shifts first' }, 'recurrence');
+
+export const nobodyOnDuty = (department: string): Refusal =>
+  new Refusal(
+    400,
+    'nobody_on_duty',
+    {
+      zh: `还没有排了轮班的班组负责“${department}”`,
+      en: `No crew with a rota covers “${department}”`,
+    },
+    'assignTo',
+  );
 
 export const pointsNeeded = (): Refusal =>
   invalidInput(

@@ -1,12 +1,19 @@
 import { HOUR, toIso } from '../common/time';
+import type { Timetable } from '../shifts/roster';
+import { answerableDuties } from './holders';
 import { taskIdOf } from './model';
-import type { DuePeriod } from './schedule';
+import type { Period } from './periods';
 import type { Task, TaskTemplate } from './views';
 
 /** A template's round for one period, as it begins: a copy that later edits leave alone. */
-export function roundOf(template: TaskTemplate, period: DuePeriod): Task {
+export function roundOf(template: TaskTemplate, period: Period, timetable: Timetable): Task {
+  const times = { opensAt: toIso(period.opensAt), dueAt: toIso(period.dueAt) };
+  const onDuty =
+    template.assignTo === 'duty'
+      ? answerableDuties({ ...template, ...times }, timetable)[0]?.crew
+      : undefined;
   return {
-    id: taskIdOf(template.id, period.periodStart),
+    id: taskIdOf(template.id, period.key),
     templateId: template.id,
     templateVersion: template.version,
     title: template.title,
@@ -18,12 +25,16 @@ export function roundOf(template: TaskTemplate, period: DuePeriod): Task {
     points: template.points ?? null,
     checklistId: template.checklistId ?? null,
     checklistVersion: template.checklistVersion ?? null,
+    assignTo: template.assignTo,
     assigneeId: template.assigneeId,
     assigneeName: template.assigneeName,
+    crewId: onDuty?.id ?? template.crewId,
+    crewName: onDuty?.name ?? template.crewName,
+    crewIds: template.crewIds,
     recurrence: template.recurrence,
     periodStart: period.periodStart,
     periodEnd: period.periodEnd,
-    dueAt: toIso(period.dueAt),
+    ...times,
     overdueAt: toIso(period.dueAt + template.graceHours * HOUR),
     state: 'pending',
     late: false,
@@ -32,5 +43,6 @@ export function roundOf(template: TaskTemplate, period: DuePeriod): Task {
     completedAt: null,
     results: [],
     run: null,
+    waiver: null,
   };
 }

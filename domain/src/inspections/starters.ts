@@ -1,5 +1,5 @@
 import type { Bilingual } from '../common/language';
-import type { Recurrence } from './schedule';
+import type { Recurrence } from './schedule-fields';
 
 export interface Starter {
   title: Bilingual;

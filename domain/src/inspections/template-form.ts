@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
 import { checkPointsFrom } from '../checklists/lines';
-import { withMessage } from '../common/validation';
-import { templateFields } from './api';
+import { REQUIRED, withMessage } from '../common/validation';
+import { templateFields, waiveReason } from './api';
 import { placeNeeded, pointsNeeded } from './refusals';
+import { missingHolder } from './schedule-fields';
 
 const { checkPoints } = templateFields.shape;
+
+const needs = (field: string): object => ({ ...withMessage(REQUIRED, [field]), when: () => true });
 
 /** A template as the editor holds it, with the check points as one text, a line each. */
 export const templateForm = templateFields
   .extend({
+    waiveReason: waiveReason.optional(),
     checkPoints: z
       .string()
       .transform(checkPointsFrom)
@@ -27,4 +31,7 @@ export const templateForm = templateFields
   .refine(({ areaId, area }) => Boolean(areaId || area), {
     ...withMessage(placeNeeded().text, ['area']),
     when: () => true,
-  });
+  })
+  .refine((fields) => missingHolder(fields) !== 'assigneeId', needs('assigneeId'))
+  .refine((fields) => missingHolder(fields) !== 'crewId', needs('crewId'))
+  .refine(({ recurrence, dueDate }) => recurrence !== 'once' || !!dueDate, needs('dueDate'));

@@ -4,8 +4,9 @@ import { item } from '../checklists/checks';
 import { pointResult } from '../checklists/marks';
 import { point } from '../checklists/point';
 import { day, id, instant } from '../common/fields';
+import { roster } from '../shifts/roster';
 import { TASK_STATES } from './model';
-import { RECURRENCES } from './schedule';
+import { ASSIGNMENTS, RECURRENCES, scheduleFields } from './schedule-fields';
 
 const copied = z.object({
   id,
@@ -20,21 +21,28 @@ const copied = z.object({
   points: z.array(point).nullish(),
   checklistId: id.nullish(),
   checklistVersion: z.number().nullish(),
-  assigneeId: id,
+  assignTo: z.enum(ASSIGNMENTS),
+  assigneeId: id.nullable(),
   assigneeName: z.string().nullable(),
+  /** Of a round for whoever is on duty, the crew that answers for it. */
+  crewId: id.nullable(),
+  crewName: z.string().nullable(),
+  /** The crews whose members may walk it. */
+  crewIds: z.array(id),
   recurrence: z.enum(RECURRENCES),
 });
 
 export const taskTemplate = copied.extend({
   checklistTitle: z.string().nullish(),
-  dueTime: z.string(),
-  dueWeekday: z.number(),
-  dueDayOfMonth: z.number(),
-  graceHours: z.number(),
+  ...scheduleFields.shape,
   active: z.boolean(),
   archived: z.boolean(),
-  /** The day that its next round begins. Null while it is paused or archived. */
-  nextPeriod: day.nullable(),
+  /** Its department or area is archived, so it issues nothing. */
+  placeArchived: z.boolean(),
+  /** Where its next period begins: a day, or `2027-01-06T0800`. Null while it is paused or over. */
+  nextPeriod: z.string().nullable(),
+  /** The same, past any days off. */
+  nextRound: z.string().nullable(),
   /** Send it back with an edit, to be refused if someone else saved in between. */
   version: z.number(),
 });
@@ -53,6 +61,9 @@ const run = z.object({
 });
 export type Run = z.output<typeof run>;
 
+const waiver = z.object({ byId: id, byName: z.string(), at: instant, reason: z.string() });
+export type Waiver = z.output<typeof waiver>;
+
 /** One round, which the API calls a task. */
 export const task = copied.extend({
   templateId: id,
@@ -61,18 +72,21 @@ export const task = copied.extend({
   items: z.array(item).nullish(),
   periodStart: day,
   periodEnd: day,
+  /** It cannot be walked before this. */
+  opensAt: instant,
   dueAt: instant,
   /** `dueAt` plus the grace period. */
   overdueAt: instant,
   state: z.enum(TASK_STATES),
   late: z.boolean(),
-  /** Who held it when it fell overdue. Null unless it is overdue or was done late. */
+  /** The person or crew that held it when it fell overdue. Null unless it is overdue or was done late. */
   missedById: id.nullable(),
   missedByName: z.string().nullable(),
   completedAt: instant.nullable(),
   /** The points as they were walked. */
   results: z.array(pointResult),
   run: run.nullable(),
+  waiver: waiver.nullable(),
 });
 export type Task = z.output<typeof task>;
 
@@ -80,5 +94,9 @@ export const agenda = z.object({
   items: z.array(task),
   /** The caller's running templates, from which an offline phone works out later rounds. */
   templates: z.array(taskTemplate),
+  /** Other crews' rounds that could become the caller's at a change of shift. */
+  crewRounds: z.array(task),
+  /** The calendar, the shifts, and the crews that those templates and rounds go to. */
+  roster,
 });
 export type Agenda = z.output<typeof agenda>;

@@ -3,6 +3,7 @@ import type { OrganisationType, Role } from '../accounts/roles';
 import type { Language } from '../common/language';
 import type { Day } from '../common/time';
 import type { EquipmentItem } from '../equipment/model';
+import type { Roster } from '../shifts/roster';
 
 export interface Organisation {
   id: string;
@@ -73,6 +74,7 @@ export interface Directory {
   chain: readonly ChainStep[];
   /** How long each step of the chain has to acknowledge a critical alarm. */
   criticalMinutes: number;
+  roster: Roster;
 }
 
 export const MEMBER_STATUSES = ['invited', 'active', 'deactivated'] as const;

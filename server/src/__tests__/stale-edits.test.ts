@@ -10,6 +10,7 @@ import { templateApi } from '@safety/domain/inspections/api';
 import { agencyApi } from '@safety/domain/organisations/agency-api';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
+import { calendarApi, shiftApi } from '@safety/domain/shifts/api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { unique } from './support/access';
@@ -49,6 +50,13 @@ const EDITORS = [
   { edit: templateApi.update, read: templateApi.get, change: titled },
   { edit: checklistApi.update, read: checklistApi.get, change: titled },
   { edit: equipmentApi.update, read: equipmentApi.get, change: (n) => ({ place: `Door ${n}` }) },
+  {
+    edit: shiftApi.setShifts,
+    read: shiftApi.roster,
+    change: (n) => ({ shifts: [{ name: `Shift ${n}`, from: '08:00', to: '20:00' }] }),
+  },
+  { edit: shiftApi.updateCrew, listedBy: shiftApi.roster, list: 'crews', change: named },
+  { edit: calendarApi.set, read: calendarApi.get, change: (n) => ({ restWeekdays: [n] }) },
   { edit: deviceApi.edit, read: deviceApi.get, change: (n) => ({ staleAfterMinutes: 20 + n }) },
   { edit: questionApi.update, read: questionApi.get, change: (n) => ({ text: `Question ${n}` }) },
   { edit: examApi.update, read: examApi.get, change: titled },
@@ -72,7 +80,7 @@ test('every PUT and PATCH is tried below, or says why it needs no version', () =
 
 test.each(EDITORS.map((editor) => [nameOf(editor.edit), editor]))(
   '%s refuses an older version, and takes the current one or none',
-  async (_, { edit, read, list, change }) => {
+  async (_, { edit, read, listedBy = organisationApi.structure, list, change }) => {
     const { allowed, request } = cases.find(({ endpoint }) => endpoint === edit);
     const actor = people[allowed[0]];
     const { params, body } = await request({ server, plant, people, actor });
@@ -80,7 +88,7 @@ test.each(EDITORS.map((editor) => [nameOf(editor.edit), editor]))(
       actor.call(edit, { params, body: { ...body, ...change(n), version } });
     async function storedVersion() {
       if (read) return (await actor.call(read, { params })).version;
-      const structure = await actor.call(organisationApi.structure);
+      const structure = await actor.call(listedBy);
       return structure[list].find(({ id }) => id === params.id).version;
     }
 

@@ -12,6 +12,7 @@ import {
   type Directory,
   memberName,
 } from '@safety/domain/organisations/directory';
+import { personOrCrewName } from '@safety/domain/shifts/duty';
 
 import { hazardViewer } from '../hazards/views';
 import type { Database } from '../platform/db/tables';
@@ -29,14 +30,14 @@ import {
 } from './queries';
 
 type Counts = Partial<
-  Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'cost', number>
+  Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'waived' | 'cost', number>
 >;
 
 function tallyOf(rows: Counts[]): Tally {
   const sum = (key: keyof Counts): number =>
     rows.reduce((total, row) => total + (row[key] ?? 0), 0);
   return {
-    done: sum('rounds') - sum('pending') - sum('overdue'),
+    done: sum('rounds') - sum('pending') - sum('overdue') - sum('waived'),
     late: sum('late'),
     pending: sum('pending'),
     overdue: sum('overdue'),
@@ -58,12 +59,12 @@ function overdueByPerson(
 ): DepartmentTally['overdueBy'] {
   const counts = new Map<string, number>();
   for (const { assigneeId, overdue } of rounds) {
-    if (overdue > 0) counts.set(assigneeId, overdue + (counts.get(assigneeId) ?? 0));
+    if (overdue > 0 && assigneeId) counts.set(assigneeId, overdue + (counts.get(assigneeId) ?? 0));
   }
   return [...counts]
     .map(([assigneeId, count]) => ({
       assigneeId,
-      name: memberName(directory, assigneeId) ?? '',
+      name: personOrCrewName(directory, assigneeId) ?? '',
       count,
     }))
     .sort((a, b) => b.count - a.count);

@@ -19,12 +19,12 @@ import type { Caller } from '../platform/http/caller';
 /** Each count is built on the conditions of the list that it drills down to. */
 
 export const PRESSING_SHOWN = 3;
-const UNFINISHED = ['pending', 'overdue'] as const;
+const UNFINISHED = ['pending', 'overdue', 'waived'] as const;
 
 type ByDepartment<Counts extends string> = { departmentId: string | null } & Record<Counts, number>;
 
 /**
- * All of each department's rounds, and each person's unfinished ones: the rest are done. Each has
+ * All of each department's rounds, and each person's or crew's unwalked ones: the rest are done. Each has
  * an index to be counted in, and as one statement they see the same moment.
  */
 export function roundCounts(
@@ -35,7 +35,7 @@ export function roundCounts(
   const overseen = [...caller.directory.departments.keys()].filter((id) => oversees(caller, id));
   if (overseen.length === 0) return Promise.resolve([]);
   const [count, none] = [db.fn.countAll<number>(), sql.lit<number>(0)];
-  const answerable = sql<string>`coalesce("missedById", "assigneeId")`;
+  const answerable = sql<string>`coalesce("missedById", "assigneeId", "crewId", '')`;
   const all = db
     .selectFrom('tasks')
     .where('departmentId', 'in', overseen)

@@ -12,22 +12,25 @@ import { updateEach } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
+import { agendaOf } from './agenda';
 import { checklistEditRoute } from './checklist-edit';
 import { reassignRound } from './handover';
 import { labelRoutes } from './labels';
 import { hazardsOnRoute } from './open-hazards';
 import {
-  agendaOf,
   filteredTasks,
   isSuperseded,
   loadTemplate,
   openableTasks,
+  outstanding,
   pageOfTasks,
 } from './queries';
 import { readingRoutes } from './readings';
-import { loadRoundToWalk, refuseIfDone, submitRun } from './runs';
+import { submitRun } from './runs';
 import { createTemplate, editTemplate } from './templates';
 import { fieldsOf, taskView, templateView } from './views';
+import { waiveRound } from './waivers';
+import { loadRoundToWalk, refuseIfSettled } from './walks';
 
 function templateRoutes(db: Database): Route[] {
   return [
@@ -49,9 +52,15 @@ function templateRoutes(db: Database): Route[] {
         (row) => templateView(caller.directory, row),
       );
     }),
-    respond(templateApi.get, async ({ caller, params }) =>
-      templateView(caller.directory, await loadTemplate(db, caller.orgId, params.id)),
-    ),
+    respond(templateApi.get, async ({ caller, params: { id } }) => ({
+      ...templateView(caller.directory, await loadTemplate(db, caller.orgId, id)),
+      ...(await db
+        .selectFrom('tasks')
+        .select(db.fn.countAll<number>().as('outstanding'))
+        .where('templateId', '=', id)
+        .where(outstanding)
+        .executeTakeFirstOrThrow()),
+    })),
     respond(templateApi.openHazards, async ({ caller, params }) => ({
       items: await hazardsOnRoute(db, caller, params.id),
     })),
@@ -103,7 +112,7 @@ function taskRoutes(services: Services): Route[] {
     }),
     decide(taskApi.reassign, async ({ caller, params, body: { assigneeId }, now }) => {
       const task = found((await loadRoundToWalk(db, caller, params.id)).stored);
-      refuseIfDone(caller, task);
+      refuseIfSettled(caller, task);
       const { directory } = caller;
       const guard = guardAssignee(caller, assigneeId);
       const { writes, reassigned } = reassignRound(directory, caller, task, assigneeId);
@@ -111,6 +120,12 @@ function taskRoutes(services: Services): Route[] {
         writes: assigneeId === task.assigneeId ? [] : [guard, ...writes],
         answer: taskView(directory, reassigned, now),
       };
+    }),
+    decide(taskApi.waive, async ({ caller, params, body, now }) => {
+      const task = found((await loadRoundToWalk(db, caller, params.id)).stored);
+      refuseIfSettled(caller, task);
+      const { writes, waived } = waiveRound(caller, task, body.reason);
+      return { writes, answer: taskView(caller.directory, waived, now) };
     }),
   ];
 }

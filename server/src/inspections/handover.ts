@@ -1,4 +1,5 @@
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
+import { personOrCrewName } from '@safety/domain/shifts/duty';
 
 import { type Handover, type Holding, REVIEW_SOON } from '../obligations/kind';
 import { fromJson, toJson } from '../platform/db/json';
@@ -6,9 +7,18 @@ import type { Database } from '../platform/db/tables';
 import { insert, update, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Author } from '../platform/http/caller';
+import { answerableCrewId } from './holders';
 import { roundsOwed } from './issue';
+import { outstanding } from './queries';
 import { versionWrites } from './templates';
-import { aboutTask, fieldsOf, missedBy, type TaskRow, type TemplateRow } from './views';
+import {
+  aboutTask,
+  audiencesOf,
+  fieldsOf,
+  missedBy,
+  type TaskRow,
+  type TemplateRow,
+} from './views';
 
 /** If the round is already overdue, the miss stays where it is. */
 function reassignment(
@@ -19,23 +29,33 @@ function reassignment(
   quiet: boolean,
 ): { set: Partial<TaskRow>; event: Write } {
   const formerAssigneeId = task.assigneeId;
-  const missedById = missedBy(task, author.now);
+  const crewId = answerableCrewId(directory, task);
+  const missedById = missedBy({ ...task, crewId }, author.now);
   const detail = {
     assigneeId,
     formerAssigneeId,
     missedById,
-    missedBy: memberName(directory, missedById),
-    before: { assignee: memberName(directory, formerAssigneeId) },
+    missedBy: personOrCrewName(directory, missedById),
+    before: { assignee: personOrCrewName(directory, formerAssigneeId ?? crewId) },
     after: { assignee: memberName(directory, assigneeId) },
   };
-  const formerAssigneeIds = toJson([...fromJson(task.formerAssigneeIds), formerAssigneeId]);
+  const formerAssigneeIds = toJson(
+    [...fromJson(task.formerAssigneeIds), formerAssigneeId ?? crewId ?? []].flat(),
+  );
   return {
-    set: { assigneeId, formerAssigneeIds, missedById, reviewAt: REVIEW_SOON },
+    set: {
+      assignTo: 'person',
+      assigneeId,
+      crewId: null,
+      formerAssigneeIds,
+      missedById,
+      reviewAt: REVIEW_SOON,
+    },
     event: emit('task.reassign', {
       author,
       ...aboutTask(task),
       detail,
-      seenBy: [`user:${formerAssigneeId}`, `user:${assigneeId}`],
+      seenBy: audiencesOf([formerAssigneeId, assigneeId], [crewId]),
       directory,
       was: task,
       assigneeId,
@@ -101,7 +121,8 @@ export function roundHoldings(db: Database): Holding[] {
       db
         .selectFrom('tasks')
         .selectAll()
-        .where((eb) => eb.and({ assigneeId, orgId, completedAt: null }))
+        .where((eb) => eb.and({ assigneeId, orgId }))
+        .where(outstanding)
         .execute(),
     passOn: (task, { author, before, successor }) => ({
       writes: reassignRound(before, author, task, successor.userId, { quiet: true }).writes,

@@ -1,6 +1,7 @@
-import { dayOf } from '@safety/domain/common/time';
+import { keyAt } from '@safety/domain/inspections/periods';
 import { periodsBegun } from '@safety/domain/inspections/schedule';
 import type { Directory } from '@safety/domain/organisations/directory';
+import { timetableOf } from '@safety/domain/shifts/duty';
 
 import type { Services } from '../organisations/directories';
 import { insert, update, type Write } from '../platform/db/writes';
@@ -18,9 +19,13 @@ export function roundsOwed(
 ): { rounds: TaskRow[]; nextPeriod: string | null } {
   if (!row.nextPeriod) return { rounds: [], nextPeriod: null };
   const template = templateView(directory, row);
-  const { timeZone } = directory.organisation;
-  const { periods, nextPeriod } = periodsBegun(template, row.nextPeriod, now, timeZone, most);
-  return { rounds: periods.map((period) => newTaskRow(row.orgId, template, period)), nextPeriod };
+  const timetable = timetableOf(directory);
+  const { periods, nextPeriod } = periodsBegun(template, row.nextPeriod, now, timetable, most);
+  const issued = template.placeArchived ? [] : periods;
+  return {
+    rounds: issued.map((period) => newTaskRow(row.orgId, template, period, timetable)),
+    nextPeriod,
+  };
 }
 
 /** Loses its race to an edit or to another sweep, which is what issues each round exactly once. */
@@ -34,7 +39,7 @@ function issueInZone(services: Services, timeZone: string, now: number): Promise
     .selectFrom('taskTemplates')
     .innerJoin('organisations', 'organisations.id', 'taskTemplates.orgId')
     .selectAll('taskTemplates')
-    .where('nextPeriod', '<=', dayOf(now, timeZone))
+    .where('nextPeriod', '<=', keyAt(now, timeZone))
     .where('timeZone', '=', timeZone)
     .orderBy('nextPeriod');
   let directoryOf = services.directoryOf;

@@ -1,12 +1,16 @@
 import type { AlertEvent } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
+import { roundName } from '@safety/domain/inspections/model';
+import { WITHIN_A_DAY } from '@safety/domain/inspections/schedule-fields';
 import type { Directory } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../alerts/queue';
 import { withdraw } from '../alerts/withdrawal';
+import { fromJson } from '../platform/db/json';
 import type { Write } from '../platform/db/writes';
 import { on, type Payloads } from '../platform/events';
 import type { Author } from '../platform/http/caller';
+import { answerablePeople, holdersOfRow } from './holders';
 import type { TaskRow } from './views';
 
 declare module '../platform/events' {
@@ -16,10 +20,17 @@ declare module '../platform/events' {
     /** `quiet` for a hand-over, which alerts nobody. */
     'task.reassign': { directory: Directory; was: TaskRow; assigneeId: string; quiet: boolean };
     'task.complete': { was: TaskRow };
+    'task.waive': { was: TaskRow };
+    'task.due_soon': { author: Author; directory: Directory; task: TaskRow };
   }
 }
 
-const CALLS_TO_WALK = ['round_overdue', 'round_taken_over'] as const;
+const CALLS_TO_WALK = [
+  'round_due_soon',
+  'round_assigned',
+  'round_overdue',
+  'round_taken_over',
+] as const;
 
 function roundAlerts(
   directory: Directory,
@@ -28,6 +39,10 @@ function roundAlerts(
   event: AlertEvent,
   except?: string,
 ): Write[] {
+  const inspector =
+    event === 'round_due_soon'
+      ? holdersOfRow(directory, task)
+      : answerablePeople(directory, task, now);
   return queueAlerts(
     directory,
     {
@@ -38,8 +53,8 @@ function roundAlerts(
       level: null,
       number: null,
       place: task.area,
-      title: verbatim(task.title),
-      parties: { inspector: [task.assigneeId] },
+      title: verbatim(WITHIN_A_DAY.includes(task.recurrence) ? roundName(task) : task.title),
+      parties: { inspector },
       causedBy: userId ?? undefined,
       except,
     },
@@ -47,18 +62,30 @@ function roundAlerts(
   );
 }
 
-/** Tells the previous inspector that an overdue round was reassigned, and alerts the new one. */
+/** Tells whoever held a round that it was reassigned, and alerts the new inspector. */
 function reassignmentAlerts(event: Payloads['task.reassign']): Write[] {
   const { author, directory, was, assigneeId, quiet } = event;
-  if (quiet || was.state !== 'overdue') return [];
+  if (quiet) return [];
   const about = { orgId: was.orgId, subjectId: was.id };
+  const former = holdersOfRow(directory, was);
+  const is = { ...was, assignTo: 'person', assigneeId, crewId: null } as const;
+  const call = was.state === 'overdue' ? 'round_taken_over' : 'round_assigned';
   return [
-    ...withdraw({ ...about, event: CALLS_TO_WALK, userId: was.assigneeId }),
-    ...withdraw({ ...about, event: CALLS_TO_WALK, standsInFor: was.assigneeId }),
+    ...former.flatMap((userId) => [
+      ...withdraw({ ...about, event: CALLS_TO_WALK, userId }),
+      ...withdraw({ ...about, event: CALLS_TO_WALK, standsInFor: userId }),
+    ]),
     ...withdraw({ ...about, event: ['round_passed_on'], userId: assigneeId }),
     ...roundAlerts(directory, author, was, 'round_passed_on', assigneeId),
-    ...roundAlerts(directory, author, { ...was, assigneeId }, 'round_taken_over'),
+    ...roundAlerts(directory, author, is, call),
   ];
+}
+
+/** Most rounds are walked before anyone is alerted, and those need no look at the alerts. */
+function mayHaveAlerted({ state, remindAt, formerAssigneeIds }: TaskRow, now: number): boolean {
+  return (
+    state === 'overdue' || (remindAt ?? Infinity) <= now || fromJson(formerAssigneeIds).length > 0
+  );
 }
 
 export const roundListeners = [
@@ -67,7 +94,12 @@ export const roundListeners = [
     superseded ? [] : roundAlerts(directory, author, task, 'round_overdue'),
   ),
   on(['task.reassign'], reassignmentAlerts),
-  on(['task.complete'], ({ was: { orgId, id, state } }) =>
-    state === 'overdue' ? withdraw({ orgId, subjectId: id, event: CALLS_TO_WALK }) : [],
+  on(['task.due_soon'], ({ author, directory, task }) =>
+    roundAlerts(directory, author, task, 'round_due_soon'),
+  ),
+  on(['task.complete', 'task.waive'], ({ author, was }) =>
+    mayHaveAlerted(was, author.now)
+      ? withdraw({ orgId: was.orgId, subjectId: was.id, event: CALLS_TO_WALK })
+      : [],
   ),
 ];

@@ -1,6 +1,8 @@
 import { verbatim } from '@safety/domain/common/language';
 import { formatInZone } from '@safety/domain/common/time';
-import { type Directory, memberName } from '@safety/domain/organisations/directory';
+import type { PlannedAlert } from '@safety/domain/obligations/agenda';
+import type { Directory } from '@safety/domain/organisations/directory';
+import { personOrCrewName } from '@safety/domain/shifts/duty';
 
 import { system } from '../audit/author';
 import type { Dependency, ObligationKind } from '../obligations/kind';
@@ -8,25 +10,29 @@ import type { Services } from '../organisations/directories';
 import type { Database } from '../platform/db/tables';
 import { update, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
+import { roundsWaitingOn } from './agenda';
 import { roundHoldings } from './handover';
+import { answerableCrewId } from './holders';
 import { issueRounds } from './issue';
 import { isSuperseded, roundsToWalk } from './queries';
 import { aboutTask, fieldsOf, missedBy, type TaskRow } from './views';
 
 type Round = TaskRow & { superseded?: boolean | number };
 
-function markOverdue(directory: Directory, task: Round, now: number): Write[] {
-  const { id, orgId, area, dueAt } = task;
+function markOverdue(directory: Directory, round: Round, now: number): Write[] {
+  const { id, orgId, area, dueAt } = round;
   const author = system(orgId, now);
+  const crewId = answerableCrewId(directory, round);
+  const task = { ...round, crewId };
   const missedById = missedBy(task, now);
   const detail = {
     area,
     assigneeId: missedById,
-    assignee: memberName(directory, missedById),
+    assignee: personOrCrewName(directory, missedById),
     due: formatInZone(dueAt, directory.organisation.timeZone),
   };
   return [
-    update('tasks', { id, state: 'pending' }, { state: 'overdue' }),
+    update('tasks', { id, state: 'pending' }, { state: 'overdue', crewId }),
     emit('task.overdue', {
       author,
       ...aboutTask(task),
@@ -36,6 +42,18 @@ function markOverdue(directory: Directory, task: Round, now: number): Write[] {
       superseded: Boolean(task.superseded),
     }),
   ];
+}
+
+function plannedFor({ state, remindAt, dueAt, overdueAt }: Round, now: number): PlannedAlert[] {
+  if (state !== 'pending') return [];
+  const overdue: PlannedAlert = {
+    at: overdueAt,
+    event: 'round_overdue',
+    userIds: [],
+    recordedByKind: true,
+  };
+  if (remindAt === null || now >= dueAt) return [overdue];
+  return [{ at: remindAt, event: 'round_due_soon', userIds: [] }, overdue];
 }
 
 function roundDependencies(db: Database): Dependency[] {
@@ -87,8 +105,7 @@ export function roundObligations(services: Services): ObligationKind<Round> {
       dueAt: task.overdueAt,
       escalation: null,
     }),
-    waitingOn: ({ orgId, userId, now }) =>
-      roundsToWalk(db, orgId, now).where('assigneeId', '=', userId).selectAll().execute(),
+    waitingOn: (caller) => roundsWaitingOn(db, caller),
     schedule: {
       table: 'tasks',
       open: { state: 'pending' },
@@ -101,11 +118,11 @@ export function roundObligations(services: Services): ObligationKind<Round> {
           .where('id', 'in', ids)
           .execute(),
       asRead: ({ state, assigneeId }) => ({ state, assigneeId }),
-      reminders: ({ state, overdueAt }) =>
-        state === 'pending'
-          ? [{ at: overdueAt, event: 'round_overdue', userIds: [], recordedByKind: true }]
-          : [],
-      announce: (task, _, { directory, now }) => markOverdue(directory, task, now),
+      reminders: (task, { now }) => plannedFor(task, now),
+      announce: (task, { event }, { directory, now }) =>
+        event === 'round_overdue'
+          ? markOverdue(directory, task, now)
+          : [emit('task.due_soon', { author: system(task.orgId, now), directory, task })],
     },
     holdings: roundHoldings(db),
     dependencies: roundDependencies(db),

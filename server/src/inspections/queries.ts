@@ -1,11 +1,13 @@
 import { scopeOf } from '@safety/domain/accounts/access';
 import type { Page } from '@safety/domain/common/fields';
 import { found } from '@safety/domain/common/refusal';
-import { DAY, endOfDay, instantOn } from '@safety/domain/common/time';
-import { offeredAt } from '@safety/domain/inspections/agenda';
+import { endOfDay, instantOn } from '@safety/domain/common/time';
 import type { TaskFilter } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
-import type { Agenda, Task } from '@safety/domain/inspections/views';
+import { WITHIN_A_DAY } from '@safety/domain/inspections/schedule-fields';
+import type { Task } from '@safety/domain/inspections/views';
+import { crewsCovering } from '@safety/domain/shifts/duty';
+import { crewIdsOf } from '@safety/domain/shifts/rota';
 import {
   type Expression,
   expressionBuilder,
@@ -20,7 +22,7 @@ import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { olderThan, pageFrom } from '../platform/http/paging';
-import { taskView, type TemplateRow, templateView } from './views';
+import { taskView, type TemplateRow } from './views';
 
 type Condition = Expression<SqlBool>;
 type TaskQuery = SelectQueryBuilder<Tables, 'tasks', object>;
@@ -31,6 +33,14 @@ export async function loadTemplate(db: Database, orgId: string, id: string): Pro
   const template = db.selectFrom('taskTemplates').selectAll();
   return found(await template.where((where) => where.and({ id, orgId })).executeTakeFirst());
 }
+
+export function templatesInUse(db: Database, orgId: string): Promise<TemplateRow[]> {
+  const templates = db.selectFrom('taskTemplates').selectAll();
+  return templates.where((where) => where.and({ orgId, archivedAt: null })).execute();
+}
+
+/** Neither done nor waived. */
+export const outstanding = eb.and({ completedAt: null, waivedAt: null });
 
 const wasMissed = eb('completedAt', 'is', null).or('completedAt', '>=', eb.ref('overdueAt'));
 
@@ -43,13 +53,18 @@ const walkedLate = eb.and([
 /** Rounds that the person walked or missed, and that somebody else holds. */
 function heldByAnother(userId: string): Condition[] {
   return [
-    eb('completedById', '=', userId).and('completedById', '<>', eb.ref('assigneeId')),
+    eb('completedById', '=', userId).and(
+      eb('assigneeId', 'is', null).or('completedById', '<>', eb.ref('assigneeId')),
+    ),
     eb('missedById', '=', userId).and(wasMissed),
   ];
 }
 
-/** Any one of these lists a round under a person: they walked it, missed it or have yet to walk it. */
-function inspectedBy(userId: string): Condition[] {
+/** Any one of these lists a round under a person or a crew: they walked it, missed it or have yet to walk it. */
+function inspectedBy({ directory }: Caller, userId: string): Condition[] {
+  if (directory.roster.crews.some(({ id }) => id === userId)) {
+    return [eb('crewId', '=', userId), eb('missedById', '=', userId).and(wasMissed)];
+  }
   const notPassedOn = eb('missedById', 'is', null).and(wasMissed);
   return [
     eb('assigneeId', '=', userId).and(eb('completedById', '=', userId).or(notPassedOn)),
@@ -62,8 +77,10 @@ function claimsOf(caller: Caller): Condition[] | null {
   const { userId } = caller;
   const scope = scopeOf(caller);
   if (scope === 'all') return null;
+  const crewIds = crewIdsOf(caller.directory.roster, userId);
   return [
     ...(scope.length > 0 ? [inGroup(caller, 'overseen')] : []),
+    ...(crewIds.length > 0 ? [eb('crewId', 'in', crewIds)] : []),
     eb('assigneeId', '=', userId),
     ...heldByAnother(userId),
   ];
@@ -76,7 +93,19 @@ export function visibleTasks(db: Database, caller: Caller): TaskQuery {
   return claims ? tasks.where(eb.or(claims)) : tasks;
 }
 
-/** Those, and any that the caller was alerted about, such as a stand-in's. */
+/** Rounds that go to a crew of the caller's, or to whoever is on duty where one of those works. */
+export function goesToCrewsOf({ directory, userId }: Caller): Condition | null {
+  const crewIds = crewIdsOf(directory.roster, userId);
+  if (crewIds.length === 0) return null;
+  const covered = [...directory.departments.keys()].filter((departmentId) =>
+    crewsCovering(directory, departmentId).some((id) => crewIds.includes(id)),
+  );
+  const onDuty =
+    covered.length > 0 ? [eb('assignTo', '=', 'duty').and('departmentId', 'in', covered)] : [];
+  return eb('assigneeId', 'is', null).and(eb.or([eb('crewId', 'in', crewIds), ...onDuty]));
+}
+
+/** The visible rounds, another shift's, and any that the caller was alerted about, such as a stand-in's. */
 export function openableTasks(db: Database, caller: Caller): TaskQuery {
   const claims = claimsOf(caller);
   if (!claims) return visibleTasks(db, caller);
@@ -84,36 +113,46 @@ export function openableTasks(db: Database, caller: Caller): TaskQuery {
   return db
     .selectFrom('tasks')
     .where('orgId', '=', caller.orgId)
-    .where(eb.or([...claims, alerted]));
+    .where(eb.or([...claims, alerted, goesToCrewsOf(caller) ?? []].flat()));
 }
 
 /** True to the instant, whenever the sweep last ran. */
 export function taskIsIn(state: TaskState, now: number): Condition {
   if (state === 'done') return eb('completedAt', 'is not', null);
-  return eb('completedAt', 'is', null).and('overdueAt', state === 'overdue' ? '<=' : '>', now);
+  if (state === 'waived') return eb('completedAt', 'is', null).and('waivedAt', 'is not', null);
+  return outstanding.and('overdueAt', state === 'overdue' ? '<=' : '>', now);
 }
 
-/** Narrows to the rounds that were overdue at that instant, whether or not they were done later. */
+/** Narrows to the rounds that were overdue at that instant, whether or not they were done or waived later. */
 export function overdueAtInstant(tasks: TaskQuery, instant: number): TaskQuery {
   const notDoneBy = (time: number | Expression<number>): Condition =>
     eb('completedAt', 'is', null).or('completedAt', '>', time);
   // The last condition follows from the others, and leads to the index of such rounds.
   return tasks
     .where('overdueAt', '<=', instant)
+    .where(eb('waivedAt', 'is', null).or('waivedAt', '>', instant))
     .where(notDoneBy(instant))
     .where(notDoneBy(eb.ref('overdueAt')));
 }
 
-/** A later round of the same template has fallen overdue, whether or not it was then done. */
+/**
+ * A later round of the same template has fallen overdue, whether or not it was then done. An hourly
+ * or shift round gives way as soon as a later one's time is up.
+ */
 export function isSuperseded(db: Database, now: number): Condition {
   return eb.exists(
     db
       .selectFrom('tasks as later')
       .select('later.id')
       .where('later.templateId', '=', sql.ref<string>('tasks.templateId'))
-      .where('later.periodStart', '>', sql.ref<string>('tasks.periodStart'))
-      .where('later.overdueAt', '<=', (later) =>
-        later.fn.coalesce('later.completedAt', sql.val(now)),
+      .where('later.overdueAt', '>', sql.ref<number>('tasks.overdueAt'))
+      .where('later.overdueAt', '<=', now)
+      .where((later) =>
+        later(sql.ref<string>('tasks.recurrence'), 'in', WITHIN_A_DAY).or(
+          'later.overdueAt',
+          '<=',
+          later.fn.coalesce('later.completedAt', 'later.waivedAt', sql.val(now)),
+        ),
       ),
   );
 }
@@ -122,7 +161,8 @@ export function isSuperseded(db: Database, now: number): Condition {
 export function roundsToWalk(db: Database, orgId: string, now: number): TaskQuery {
   return db
     .selectFrom('tasks')
-    .where(eb.and({ orgId, completedAt: null }))
+    .where('orgId', '=', orgId)
+    .where(outstanding)
     .where(eb('overdueAt', '>', now).or(eb.not(isSuperseded(db, now))));
 }
 
@@ -135,7 +175,7 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
     departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),
-    assigneeId && eb.or(inspectedBy(assigneeId)),
+    assigneeId && eb.or(inspectedBy(caller, assigneeId)),
     from && eb('dueAt', '>=', instantOn(from, timeZone)),
     to && eb('dueAt', '<', endOfDay(to, timeZone)),
   ];
@@ -153,7 +193,7 @@ export function filteredTasks(db: Database, caller: Caller, filter: TaskFilter):
   const tasks = db.selectFrom('tasks').where(alsoInOrganisation(caller.orgId)).where(wanted);
   if (!assigneeId) return claims?.map((claim) => tasks.where(claim)) ?? [tasks];
   const visible = claims ? tasks.where(eb.or(claims)) : tasks;
-  return inspectedBy(assigneeId).map((part) => visible.where(part));
+  return inspectedBy(caller, assigneeId).map((part) => visible.where(part));
 }
 
 /** Latest due first. */
@@ -178,34 +218,4 @@ export async function pageOfTasks(
     ({ dueAt, id }) => `${dueAt}.${id}`,
     (row) => taskView(directory, row, now),
   );
-}
-
-export async function agendaOf(db: Database, caller: Caller): Promise<Agenda> {
-  const { orgId, userId, directory, now } = caller;
-  // Read first: a round issued between the two reads then shows in both, and never in neither.
-  const templates = await db
-    .selectFrom('taskTemplates')
-    .selectAll()
-    .where((where) => where.and({ assigneeId: userId, orgId }))
-    .where('nextPeriod', 'is not', null)
-    .execute();
-  const own = db
-    .selectFrom('tasks')
-    .selectAll()
-    .where(eb.and({ assigneeId: userId, orgId }));
-  const rows = await roundsToWalk(db, orgId, now)
-    .selectAll()
-    .where('assigneeId', '=', userId)
-    // No period is longer than a month.
-    .unionAll(
-      own
-        .where('completedAt', '>', now - 32 * DAY)
-        .where(eb('recurrence', '!=', 'daily').or('completedAt', '>', now - 2 * DAY)),
-    )
-    .execute();
-  const rounds = rows.map((row) => taskView(directory, row, now));
-  return {
-    items: offeredAt(rounds, now, directory.organisation.timeZone),
-    templates: templates.map((row) => templateView(directory, row)),
-  };
 }

@@ -1,67 +1,21 @@
-import { oversees } from '@safety/domain/accounts/access';
 import { checksOf } from '@safety/domain/checklists/checks';
-import { day } from '@safety/domain/common/fields';
-import { found, notFound } from '@safety/domain/common/refusal';
-import { dayOf, formatInZone, instantOn, toIso } from '@safety/domain/common/time';
+import { formatInZone, toIso } from '@safety/domain/common/time';
 import type { NewRun } from '@safety/domain/inspections/api';
-import { partsOfTaskId } from '@safety/domain/inspections/model';
-import * as refuse from '@safety/domain/inspections/refusals';
 import { judgeRun } from '@safety/domain/inspections/run';
-import { beginsOn, periodFrom } from '@safety/domain/inspections/schedule';
 import type { Run, Task } from '@safety/domain/inspections/views';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
-import { subjectsAlertedTo } from '../alerts/queue';
-import { fromJson, toJson } from '../platform/db/json';
+import { toJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import { insert, type Outcome, update } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
+import { answerableCrewId, opensAtOf } from './holders';
 import { advanceTemplate, roundsOwed } from './issue';
-import { loadTemplate } from './queries';
 import { recordMarks } from './results';
-import {
-  aboutTask,
-  fieldsOf,
-  newTaskRow,
-  type TaskRow,
-  taskView,
-  type TemplateRow,
-  templateView,
-} from './views';
-
-interface Walk {
-  template: TemplateRow;
-  periodStart: string;
-  /** Missing if the phone worked the round out offline and the server has not issued it. */
-  stored: TaskRow | undefined;
-}
-
-/**
- * A round that the caller may walk. That includes whoever held it, or its template, before a
- * reassignment, since their phone may not have heard, and whoever was alerted about it.
- */
-export async function loadRoundToWalk(db: Database, caller: Caller, id: string): Promise<Walk> {
-  const { userId, orgId } = caller;
-  const { templateId, periodStart } = partsOfTaskId(id);
-  if (id !== `${templateId}_${periodStart}` || !day.safeParse(periodStart).success)
-    throw notFound();
-  const template = await loadTemplate(db, orgId, templateId);
-  const stored = await db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst();
-  const { departmentId, assigneeId } = stored ?? fieldsOf(template);
-  const held = stored && fromJson(stored.formerAssigneeIds).includes(userId);
-  if (assigneeId !== userId && !held && !oversees(caller, departmentId)) {
-    const versions = db.selectFrom('taskTemplateVersions').select('version');
-    found(
-      (await versions
-        .where((eb) => eb.and({ templateId, assigneeId: userId }))
-        .executeTakeFirst()) ??
-        (await subjectsAlertedTo(db, caller).where('subjectId', '=', id).executeTakeFirst()),
-    );
-  }
-  return { template, periodStart, stored };
-}
+import { aboutTask, fieldsOf, taskView } from './views';
+import { loadRoundToWalk, refuseIfNotWalkable, unissuedRound } from './walks';
 
 async function loadVersion(
   db: Database,
@@ -77,26 +31,8 @@ async function loadVersion(
   return row;
 }
 
-/** The round that a phone worked out from a version since paused, archived or rescheduled. */
-function unissuedRound(
-  { directory, orgId }: Caller,
-  { template, periodStart }: Walk,
-  { definition, version, firstPeriod }: Row<'taskTemplateVersions'>,
-): TaskRow {
-  const walked = templateView(directory, { ...template, definition, version });
-  const { timeZone } = directory.organisation;
-  if (!firstPeriod || !beginsOn(walked, firstPeriod, periodStart)) throw notFound();
-  return newTaskRow(orgId, walked, periodFrom(walked, periodStart, timeZone));
-}
-
 function inUtc(instant: string): string {
   return toIso(Date.parse(instant));
-}
-
-export function refuseIfDone({ directory }: Caller, { run, completedAt }: TaskRow): void {
-  if (run === null || completedAt === null) return;
-  const { byName } = fromJson(run);
-  throw refuse.alreadyWalked(byName, formatInZone(completedAt, directory.organisation.timeZone));
 }
 
 export async function submitRun(
@@ -110,8 +46,6 @@ export async function submitRun(
   const { timeZone } = directory.organisation;
   const walk = await loadRoundToWalk(db, caller, id);
   const { template, stored } = walk;
-  if (stored) refuseIfDone(caller, stored);
-  else if (walk.periodStart > dayOf(now, timeZone)) throw refuse.notBegun();
 
   // A run can get here before the sweep has issued its round.
   const owed = roundsOwed(directory, template, now);
@@ -119,10 +53,11 @@ export async function submitRun(
   const version = body.templateVersion ?? issued?.templateVersion ?? template.version;
   const walked = await loadVersion(db, template.id, version);
   const round = issued ?? unissuedRound(caller, walk, walked);
+  refuseIfNotWalkable(caller, round);
   const recorded = await recordMarks(platform, caller, checksOf(fieldsOf(walked)), body, id);
 
   const { completedAt, late, clockSuspect } = judgeRun(
-    { beganAt: instantOn(round.periodStart, timeZone), overdueAt: round.overdueAt },
+    { beganAt: opensAtOf(directory, round), overdueAt: round.overdueAt },
     {
       finishedAt: Date.parse(body.finishedAt),
       deviceTime: body.deviceTime ? Date.parse(body.deviceTime) : null,
@@ -143,6 +78,9 @@ export async function submitRun(
     reviewAt: null,
     completedAt,
     completedById: userId,
+    crewId: answerableCrewId(directory, round),
+    waivedAt: null,
+    waiver: null,
     results: toJson(recorded.results),
     run: toJson(run),
   } as const;

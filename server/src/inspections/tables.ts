@@ -2,8 +2,8 @@ import type { StoredResult } from '@safety/domain/checklists/marks';
 import type { Point } from '@safety/domain/checklists/point';
 import type { TemplateFields } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
-import type { Recurrence } from '@safety/domain/inspections/schedule';
-import type { Run } from '@safety/domain/inspections/views';
+import type { Assignment, Recurrence } from '@safety/domain/inspections/schedule-fields';
+import type { Run, Waiver } from '@safety/domain/inspections/views';
 
 import type { Json } from '../platform/db/json';
 
@@ -12,11 +12,11 @@ declare module '../platform/db/tables' {
     taskTemplates: {
       id: string;
       orgId: string;
-      assigneeId: string;
+      assigneeId: string | null;
       definition: Json<TemplateFields>;
       /** The library checklist that its definition names. */
       checklistId: string | null;
-      /** The first day that no round has been issued for. Null while it is paused or archived. */
+      /** The key of the first period that has not been issued. Null while it is paused or over. */
       nextPeriod: string | null;
       createdAt: number;
       archivedAt: number | null;
@@ -27,7 +27,7 @@ declare module '../platform/db/tables' {
     taskTemplateVersions: {
       templateId: string;
       version: number;
-      assigneeId: string;
+      assigneeId: string | null;
       definition: Json<TemplateFields>;
       /** No round of this version can begin earlier. Null if it was saved paused. */
       firstPeriod: string | null;
@@ -46,13 +46,19 @@ declare module '../platform/db/tables' {
       points: Json<Point[]> | null;
       checklistId: string | null;
       checklistVersion: number | null;
-      assigneeId: string;
+      assigneeId: string | null;
+      /** Null on a round from before crews, which went to a person. */
+      assignTo: Assignment | null;
+      crewId: string | null;
       formerAssigneeIds: Json<string[]>;
-      /** Who held it when it fell overdue. Set only if it was reassigned after that. */
+      /** The person or crew that held it when it fell overdue. Set only if it was reassigned after that. */
       missedById: string | null;
       recurrence: Recurrence;
       periodStart: string;
       periodEnd: string;
+      /** Null on a round from before windows, which opened with its period. */
+      opensAt: number | null;
+      remindAt: number | null;
       dueAt: number;
       overdueAt: number;
       /** As of the last sweep. Reads go by `completedAt` and `overdueAt`, which never lag. */
@@ -64,6 +70,8 @@ declare module '../platform/db/tables' {
       completedById: string | null;
       results: Json<StoredResult[]>;
       run: Json<Run> | null;
+      waivedAt: number | null;
+      waiver: Json<Waiver> | null;
     };
   }
 }

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import type { BodyOf } from '@safety/domain/common/endpoint';
-import { dayOf, shiftDay } from '@safety/domain/common/time';
+import { type Day, dayOf } from '@safety/domain/common/time';
 import { checkVersion } from '@safety/domain/common/version';
 import type { templateApi, TemplateContent, TemplateFields } from '@safety/domain/inspections/api';
-import { placeNeeded } from '@safety/domain/inspections/refusals';
+import { partsOfTaskId } from '@safety/domain/inspections/model';
 import { type IssuedPeriod, openingPeriod } from '@safety/domain/inspections/schedule';
+import { MONTHS_IN, WITHIN_A_DAY } from '@safety/domain/inspections/schedule-fields';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import type { Directory } from '@safety/domain/organisations/directory';
+import { timetableOf } from '@safety/domain/shifts/duty';
 
 import { changesBetween } from '../audit/changes';
 import { guardAssignee } from '../organisations/assignee-guards';
-import { chosen } from '../organisations/choices';
 import { toJson } from '../platform/db/json';
 import type { Database } from '../platform/db/tables';
 import { insert, type Outcome, type Write } from '../platform/db/writes';
@@ -20,32 +21,49 @@ import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
+import { checkTemplate, withoutUnused } from './template-checks';
 import { contentOf } from './template-content';
-import { fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
+import { audiencesOf, fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
+import { waiveOutstanding } from './waivers';
 
+type IssuedRow = Omit<IssuedPeriod, 'key'> & { id: string };
 type Action = ActionOn<'task_template'>;
 
-/** Only what is new is checked, so a template whose area has gone can still be paused. */
-function checkChoices(caller: Caller, fields: TemplateFields, was?: TemplateFields): void {
-  const { departments, areas } = caller.directory;
-  const { departmentId, areaId } = fields;
-  if (departmentId !== was?.departmentId) chosen(departments, departmentId, 'departmentId');
-  if (areaId && areaId !== was?.areaId) chosen(areas, areaId, 'areaId');
-  if (!areaId && !fields.area) throw placeNeeded();
+/** Only the fields that its recurrence reads. */
+function describeSchedule({ roster }: Directory, schedule: TaskTemplate): Record<string, unknown> {
+  const { recurrence, fromTime, untilTime, shiftIds } = schedule;
+  const months = MONTHS_IN[recurrence] ?? 0;
+  const when = <T>(isRead: boolean, value: T): T | null => (isRead ? value : null);
+  const shifts = roster.shifts.filter(({ id }) => shiftIds.includes(id)).map(({ name }) => name);
+  return {
+    recurrence,
+    everyHours: when(recurrence === 'hourly', schedule.everyHours),
+    dailyHours: when(recurrence === 'hourly' && fromTime !== untilTime, `${fromTime}–${untilTime}`),
+    shifts: when(shifts.length > 0, shifts),
+    weekdays: when(recurrence === 'weekdays', schedule.weekdays),
+    dueWeekday: when(recurrence === 'weekly', schedule.dueWeekday),
+    dueMonth: when(months > 1, Math.min(schedule.dueMonth, months)),
+    dueDayOfMonth: when(months > 0, schedule.dueDayOfMonth),
+    startDate: when(recurrence === 'once', schedule.startDate),
+    dueDate: when(recurrence === 'once', schedule.dueDate),
+    dueTime: when(!WITHIN_A_DAY.includes(recurrence), schedule.dueTime),
+    workingDaysOnly: schedule.workingDaysOnly || null,
+    windowMinutes: schedule.windowMinutes,
+    remindMinutes: schedule.remindMinutes,
+    graceHours: schedule.graceHours,
+  };
 }
 
-function describe(template: TaskTemplate): Record<string, unknown> {
-  const { area, checkPoints, recurrence, dueTime, graceHours, active, archived } = template;
+function describe(directory: Directory, template: TaskTemplate): Record<string, unknown> {
+  const { area, checkPoints, assignTo, active, archived } = template;
   return {
     name: template.title,
     department: template.departmentName,
     area,
+    assignTo: assignTo === 'person' ? null : assignTo,
     assignee: template.assigneeName,
-    recurrence,
-    dueWeekday: recurrence === 'weekly' ? template.dueWeekday : null,
-    dueDayOfMonth: recurrence === 'monthly' ? template.dueDayOfMonth : null,
-    dueTime,
-    graceHours,
+    crew: template.crewName,
+    ...describeSchedule(directory, template),
     checklist: template.checklistTitle ?? null,
     checklistVersion: template.checklistVersion ?? null,
     checkPoints: template.checklistId ? null : checkPoints,
@@ -71,7 +89,8 @@ export function versionWrites(
 ): Write[] {
   const { id, version, assigneeId, definition } = is;
   const [before, after] = [was && templateView(directory, was), templateView(directory, is)];
-  const changes = before ? changesBetween(describe(before), describe(after)) : describe(after);
+  const described = describe(directory, after);
+  const changes = before ? changesBetween(describe(directory, before), described) : described;
   return [
     was ? advanceTemplate(was, is) : insert('taskTemplates', is),
     insert('taskTemplateVersions', {
@@ -88,9 +107,16 @@ export function versionWrites(
       departmentId: after.departmentId,
       areaId: after.areaId,
       detail: { ...changes, assigneeId, version },
-      seenBy: [`user:${assigneeId}`, `user:${was?.assigneeId ?? assigneeId}`],
+      seenBy: audiencesOf(
+        [assigneeId, was?.assigneeId ?? null],
+        [...after.crewIds, ...(before?.crewIds ?? [])],
+      ),
     }),
   ];
+}
+
+function isRunning(row: TemplateRow): boolean {
+  return fieldsOf(row).active && row.archivedAt === null;
 }
 
 /** `unstored` are rounds that the old version still owed, and `issued` all of the recent ones. */
@@ -102,18 +128,16 @@ function save(
 ): Outcome<TaskTemplate> {
   const { directory, now } = caller;
   const fields = fieldsOf(row);
-  const running = fields.active && row.archivedAt === null;
-  const first = running
-    ? openingPeriod(fields, issued, now, directory.organisation.timeZone)
-    : null;
+  const running = isRunning(row);
+  const first = running ? openingPeriod(fields, issued, now, timetableOf(directory)) : null;
   const { rounds, nextPeriod } = roundsOwed(directory, { ...row, nextPeriod: first }, now);
   const is = { ...row, nextPeriod, checklistId: fields.checklistId ?? null };
   const isRestored = row.archivedAt === null && was?.archivedAt !== null;
-  const resumes = running && was?.nextPeriod === null;
+  const resumes = running && was !== null && !isRunning(was);
   const isNewWork = row.assigneeId !== was?.assigneeId || isRestored || resumes;
   return {
     writes: [
-      ...(isNewWork ? [guardAssignee(caller, row.assigneeId)] : []),
+      ...(isNewWork && row.assigneeId ? [guardAssignee(caller, row.assigneeId)] : []),
       ...versionWrites(directory, caller, was, is, first),
       ...[...unstored, ...rounds].map((round) => insert('tasks', round)),
     ],
@@ -126,8 +150,13 @@ export async function createTemplate(
   caller: Caller,
   body: TemplateFields,
 ): Promise<Outcome<TaskTemplate>> {
-  const fields = { ...body, ...(await contentOf(db, caller.orgId, body)) };
-  checkChoices(caller, fields);
+  return templateOf(caller, { ...body, ...(await contentOf(db, caller.orgId, body)) });
+}
+
+/** A new template whose checklist has been read already. */
+export function templateOf(caller: Caller, given: TemplateFields): Outcome<TaskTemplate> {
+  const fields = withoutUnused(given);
+  checkTemplate(caller, fields);
   const row = {
     id: randomUUID(),
     orgId: caller.orgId,
@@ -142,19 +171,33 @@ export async function createTemplate(
   return save(caller, null, row, { issued: [], unstored: [] });
 }
 
+/** A template's latest round and those whose period has not ended, oldest first. */
+async function recentRounds(db: Database, templateId: string, today: Day): Promise<IssuedRow[]> {
+  const rounds = db.selectFrom('tasks').where('templateId', '=', templateId);
+  return rounds
+    .select(['id', 'recurrence', 'periodStart', 'periodEnd', 'dueAt'])
+    .where((eb) =>
+      eb('periodEnd', '>=', today).or('id', '=', rounds.select(eb.fn.max('id').as('id'))),
+    )
+    .orderBy('id')
+    .execute();
+}
+
 /** `revised` is its checklist's new version, which is saved in the same transaction. */
 export async function editTemplate(
   db: Database,
   caller: Caller,
   id: string,
-  { version, archived, ...edits }: BodyOf<typeof templateApi.update>,
+  { version, archived, waiveReason, ...edits }: BodyOf<typeof templateApi.update>,
   revised?: TemplateContent,
 ): Promise<Outcome<TaskTemplate>> {
   const { orgId, directory, now } = caller;
   const was = await loadTemplate(db, orgId, id);
   checkVersion(version, was.version);
   const content = revised ?? (await contentOf(db, orgId, edits, fieldsOf(was)));
-  const fields = { ...fieldsOf(was), ...edits, ...content };
+  // Naming a person is enough to give them a crew's template.
+  const assignTo = edits.assignTo ?? (edits.assigneeId ? 'person' : fieldsOf(was).assignTo);
+  const fields = withoutUnused({ ...fieldsOf(was), ...edits, ...content, assignTo });
   const row = {
     ...was,
     assigneeId: fields.assigneeId,
@@ -162,19 +205,22 @@ export async function editTemplate(
     archivedAt: archived === false ? null : (was.archivedAt ?? (archived ? now : null)),
     version: was.version + 1,
   };
-  if (row.definition === was.definition && row.archivedAt === was.archivedAt) {
-    return { writes: [], answer: templateView(directory, was) };
-  }
-  const resumes = was.nextPeriod === null && fields.active && row.archivedAt === null;
-  checkChoices(caller, fields, resumes ? undefined : fieldsOf(was));
-  const stored = await db
-    .selectFrom('tasks')
-    .select(['recurrence', 'periodStart', 'periodEnd'])
-    .where('templateId', '=', id)
-    .where('periodStart', '>=', shiftDay(dayOf(now, directory.organisation.timeZone), -62))
-    .orderBy('periodStart')
-    .execute();
   // Periods that began before this edit belong to the old version, even if no sweep has seen them.
   const unstored = roundsOwed(directory, was, now).rounds;
-  return save(caller, was, row, { issued: [...stored, ...unstored], unstored });
+  const waived =
+    waiveReason && !isRunning(row)
+      ? await waiveOutstanding(db, caller, id, unstored, waiveReason)
+      : [];
+  if (row.definition === toJson(fieldsOf(was)) && row.archivedAt === was.archivedAt) {
+    return { writes: waived, answer: templateView(directory, was) };
+  }
+  const resumes = isRunning(row) && !isRunning(was);
+  checkTemplate(caller, fields, resumes ? undefined : fieldsOf(was));
+  const stored = await recentRounds(db, id, dayOf(now, directory.organisation.timeZone));
+  const issued = [...stored, ...unstored].map((round) => ({
+    ...round,
+    key: partsOfTaskId(round.id).key,
+  }));
+  const { writes, answer } = save(caller, was, row, { issued, unstored });
+  return { writes: [...writes, ...waived], answer };
 }

@@ -10,19 +10,17 @@ import { lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { chosenMember } from './choices';
 
-/**
- * Checks that someone can be given a hazard, template or round. Returns a write to commit with the
- * assignment, which fails if they leave meanwhile.
- */
-export function guardAssignee(
-  { directory, orgId, now }: Caller,
-  userId: string,
-  field = 'assigneeId',
-): Write {
+/** Refuses anyone who cannot be given a hazard, a template or a round. */
+export function checkAssignable({ directory, now }: Caller, userId: string, field: string): void {
   const assignee = chosenMember(directory, userId, field, now);
   if (!can(actorOf(directory, assignee), 'hazard.report')) throw unknownChoice(field);
   if (invitationExpired(assignee)) throw assigneeNeverJoined(assignee.name);
-  return guardActiveMember({ orgId, userId });
+}
+
+/** Checks an assignee, and returns the write that must go with giving them the work. */
+export function guardAssignee(caller: Caller, userId: string, field = 'assigneeId'): Write {
+  checkAssignable(caller, userId, field);
+  return guardActiveMember({ orgId: caller.orgId, userId });
 }
 
 /** If this write and the person's departure race, the second fails and is decided again. */

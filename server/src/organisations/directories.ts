@@ -1,6 +1,7 @@
 import { found } from '@safety/domain/common/refusal';
 import { compareCodes, type EquipmentItem } from '@safety/domain/equipment/model';
 import type { Directory, Member, Named } from '@safety/domain/organisations/directory';
+import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
 import { LRUCache } from 'lru-cache';
 
 import type { MembershipRow } from '../accounts/memberships';
@@ -69,7 +70,7 @@ async function readEquipment(db: Database, orgId: string): Promise<Map<string, E
 
 async function readDirectory(db: Database, orgId: string): Promise<Directory> {
   // The revision is read first, so a change during the reads below marks this copy as outdated.
-  const { id, name, type, timeZone, categories, criticalMinutes, revision } = found(
+  const { id, name, type, timeZone, categories, criticalMinutes, roster, revision } = found(
     await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
   );
   const [members, departments, areas, jobTypes, chain] = await Promise.all([
@@ -99,6 +100,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     equipment: await readEquipment(db, orgId),
     chain,
     criticalMinutes,
+    roster: fromJson(roster) ?? EMPTY_ROSTER,
   };
   revisions.set(directory, revision);
   return directory;

@@ -7,6 +7,7 @@ import type { NewOrganisation, organisationApi } from '@safety/domain/organisati
 import { DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
 import type { Directory } from '@safety/domain/organisations/directory';
 import { setupClosed } from '@safety/domain/organisations/refusals';
+import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
 
 import type { IssuedCode } from '../accounts/codes';
 import { refuseGuessable } from '../accounts/guessable';
@@ -57,6 +58,7 @@ function establish(
       equipment: new Map(),
       chain: [],
       criticalMinutes,
+      roster: EMPTY_ROSTER,
     },
     writes: [
       insert('organisations', {

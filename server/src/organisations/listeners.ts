@@ -22,6 +22,8 @@ const STRUCTURE_CHANGES = eventsOf(
   'job_type',
   'chain',
   'stand_in',
+  'crew',
+  'roster',
 );
 
 function directoryChanged(orgId: string, audiences: Audience[]): Write[] {

@@ -1,4 +1,5 @@
 import type { OrganisationType } from '@safety/domain/accounts/roles';
+import type { Roster } from '@safety/domain/shifts/roster';
 
 import type { Json } from '../platform/db/json';
 
@@ -18,6 +19,8 @@ declare module '../platform/db/tables' {
       timeZone: string;
       categories: Json<string[]>;
       criticalMinutes: number;
+      /** Null until it has shifts, crews or a calendar. */
+      roster: Json<Roster> | null;
       /** Raised by the committer with every change to the directory. */
       revision: number;
       createdAt: number;

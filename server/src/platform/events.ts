@@ -9,7 +9,8 @@ import type { Author } from './http/caller';
  * Members of an organisation. `head` is whoever heads that department or one above it, and
  * `involved` whoever has acted on the thing with that id or been alerted about it.
  */
-export type Audience = `can:${Verb}` | `${'user' | 'department' | 'head' | 'involved'}:${string}`;
+export type Audience =
+  `can:${Verb}` | `${'user' | 'crew' | 'department' | 'head' | 'involved'}:${string}`;
 
 /** The payload of every event in the audit catalogue. */
 export interface Audited {

@@ -5,8 +5,10 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Cctv from 'lucide-react-native/icons/cctv';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Clock from 'lucide-react-native/icons/clock';
 import FileUp from 'lucide-react-native/icons/file-up';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -26,7 +28,7 @@ export const ADMIN_GROUPS = ['structure', 'alerting', 'training', 'organisation'
 interface AdminSection {
   group: (typeof ADMIN_GROUPS)[number];
   href: Href & string;
-  title: ParseKeys<['common', 'admin']>;
+  title: ParseKeys<['common', 'admin', 'shifts']>;
   icon: LucideIcon;
   only?: OrganisationType;
   /** Shown at the right of the row. */
@@ -94,6 +96,13 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     title: 'admin:categories.title',
     icon: Tags,
     summary: ({ categories }) => categories.length,
+  },
+  { group: 'organisation', href: '/shifts', title: 'shifts:title', icon: Clock },
+  {
+    group: 'organisation',
+    href: '/admin/calendar',
+    title: 'shifts:calendar.title',
+    icon: CalendarDays,
   },
   {
     group: 'organisation',

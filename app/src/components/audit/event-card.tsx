@@ -31,6 +31,7 @@ function useSubjectRoute({ entity, entityId, detail }: AuditEvent): Href | false
     task: `/tasks/${entityId}`,
     checklist: verbs.includes('template.manage') && `/checklists/${entityId}`,
     task_template: verbs.includes('template.manage') && `/tasks/templates/${entityId}`,
+    crew: verbs.includes('template.manage') && `/shifts/crews/${entityId}`,
     record: (detail.finding as Finding | null | undefined)?.path ?? false,
     device: `/devices/${entityId}`,
     equipment: `/equipment/${entityId}`,

@@ -1,4 +1,5 @@
 import { taskApi } from '@safety/domain/inspections/api';
+import { roundName } from '@safety/domain/inspections/model';
 import type { Agenda, Task } from '@safety/domain/inspections/views';
 import { useEffect, useMemo } from 'react';
 
@@ -35,7 +36,7 @@ export function queueRun(draft: RoundDraft, refused?: QueuedRun): void {
     id,
     kind: 'task_run',
     kindName: { zh: '巡检记录', en: 'Inspection round' },
-    title: `${task.title} ${task.periodStart}`,
+    title: roundName(task),
     params: { id: task.id },
     body,
     media,

@@ -1,5 +1,7 @@
 import type { Hazard } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
+import { partsOfTaskId } from '@safety/domain/inspections/model';
+import { describeKey } from '@safety/domain/inspections/periods';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
@@ -21,7 +23,7 @@ export function RoundOrigin({ hazard }: { hazard: Hazard }): ReactNode {
       <Row
         icon={ClipboardCheck}
         label={t('inspections:origin', { title: task.title })}
-        detail={factLine(task.periodStart, point)}
+        detail={factLine(describeKey(partsOfTaskId(task.id).key), point)}
         onPress={() => router.push(`/tasks/${id}`)}
       />
     </Section>

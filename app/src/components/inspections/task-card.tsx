@@ -1,3 +1,4 @@
+import { isOutstanding } from '@safety/domain/inspections/model';
 import type { Task } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -41,7 +42,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <TaskBadge task={task} />
         <Text variant="label" className={task.state === 'overdue' ? 'text-error' : 'text-body'}>
-          {useDueText(task.dueAt)}
+          {useDueText(task)}
         </Text>
       </View>
       <Text variant="strong" numberOfLines={2}>
@@ -53,7 +54,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
           {factLine(task.area, people, points)}
         </Text>
       </View>
-      {draft && task.state !== 'done' ? <RoundProgress draft={draft} /> : null}
+      {draft && isOutstanding(task) ? <RoundProgress draft={draft} /> : null}
       {found > 0 || unchecked > 0 || queued ? (
         <View className="flex-row flex-wrap gap-2">
           {found > 0 ? (

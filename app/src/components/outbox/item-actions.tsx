@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
-import { arrivedBefore, isRefused, isStuck, type OutboxItem } from '@/lib/outbox/item';
+import { canNeverArrive, isRefused, isStuck, type OutboxItem } from '@/lib/outbox/item';
 import { discard, retry } from '@/services/outbox.service';
 
 interface ItemActionsProps {
@@ -49,7 +49,7 @@ export function ItemActions({ item, onCorrect }: ItemActionsProps): ReactNode {
           onPress={askAndDiscard}
         />
       ) : null}
-      {arrivedBefore(item) ? null : (
+      {canNeverArrive(item) ? null : (
         <Button
           testID="outbox-retry"
           variant="outline"
@@ -58,7 +58,7 @@ export function ItemActions({ item, onCorrect }: ItemActionsProps): ReactNode {
           onPress={sendAgain}
         />
       )}
-      {isRefused(item) && correctAt && !arrivedBefore(item) ? (
+      {isRefused(item) && correctAt && !canNeverArrive(item) ? (
         <Button
           testID="outbox-correct"
           className="grow"

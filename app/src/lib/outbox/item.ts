@@ -73,3 +73,8 @@ export function sendable(items: readonly OutboxItem[]): OutboxItem[] {
  * succeed.
  */
 export const arrivedBefore = ({ failure }: OutboxItem): boolean => failure?.code === 'id_reused';
+
+/** That, or a colleague finished the same round first. All that is left is to discard it. */
+export function canNeverArrive(item: OutboxItem): boolean {
+  return arrivedBefore(item) || item.failure?.code === 'already_done';
+}

@@ -1,25 +1,29 @@
 import { expect, test } from 'vitest';
 
 import { HOUR, MINUTE } from '../../common/time';
+import { EMPTY_ROSTER } from '../../shifts/roster';
 import { offeredAt, roundsAt } from '../agenda';
 import { labelIn, labelLink } from '../labels';
 import { judgeRun } from '../run';
-import { PERIOD_END } from '../schedule';
+import { SCHEDULE_DEFAULTS } from '../schedule-fields';
 
-const ZONE = 'Asia/Shanghai';
+const TIMETABLE = { timeZone: 'Asia/Shanghai', roster: EMPTY_ROSTER };
 const template = {
-  ...PERIOD_END,
+  ...SCHEDULE_DEFAULTS,
+  assigneeId: 'me',
+  crewIds: [],
   id: 't',
   recurrence: 'daily',
   dueTime: '17:00',
   graceHours: 2,
   nextPeriod: '2027-03-11',
 };
-const listed = (rounds, now) => offeredAt(rounds, now, ZONE).map(({ id, state }) => [id, state]);
+const listed = (rounds, now) =>
+  offeredAt(rounds, 'me', now, TIMETABLE).map(({ id, state }) => [id, state]);
 
 test("a phone that has been offline for days offers today's round and the newest overdue one", () => {
   const now = Date.parse('2027-03-14T00:10+08:00');
-  const rounds = roundsAt({ items: [], templates: [template] }, now, ZONE);
+  const rounds = roundsAt({ items: [], crewRounds: [], templates: [template] }, now, TIMETABLE);
   expect(listed(rounds, now)).toEqual([
     ['t_2027-03-13', 'overdue'],
     ['t_2027-03-14', 'pending'],
@@ -35,7 +39,8 @@ test("a phone that has been offline for days offers today's round and the newest
 
 test('a round is overdue from the end of its grace period', () => {
   const limit = Date.parse('2027-03-11T19:00+08:00');
-  const stateAt = (now) => roundsAt({ items: [], templates: [template] }, now, ZONE)[0].state;
+  const stateAt = (now) =>
+    roundsAt({ items: [], crewRounds: [], templates: [template] }, now, TIMETABLE)[0].state;
   expect([stateAt(limit - 1), stateAt(limit)]).toEqual(['pending', 'overdue']);
 });
 

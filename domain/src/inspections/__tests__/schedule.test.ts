@@ -2,12 +2,15 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { DAY, dayOf, formatInZone, HOUR, instantOn, shiftDay } from '../../common/time';
-import { openingPeriod, PERIOD_END, periodsBegun, RECURRENCES, type Schedule } from '../schedule';
+import { EMPTY_ROSTER } from '../../shifts/roster';
+import { openingPeriod, periodsBegun } from '../schedule';
+import { type Schedule, SCHEDULE_DEFAULTS } from '../schedule-fields';
 
 const SHANGHAI = 'Asia/Shanghai';
-const every = (recurrence, more = {}): Schedule => ({ ...PERIOD_END, recurrence, ...more });
+const inZone = (timeZone) => ({ timeZone, roster: EMPTY_ROSTER });
+const every = (recurrence, more = {}): Schedule => ({ ...SCHEDULE_DEFAULTS, recurrence, ...more });
 const dueTimes = (schedule, from, until, zone = SHANGHAI) =>
-  periodsBegun(schedule, from, Date.parse(until), zone).periods.map(({ dueAt }) =>
+  periodsBegun(schedule, from, Date.parse(until), inZone(zone)).periods.map(({ dueAt }) =>
     formatInZone(dueAt, zone),
   );
 
@@ -18,7 +21,7 @@ describe('periods', () => {
     ['monthly', '2027-03-01', '2027-03-31 23:59'],
   ])('a %s round begins on %s and is due at its end by default', (recurrence, start, due) => {
     const now = '2027-03-10T01:00Z';
-    expect(openingPeriod(every(recurrence), [], Date.parse(now), SHANGHAI)).toBe(start);
+    expect(openingPeriod(every(recurrence), [], Date.parse(now), inZone(SHANGHAI))).toBe(start);
     expect(dueTimes(every(recurrence), start, now)).toEqual([due]);
   });
 
@@ -58,7 +61,7 @@ describe('saving on Wednesday 10 March at 09:00', () => {
         periodEnd: `2027-03-${end}`,
       })),
       Date.parse('2027-03-10T01:00Z'),
-      SHANGHAI,
+      inZone(SHANGHAI),
     ).slice(5);
 
   test('skips a period whose due time has passed', () => {
@@ -90,12 +93,22 @@ describe('under random schedules, zones, edits, pauses and downtime', () => {
     'Australia/Lord_Howe',
     'Pacific/Kiritimati',
   );
-  const schedule = fc.record({
-    recurrence: fc.constantFrom(...RECURRENCES),
-    dueTime: fc.constantFrom('00:00', '00:30', '02:30', '12:00', '23:59'),
-    dueWeekday: fc.integer({ min: 1, max: 7 }),
-    dueDayOfMonth: fc.oneof(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 28, max: 31 })),
-  });
+  const schedule = fc
+    .record({
+      recurrence: fc.constantFrom(
+        'daily',
+        'weekly',
+        'monthly',
+        'quarterly',
+        'half_yearly',
+        'yearly',
+      ),
+      dueTime: fc.constantFrom('00:00', '00:30', '02:30', '12:00', '23:59'),
+      dueWeekday: fc.integer({ min: 1, max: 7 }),
+      dueDayOfMonth: fc.oneof(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 28, max: 31 })),
+      dueMonth: fc.integer({ min: 1, max: 12 }),
+    })
+    .map((fields) => ({ ...SCHEDULE_DEFAULTS, ...fields }));
   const start = fc
     .noBias(fc.integer({ min: 0, max: 3 * 365 * 24 }))
     .map((hours) => Date.parse('2027-01-01') + hours * HOUR);
@@ -105,18 +118,18 @@ describe('under random schedules, zones, edits, pauses and downtime', () => {
     const waits = fc.array(wait, { minLength: 1, maxLength: 8 });
     fc.assert(
       fc.property(schedule, zone, start, waits, (rule, timeZone, saved, gaps) => {
-        const first = openingPeriod(rule, [], saved, timeZone);
+        const first = openingPeriod(rule, [], saved, inZone(timeZone));
         let [now, next] = [saved, first];
         const issued = gaps.flatMap((gap) => {
           now += gap;
-          const { periods, nextPeriod } = periodsBegun(rule, next, now, timeZone);
+          const { periods, nextPeriod } = periodsBegun(rule, next, now, inZone(timeZone));
           next = nextPeriod;
           for (const { periodStart } of periods) {
             expect(instantOn(periodStart, timeZone)).toBeLessThanOrEqual(now);
           }
           return periods;
         });
-        expect(issued).toEqual(periodsBegun(rule, first, now, timeZone).periods);
+        expect(issued).toEqual(periodsBegun(rule, first, now, inZone(timeZone)).periods);
         expect(next > dayOf(now, timeZone)).toBe(true);
         issued.forEach(({ periodStart, periodEnd, dueAt }, index) => {
           expect(issued[index + 1]?.periodStart ?? next).toBe(shiftDay(periodEnd, 1));
@@ -150,8 +163,8 @@ describe('under random schedules, zones, edits, pauses and downtime', () => {
           const savedAt = now;
           now += gap;
           if (!rule) continue;
-          const first = openingPeriod(rule, issued, savedAt, timeZone);
-          for (const period of periodsBegun(rule, first, now, timeZone).periods) {
+          const first = openingPeriod(rule, issued, savedAt, inZone(timeZone));
+          for (const period of periodsBegun(rule, first, now, inZone(timeZone)).periods) {
             expect(period.dueAt).toBeGreaterThan(savedAt);
             expect(period.periodStart > (issued.at(-1)?.periodStart ?? '')).toBe(true);
             const same = issued.findLast(({ recurrence }) => recurrence === rule.recurrence);
@@ -159,8 +172,9 @@ describe('under random schedules, zones, edits, pauses and downtime', () => {
             issued.push({ ...period, recurrence: rule.recurrence });
           }
           // Each period of this schedule that falls due on a later day has a round.
-          const fresh = openingPeriod(rule, [], savedAt, timeZone);
-          for (const { periodEnd, dueAt } of periodsBegun(rule, fresh, now, timeZone).periods) {
+          const fresh = openingPeriod(rule, [], savedAt, inZone(timeZone));
+          for (const { periodEnd, dueAt } of periodsBegun(rule, fresh, now, inZone(timeZone))
+            .periods) {
             if (dueAt < savedAt + DAY + HOUR || dueAt > now) continue;
             const { recurrence } = rule;
             expect(issued).toContainEqual(expect.objectContaining({ recurrence, periodEnd }));

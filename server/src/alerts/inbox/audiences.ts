@@ -31,6 +31,9 @@ function membersByAudience(directory: Directory): People {
     for (const headed of headOf) add(people, `head:${headed}`, userId);
     for (const verb of verbsOf(actor)) add(people, `can:${verb}`, userId);
   }
+  for (const { id, memberIds } of directory.roster.crews) {
+    for (const userId of memberIds) add(people, `crew:${id}`, userId);
+  }
   indexes.set(directory, people);
   return people;
 }

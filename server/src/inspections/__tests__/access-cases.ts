@@ -46,6 +46,7 @@ export const cases: AccessCase[] = [
     allowed: INVOLVED,
     request: onRound(({ plant, actor }) => plant.reportBody(actor)),
   },
+  { endpoint: taskApi.waive, allowed: AUTHORS, request: onRound(() => ({ reason: 'Shut' })) },
   {
     endpoint: taskApi.reassign,
     allowed: AUTHORS,

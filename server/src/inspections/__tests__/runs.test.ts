@@ -5,6 +5,7 @@ import { hazardApi } from '@safety/domain/hazards/api';
 import { roundsAt } from '@safety/domain/inspections/agenda';
 import { taskApi } from '@safety/domain/inspections/api';
 import { handoverApi } from '@safety/domain/organisations/handover-api';
+import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
@@ -35,9 +36,11 @@ const agendaOf = async (person) =>
   ours((await person.call(taskApi.agenda)).items).map(
     (r) => `${r.periodStart.slice(8)} ${r.state}`,
   );
+const TIMETABLE = { timeZone: 'Asia/Shanghai', roster: EMPTY_ROSTER };
+
 /** The round that the worker's phone shows at that instant, if it goes offline now. */
 const seenOffline = async (at) =>
-  ours(roundsAt(await plant.worker.call(taskApi.agenda), at, 'Asia/Shanghai')).findLast(
+  ours(roundsAt(await plant.worker.call(taskApi.agenda), at, TIMETABLE)).findLast(
     ({ periodStart }) => Date.parse(`${periodStart}T00:00+08:00`) > START,
   );
 

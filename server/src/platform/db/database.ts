@@ -35,6 +35,7 @@ import * as figures from './migrations/250-figures';
 import * as agencyOfInvitation from './migrations/260-agency-of-invitation';
 import * as obligations from './migrations/300-obligations';
 import * as checklists from './migrations/400-checklists';
+import * as schedules from './migrations/410-schedules';
 import * as equipment from './migrations/420-equipment';
 import type { Database, Tables } from './tables';
 
@@ -69,6 +70,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '260-agency-of-invitation': agencyOfInvitation,
   '300-obligations': obligations,
   '400-checklists': checklists,
+  '410-schedules': schedules,
   '420-equipment': equipment,
 };
 

@@ -30,9 +30,9 @@ function openReport(areaId: string): void {
 export function ScannedAreaScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const structure = useStructure();
-  const { query, rounds } = useRounds();
+  const { query, due: dueAnywhere } = useRounds();
   const area = structure.data?.areas.find((each) => each.id === id && !each.archived);
-  const due = rounds.filter(({ areaId, state }) => areaId === id && state !== 'done');
+  const due = dueAnywhere.filter(({ areaId }) => areaId === id);
   const [only] = due;
   // A cached round opens at once. If none is cached, wait for the server before opening a report.
   const settled = Boolean(area) && (due.length === 1 || (due.length === 0 && !query.isFetching));

@@ -1,5 +1,6 @@
 import { dayOf } from '@safety/domain/common/time';
 import { templateApi } from '@safety/domain/inspections/api';
+import { WITHIN_A_DAY } from '@safety/domain/inspections/schedule-fields';
 import type { Task } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -24,7 +25,7 @@ import { ScanButton } from '../scan-button';
 import { TaskCard } from '../task-card';
 import { useRounds } from '../use-rounds';
 
-const GROUPS = ['overdue', 'today', 'later', 'done'] as const;
+const GROUPS = ['overdue', 'today', 'later', 'notOpen', 'done'] as const;
 
 function NoTasks(): ReactNode {
   const { t } = useTranslation();
@@ -85,14 +86,18 @@ function Shortcuts(): ReactNode {
 
 export function TasksScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, rounds } = useRounds();
+  const { query, rounds, due } = useRounds();
   const { timeZone } = useMembership();
   const today = useToday();
   const scans = useCan('hazard.report');
 
-  function groupOf({ state, dueAt }: Task): (typeof GROUPS)[number] {
-    if (state !== 'pending') return state;
-    return dayOf(Date.parse(dueAt), timeZone) <= today ? 'today' : 'later';
+  function groupOf(task: Task): (typeof GROUPS)[number] {
+    const { state, recurrence, dueAt } = task;
+    if (state !== 'pending') return state === 'overdue' ? state : 'done';
+    if (!due.includes(task)) return 'notOpen';
+    const isToday =
+      WITHIN_A_DAY.includes(recurrence) || dayOf(Date.parse(dueAt), timeZone) <= today;
+    return isToday ? 'today' : 'later';
   }
 
   const groups = GROUPS.map((name) => {

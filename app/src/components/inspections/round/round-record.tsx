@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { useFormat } from '@/hooks/use-format';
 
+import { NotWalkedNotice } from './not-walked-notice';
 import { RoundResults } from './round-results';
 import { RoundSummary } from './round-summary';
 
@@ -49,7 +50,7 @@ export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): 
     <>
       <RoundSummary task={task}>{run ? <RunFacts run={run} queued={queued} /> : null}</RoundSummary>
       {run?.clockSuspect ? <Banner tone="warning" message={t('inspections:run.clock')} /> : null}
-      {run ? null : <Banner tone="warning" message={t('inspections:round.missed')} />}
+      {run ? null : <NotWalkedNotice task={task} />}
       <RoundResults task={task} />
     </>
   );

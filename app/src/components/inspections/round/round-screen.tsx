@@ -1,4 +1,5 @@
 import { taskApi } from '@safety/domain/inspections/api';
+import { isOutstanding, opensLater } from '@safety/domain/inspections/model';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +9,13 @@ import { Screen } from '@/components/common/screen';
 import { toast } from '@/components/ui/toast';
 import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
+import { useNow } from '@/hooks/use-now';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
 import { useQueuedRuns } from '../queued-runs';
 import { tryToSave } from '../try-to-save';
 import { useRounds } from '../use-rounds';
+import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
 import { RoundRecord } from './round-record';
 import { WalkingScreen } from './walking-screen';
@@ -21,11 +24,16 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApi(taskApi.get, { params: { id } });
   useMarkOpened(id);
+  const now = useNow();
   const fetched = shownData(query);
   // The person's own rounds need no answer from the server, which may not even have issued them yet.
   const own = useRounds().rounds.find((task) => task.id === id);
   const queued = useQueuedRuns().get(id);
-  const task = queued?.task ?? [fetched, own].find((known) => known?.run) ?? own ?? fetched;
+  const task =
+    queued?.task ??
+    [fetched, own].find((known) => known && !isOutstanding(known)) ??
+    own ??
+    fetched;
 
   // A colleague has finished this round, so the draft can no longer be submitted.
   const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
@@ -41,13 +49,17 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
     if (queued?.refusal) void refetch();
   }, [queued?.refusal, refetch]);
 
-  if (task && !task.run && (own || fetched?.offered)) return <WalkingScreen task={task} />;
+  const offered = Boolean(own || fetched?.offered);
+  if (task && offered && isOutstanding(task) && !opensLater(task, now)) {
+    return <WalkingScreen task={task} />;
+  }
   return (
     <Screen
       testID="round-screen"
       title={t('inspections:round.title')}
       width="form"
       onRefresh={query.refetch}
+      actions={task ? <ManageRound {...{ task, offered }} /> : null}
     >
       <QueueNotice hopeless queued={queued} />
       {task ? (

@@ -24,7 +24,7 @@ export function RoundSummary({ task, children }: { task: Task; children?: ReactN
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <TaskBadge testID="round-state" task={task} />
           <Text variant="label" className="text-body">
-            {useDueText(task.dueAt)}
+            {useDueText(task)}
           </Text>
         </View>
         <Text role="heading" variant="title">

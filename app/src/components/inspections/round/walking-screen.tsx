@@ -13,14 +13,14 @@ import { Screen } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
-import { useCan, useMe } from '@/hooks/use-membership';
+import { useMe } from '@/hooks/use-membership';
 import type { DraftMarks, LinkedHazard } from '@/stores/round-drafts';
 
 import { ScanButton } from '../scan-button';
 import { useLastReadings } from '../use-last-readings';
 import { useOpenHazards } from '../use-open-hazards';
+import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
-import { ReassignButton } from './reassign-button';
 import { RoundProgress, useRoundProgress } from './round-progress';
 import { RoundSummary } from './round-summary';
 import { useWalk } from './use-walk';
@@ -33,7 +33,6 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const { dateTime } = useFormat();
   const { group } = useLocalSearchParams<{ group?: string }>();
   const me = useMe();
-  const reassigns = useCan('template.manage');
   const walk = useWalk(task);
   const list = useRef<CheckListHandle>(null);
   const [charted, setCharted] = useState<Check | null>(null);
@@ -64,7 +63,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
           scanButton
         )}
       </RoundSummary>
-      {task.assigneeId === me.id ? null : (
+      {!task.assigneeId || task.assigneeId === me.id ? null : (
         <Banner message={t('inspections:round.standingIn', { name: task.assigneeName })} />
       )}
     </>
@@ -99,7 +98,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
       width="form"
       scroll={false}
       footer={footer}
-      actions={reassigns ? <ReassignButton task={task} /> : null}
+      actions={<ManageRound task={task} />}
     >
       <CheckList
         key={group}

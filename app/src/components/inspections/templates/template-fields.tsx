@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaField } from '@/components/people/area-field';
 import { DepartmentField } from '@/components/people/department-field';
-import { PersonField } from '@/components/people/person-field';
 import { Card } from '@/components/ui/card';
+import { SwitchField } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useStructure } from '@/hooks/use-structure';
 
+import { AssignmentFields } from './assignment-fields';
 import { ChecklistFields } from './checklist-fields';
-import type { TemplateFormProps } from './form-props';
+import { scheduleOf, type TemplateFormProps } from './form-props';
 import { ScheduleFields } from './schedule-fields';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
-function AssignmentFields({ form }: TemplateFormProps): ReactNode {
+function PlaceFields({ form }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const { control, setValue, clearErrors, subscribe } = form;
   const areas = useStructure().data?.areas;
@@ -56,23 +57,30 @@ function AssignmentFields({ form }: TemplateFormProps): ReactNode {
         label={t('inspections:field.departmentId')}
         hint={areas?.length === 0 ? t('inspections:editor.noDepartments') : undefined}
       />
-      <PersonField
-        control={control}
-        name="assigneeId"
-        label={t('inspections:field.assigneeId')}
-        offer={({ assignable }) => assignable}
-      />
+      <AssignmentFields {...scheduleOf(form)} />
     </Card>
   );
 }
 
-export function TemplateFields({ form }: TemplateFormProps): ReactNode {
+/** `children` go beneath the switch that pauses it. */
+export function TemplateFields({
+  form,
+  children,
+}: TemplateFormProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <ChecklistFields form={form} />
-      <AssignmentFields form={form} />
-      <ScheduleFields form={form} />
+      <PlaceFields form={form} />
+      <ScheduleFields {...scheduleOf(form)}>
+        <SwitchField
+          control={form.control}
+          name="active"
+          label={t('inspections:field.active')}
+          hint={t('inspections:editor.activeHint')}
+        />
+        {children}
+      </ScheduleFields>
       {/* The field at fault may be scrolled out of sight. */}
       {Object.keys(form.formState.errors).length > 0 ? (
         <Text variant="secondary" className="text-error">

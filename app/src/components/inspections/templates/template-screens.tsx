@@ -1,12 +1,13 @@
 import { checkPointsAsText } from '@safety/domain/checklists/lines';
+import type { AnswerOf } from '@safety/domain/common/endpoint';
 import { TEMPLATE_DEFAULTS, templateApi } from '@safety/domain/inspections/api';
 import { templateForm } from '@safety/domain/inspections/template-form';
-import type { TaskTemplate } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
@@ -21,7 +22,9 @@ import { useEditForm } from '@/hooks/use-edit-form';
 import { useStructure } from '@/hooks/use-structure';
 import { useZodForm } from '@/hooks/use-zod-form';
 
+import { USUAL_REMINDER } from './schedule-fields';
 import { TemplateFields } from './template-fields';
+import { ArchiveSheet, WaiveOutstandingField } from './waive-outstanding';
 
 const BLANK = {
   ...TEMPLATE_DEFAULTS,
@@ -30,7 +33,7 @@ const BLANK = {
   checkPoints: '',
   checklistId: null,
   recurrence: 'daily' as const,
-  assigneeId: '',
+  remindMinutes: USUAL_REMINDER.daily,
 };
 
 export function NewTemplateScreen(): ReactNode {
@@ -53,15 +56,17 @@ export function NewTemplateScreen(): ReactNode {
 }
 
 function TemplateActions({
-  template: { id, archived, version },
+  template: { id, archived, version, outstanding },
 }: {
-  template: TaskTemplate;
+  template: AnswerOf<typeof templateApi.get>;
 }): ReactNode {
   const { t } = useTranslation();
   const update = useApiMutation(templateApi.update);
   const label = t(archived ? 'inspections:editor.restore' : 'inspections:archive.confirm');
+  const [asking, setAsking] = useState(false);
 
   async function toggleArchived(): Promise<void> {
+    if (!archived && outstanding > 0) return setAsking(true);
     const title = t('inspections:archive.title');
     const question = { title, message: t('inspections:archive.message'), confirmLabel: label };
     if (!archived && !(await confirm({ ...question, danger: true }))) return;
@@ -75,21 +80,32 @@ function TemplateActions({
   }
 
   return (
-    <Section>
-      <Row
-        testID="template-rounds"
-        icon={CalendarClock}
-        label={t('inspections:editor.rounds')}
-        onPress={() => router.push({ pathname: '/tasks/all', params: { templateId: id } })}
-      />
-      <Row
-        testID="archive-template"
-        icon={archived ? ArchiveRestore : Archive}
-        danger={!archived}
-        label={label}
-        onPress={toggleArchived}
-      />
-    </Section>
+    <>
+      <Section>
+        <Row
+          testID="template-rounds"
+          icon={CalendarClock}
+          label={t('inspections:editor.rounds')}
+          onPress={() => router.push({ pathname: '/tasks/all', params: { templateId: id } })}
+        />
+        <Row
+          testID="archive-template"
+          icon={archived ? ArchiveRestore : Archive}
+          danger={!archived}
+          label={label}
+          onPress={toggleArchived}
+        />
+      </Section>
+      {asking ? (
+        <ArchiveSheet
+          outstanding={outstanding}
+          archive={(answer) =>
+            update.mutateAsync({ params: { id }, body: { ...answer, archived: true, version } })
+          }
+          onClose={() => setAsking(false)}
+        />
+      ) : null}
+    </>
   );
 }
 
@@ -113,18 +129,34 @@ export function TemplateScreen({ id }: { id: string }): ReactNode {
     values,
     version: template?.version,
   });
+  const active = useWatch({ control: form.control, name: 'active' });
+  const outstanding = template?.active && !active ? template.outstanding : 0;
   return (
     <EditorScreen
       title={t('inspections:editor.title')}
       form={form}
       query={query}
-      save={(fields) => update.mutateAsync({ params: { id }, body: form.versioned(fields) })}
+      save={({ waiveReason, ...fields }) => {
+        const body = form.versioned(outstanding > 0 ? { ...fields, waiveReason } : fields);
+        return update.mutateAsync({ params: { id }, body });
+      }}
     >
+      {template?.placeArchived ? (
+        <Banner tone="warning" message={t('inspections:templates.placeArchived')} />
+      ) : null}
       <Banner
         tone={template?.archived ? 'warning' : 'info'}
         message={t(`inspections:editor.${template?.archived ? 'archived' : 'laterRounds'}`)}
       />
-      <TemplateFields form={form} />
+      <TemplateFields form={form}>
+        {outstanding > 0 ? (
+          <WaiveOutstandingField
+            control={form.control}
+            name="waiveReason"
+            outstanding={outstanding}
+          />
+        ) : null}
+      </TemplateFields>
       {template ? <TemplateActions template={template} /> : null}
     </EditorScreen>
   );

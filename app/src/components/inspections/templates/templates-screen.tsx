@@ -1,7 +1,9 @@
 import { templateApi } from '@safety/domain/inspections/api';
-import { describeSchedule } from '@safety/domain/inspections/model';
+import { describeKey } from '@safety/domain/inspections/periods';
+import { ASSIGNMENT_NAMES, describeSchedule } from '@safety/domain/inspections/schedule-names';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +13,10 @@ import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
 import { factLine } from '@/components/people/describe';
+import { MissingYearsWarning } from '@/components/shifts/missing-years-warning';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { Pill, PillRow } from '@/components/ui/pill';
 import { Tabs } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
@@ -24,7 +28,7 @@ const TONES = { running: 'success', paused: 'warning', archived: 'neutral' } as 
 function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const inUse = template.active ? 'running' : 'paused';
+  const inUse = template.active && !template.placeArchived ? 'running' : 'paused';
   const status = template.archived ? 'archived' : inUse;
   const points = t('inspections:points', { number: template.checkPoints.length });
   return (
@@ -43,10 +47,19 @@ function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
         {template.title}
       </Text>
       <Text variant="secondary" numberOfLines={2}>
-        {factLine(template.area, template.assigneeName, points)}
+        {factLine(
+          template.area,
+          template.assigneeName ?? template.crewName ?? ASSIGNMENT_NAMES.duty[language],
+          points,
+        )}
       </Text>
-      {template.nextPeriod ? (
-        <Text variant="meta">{t('inspections:templates.next', { day: template.nextPeriod })}</Text>
+      {template.nextRound ? (
+        <Text variant="meta">
+          {t('inspections:templates.next', { day: describeKey(template.nextRound) })}
+        </Text>
+      ) : null}
+      {template.placeArchived ? (
+        <Text variant="meta">{t('inspections:templates.placeArchived')}</Text>
       ) : null}
     </Card>
   );
@@ -68,12 +81,25 @@ export function TemplatesScreen(): ReactNode {
       scroll={false}
       actions={<AddButton {...create} />}
       toolbar={
-        <Tabs
-          testID="archive-tabs"
-          options={TABS.map((value) => ({ value, label: t(`inspections:templates.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
+        <>
+          <PillRow>
+            <Pill
+              testID="open-shifts"
+              icon={Clock}
+              label={t('shifts:title')}
+              onPress={() => router.push('/shifts')}
+            />
+          </PillRow>
+          {list.items.some(({ workingDaysOnly }) => workingDaysOnly) ? (
+            <MissingYearsWarning />
+          ) : null}
+          <Tabs
+            testID="archive-tabs"
+            options={TABS.map((value) => ({ value, label: t(`inspections:templates.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </>
       }
     >
       <QueryList

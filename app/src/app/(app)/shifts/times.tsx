@@ -1,0 +1,1 @@
+export { ShiftTimesScreen as default } from '@/components/shifts/shift-times-screen';
