@@ -142,7 +142,7 @@ export function ReadingsSheet({ templateId, point, onClose }: ReadingsSheetProps
           ) : (
             <>
               <Chart point={point} readings={readings} />
-              <Section note={limits ? t('checklists:walk.limits', { limits }) : null}>
+              <Section note={limits ? t('checklists:walk.limits', { limits }) : undefined}>
                 {readings
                   .slice(-LISTED)
                   .reverse()
