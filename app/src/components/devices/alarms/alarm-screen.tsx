@@ -1,7 +1,7 @@
 import { alarmApi } from '@safety/domain/devices/alarm-api';
-import { deviceApi } from '@safety/domain/devices/api';
 import { needsClearing } from '@safety/domain/devices/alarm-rules';
 import { alarmCourse, alarmTitle } from '@safety/domain/devices/alarm-words';
+import { deviceApi } from '@safety/domain/devices/api';
 import { isUndecided } from '@safety/domain/devices/model';
 import type { AlarmDetail } from '@safety/domain/devices/views';
 import { router } from 'expo-router';
