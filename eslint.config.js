@@ -6,7 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/testing/**'];
-const JOURNALLED = 'hazards|rectifications|evidence|tasks|alarms|alerts';
+const JOURNALLED = 'hazards|rectifications|formerPlaces|evidence|tasks|alarms|alerts';
 
 export default defineConfig(
   globalIgnores([

@@ -24,6 +24,8 @@ import { gridFeature } from './grid/feature';
 import { handoverFeature } from './handover/feature';
 import { hazardsFeature } from './hazards/feature';
 import { hazardObligations } from './hazards/obligation';
+import { recheckObligations } from './hazards/recheck';
+import { timeRequestObligations } from './hazards/time-requests';
 import { importsFeature } from './imports/feature';
 import { inspectionsFeature } from './inspections/feature';
 import { roundObligations } from './inspections/obligation';
@@ -61,6 +63,8 @@ type KindFactory = (services: Services) => ObligationKind;
 
 const OBLIGATION_KINDS: KindFactory[] = [
   hazardObligations,
+  timeRequestObligations,
+  recheckObligations,
   alarmObligations,
   roundObligations,
   examObligations,

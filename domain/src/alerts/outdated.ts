@@ -7,6 +7,9 @@ interface Standing {
   level: HazardLevel;
   deadline: Day;
   assigneeId: string | null;
+  departmentId: string | null;
+  askedDeadline: Day | null;
+  recheckResult: string | null;
 }
 
 type Rule = (change: { was: Standing; is: Standing; today: Day }) => boolean;
@@ -23,6 +26,7 @@ const workEnds = ends(({ state }) => state === 'assigned' || state === 'rectifyi
 const orderEnds: Rule = (change) =>
   workEnds(change) || (change.was.assigneeId ?? change.is.assigneeId) !== change.is.assigneeId;
 const deadlineMoves: Rule = ({ was, is }) => was.deadline !== is.deadline;
+const recheckEnds = ends(({ recheckResult }) => recheckResult === null);
 
 /** For each alert that asks for action, the changes that make it outdated. */
 const CALLS = {
@@ -34,6 +38,10 @@ const CALLS = {
   hazard_rejected: orderEnds,
   hazard_due_tomorrow: (change) => orderEnds(change) || deadlineMoves(change),
   hazard_rectified: ends(({ state }) => state === 'awaiting_acceptance'),
+  hazard_nudged: orderEnds,
+  time_asked: ends(({ askedDeadline }) => askedDeadline !== null),
+  recheck_due: recheckEnds,
+  recheck_overdue: recheckEnds,
 } satisfies Partial<Record<AlertEvent, Rule>>;
 
 /** For each informational alert, the changes that make it outdated. */
@@ -43,6 +51,9 @@ const NEWS = {
   // it.
   major_hazard_reported: ends((hazard) => isOpenMajor(hazard) || hazard.state === 'reported'),
   hazard_upgraded: ends(isOpenMajor),
+  hazard_moved: (change) =>
+    change.was.departmentId !== change.is.departmentId ||
+    ends(({ state }) => isOpen(state))(change),
 } satisfies Partial<Record<AlertEvent, Rule>>;
 
 const GRID_NEWS = {

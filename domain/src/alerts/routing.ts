@@ -74,6 +74,32 @@ const ROUTING = {
     headline: { zh: '已撤销', en: 'Dismissed' },
     tell: { alerted: ALL, reporter: PUSH, rectifier: PUSH },
   },
+  hazard_moved: {
+    headline: { zh: '隐患已转至本部门', en: 'Hazard moved to your department' },
+    tell: { head: ALL },
+  },
+  hazard_commented: {
+    headline: { zh: '有新留言', en: 'New comment' },
+    tell: { rectifier: PUSH, reporter: PUSH, alerted: PUSH },
+  },
+  hazard_nudged: {
+    headline: { zh: '催办，请尽快整改', en: 'You are asked to hurry' },
+    tell: { rectifier: ALL },
+  },
+  time_asked: { headline: { zh: '申请延期', en: 'More time asked for' }, tell: { assigner: ALL } },
+  time_granted: { headline: { zh: '已延期', en: 'More time given' }, tell: { rectifier: ALL } },
+  time_refused: {
+    headline: { zh: '延期申请未获同意', en: 'More time refused' },
+    tell: { rectifier: ALL },
+  },
+  recheck_due: {
+    headline: { zh: '请复查整改是否有效', en: 'Check that the fix has held' },
+    tell: { assigner: ALL },
+  },
+  recheck_overdue: {
+    headline: { zh: '复查已逾期', en: 'Re-check overdue' },
+    tell: { assigner: ALL, safetyOfficers: PUSH },
+  },
   grid_major_hazard: {
     headline: { zh: '网格内新增重大隐患', en: 'New major hazard in your cell' },
     tell: { gridOfficers: ALL },

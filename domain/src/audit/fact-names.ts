@@ -1,6 +1,7 @@
 import { FAULT_NAMES } from '../alerts/delivery';
 import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '../alerts/notifier';
 import { CLEAR_CAUSE_NAMES, OUTCOME_NAMES, SEVERITY_NAMES, typeName } from '../devices/model';
+import { hazardFields } from '../hazards/events';
 import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
 import { TASK_STATE_NAMES } from '../inspections/model';
@@ -19,6 +20,11 @@ export const SHARED_FACT_NAMES: DetailFields = {
   departmentId: { zh: '部门', en: 'Department' },
   areaId: { zh: '区域', en: 'Area' },
   area: { zh: '地点', en: 'Place' },
+  category: {
+    zh: '类别',
+    en: 'Category',
+    show: (value, language) => categoryName(String(value))[language],
+  },
   assigneeId: { zh: '责任人', en: 'Assignee' },
   note: { zh: '说明', en: 'Note' },
   costFen: { zh: '费用', en: 'Cost' },
@@ -34,11 +40,6 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     number: { zh: '编号', en: 'Number' },
     description: { zh: '描述', en: 'Description' },
     level: { zh: '等级', en: 'Level', show: namedBy(LEVEL_NAMES) },
-    category: {
-      zh: '类别',
-      en: 'Category',
-      show: (value, language) => categoryName(String(value))[language],
-    },
     state: { zh: '状态', en: 'State', show: namedBy(STATE_NAMES) },
     source: { zh: '来源', en: 'Source', show: namedBy(SOURCE_NAMES) },
     sourceId: { zh: '来源记录', en: 'Source record' },
@@ -59,6 +60,14 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     lastAction: { zh: '最近一步', en: 'Latest step' },
     lastActorName: { zh: '最近操作人', en: 'Latest step’s author' },
     version: { zh: '版本号', en: 'Version' },
+    quietSince: { zh: '最近一次决定的版本号', en: 'Version of the latest decision' },
+    nudgedAt: { zh: '催办时间', en: 'Nudged' },
+    recheckAt: { zh: '复查起始时间', en: 'Re-check from' },
+    ...hazardFields,
+  },
+  formerPlaces: {
+    enteredAt: { zh: '起始时间', en: 'From' },
+    leftAt: { zh: '更正时间', en: 'Corrected' },
   },
   rectifications: {
     attempt: { zh: '整改次序', en: 'Attempt number' },

@@ -57,6 +57,9 @@ export function nameOfRow(table: string, row: Values, directory: Names): Bilingu
   if (table === 'rectifications') {
     return { zh: `第 ${text('attempt')} 次整改`, en: `attempt ${text('attempt')}` };
   }
+  if (table === 'formerPlaces') {
+    return { zh: `${when('leftAt')} 的更正`, en: `the correction of ${when('leftAt')}` };
+  }
   if (table === 'evidence') {
     const hash = text('sha256').slice(0, 8);
     return { zh: `证据文件 ${hash}`, en: `evidence file ${hash}` };

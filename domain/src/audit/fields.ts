@@ -9,6 +9,7 @@ import { emergencyFields } from '../emergency/events';
 import { equipmentDetailFields } from '../equipment/events';
 import { examFields } from '../exams/events';
 import { gridFields } from '../grid/events';
+import { hazardFields } from '../hazards/events';
 import { LEVEL_NAMES, STATE_NAMES } from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
 import { inspectionFields } from '../inspections/events';
@@ -23,6 +24,7 @@ const showCategory: DetailField['show'] = (value, language) =>
 
 const sharedFields: DetailFields = {
   name: { zh: '名称', en: 'Name' },
+  title: { zh: '标题', en: 'Title' },
   description: { zh: '描述', en: 'Description' },
   note: { zh: '说明', en: 'Note' },
   reason: { zh: '理由', en: 'Reason' },
@@ -52,6 +54,7 @@ const sharedFields: DetailFields = {
 const DETAIL_FIELDS = mergeFields([
   sharedFields,
   PLAN_PART_NAMES,
+  hazardFields,
   userFields,
   emergencyFields,
   gridFields,

@@ -1,11 +1,12 @@
-import { type Day, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
+import { type Day, dayOf, endOfDay, instantOn, isInFuture, MINUTE, shiftDay } from '../common/time';
 import { type AgendaContext, agendaOf, type PlannedAlert } from '../obligations/agenda';
 import type { Obligation } from '../obligations/model';
 import type { Directory } from '../organisations/directory';
+import { recheckDueAt, type RecheckResult } from './follow-up';
 import { type HazardLevel, type HazardSource, type HazardState, isOpen } from './model';
 
 const UNOPENED_FOR = 30 * MINUTE;
-const DUE_TOMORROW_TIME = '09:00';
+const REMINDER_TIME = '09:00';
 
 interface WatchedHazard {
   state: HazardState;
@@ -16,6 +17,8 @@ interface WatchedHazard {
   createdAt: number;
   escalationLevel: number;
   escalatedAt: number | null;
+  recheckAt: number | null;
+  recheckResult: RecheckResult | null;
 }
 
 /** A hazard climbs while it is unassigned, and while it is open past its deadline. */
@@ -42,7 +45,7 @@ function dueTomorrow(hazard: WatchedHazard, { directory, now }: AgendaContext): 
   const { timeZone } = directory.organisation;
   const eve = shiftDay(deadline, -1);
   if (now >= endOfDay(eve, timeZone)) return [];
-  const at = instantOn(eve, timeZone, DUE_TOMORROW_TIME);
+  const at = instantOn(eve, timeZone, REMINDER_TIME);
   return [{ at, event: 'hazard_due_tomorrow', userIds: [assigneeId] }];
 }
 
@@ -67,8 +70,20 @@ function unopened(hazard: WatchedHazard, { past, now }: AgendaContext): PlannedA
   return [{ at: since + UNOPENED_FOR, event, userIds: notices.map(({ userId }) => userId) }];
 }
 
+/** A closed hazard never climbs the chain, so a re-check that is late is reported once. */
+function recheckReminders(hazard: WatchedHazard, { directory }: AgendaContext): PlannedAlert[] {
+  const { recheckAt, recheckResult } = hazard;
+  if (!recheckAt || recheckResult) return [];
+  const { timeZone } = directory.organisation;
+  const morningOf = (at: number): number => instantOn(dayOf(at, timeZone), timeZone, REMINDER_TIME);
+  return [
+    { at: morningOf(recheckAt), event: 'recheck_due', userIds: [] },
+    { at: morningOf(recheckDueAt(recheckAt, timeZone)), event: 'recheck_overdue', userIds: [] },
+  ];
+}
+
 export function hazardReminders(hazard: WatchedHazard, context: AgendaContext): PlannedAlert[] {
-  if (!isOpen(hazard.state)) return [];
+  if (!isOpen(hazard.state)) return recheckReminders(hazard, context);
   return [dueTomorrow, gridOverdue, unopened].flatMap((reminder) => reminder(hazard, context));
 }
 
@@ -85,5 +100,6 @@ export function nextReview(
     context,
   );
   if (!next) return null;
-  return hazard.level === 'major' ? Math.min(next.at, hazard.createdAt + UNOPENED_FOR) : next.at;
+  const mayLieUnopened = hazard.level === 'major' && isOpen(hazard.state);
+  return mayLieUnopened ? Math.min(next.at, hazard.createdAt + UNOPENED_FOR) : next.at;
 }

@@ -20,6 +20,7 @@ import { mediaKey, mediaKeys } from '../evidence/api';
 import { departmentGroup } from '../organisations/department-groups';
 import { peopleApi } from '../organisations/people-api';
 import { HAZARD_LEVELS, HAZARD_STATES } from './model';
+import { documentNumber, outsideFinding } from './outside';
 import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
 
@@ -42,6 +43,8 @@ export const reportFields = z
     equipmentId: id.nullish(),
     lat: latitude.nullish(),
     lng: longitude.nullish(),
+    /** For `POST /hazards`, by a safety officer, leader or admin. */
+    outside: outsideFinding.nullish(),
   })
   .refine(
     ({ areaId, area, equipmentId }) => Boolean(areaId || area || equipmentId),
@@ -73,6 +76,8 @@ export const hazardFilter = periodFilter.safeExtend({
   /** The caller has the next move. */
   waiting: flag.optional(),
   overdue: flag.optional(),
+  /** One of three or more of a category in one area or item within 90 days. */
+  repeat: flag.optional(),
   /** Lists instead the hazards behind that figure of the period. */
   figure: z.enum(FIGURES).optional(),
   q: text(100).optional(),
@@ -200,4 +205,48 @@ export const hazardApi = {
     "Record the cause, the measures and a major hazard's plan. Parts left out stay as they are",
     seen.extend({ plan: z.partialRecord(z.enum(PLAN_PARTS), text(2000)) }),
   ),
+  correct: move(
+    'correct',
+    'Correct how it was filed. Parts left out stay, but the department follows a new area',
+    seen.extend({
+      title: reportFields.shape.title.optional(),
+      category: reportFields.shape.category.optional(),
+      areaId: reportFields.shape.areaId,
+      area: reportFields.shape.area,
+      departmentId: id.nullish(),
+      documentNumber: documentNumber.optional(),
+      reason,
+    }),
+  ),
+  comment: move('comments', 'Add a comment to its timeline', z.object({ text: reason })),
+  nudge: move('nudge', 'Press the assignee', seen.extend({ note: text(200).optional() })),
+  ask_time: move(
+    'ask-time',
+    'The assignee asks for a later deadline. Extending grants it',
+    seen.extend({ deadline: day, reason }),
+  ),
+  refuse_time: move('refuse-time', 'Refuse the request for more time', seen.extend({ reason })),
+  disclose: move(
+    'disclose',
+    "Record a major hazard's clause, and when the regulator and the workers' congress were told",
+    seen.extend({
+      clause: text(500).optional(),
+      regulatorToldOn: day.nullish(),
+      congressToldOn: day.nullish(),
+    }),
+  ),
+  recheck: move(
+    'recheck',
+    'Confirm that the fix of a closed major hazard has held',
+    seen.extend({ note: text(1000).default(''), media: mediaKeys }),
+  ),
+  reportRecurrence: endpoint({
+    method: 'POST',
+    path: '/hazards/:id/recurrence',
+    summary: 'Report that a closed hazard has come back, which fails its re-check',
+    access: 'hazard.report',
+    body: newHazard,
+    response: hazard,
+    creates: true,
+  }),
 };

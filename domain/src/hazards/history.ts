@@ -1,6 +1,11 @@
 import type { AuditEvent } from '../audit/api';
 import { type Day, dayOf } from '../common/time';
-import { deadlineAtAssignment, deadlineAtRegrade, type HazardLevel } from './model';
+import {
+  deadlineAtAssignment,
+  deadlineAtUpgrade,
+  defaultDeadline as byRules,
+  type HazardLevel,
+} from './model';
 import type { HazardDetail } from './views';
 
 interface Terms {
@@ -24,8 +29,10 @@ export function deadlineHistory(
     const today = dayOf(Date.parse(event.at), timeZone);
     const next = { ...terms, ...changedBy(event) };
     if (event.action === 'assign') defaultDeadline = deadlineAtAssignment(terms, today);
-    if (event.action === 'regrade') {
-      defaultDeadline = deadlineAtRegrade(defaultDeadline, next.level, today);
+    if (event.action === 'regrade' && next.level === 'major') {
+      defaultDeadline = deadlineAtUpgrade(defaultDeadline, today);
+    } else if (event.action === 'regrade' && next.deadline !== terms.deadline) {
+      defaultDeadline = next.deadline;
     }
     if (terms.deadline < today && next.deadline !== terms.deadline) {
       missedDeadlines.push(terms.deadline);
@@ -53,16 +60,37 @@ export function otherDeadlines({
   };
 }
 
+interface Extension {
+  userId: string | null;
+  defaultDeadline: Day;
+}
+
+/** Whoever registers a finding from outside types its deadline, and so gives it that time. */
+export function extendedByOrder(
+  timeline: readonly AuditEvent[],
+  deadline: Day,
+  timeZone: string,
+): Extension | null {
+  const report = timeline.find(({ action }) => action === 'report');
+  if (!report?.detail.orderedDeadline) return null;
+  const { level, deadline: ordered } = report.detail as unknown as Terms;
+  const defaultDeadline = byRules(level, dayOf(Date.parse(report.at), timeZone));
+  const isByOrder = defaultDeadline < deadline && deadline <= ordered;
+  return isByOrder ? { userId: report.actorId, defaultDeadline } : null;
+}
+
 /** Who put the deadline past its default. Null unless it stands there. */
 export function extendedBy(
   timeline: readonly AuditEvent[],
   current: Terms,
   timeZone: string,
-): { userId: string | null; defaultDeadline: Day } | null {
+): Extension | null {
   const { defaultDeadline } = deadlineHistory(timeline, current, timeZone);
-  // A regrade only ever brings the deadline in.
+  // A regrade never takes the deadline past its default.
   const granting = deadlineChanges(timeline).findLast(({ action }) => action !== 'regrade');
-  if (!granting || current.deadline <= defaultDeadline) return null;
+  if (!granting || current.deadline <= defaultDeadline) {
+    return extendedByOrder(timeline, current.deadline, timeZone);
+  }
   return { userId: granting.actorId, defaultDeadline };
 }
 
@@ -79,4 +107,8 @@ export function instructionsIn(timeline: readonly AuditEvent[]): HazardDetail['i
   const writing = assignments(timeline).findLast(({ detail }) => detail.note !== undefined);
   if (!writing?.detail.note) return null;
   return { text: String(writing.detail.note), byName: writing.actorName, at: writing.at };
+}
+
+export function latestStep(timeline: readonly AuditEvent[], step: string): AuditEvent | undefined {
+  return timeline.findLast(({ action }) => action === step);
 }

@@ -22,7 +22,15 @@ export const STATE_NAMES: Record<HazardState, Bilingual> = {
   dismissed: { zh: '已撤销', en: 'Dismissed' },
 };
 
-export const HAZARD_SOURCES = ['report', 'inspection', 'alarm', 'grid'] as const;
+export const HAZARD_SOURCES = [
+  'report',
+  'inspection',
+  'alarm',
+  'grid',
+  'government',
+  'expert',
+  'recheck',
+] as const;
 export type HazardSource = (typeof HAZARD_SOURCES)[number];
 
 export const SOURCE_NAMES: Record<HazardSource, Bilingual> = {
@@ -30,6 +38,9 @@ export const SOURCE_NAMES: Record<HazardSource, Bilingual> = {
   inspection: { zh: '巡检发现', en: 'Inspection' },
   alarm: { zh: '设备报警', en: 'Device alarm' },
   grid: { zh: '网格员检查', en: 'Grid officer' },
+  government: { zh: '政府检查', en: 'Government inspection' },
+  expert: { zh: '外聘专家', en: 'Outside expert' },
+  recheck: { zh: '复查发现', en: 'Re-check' },
 };
 
 /** An attempt is `void` when its hazard was dismissed before anyone judged it. */
@@ -69,10 +80,25 @@ export function deadlineAtAssignment(
   return hazard.deadline < today ? defaultDeadline(hazard.level, today) : hazard.deadline;
 }
 
-/** An upgraded hazard gets no longer than a major one reported today. A downgrade gives no time. */
-export function deadlineAtRegrade(deadline: Day, level: HazardLevel, today: Day): Day {
-  const latest = defaultDeadline(level, today);
-  return level === 'major' && latest < deadline ? latest : deadline;
+/** An upgraded hazard gets no longer than a major one reported today. */
+export function deadlineAtUpgrade(deadline: Day, today: Day): Day {
+  const latest = defaultDeadline('major', today);
+  return latest < deadline ? latest : deadline;
+}
+
+/**
+ * A downgraded hazard gets what it would have had as a general one. A deadline that was ordered, or
+ * that a manager chose to be shorter than the default, stays.
+ */
+export function deadlineAtDowngrade(
+  hazard: { deadline: Day; defaultDeadline: Day; orderedDeadline: Day | null },
+  receivedOn: Day,
+  today: Day,
+): Day {
+  const { deadline } = hazard;
+  if (hazard.orderedDeadline || deadline < hazard.defaultDeadline) return deadline;
+  const general = defaultDeadline('general', receivedOn);
+  return general > deadline && general >= today ? general : deadline;
 }
 
 /** A major hazard is given more time than the default only with a reason. */

@@ -1,7 +1,15 @@
 import { type Actor, can, oversees } from '../accounts/access';
 import type { Refusal } from '../common/refusal';
 import { type Directory, managersOf, type Member } from '../organisations/directory';
-import { type HazardLevel, type HazardSource, type HazardState, OPEN_STATES } from './model';
+import { type RecheckResult, wasJustNudged } from './follow-up';
+import * as refuseFollowUp from './follow-up-refusals';
+import {
+  HAZARD_STATES,
+  type HazardLevel,
+  type HazardSource,
+  type HazardState,
+  OPEN_STATES,
+} from './model';
 import * as refuse from './refusals';
 
 export const HAZARD_MOVES = [
@@ -15,8 +23,21 @@ export const HAZARD_MOVES = [
   'regrade',
   'dismiss',
   'plan',
+  'correct',
+  'comment',
+  'nudge',
+  'ask_time',
+  'refuse_time',
+  'disclose',
+  'recheck',
 ] as const;
 export type HazardMove = (typeof HAZARD_MOVES)[number];
+
+/** Moves that change nothing which another person's decision rests on, so they make none stale. */
+export const QUIET_MOVES: readonly HazardMove[] = ['start', 'comment', 'nudge'];
+
+/** The states in which it waits on its assignee. */
+export const WORK_STATES: readonly HazardState[] = ['assigned', 'rectifying'];
 
 /** What the rules need to know of a hazard. */
 export interface HazardFacts {
@@ -27,10 +48,14 @@ export interface HazardFacts {
   assigneeId: string | null;
   /** Everyone who has submitted an attempt. */
   rectifierIds: readonly string[];
+  askedDeadline: string | null;
+  nudgedAt: number | null;
+  recheckAt: number | null;
+  recheckResult: RecheckResult | null;
 }
 
 /** Someone whom the hazard was escalated to manages it, whatever their department. */
-export type HazardActor = Actor & { escalatedTo?: boolean };
+export type HazardActor = Actor & { now: number; escalatedTo?: boolean };
 
 type Guard = (hazard: HazardFacts, actor: HazardActor) => Refusal | null;
 
@@ -69,6 +94,19 @@ const mayLower: Guard = (hazard, actor) => {
 const mayRegrade: Guard = (hazard, actor) =>
   hazard.level === 'major' ? mayLower(hazard, actor) : null;
 
+const notJustNudged: Guard = ({ nudgedAt }, { now }) =>
+  wasJustNudged(nudgedAt, now) ? refuseFollowUp.justNudged() : null;
+
+const notYetAsked: Guard = ({ askedDeadline }) =>
+  askedDeadline ? refuseFollowUp.alreadyAsked(askedDeadline) : null;
+
+const asked: Guard = ({ askedDeadline }) => (askedDeadline ? null : refuseFollowUp.nothingAsked());
+
+const major: Guard = ({ level }) => (level === 'major' ? null : refuseFollowUp.notMajor());
+
+const recheckDue: Guard = ({ recheckAt, recheckResult }, { now }) =>
+  recheckAt && recheckAt <= now && !recheckResult ? null : refuseFollowUp.noRecheckDue();
+
 interface MoveRule {
   from: readonly HazardState[];
   to?: HazardState;
@@ -93,6 +131,13 @@ const RULES: Record<HazardMove, MoveRule> = {
     guards: [manager, notTheAssignee, independent, mayLower],
   },
   plan: { from: OPEN_STATES, guards: [managerOrAssignee] },
+  correct: { from: OPEN_STATES, guards: [manager] },
+  comment: { from: HAZARD_STATES, guards: [] },
+  nudge: { from: WORK_STATES, guards: [manager, notTheAssignee, notJustNudged] },
+  ask_time: { from: WORK_STATES, guards: [assignee, notYetAsked] },
+  refuse_time: { from: WORK_STATES, guards: [manager, notTheAssignee, asked] },
+  disclose: { from: [...OPEN_STATES, 'closed'], guards: [manager, major] },
+  recheck: { from: ['closed'], guards: [independent, manager, recheckDue] },
 };
 
 /** Why this person may not make the move, whatever state the hazard is in. */
@@ -114,8 +159,12 @@ export function stateAfter(move: HazardMove, state: HazardState): HazardState | 
   return from.includes(state) ? to : null;
 }
 
+/** `comment` is left out, since it is open to whoever can see the hazard. */
 export function movesOpenTo(hazard: HazardFacts, actor: HazardActor): HazardMove[] {
   return HAZARD_MOVES.filter(
-    (move) => stateAfter(move, hazard.state) !== null && !objectionTo(move, hazard, actor),
+    (move) =>
+      move !== 'comment' &&
+      stateAfter(move, hazard.state) !== null &&
+      !objectionTo(move, hazard, actor),
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { auditEvent } from '../audit/api';
 import { day, id, instant } from '../common/fields';
 import { evidence } from '../evidence/api';
+import { RECHECK_RESULTS } from './follow-up';
 import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES, VERDICTS } from './model';
 import { HAZARD_MOVES } from './moves';
 import { PLAN_PARTS } from './plan';
@@ -16,7 +17,7 @@ export const hazard = z.object({
   category: z.string(),
   state: z.enum(HAZARD_STATES),
   source: z.enum(HAZARD_SOURCES),
-  /** The task instance, alarm or grid cell that it came from. */
+  /** The task instance, alarm, grid cell or re-checked hazard that it came from. */
   sourceId: id.nullable(),
   taskInstanceId: id.nullable(),
   departmentId: id.nullable(),
@@ -36,6 +37,8 @@ export const hazard = z.object({
   /** The deadline at assignment, or the earlier one if that had been missed by then. */
   originalDeadline: day,
   overdue: z.boolean(),
+  /** Given by the list and the detail. */
+  repeat: z.boolean().optional(),
   escalationLevel: z.number(),
   costYuan: z.number(),
   /** When its first photo or video was taken. */
@@ -76,6 +79,31 @@ const rectification = z.object({
 });
 export type Rectification = z.output<typeof rectification>;
 
+const link = hazard.pick({ id: true, number: true, title: true, state: true });
+
+/** Only hazards that the caller can open. */
+const relatedHazards = z.object({
+  /** What it is a duplicate of. */
+  original: link.nullable(),
+  /** The hazard whose re-check found this one, and the one that its own re-check found. */
+  recurrenceOf: link.nullable(),
+  recurrence: link.nullable(),
+  /** The latest few. */
+  repeats: z.array(link),
+  sameDocument: z.array(link),
+});
+export type RelatedHazards = z.output<typeof relatedHazards>;
+
+const recheck = z.object({
+  opensOn: day,
+  result: z.enum(RECHECK_RESULTS).nullable(),
+  byName: z.string().nullable(),
+  at: instant.nullable(),
+  note: z.string(),
+  media: z.array(evidence),
+  recurrenceId: id.nullable(),
+});
+
 export const hazardDetail = hazard.extend({
   media: z.array(evidence),
   /** Oldest first. */
@@ -90,6 +118,19 @@ export const hazardDetail = hazard.extend({
     .nullable(),
   plan: z.partialRecord(z.enum(PLAN_PARTS), z.string()),
   duplicateOf: z.object({ id, number: z.string() }).nullable(),
+  /** These three are set on a finding from outside, of whose `foundAt` only the day is known. */
+  finder: z.string().nullable(),
+  documentNumber: z.string().nullable(),
+  orderedDeadline: day.nullable(),
+  /** What makes it a major hazard. */
+  clause: z.string().nullable(),
+  regulatorToldOn: day.nullable(),
+  congressToldOn: day.nullable(),
+  /** The assignee's request for more time, until it is answered. */
+  timeRequest: z.object({ deadline: day, reason: z.string() }).nullable(),
+  recheck: recheck.nullable(),
+  /** Not given to grid officers. */
+  related: relatedHazards.optional(),
   /** Oldest first. */
   timeline: z.array(auditEvent),
   /** What the caller can do with it now. */

@@ -37,6 +37,12 @@ export async function gridHazardDetail(
     ...detail,
     ...listedHazard(at.directory, row, at.now),
     media: detail.media.map(fileForOfficer),
+    // Comments are the enterprise's own talk.
+    timeline: detail.timeline.filter(({ action }) => action !== 'comment'),
+    recheck: detail.recheck && {
+      ...detail.recheck,
+      media: detail.recheck.media.map(fileForOfficer),
+    },
     rectifications: detail.rectifications.map((attempt) => ({
       ...attempt,
       media: attempt.media.map(fileForOfficer),

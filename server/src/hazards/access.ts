@@ -29,10 +29,26 @@ export function claimsOf(db: Database, caller: Caller): Condition[] | null {
   const { userId, departmentId } = caller;
   const scope = scopeOf(caller);
   if (scope === 'all') return null;
+  // Whoever reported a duplicate follows its original.
+  const originals = db
+    .selectFrom('hazards')
+    .select(({ ref }) => ref('duplicateOfId').$notNull().as('subjectId'))
+    .where('reporterId', '=', userId)
+    .where('duplicateOfId', 'is not', null);
+  // A head's past figures still count what has been moved away.
+  const movedAway = db
+    .selectFrom('formerPlaces')
+    .select('hazardId as subjectId')
+    .where(inDepartments(scope));
+  const involved = [
+    subjectsAlertedTo(db, caller),
+    originals,
+    ...(scope.length > 0 ? [movedAway] : []),
+  ];
   return [
     inDepartments(departmentId ? [departmentId, ...scope] : scope),
     ...ownedBy(userId),
-    eb('id', 'in', attemptsBy(db, userId).unionAll(subjectsAlertedTo(db, caller))),
+    eb('id', 'in', attemptsBy(db, userId).unionAll(involved)),
   ];
 }
 

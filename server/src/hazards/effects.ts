@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AuditEvent } from '@safety/domain/audit/api';
-import type { BodyOf } from '@safety/domain/common/endpoint';
 import { toFen } from '@safety/domain/common/money';
 import { idReused } from '@safety/domain/common/refusal';
-import { type Day, dayOf } from '@safety/domain/common/time';
-import type { hazardApi } from '@safety/domain/hazards/api';
-import { extendedBy, instructionsIn } from '@safety/domain/hazards/history';
+import { dayOf } from '@safety/domain/common/time';
+import { recheckOpensAt } from '@safety/domain/hazards/follow-up';
+import {
+  deadlineHistory,
+  extendedBy,
+  extendedByOrder,
+  instructionsIn,
+} from '@safety/domain/hazards/history';
 import {
   deadlineAtAssignment,
-  deadlineAtRegrade,
+  deadlineAtDowngrade,
+  deadlineAtUpgrade,
   deadlineNeedsReason,
   OPEN_STATES,
   type Verdict,
 } from '@safety/domain/hazards/model';
-import { acceptorsOf, type HazardMove } from '@safety/domain/hazards/moves';
+import { acceptorsOf } from '@safety/domain/hazards/moves';
 import * as refuse from '@safety/domain/hazards/refusals';
 import { memberName } from '@safety/domain/organisations/directory';
 
@@ -24,21 +29,10 @@ import { guardAssignee } from '../organisations/assignee-guards';
 import { fromJson, toJson } from '../platform/db/json';
 import { insert, lock, update, type Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
-import type { Platform } from '../platform/services';
 import { visibleHazards } from './access';
-import type { Effect } from './apply-move';
+import type { Effect, Effects } from './apply-move';
+import { checkLaterDeadline, FOLLOW_UP_EFFECTS, todayFor } from './follow-up-effects';
 import { factsOf, type HazardRow } from './views';
-
-export interface MoveInput<M extends HazardMove> {
-  platform: Platform;
-  caller: Caller;
-  hazard: HazardRow;
-  body: BodyOf<(typeof hazardApi)[M]>;
-}
-
-function todayFor({ directory, now }: Caller): Day {
-  return dayOf(now, directory.organisation.timeZone);
-}
 
 function handTo(
   caller: Caller,
@@ -81,13 +75,20 @@ function judge(caller: Caller, hazard: HazardRow, verdict: Verdict, reason: stri
 }
 
 /** The particulars of each move. Who may make it, and when, has been checked. */
-export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Promise<Effect> } = {
-  assign({ caller, hazard, body }) {
+export const EFFECTS: Effects = {
+  ...FOLLOW_UP_EFFECTS,
+
+  async assign({ platform, caller, hazard, body }) {
     const today = todayFor(caller);
     const byDefault = deadlineAtAssignment(hazard, today);
     const { assigneeId, deadline = byDefault, reason, note } = body;
     if (deadline < today) throw refuse.deadlineInThePast();
     if (deadline > byDefault && assigneeId === caller.userId) throw refuse.ownDeadline(byDefault);
+    if (hazard.orderedDeadline && assigneeId === caller.userId) {
+      const timeline = await historyOf(platform.db, hazard.orgId, 'hazard', hazard.id);
+      const order = extendedByOrder(timeline, deadline, caller.directory.organisation.timeZone);
+      if (order?.userId === assigneeId) throw refuse.ownDeadline(order.defaultDeadline);
+    }
     if (deadlineNeedsReason(hazard, deadline, today) && !reason) {
       throw refuse.deadlineUnexplained(byDefault);
     }
@@ -147,8 +148,10 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
       signatureKey,
       attachTarget(caller, hazard, id),
     );
+    const { timeZone } = caller.directory.organisation;
+    const recheckAt = hazard.level === 'major' ? recheckOpensAt(caller.now, timeZone) : null;
     return {
-      set: { closedAt: caller.now },
+      set: { closedAt: caller.now, recheckAt },
       writes: [judge(caller, hazard, 'passed', opinion || null), ...signature.writes],
       detail: { opinion, rectificationId: id, evidence: signature.hashes },
     };
@@ -164,15 +167,22 @@ export const EFFECTS: { [M in HazardMove]: (input: MoveInput<M>) => Effect | Pro
   },
 
   extend({ caller, hazard, body: { deadline, reason } }) {
-    if (deadline < todayFor(caller)) throw refuse.deadlineInThePast();
-    if (deadline <= hazard.deadline) throw refuse.deadlineNotLater(hazard.deadline);
-    return { set: { deadline }, detail: { reason } };
+    checkLaterDeadline(caller, hazard, deadline);
+    // It answers a request for more time, even with less than was asked for.
+    return { set: { deadline, askedDeadline: null }, detail: { reason } };
   },
 
-  regrade({ caller, hazard, body: { level, reason } }) {
+  async regrade({ platform, caller, hazard, body: { level, reason } }) {
     if (level === hazard.level) throw refuse.hazardChangedMeanwhile(hazard);
-    if (level === 'general') return { set: { level }, detail: { reason } };
-    const deadline = deadlineAtRegrade(hazard.deadline, level, todayFor(caller));
+    const today = todayFor(caller);
+    if (level === 'major') {
+      const deadline = deadlineAtUpgrade(hazard.deadline, today);
+      return { set: { level, deadline }, detail: { reason } };
+    }
+    const { timeZone } = caller.directory.organisation;
+    const timeline = await historyOf(platform.db, hazard.orgId, 'hazard', hazard.id);
+    const terms = { ...hazard, ...deadlineHistory(timeline, hazard, timeZone) };
+    const deadline = deadlineAtDowngrade(terms, dayOf(hazard.createdAt, timeZone), today);
     return { set: { level, deadline }, detail: { reason } };
   },
 

@@ -1,10 +1,11 @@
 import { oversees } from '@safety/domain/accounts/access';
-import type { HazardActor } from '@safety/domain/hazards/moves';
+import { type HazardActor, type HazardMove, movesOpenTo } from '@safety/domain/hazards/moves';
 
 import { subjectsAlertedTo } from '../alerts/queue';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import type { HazardRow } from './views';
+import type { HazardQuery } from './access';
+import { factsOf, type HazardRow } from './views';
 
 /** The ids of whatever reached the caller by way of the chain, as a subquery. */
 export function escalatedTo(db: Database, caller: Caller): ReturnType<typeof subjectsAlertedTo> {
@@ -30,4 +31,19 @@ export async function actorOn(
   if (oversees(caller, hazard.departmentId)) return caller;
   const alert = await escalatedTo(db, caller).where('subjectId', '=', hazard.id).executeTakeFirst();
   return { ...caller, escalatedTo: alert !== undefined };
+}
+
+/** Of a few hazards, those on which the caller can make the move now. */
+export async function openToCaller(
+  db: Database,
+  caller: Caller,
+  move: HazardMove,
+  candidates: HazardQuery,
+): Promise<HazardRow[]> {
+  const open: HazardRow[] = [];
+  for (const hazard of await candidates.selectAll().execute()) {
+    const moves = movesOpenTo(factsOf(hazard), await actorOn(db, caller, hazard));
+    if (moves.includes(move)) open.push(hazard);
+  }
+  return open;
 }

@@ -23,6 +23,7 @@ export interface HazardMoved {
   is: HazardRow;
   /** Those who were told to rectify it, if the move calls that off. */
   ordered: string[];
+  commenters?: string[];
   grid?: GridContacts;
 }
 

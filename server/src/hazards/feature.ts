@@ -21,6 +21,10 @@ import { actorOn } from './escalated';
 import { countHazards } from './filters';
 import { makeMove, type MoveBody } from './make-move';
 import { alertsOf } from './obligation';
+import { outsideOrigin } from './outside';
+import { reportRecurrence } from './recheck';
+import { withRelated } from './related';
+import { withRepeats } from './repeats';
 import { reportHazard } from './report';
 import { newestHazards } from './search';
 import { factsOf, hazardDetail, hazardViewer } from './views';
@@ -45,20 +49,30 @@ export function hazardsFeature(services: Services): Feature {
   const { db } = services;
   return {
     routes: [
-      decide(hazardApi.report, ({ caller, body }) =>
-        reportHazard(services, caller, body, { source: 'report', sourceId: null }),
+      decide(hazardApi.report, ({ caller, body }) => {
+        const outside = body.outside && outsideOrigin(caller, body.outside);
+        return reportHazard(
+          services,
+          caller,
+          body,
+          outside ?? { source: 'report', sourceId: null },
+        );
+      }),
+      decide(hazardApi.reportRecurrence, ({ caller, params, body }) =>
+        reportRecurrence(services, caller, params.id, body),
       ),
       respond(hazardApi.list, async ({ caller, query, now }) => {
         const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
         const rows = await newestHazards(db, caller, query, page);
         const view = hazardViewer(caller.directory, now);
-        return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
+        const { items, next } = pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
+        return { items: await withRepeats(db, items), next };
       }),
       respond(hazardApi.counts, ({ caller }) => countHazards(db, caller)),
       respond(hazardApi.get, async ({ caller, params }) => {
         const hazard = await loadHazard(db, caller, params.id);
         const moves = movesOpenTo(factsOf(hazard), await actorOn(db, caller, hazard));
-        return hazardDetail(db, caller, hazard, moves);
+        return withRelated(db, caller, hazard, await hazardDetail(db, caller, hazard, moves));
       }),
       respond(hazardApi.assignees, async ({ caller, params, query, now }) => {
         const hazard = await loadHazard(db, caller, params.id);

@@ -5,9 +5,14 @@ import type { HazardFilter } from '@safety/domain/hazards/api';
 import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
-import { attemptsDuring, filteredHazards } from './filters';
+import { visibleHazards } from './access';
+import { attemptsDuring, placeConditions } from './filters';
+import { formerPlacesAt, placedAt } from './former-places';
+import type { HazardRow } from './views';
 
-export type PlacedHazard = CountedHazard & { id: string; departmentId: string | null };
+/** With its place and category as they stood when the span ended. */
+export type PlacedHazard = CountedHazard &
+  Pick<HazardRow, 'id' | 'departmentId' | 'areaId' | 'category'>;
 
 /**
  * All that was open at some time in the span, and so all that its figures can count, in the
@@ -19,10 +24,11 @@ export async function hazardsDuring(
   span: Span,
   place: Pick<HazardFilter, 'departmentId' | 'group' | 'areaId'> = {},
 ): Promise<PlacedHazard[]> {
-  const received = filteredHazards(db, caller, place)
-    .where(inGroup(caller, 'overseen'))
+  const wanted = [...placeConditions(caller, place), inGroup(caller, 'overseen')];
+  const received = visibleHazards(db, caller)
+    .where(placedAt(db, caller, span.end, wanted))
     .where('createdAt', '<', span.end)
-    .select(['id', 'departmentId', 'createdAt', 'closedAt', 'state']);
+    .select(['id', 'departmentId', 'areaId', 'category', 'createdAt', 'closedAt', 'state']);
   // Each half has an index of its own.
   const hazards = await received
     .where('closedAt', 'is', null)
@@ -33,5 +39,13 @@ export async function hazardsDuring(
     .execute();
   const attemptsOf = new Map(hazards.map(({ id }): [string, typeof attempts] => [id, []]));
   for (const attempt of attempts) attemptsOf.get(attempt.hazardId)?.push(attempt);
-  return hazards.map((hazard) => ({ ...hazard, attempts: attemptsOf.get(hazard.id) ?? [] }));
+  const former = await formerPlacesAt(db, caller.orgId, span.end)
+    .select(['hazardId as id', 'departmentId', 'areaId', 'category'])
+    .execute();
+  const placeOf = new Map(former.map((row) => [row.id, row]));
+  return hazards.map((hazard) => ({
+    ...hazard,
+    ...placeOf.get(hazard.id),
+    attempts: attemptsOf.get(hazard.id) ?? [],
+  }));
 }

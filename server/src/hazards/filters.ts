@@ -13,6 +13,8 @@ import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { attemptsBy, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
 import { escalatedTo } from './escalated';
+import { placedAt } from './former-places';
+import { isRepeat } from './repeats';
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
@@ -85,15 +87,25 @@ export function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Co
   return lists[figure ?? 'reported'];
 }
 
+/** The parts of a filter that a correction can change. They suit `formerPlaces` too. */
+export function placeConditions(caller: Caller, filter: HazardFilter): Condition[] {
+  const { departmentId, group, areaId } = filter;
+  return [
+    departmentId && inBranch(caller.directory, departmentId),
+    group && inGroup(caller, group),
+    areaId && eb('areaId', '=', areaId),
+  ].flatMap((condition) => condition || []);
+}
+
 export function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {
-  const { state, level, departmentId, areaId, mine, waiting, overdue } = filter;
+  const { state, level, mine, waiting, overdue } = filter;
+  const { end } = spanOf(filter, caller.directory.organisation.timeZone);
   const conditions = [
     (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
     state && state !== 'open' && eb('state', '=', state),
     level && eb('level', '=', level),
-    departmentId && inBranch(caller.directory, departmentId),
-    filter.group && inGroup(caller, filter.group),
-    areaId && eb('areaId', '=', areaId),
+    placedAt(db, caller, end, placeConditions(caller, filter)),
+    filter.repeat && isRepeat,
     filter.equipmentId && eb('equipmentId', '=', filter.equipmentId),
     mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),

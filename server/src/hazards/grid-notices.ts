@@ -19,13 +19,14 @@ import type { HazardRow } from './views';
 type Standing = Pick<HazardRow, 'level' | 'state'>;
 
 function newsForCell(was: Standing, is: Standing): AlertEvent | null {
+  if (!isOpen(was.state)) return null;
   if (was.level !== 'major') return is.level === 'major' ? 'grid_upgraded' : null;
   if (is.state === 'dismissed') return 'grid_dismissed';
   return is.level === 'major' ? null : 'grid_downgraded';
 }
 
 function newsForRaiser(was: HazardRow, is: HazardRow): AlertEvent | null {
-  if (was.source !== 'grid') return null;
+  if (was.source !== 'grid' || !isOpen(was.state)) return null;
   if (is.state === 'closed') return 'grid_closed';
   if (is.state === 'dismissed') return 'grid_overruled';
   return is.deadline > was.deadline ? 'grid_extended' : null;

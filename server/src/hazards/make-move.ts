@@ -4,8 +4,8 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import type { Services } from '../organisations/directories';
 import type { Outcome } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
-import { applyMoveAndTellGrid, checkMove } from './apply-move';
-import { EFFECTS, type MoveInput } from './effects';
+import { applyMoveAndTellGrid, checkMove, type MoveInput } from './apply-move';
+import { EFFECTS } from './effects';
 import type { HazardRow } from './views';
 
 export type MoveBody<M extends HazardMove> = MoveInput<M>['body'] & { version?: number };

@@ -14,6 +14,14 @@ import type { Author } from '../platform/http/caller';
 import { type HazardMoved, MOVE_EVENTS } from './events';
 import { factsOf, type HazardRow } from './views';
 
+/** The alerts that go to a manager who did none of the work. */
+const FOR_A_MANAGER: AlertEvent[] = [
+  'hazard_rectified',
+  'time_asked',
+  'recheck_due',
+  'recheck_overdue',
+];
+
 /** Whoever assigned it hears of the result. If they cannot accept it, the nearest who can do. */
 function awaitingResult(directory: Directory, hazard: HazardRow, now: number): string[] {
   const acceptors = acceptorsOf(directory, factsOf(hazard), now);
@@ -41,7 +49,7 @@ export function hazardAlerts(
   except?: string | null,
 ): Write[] {
   const { id, level, departmentId, number, assigneeId, reporterId } = hazard;
-  const assigner = event === 'hazard_rectified' ? awaitingResult(directory, hazard, now) : [];
+  const assigner = FOR_A_MANAGER.includes(event) ? awaitingResult(directory, hazard, now) : [];
   return queueAlerts(
     directory,
     {
@@ -86,7 +94,7 @@ function retractions({ author, directory, was, is, ordered }: Audited & HazardMo
 }
 
 type AlertsByMove = Partial<
-  Record<(typeof MOVE_EVENTS)[number], (is: HazardRow) => AlertEvent | null>
+  Record<(typeof MOVE_EVENTS)[number], (is: HazardRow, was: HazardRow) => AlertEvent | null>
 >;
 
 const ALERTS: AlertsByMove = {
@@ -98,6 +106,11 @@ const ALERTS: AlertsByMove = {
   'hazard.accept': () => 'hazard_closed',
   'hazard.regrade': ({ level }) => (level === 'major' ? 'hazard_upgraded' : null),
   'hazard.dismiss': () => 'hazard_dismissed',
+  'hazard.correct': (is, was) => (is.departmentId === was.departmentId ? null : 'hazard_moved'),
+  'hazard.nudge': () => 'hazard_nudged',
+  'hazard.ask_time': () => 'time_asked',
+  'hazard.extend': (_is, was) => (was.askedDeadline ? 'time_granted' : null),
+  'hazard.refuse_time': () => 'time_refused',
 };
 
 export const hazardListeners = [
@@ -107,8 +120,15 @@ export const hazardListeners = [
   }),
   // First, or it would withdraw the move's own alerts too.
   on(MOVE_EVENTS, retractions),
-  on(MOVE_EVENTS, ({ author, directory, is, ordered }, name) => {
-    const alert = ALERTS[name]?.(is);
+  on(MOVE_EVENTS, ({ author, directory, was, is, ordered }, name) => {
+    const alert = ALERTS[name]?.(is, was);
     return alert ? hazardAlerts(directory, author, is, alert, ordered) : [];
+  }),
+  on(['hazard.comment'], ({ author, directory, is, commenters = [] }) => {
+    // Until somebody has assigned it, a comment is for those who should.
+    const managers = is.assignerId
+      ? [is.assignerId]
+      : answerableFor(directory, is.departmentId, author.now).map(({ userId }) => userId);
+    return hazardAlerts(directory, author, is, 'hazard_commented', [...managers, ...commenters]);
   }),
 ];

@@ -5,7 +5,7 @@ import { gridSubjectId } from '@safety/domain/grid/alerts';
 import { hazardReminders, hazardTiming } from '@safety/domain/hazards/agenda';
 import { type HazardState, OPEN_STATES } from '@safety/domain/hazards/model';
 import { type PlannedAlert, tellsTheChain } from '@safety/domain/obligations/agenda';
-import type { Action } from '@safety/domain/obligations/model';
+import type { Action, Obligation } from '@safety/domain/obligations/model';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
 import { sentAlertsAbout } from '../alerts/inbox/sent-alerts';
@@ -89,6 +89,14 @@ function hazardSchedule(services: Services): Schedule<HazardRow> {
   };
 }
 
+/** How every kind of work on a hazard names it. */
+export function hazardSubject(
+  hazard: HazardRow,
+): Pick<Obligation, 'id' | 'path' | 'number' | 'title' | 'place' | 'departmentId'> {
+  const { id, number, title, area: place, departmentId } = hazard;
+  return { id, path: `/hazards/${id}`, number, title: verbatim(title), place, departmentId };
+}
+
 export function hazardObligations(services: Services): ObligationKind<HazardRow> {
   const { db } = services;
   const open = db.selectFrom('hazards').selectAll().where('state', 'in', OPEN_STATES);
@@ -103,12 +111,7 @@ export function hazardObligations(services: Services): ObligationKind<HazardRow>
     describe(hazard, directory) {
       const action = actionIn(hazard.state);
       return {
-        id: hazard.id,
-        path: `/hazards/${hazard.id}`,
-        number: hazard.number,
-        title: verbatim(hazard.title),
-        place: hazard.area,
-        departmentId: hazard.departmentId,
+        ...hazardSubject(hazard),
         assigneeId: action.name === 'rectify' ? hazard.assigneeId : null,
         action,
         ...hazardTiming(directory, hazard),

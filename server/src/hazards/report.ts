@@ -24,6 +24,7 @@ import { insert, type NumberedOutcome } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { officersWatching } from './grid-notices';
+import { UNSET_COLUMNS } from './tables';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 const NUMBERS_A_YEAR = 1e8;
@@ -33,6 +34,9 @@ export interface Origin {
   sourceId: string | null;
   /** The organisation that the hazard is in, when the reporter comes from another. */
   directory?: Directory;
+  /** Columns that the origin decides, and what its event says of them. */
+  facts?: Partial<HazardRow>;
+  detail?: Record<string, unknown>;
   /** Who answers for a place in words, if not the reporter's own department. */
   departmentId?: string;
 }
@@ -66,7 +70,7 @@ export async function reportHazard(
   services: Services,
   caller: Caller,
   report: NewHazard,
-  { source, sourceId, directory = caller.directory, departmentId }: Origin,
+  { source, sourceId, directory = caller.directory, departmentId, ...origin }: Origin,
 ): Promise<NumberedOutcome<Hazard>> {
   const { id: orgId, timeZone } = directory.organisation;
   const { userId, name, now } = caller;
@@ -131,6 +135,8 @@ export async function reportHazard(
         lastAction: 'report',
         lastActorName: name,
         version: 1,
+        ...UNSET_COLUMNS,
+        ...origin.facts,
       };
       row.reviewAt = nextReview(directory, row, now);
       const department = departmentName(directory, place.departmentId);
@@ -147,6 +153,7 @@ export async function reportHazard(
             cell,
             detail: {
               ...facts,
+              ...origin.detail,
               equipment: equipmentNameIn(directory, row.equipmentId) ?? undefined,
               source,
               sourceId,

@@ -1,3 +1,4 @@
+import type { RecheckResult } from '@safety/domain/hazards/follow-up';
 import type { HazardLevel, HazardSource, HazardState, Verdict } from '@safety/domain/hazards/model';
 import type { Plan } from '@safety/domain/hazards/plan';
 import type { LastMove } from '@safety/domain/hazards/refusals';
@@ -52,6 +53,31 @@ declare module '../platform/db/tables' {
        * Counts people's moves. The sweep leaves it alone, so it never makes a person's move stale.
        */
       version: number;
+      /** The version since which there have been only quiet moves. Null if the latest was not one. */
+      quietSince: number | null;
+      finder: string | null;
+      documentNumber: string | null;
+      orderedDeadline: string | null;
+      clause: string | null;
+      regulatorToldOn: string | null;
+      congressToldOn: string | null;
+      /** Set while a request for more time waits for its answer. */
+      askedDeadline: string | null;
+      nudgedAt: number | null;
+      /** When its re-check opens. */
+      recheckAt: number | null;
+      recheckResult: RecheckResult | null;
+    };
+    /** How a hazard was filed until a correction. */
+    formerPlaces: {
+      id: string;
+      orgId: string;
+      hazardId: string;
+      departmentId: string | null;
+      areaId: string | null;
+      category: string;
+      enteredAt: number;
+      leftAt: number;
     };
     rectifications: {
       id: string;
@@ -71,3 +97,18 @@ declare module '../platform/db/tables' {
     };
   }
 }
+
+/** The columns that an ordinary new hazard leaves empty. */
+export const UNSET_COLUMNS = {
+  quietSince: null,
+  finder: null,
+  documentNumber: null,
+  orderedDeadline: null,
+  clause: null,
+  regulatorToldOn: null,
+  congressToldOn: null,
+  askedDeadline: null,
+  nudgedAt: null,
+  recheckAt: null,
+  recheckResult: null,
+};

@@ -1,8 +1,9 @@
+import type { AuditEvent } from '@safety/domain/audit/api';
 import { toYuan } from '@safety/domain/common/money';
 import { dayOf, toIso } from '@safety/domain/common/time';
 import { equipmentNameIn } from '@safety/domain/equipment/register';
 import type { Evidence } from '@safety/domain/evidence/api';
-import { deadlineHistory, instructionsIn } from '@safety/domain/hazards/history';
+import { deadlineHistory, instructionsIn, latestStep } from '@safety/domain/hazards/history';
 import { isOverdue } from '@safety/domain/hazards/model';
 import type { HazardFacts, HazardMove } from '@safety/domain/hazards/moves';
 import type { Hazard, HazardDetail, Rectification } from '@safety/domain/hazards/views';
@@ -15,6 +16,9 @@ import type { Database, Row } from '../platform/db/tables';
 import type { Audience, Audited } from '../platform/events';
 
 export type HazardRow = Row<'hazards'>;
+
+/** The `attemptId` of the photos that a re-check took. */
+export const RECHECK_FILES = 'recheck';
 
 export function factsOf(row: HazardRow): HazardFacts {
   return { ...row, rectifierIds: fromJson(row.rectifierIds) };
@@ -89,6 +93,33 @@ function attemptView(row: Row<'rectifications'>, files: Evidence[]): Rectificati
   };
 }
 
+function followUpView(
+  row: HazardRow,
+  timeline: AuditEvent[],
+  media: Evidence[],
+  timeZone: string,
+): Pick<HazardDetail, 'timeRequest' | 'recheck'> {
+  const { askedDeadline, recheckAt } = row;
+  const reason = String(latestStep(timeline, 'ask_time')?.detail.reason ?? '');
+  const check = latestStep(timeline, 'recheck');
+  const { note = '', recurrenceId = null } = (check?.detail ?? {}) as Record<string, string>;
+  return {
+    timeRequest: askedDeadline === null ? null : { deadline: askedDeadline, reason },
+    recheck:
+      recheckAt === null
+        ? null
+        : {
+            opensOn: dayOf(recheckAt, timeZone),
+            result: row.recheckResult,
+            byName: check?.actorName ?? null,
+            at: check?.at ?? null,
+            note,
+            media,
+            recurrenceId,
+          },
+  };
+}
+
 export async function hazardDetail(
   db: Database,
   { directory, now }: { directory: Directory; now: number },
@@ -125,6 +156,13 @@ export async function hazardDetail(
     instructions: instructionsIn(timeline),
     plan: fromJson(row.plan),
     duplicateOf,
+    finder: row.finder,
+    documentNumber: row.documentNumber,
+    orderedDeadline: row.orderedDeadline,
+    clause: row.clause,
+    regulatorToldOn: row.regulatorToldOn,
+    congressToldOn: row.congressToldOn,
+    ...followUpView(row, timeline, filesOf(RECHECK_FILES), directory.organisation.timeZone),
     timeline,
     moves,
   };

@@ -1,6 +1,8 @@
+import { DAY } from '@safety/domain/common/time';
 import { hazardApi as api } from '@safety/domain/hazards/api';
 
 import { type AccessCase, MEMBERS, OVERSEERS, STAFF } from '../../__tests__/support/access';
+import { update } from '../../platform/db/writes';
 
 const MANAGERS = [...OVERSEERS, 'head'];
 const INVOLVED = [...MANAGERS, 'worker', 'rectifier'];
@@ -54,4 +56,37 @@ export const cases: AccessCase[] = [
   move(api.regrade, MANAGERS, 'assigned', () => ({ level: 'major', reason })),
   move(api.dismiss, MANAGERS, 'assigned', () => ({ reason })),
   move(api.plan, [...MANAGERS, 'rectifier'], 'assigned', () => ({ plan: { cause: reason } })),
+  move(api.correct, MANAGERS, 'assigned', () => ({ title: 'Locked fire exit', reason })),
+  move(api.comment, INVOLVED, 'assigned', () => ({ text: reason })),
+  move(api.nudge, MANAGERS, 'assigned', () => ({})),
+  move(api.ask_time, ['rectifier'], 'assigned', () => ({ deadline: '2028-01-01', reason })),
+  {
+    endpoint: api.refuse_time,
+    allowed: MANAGERS,
+    async request(scene) {
+      const { params } = await on('assigned')(scene);
+      const body = { deadline: '2028-01-01', reason };
+      await scene.plant.rectifier.call(api.ask_time, { params, body });
+      return { params, body: { reason } };
+    },
+  },
+  {
+    endpoint: api.disclose,
+    allowed: MANAGERS,
+    async request({ plant }) {
+      const { id } = await plant.hazard('assigned', { level: 'major' });
+      return { params: { id }, body: { clause: reason } };
+    },
+  },
+  {
+    endpoint: api.recheck,
+    allowed: MANAGERS,
+    async request({ server, plant, actor }) {
+      const { id } = await plant.hazard('closed', { level: 'major' });
+      const recheckAt = server.clock.now() - DAY;
+      await server.services.commit([update('hazards', { id }, { recheckAt })]);
+      return { params: { id }, body: { media: [await actor.photo()] } };
+    },
+  },
+  move(api.reportRecurrence, INVOLVED, 'closed', ({ plant, actor }) => plant.reportBody(actor)),
 ];

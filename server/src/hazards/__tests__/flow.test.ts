@@ -52,7 +52,7 @@ describe('from report to closure', () => {
     await move(plant.officer, 'assign', hazard, { assigneeId: plant.admin.id });
     await move(plant.admin, 'start', hazard);
     await rectify(plant.admin, hazard);
-    expect((await detail(plant.admin, hazard)).moves).toEqual(['plan']);
+    expect((await detail(plant.admin, hazard)).moves).toEqual(['plan', 'correct']);
     await refused(accept(plant.admin, hazard), 403, 'own_work');
     await refused(move(plant.admin, 'reject', hazard, { reason: 'x' }), 403, 'own_work');
 

@@ -1,5 +1,6 @@
 import { chainApi } from '@safety/domain/alerts/chain-api';
 import { hazardApi } from '@safety/domain/hazards/api';
+import { obligationApi } from '@safety/domain/obligations/api';
 
 export const move = (person, name, { id }, body = {}) =>
   person.call(hazardApi[name], { params: { id }, body });
@@ -27,3 +28,17 @@ export const alertsAbout = (server, { id }) =>
     .where('subjectId', '=', id)
     .orderBy('createdAt')
     .execute();
+
+/** The parts of those whose inbox holds that alert about a hazard, once for each time. */
+export async function toldOf(server, plant, hazard, event) {
+  const partOf = (userId) => Object.keys(plant.people).find((part) => plant[part].id === userId);
+  return (await alertsAbout(server, hazard))
+    .filter((alert) => alert.event === event && alert.channel === 'push')
+    .map(({ userId }) => partOf(userId))
+    .sort();
+}
+
+export const waitingOfKind = async (person, kind) =>
+  (await person.call(obligationApi.mine)).items.flatMap((item) =>
+    item.kind === kind ? item.id : [],
+  );

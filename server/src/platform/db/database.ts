@@ -37,6 +37,7 @@ import * as obligations from './migrations/300-obligations';
 import * as checklists from './migrations/400-checklists';
 import * as schedules from './migrations/410-schedules';
 import * as equipment from './migrations/420-equipment';
+import * as followUp from './migrations/530-follow-up';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -72,6 +73,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '400-checklists': checklists,
   '410-schedules': schedules,
   '420-equipment': equipment,
+  '530-follow-up': followUp,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -10,6 +10,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { createOrganisation, createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { addDevice } from '../../devices/__tests__/support';
+import { move } from '../../hazards/__tests__/support';
 import { createTemplate, roundsOf, walk } from '../../inspections/__tests__/support';
 import { JOURNALLED, JOURNALLED_TABLES } from '../../platform/db/journalled';
 import { update, updateAll } from '../../platform/db/writes';
@@ -25,6 +26,8 @@ beforeAll(async () => {
   plant = await createPlant(server);
   rival = await createOrganisation(server, { name: 'Rival' });
   hazard = await plant.hazard('closed');
+  const correction = { category: 'plant', reason: 'Misfiled' };
+  await move(plant.officer, 'correct', await plant.hazard(), correction);
   [round] = await roundsOf(plant, await createTemplate(plant));
   await walk(plant.worker, round, server.clock.now());
   const device = await addDevice(server, plant);
@@ -46,7 +49,7 @@ const finding = async () => (await verifyRecord(server.services, plant.orgId)).f
 
 test('what the server wrote is intact, and is counted', async () => {
   const report = await verifyRecord(server.services, plant.orgId);
-  expect(report).toMatchObject({ finding: null, hazards: 1, rounds: 1, alarms: 1 });
+  expect(report).toMatchObject({ finding: null, hazards: 2, rounds: 1, alarms: 1 });
   expect(report.alerts).toBeGreaterThan(5);
 });
 

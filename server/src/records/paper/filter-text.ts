@@ -29,6 +29,7 @@ const WORDS = {
   mine: { zh: '导出人上报或负责整改的', en: 'Reported by or assigned to the exporter' },
   waiting: { zh: '等待导出人处理的', en: 'Waiting on the exporter' },
   overdue: { zh: '整改逾期的', en: 'Past their deadline' },
+  repeat: { zh: '重复出现的', en: 'Repeats' },
   ownScope: { zh: '仅含导出人有权查看的内容', en: 'Only what the exporter may see' },
 } satisfies Record<string, Bilingual>;
 
@@ -77,6 +78,7 @@ export function ledgerSubtitle(context: ExportContext, filter: HazardFilter): st
       equipmentId && (equipmentNameIn(context.caller.directory, equipmentId) ?? equipmentId),
     mine: filter.mine && WORDS.mine[language],
     waiting: filter.waiting && WORDS.waiting[language],
+    repeat: filter.repeat && WORDS.repeat[language],
     overdue: filter.overdue && WORDS.overdue[language],
   };
   return subtitle(context, Object.values(parts));

@@ -1,11 +1,12 @@
 import { hazardApi } from '@safety/domain/hazards/api';
-import { deadlineAtRegrade, LEVEL_NAMES } from '@safety/domain/hazards/model';
+import { deadlineAtDowngrade, deadlineAtUpgrade, LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
+import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { useLanguage } from '@/lib/i18n';
@@ -22,7 +23,12 @@ export function RegradeSheet(props: MoveProps): ReactNode {
   });
   const level = form.getValues('level');
   const was = props.hazard.deadline;
-  const day = deadlineAtRegrade(was, level, useToday());
+  const today = useToday();
+  const receivedOn = useFormat().dateTime(props.hazard.createdAt, 'yyyy-MM-dd');
+  const day =
+    level === 'major'
+      ? deadlineAtUpgrade(was, today)
+      : deadlineAtDowngrade(props.hazard, receivedOn, today);
   const { mutateAsync } = useApiMutation(hazardApi.regrade);
   return (
     <MoveSheet {...props} move="regrade" form={form} send={mutateAsync}>
