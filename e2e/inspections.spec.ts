@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
 import { templateApi } from '@safety/domain/inspections/api';
 
+import { addItem } from '../server/src/equipment/__tests__/support';
 import {
   createTemplate,
   editTemplate,
@@ -173,6 +174,99 @@ test('a printed label opens the round due there, or else a report for that area'
 
   await worker.goto(`/scan/${plant.area.id}`);
   await expect(worker.getByTestId('report-screen')).toBeVisible();
+});
+
+test('a scan that nothing follows lapses, and a scanned round offers a plain report', async ({
+  open,
+  plant,
+  passTime,
+}) => {
+  const template = await createTemplate(plant, { recurrence: 'monthly' });
+  const worker = await open(plant.worker, `/scan/${plant.area.id}`);
+  await expect(worker.getByTestId('scanned')).toContainText('09:00');
+  await expect(shown(worker, 'scan')).toBeVisible();
+  await showScreen(worker, 'round-scanned');
+  await worker.getByTestId('report-here').click();
+  await expect(worker.getByTestId('field-area-id')).toContainText('Workshop');
+
+  await passTime(19 * DAY);
+  const [round] = await roundsOf(plant, template);
+  await worker.goto(`/tasks/${round.id}`);
+  await expect(shown(worker, 'scan')).toBeVisible();
+  await expect(worker.getByTestId('scanned')).toBeHidden();
+  await worker.getByTestId('point-0-ok').click();
+  await worker.getByTestId('point-1-ok').click();
+  await worker.getByTestId('submit-round').click();
+  await expect(worker.getByTestId('run-received')).toContainText('2027-03-29');
+  expect(await roundsOf(plant, template)).toMatchObject([
+    { run: { scannedAt: null, startedAt: expect.stringContaining('2027-03-29') } },
+  ]);
+});
+
+test("an extinguisher's label opens its checks with no signal, and its hazard names it", async ({
+  open,
+  plant,
+}) => {
+  const pdftoppm = programOrSkip('pdftoppm', test);
+  const officer = await open(plant.officer, '/equipment');
+  await expect(officer.getByText('No equipment yet')).toBeVisible();
+  await showScreen(officer, 'equipment-empty');
+  await addItem(plant, { code: 'FE-1', place: 'East door', scrapDate: '2027-03-20' });
+  await officer.goto('/equipment/new');
+  await officer.getByTestId('field-code').fill('FE-2');
+  await officer.getByRole('button', { name: 'Extinguisher' }).click();
+  await officer.getByTestId('field-area-id').click();
+  await officer.getByRole('option', { name: 'Workshop' }).click();
+  await showScreen(officer, 'equipment-new');
+  await officer.getByTestId('form-submit').click();
+  await expect(officer.getByText('Saved')).toBeVisible();
+  await officer.goto('/equipment');
+  await expect(shown(officer, 'item')).toHaveText([/Due soon.*FE-1/, /In use.*FE-2/]);
+  await showScreen(officer, 'equipment');
+  await shown(officer, 'item').last().click();
+  const saving = officer.waitForEvent('download');
+  await officer.getByTestId('print-label').click();
+  const crop = ['-png', '-W', '640', '-H', '640'];
+  const label = execFileSync(pdftoppm, [...crop, await (await saving).path()]);
+  await createTemplate(plant, { equipmentType: 'Extinguisher', checkPoints: ['It is sealed'] });
+
+  const worker = await open(plant.worker, '/tasks');
+  await expect(cards(worker)).toHaveCount(1);
+  // A browser fetches its reader at the first scan.
+  await shown(worker, 'scan').click();
+  await worker.getByTestId('scanner').locator('video').waitFor();
+  await worker.getByRole('button', { name: 'Close' }).click();
+  await worker.context().setOffline(true);
+  await holdUp(worker, label);
+  await shown(worker, 'scan').click();
+  await expect(worker.getByTestId('item-facts')).toContainText('FE-2 Extinguisher');
+  await showScreen(worker, 'item-offline');
+  await cards(worker).click();
+  await expect(worker.getByTestId('item-picker')).toContainText('FE-2');
+  await worker.getByTestId('item-before').click();
+  await shown(worker, /^point-\d-ok$/).click();
+  await showScreen(worker, 'round-items');
+  await shown(worker, 'scan').click();
+  await expect(worker.getByTestId('item-picker')).toContainText('FE-2');
+  await shown(worker, /^point-\d-hazard$/).click();
+  await takePhotos(worker);
+  await worker.getByTestId('quick-category-fire').click();
+  await worker.getByTestId('field-title').fill('The seal is broken');
+  await showScreen(worker, 'report-item');
+  await worker.getByTestId('form-submit').click();
+  await worker.getByTestId('submit-round').click();
+  await worker.context().setOffline(false);
+  await expect(worker.getByTestId('run-received')).toContainText('2027-03-10');
+
+  await officer.reload();
+  await expect(officer.getByTestId('item-hazards')).toContainText('The seal is broken');
+  await expect(officer.getByTestId('item-check')).toContainText(/Wen Worker.*Hazard/s);
+  await showScreen(officer, 'item');
+  await officer.getByTestId('service-item').click();
+  await officer.getByTestId('field-next-inspection-date').fill('2028-03-10');
+  await showScreen(officer, 'item-service');
+  await officer.getByTestId('form-submit').click();
+  await expect(officer.getByTestId('item-facts')).toContainText('2028-03-10');
 });
 
 test('a round is walked offline past midnight, and arrives though its template was paused', async ({

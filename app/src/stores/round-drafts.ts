@@ -1,5 +1,6 @@
 import { checksOf } from '@safety/domain/checklists/checks';
 import type { Result } from '@safety/domain/checklists/marks';
+import { HOUR } from '@safety/domain/common/time';
 import type { Task } from '@safety/domain/inspections/views';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMMKVString } from 'react-native-mmkv';
@@ -12,12 +13,16 @@ import { selectScope, useSession } from './session';
 
 export const ROUND_DRAFT_PREFIX = 'round-drafts|';
 const FORMAT = 2;
+/** A scan, or an opening of the round, counts as its start only if a mark follows this soon. */
+const START_LASTS = HOUR;
 
 export interface LinkedHazard {
   id: string;
   title: string;
   /** One that is still in the Outbox has none yet. */
   number?: string;
+  /** The item that it is about, if it is about one. */
+  equipmentId?: string | null;
 }
 
 /** What has been said of a check so far, which may not yet be enough. */
@@ -86,16 +91,31 @@ export function useRoundDrafts(): Drafts {
   return draftsIn(useMMKVString(keyOf(useSession(selectScope)), storage)[0]);
 }
 
-/** Leaves a round that has already been begun as it is. */
-export function beginRound(task: Task, startedAt: number): void {
-  if (storedDrafts()[task.id]) return;
-  change(task.id, () => ({ format: FORMAT, task, startedAt, scannedAt: null, marks: {} }));
+export function hasLapsed({ startedAt, scannedAt, marks }: RoundDraft, now: number): boolean {
+  const isMarked = Object.values(marks).some(Boolean);
+  return !isMarked && now - (scannedAt ?? startedAt) > START_LASTS;
 }
 
+/** A round that is under way stays as it is, but for items that were registered since. */
+export function beginRound(task: Task, openedAt: number): void {
+  const now = serverNow();
+  const draft = storedDrafts()[task.id];
+  if (!draft || hasLapsed(draft, now)) {
+    const startedAt = now - openedAt > START_LASTS ? now : openedAt;
+    change(task.id, () => ({ format: FORMAT, task, startedAt, scannedAt: null, marks: {} }));
+    return;
+  }
+  const had = draft.task.items ?? [];
+  const added = task.items?.filter(({ id }) => !had.some((item) => item.id === id)) ?? [];
+  if (had.length === 0 || added.length === 0) return;
+  change(task.id, () => ({ ...draft, task: { ...draft.task, items: [...had, ...added] } }));
+}
+
+/** The latest scan is the one that is kept. */
 export function recordScan(task: Task): void {
   const now = serverNow();
   beginRound(task, now);
-  change(task.id, (draft) => draft && { ...draft, scannedAt: draft.scannedAt ?? now });
+  change(task.id, (draft) => draft && { ...draft, scannedAt: now });
 }
 
 /** Sets or clears a mark of a round that has been begun. */
@@ -113,7 +133,9 @@ export function withHazard(was: DraftMark | undefined, hazard: LinkedHazard): Dr
 export function markHazard(taskId: string, index: number, hazard: LinkedHazard): void {
   const draft = storedDrafts()[taskId];
   const check = draft && checksOf(draft.task)[index];
-  if (check) markCheck(taskId, check.key, withHazard(draft.marks[check.key], hazard));
+  if (!check) return;
+  const linked = { ...hazard, equipmentId: check.item?.id };
+  markCheck(taskId, check.key, withHazard(draft.marks[check.key], linked));
 }
 
 /** Checks whose report was discarded have to be reported again, or marked otherwise. */

@@ -1,4 +1,5 @@
 import { type DetailFields, type EventWording, namedBy } from '../audit/wording';
+import { type Result, RESULT_NAMES } from '../checklists/marks';
 import { DATE_NAMES } from './dates';
 import { EQUIPMENT_STATUS_NAMES } from './model';
 
@@ -17,6 +18,14 @@ export const equipmentDetailFields: DetailFields = {
   equipmentModel: { zh: '规格型号', en: 'Model' },
   equipmentPlace: { zh: '位置', en: 'Position' },
   equipmentStatus: { zh: '状态', en: 'Status', show: namedBy(EQUIPMENT_STATUS_NAMES) },
+  itemResults: {
+    zh: '各器材的结果',
+    en: 'Result of each item',
+    show(value, language) {
+      const { code, result } = value as { code: string; result: Result };
+      return `${code} ${RESULT_NAMES[result][language]}`;
+    },
+  },
   keeper: { zh: '保管人', en: 'Keeper' },
   ...DATE_NAMES,
 };

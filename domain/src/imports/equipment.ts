@@ -1,8 +1,8 @@
 import { type EquipmentFields, equipmentFields } from '../equipment/api';
-import { DATE_NAMES } from '../equipment/dates';
+import { DATE_KINDS, DATE_NAMES } from '../equipment/dates';
 import { comparable, EQUIPMENT_STATUS_NAMES, type EquipmentStatus } from '../equipment/model';
 import { type Directory, presentMember } from '../organisations/directory';
-import { dayIn } from './dates';
+import { dayReader } from './dates';
 import { skip } from './refusals';
 import { type Layout, parseCell, unlessNone, vocabulary } from './table';
 
@@ -89,8 +89,10 @@ function groupByName<T extends { name: string }>(all: T[]): (name: string) => T[
 /** Reads rows against one organisation's areas and people. It creates neither. */
 export function equipmentReader(
   directory: Directory,
+  rows: { cells: Cells }[],
   now: number,
 ): (cells: Cells) => EquipmentFields {
+  const dayIn = dayReader(rows.flatMap(({ cells }) => DATE_KINDS.map((kind) => cells[kind])));
   const areasNamed = groupByName([...directory.areas.values()].filter(({ archived }) => !archived));
   const departmentsNamed = groupByName([...directory.departments.values()]);
   const peopleNamed = groupByName(

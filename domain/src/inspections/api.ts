@@ -7,7 +7,7 @@ import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../com
 import { periodFilter } from '../common/period';
 import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
-import { equipmentFilter } from '../equipment/api';
+import { equipmentFilter, equipmentType } from '../equipment/api';
 import { evidence } from '../evidence/api';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard, openHazard } from '../hazards/views';
@@ -25,6 +25,8 @@ export const templateFields = z.object({
   /** Typed lines, unless `checklistId` names a checklist in the library. */
   checkPoints: z.array(requiredText(300)).max(MAX_POINTS),
   checklistId: id.nullish(),
+  /** Repeats the points for each item of this type in the area, or else in the department. */
+  equipmentType: equipmentType.nullish(),
   ...scheduleFields.shape,
   active: z.boolean(),
 });

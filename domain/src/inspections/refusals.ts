@@ -62,3 +62,12 @@ export const labelCount = (most: number): Refusal =>
     zh: `一次可打印 1 至 ${most} 张标签，请调整筛选条件。`,
     en: `A sheet takes from 1 to ${most} labels. Change the filter.`,
   });
+
+export const tooManyItems = (most: number): Refusal =>
+  invalidInput(
+    {
+      zh: `按这些检查项，一次巡检最多 ${most} 件。请按区域分成几个模板。`,
+      en: `With these points, a round holds at most ${most} items. Make a template for each area.`,
+    },
+    'equipmentType',
+  );

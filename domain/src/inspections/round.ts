@@ -22,6 +22,8 @@ export function roundOf(template: TaskTemplate, period: Period, timetable: Timet
     areaId: template.areaId,
     area: template.area,
     checkPoints: template.checkPoints,
+    equipmentType: template.equipmentType ?? null,
+    items: template.items,
     points: template.points ?? null,
     checklistId: template.checklistId ?? null,
     checklistVersion: template.checklistVersion ?? null,

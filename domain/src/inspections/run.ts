@@ -1,4 +1,4 @@
-import { MINUTE } from '../common/time';
+import { HOUR, MINUTE } from '../common/time';
 import { isClockSuspect } from '../evidence/watermark';
 
 const LEEWAY = 5 * MINUTE;
@@ -26,4 +26,18 @@ export function judgeRun(
     late: completedAt >= round.overdueAt,
     clockSuspect: tooEarly || isClockSuspect({ takenAt: finishedAt, deviceTime, receivedAt }),
   };
+}
+
+const LONGEST_PAUSE = 4 * HOUR;
+
+/** How long a round took, without the breaks of one that was put aside and taken up again. */
+export function timeWalked(
+  { startedAt, finishedAt }: { startedAt: string; finishedAt: string },
+  marks: readonly { markedAt: string }[],
+): number {
+  const [start, finish] = [Date.parse(startedAt), Date.parse(finishedAt)];
+  const marked = marks.map(({ markedAt }) => Date.parse(markedAt));
+  const steps = [...marked.filter((at) => at > start && at < finish), finish].sort((a, b) => a - b);
+  const gaps = steps.map((at, index) => at - (steps[index - 1] ?? start));
+  return gaps.filter((gap) => gap <= LONGEST_PAUSE).reduce((sum, gap) => sum + gap, 0);
 }

@@ -21,6 +21,9 @@ const copied = z.object({
   points: z.array(point).nullish(),
   checklistId: id.nullish(),
   checklistVersion: z.number().nullish(),
+  equipmentType: z.string().nullish(),
+  /** The equipment that its points are repeated for: the register's until it is walked. */
+  items: z.array(item).nullish(),
   assignTo: z.enum(ASSIGNMENTS),
   assigneeId: id.nullable(),
   assigneeName: z.string().nullable(),
@@ -68,8 +71,6 @@ export type Waiver = z.output<typeof waiver>;
 export const task = copied.extend({
   templateId: id,
   templateVersion: z.number(),
-  /** What its points are repeated for, if anything. */
-  items: z.array(item).nullish(),
   periodStart: day,
   periodEnd: day,
   /** It cannot be walked before this. */

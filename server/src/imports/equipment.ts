@@ -20,7 +20,7 @@ export async function importEquipment(call: ImportCall): Promise<Outcome<ImportR
     await readSheets(call.file.content, { holdsDates: true }),
     EQUIPMENT_LAYOUT,
   );
-  const read = equipmentReader(directory, caller.now);
+  const read = equipmentReader(directory, table.rows, caller.now);
   const registered = new Set([...directory.equipment.values()].map(({ code }) => comparable(code)));
   const earlier = new Map<string, number>();
 

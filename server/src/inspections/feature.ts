@@ -26,6 +26,7 @@ import {
   pageOfTasks,
 } from './queries';
 import { readingRoutes } from './readings';
+import { itemChecksRoute } from './round-items';
 import { submitRun } from './runs';
 import { createTemplate, editTemplate } from './templates';
 import { fieldsOf, taskView, templateView } from './views';
@@ -138,6 +139,7 @@ export function inspectionsFeature(services: Services): Feature {
       ...readingRoutes(services.db),
       checklistEditRoute(services.db),
       ...labelRoutes(services),
+      itemChecksRoute(services.db),
     ],
     // Rounds that a fast clock marked overdue go back to pending, so that they alert at the true
     // time.

@@ -4,6 +4,7 @@ import { DAY } from '@safety/domain/common/time';
 import type { OpenHazard } from '@safety/domain/hazards/views';
 
 import { openHazards } from '../hazards/open-hazards';
+import { inBranch } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { loadTemplate, openableTasks } from './queries';
@@ -33,7 +34,7 @@ export async function hazardsOnRoute(
   return openHazards(db, caller, (eb) =>
     eb.or(
       places.map(({ areaId, departmentId }) =>
-        areaId ? eb('areaId', '=', areaId) : eb('departmentId', '=', departmentId),
+        areaId ? eb('areaId', '=', areaId) : inBranch(caller.directory, departmentId),
       ),
     ),
   );

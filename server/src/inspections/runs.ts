@@ -1,4 +1,3 @@
-import { checksOf } from '@safety/domain/checklists/checks';
 import { formatInZone, toIso } from '@safety/domain/common/time';
 import type { NewRun } from '@safety/domain/inspections/api';
 import { judgeRun } from '@safety/domain/inspections/run';
@@ -13,7 +12,7 @@ import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import { answerableCrewId, opensAtOf } from './holders';
 import { advanceTemplate, roundsOwed } from './issue';
-import { recordMarks } from './results';
+import { itemsDetail, listInHistories, recordRun } from './round-items';
 import { aboutTask, fieldsOf, taskView } from './views';
 import { loadRoundToWalk, refuseIfNotWalkable, unissuedRound } from './walks';
 
@@ -54,7 +53,7 @@ export async function submitRun(
   const walked = await loadVersion(db, template.id, version);
   const round = issued ?? unissuedRound(caller, walk, walked);
   refuseIfNotWalkable(caller, round);
-  const recorded = await recordMarks(platform, caller, checksOf(fieldsOf(walked)), body, id);
+  const recorded = await recordRun(platform, caller, fieldsOf(walked), body, id);
 
   const { completedAt, late, clockSuspect } = judgeRun(
     { beganAt: opensAtOf(directory, round), overdueAt: round.overdueAt },
@@ -97,6 +96,7 @@ export async function submitRun(
     templateVersion: version,
     run,
     ...recorded.detail,
+    ...itemsDetail(recorded.results),
   };
   const others = owed.rounds.filter((other) => other.id !== id);
   return {
@@ -108,6 +108,7 @@ export async function submitRun(
             ...[...others, done].map((row) => insert('tasks', row)),
           ]),
       ...recorded.writes,
+      ...listInHistories(id, completedAt, recorded.results),
       emit('task.complete', { author: caller, ...aboutTask(round), detail, was: round }),
     ],
     answer: taskView(directory, done, now),

@@ -50,6 +50,7 @@ declare module '../platform/db/tables' {
       /** Null on a round from before crews, which went to a person. */
       assignTo: Assignment | null;
       crewId: string | null;
+      equipmentType: string | null;
       formerAssigneeIds: Json<string[]>;
       /** The person or crew that held it when it fell overdue. Set only if it was reassigned after that. */
       missedById: string | null;

@@ -2,6 +2,7 @@ import { invalidInput } from '@safety/domain/common/refusal';
 import { instantOn } from '@safety/domain/common/time';
 import { REQUIRED } from '@safety/domain/common/validation';
 import type { TemplateFields } from '@safety/domain/inspections/api';
+import { coveredItems, mostItems } from '@safety/domain/inspections/items';
 import * as refuse from '@safety/domain/inspections/refusals';
 import { missingHolder } from '@safety/domain/inspections/schedule-fields';
 import { departmentName } from '@safety/domain/organisations/directory';
@@ -18,6 +19,16 @@ const checkPlace: Check = ({ directory }, { departmentId, areaId, area }, was) =
     chosen(directory.departments, departmentId, 'departmentId');
   if (areaId && areaId !== was?.areaId) chosen(directory.areas, areaId, 'areaId');
   if (!areaId && !area) throw refuse.placeNeeded();
+};
+
+/** Checked only when it changes, so that a template whose register has grown can still be paused. */
+const checkItemCount: Check = ({ directory }, fields, was) => {
+  const isSame = (['equipmentType', 'areaId', 'departmentId'] as const).every(
+    (key) => fields[key] === was?.[key],
+  );
+  if (isSame && fields.checkPoints.length === was?.checkPoints.length) return;
+  const most = mostItems(fields);
+  if (coveredItems(directory, fields).length > most) throw refuse.tooManyItems(most);
 };
 
 const checkHolder: Check = ({ directory }, fields, was) => {
@@ -53,7 +64,7 @@ const checkDates: Check = ({ directory, now }, fields, was) => {
 
 /** Only what differs from `was` is checked, so a template whose area has gone can still be paused. */
 export const checkTemplate: Check = (caller, fields, was) => {
-  for (const check of [checkPlace, checkHolder, checkShifts, checkDates])
+  for (const check of [checkPlace, checkItemCount, checkHolder, checkShifts, checkDates])
     check(caller, fields, was);
 };
 

@@ -58,6 +58,7 @@ function describe(directory: Directory, template: TaskTemplate): Record<string, 
   const { area, checkPoints, assignTo, active, archived } = template;
   return {
     name: template.title,
+    equipmentType: template.equipmentType ?? undefined,
     department: template.departmentName,
     area,
     assignTo: assignTo === 'person' ? null : assignTo,

@@ -1,6 +1,7 @@
 import { upgradeResults } from '@safety/domain/checklists/marks';
 import { MINUTE, toIso } from '@safety/domain/common/time';
 import type { TemplateFields } from '@safety/domain/inspections/api';
+import { itemsIn, itemsToWalk } from '@safety/domain/inspections/items';
 import { isOutstanding, roundName, stateAt } from '@safety/domain/inspections/model';
 import type { Period } from '@safety/domain/inspections/periods';
 import { roundOf } from '@safety/domain/inspections/round';
@@ -40,6 +41,7 @@ export function templateView(directory: Directory, row: TemplateRow): TaskTempla
     assigneeName: memberName(directory, fields.assigneeId),
     crewName: personOrCrewName(directory, fields.crewId),
     crewIds: crewIdsFor(directory, fields),
+    items: itemsToWalk(directory, fields),
     archived: row.archivedAt !== null,
     placeArchived,
     nextRound: next && (nextRound(fields, next, timetableOf(directory))?.key ?? null),
@@ -63,6 +65,7 @@ export function newTaskRow(
     late: ____,
     crewName: _crewName,
     crewIds: _crewIds,
+    items: _items,
     ...round
   } = roundOf(template, period, timetable);
   return {
@@ -72,6 +75,7 @@ export function newTaskRow(
     points: round.points ? toJson(round.points) : null,
     checklistId: round.checklistId ?? null,
     checklistVersion: round.checklistVersion ?? null,
+    equipmentType: round.equipmentType ?? null,
     formerAssigneeIds: toJson([]),
     opensAt,
     remindAt: remindMinutes && Math.max(opensAt, dueAt - remindMinutes * MINUTE),
@@ -105,6 +109,8 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     overdueAt,
     ...copied
   } = row;
+  const checkPoints = fromJson(row.checkPoints);
+  const results = upgradeResults(fromJson(row.results));
   const crewId = answerableCrewId(directory, row);
   const missedById = missedBy({ ...row, crewId }, now);
   return {
@@ -116,13 +122,14 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     assigneeName: memberName(directory, row.assigneeId),
     missedById,
     missedByName: personOrCrewName(directory, missedById),
-    checkPoints: fromJson(row.checkPoints),
+    checkPoints,
+    items: row.run ? itemsIn(results) : itemsToWalk(directory, { ...row, checkPoints }),
     points: fromJson(row.points),
     overdueAt: toIso(overdueAt),
     state: isOutstanding(row) ? stateAt(overdueAt, now) : row.state,
     late: completedAt !== null && completedAt >= overdueAt,
     completedAt: toIso(completedAt),
-    results: upgradeResults(fromJson(row.results)),
+    results,
     run: fromJson(row.run),
     waiver: fromJson(row.waiver),
   };

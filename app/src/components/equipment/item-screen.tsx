@@ -10,11 +10,14 @@ import { HistoryLink } from '@/components/audit/history-link';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
+import { useRounds } from '@/components/inspections/use-rounds';
 import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
 import { useCan } from '@/hooks/use-membership';
 
+import { ChecksDue, ItemOfRound } from './item-checks';
 import { ItemActions, ItemFacts } from './item-facts';
+import { ItemHistory } from './item-history';
 import { OpenHazardRows } from './open-hazard-rows';
 
 interface ItemScreenProps {
@@ -27,6 +30,10 @@ export function ItemScreen({ id, scanned }: ItemScreenProps): ReactNode {
   const { t } = useTranslation();
   const query = useApi(equipmentApi.get, { params: { id } });
   const reports = useCan('hazard.report');
+  const rounds = useRounds().due.filter(({ items }) => items?.some((item) => item.id === id));
+  const [round] = rounds;
+  const listed = round?.items?.find((item) => item.id === id);
+  const checks = <ChecksDue {...{ id, rounds, scanned }} />;
   const title = t('equipment:about');
 
   if (scanned && query.error instanceof ApiError && query.error.status === 404) {
@@ -59,16 +66,24 @@ export function ItemScreen({ id, scanned }: ItemScreenProps): ReactNode {
       footer={reports ? footer : null}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
-        {(item) => (
-          <>
-            <ItemFacts item={item} />
-            <OpenHazardRows hazards={item.openHazards} />
-            <ItemActions item={item} />
-            <HistoryLink entityId={id} />
-          </>
-        )}
-      </QueryView>
+      {!query.data && round && listed ? (
+        <ItemOfRound item={listed} round={round} offline={!query.isFetching}>
+          {checks}
+        </ItemOfRound>
+      ) : (
+        <QueryView query={query}>
+          {(item) => (
+            <>
+              <ItemFacts item={item} />
+              {checks}
+              <OpenHazardRows hazards={item.openHazards} />
+              <ItemActions item={item} />
+              <ItemHistory id={id} />
+              <HistoryLink entityId={id} />
+            </>
+          )}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '../../common/time';
 import { EMPTY_ROSTER } from '../../shifts/roster';
 import { offeredAt, roundsAt } from '../agenda';
 import { labelIn, labelLink } from '../labels';
-import { judgeRun } from '../run';
+import { judgeRun, timeWalked } from '../run';
 import { SCHEDULE_DEFAULTS } from '../schedule-fields';
 
 const TIMETABLE = { timeZone: 'Asia/Shanghai', roster: EMPTY_ROSTER };
@@ -73,4 +73,10 @@ test('a label is read under any server name, and other codes are not', () => {
   for (const other of ['area-1', 'https://safety.example/join?code=1', 'WIFI:S:/scan/x']) {
     expect(labelIn(other)).toBeNull();
   }
+});
+
+test('the time that a round took leaves out the weeks for which it was put aside', () => {
+  const run = { startedAt: '2027-03-10T01:00:00Z', finishedAt: '2027-03-29T01:10:00Z' };
+  const marks = ['2027-03-29T01:00:00Z', '2027-03-10T01:01:00Z'].map((markedAt) => ({ markedAt }));
+  expect(timeWalked(run, marks)).toBe(11 * MINUTE);
 });

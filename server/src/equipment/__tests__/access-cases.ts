@@ -1,4 +1,5 @@
 import { equipmentApi } from '@safety/domain/equipment/api';
+import { itemChecksApi } from '@safety/domain/equipment/checks';
 
 import { type AccessCase, MEMBERS, OVERSEERS } from '../../__tests__/support/access';
 import { addItem, itemBody } from './support';
@@ -12,6 +13,7 @@ const onItem =
 export const cases: AccessCase[] = [
   { endpoint: equipmentApi.list, allowed: MEMBERS },
   { endpoint: equipmentApi.types, allowed: MEMBERS },
+  { endpoint: itemChecksApi.list, allowed: MEMBERS, request: onItem() },
   { endpoint: equipmentApi.get, allowed: MEMBERS, request: onItem() },
   {
     endpoint: equipmentApi.create,

@@ -63,6 +63,18 @@ test("a workbook's date cells are read as the day that they hold, however they a
   expect((await register()).map(({ scrapDate }) => scrapDate)).toEqual(Array(4).fill('2027-04-03'));
 });
 
+test("a date with its year last is read in the order that the file's other dates show", async () => {
+  const dates = ['25/12/2027', '3/4/2027', '"Mar 5, 2027"', '5 March 2027'];
+  const rows = dates.map((date, at) => `FE-${at},Extinguisher,Workshop,${date}`);
+  await send(['Code,Type,Area,Scrap date', ...rows].join('\n'));
+  expect((await register()).map(({ scrapDate }) => scrapDate)).toEqual([
+    '2027-12-25',
+    '2027-04-03',
+    '2027-03-05',
+    '2027-03-05',
+  ]);
+});
+
 test('the template imports once its area exists', async () => {
   const body = { name: 'Line 1', departmentId: plant.workshop.id };
   await plant.admin.call(organisationApi.createArea, { body });

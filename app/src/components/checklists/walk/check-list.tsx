@@ -23,7 +23,7 @@ import { ItemBar } from './item-bar';
 import { LinkHazardSheet } from './link-hazard-sheet';
 import { MoreSheet } from './more-sheet';
 import { PointCard } from './point-card';
-import { type MarkingOptions, useMarking } from './use-marking';
+import { hazardsFor, type MarkingOptions, useMarking } from './use-marking';
 
 // Keeps a field that is being typed in clear of the screen's footer.
 const ABOVE_FOOTER = 160;
@@ -34,6 +34,7 @@ function Scroller(props: object): ReactNode {
 
 export interface CheckListHandle {
   showFirstUnmarked: () => void;
+  showItem: (id: string) => void;
 }
 
 interface CheckListProps extends MarkingOptions {
@@ -73,6 +74,7 @@ export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
   }
 
   useImperativeHandle(ref, () => ({
+    showItem: openItem,
     showFirstUnmarked() {
       const index = checks.findIndex((check) => left.includes(check));
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true });
@@ -139,7 +141,7 @@ export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
       {opened?.what === 'link' ? (
         <LinkHazardSheet
           point={checkName(opened.check.point.text, opened.check.item)}
-          known={knownHazards}
+          known={hazardsFor(opened.check, knownHazards)}
           chosen={mark?.hazard?.id}
           onClose={marking.close}
           onReport={() => marking.report(opened.check)}

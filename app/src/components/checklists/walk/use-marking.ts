@@ -29,6 +29,11 @@ export interface MarkingOptions {
   knownHazards: LinkedHazard[];
 }
 
+/** One item's fault is not offered for another item's check. */
+export function hazardsFor({ item }: Check, known: LinkedHazard[]): LinkedHazard[] {
+  return known.filter(({ equipmentId }) => !item || !equipmentId || equipmentId === item.id);
+}
+
 /** What a card can do. The object never changes, so marking one card redraws no other. */
 export interface Marking {
   /** Any result but a hazard. */
@@ -77,7 +82,8 @@ export function useMarking(options: MarkingOptions): { marking: Marking; opened:
     }
 
     function hazard(check: Check, mark = markOf(check)): void {
-      if (latest.current.knownHazards.length > 0) return setOpened({ what: 'link', check });
+      const known = hazardsFor(check, latest.current.knownHazards);
+      if (known.length > 0) return setOpened({ what: 'link', check });
       close();
       latest.current.onReport(check, mark);
     }

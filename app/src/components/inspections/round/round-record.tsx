@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@safety/domain/common/time';
+import { timeWalked } from '@safety/domain/inspections/run';
 import type { Run, Task } from '@safety/domain/inspections/views';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,9 @@ import { NotWalkedNotice } from './not-walked-notice';
 import { RoundResults } from './round-results';
 import { RoundSummary } from './round-summary';
 
-function RunFacts({ run, queued }: { run: Run; queued: boolean }): ReactNode {
+function RunFacts({ run, took, queued }: { run: Run; took: number; queued: boolean }): ReactNode {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
-  const took = Date.parse(run.finishedAt) - Date.parse(run.startedAt);
   const [minutes, seconds] = [Math.floor(took / MINUTE), Math.floor((took % MINUTE) / SECOND)];
   const facts = {
     by: run.byName,
@@ -48,7 +48,9 @@ export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): 
   const { run } = task;
   return (
     <>
-      <RoundSummary task={task}>{run ? <RunFacts run={run} queued={queued} /> : null}</RoundSummary>
+      <RoundSummary task={task}>
+        {run ? <RunFacts run={run} took={timeWalked(run, task.results)} queued={queued} /> : null}
+      </RoundSummary>
       {run?.clockSuspect ? <Banner tone="warning" message={t('inspections:run.clock')} /> : null}
       {run ? null : <NotWalkedNotice task={task} />}
       <RoundResults task={task} />

@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 import { reportPrefill } from '@/components/checklists/walk/draft-marks';
 import { confirm } from '@/components/ui/confirm';
-import { toast } from '@/components/ui/toast';
+import { useNow } from '@/hooks/use-now';
 import { serverNow } from '@/lib/time/clock';
 import { discard } from '@/services/outbox.service';
 import {
   beginRound,
   type DraftMark,
   dropDraft,
+  hasLapsed,
   markCheck,
-  recordScan,
   type RoundDraft,
   useRoundDrafts,
 } from '@/stores/round-drafts';
@@ -30,14 +30,15 @@ interface Walk {
   mark: (check: Check, mark: DraftMark | undefined) => void;
   /** The report screen marks the check once the report is safe. */
   report: (check: Check, mark: DraftMark | undefined) => void;
-  scanned: (areaId: string) => void;
   submit: () => void;
   discard: () => Promise<void>;
 }
 
 export function useWalk(task: Task): Walk {
   const { t } = useTranslation();
-  const draft = useRoundDrafts()[task.id];
+  const stored = useRoundDrafts()[task.id];
+  const now = useNow();
+  const draft = stored && !hasLapsed(stored, now) ? stored : undefined;
   const refused = useQueuedRuns().get(task.id);
   const [openedAt] = useState(serverNow);
 
@@ -63,10 +64,6 @@ export function useWalk(task: Task): Walk {
         beginRound(task, openedAt);
         router.push({ pathname: '/report', params });
       });
-    },
-    scanned(areaId) {
-      if (areaId === task.areaId) tryToSave(() => recordScan(task));
-      else toast.error(t('inspections:scan.elsewhere', { area: task.area }));
     },
     submit() {
       if (draft) tryToSave(() => queueRun(draft, refused));

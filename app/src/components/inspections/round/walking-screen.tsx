@@ -1,8 +1,7 @@
 import type { Check } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,16 +11,15 @@ import { CheckList, type CheckListHandle } from '@/components/checklists/walk/ch
 import { Screen } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
-import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-membership';
 import type { DraftMarks, LinkedHazard } from '@/stores/round-drafts';
 
-import { ScanButton } from '../scan-button';
 import { useLastReadings } from '../use-last-readings';
 import { useOpenHazards } from '../use-open-hazards';
 import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
 import { RoundProgress, useRoundProgress } from './round-progress';
+import { RoundScanButton, ScannedNotice } from './round-scan';
 import { RoundSummary } from './round-summary';
 import { useWalk } from './use-walk';
 
@@ -30,7 +28,6 @@ const NO_MARKS: DraftMarks = {};
 /** There is deliberately no way to mark every point at once. */
 export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
-  const { dateTime } = useFormat();
   const { group } = useLocalSearchParams<{ group?: string }>();
   const me = useMe();
   const walk = useWalk(task);
@@ -43,22 +40,24 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
 
   const known = new Map<string, LinkedHazard>();
   for (const mark of Object.values(marks)) if (mark?.hazard) known.set(mark.hazard.id, mark.hazard);
-  for (const { id, title, number } of useOpenHazards(task)) known.set(id, { id, title, number });
+  for (const { id, title, number, equipmentId } of useOpenHazards(task)) {
+    known.set(id, { id, title, number, equipmentId });
+  }
 
-  const scanButton = task.areaId ? (
-    <ScanButton onArea={walk.scanned} onItem={(id) => router.push(`/scan/equipment/${id}`)} />
-  ) : null;
+  const scanning = { task, onItem: (id: string) => list.current?.showItem(id) };
+  // A walker goes from label to label, so the button stays in reach.
+  const scansItems = Boolean(walked.items?.length);
+  const scanButton = scansItems ? null : (
+    <RoundScanButton {...scanning} compact={Boolean(scannedAt)} />
+  );
   const header = (
     <>
       <QueueNotice queued={walk.refused} />
       <RoundSummary task={task}>
         {scannedAt ? (
-          <Banner
-            testID="scanned"
-            tone="success"
-            icon={ScanLine}
-            message={t('inspections:round.scannedAt', { time: dateTime(scannedAt, 'HH:mm') })}
-          />
+          <ScannedNotice task={task} at={scannedAt}>
+            {scanButton}
+          </ScannedNotice>
         ) : (
           scanButton
         )}
@@ -72,6 +71,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
     <>
       <RoundProgress draft={{ task: walked, marks }} />
       <View className="flex-row gap-3">
+        {scansItems && left > 0 ? <RoundScanButton {...scanning} compact /> : null}
         <Button
           testID="submit-round"
           className="min-h-14 flex-1"

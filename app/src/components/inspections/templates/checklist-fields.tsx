@@ -18,6 +18,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useApi, useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
+import { EquipmentField } from './equipment-field';
 import type { TemplateFormProps } from './form-props';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
@@ -125,6 +126,7 @@ export function ChecklistFields({ form }: TemplateFormProps): ReactNode {
       ) : (
         <TypedLines form={form} />
       )}
+      <EquipmentField control={control} name="equipmentType" />
     </Card>
   );
 }
