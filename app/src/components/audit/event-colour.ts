@@ -13,6 +13,8 @@ const STEPS: Record<string, ColorToken> = {
   overdue: 'warning-solid',
   escalate: 'warning-solid',
   remind: 'warning-solid',
+  nudge: 'warning-solid',
+  comment: 'neutral-solid',
   dismiss: 'neutral-solid',
 };
 

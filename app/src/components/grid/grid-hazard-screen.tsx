@@ -13,9 +13,11 @@ import { QueryView } from '@/components/common/query-view';
 import { goBack, Screen } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
 import { AttemptCards } from '@/components/hazards/detail/attempt-cards';
+import { DisclosureCard } from '@/components/hazards/detail/disclosure-card';
 import { EvidenceCard } from '@/components/hazards/detail/evidence-card';
 import { FactsCard } from '@/components/hazards/detail/facts-card';
 import { PlanCard } from '@/components/hazards/detail/plan-card';
+import { RecheckCard } from '@/components/hazards/detail/recheck-card';
 import { SummaryCard } from '@/components/hazards/detail/summary-card';
 import { TimelineCard } from '@/components/hazards/detail/timeline-card';
 import { Button } from '@/components/ui/button';
@@ -48,6 +50,8 @@ function Cards({ hazard, onLower }: CardsProps): ReactNode {
       <AttemptCards {...card} />
       <EvidenceCard {...card} source={gridApi.hazard} />
       <PlanCard {...card} />
+      <DisclosureCard {...card} />
+      <RecheckCard {...card} />
       <FactsCard {...card} />
       {GRID_MOVES.filter((move) => hazard.moves.includes(move)).map((move) => (
         <Button

@@ -12,9 +12,10 @@ import { useFormat } from '@/hooks/use-format';
 import { formatPosition } from '@/lib/evidence/capture';
 import { useLanguage } from '@/lib/i18n';
 
+import { CardAction } from './card-action';
 import type { DetailCardProps } from './card-props';
 
-export function FactsCard({ hazard }: DetailCardProps): ReactNode {
+export function FactsCard({ hazard, onMove }: DetailCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
@@ -27,8 +28,11 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
     cost: formatYuan(hazard.costYuan),
     deadline,
     ...otherDeadlines(hazard),
+    orderedDeadline: hazard.orderedDeadline,
+    documentNumber: hazard.documentNumber,
+    finder: hazard.finder,
     reporter: hazard.reporterName,
-    foundAt: format.dateTime(hazard.foundAt),
+    foundAt: format.dateTime(hazard.foundAt, hazard.finder ? 'yyyy-MM-dd' : undefined),
     reportedAt: format.dateTime(hazard.createdAt),
     category: categoryName(hazard.category)[language],
     source: SOURCE_NAMES[hazard.source][language],
@@ -38,7 +42,15 @@ export function FactsCard({ hazard }: DetailCardProps): ReactNode {
   };
   const names = Object.keys(facts) as (keyof typeof facts)[];
   return (
-    <Card testID="hazard-facts" title={t('hazards:detail.facts')}>
+    <Card
+      testID="hazard-facts"
+      title={t('hazards:detail.facts')}
+      action={
+        hazard.moves.includes('correct') ? (
+          <CardAction move="correct" label={t('hazards:move.correct.action')} onMove={onMove} />
+        ) : null
+      }
+    >
       <View className="-mx-1 flex-row flex-wrap gap-y-3">
         {names.map((name) =>
           facts[name] ? (

@@ -20,11 +20,15 @@ import type { SheetMove } from '../moves/move-sheet';
 import { MOVE_SHEETS } from '../moves/sheets';
 import { AttemptCards } from './attempt-cards';
 import type { DetailCardProps } from './card-props';
+import { DisclosureCard } from './disclosure-card';
 import { EvidenceCard } from './evidence-card';
 import { FactsCard } from './facts-card';
 import { PlanCard } from './plan-card';
+import { RecheckCard } from './recheck-card';
+import { RelatedHazards } from './related-hazards';
 import { StartOnOpening } from './start-on-opening';
 import { SummaryCard } from './summary-card';
+import { TimeRequestCard } from './time-request-card';
 import { TimelineCard } from './timeline-card';
 
 /** Two columns at a desk: what happened, and the record of it. One after the other on a phone. */
@@ -35,19 +39,23 @@ function Cards(props: DetailCardProps): ReactNode {
       <View className={wide ? 'flex-3 gap-3' : 'gap-3'}>
         <StartOnOpening {...props} />
         <SummaryCard {...props} />
+        <TimeRequestCard {...props} />
+        <RecheckCard {...props} />
         <AttemptCards {...props} />
         <EvidenceCard {...props} />
         <HazardItem hazard={props.hazard} />
         <RoundOrigin hazard={props.hazard} />
         <AlarmOrigin hazard={props.hazard} />
         <PlanCard {...props} />
+        <DisclosureCard {...props} />
+        <RelatedHazards hazard={props.hazard} />
       </View>
       <View className={wide ? 'flex-2 gap-3' : 'gap-3'}>
         <FactsCard {...props} />
         <MoveButtons {...props} kind="adjustments" />
         <AlertedCard hazard={props.hazard} />
         <HazardPapers hazard={props.hazard} />
-        <TimelineCard {...props} />
+        <TimelineCard {...props} takesComments />
         <HazardHistoryLink hazard={props.hazard} />
       </View>
     </View>

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { useLanguage } from '@/lib/i18n';
 
+import { CardAction } from './card-action';
 import type { DetailCardProps } from './card-props';
 
 export function PlanCard({ hazard, onMove }: DetailCardProps): ReactNode {
@@ -18,21 +18,13 @@ export function PlanCard({ hazard, onMove }: DetailCardProps): ReactNode {
   const missing = hazard.state === 'dismissed' ? [] : missingPlanParts(level, plan);
   const editable = hazard.moves.includes('plan');
   if (!editable && filled.length === 0 && missing.length === 0) return null;
-  const edit = (
-    <Button
-      testID="move-plan"
-      variant="ghost"
-      className="-mx-3 -my-2"
-      label={t(filled.length > 0 ? 'common:edit' : 'hazards:plan.add')}
-      onPress={() => onMove('plan')}
-    />
-  );
+  const label = t(filled.length > 0 ? 'common:edit' : 'hazards:plan.add');
   return (
     <Card
       testID="hazard-plan"
       className="gap-3"
       title={t(level === 'major' ? 'hazards:plan.majorTitle' : 'hazards:plan.title')}
-      action={editable ? edit : null}
+      action={editable ? <CardAction move="plan" label={label} onMove={onMove} /> : null}
     >
       {filled.map((part) => (
         <LabelledValue key={part} label={PLAN_PART_NAMES[part][language]} value={plan[part]} />

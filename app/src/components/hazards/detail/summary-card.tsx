@@ -2,6 +2,8 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { isOpen, STATE_NAMES } from '@safety/domain/hazards/model';
 import { router } from 'expo-router';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +14,11 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { LabelledValue } from '@/components/ui/labelled-value';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { hasForwardMove } from '../moves/move-buttons';
+import { CardAction } from './card-action';
 import type { DetailCardProps } from './card-props';
 import { ProgressSteps } from './progress-steps';
 
@@ -26,16 +28,21 @@ const ENDED_LOOK = { fill: 'bg-inset', text: 'text-heading', icon: 'heading' } a
 function Situation({ hazard }: Pick<DetailCardProps, 'hazard'>): ReactNode {
   const { t } = useTranslation();
   const { state, duplicateOf } = hazard;
+  const original = hazard.related?.original;
   const attempt = hazard.rectifications.at(-1);
   if (duplicateOf) {
     return (
       <Banner
         tone="neutral"
         message={t('hazards:detail.duplicateOf', { number: duplicateOf.number })}
-        action={{
-          label: t('hazards:detail.view'),
-          onPress: () => router.push(`/hazards/${duplicateOf.id}`),
-        }}
+        action={
+          original
+            ? {
+                label: t('hazards:detail.view'),
+                onPress: () => router.push(`/hazards/${original.id}`),
+              }
+            : undefined
+        }
       />
     );
   }
@@ -57,7 +64,7 @@ function Situation({ hazard }: Pick<DetailCardProps, 'hazard'>): ReactNode {
   );
 }
 
-export function SummaryCard({ hazard }: DetailCardProps): ReactNode {
+export function SummaryCard({ hazard, onMove }: DetailCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { instructions } = hazard;
@@ -78,12 +85,20 @@ export function SummaryCard({ hazard }: DetailCardProps): ReactNode {
         <Text selectable role="heading" variant="title">
           {hazard.title}
         </Text>
+        {open && instructions ? (
+          <Banner
+            testID="instructions"
+            icon={ClipboardList}
+            title={t('hazards:detail.instructions', { name: instructions.byName })}
+            message={instructions.text}
+          />
+        ) : null}
         {hazard.description ? (
           <Text selectable className="text-body">
             {hazard.description}
           </Text>
         ) : null}
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           <Badge
             solid
             testID="hazard-state"
@@ -105,15 +120,17 @@ export function SummaryCard({ hazard }: DetailCardProps): ReactNode {
               label={t('hazards:escalated', { level: hazard.escalationLevel })}
             />
           ) : null}
+          {hazard.repeat ? (
+            <Badge testID="repeat" tone="warning" icon={Repeat} label={t('hazards:repeat.badge')} />
+          ) : null}
+          {hazard.moves.includes('nudge') ? (
+            <View className="ml-auto">
+              <CardAction move="nudge" label={t('hazards:move.nudge.action')} onMove={onMove} />
+            </View>
+          ) : null}
         </View>
         <ProgressSteps state={hazard.state} />
         <Situation hazard={hazard} />
-        {open && instructions ? (
-          <LabelledValue
-            label={t('hazards:detail.instructions', { name: instructions.byName })}
-            value={instructions.text}
-          />
-        ) : null}
       </View>
     </Card>
   );

@@ -13,21 +13,31 @@ import { TimelineEntry } from '@/components/ui/timeline-entry';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/lib/i18n';
 
+import { CardAction } from './card-action';
 import type { DetailCardProps } from './card-props';
 
 const STEP_NAMES: Record<string, Bilingual> = HAZARD_STEP_NAMES;
 
 // Left out of the timeline: a step's name implies the state, and the rest are shown above.
-const SHOWN_ABOVE = ['state', 'description', 'category', 'area', 'department'];
+const SHOWN_ABOVE = ['state', 'description', 'category', 'area', 'department', 'comment'];
 
 const nameOf = (event: AuditEvent): Bilingual => STEP_NAMES[event.action] ?? phraseFor(event);
 
-export function TimelineCard({ hazard }: DetailCardProps): ReactNode {
+export function TimelineCard(props: DetailCardProps & { takesComments?: boolean }): ReactNode {
+  const { hazard, onMove, takesComments } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
   return (
-    <Card testID="hazard-timeline" title={t('hazards:detail.timeline')}>
+    <Card
+      testID="hazard-timeline"
+      title={t('hazards:detail.timeline')}
+      action={
+        takesComments ? (
+          <CardAction move="comment" label={t('hazards:move.comment.action')} onMove={onMove} />
+        ) : null
+      }
+    >
       {hazard.timeline.map((event) => (
         <TimelineEntry
           key={event.id}
@@ -35,9 +45,10 @@ export function TimelineCard({ hazard }: DetailCardProps): ReactNode {
           color={eventColour(event)}
           title={nameOf(event)[language]}
           actor={event.actorName ?? SYSTEM_NAME[language]}
+          note={event.detail.comment as string | undefined}
           time={format.dateTime(event.at)}
         >
-          <EventDetails event={event} omit={SHOWN_ABOVE} />
+          <EventDetails event={event} omit={event.action === 'correct' ? [] : SHOWN_ABOVE} />
         </TimelineEntry>
       ))}
     </Card>

@@ -13,6 +13,7 @@ import { useZodForm } from '@/hooks/use-zod-form';
 import { useSession } from '@/stores/session';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
+import { PastTheOrder } from './past-the-order';
 
 export function AssignSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function AssignSheet(props: MoveProps): ReactNode {
         min={today}
         max={isOwn ? byDefault : undefined}
       />
+      <PastTheOrder hazard={props.hazard} deadline={deadline} />
       {needsReason || reason ? (
         <TextField
           multiline

@@ -33,6 +33,7 @@ const FORWARD: MoveButton[] = [
 const ADJUSTMENTS: MoveButton[] = [
   { move: 'reassign', icon: Users, variant: 'outline' },
   { move: 'extend', icon: CalendarPlus, variant: 'outline' },
+  { move: 'ask_time', icon: CalendarPlus, variant: 'outline' },
   { move: 'regrade', icon: ArrowUpDown, variant: 'outline' },
   { move: 'dismiss', icon: Ban, variant: 'outline' },
 ];

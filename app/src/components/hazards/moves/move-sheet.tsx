@@ -14,10 +14,7 @@ import { useApi } from '@/hooks/use-api';
 import type { ZodForm } from '@/hooks/use-zod-form';
 
 /** `start` has no sheet: it happens when the assignee opens the hazard. */
-export type SheetMove = Exclude<
-  HazardMove,
-  'start' | 'correct' | 'comment' | 'nudge' | 'ask_time' | 'refuse_time' | 'disclose' | 'recheck'
->;
+export type SheetMove = Exclude<HazardMove, 'start'>;
 
 /** What the sheet of every move is given. */
 export interface MoveProps {

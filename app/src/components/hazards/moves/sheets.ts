@@ -2,12 +2,18 @@ import type { ComponentType } from 'react';
 
 import { AcceptSheet } from './accept-sheet';
 import { AssignSheet } from './assign-sheet';
+import { CommentSheet } from './comment-sheet';
+import { CorrectSheet } from './correct-sheet';
+import { DiscloseSheet } from './disclose-sheet';
 import { DismissSheet } from './dismiss-sheet';
-import { ExtendSheet } from './extend-sheet';
+import { AskTimeSheet, ExtendSheet } from './extend-sheet';
 import type { MoveProps, SheetMove } from './move-sheet';
+import { NudgeSheet } from './nudge-sheet';
 import { PlanSheet } from './plan-sheet';
 import { ReassignSheet } from './reassign-sheet';
+import { RecheckSheet } from './recheck-sheet';
 import { RectifySheet } from './rectify-sheet';
+import { RefuseTimeSheet } from './refuse-time-sheet';
 import { RegradeSheet } from './regrade-sheet';
 import { RejectSheet } from './reject-sheet';
 
@@ -21,4 +27,11 @@ export const MOVE_SHEETS: Record<SheetMove, ComponentType<MoveProps>> = {
   regrade: RegradeSheet,
   dismiss: DismissSheet,
   plan: PlanSheet,
+  correct: CorrectSheet,
+  comment: CommentSheet,
+  nudge: NudgeSheet,
+  ask_time: AskTimeSheet,
+  refuse_time: RefuseTimeSheet,
+  disclose: DiscloseSheet,
+  recheck: RecheckSheet,
 };

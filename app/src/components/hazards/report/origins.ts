@@ -32,6 +32,8 @@ export function originOf({
   point,
   alarmId,
   equipmentId,
+  recurrenceOf,
+  documentNumber,
 }: Record<string, unknown>): ReportOrigin {
   if (typeof taskId === 'string') {
     return {
@@ -48,6 +50,17 @@ export function originOf({
       params: { id: alarmId },
       href: `/report?alarmId=${encodeURIComponent(alarmId)}`,
     };
+  }
+  if (typeof recurrenceOf === 'string') {
+    return {
+      endpoint: hazardApi.reportRecurrence,
+      params: { id: recurrenceOf },
+      href: `/report?recurrenceOf=${encodeURIComponent(recurrenceOf)}`,
+    };
+  }
+  if (typeof documentNumber === 'string') {
+    const href = `/report?documentNumber=${encodeURIComponent(documentNumber)}`;
+    return { endpoint: hazardApi.report, params: {}, href };
   }
   // Each item has its own draft, so that a report begun elsewhere is not taken for this item's.
   const item =

@@ -31,7 +31,7 @@ export function ProblemFields({ form, places }: ProblemFieldsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { control, setValue } = form;
-  const [level, title] = useWatch({ control, name: ['level', 'title'] });
+  const [level, title, outside] = useWatch({ control, name: ['level', 'title', 'outside'] });
   const { field: category, fieldState } = useController({ control, name: 'category' });
   const structure = useStructure().data;
   const options = ((places ?? structure)?.categories ?? DEFAULT_CATEGORIES).map((value) => ({
@@ -91,7 +91,7 @@ export function ProblemFields({ form, places }: ProblemFieldsProps): ReactNode {
         control={control}
         name="level"
         label={t('hazards:field.level')}
-        hint={t(`hazards:report.${level}`, { day })}
+        hint={outside ? undefined : t(`hazards:report.${level}`, { day })}
         options={HAZARD_LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value][language] }))}
       />
       <TextField

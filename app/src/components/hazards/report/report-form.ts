@@ -1,4 +1,5 @@
 import { reportFields } from '@safety/domain/hazards/api';
+import { outsideFinding } from '@safety/domain/hazards/outside';
 import { z } from 'zod';
 
 import { photos } from '@/components/evidence/photos-field';
@@ -23,6 +24,7 @@ export const EMPTY_REPORT: ReportValues = {
   category: '',
   title: '',
   description: '',
+  outside: null,
 };
 
 const PREFILLED = [
@@ -42,7 +44,11 @@ export function prefillOf(params: Record<string, unknown>): Partial<ReportValues
       ? reportFields.shape.level.safeParse(params.level).success
       : typeof params[name] === 'string' && params[name] !== '',
   );
-  return Object.fromEntries(given.map((name) => [name, params[name]]));
+  const outside = outsideFinding.safeParse(params).data;
+  return {
+    ...Object.fromEntries(given.map((name) => [name, params[name]])),
+    ...(outside && { outside }),
+  };
 }
 
 /** A refused report, as its form held it. */

@@ -1,3 +1,4 @@
+import { hazardApi } from '@safety/domain/hazards/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { DraftNotices } from '../draft-notices';
 import { originOf, type ReportOrigin } from './origins';
+import { OutsideFields } from './outside-fields';
 import { PlaceFields } from './place-fields';
 import { ProblemFields } from './problem-fields';
 import {
@@ -136,6 +138,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       </Card>
       <PlaceFields form={form} places={origin.places} hasDepartment={origin.hasDepartment} />
       <ProblemFields form={form} places={origin.places} />
+      {origin.endpoint === hazardApi.report ? <OutsideFields form={form} /> : null}
     </Screen>
   );
 }
