@@ -1,3 +1,4 @@
+import { shiftApi } from '@safety/domain/shifts/api';
 import { expect } from '@playwright/test';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
@@ -145,6 +146,9 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       { route: '/questions/[id]', id: first(questionApi.list) },
       { route: '/tasks/templates/[id]', id: first(templateApi.list) },
       { route: '/checklists/[id]', id: first(checklistApi.list) },
+      { route: '/shifts', sheets: ['add-swap'] },
+      { route: '/shifts/crews/[id]', id: async (_, server) => (await (await signInToDemo(server, CAST.officer)).call(shiftApi.roster)).crews[0]!.id },
+      { route: '/admin/calendar', sheets: ['add', 'rest-days'] },
       { route: '/tasks/all', sheets: ['open-filter'] },
       { route: '/devices' },
       { route: '/devices', desktop: true },

@@ -1,3 +1,5 @@
+import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
+import { createTemplates } from './bulk';
 import { pathTo } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
@@ -66,6 +68,7 @@ function templateRoutes(db: Database): Route[] {
       items: await hazardsOnRoute(db, caller, params.id),
     })),
     decide(templateApi.create, ({ caller, body }) => createTemplate(db, caller, body)),
+    decide(bulkTemplateApi.create, ({ caller, body }) => createTemplates(db, caller, body)),
     decide(templateApi.update, ({ caller, params, body }) =>
       editTemplate(db, caller, params.id, body),
     ),

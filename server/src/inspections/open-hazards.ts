@@ -1,3 +1,4 @@
+import { goesToCaller } from './walks';
 import { oversees } from '@safety/domain/accounts/access';
 import { notFound } from '@safety/domain/common/refusal';
 import { DAY } from '@safety/domain/common/time';
@@ -27,7 +28,7 @@ export async function hazardsOnRoute(
     .where('templateId', '=', templateId)
     .where((eb) => eb('state', '=', 'overdue').or('overdueAt', '>', caller.now - STILL_A_WALKER))
     .execute();
-  if (fields.assigneeId === caller.userId || oversees(caller, fields.departmentId)) {
+  if (goesToCaller(caller, fields) || oversees(caller, fields.departmentId)) {
     places.push(fields);
   }
   if (places.length === 0) throw notFound();

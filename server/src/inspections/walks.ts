@@ -24,7 +24,7 @@ interface Walk {
   stored: TaskRow | undefined;
 }
 
-function goesToCaller(
+export function goesToCaller(
   { directory, userId }: Caller,
   assigned: Parameters<typeof crewIdsFor>[1] & { assigneeId: string | null },
 ): boolean {

@@ -35,6 +35,14 @@ export function MultiPickerField<Values extends FieldValues, Output>(
   const found = options.filter(matching(search));
   const names = options.filter(({ value }) => chosen.includes(value)).map((option) => option.label);
 
+  const hasAllFound = found.every(({ value }) => chosen.includes(value));
+
+  function toggleFound(): void {
+    const values = found.map(({ value }) => value);
+    const others = chosen.filter((value) => !values.includes(value));
+    field.onChange(hasAllFound ? others : [...others, ...values]);
+  }
+
   function close(): void {
     setOpen(false);
     setSearch('');
@@ -65,6 +73,14 @@ export function MultiPickerField<Values extends FieldValues, Output>(
             testID="picker-search"
             placeholder={t('common:search')}
             onSearch={setSearch}
+          />
+        ) : null}
+        {options.length >= SEARCH_FROM && found.length > 0 ? (
+          <Button
+            testID={`${testID}-all`}
+            variant="outline"
+            label={t(hasAllFound ? 'common:selectNone' : 'common:selectAll', { number: found.length })}
+            onPress={toggleFound}
           />
         ) : null}
         <Choices

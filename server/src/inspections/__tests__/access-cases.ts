@@ -1,3 +1,6 @@
+import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
+import { checklistApi } from '@safety/domain/checklists/api';
+import { starterChecklist } from '@safety/domain/checklists/starters';
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
 
 import { type AccessCase, MEMBERS, OVERSEERS } from '../../__tests__/support/access';
@@ -24,6 +27,14 @@ export const cases: AccessCase[] = [
     endpoint: templateApi.create,
     allowed: AUTHORS,
     request: ({ plant }) => ({ body: templateBody(plant) }),
+  },
+  {
+    endpoint: bulkTemplateApi.create,
+    allowed: AUTHORS,
+    async request({ plant }) {
+      const { id } = await plant.officer.call(checklistApi.create, { body: starterChecklist('forklift', 'en') });
+      return { body: { recurrence: 'yearly', pairs: [{ checklistId: id, areaId: plant.area.id }] } };
+    },
   },
   { endpoint: templateApi.update, allowed: AUTHORS, request: onTemplate({ active: false }) },
   { endpoint: templateApi.openHazards, allowed: INVOLVED, request: onTemplate() },

@@ -33,7 +33,7 @@ export function AssignmentFields({ control, noPersonLabel }: AssignmentProps): R
           error={fieldState.error?.message}
         >
           <Tabs
-            testID="field-assignTo"
+            testID="field-assign-to"
             options={ASSIGNMENTS.map((value) => ({
               value,
               label: ASSIGNMENT_NAMES[value][language],

@@ -19,7 +19,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
 import { DateField } from '@/components/ui/date-field';
-import { Field } from '@/components/ui/field';
+import { Field, fieldTestID } from '@/components/ui/field';
 import { Picker } from '@/components/ui/picker';
 import { SwitchField } from '@/components/ui/switch';
 import { Tabs } from '@/components/ui/tabs';
@@ -70,7 +70,7 @@ function NumberPicker(props: NumberPickerProps): ReactNode {
     <Field {...{ label, hint }}>
       <Picker
         {...{ label, noneLabel }}
-        testID={props.testID ?? `field-${name}`}
+        testID={fieldTestID(props)}
         options={numbers.map((each) => ({ value: String(each), label: labelOf(each) }))}
         value={value ? String(value) : null}
         onChange={(chosen) => field.onChange(chosen && Number(chosen))}

@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import { templateApi } from '@safety/domain/inspections/api';
 import { describeKey } from '@safety/domain/inspections/periods';
 import { ASSIGNMENT_NAMES, describeSchedule } from '@safety/domain/inspections/schedule-names';
@@ -83,6 +84,7 @@ export function TemplatesScreen(): ReactNode {
       toolbar={
         <>
           <PillRow>
+<Pill testID="open-bulk" icon={Layers} label={t('inspections:bulk.title')} onPress={() => router.push('/tasks/templates/bulk')} />
             <Pill
               testID="open-shifts"
               icon={Clock}

@@ -1,0 +1,1 @@
+export { BulkTemplatesScreen as default } from '@/components/inspections/templates/bulk-screen';
