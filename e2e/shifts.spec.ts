@@ -1,28 +1,41 @@
-import { taskApi } from '@safety/domain/inspections/api';
-import { XLSX_TYPE } from '@safety/domain/imports/api';
+import * as XLSX from '@e965/xlsx';
 import type { Locator, Page } from '@playwright/test';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { HOUR, MINUTE } from '@safety/domain/common/time';
+import { XLSX_TYPE } from '@safety/domain/imports/api';
+import { taskApi } from '@safety/domain/inspections/api';
 import { organisationApi } from '@safety/domain/organisations/api';
-import * as XLSX from 'xlsx';
 
 import { createTemplate, roundsOf, walk } from '../server/src/inspections/__tests__/support';
 import { createCrews, ON_DUTY } from '../server/src/shifts/__tests__/support';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
 
-const shown = (page: Page, testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
+const shown = (page: Page, testId: string | RegExp) =>
+  page.getByTestId(testId).filter({ visible: true });
 const cards = (page: Page) => shown(page, /^task-/);
 
-test('a night crew walks a two-hourly round with a reading, offline since before its shift', async ({ open, plant, server, passTime }) => {
+test('a night crew walks a two-hourly round with a reading, offline since before its shift', async ({
+  open,
+  plant,
+  server,
+  passTime,
+}) => {
   await createCrews(plant);
   const points = [
     { id: 'pressure', text: 'Outlet pressure', kind: 'number', unit: 'MPa', min: 0.4, max: 0.8 },
     { id: 'leaks', text: 'No leaks', kind: 'verdict' },
   ];
-  const checklist = await plant.officer.call(checklistApi.create, { body: { title: 'Pumps', points } });
+  const checklist = await plant.officer.call(checklistApi.create, {
+    body: { title: 'Pumps', points },
+  });
   await passTime(10 * HOUR);
-  const fields = { ...ON_DUTY, title: 'Pump patrol', recurrence: 'hourly', checklistId: checklist.id };
+  const fields = {
+    ...ON_DUTY,
+    title: 'Pump patrol',
+    recurrence: 'hourly',
+    checklistId: checklist.id,
+  };
   const template = await createTemplate(plant, fields);
 
   const night = await open(plant.bystander, '/tasks');
@@ -32,7 +45,10 @@ test('a night crew walks a two-hourly round with a reading, offline since before
   await passTime(5 * HOUR + 20 * MINUTE);
   await night.getByTestId('open-history').click();
   await night.getByTestId('back').click();
-  await expect(cards(night)).toHaveText([/Overdue.*Yesterday 22:00–00:00.*Crew B/, /Pending.*Today 00:00–02:00.*Crew B/]);
+  await expect(cards(night)).toHaveText([
+    /Overdue.*Yesterday 22:00–00:00.*Crew B/,
+    /Pending.*Today 00:00–02:00.*Crew B/,
+  ]);
   await showScreen(night, 'tasks-night');
   await cards(night).last().click();
   await night.getByTestId('point-0-value').fill('0.62');
@@ -54,7 +70,10 @@ test('a night crew walks a two-hourly round with a reading, offline since before
   });
 });
 
-test('shifts, a crew and a round for whoever is on duty are set up from nothing, and waived', async ({ open, plant }) => {
+test('shifts, a crew and a round for whoever is on duty are set up from nothing, and waived', async ({
+  open,
+  plant,
+}) => {
   const admin = await open(plant.admin, '/tasks/templates/new');
   await expect(admin.getByTestId('field-assignee-id')).toBeVisible();
   await expect(admin.getByText(/crew|shift/i)).toHaveCount(0);
@@ -76,7 +95,10 @@ test('shifts, a crew and a round for whoever is on duty are set up from nothing,
   await shown(admin, 'form-submit').click();
   await expect(admin.getByTestId('on-duty')).toContainText('Wen Worker');
   await admin.getByTestId('add-swap').click();
-  for (const [side, name] of [['first', 'Wen Worker'], ['second', 'Bo Bystander']]) {
+  for (const [side, name] of [
+    ['first', 'Wen Worker'],
+    ['second', 'Bo Bystander'],
+  ]) {
     await admin.getByTestId(`field-${side}-id`).click();
     await admin.getByRole('radio', { name }).click();
     await expect(admin.getByTestId('person-sheet')).toBeHidden();
@@ -97,7 +119,9 @@ test('shifts, a crew and a round for whoever is on duty are set up from nothing,
   await expect(shown(admin, 'missing-years')).toContainText('no holidays for 2027');
   await showScreen(admin, 'template-hourly');
   await shown(admin, 'form-submit').click();
-  await expect(admin.getByTestId('template')).toContainText(/Every 2 hours \(working days\).*Whoever is on duty/);
+  await expect(admin.getByTestId('template')).toContainText(
+    /Every 2 hours \(working days\).*Whoever is on duty/,
+  );
   await showScreen(admin, 'templates-hourly');
 
   await admin.getByTestId('template').click();
@@ -119,7 +143,12 @@ test('shifts, a crew and a round for whoever is on duty are set up from nothing,
   await showScreen(admin, 'calendar');
 });
 
-test('a half-walked round leaves the list once a colleague finishes it, or a shift after it is superseded', async ({ open, plant, server, passTime }) => {
+test('a half-walked round leaves the list once a colleague finishes it, or a shift after it is superseded', async ({
+  open,
+  plant,
+  server,
+  passTime,
+}) => {
   const [taken] = await roundsOf(plant, await createTemplate(plant, { title: 'Taken over' }));
   const [left] = await roundsOf(plant, await createTemplate(plant, { title: 'Left' }));
   const worker = await open(plant.worker, '/tasks');
@@ -140,7 +169,11 @@ test('a half-walked round leaves the list once a colleague finishes it, or a shi
   await expect(worker.getByText('This round was missed')).toBeVisible();
 });
 
-test('forty checklists are set up for sixty areas in under 60 clicks', async ({ open, plant, server }) => {
+test('forty checklists are set up for sixty areas in under 60 clicks', async ({
+  open,
+  plant,
+  server,
+}) => {
   test.slow();
   // Each department has an area of its own name already.
   for (let number = 3; number <= 60; number++) {
@@ -158,13 +191,15 @@ test('forty checklists are set up for sixty areas in under 60 clicks', async ({ 
   const click = (target: Locator) => target.click().then(() => clicks++);
   const officer = await open(plant.officer, '/tasks');
   await click(officer.getByTestId('open-checklists'));
-  await click(shown(officer, 'IMPORTBUTTON'));
+  await click(shown(officer, 'import-checklists'));
   const chooser = officer.waitForEvent('filechooser');
   await click(officer.getByTestId('import-choose'));
   await (await chooser).setFiles({ name: 'checklists.xlsx', mimeType: XLSX_TYPE, buffer });
   await click(officer.getByTestId('import-confirm'));
   await click(officer.getByTestId('import-next'));
-  await click(shown(officer, 'open-bulk'));
+  await click(shown(officer, 'back'));
+  await click(officer.getByTestId('open-templates'));
+  await click(officer.getByTestId('open-bulk'));
   for (const field of ['field-checklist-ids', 'field-area-ids']) {
     for (const part of ['', '-all', '-done']) await click(officer.getByTestId(field + part));
   }
@@ -175,5 +210,5 @@ test('forty checklists are set up for sixty areas in under 60 clicks', async ({ 
 
   const rounds = server.db.selectFrom('tasks').select(['checklistId', 'areaId']).distinct();
   expect(await rounds.where('orgId', '=', plant.officer.orgId).execute()).toHaveLength(2400);
-  expect(clicks).toBe(13);
+  expect(clicks).toBe(15);
 });

@@ -30,7 +30,9 @@ interface Area {
 /** A title that holds "Line 12" does not thereby name "Line 1". */
 function areasNamedIn(title: string, areas: readonly Area[]): Area[] {
   const named = areas.filter(({ name }) => title.includes(name));
-  return named.filter(({ name }) => !named.some((other) => other.name !== name && other.name.includes(name)));
+  return named.filter(
+    ({ name }) => !named.some((other) => other.name !== name && other.name.includes(name)),
+  );
 }
 
 /** Every checklist with every area, or only with those that its title names. */

@@ -1,4 +1,3 @@
-import { shiftApi } from '@safety/domain/shifts/api';
 import { expect } from '@playwright/test';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
@@ -9,6 +8,7 @@ import { examApi, questionApi, sittingApi } from '@safety/domain/exams/api';
 import { gridApi } from '@safety/domain/grid/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
+import { shiftApi } from '@safety/domain/shifts/api';
 
 import type { TestServer } from '../../../server/src/__tests__/support/server';
 import { CAST, DISTRICT_CAST } from '../../../server/src/demo/cast';
@@ -147,7 +147,11 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       { route: '/tasks/templates/[id]', id: first(templateApi.list) },
       { route: '/checklists/[id]', id: first(checklistApi.list) },
       { route: '/shifts', sheets: ['add-swap'] },
-      { route: '/shifts/crews/[id]', id: async (_, server) => (await (await signInToDemo(server, CAST.officer)).call(shiftApi.roster)).crews[0]!.id },
+      {
+        route: '/shifts/crews/[id]',
+        id: async (_, server) =>
+          (await (await signInToDemo(server, CAST.officer)).call(shiftApi.roster)).crews[0]!.id,
+      },
       { route: '/admin/calendar', sheets: ['add', 'rest-days'] },
       { route: '/tasks/all', sheets: ['open-filter'] },
       { route: '/devices' },

@@ -36,9 +36,18 @@ export async function createTemplates(
     const { departmentId } = chosen(directory.areas, areaId, 'areaId');
     const content = contents.get(checklistId) ?? (await contentOf(db, orgId, { checklistId }));
     contents.set(checklistId, content);
-    const assigneeId = schedule.assigneeId ?? answerableFor(directory, departmentId, now)[0]?.userId ?? null;
+    const assigneeId =
+      schedule.assigneeId ?? answerableFor(directory, departmentId, now)[0]?.userId ?? null;
     const title = content.checklistTitle ?? '';
-    const fields = { ...TEMPLATE_DEFAULTS, ...schedule, ...content, title, departmentId, areaId, assigneeId };
+    const fields = {
+      ...TEMPLATE_DEFAULTS,
+      ...schedule,
+      ...content,
+      title,
+      departmentId,
+      areaId,
+      assigneeId,
+    };
     created.push(templateOf(caller, fields).writes);
   }
   return {

@@ -1,8 +1,7 @@
-import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
-import { createTemplates } from './bulk';
 import { pathTo } from '@safety/domain/common/endpoint';
 import { found } from '@safety/domain/common/refusal';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
+import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
 
 import { evidenceOf, evidenceView } from '../evidence/attach';
 import { sendEvidence } from '../evidence/serve';
@@ -15,6 +14,7 @@ import type { Feature } from '../platform/feature';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
 import { agendaOf } from './agenda';
+import { createTemplates } from './bulk';
 import { checklistEditRoute } from './checklist-edit';
 import { reassignRound } from './handover';
 import { labelRoutes } from './labels';

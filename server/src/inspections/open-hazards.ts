@@ -1,4 +1,3 @@
-import { goesToCaller } from './walks';
 import { oversees } from '@safety/domain/accounts/access';
 import { notFound } from '@safety/domain/common/refusal';
 import { DAY } from '@safety/domain/common/time';
@@ -10,6 +9,7 @@ import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { loadTemplate, openableTasks } from './queries';
 import { fieldsOf } from './views';
+import { goesToCaller } from './walks';
 
 /** Between two rounds, last week's walker is the one whose phone must be ready for the next. */
 const STILL_A_WALKER = 7 * DAY;

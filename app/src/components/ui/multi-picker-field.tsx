@@ -79,7 +79,9 @@ export function MultiPickerField<Values extends FieldValues, Output>(
           <Button
             testID={`${testID}-all`}
             variant="outline"
-            label={t(hasAllFound ? 'common:selectNone' : 'common:selectAll', { number: found.length })}
+            label={t(hasAllFound ? 'common:selectNone' : 'common:selectAll', {
+              number: found.length,
+            })}
             onPress={toggleFound}
           />
         ) : null}

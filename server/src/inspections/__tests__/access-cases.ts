@@ -1,7 +1,7 @@
-import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { starterChecklist } from '@safety/domain/checklists/starters';
 import { labelApi, taskApi, templateApi } from '@safety/domain/inspections/api';
+import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
 
 import { type AccessCase, MEMBERS, OVERSEERS } from '../../__tests__/support/access';
 import { addItem } from '../../equipment/__tests__/support';
@@ -32,8 +32,12 @@ export const cases: AccessCase[] = [
     endpoint: bulkTemplateApi.create,
     allowed: AUTHORS,
     async request({ plant }) {
-      const { id } = await plant.officer.call(checklistApi.create, { body: starterChecklist('forklift', 'en') });
-      return { body: { recurrence: 'yearly', pairs: [{ checklistId: id, areaId: plant.area.id }] } };
+      const { id } = await plant.officer.call(checklistApi.create, {
+        body: starterChecklist('forklift', 'en'),
+      });
+      return {
+        body: { recurrence: 'yearly', pairs: [{ checklistId: id, areaId: plant.area.id }] },
+      };
     },
   },
   { endpoint: templateApi.update, allowed: AUTHORS, request: onTemplate({ active: false }) },

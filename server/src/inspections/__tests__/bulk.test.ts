@@ -20,7 +20,8 @@ test("each pair gets one template, for its area's head, and a bad pair stores no
   const add = (name) => officer.call(checklistApi.create, { body: starterChecklist(name, 'en') });
   const checklists = [await add('forklift'), await add('chemicalStore')];
   const pairs = pairsOf(checklists, (await officer.call(organisationApi.structure)).areas, false);
-  const create = (some) => officer.call(bulkTemplateApi.create, { body: { pairs: some, recurrence: 'monthly' } });
+  const create = (some) =>
+    officer.call(bulkTemplateApi.create, { body: { pairs: some, recurrence: 'monthly' } });
 
   await refused(create([...pairs, { ...pairs[0], areaId: 'nowhere' }]), 400, 'unknown_choice');
   expect(await create(pairs.slice(0, 1))).toEqual({ created: 1, existing: 0 });
@@ -36,5 +37,9 @@ test("each pair gets one template, for its area's head, and a bad pair stores no
 test('pairing by name takes the longest name that a title holds', () => {
   const areas = ['Line 1', 'Line 12', 'Yard'].map((name) => ({ id: name, name }));
   const checklists = ['Line 12 and Yard', 'Line 1', 'Roof'].map((title) => ({ id: title, title }));
-  expect(pairsOf(checklists, areas, true).map(({ areaId }) => areaId)).toEqual(['Line 12', 'Yard', 'Line 1']);
+  expect(pairsOf(checklists, areas, true).map(({ areaId }) => areaId)).toEqual([
+    'Line 12',
+    'Yard',
+    'Line 1',
+  ]);
 });

@@ -42,7 +42,10 @@ export function BulkTemplatesScreen(): ReactNode {
   const create = useApiMutation(bulkTemplateApi.create);
   const form = useZodForm(bulkForm, { defaultValues: BLANK, refusedAs: { pairs: 'areaIds' } });
   const { control } = form;
-  const [checklistIds, areaIds, byName] = useWatch({ control, name: ['checklistIds', 'areaIds', 'byName'] });
+  const [checklistIds, areaIds, byName] = useWatch({
+    control,
+    name: ['checklistIds', 'areaIds', 'byName'],
+  });
   // "Select all" has to mean the whole library.
   useEffect(() => {
     if (!library.isError) library.loadMore();
@@ -51,8 +54,14 @@ export function BulkTemplatesScreen(): ReactNode {
   const { departments = [], areas: allAreas = [] } = structure.data ?? {};
   const areas = allAreas.filter(({ archived }) => !archived);
   const checklists = library.items.filter((checklist) => checklistIds.includes(checklist.id));
-  const pairs = pairsOf(checklists, areas.filter((area) => areaIds.includes(area.id)), byName);
-  const unpaired = checklists.filter((each) => !pairs.some(({ checklistId }) => checklistId === each.id));
+  const pairs = pairsOf(
+    checklists,
+    areas.filter((area) => areaIds.includes(area.id)),
+    byName,
+  );
+  const unpaired = checklists.filter(
+    (each) => !pairs.some(({ checklistId }) => checklistId === each.id),
+  );
   const separator = t('common:listSeparator');
 
   return (
@@ -60,9 +69,14 @@ export function BulkTemplatesScreen(): ReactNode {
       title={t('inspections:bulk.title')}
       form={form}
       query={structure}
-      save={({ checklistIds: _, areaIds: __, byName: ___, ...schedule }) => create.mutateAsync({ body: { ...schedule, pairs } })}
+      save={({ checklistIds: _, areaIds: __, byName: ___, ...schedule }) =>
+        create.mutateAsync({ body: { ...schedule, pairs } })
+      }
       caveat={({ created, existing }) =>
-        t(existing > 0 ? 'inspections:bulk.someExisted' : 'inspections:bulk.done', { created, existing })
+        t(existing > 0 ? 'inspections:bulk.someExisted' : 'inspections:bulk.done', {
+          created,
+          existing,
+        })
       }
     >
       <Card>
@@ -70,8 +84,15 @@ export function BulkTemplatesScreen(): ReactNode {
           control={control}
           name="checklistIds"
           label={t('inspections:bulk.checklists')}
-          hint={library.isSuccess && library.items.length === 0 ? t('inspections:bulk.noChecklists') : undefined}
-          options={library.items.map((checklist) => ({ value: checklist.id, label: checklist.title }))}
+          hint={
+            library.isSuccess && library.items.length === 0
+              ? t('inspections:bulk.noChecklists')
+              : undefined
+          }
+          options={library.items.map((checklist) => ({
+            value: checklist.id,
+            label: checklist.title,
+          }))}
         />
         <MultiPickerField
           control={control}
@@ -80,22 +101,37 @@ export function BulkTemplatesScreen(): ReactNode {
           options={areas.map((area) => ({
             value: area.id,
             label: area.name,
-            detail: departments.find((each) => each.id === area.departmentId && each.name !== area.name)?.name,
+            detail: departments.find(
+              (each) => each.id === area.departmentId && each.name !== area.name,
+            )?.name,
           }))}
         />
-        <SwitchField control={control} name="byName" label={t('inspections:bulk.byName')} hint={t('inspections:bulk.byNameHint')} />
+        <SwitchField
+          control={control}
+          name="byName"
+          label={t('inspections:bulk.byName')}
+          hint={t('inspections:bulk.byNameHint')}
+        />
         {checklists.length > 0 && areaIds.length > 0 ? (
           <Banner
             testID="bulk-count"
             tone={pairs.length > MAX_PAIRS ? 'error' : 'info'}
-            message={t(pairs.length > MAX_PAIRS ? 'inspections:bulk.tooMany' : 'inspections:bulk.count', {
-              number: pairs.length,
-              most: MAX_PAIRS,
-            })}
+            message={t(
+              pairs.length > MAX_PAIRS ? 'inspections:bulk.tooMany' : 'inspections:bulk.count',
+              {
+                number: pairs.length,
+                most: MAX_PAIRS,
+              },
+            )}
           />
         ) : null}
         {areaIds.length > 0 && unpaired.length > 0 ? (
-          <Banner tone="warning" message={t('inspections:bulk.unpaired', { titles: unpaired.map(({ title }) => title).join(separator) })} />
+          <Banner
+            tone="warning"
+            message={t('inspections:bulk.unpaired', {
+              titles: unpaired.map(({ title }) => title).join(separator),
+            })}
+          />
         ) : null}
       </Card>
       <Card>

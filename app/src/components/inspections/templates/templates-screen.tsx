@@ -1,10 +1,10 @@
-import Layers from 'lucide-react-native/icons/layers';
 import { templateApi } from '@safety/domain/inspections/api';
 import { describeKey } from '@safety/domain/inspections/periods';
 import { ASSIGNMENT_NAMES, describeSchedule } from '@safety/domain/inspections/schedule-names';
 import type { TaskTemplate } from '@safety/domain/inspections/views';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +84,12 @@ export function TemplatesScreen(): ReactNode {
       toolbar={
         <>
           <PillRow>
-<Pill testID="open-bulk" icon={Layers} label={t('inspections:bulk.title')} onPress={() => router.push('/tasks/templates/bulk')} />
+            <Pill
+              testID="open-bulk"
+              icon={Layers}
+              label={t('inspections:bulk.title')}
+              onPress={() => router.push('/tasks/templates/bulk')}
+            />
             <Pill
               testID="open-shifts"
               icon={Clock}
