@@ -6,7 +6,8 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/testing/**'];
-const JOURNALLED = 'hazards|rectifications|formerPlaces|evidence|tasks|alarms|alerts';
+const JOURNALLED =
+  'hazards|rectifications|formerPlaces|evidence|tasks|teamInspections|alarms|alerts';
 
 export default defineConfig(
   globalIgnores([

@@ -27,8 +27,11 @@ import { hazardObligations } from './hazards/obligation';
 import { recheckObligations } from './hazards/recheck';
 import { timeRequestObligations } from './hazards/time-requests';
 import { importsFeature } from './imports/feature';
+import { countersignObligations } from './inspections/countersign';
 import { inspectionsFeature } from './inspections/feature';
 import { roundObligations } from './inspections/obligation';
+import { teamsFeature } from './inspections/teams/feature';
+import { teamObligations } from './inspections/teams/obligation';
 import { LISTENERS } from './listeners';
 import { monitoringFeature } from './monitoring/feature';
 import { createObligations, type Obligations, obligationsFeature } from './obligations/feature';
@@ -69,6 +72,8 @@ const OBLIGATION_KINDS: KindFactory[] = [
   roundObligations,
   examObligations,
   equipmentObligations,
+  countersignObligations,
+  teamObligations,
 ];
 
 const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = [
@@ -88,6 +93,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   liveViewFeature,
   obligationsFeature,
   paperFeature,
+  teamsFeature,
   examsFeature,
   gridFeature,
   dashboardFeature,

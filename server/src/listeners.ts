@@ -6,7 +6,9 @@ import { alarmListeners } from './devices/alarms/announce';
 import { equipmentListeners } from './equipment/register';
 import { gridListeners } from './hazards/grid-notices';
 import { hazardListeners } from './hazards/notices';
+import { countersignListeners } from './inspections/countersign';
 import { roundListeners } from './inspections/notices';
+import { teamListeners } from './inspections/teams/notices';
 import { directoryListeners } from './organisations/listeners';
 import type { Listener } from './platform/events';
 
@@ -22,4 +24,6 @@ export const LISTENERS: Listener[] = [
   ...roundListeners,
   ...equipmentListeners,
   ...alarmListeners,
+  ...countersignListeners,
+  ...teamListeners,
 ];

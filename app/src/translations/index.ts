@@ -21,6 +21,7 @@ import enNavigation from './en/navigation.json';
 import enOperator from './en/operator.json';
 import enOutbox from './en/outbox.json';
 import enPaper from './en/paper.json';
+import enProof from './en/proof.json';
 import enSettings from './en/settings.json';
 import enShifts from './en/shifts.json';
 import zhAccounts from './zh/accounts.json';
@@ -46,6 +47,7 @@ import zhNavigation from './zh/navigation.json';
 import zhOperator from './zh/operator.json';
 import zhOutbox from './zh/outbox.json';
 import zhPaper from './zh/paper.json';
+import zhProof from './zh/proof.json';
 import zhSettings from './zh/settings.json';
 import zhShifts from './zh/shifts.json';
 
@@ -68,6 +70,7 @@ const en = {
   equipment: enEquipment,
   exams: enExams,
   paper: enPaper,
+  proof: enProof,
   live: enLive,
   devices: enDevices,
   inbox: enInbox,
@@ -96,6 +99,7 @@ const zh: typeof en = {
   equipment: zhEquipment,
   exams: zhExams,
   paper: zhPaper,
+  proof: zhProof,
   live: zhLive,
   devices: zhDevices,
   inbox: zhInbox,

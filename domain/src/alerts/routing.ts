@@ -163,6 +163,26 @@ const ROUTING = {
     headline: { zh: '器材设备已过期', en: 'Equipment past its date' },
     tell: { keeper: ALL, head: ALL },
   },
+  round_to_countersign: {
+    headline: { zh: '巡检待您复核', en: 'Round to countersign' },
+    tell: { alerted: PUSH },
+  },
+  team_planned: {
+    headline: { zh: '请您参加联合检查', en: 'You are on a team inspection' },
+    tell: { alerted: ALL },
+  },
+  team_ready: {
+    headline: { zh: '联合检查待您写结论', en: 'Team inspection ready to conclude' },
+    tell: { alerted: ALL },
+  },
+  team_to_sign: {
+    headline: { zh: '联合检查报告待您签字', en: 'Team inspection report to sign' },
+    tell: { alerted: ALL },
+  },
+  team_cancelled: {
+    headline: { zh: '联合检查已取消', en: 'Team inspection cancelled' },
+    tell: { alerted: ALL },
+  },
   device_alarm: {
     headline: { zh: '设备报警', en: 'Device alarm' },
     tell: { head: ALL, safetyOfficers: PUSH },

@@ -13,6 +13,7 @@ import { taskApi, templateApi } from '../inspections/api';
 import { organisationApi } from '../organisations/api';
 import { peopleApi } from '../organisations/people-api';
 import { calendarApi, shiftApi } from '../shifts/api';
+import { teamApi } from '../teams/api';
 import { chainApi } from './chain-api';
 import { channelApi } from './channels-api';
 import { inboxApi } from './inbox-api';
@@ -36,6 +37,7 @@ const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] 
   [[templateApi.openHazards], ['task_template', 'hazard']],
   [taskApi, ['task', 'task_template', 'equipment']],
   [[taskApi.get], ['task', 'task_template', 'equipment', 'hazard']],
+  [teamApi, ['team_inspection', 'task', 'hazard']],
   [deviceApi, ['device', 'alarm']],
   [alarmApi, ['device', 'alarm', 'hazard', 'alert']],
   [[alarmApi.counts], ['alarm']],

@@ -16,6 +16,7 @@ import {
   organisationEvents,
 } from '../organisations/events';
 import { shiftCatalogue } from '../shifts/events';
+import { teamCatalogue } from '../teams/events';
 import { paperCatalogue } from './paper-events';
 import { recordCatalogue } from './record-events';
 import type { EventWording, Phrase } from './wording';
@@ -39,6 +40,7 @@ export const CATALOGUE = {
   ...inspectionCatalogue,
   ...shiftCatalogue,
   ...chainCatalogue,
+  ...teamCatalogue,
   ...deliveryCatalogue,
 };
 

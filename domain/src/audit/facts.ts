@@ -47,6 +47,9 @@ export function nameOfRow(table: string, row: Values, directory: Names): Bilingu
     const title = roundName({ id: text('id'), title: text('title') });
     return { zh: `巡检“${title}”`, en: `Round “${title}”` };
   }
+  if (table === 'teamInspections') {
+    return { zh: `联合检查“${text('title')}”`, en: `Team inspection “${text('title')}”` };
+  }
   if (table === 'alarms') {
     const [device, type] = [text('deviceName'), typeName(text('type'))];
     return {

@@ -15,6 +15,7 @@ import { PLAN_PART_NAMES } from '../hazards/plan';
 import { inspectionFields } from '../inspections/events';
 import { categoryName } from '../organisations/categories';
 import { shiftFields } from '../shifts/events';
+import { teamAuditFields } from '../teams/events';
 import { paperFields } from './paper-events';
 import { recordFields } from './record-events';
 import { type DetailField, type DetailFields, mergeFields, namedBy } from './wording';
@@ -67,6 +68,7 @@ const DETAIL_FIELDS = mergeFields([
   checklistDetailFields,
   shiftFields,
   chainFields,
+  teamAuditFields,
   deliveryFields,
 ]);
 

@@ -16,6 +16,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   crew: { zh: '班组', en: 'Crews' },
   roster: { zh: '班次、换班与日历', en: 'Shifts, swaps and calendar' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
+  team_inspection: { zh: '联合检查', en: 'Team inspections' },
   stand_in: { zh: '代班', en: 'Stand-ins' },
   exam: { zh: '考试', en: 'Exams' },
   question: { zh: '试题', en: 'Questions' },

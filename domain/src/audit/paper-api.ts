@@ -18,6 +18,14 @@ const written = z.object({ language: z.enum(LANGUAGES).optional() });
 
 const exportRequest = z.discriminatedUnion('kind', [
   written.extend({ kind: z.enum(HAZARD_PAPERS), hazardId: id }),
+  written.extend({ kind: z.literal('round'), taskId: id }),
+  written.extend({
+    kind: z.literal('month'),
+    templateId: id,
+    /** Such as `2027-01`. */
+    month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/),
+  }),
+  written.extend({ kind: z.literal('team'), teamId: id }),
   written.extend({ kind: z.literal('ledger'), filter: hazardFilter.default({}) }),
   written.extend({ kind: z.literal('events'), filter: auditFilter.default({}) }),
   written.extend({
@@ -45,7 +53,7 @@ export const paperApi = {
   start: endpoint({
     method: 'POST',
     path: '/exports',
-    summary: "Start making a hazard's papers or a spreadsheet, within the caller's scope",
+    summary: "Start making a paper or a spreadsheet, within the caller's scope",
     access: 'records.read',
     body: exportRequest,
     response: exportJob,
@@ -87,6 +95,12 @@ export const paperNotDue = (): Refusal =>
     en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification. A dismissed hazard has neither.',
   });
 
+export const noRoundsInMonth = (): Refusal =>
+  new Refusal(409, 'no_rounds_in_month', {
+    zh: '该月没有这项巡检的记录。',
+    en: 'This template has no rounds in that month.',
+  });
+
 export const tooManyRows = (): Refusal =>
   new Refusal(422, 'too_many_rows', {
     zh: `一次最多导出 ${MOST_ROWS} 行，请缩小日期范围后分次导出。`,
@@ -110,6 +124,6 @@ export const exportFailed = (): Refusal =>
 
 export const recordInDoubt = (problem: Bilingual): Refusal =>
   new Refusal(409, 'record_in_doubt', {
-    zh: `此隐患的记录与封存时不符，无法出具文书或证据包。${problem.zh}`,
-    en: `This hazard differs from what was sealed, so no paper or pack was made. ${problem.en}`,
+    zh: `此记录与封存时不符，无法出具文书或证据包。${problem.zh}`,
+    en: `This record differs from what was sealed, so no paper or pack was made. ${problem.en}`,
   });

@@ -8,11 +8,12 @@ import { periodFilter } from '../common/period';
 import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
 import { equipmentFilter, equipmentType } from '../equipment/api';
-import { evidence } from '../evidence/api';
+import { evidence, mediaKey } from '../evidence/api';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard, openHazard } from '../hazards/views';
 import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
+import { MAX_NOTE_LENGTH, proofs } from './proof';
 import { SCHEDULE_DEFAULTS, scheduleFields, scheduleInput } from './schedule-fields';
 import { agenda, task, type TaskTemplate, taskTemplate } from './views';
 
@@ -27,6 +28,7 @@ export const templateFields = z.object({
   checklistId: id.nullish(),
   /** Repeats the points for each item of this type in the area, or else in the department. */
   equipmentType: equipmentType.nullish(),
+  requires: proofs.optional(),
   ...scheduleFields.shape,
   active: z.boolean(),
 });
@@ -41,6 +43,7 @@ export const TEMPLATE_DEFAULTS = {
   ...SCHEDULE_DEFAULTS,
   areaId: null,
   area: '',
+  requires: [],
   active: true,
 };
 
@@ -67,6 +70,10 @@ const newRun = z
     /** The phone's uncorrected clock at `finishedAt`. */
     deviceTime: instant.optional(),
     scannedAt: instant.nullish(),
+    /** Stands in for a scan that is required, and flags the round. */
+    noScanReason: text(MAX_NOTE_LENGTH).optional(),
+    /** The last of `media` is the inspector's signature. */
+    signed: z.boolean().optional(),
   })
   .refine(
     ({ startedAt, finishedAt }) => Date.parse(startedAt) <= Date.parse(finishedAt),
@@ -79,6 +86,10 @@ export const taskFilter = periodFilter.safeExtend({
   state: z.enum(TASK_STATES).optional(),
   /** Only those walked after they fell overdue. */
   late: flag.optional(),
+  /** Only those with a flag. */
+  flagged: flag.optional(),
+  /** Only those that await a countersignature. */
+  toCountersign: flag.optional(),
   /** Includes the departments beneath it. */
   departmentId: id.optional(),
   group: departmentGroup.optional(),
@@ -157,6 +168,7 @@ export const taskApi = {
     response: task.extend({
       /** False once it is done, or a newer round of its template has fallen overdue. */
       offered: z.boolean(),
+      canCountersign: z.boolean(),
       /** The files that its results name. */
       evidence: z.array(evidence),
     }),
@@ -190,6 +202,14 @@ export const taskApi = {
     summary: 'Give one unfinished round to someone else',
     access: 'template.manage',
     body: z.object({ assigneeId: id }),
+    response: task,
+  }),
+  countersign: endpoint({
+    method: 'POST',
+    path: '/tasks/:id/countersign',
+    summary: "As a supervisor, countersign someone else's round that requires it or is flagged",
+    access: 'member',
+    body: z.object({ signatureKey: mediaKey, note: text(MAX_NOTE_LENGTH).default('') }),
     response: task,
   }),
   waive: endpoint({

@@ -1,5 +1,6 @@
 import { type DetailField, type EventWording, namedBy } from '../audit/wording';
 import { weekdayNames } from '../common/weekdays';
+import { FLAG_NAMES, PROOF_NAMES } from './proof';
 import { ASSIGNMENT_NAMES, RECURRENCE_NAMES } from './schedule-names';
 
 export const inspectionCatalogue = {
@@ -14,6 +15,7 @@ export const inspectionCatalogue = {
     complete: { zh: '完成了巡检', en: 'finished the round' },
     overdue: { zh: '标记巡检逾期：', en: 'marked as overdue the round' },
     reassign: { zh: '改派了巡检', en: 'reassigned the round' },
+    countersign: { zh: '复核了巡检', en: 'countersigned the round' },
     waive: { zh: '批准免检', en: 'waived the round' },
   },
 } satisfies Record<string, EventWording>;
@@ -40,6 +42,8 @@ export const inspectionFields: Record<string, DetailField> = {
   finished: { zh: '完成于', en: 'Finished' },
   missedBy: { zh: '未按时巡检人', en: 'Missed by' },
   late: { zh: '逾期完成', en: 'Late' },
+  requires: { zh: '巡检要求', en: 'Proof required', show: namedBy(PROOF_NAMES) },
+  flags: { zh: '疑点', en: 'Flags', show: namedBy(FLAG_NAMES) },
   scanned: { zh: '现场扫码', en: 'Label scanned' },
   findings: { zh: '发现的隐患', en: 'Hazards found' },
 };

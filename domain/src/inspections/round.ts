@@ -34,6 +34,7 @@ export function roundOf(template: TaskTemplate, period: Period, timetable: Timet
     crewName: onDuty?.name ?? template.crewName,
     crewIds: template.crewIds,
     recurrence: template.recurrence,
+    requires: template.requires,
     periodStart: period.periodStart,
     periodEnd: period.periodEnd,
     ...times,
@@ -46,5 +47,8 @@ export function roundOf(template: TaskTemplate, period: Period, timetable: Timet
     results: [],
     run: null,
     waiver: null,
+    countersignDueAt: null,
+    countersignature: null,
+    teamId: null,
   };
 }

@@ -6,6 +6,7 @@ import { point } from '../checklists/point';
 import { day, id, instant } from '../common/fields';
 import { roster } from '../shifts/roster';
 import { TASK_STATES } from './model';
+import { countersignature, proofs, walkFlag } from './proof';
 import { ASSIGNMENTS, RECURRENCES, scheduleFields } from './schedule-fields';
 
 const copied = z.object({
@@ -33,6 +34,7 @@ const copied = z.object({
   /** The crews whose members may walk it. */
   crewIds: z.array(id),
   recurrence: z.enum(RECURRENCES),
+  requires: proofs.optional(),
 });
 
 export const taskTemplate = copied.extend({
@@ -61,6 +63,10 @@ const run = z.object({
   scannedAt: instant.nullable(),
   receivedAt: instant,
   clockSuspect: z.boolean(),
+  /** Missing when there are none. */
+  flags: z.array(walkFlag).optional(),
+  /** Among the round's `evidence`. */
+  signatureId: id.optional(),
 });
 export type Run = z.output<typeof run>;
 
@@ -88,6 +94,11 @@ export const task = copied.extend({
   results: z.array(pointResult),
   run: run.nullable(),
   waiver: waiver.nullable(),
+  /** Set while it awaits its countersignature. */
+  countersignDueAt: instant.nullable(),
+  countersignature: countersignature.nullable(),
+  /** The team inspection that it is a part of. */
+  teamId: id.nullable(),
 });
 export type Task = z.output<typeof task>;
 

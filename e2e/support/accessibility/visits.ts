@@ -9,6 +9,7 @@ import { gridApi } from '@safety/domain/grid/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
 import { shiftApi } from '@safety/domain/shifts/api';
+import { teamApi } from '@safety/domain/teams/api';
 
 import type { TestServer } from '../../../server/src/__tests__/support/server';
 import { CAST, DISTRICT_CAST } from '../../../server/src/demo/cast';
@@ -96,6 +97,8 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       { route: '/tasks', sheets: ['open-menu', 'scan'] },
       { route: '/tasks/[id]', id: first(taskApi.agenda), sheets: ['reassign-round'] },
       { route: '/tasks/[id]', id: first(taskApi.list, { state: 'done' }) },
+      { route: '/tasks/[id]', id: first(taskApi.list, { flagged: true }), sheets: ['countersign'] },
+      { route: '/tasks/teams/[id]', id: first(teamApi.list), sheets: ['sign-team'] },
       { route: '/scan/[id]', id: () => 'unknown', empty: true },
       { route: '/inbox' },
       { route: '/exams' },

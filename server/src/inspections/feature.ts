@@ -16,6 +16,7 @@ import { decide, respond, type Route } from '../platform/http/routes';
 import { agendaOf } from './agenda';
 import { createTemplates } from './bulk';
 import { checklistEditRoute } from './checklist-edit';
+import { countersignRoute, whyNotCountersign } from './countersign';
 import { reassignRound } from './handover';
 import { labelRoutes } from './labels';
 import { hazardsOnRoute } from './open-hazards';
@@ -96,7 +97,7 @@ function taskRoutes(services: Services): Route[] {
       const evidence = files.map((file) =>
         evidenceView(file, pathTo(taskApi.file, { id: task.id, evidenceId: file.id })),
       );
-      return { ...task, offered, evidence };
+      return { ...task, offered, evidence, canCountersign: !whyNotCountersign(caller, row) };
     }),
     respond(taskApi.file, async ({ caller, params, query, reply }) => {
       const round = openableTasks(db, caller).select('id').where('id', '=', params.id);
@@ -104,6 +105,7 @@ function taskRoutes(services: Services): Route[] {
       const which = { orgId: caller.orgId, ownerId, id: params.evidenceId };
       return sendEvidence(services, reply, which, query.size);
     }),
+    countersignRoute(services),
     decide(taskApi.run, ({ caller, params, body }) => submitRun(services, caller, params.id, body)),
     decide(taskApi.report, async ({ caller, params: { id }, body }) => {
       const { stored, template } = await loadRoundToWalk(db, caller, id);

@@ -22,6 +22,7 @@ import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { olderThan, pageFrom } from '../platform/http/paging';
+import { teamsOf } from './teams/queries';
 import { taskView, type TemplateRow } from './views';
 
 type Condition = Expression<SqlBool>;
@@ -110,10 +111,11 @@ export function openableTasks(db: Database, caller: Caller): TaskQuery {
   const claims = claimsOf(caller);
   if (!claims) return visibleTasks(db, caller);
   const alerted = eb('id', 'in', subjectsAlertedTo(db, caller));
+  const ofOwnTeam = eb('teamId', 'in', teamsOf(db, caller.orgId, caller.userId).select('id'));
   return db
     .selectFrom('tasks')
     .where('orgId', '=', caller.orgId)
-    .where(eb.or([...claims, alerted, goesToCrewsOf(caller) ?? []].flat()));
+    .where(eb.or([...claims, alerted, ofOwnTeam, goesToCrewsOf(caller) ?? []].flat()));
 }
 
 /** True to the instant, whenever the sweep last ran. */
@@ -172,6 +174,8 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
   const conditions = [
     state && taskIsIn(state, caller.now),
     filter.late && walkedLate,
+    filter.flagged && eb('flaggedAt', 'is not', null),
+    filter.toCountersign && eb('countersignDueAt', 'is not', null),
     departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
     templateId && eb('templateId', '=', templateId),

@@ -12,6 +12,7 @@ import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import { answerableCrewId, opensAtOf } from './holders';
 import { advanceTemplate, roundsOwed } from './issue';
+import { recordProof, withoutSignature } from './proof';
 import { itemsDetail, listInHistories, recordRun } from './round-items';
 import { aboutTask, fieldsOf, taskView } from './views';
 import { loadRoundToWalk, refuseIfNotWalkable, unissuedRound } from './walks';
@@ -53,7 +54,7 @@ export async function submitRun(
   const walked = await loadVersion(db, template.id, version);
   const round = issued ?? unissuedRound(caller, walk, walked);
   refuseIfNotWalkable(caller, round);
-  const recorded = await recordRun(platform, caller, fieldsOf(walked), body, id);
+  const recorded = await recordRun(platform, caller, fieldsOf(walked), withoutSignature(body), id);
 
   const { completedAt, late, clockSuspect } = judgeRun(
     { beganAt: opensAtOf(directory, round), overdueAt: round.overdueAt },
@@ -63,6 +64,14 @@ export async function submitRun(
       receivedAt: now,
     },
   );
+  const { requires = [] } = fieldsOf(walked);
+  const proof = await recordProof(platform, caller, {
+    round,
+    requires,
+    body,
+    recorded,
+    completedAt,
+  });
   const run: Run = {
     byId: userId,
     byName: caller.name,
@@ -71,6 +80,7 @@ export async function submitRun(
     scannedAt: body.scannedAt ? inUtc(body.scannedAt) : null,
     receivedAt: toIso(now),
     clockSuspect,
+    ...proof.run,
   };
   const outcome = {
     state: 'done',
@@ -82,6 +92,7 @@ export async function submitRun(
     waiver: null,
     results: toJson(recorded.results),
     run: toJson(run),
+    ...proof.columns,
   } as const;
   const done = { ...round, ...outcome };
   const detail = {
@@ -97,6 +108,7 @@ export async function submitRun(
     run,
     ...recorded.detail,
     ...itemsDetail(recorded.results),
+    ...proof.detail,
   };
   const others = owed.rounds.filter((other) => other.id !== id);
   return {
@@ -109,6 +121,7 @@ export async function submitRun(
           ]),
       ...recorded.writes,
       ...listInHistories(id, completedAt, recorded.results),
+      ...proof.writes,
       emit('task.complete', { author: caller, ...aboutTask(round), detail, was: round }),
     ],
     answer: taskView(directory, done, now),

@@ -2,6 +2,7 @@ import type { StoredResult } from '@safety/domain/checklists/marks';
 import type { Point } from '@safety/domain/checklists/point';
 import type { TemplateFields } from '@safety/domain/inspections/api';
 import type { TaskState } from '@safety/domain/inspections/model';
+import type { Countersignature, Proof } from '@safety/domain/inspections/proof';
 import type { Assignment, Recurrence } from '@safety/domain/inspections/schedule-fields';
 import type { Run, Waiver } from '@safety/domain/inspections/views';
 
@@ -71,6 +72,13 @@ declare module '../platform/db/tables' {
       completedById: string | null;
       results: Json<StoredResult[]>;
       run: Json<Run> | null;
+      requires: Json<Proof[]> | null;
+      /** Set if its run has flags. */
+      flaggedAt: number | null;
+      /** Set while it awaits its countersignature. */
+      countersignDueAt: number | null;
+      countersignature: Json<Countersignature> | null;
+      teamId: string | null;
       waivedAt: number | null;
       waiver: Json<Waiver> | null;
     };

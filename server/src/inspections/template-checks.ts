@@ -3,6 +3,7 @@ import { instantOn } from '@safety/domain/common/time';
 import { REQUIRED } from '@safety/domain/common/validation';
 import type { TemplateFields } from '@safety/domain/inspections/api';
 import { coveredItems, mostItems } from '@safety/domain/inspections/items';
+import { labelNeeded } from '@safety/domain/inspections/proof';
 import * as refuse from '@safety/domain/inspections/refusals';
 import { missingHolder } from '@safety/domain/inspections/schedule-fields';
 import { departmentName } from '@safety/domain/organisations/directory';
@@ -62,9 +63,20 @@ const checkDates: Check = ({ directory, now }, fields, was) => {
   if (!isAhead || (startDate ?? dueDate) > dueDate) throw refuse.dueDateNotAhead();
 };
 
+const checkProof: Check = (_, { requires, areaId, equipmentType }) => {
+  if (requires?.includes('scan') && !areaId && !equipmentType) throw labelNeeded();
+};
+
 /** Only what differs from `was` is checked, so a template whose area has gone can still be paused. */
 export const checkTemplate: Check = (caller, fields, was) => {
-  for (const check of [checkPlace, checkItemCount, checkHolder, checkShifts, checkDates])
+  for (const check of [
+    checkPlace,
+    checkItemCount,
+    checkHolder,
+    checkShifts,
+    checkDates,
+    checkProof,
+  ])
     check(caller, fields, was);
 };
 

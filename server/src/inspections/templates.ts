@@ -65,11 +65,26 @@ function describe(directory: Directory, template: TaskTemplate): Record<string, 
     assignee: template.assigneeName,
     crew: template.crewName,
     ...describeSchedule(directory, template),
+    requires: template.requires?.length ? template.requires : null,
     checklist: template.checklistTitle ?? null,
     checklistVersion: template.checklistVersion ?? null,
     checkPoints: template.checklistId ? null : checkPoints,
     active,
     archived: archived || null,
+  };
+}
+
+export function newTemplateRow(caller: Caller, fields: TemplateFields): TemplateRow {
+  return {
+    id: randomUUID(),
+    orgId: caller.orgId,
+    assigneeId: fields.assigneeId,
+    definition: toJson(fields),
+    checklistId: null,
+    nextPeriod: null,
+    createdAt: caller.now,
+    archivedAt: null,
+    version: 1,
   };
 }
 
@@ -158,18 +173,7 @@ export async function createTemplate(
 export function templateOf(caller: Caller, given: TemplateFields): Outcome<TaskTemplate> {
   const fields = withoutUnused(given);
   checkTemplate(caller, fields);
-  const row = {
-    id: randomUUID(),
-    orgId: caller.orgId,
-    assigneeId: fields.assigneeId,
-    definition: toJson(fields),
-    checklistId: null,
-    nextPeriod: null,
-    createdAt: caller.now,
-    archivedAt: null,
-    version: 1,
-  };
-  return save(caller, null, row, { issued: [], unstored: [] });
+  return save(caller, null, newTemplateRow(caller, fields), { issued: [], unstored: [] });
 }
 
 /** A template's latest round and those whose period has not ended, oldest first. */

@@ -88,6 +88,10 @@ export function newTaskRow(
     run: null,
     waivedAt: null,
     waiver: null,
+    requires: round.requires?.length ? toJson(round.requires) : null,
+    flaggedAt: null,
+    countersignDueAt: null,
+    countersignature: null,
   };
 }
 
@@ -105,6 +109,7 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     reviewAt: ____,
     remindAt: _remindAt,
     waivedAt: _waivedAt,
+    flaggedAt: _flaggedAt,
     completedAt,
     overdueAt,
     ...copied
@@ -132,6 +137,9 @@ export function taskView(directory: Directory, row: TaskRow, now: number): Task 
     results,
     run: fromJson(row.run),
     waiver: fromJson(row.waiver),
+    requires: fromJson(row.requires) ?? undefined,
+    countersignDueAt: toIso(row.countersignDueAt),
+    countersignature: fromJson(row.countersignature),
   };
 }
 

@@ -14,6 +14,7 @@ import { queryClient } from '@/stores/query-cache';
 import { dropDraft, type RoundDraft, useRoundDrafts } from '@/stores/round-drafts';
 
 import { asDone, type Finish, runOf } from './draft-run';
+import type { GivenProof } from './proof/finish-sheet';
 import { tryToSave } from './try-to-save';
 
 export interface QueuedRun {
@@ -27,7 +28,8 @@ export interface QueuedRun {
 }
 
 /** The draft stays until the run has arrived, so a refused one is corrected under the same id. */
-export function queueRun(draft: RoundDraft, refused?: QueuedRun): void {
+export function queueRun(draft: RoundDraft, refused?: QueuedRun, proof: GivenProof = {}): void {
+  const { signature, noScanReason } = proof;
   const { task } = draft;
   const id = refused?.id ?? newId();
   const { body, media } = runOf(draft, id, refused?.finish);
@@ -38,8 +40,8 @@ export function queueRun(draft: RoundDraft, refused?: QueuedRun): void {
     kindName: { zh: '巡检记录', en: 'Inspection round' },
     title: roundName(task),
     params: { id: task.id },
-    body,
-    media,
+    body: { ...body, noScanReason, signed: signature && true },
+    media: signature ? [...media, signature] : media,
     refersTo: body.marks.flatMap(({ hazardId }) => hazardId ?? []),
     correctAt: screen,
     showAt: screen,

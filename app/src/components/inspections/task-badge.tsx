@@ -2,10 +2,13 @@ import { opensLater, TASK_STATE_NAMES, type TaskState } from '@safety/domain/ins
 import type { Task } from '@safety/domain/inspections/views';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { useNow } from '@/hooks/use-now';
 import { useLanguage } from '@/lib/i18n';
+
+import { ProofBadges } from './proof/proof-badges';
 
 const STATE_TONES = {
   pending: 'selection',
@@ -14,8 +17,8 @@ const STATE_TONES = {
   waived: 'neutral',
 } as const;
 
-export function toneOf({ state, late }: Task): (typeof STATE_TONES)[TaskState] | 'warning' {
-  return late ? 'warning' : STATE_TONES[state];
+export function toneOf({ state, late, run }: Task): (typeof STATE_TONES)[TaskState] | 'warning' {
+  return late || run?.flags ? 'warning' : STATE_TONES[state];
 }
 
 export function TaskBadge({ task, testID }: { task: Task; testID?: string }): ReactNode {
@@ -26,5 +29,10 @@ export function TaskBadge({ task, testID }: { task: Task; testID?: string }): Re
     return <Badge testID={testID} tone="neutral" label={t('inspections:notOpen')} />;
   }
   const label = task.late ? t('inspections:doneLate') : TASK_STATE_NAMES[task.state][language];
-  return <Badge solid testID={testID} tone={toneOf(task)} label={label} />;
+  return (
+    <View className="shrink flex-row flex-wrap items-center gap-1.5">
+      <Badge solid testID={testID} tone={toneOf(task)} label={label} />
+      <ProofBadges task={task} />
+    </View>
+  );
 }

@@ -37,6 +37,7 @@ import * as obligations from './migrations/300-obligations';
 import * as checklists from './migrations/400-checklists';
 import * as schedules from './migrations/410-schedules';
 import * as equipment from './migrations/420-equipment';
+import * as proof from './migrations/430-proof';
 import * as followUp from './migrations/530-follow-up';
 import type { Database, Tables } from './tables';
 
@@ -73,6 +74,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '400-checklists': checklists,
   '410-schedules': schedules,
   '420-equipment': equipment,
+  '430-proof': proof,
   '530-follow-up': followUp,
 };
 

@@ -17,6 +17,7 @@ const SCHEDULE = 'Says only when a job next looks at the row, and is never shown
 export const JOURNALLED = {
   hazards: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
   tasks: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
+  teamInspections: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
   alarms: {
     subject: 'id',
     ignored: {

@@ -29,6 +29,7 @@ import type { Feature } from '../../platform/feature';
 import type { Caller } from '../../platform/http/caller';
 import { decide, respond } from '../../platform/http/routes';
 import { exportWorkers, fileOf, type Job } from './jobs';
+import { roundSubject } from './round-subject';
 
 const MOST_UNFINISHED = 3;
 
@@ -41,6 +42,9 @@ const FORMATS: Record<ExportKind, typeof PDF> = {
   dossier: PDF,
   notice: PDF,
   acceptance: PDF,
+  round: PDF,
+  month: PDF,
+  team: PDF,
   pack: { extension: 'zip', type: 'application/zip' },
   ledger: XLSX,
   events: XLSX,
@@ -58,6 +62,7 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
     const tag = request.quarter ? `${request.year}-Q${request.quarter}` : String(request.year);
     return { tag, subject: tag };
   }
+  if (!('filter' in request) && !('hazardId' in request)) return roundSubject(db, caller, request);
   if ('hazardId' in request) {
     const row = await loadHazard(db, caller, request.hazardId);
     if (!papersOf(await hazardDetail(db, caller, row, [])).includes(request.kind))

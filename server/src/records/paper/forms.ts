@@ -21,41 +21,25 @@ import { categoryName } from '@safety/domain/organisations/categories';
 
 import { signingKey } from '../../audit/seals';
 import { fingerprintOf } from '../../audit/signing';
-import { shrunkTo } from '../../evidence/images';
-import { stillPath } from '../../evidence/previews';
-import { StoreUnavailable } from '../../platform/files/store';
 import type { HazardCase } from './case';
 import { type ExportContext, exportedByLine, localTime } from './context';
 import { detailText } from './event-sheet';
 import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
+import { printable } from './pictures';
 import { labelsIn } from './words';
-
-const PRINTED_SIDE = 1000;
 
 async function picturesOf(
   context: ExportContext,
   { files }: HazardCase,
   shown: { id: string }[],
 ): Promise<Picture[]> {
-  const { platform, language } = context;
-  const label = labelsIn(language);
+  const label = labelsIn(context.language);
   const pictures = [];
   for (const file of files.filter(({ id }) => shown.some((one) => one.id === id))) {
-    const jpeg = await stillPath(platform, file)
-      .then((path) => shrunkTo(PRINTED_SIDE, path))
-      .catch((error: unknown) => {
-        if (error instanceof StoreUnavailable) throw error;
-        platform.log.warn({ err: error, sha256: file.sha256 }, 'a picture cannot be printed');
-        return null;
-      });
     const kind = { video: label.video, signature: label.signature }[file.kind as string];
-    const caption = [
-      file.label,
-      kind ?? localTime(context, file.takenAt),
-      jpeg ? '' : label.unreadable,
-    ];
-    pictures.push({ jpeg, caption: caption.filter(Boolean).join(' · ') });
-    await context.pause(null);
+    pictures.push(
+      await printable(context, file, [file.label, kind ?? localTime(context, file.takenAt)]),
+    );
   }
   return pictures;
 }

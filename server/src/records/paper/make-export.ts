@@ -5,8 +5,11 @@ import type { ExportContext } from './context';
 import { eventSheet } from './event-sheet';
 import { acceptanceForm, dossier, notice } from './forms';
 import { ledger } from './ledger';
+import { monthSheet } from './month-sheet';
 import { evidencePack, provenEvents } from './pack';
+import { roundRecord } from './round-record';
 import { statistics } from './statistics';
+import { teamReport } from './team-report';
 
 const FORMS = { dossier, notice, acceptance: acceptanceForm };
 
@@ -17,6 +20,9 @@ export async function makeExport(
   if (request.kind === 'ledger') return ledger(context, request.filter);
   if (request.kind === 'events') return eventSheet(context, request.filter);
   if (request.kind === 'statistics') return statistics(context, request);
+  if (request.kind === 'round') return [await roundRecord(context, request.taskId)];
+  if (request.kind === 'month') return [await monthSheet(context, request)];
+  if (request.kind === 'team') return [await teamReport(context, request.teamId)];
   const subject = await loadCase(context, request.hazardId);
   if (request.kind === 'pack') return evidencePack(context, subject);
   // A lost picture is marked on the form, and must not stop it.

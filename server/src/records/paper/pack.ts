@@ -1,7 +1,5 @@
 import type { Readable } from 'node:stream';
 
-import { describeFinding } from '@safety/domain/audit/integrity';
-import { recordInDoubt } from '@safety/domain/audit/paper-api';
 import { toIso } from '@safety/domain/common/time';
 import { fileName } from '@safety/domain/evidence/file-name';
 import { ZipFile } from 'yazl';
@@ -9,13 +7,11 @@ import { ZipFile } from 'yazl';
 import type { EventProof } from '../../audit/chain';
 import { signingKey } from '../../audit/seals';
 import { sha256 } from '../../audit/signing';
-import { emit } from '../../platform/events';
-import { verifyHazard } from '../verify/hazard';
-import { Discrepancy } from '../verify/run';
 import type { HazardCase } from './case';
 import type { ExportContext } from './context';
 import { dossier } from './forms';
 import { type Manifest, PACK, PACK_PURPOSE } from './manifest';
+import { refuseIfForged } from './proven';
 
 /** Each file's hash, by its path in the pack. */
 function evidencePaths({ files }: HazardCase): Record<string, string> {
@@ -33,26 +29,8 @@ export async function provenEvents(
   { hazard }: HazardCase,
   { withFiles }: { withFiles: boolean },
 ): Promise<EventProof[]> {
-  const { platform, caller } = context;
-  const { orgId } = caller;
-  try {
-    const proofs = await verifyHazard(platform, orgId, hazard.id, {
-      withFiles,
-      onPause: () => context.pause(null),
-    });
-    return proofs.filter(({ event }) => hazard.timeline.some(({ id }) => id === event.id));
-  } catch (error) {
-    if (!(error instanceof Discrepancy)) throw error;
-    const { finding } = error;
-    const refusal = emit('record.refuse_paper', {
-      author: caller,
-      entityId: orgId,
-      subject: hazard.number,
-      detail: { finding },
-    });
-    await platform.commit([refusal]);
-    throw recordInDoubt(describeFinding(finding));
-  }
+  const proofs = await refuseIfForged(context, hazard.number, [hazard.id], { withFiles });
+  return proofs.filter(({ event }) => hazard.timeline.some(({ id }) => id === event.id));
 }
 
 export async function evidencePack(context: ExportContext, subject: HazardCase): Promise<Readable> {

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
 import { Pdf } from '../../platform/print/pdf';
+import { drawGrid, type Grid } from './grid';
 
 const MARGIN = 48;
 const INK = '#1e293b';
@@ -44,10 +45,12 @@ export class Pages {
     organisation: string,
     title: string,
     private readonly number: string,
+    layout: 'portrait' | 'landscape' = 'portrait',
   ) {
     const info = { Title: `${title} ${number}` };
     this.pdf = new Pdf({
       size: 'A4',
+      layout,
       margin: MARGIN,
       bufferPages: true,
       info,
@@ -139,6 +142,12 @@ export class Pages {
   /** Entries to be read in order, one a row in small type. */
   list(entries: Fact[]): void {
     this.table(this.rowsOf(entries, false), 9);
+  }
+
+  grid(grid: Grid): void {
+    if (grid.rows.length === 0) return;
+    this.pdf.y += GAP / 2;
+    drawGrid(this.pdf, grid, MARGIN, this.width);
   }
 
   /**

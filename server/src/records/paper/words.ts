@@ -69,8 +69,17 @@ const LABELS = {
 
 export type Labels = Record<keyof typeof LABELS, string>;
 
+export function inLanguage<Key extends string>(
+  labels: Record<Key, readonly [zh: string, en: string]>,
+  language: Language,
+): Record<Key, string> {
+  const entries = Object.entries<readonly [string, string]>(labels);
+  return Object.fromEntries(
+    entries.map(([key, [zh, en]]) => [key, { zh, en }[language]]),
+  ) as Record<Key, string>;
+}
+
 /** The words that are only ever printed. */
 export function labelsIn(language: Language): Labels {
-  const entries = Object.entries(LABELS).map(([key, [zh, en]]) => [key, { zh, en }[language]]);
-  return Object.fromEntries(entries);
+  return inLanguage(LABELS, language);
 }

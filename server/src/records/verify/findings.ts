@@ -11,6 +11,7 @@ import { Discrepancy, type VerifyRun } from './run';
 const SUBJECTS = [
   { table: 'hazards', thing: 'hazard', screen: '/hazards' },
   { table: 'tasks', thing: 'round', screen: '/tasks' },
+  { table: 'teamInspections', thing: 'round', screen: '/tasks/teams' },
   { table: 'alarms', thing: 'alarm', screen: '/alarms' },
 ] as const;
 

@@ -1,35 +1,18 @@
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { ReactNode } from 'react';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signature, SignatureField } from '@/components/evidence/signature-field';
+import { useSignatureKey } from '@/components/evidence/use-signature-key';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApiMutation } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';
 import { useZodForm } from '@/hooks/use-zod-form';
-import type { Stroke } from '@/lib/evidence/signature';
-import { pathOf } from '@/lib/evidence/signature';
-import { captureSignature, discardCaptures, uploadCapture } from '@/services/capture.service';
 
 import { type MoveProps, MoveSheet } from './move-sheet';
 
 const acceptance = hazardApi.accept.body.pick({ opinion: true }).extend({ strokes: signature });
-
-/** Uploads a drawing only once, so that a retry is the same request as the first try. */
-function useSignatureKey(): (strokes: Stroke[]) => Promise<string> {
-  const uploaded = useRef<{ path: string; key: string }>(undefined);
-  return async (strokes) => {
-    const path = pathOf(strokes);
-    if (uploaded.current?.path !== path) {
-      const capture = await captureSignature(strokes);
-      const key = await uploadCapture(capture).finally(() => discardCaptures([capture]));
-      uploaded.current = { path, key };
-    }
-    return uploaded.current.key;
-  };
-}
 
 export function AcceptSheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();

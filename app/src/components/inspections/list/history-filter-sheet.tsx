@@ -9,6 +9,7 @@ import { PeriodFields } from '@/components/common/period-fields';
 import { DepartmentField } from '@/components/people/department-field';
 import { PersonField } from '@/components/people/person-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SwitchField } from '@/components/ui/switch';
 import { useCan } from '@/hooks/use-membership';
 
 interface HistoryFilterSheetProps {
@@ -55,6 +56,8 @@ export function HistoryFilterSheet({ filter, ...props }: HistoryFilterSheetProps
             label={t('inspections:field.assigneeId')}
             noneLabel={all}
           />
+          <SwitchField control={control} name="flagged" label={t('proof:flagged')} />
+          <SwitchField control={control} name="toCountersign" label={t('proof:awaiting')} />
         </>
       ) : null}
     </Sheet>

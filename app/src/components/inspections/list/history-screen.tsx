@@ -21,7 +21,17 @@ import { useLanguage } from '@/lib/i18n';
 import { TaskCard } from '../task-card';
 import { HistoryFilterSheet } from './history-filter-sheet';
 
-const PARTS = ['departmentId', 'group', 'templateId', 'assigneeId', 'from', 'to', 'late'] as const;
+const PARTS = [
+  'departmentId',
+  'group',
+  'templateId',
+  'assigneeId',
+  'from',
+  'to',
+  'late',
+  'flagged',
+  'toCountersign',
+] as const;
 
 function nameOn(task: Task, personId: string | undefined): string | null {
   if (task.run && task.run.byId === personId) return task.run.byName;
@@ -46,6 +56,8 @@ export function HistoryScreen(): ReactNode {
     from: t('hazards:filter.from', { day: filter.from }),
     to: t('hazards:filter.to', { day: filter.to }),
     late: t('inspections:doneLate'),
+    flagged: t('proof:flagged'),
+    toCountersign: t('proof:awaiting'),
   };
   const states = TASK_STATES.map((value) => ({ value, label: TASK_STATE_NAMES[value][language] }));
   const clear = { label: t('common:clear'), onPress: () => setFilter({}) };
@@ -67,7 +79,7 @@ export function HistoryScreen(): ReactNode {
               testID="pill-part"
               icon={X}
               label={
-                key === 'group' || key === 'late'
+                key === 'group' || key === 'late' || key === 'flagged' || key === 'toCountersign'
                   ? names[key]
                   : (names[key] ?? t(`inspections:field.${key}`))
               }

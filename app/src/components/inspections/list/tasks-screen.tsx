@@ -23,6 +23,7 @@ import { useToday } from '@/hooks/use-today';
 
 import { ScanButton } from '../scan-button';
 import { TaskCard } from '../task-card';
+import { TeamsPill } from '../teams/teams-screen';
 import { useRounds } from '../use-rounds';
 
 const GROUPS = ['overdue', 'today', 'later', 'notOpen', 'done'] as const;
@@ -80,6 +81,7 @@ function Shortcuts(): ReactNode {
           />
         </>
       ) : null}
+      <TeamsPill />
     </PillRow>
   );
 }

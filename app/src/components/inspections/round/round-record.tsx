@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { useFormat } from '@/hooks/use-format';
 
+import { RoundFlags } from '../proof/round-proof';
 import { NotWalkedNotice } from './not-walked-notice';
 import { RoundResults } from './round-results';
 import { RoundSummary } from './round-summary';
@@ -52,6 +53,7 @@ export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): 
         {run ? <RunFacts run={run} took={timeWalked(run, task.results)} queued={queued} /> : null}
       </RoundSummary>
       {run?.clockSuspect ? <Banner tone="warning" message={t('inspections:run.clock')} /> : null}
+      <RoundFlags task={task} />
       {run ? null : <NotWalkedNotice task={task} />}
       <RoundResults task={task} />
     </>

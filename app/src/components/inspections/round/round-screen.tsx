@@ -12,6 +12,8 @@ import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { useNow } from '@/hooks/use-now';
 import { dropDraft, useRoundDrafts } from '@/stores/round-drafts';
 
+import { RoundPapers } from '../proof/round-papers';
+import { CountersignButton, RoundSignatures, TeamLink } from '../proof/round-proof';
 import { useQueuedRuns } from '../queued-runs';
 import { tryToSave } from '../try-to-save';
 import { useRounds } from '../use-rounds';
@@ -59,6 +61,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
       title={t('inspections:round.title')}
       width="form"
       onRefresh={query.refetch}
+      footer={fetched?.canCountersign ? <CountersignButton task={fetched} /> : null}
       actions={task ? <ManageRound {...{ task, offered }} /> : null}
     >
       <QueueNotice hopeless queued={queued} />
@@ -67,7 +70,14 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
       ) : (
         <QueryView query={query}>{() => null}</QueryView>
       )}
-      {fetched ? <HistoryLink entityId={id} /> : null}
+      {fetched ? (
+        <>
+          <RoundSignatures task={fetched} evidence={fetched.evidence} />
+          <TeamLink task={fetched} />
+          <RoundPapers task={fetched} />
+          <HistoryLink entityId={id} />
+        </>
+      ) : null}
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import {
   useRoundDrafts,
 } from '@/stores/round-drafts';
 
+import type { GivenProof } from '../proof/finish-sheet';
 import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
 import { tryToSave } from '../try-to-save';
 
@@ -30,7 +31,7 @@ interface Walk {
   mark: (check: Check, mark: DraftMark | undefined) => void;
   /** The report screen marks the check once the report is safe. */
   report: (check: Check, mark: DraftMark | undefined) => void;
-  submit: () => void;
+  submit: (proof?: GivenProof) => void;
   discard: () => Promise<void>;
 }
 
@@ -65,8 +66,8 @@ export function useWalk(task: Task): Walk {
         router.push({ pathname: '/report', params });
       });
     },
-    submit() {
-      if (draft) tryToSave(() => queueRun(draft, refused));
+    submit(proof) {
+      if (draft) tryToSave(() => queueRun(draft, refused, proof));
     },
     async discard() {
       const agreed = await confirm({

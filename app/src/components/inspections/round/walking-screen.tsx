@@ -14,6 +14,8 @@ import { Button, IconButton } from '@/components/ui/button';
 import { useMe } from '@/hooks/use-membership';
 import type { DraftMarks, LinkedHazard } from '@/stores/round-drafts';
 
+import { FinishSheet, proofOwed } from '../proof/finish-sheet';
+import { ProofRequired } from '../proof/proof-required';
 import { useLastReadings } from '../use-last-readings';
 import { useOpenHazards } from '../use-open-hazards';
 import { ManageRound } from './manage-round';
@@ -37,6 +39,8 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const progress = useRoundProgress({ task: walked, marks });
   const lastReadings = useLastReadings(walked);
   const left = progress.left.length;
+  const [finishing, setFinishing] = useState(false);
+  const owesProof = walk.draft && Object.values(proofOwed(walk.draft)).includes(true);
 
   const known = new Map<string, LinkedHazard>();
   for (const mark of Object.values(marks)) if (mark?.hazard) known.set(mark.hazard.id, mark.hazard);
@@ -61,6 +65,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
         ) : (
           scanButton
         )}
+        <ProofRequired task={walked} />
       </RoundSummary>
       {!task.assigneeId || task.assigneeId === me.id ? null : (
         <Banner message={t('inspections:round.standingIn', { name: task.assigneeName })} />
@@ -77,7 +82,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
           className="min-h-14 flex-1"
           disabled={left > 0}
           label={left > 0 ? t('inspections:round.left', { left }) : t('inspections:round.submit')}
-          onPress={walk.submit}
+          onPress={() => (owesProof ? setFinishing(true) : walk.submit())}
         />
         {left > 0 && walk.draft ? (
           <IconButton
@@ -120,6 +125,13 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
           ) : null
         }
       />
+      {finishing && walk.draft ? (
+        <FinishSheet
+          draft={walk.draft}
+          onFinish={walk.submit}
+          onClose={() => setFinishing(false)}
+        />
+      ) : null}
       {charted ? (
         <ReadingsSheet
           templateId={task.templateId}

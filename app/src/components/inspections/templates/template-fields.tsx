@@ -13,6 +13,7 @@ import { useStructure } from '@/hooks/use-structure';
 import { AssignmentFields } from './assignment-fields';
 import { ChecklistFields } from './checklist-fields';
 import { scheduleOf, type TemplateFormProps } from './form-props';
+import { ProofFields } from './proof-fields';
 import { ScheduleFields } from './schedule-fields';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
@@ -81,6 +82,7 @@ export function TemplateFields({
         />
         {children}
       </ScheduleFields>
+      <ProofFields form={form} />
       {/* The field at fault may be scrolled out of sight. */}
       {Object.keys(form.formState.errors).length > 0 ? (
         <Text variant="secondary" className="text-error">

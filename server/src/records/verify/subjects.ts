@@ -5,16 +5,15 @@ import type { Platform } from '../../platform/services';
 import { aboutEvent, aboutRow } from './findings';
 import { checkReferences } from './references';
 import { checkSubjects } from './rows';
-import { startVerifyRun } from './run';
+import { startVerifyRun, type VerifyRun } from './run';
 
-/** Checks one hazard's rows and events, and proves the events. Throws a Discrepancy. */
-export async function verifyHazard(
+async function verifyOne(
   platform: Platform,
-  orgId: string,
+  run: VerifyRun,
   id: string,
-  { withFiles, onPause }: { withFiles: boolean; onPause: () => Promise<void> },
+  withFiles: boolean,
 ): Promise<EventProof[]> {
-  const run = await startVerifyRun(platform, orgId, onPause);
+  const { orgId } = run;
   const replays = await checkSubjects(run, [id]);
   // Read after the journal, so that a step taken meanwhile does not seem to lack its event.
   const stored = await platform.db
@@ -38,5 +37,21 @@ export async function verifyHazard(
     throw await aboutEvent(run, proof ? 'event_changed' : 'event_unsealed', event);
   }
   if (withFiles) await checkReferences(run, events);
+  return proofs;
+}
+
+/** Checks the rows and events of hazards, rounds or teams, and proves the events. Throws a Discrepancy. */
+export async function verifySubjects(
+  platform: Platform,
+  orgId: string,
+  ids: string[],
+  { withFiles, onPause }: { withFiles: boolean; onPause: () => Promise<void> },
+): Promise<EventProof[]> {
+  const run = await startVerifyRun(platform, orgId, onPause);
+  const proofs: EventProof[] = [];
+  for (const id of ids) {
+    proofs.push(...(await verifyOne(platform, run, id, withFiles)));
+    await run.pause();
+  }
   return proofs;
 }
