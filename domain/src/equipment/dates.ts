@@ -2,7 +2,7 @@ import type { Bilingual } from '../common/language';
 import { type Day, instantOn, shiftDay } from '../common/time';
 import type { EquipmentItem } from './model';
 
-export const NOTICE_DAYS = 30;
+const NOTICE_DAYS = 30;
 const REMINDER_TIME = '09:00';
 
 export const DATE_KINDS = ['nextInspectionDate', 'scrapDate'] as const;
@@ -15,7 +15,7 @@ export const DATE_NAMES: Record<DateKind, Bilingual> = {
 
 type Dated = Pick<EquipmentItem, DateKind | 'status'>;
 
-export interface ItemDate {
+interface ItemDate {
   kind: DateKind;
   day: Day;
 }

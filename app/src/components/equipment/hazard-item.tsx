@@ -1,3 +1,4 @@
+import { itemName } from '@safety/domain/checklists/checks';
 import { equipmentApi } from '@safety/domain/equipment/api';
 import { equipmentName } from '@safety/domain/equipment/model';
 import type { Hazard } from '@safety/domain/hazards/views';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRounds } from '@/components/inspections/use-rounds';
 import { factLine } from '@/components/people/describe';
 import { IconButton } from '@/components/ui/button';
 import { LabelledValue } from '@/components/ui/labelled-value';
@@ -38,12 +40,16 @@ export function HazardItem({
 export function ReportedItem({ id, onRemove }: { id: string; onRemove: () => void }): ReactNode {
   const { t } = useTranslation();
   const { data: item } = useApi(equipmentApi.get, { params: { id } });
+  const listed = useRounds()
+    .rounds.flatMap(({ items }) => items ?? [])
+    .find((each) => each.id === id);
+  const offlineName = listed ? itemName(listed) : t('equipment:scannedItem');
   return (
     <View testID="reported-item" className="flex-row items-center">
       <LabelledValue
         className="flex-1"
         label={t('equipment:about')}
-        value={item ? factLine(equipmentName(item), item.area) : t('equipment:scannedItem')}
+        value={item ? factLine(equipmentName(item), item.area) : offlineName}
       />
       <IconButton
         icon={X}

@@ -32,7 +32,10 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
   const unchecked = task.results.filter(({ result }) => result === 'unchecked').length;
   useFetchedReadings(task);
   const people = usePeopleText(task, me.id);
-  const points = t('inspections:points', { number: task.checkPoints.length });
+  const points = factLine(
+    task.items && t('equipment:round.items', { number: task.items.length }),
+    t('inspections:points', { number: task.checkPoints.length }),
+  );
   return (
     <Card
       testID={`task-${task.id}`}

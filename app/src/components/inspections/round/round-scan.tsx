@@ -61,24 +61,25 @@ export function ScannedNotice({ task, at, children }: ScannedNoticeProps): React
   const { areaId } = task;
   return (
     <>
-      <Banner
-        testID="scanned"
-        tone={isToday ? 'success' : 'info'}
-        icon={ScanLine}
-        message={t('inspections:round.scannedAt', { time })}
-      />
-      {areaId ? (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            testID="report-here"
-            variant="outline"
-            className="grow"
-            icon={Camera}
-            label={t('inspections:scan.report')}
-            onPress={() => router.push({ pathname: '/report', params: { areaId } })}
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <Banner
+            testID="scanned"
+            tone={isToday ? 'success' : 'info'}
+            icon={ScanLine}
+            message={t('inspections:round.scannedAt', { time })}
           />
-          {children}
         </View>
+        {children}
+      </View>
+      {areaId ? (
+        <Button
+          testID="report-here"
+          variant="outline"
+          icon={Camera}
+          label={t('inspections:scan.report')}
+          onPress={() => router.push({ pathname: '/report', params: { areaId } })}
+        />
       ) : null}
     </>
   );
