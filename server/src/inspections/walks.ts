@@ -75,7 +75,7 @@ export function unissuedRound(
   return newTaskRow(orgId, walked, found(period), timetable);
 }
 
-export function refuseIfDone({ directory }: Caller, { run, completedAt }: TaskRow): void {
+function refuseIfDone({ directory }: Caller, { run, completedAt }: TaskRow): void {
   if (run === null || completedAt === null) return;
   const { byName } = fromJson(run);
   throw refuse.alreadyWalked(byName, formatInZone(completedAt, directory.organisation.timeZone));
