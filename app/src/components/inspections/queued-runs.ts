@@ -2,6 +2,7 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { roundName } from '@safety/domain/inspections/model';
 import type { Agenda, Task } from '@safety/domain/inspections/views';
 import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useMe } from '@/hooks/use-membership';
 import { useQueued } from '@/hooks/use-queued';
@@ -63,7 +64,10 @@ function noteArrival(scope: string, done: Task): void {
 export function useQueuedRuns(): ReadonlyMap<string, QueuedRun> {
   const me = useMe();
   const items = useQueued(taskApi.run);
-  const drafts = useRoundDrafts();
+  // Only their own drafts, or each mark on another round would work out the task list again.
+  const drafts = useShallow((all: Record<string, RoundDraft>) =>
+    items.map(({ payload }) => all[payload.params.id ?? '']),
+  )(useRoundDrafts());
 
   useEffect(() => {
     const scope = currentScope();
@@ -76,12 +80,12 @@ export function useQueuedRuns(): ReadonlyMap<string, QueuedRun> {
   }, [items]);
 
   return useMemo(() => {
-    const runs = items.map((item): [string, QueuedRun] => {
+    const runs = items.map((item, at): [string, QueuedRun] => {
       const {
         params: { id: taskId = '' },
         body,
       } = item.payload;
-      const draft = drafts[taskId];
+      const draft = drafts[at];
       const refusal = isRefused(item) ? (item.failure?.message ?? '') : null;
       const task = draft && refusal === null ? asDone(draft, body, me) : null;
       const { finishedAt, deviceTime } = body;
