@@ -25,7 +25,7 @@ const APP_ROWS = [
 ];
 const COMPONENT_ROWS = [
   ['navigation', 'providers', 'operator', 'grid'],
-  ['hazards', 'admin', 'settings'],
+  ['hazards', 'home', 'admin', 'settings'],
   ['equipment'],
   ['inspections', 'devices', 'inbox'],
   ['checklists'],

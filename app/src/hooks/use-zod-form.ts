@@ -12,7 +12,7 @@ import {
 import { showMessage } from 'react-native-flash-message';
 import type { z } from 'zod';
 
-import { ApiError, messageOf } from '@/api/errors';
+import { ApiError, messageOf, reasonOf } from '@/api/errors';
 import { useLanguage } from '@/lib/i18n';
 
 export type ZodForm<In extends FieldValues, Out> = UseFormReturn<In, unknown, Out> & {
@@ -47,14 +47,14 @@ export function useZodForm<In extends FieldValues, Out extends FieldValues>(
   const saving = useRef(false);
 
   function show(refusal: unknown): void {
-    const message = messageOf(refusal);
     const named = refusal instanceof ApiError || refusal instanceof Refusal;
     const refused = named ? refusal.field?.split('.')[0] : undefined;
     const field = refused && (refusedAs?.[refused] ?? refused);
     if (field && field in form.getValues()) {
-      form.setError(field as Path<In>, { message }, { shouldFocus: true });
+      form.setError(field as Path<In>, { message: reasonOf(refusal) }, { shouldFocus: true });
       return;
     }
+    const message = messageOf(refusal);
     setFailure(message);
     if (!banner) showMessage({ message, type: 'danger' });
   }

@@ -13,6 +13,7 @@ import enEvidence from './en/evidence.json';
 import enExams from './en/exams.json';
 import enGrid from './en/grid.json';
 import enHazards from './en/hazards.json';
+import enHome from './en/home.json';
 import enImports from './en/imports.json';
 import enInbox from './en/inbox.json';
 import enInspections from './en/inspections.json';
@@ -39,6 +40,7 @@ import zhEvidence from './zh/evidence.json';
 import zhExams from './zh/exams.json';
 import zhGrid from './zh/grid.json';
 import zhHazards from './zh/hazards.json';
+import zhHome from './zh/home.json';
 import zhImports from './zh/imports.json';
 import zhInbox from './zh/inbox.json';
 import zhInspections from './zh/inspections.json';
@@ -59,6 +61,7 @@ const en = {
   errors: enErrors,
   evidence: enEvidence,
   hazards: enHazards,
+  home: enHome,
   navigation: enNavigation,
   settings: enSettings,
   shifts: enShifts,
@@ -88,6 +91,7 @@ const zh: typeof en = {
   errors: zhErrors,
   evidence: zhEvidence,
   hazards: zhHazards,
+  home: zhHome,
   navigation: zhNavigation,
   settings: zhSettings,
   shifts: zhShifts,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isOffline, messageOf } from '@/api/errors';
+import { canRetry, isOffline, messageOf } from '@/api/errors';
 import type { Action } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Icon, Spinner } from '@/components/ui/icon';
@@ -54,13 +54,14 @@ export function LoadingState(): ReactNode {
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const offline = isOffline(error);
+  const retry = { label: t('common:retry'), onPress: onRetry, testID: 'retry' };
   return (
     <EmptyState
       testID="error-state"
       icon={offline ? WifiOff : CircleAlert}
       title={t(offline ? 'common:needsConnection' : 'common:couldNotLoad')}
       message={messageOf(error)}
-      action={{ label: t('common:retry'), onPress: onRetry, testID: 'retry' }}
+      action={canRetry(error) ? retry : undefined}
     />
   );
 }

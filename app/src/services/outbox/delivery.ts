@@ -1,6 +1,6 @@
 import { Refusal } from '@safety/domain/common/refusal';
 
-import { ApiError, hasCode, messageOf } from '@/api/errors';
+import { ApiError, hasCode, messageOf, NOT_NOW } from '@/api/errors';
 import type { Capture } from '@/lib/evidence/capture';
 import {
   type Failure,
@@ -23,9 +23,6 @@ export interface Link {
   /** Called once the item has left the Outbox, so that its files can be removed. */
   onArrived: (item: OutboxItem, answer: unknown) => void;
 }
-
-// Statuses that are no fault of the item, so it is retried.
-const NOT_NOW = [401, 408, 425, 429];
 
 function failureOf(error: unknown): Failure {
   const known = error instanceof ApiError || error instanceof Refusal ? error : null;

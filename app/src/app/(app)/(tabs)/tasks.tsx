@@ -1,1 +1,1 @@
-export { TasksScreen as default } from '@/components/inspections/list/tasks-screen';
+export { HomeScreen as default } from '@/components/home/home-screen';

@@ -22,6 +22,7 @@ import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
 import { useCan } from '@/hooks/use-membership';
+import { useRequestedAction } from '@/hooks/use-requested-action';
 import { useLanguage } from '@/lib/i18n';
 
 import { Columns } from '../columns';
@@ -111,6 +112,7 @@ export function AlarmScreen({ id }: { id: string }): ReactNode {
   const alarm = shownData(query);
   useMarkOpened(alarm?.id);
   const canAcknowledge = alarm && isUndecided(alarm);
+  useRequestedAction(canAcknowledge ? ['acknowledge'] : [], () => setAcknowledging(true));
   // An alarm that has alerted again may be worth a second hazard.
   const canReport = useCan('hazard.report') && alarm && (!alarm.hazardId || canAcknowledge);
   const canClear = alarm && !canAcknowledge && needsClearing(alarm);

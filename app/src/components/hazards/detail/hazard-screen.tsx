@@ -13,6 +13,7 @@ import { RoundOrigin } from '@/components/inspections/round-origin';
 import { HazardPapers } from '@/components/paper/hazard-papers';
 import { useApi } from '@/hooks/use-api';
 import { useQueuedMoves } from '@/hooks/use-hazard-work';
+import { useRequestedAction } from '@/hooks/use-requested-action';
 import { useWide } from '@/hooks/use-wide';
 
 import { hasForwardMove, MoveButtons } from '../moves/move-buttons';
@@ -30,6 +31,9 @@ import { StartOnOpening } from './start-on-opening';
 import { SummaryCard } from './summary-card';
 import { TimeRequestCard } from './time-request-card';
 import { TimelineCard } from './timeline-card';
+
+/** Accepting is not among them, since it begins with looking at the evidence. */
+const OPENED_FROM_HOME = ['assign', 'rectify'] as const;
 
 /** Two columns at a desk: what happened, and the record of it. One after the other on a phone. */
 function Cards(props: DetailCardProps): ReactNode {
@@ -67,6 +71,7 @@ export function HazardScreen({ id }: { id: string }): ReactNode {
   const query = useApi(hazardApi.get, { params: { id } });
   const [move, setMove] = useState<SheetMove | null>(null);
   const shown = useQueuedMoves(shownData(query));
+  useRequestedAction(OPENED_FROM_HOME.filter((name) => shown?.moves.includes(name)), setMove);
   const MoveForm = move && MOVE_SHEETS[move];
   return (
     <Screen

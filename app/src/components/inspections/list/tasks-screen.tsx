@@ -28,11 +28,12 @@ import { useRounds } from '../use-rounds';
 
 const GROUPS = ['overdue', 'today', 'later', 'notOpen', 'done'] as const;
 
-function NoTasks(): ReactNode {
+function NoTasks({ hasOtherWork }: { hasOtherWork: boolean }): ReactNode {
   const { t } = useTranslation();
   const author = useCan('template.manage');
   const templates = useApi(templateApi.list, { query: { limit: 1 }, enabled: author }).data;
   const first = author && !templates?.items.length;
+  if (hasOtherWork && !first) return null;
   const create = {
     testID: 'create-template',
     label: t('inspections:templates.create'),
@@ -86,7 +87,15 @@ function Shortcuts(): ReactNode {
   );
 }
 
-export function TasksScreen(): ReactNode {
+/** What Home adds to the rounds. */
+interface TasksScreenProps {
+  above: ReactNode;
+  below: ReactNode;
+  hasOtherWork: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function TasksScreen({ above, below, hasOtherWork, onRefresh }: TasksScreenProps): ReactNode {
   const { t } = useTranslation();
   const { query, rounds, due } = useRounds();
   const { timeZone } = useMembership();
@@ -130,10 +139,12 @@ export function TasksScreen(): ReactNode {
         ) : null
       }
       toolbar={<Shortcuts />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
       className="gap-4 pt-2"
     >
-      <QueryView query={query}>{() => (rounds.length > 0 ? groups : <NoTasks />)}</QueryView>
+      {above}
+      <QueryView query={query}>{() => (rounds.length > 0 ? groups : <NoTasks hasOtherWork={hasOtherWork} />)}</QueryView>
+      {below}
     </Screen>
   );
 }

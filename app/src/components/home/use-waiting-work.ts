@@ -1,0 +1,45 @@
+import { MINUTE } from '@safety/domain/common/time';
+import { hazardApi } from '@safety/domain/hazards/api';
+import { obligationApi, type WaitingItem } from '@safety/domain/obligations/api';
+
+import { shownData } from '@/components/common/query-view';
+import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
+import { type ApiList, useApiList } from '@/hooks/use-api';
+import { useQueued } from '@/hooks/use-queued';
+import { isRefused } from '@/lib/outbox/item';
+
+export interface WaitingWork {
+  query: ApiList<WaitingItem>;
+  /** By kind. Undefined until the server has been heard from. */
+  counts: Record<string, number> | undefined;
+  /** What is more urgent than the person's first round, and what is less. Neither holds rounds. */
+  beforeRounds: WaitingItem[];
+  afterRounds: WaitingItem[];
+}
+
+/** The server's list, less what has been done on this device. Rounds are the task list's. */
+export function useWaitingWork(): WaitingWork {
+  const query = useApiList(obligationApi.mine, { query: {}, refetchInterval: 5 * MINUTE });
+  const round = useWaitingTasks();
+  const attempts = useQueued(hazardApi.rectify).filter((attempt) => !isRefused(attempt));
+  const [page] = shownData(query)?.pages ?? [];
+  const isDone = ({ kind, id }: WaitingItem): boolean =>
+    kind === 'hazard' && attempts.some(({ payload }) => payload.params.id === id);
+
+  const listed = page ? query.items : [];
+  const items = listed.filter((item) => !isDone(item));
+  const firstRound = round > 0 ? items.findIndex(({ kind }) => kind === 'round') : -1;
+  const split = firstRound < 0 ? items.length : firstRound;
+  const isNoRound = ({ kind }: WaitingItem): boolean => kind !== 'round';
+  const counts = (page as { counts?: Record<string, number> } | undefined)?.counts;
+  return {
+    query,
+    counts: counts && {
+      ...counts,
+      round,
+      hazard: (counts.hazard ?? 0) - (listed.length - items.length),
+    },
+    beforeRounds: items.slice(0, split).filter(isNoRound),
+    afterRounds: items.slice(split).filter(isNoRound),
+  };
+}
