@@ -6,6 +6,12 @@ export function toYuan(fen: number): number {
   return fen / 100;
 }
 
+let twoDecimals: Intl.NumberFormat | undefined;
+
 export function formatYuan(yuan: number): string {
-  return `¥${yuan.toLocaleString('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 })}`;
+  twoDecimals ??= new Intl.NumberFormat('en-US', {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
+  return `¥${twoDecimals.format(yuan)}`;
 }

@@ -67,5 +67,9 @@ test('the demo keeps to its own folder, and prints a sign-in with something to s
       { status: 'online' },
       { status: 'online' },
     ]);
+  const { total } = await people[0].call(dashboardApi.get, { query: { from: '2020-01-01' } });
+  expect(total.reported).toBeGreaterThan(280);
+  const verified = await command(['verify'], { ...env, DATA_DIR: `${DATA_DIR}-demo` }).finished;
+  expect(verified).toMatchObject({ status: 0, stdout: expect.stringContaining('intact') });
   expect(existsSync(DATA_DIR)).toBe(false);
 });

@@ -27,6 +27,10 @@ const WHOLE_LIFETIME = 365 * DAY;
 type AccessClaims = [sessionId: string, expiresAt: number];
 type RefreshClaims = [sessionId: string, generation: number];
 
+export function accessToken(keys: Keyring, sessionId: string, until: number): string {
+  return keys.sign('access', [sessionId, until] satisfies AccessClaims);
+}
+
 function tokensFor(
   keys: Keyring,
   { id, generation, expiresAt }: Pick<Row<'sessions'>, 'id' | 'generation' | 'expiresAt'>,
@@ -34,7 +38,7 @@ function tokensFor(
 ): Tokens {
   const until = Math.min(now + TOKEN_LIFETIME, expiresAt);
   return {
-    token: keys.sign('access', [id, until] satisfies AccessClaims),
+    token: accessToken(keys, id, until),
     refreshToken: keys.sign('refresh', [id, generation] satisfies RefreshClaims),
   };
 }

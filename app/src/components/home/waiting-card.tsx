@@ -51,7 +51,10 @@ export function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
     <Card
       testID={`waiting-${kind}-${id}`}
       stripe={urgency === 'normal' && kind === 'hazard' ? 'general' : STRIPES[urgency]}
-      className={cn('flex-row flex-wrap items-center gap-3 py-3', filled && 'border-major bg-major')}
+      className={cn(
+        'flex-row flex-wrap items-center gap-3 py-3',
+        filled && 'border-major bg-major',
+      )}
     >
       <Tappable
         testID="open-waiting"

@@ -1,5 +1,6 @@
 import { accountApi } from '@safety/domain/accounts/api';
 import { MINUTE } from '@safety/domain/common/time';
+import { obligationApi } from '@safety/domain/obligations/api';
 import { focusManager, onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -24,7 +25,10 @@ function AccountSync(): null {
     queryKey: [scope, accountApi.me.path, 'sync', language],
     queryFn: async () => {
       const me = await refreshMe();
-      if (me.language !== language) await call(accountApi.setLanguage, { body: { language } });
+      if (me.language === language) return null;
+      await call(accountApi.setLanguage, { body: { language } });
+      // What waits on the person is worded by the server.
+      void queryClient.invalidateQueries({ queryKey: [scope, obligationApi.mine.path] });
       return null;
     },
     refetchInterval: 5 * MINUTE,

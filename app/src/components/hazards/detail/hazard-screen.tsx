@@ -71,7 +71,10 @@ export function HazardScreen({ id }: { id: string }): ReactNode {
   const query = useApi(hazardApi.get, { params: { id } });
   const [move, setMove] = useState<SheetMove | null>(null);
   const shown = useQueuedMoves(shownData(query));
-  useRequestedAction(OPENED_FROM_HOME.filter((name) => shown?.moves.includes(name)), setMove);
+  useRequestedAction(
+    OPENED_FROM_HOME.filter((name) => shown?.moves.includes(name)),
+    setMove,
+  );
   const MoveForm = move && MOVE_SHEETS[move];
   return (
     <Screen

@@ -95,7 +95,12 @@ interface TasksScreenProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function TasksScreen({ above, below, hasOtherWork, onRefresh }: TasksScreenProps): ReactNode {
+export function TasksScreen({
+  above,
+  below,
+  hasOtherWork,
+  onRefresh,
+}: TasksScreenProps): ReactNode {
   const { t } = useTranslation();
   const { query, rounds, due } = useRounds();
   const { timeZone } = useMembership();
@@ -143,7 +148,9 @@ export function TasksScreen({ above, below, hasOtherWork, onRefresh }: TasksScre
       className="gap-4 pt-2"
     >
       {above}
-      <QueryView query={query}>{() => (rounds.length > 0 ? groups : <NoTasks hasOtherWork={hasOtherWork} />)}</QueryView>
+      <QueryView query={query}>
+        {() => (rounds.length > 0 ? groups : <NoTasks hasOtherWork={hasOtherWork} />)}
+      </QueryView>
       {below}
     </Screen>
   );
