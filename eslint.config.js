@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'testing/**', 'app/testing/**'];
 const JOURNALLED =
-  'hazards|rectifications|formerPlaces|evidence|tasks|teamInspections|alarms|alerts';
+  'hazards|rectifications|formerPlaces|evidence|promisedFiles|tasks|teamInspections|alarms|alerts';
 
 export default defineConfig(
   globalIgnores([

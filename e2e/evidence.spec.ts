@@ -13,7 +13,7 @@ async function report(page: Page, reporter) {
   await takePhotos(page);
   await describeHazard(page, 'Exposed wiring');
   await page.getByTestId('form-submit').click();
-  await expect(page.getByTestId('hazard-state')).toBeVisible();
+  await expect(page.getByTestId('evidence-0')).toBeVisible();
   const id = new URL(page.url()).pathname.split('/').at(-1);
   return reporter.call(hazardApi.get, { params: { id } });
 }

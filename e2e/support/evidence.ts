@@ -3,8 +3,8 @@ import { randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 /** Opens the camera from a photos field, shoots, and goes back to the form. */
-export async function takePhotos(page: Page, count = 1) {
-  await page.getByTestId('take-photo').click();
+export async function takePhotos(page: Page, count = 1, idPrefix = '') {
+  await page.getByTestId(`${idPrefix}take-photo`).click();
   // The shutter does not wait for a fix.
   await expect(page.getByTestId('gps-status')).not.toHaveText(/Finding|正在定位/);
   const before = parseInt(await page.getByTestId('camera-count').innerText());

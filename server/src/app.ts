@@ -6,7 +6,6 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
-import { alertOnRefusedUpload } from './alerts/refused-uploads';
 import { adoptRows } from './audit/adopt-rows';
 import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
@@ -24,6 +23,7 @@ import { gridFeature } from './grid/feature';
 import { handoverFeature } from './handover/feature';
 import { hazardsFeature } from './hazards/feature';
 import { hazardObligations } from './hazards/obligation';
+import { promisedEvidenceRoute } from './hazards/promised-evidence';
 import { recheckObligations } from './hazards/recheck';
 import { timeRequestObligations } from './hazards/time-requests';
 import { importsFeature } from './imports/feature';
@@ -79,7 +79,7 @@ const OBLIGATION_KINDS: KindFactory[] = [
 const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = [
   accountsFeature,
   organisationsFeature,
-  (services) => evidenceFeature(services, alertOnRefusedUpload(services)),
+  (services) => evidenceFeature(services, promisedEvidenceRoute),
   alertsFeature,
   hazardsFeature,
   checklistsFeature,

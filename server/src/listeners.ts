@@ -1,6 +1,5 @@
 import { invitationListeners } from './alerts/expired-invitations';
 import { alertListeners } from './alerts/queue';
-import { refusedUploadListeners } from './alerts/refused-uploads';
 import { auditListeners } from './audit/listeners';
 import { alarmListeners } from './devices/alarms/announce';
 import { equipmentListeners } from './equipment/register';
@@ -18,7 +17,6 @@ export const LISTENERS: Listener[] = [
   ...directoryListeners,
   ...alertListeners,
   ...invitationListeners,
-  ...refusedUploadListeners,
   ...hazardListeners,
   ...gridListeners,
   ...roundListeners,

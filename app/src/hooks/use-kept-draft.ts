@@ -12,11 +12,18 @@ interface KeptDraft extends DraftHandover {
   notKept: boolean;
 }
 
+interface WithFiles {
+  media: Capture[];
+  after?: Capture[];
+}
+
+const filesIn = ({ media, after = [] }: WithFiles): Capture[] => [...media, ...after];
+
 /**
  * Saves the form's draft at each change, so that it survives a restart. Leaving the form discards
  * the draft and any of its files that the Outbox does not hold. A sign-out keeps both.
  */
-export function useKeptDraft<Values extends { media: Capture[] }>(
+export function useKeptDraft<Values extends WithFiles>(
   { getValues, watch }: Pick<UseFormReturn<Values>, 'getValues' | 'watch'>,
   slot: DraftSlot<Values> | null,
   hasText: (values: Values) => boolean,
@@ -37,13 +44,13 @@ export function useKeptDraft<Values extends { media: Capture[] }>(
 
   const onChange = useEffectEvent(() => {
     const values = getValues();
-    if (values.media.length > 0 || hasText(values)) keep();
+    if (filesIn(values).length > 0 || hasText(values)) keep();
     else slot?.clear();
   });
   const onLeave = useEffectEvent(() => {
     if (currentScope() !== scope) return;
     slot?.clear();
-    discardCaptures(getValues().media);
+    discardCaptures(filesIn(getValues()));
   });
   useEffect(() => {
     const changes = watch((_values, { name }) => (name ? onChange() : undefined));

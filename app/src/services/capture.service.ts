@@ -1,13 +1,15 @@
 import { Refusal } from '@safety/domain/common/refusal';
 import { SECOND, toIso } from '@safety/domain/common/time';
-import { evidenceApi, MAX_FILE_BYTES } from '@safety/domain/evidence/api';
+import { type CaptureFacts, evidenceApi, MAX_FILE_BYTES } from '@safety/domain/evidence/api';
 import { fileTooLarge } from '@safety/domain/evidence/refusals';
 import { type WatermarkFacts, watermarkText } from '@safety/domain/evidence/watermark';
+import { hazardApi } from '@safety/domain/hazards/api';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 import { upload } from '@/api/client';
 import type { Capture } from '@/lib/evidence/capture';
 import { fileStore } from '@/lib/evidence/file-store';
+import type { LocalFile } from '@/lib/evidence/file-store-type';
 import { painter } from '@/lib/evidence/painter';
 import type { Bytes } from '@/lib/evidence/painter-type';
 import { currentPosition } from '@/lib/evidence/position';
@@ -33,8 +35,8 @@ const notStored = (): Refusal =>
 
 const captureLost = (): Refusal =>
   new Refusal(410, 'capture_lost', {
-    zh: '有文件已不在本机。请删除后重新拍摄。',
-    en: 'A file is no longer on this device. Remove it and capture it again.',
+    zh: '有文件已不在本机，无法发送。',
+    en: 'A file is no longer on this device, so it cannot be sent.',
   });
 
 function moment(): Pick<Capture, 'takenAt' | 'deviceTime'> {
@@ -101,22 +103,41 @@ export async function captureSignature(strokes: Stroke[]): Promise<Capture> {
   });
 }
 
-/** Answers with the key by which a report, attempt or acceptance names the file. */
-export async function uploadCapture(
-  capture: Capture,
-  onProgress?: (fraction: number) => void,
-  signal?: AbortSignal,
-): Promise<string> {
-  const file = await fileStore.open(capture);
-  if (!file) throw captureLost();
-  const fields = {
+/** What the server is told of a file, in a promise and in an upload alike. */
+export function factsOf(capture: Capture): CaptureFacts {
+  return {
     kind: capture.kind,
     sha256: capture.sha256,
     takenAt: toIso(capture.takenAt),
     deviceTime: toIso(capture.deviceTime),
     watermarkText: capture.watermarkText ?? undefined,
   };
-  return (await upload(evidenceApi.upload, { fields, file, onProgress, signal })).key;
+}
+
+async function formOf(capture: Capture): Promise<{ fields: CaptureFacts; file: LocalFile }> {
+  const file = await fileStore.open(capture);
+  if (!file) throw captureLost();
+  return { fields: factsOf(capture), file };
+}
+
+/** Answers with the key by which an attempt, a run or an acceptance names the file. */
+export async function uploadCapture(
+  capture: Capture,
+  onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
+): Promise<string> {
+  return (await upload(evidenceApi.upload, { ...(await formOf(capture)), onProgress, signal })).key;
+}
+
+/** Sends a file that a hazard's report promised. Answers with its id as evidence. */
+export async function uploadPromised(
+  id: string,
+  capture: Capture,
+  onProgress: (fraction: number) => void,
+  signal: AbortSignal,
+): Promise<string> {
+  const request = { ...(await formOf(capture)), params: { id }, onProgress, signal };
+  return (await upload(hazardApi.sendEvidence, request)).id;
 }
 
 /** For files that the server has acknowledged, or that their author has thrown away. */

@@ -25,7 +25,7 @@ export type QueuedBody<E extends Endpoint> = Omit<BodyInput<E>, 'media'>;
 /** What a feature says of its write. The Outbox needs to know nothing else of the feature. */
 export type Entry<E extends Endpoint> = Pick<
   OutboxItem,
-  'id' | 'kind' | 'kindName' | 'title' | 'correctAt' | 'showAt'
+  'id' | 'kind' | 'kindName' | 'title' | 'correctAt' | 'showAt' | 'promisedTo'
 > &
   Partial<Pick<OutboxItem, 'media' | 'refersTo'>> & { params: ParamsOf<E>; body: QueuedBody<E> };
 
@@ -37,7 +37,8 @@ export function enqueue<E extends Endpoint>({ method, path }: E, entry: Entry<E>
   const { params, body, media = [], refersTo = [], ...description } = entry;
   const outbox = currentOutbox();
   const earlier = outbox.get(entry.id);
-  if (earlier && !earlier.failure?.refused) return;
+  if (earlier && (earlier.recordSent || !earlier.failure?.refused)) return;
+  const uploaded = (earlier ?? (handedBack?.id === entry.id ? handedBack : null))?.keys ?? {};
   try {
     outbox.put({
       ...description,
@@ -47,7 +48,7 @@ export function enqueue<E extends Endpoint>({ method, path }: E, entry: Entry<E>
       refersTo,
       place: earlier?.place ?? (outbox.all().at(-1)?.place ?? 0) + 1,
       queuedAt: earlier?.queuedAt ?? serverNow(),
-      keys: (earlier ?? (handedBack?.id === entry.id ? handedBack : null))?.keys ?? {},
+      keys: entry.promisedTo ? {} : uploaded,
       attempts: 0,
       failure: null,
     });
@@ -73,7 +74,13 @@ function settled(id: string): Promise<void> {
     function check(): void {
       const { items } = useOutbox.getState();
       const item = items.find((one) => one.id === id);
-      if (!item || item.failure || heldBy(item, items)?.failure || !onlineManager.isOnline())
+      if (
+        !item ||
+        item.recordSent ||
+        item.failure ||
+        heldBy(item, items)?.failure ||
+        !onlineManager.isOnline()
+      )
         finish();
     }
     check();
@@ -89,6 +96,7 @@ export interface DraftHandover {
 }
 
 interface Submitted<Answer> {
+  /** False once the request has arrived, though promised files may still be following. */
   queued: boolean;
   /** Missing while it is queued, and when another browser tab sent it. */
   answer?: Answer;
@@ -113,7 +121,8 @@ export async function submit<E extends Endpoint>(
   answerListeners.delete(entry.id);
 
   const left = outbox.get(entry.id);
-  if (!left?.failure?.refused) return { queued: left !== undefined, answer };
+  if (!left || left.recordSent) return { queued: false, answer };
+  if (!left.failure?.refused) return { queued: true };
   if (!correcting) outbox.remove(entry.id);
   draft?.takeBack();
   handedBack = left;
@@ -125,7 +134,12 @@ export async function submit<E extends Endpoint>(
 export function retry(id: string): void {
   const outbox = currentOutbox();
   const item = outbox.get(id);
-  if (item?.failure?.refused) outbox.put({ ...item, failure: null });
+  if (item?.failure?.refused) {
+    // A server that was restored from a backup may no longer have the hazard that the files are for.
+    const afresh = item.recordSent && item.failure.code === 'not_found';
+    const restart = afresh ? { recordSent: false, keys: {} } : null;
+    outbox.put({ ...item, ...restart, refusedFiles: {}, failure: null });
+  }
   void sendOutbox();
 }
 

@@ -9,7 +9,7 @@ import { organisationApi } from '@safety/domain/organisations/api';
 import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
 
 /** Raise it whenever an answer gains a field that a screen relies on, and fill that in below. */
-export const CACHE_FORMAT = 3;
+export const CACHE_FORMAT = 4;
 
 type Answer = Record<string, unknown>;
 
@@ -18,8 +18,10 @@ const withDefaults = (items: unknown, defaults: Answer): Answer[] =>
 
 const FOR_ONE_PERSON = { assignTo: 'person', crewId: null, crewName: null, crewIds: [] };
 
-const withFoundAt = (hazard: Answer): Answer => ({
+const upgradedHazard = (hazard: Answer): Answer => ({
   foundAt: (hazard as Hazard).createdAt,
+  equipmentId: null,
+  equipmentName: null,
   ...hazard,
 });
 
@@ -45,12 +47,26 @@ const UPGRADES: Record<string, (answer: Answer) => Answer> = {
     }).map((task) => ({ ...task, results: upgradeResults(task.results as StoredResult[]) })),
     templates: withDefaults(agenda.templates, { ...SCHEDULE_DEFAULTS, ...FOR_ONE_PERSON }),
   }),
-  [hazardApi.list.path]: (page) => ({ ...page, items: (page.items as Answer[]).map(withFoundAt) }),
+  [hazardApi.list.path]: (page) => ({
+    ...page,
+    items: (page.items as Answer[]).map(upgradedHazard),
+  }),
   [hazardApi.get.path]: (hazard) => ({
     defaultDeadline: hazard.deadline,
     missedDeadlines: [],
+    evidencePending: 0,
+    missingFiles: [],
+    fixedOnTheSpot: false,
+    finder: null,
+    documentNumber: null,
+    orderedDeadline: null,
+    clause: null,
+    regulatorToldOn: null,
+    congressToldOn: null,
+    timeRequest: null,
+    recheck: null,
     instructions: instructionsIn((hazard as HazardDetail).timeline),
-    ...withFoundAt(hazard),
+    ...upgradedHazard(hazard),
   }),
 };
 

@@ -25,6 +25,7 @@ const neglectEnds = ends(
 const workEnds = ends(({ state }) => state === 'assigned' || state === 'rectifying');
 const orderEnds: Rule = (change) =>
   workEnds(change) || (change.was.assigneeId ?? change.is.assigneeId) !== change.is.assigneeId;
+const attemptIsJudged = ends(({ state }) => state === 'awaiting_acceptance');
 const deadlineMoves: Rule = ({ was, is }) => was.deadline !== is.deadline;
 const recheckEnds = ends(({ recheckResult }) => recheckResult === null);
 
@@ -37,7 +38,7 @@ const CALLS = {
   hazard_assigned: orderEnds,
   hazard_rejected: orderEnds,
   hazard_due_tomorrow: (change) => orderEnds(change) || deadlineMoves(change),
-  hazard_rectified: ends(({ state }) => state === 'awaiting_acceptance'),
+  hazard_rectified: attemptIsJudged,
   hazard_nudged: orderEnds,
   time_asked: ends(({ askedDeadline }) => askedDeadline !== null),
   recheck_due: recheckEnds,
@@ -50,6 +51,7 @@ const NEWS = {
   // Kept after a downgrade while the hazard is unassigned, since the head gets no other alert about
   // it.
   major_hazard_reported: ends((hazard) => isOpenMajor(hazard) || hazard.state === 'reported'),
+  hazard_fixed_on_the_spot: attemptIsJudged,
   hazard_upgraded: ends(isOpenMajor),
   hazard_moved: (change) =>
     change.was.departmentId !== change.is.departmentId ||

@@ -41,6 +41,10 @@ const ROUTING = {
     headline: { zh: '新隐患', en: 'New hazard' },
     tell: { head: ALL, firstStep: ALL, safetyOfficers: PUSH },
   },
+  hazard_fixed_on_the_spot: {
+    headline: { zh: '新隐患已当场整改，待验收', en: 'New hazard fixed on the spot, to accept' },
+    tell: { head: ALL, assigner: ALL, safetyOfficers: PUSH },
+  },
   hazard_upgraded: {
     headline: { zh: '已调整为重大隐患', en: 'Regraded to major' },
     tell: { head: ALL, firstStep: ALL, rectifier: ALL, safetyOfficers: PUSH },
@@ -194,10 +198,6 @@ const ROUTING = {
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
   server_problem: { headline: { zh: '服务器异常', en: 'Server problem' }, tell: { alerted: ALL } },
   sensor_fault: { headline: { zh: '传感器故障', en: 'Sensor fault' }, tell: { head: ALL } },
-  upload_refused: {
-    headline: { zh: '可能有隐患未能上报', en: 'A hazard report may be held up' },
-    tell: { head: ALL, safetyOfficers: ALL },
-  },
   invitation_expired: {
     headline: { zh: '邀请已过期，不再向其发送提醒', en: 'Invitation expired, alerts stopped' },
     tell: { admins: ALL },

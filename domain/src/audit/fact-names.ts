@@ -34,6 +34,22 @@ export const SHARED_FACT_NAMES: DetailFields = {
   escalatedAt: { zh: '上报时间', en: 'Escalated' },
 };
 
+const FILE_FACT_NAMES: DetailFields = {
+  ownerId: { zh: '所属记录', en: 'Belongs to' },
+  originalId: { zh: '原始文件', en: 'Original file' },
+  attemptId: { zh: '所属整改', en: 'Attempt' },
+  position: { zh: '次序', en: 'Position' },
+  kind: { zh: '类型', en: 'Kind' },
+  mediaType: { zh: '文件格式', en: 'Format' },
+  sha256: { zh: '文件指纹', en: 'File hash' },
+  bytes: { zh: '文件大小', en: 'Size' },
+  authorId: { zh: '拍摄人', en: 'Taken by' },
+  takenAt: { zh: '拍摄时间', en: 'Taken' },
+  deviceTime: { zh: '手机时间', en: 'Phone’s clock' },
+  receivedAt: { zh: '接收时间', en: 'Received' },
+  watermarkText: { zh: '水印文字', en: 'Watermark' },
+};
+
 export const FACT_NAMES: Record<string, DetailFields> = {
   hazards: {
     ordinal: { zh: '排序号', en: 'Place in the list' },
@@ -80,21 +96,8 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     verdictAt: { zh: '验收时间', en: 'Time of the verdict' },
     reason: { zh: '验收意见', en: 'Reason for the verdict' },
   },
-  evidence: {
-    ownerId: { zh: '所属记录', en: 'Belongs to' },
-    originalId: { zh: '原始文件', en: 'Original file' },
-    attemptId: { zh: '所属整改', en: 'Attempt' },
-    position: { zh: '次序', en: 'Position' },
-    kind: { zh: '类型', en: 'Kind' },
-    mediaType: { zh: '文件格式', en: 'Format' },
-    sha256: { zh: '文件指纹', en: 'File hash' },
-    bytes: { zh: '文件大小', en: 'Size' },
-    authorId: { zh: '拍摄人', en: 'Taken by' },
-    takenAt: { zh: '拍摄时间', en: 'Taken' },
-    deviceTime: { zh: '手机时间', en: 'Phone’s clock' },
-    receivedAt: { zh: '接收时间', en: 'Received' },
-    watermarkText: { zh: '水印文字', en: 'Watermark' },
-  },
+  evidence: FILE_FACT_NAMES,
+  promisedFiles: { ...FILE_FACT_NAMES, promisedAt: { zh: '登记时间', en: 'Promised' } },
   tasks: {
     templateId: { zh: '巡检模板', en: 'Template' },
     templateVersion: { zh: '模板版本', en: 'Template version' },

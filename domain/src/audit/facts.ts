@@ -67,6 +67,10 @@ export function nameOfRow(table: string, row: Values, directory: Names): Bilingu
     const hash = text('sha256').slice(0, 8);
     return { zh: `证据文件 ${hash}`, en: `evidence file ${hash}` };
   }
+  if (table === 'promisedFiles') {
+    const hash = text('sha256').slice(0, 8);
+    return { zh: `上报时登记的文件 ${hash}`, en: `promised file ${hash}` };
+  }
   const channels: Record<string, Bilingual> = CHANNEL_NAMES;
   const channel = channels[text('channel')] ?? verbatim(text('channel'));
   const person = nameOfId(row.userId, directory);

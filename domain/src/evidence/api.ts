@@ -56,6 +56,32 @@ const capture = z
   );
 export type CaptureFacts = z.output<typeof capture>;
 
+/** Either the keys of uploaded files, or the facts of files that will follow. */
+export const filesFields = {
+  media: mediaKeys.optional(),
+  evidence: z.array(capture).min(1).max(MAX_PHOTOS).optional(),
+};
+export type Files = z.output<z.ZodObject<typeof filesFields>>;
+
+export const givesFilesOneWay = z.refine<Files>(
+  ({ media, evidence }) => !media !== !evidence,
+  withMessage(
+    { zh: '请提供 media 或 evidence，二者取其一', en: 'Give either media or evidence, not both' },
+    ['media'],
+  ),
+);
+
+/** A file that was promised with a report, and has not arrived. */
+export const missingFile = evidence
+  .pick({ id: true, kind: true, sha256: true, takenAt: true, watermarkText: true })
+  .extend({
+    /** Null for one of the report's own. */
+    attemptId: id.nullable(),
+    /** It is no longer expected, though it would still be taken. */
+    overdue: z.boolean(),
+  });
+export type MissingFile = z.output<typeof missingFile>;
+
 export const evidenceApi = {
   upload: endpoint({
     method: 'POST',

@@ -49,6 +49,12 @@ export const evidenceReused = (): Refusal =>
     en: 'This file is already in the record. Capture a new one.',
   });
 
+export const notPromised = (): Refusal =>
+  new Refusal(400, 'not_promised', {
+    zh: '此文件不在上报时登记的文件之中。',
+    en: 'This is not one of the files that the report promised.',
+  });
+
 export const unreadablePicture = (): Refusal =>
   new Refusal(422, 'unreadable_picture', {
     zh: '此图片已损坏，无法显示。',

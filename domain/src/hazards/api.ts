@@ -16,7 +16,7 @@ import {
 import { periodFilter } from '../common/period';
 import { withMessage } from '../common/validation';
 import { FIGURES } from '../dashboard/figures';
-import { mediaKey, mediaKeys } from '../evidence/api';
+import { evidenceApi, filesFields, givesFilesOneWay, mediaKey, mediaKeys } from '../evidence/api';
 import { departmentGroup } from '../organisations/department-groups';
 import { peopleApi } from '../organisations/people-api';
 import { HAZARD_LEVELS, HAZARD_STATES } from './model';
@@ -57,10 +57,17 @@ const madeId = id.refine(
   withMessage({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),
 );
 
-export const newHazard = reportFields.safeExtend({ id: madeId.optional(), media: mediaKeys });
-export type NewHazard = z.output<typeof newHazard>;
-
 export const attemptFields = z.object({ note: text(2000).default(''), costYuan: yuan.default(0) });
+
+export const newHazard = reportFields
+  .safeExtend({
+    id: madeId.optional(),
+    ...filesFields,
+    /** The reporter's own work on a general hazard, which then awaits acceptance at once. */
+    fix: attemptFields.extend(filesFields).check(givesFilesOneWay).optional(),
+  })
+  .check(givesFilesOneWay);
+export type NewHazard = z.output<typeof newHazard>;
 
 /** `from` and `to` are the first and last day that the server received them on. */
 export const hazardFilter = periodFilter.safeExtend({
@@ -160,6 +167,16 @@ export const hazardApi = {
     access: 'member',
     query: z.object({ size: z.enum(['thumbnail', 'full', 'original']).default('full') }),
     produces: 'application/octet-stream',
+  }),
+  sendEvidence: endpoint({
+    method: 'POST',
+    path: '/hazards/:id/evidence',
+    summary: "Upload a file that the caller's report promised. Safe to repeat",
+    access: 'hazard.report',
+    upload: evidenceApi.upload.upload,
+    response: z.object({ id, evidencePending: z.number() }),
+    creates: true,
+    unaudited: 'The handler streams the file, and then commits its event itself',
   }),
   assign: move(
     'assign',

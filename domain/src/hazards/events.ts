@@ -22,6 +22,7 @@ export const hazardEvents = {
   recheck: { zh: '复查了', en: 're-checked' },
   escalate: { zh: '逐级上报了', en: 'escalated' },
   remind: { zh: '再次催办', en: 'sent a reminder about' },
+  receive: { zh: '传完了证据文件：', en: 'delivered a promised file of' },
   watermark: { zh: '生成了带水印的视频：', en: 'watermarked a video of' },
 } satisfies EventWording;
 
@@ -47,6 +48,7 @@ export const HAZARD_STEP_NAMES = {
   recheck: { zh: '复查', en: 'Re-checked' },
   escalate: { zh: '逐级上报', en: 'Escalated' },
   remind: { zh: '系统催办', en: 'Reminder sent' },
+  receive: { zh: '证据已收到', en: 'Evidence received' },
   watermark: { zh: '视频已加水印', en: 'Video watermarked' },
 } satisfies EventWording<keyof typeof hazardEvents>;
 

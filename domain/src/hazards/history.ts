@@ -112,3 +112,18 @@ export function instructionsIn(timeline: readonly AuditEvent[]): HazardDetail['i
 export function latestStep(timeline: readonly AuditEvent[], step: string): AuditEvent | undefined {
   return timeline.findLast(({ action }) => action === step);
 }
+
+/** For reading: files that arrived one after another are one step, at the time of the last. */
+export function foldArrivals(timeline: readonly AuditEvent[]): AuditEvent[] {
+  const steps: AuditEvent[] = [];
+  for (const event of timeline) {
+    if (event.action !== 'receive') {
+      steps.push(event);
+      continue;
+    }
+    const earlier = steps.at(-1)?.action === 'receive' ? steps.pop() : undefined;
+    const filesReceived = Number(earlier?.detail.filesReceived ?? 0) + 1;
+    steps.push({ ...event, detail: { ...event.detail, filesReceived } });
+  }
+  return steps;
+}

@@ -21,6 +21,24 @@ export const ownWork = (): Refusal =>
     en: 'You cannot sign off your own rectification. Someone else has to.',
   });
 
+export const notFixableOnTheSpot = (): Refusal =>
+  new Refusal(400, 'not_fixable_on_the_spot', {
+    zh: '即查即改只适用于本单位自查的一般隐患。请删除整改后的照片再上报。',
+    en: 'Only a general hazard in your own organisation can be fixed on the spot. Remove the “after” photos and report it.',
+  });
+
+export const nobodyToAcceptOwnFix = (): Refusal =>
+  new Refusal(409, 'nobody_left_to_accept', {
+    zh: '您不能验收自己的整改，而目前没有其他人可以验收。请删除整改后的照片再上报，或先添加一名安全员、领导或部门负责人。',
+    en: 'You cannot accept your own fix, and nobody else could. Remove the “after” photos and report it, or add a safety officer, leader or head first.',
+  });
+
+export const workNotShown = (): Refusal =>
+  new Refusal(409, 'evidence_pending', {
+    zh: '整改后的照片或视频尚未收到，暂不能验收。可以等待，或驳回重拍。',
+    en: 'No photo or video of the work has arrived, so it cannot be accepted. Wait, or reject it.',
+  });
+
 export const ownAssignment = (): Refusal =>
   new Refusal(403, 'own_assignment', {
     zh: '整改责任人不能执行此操作，请联系其他管理人员。',

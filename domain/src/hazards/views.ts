@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { auditEvent } from '../audit/api';
 import { day, id, instant } from '../common/fields';
-import { evidence } from '../evidence/api';
+import { evidence, missingFile } from '../evidence/api';
 import { RECHECK_RESULTS } from './follow-up';
 import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES, VERDICTS } from './model';
 import { HAZARD_MOVES } from './moves';
@@ -46,7 +46,8 @@ export const hazard = z.object({
   /** When the server received it. Deadlines and escalation count from this. */
   createdAt: instant,
   closedAt: instant.nullable(),
-  thumbnailUrl: z.string(),
+  /** Null until one of the report's files has arrived. */
+  thumbnailUrl: z.string().nullable(),
   /** Send it back with a move, to be refused if someone else acted in between. */
   version: z.number(),
 });
@@ -105,7 +106,13 @@ const recheck = z.object({
 });
 
 export const hazardDetail = hazard.extend({
+  /** Those that have arrived. */
   media: z.array(evidence),
+  /** How many promised files have not arrived. `missingFiles` lists them. */
+  evidencePending: z.number(),
+  missingFiles: z.array(missingFile),
+  /** The reporter submitted the first attempt with the report. */
+  fixedOnTheSpot: z.boolean(),
   /** Oldest first. */
   rectifications: z.array(rectification),
   /** What the rules gave, whatever a manager then chose. */

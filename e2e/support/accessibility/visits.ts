@@ -56,7 +56,7 @@ async function queueAReport({ page, part, look, peek, visit }: ReturnType<typeof
     await look();
   });
   await describeHazard(page, 'Loose guard', '泵房');
-  await page.route('**/api/media', (route) => route.abort());
+  await page.route('**/api/hazards', (route) => route.abort());
   await part('form-submit').click();
   await expect(part('saved-offline-screen')).toBeVisible();
   await look();

@@ -72,6 +72,8 @@ async function verifyPack(path: string, options: Options): Promise<void> {
     const { hazard, organisation, files, madeAt } = manifest;
     const counts = `${events} events, ${Object.keys(files).length} files`;
     console.log(`${hazard.number} of ${organisation.name}: intact. ${counts}, signed ${madeAt}.`);
+    const missing = Object.keys(manifest.missing).join(', ');
+    if (missing) console.log(`Promised with the report and not received: ${missing}.`);
   } catch (error) {
     const { message } = error as Error;
     if (!(error instanceof PackFault))

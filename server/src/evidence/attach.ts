@@ -35,6 +35,15 @@ export interface Attached {
   hashes: string[];
 }
 
+export function queueWatermarks(rows: readonly EvidenceRow[]): Write[] {
+  return rows
+    .filter(({ kind }) => kind === 'video')
+    .flatMap(({ id, receivedAt }) => [
+      insert('videoBurns', { id, runAt: receivedAt, failures: 0 }),
+      emit('video.attach', { id }),
+    ]);
+}
+
 /** Enters stored files in the record. A file can be entered only once in an organisation. */
 export function attach(uploads: readonly UploadedFile[], target: AttachTarget): Attached {
   const rows = uploads.map((uploaded, position) => ({
@@ -44,20 +53,22 @@ export function attach(uploads: readonly UploadedFile[], target: AttachTarget): 
     ...uploaded,
     ...target,
   }));
-  const burns = rows
-    .filter(({ kind }) => kind === 'video')
-    .flatMap(({ id }) => [
-      insert('videoBurns', { id, runAt: target.receivedAt, failures: 0 }),
-      emit('video.attach', { id }),
-    ]);
   return {
     rows,
-    writes: [...rows.map((row) => insert('evidence', row, evidenceReused)), ...burns],
+    writes: [
+      ...rows.map((row) => insert('evidence', row, evidenceReused)),
+      ...queueWatermarks(rows),
+    ],
     hashes: rows.map(({ sha256 }) => sha256),
   };
 }
 
 /** Photos, or one video. */
+export function checkMediaMix(files: readonly Pick<EvidenceRow, 'kind'>[]): void {
+  const allowed = files.length === 1 ? ['photo', 'video'] : ['photo'];
+  if (files.some(({ kind }) => !allowed.includes(kind))) throw wrongMediaMix();
+}
+
 export async function attachMedia(
   platform: Platform,
   uploader: Uploader,
@@ -65,8 +76,7 @@ export async function attachMedia(
   target: AttachTarget,
 ): Promise<Attached> {
   const uploads = await readMediaKeys(platform, uploader, mediaKeys);
-  const allowed = uploads.length === 1 ? ['photo', 'video'] : ['photo'];
-  if (uploads.some(({ kind }) => !allowed.includes(kind))) throw wrongMediaMix();
+  checkMediaMix(uploads);
   return attach(uploads, target);
 }
 

@@ -22,6 +22,10 @@ declare module '../platform/db/tables' {
       receivedAt: number;
       watermarkText: string | null;
     };
+    /** Files that a report named ahead of their upload. One that arrives keeps its id in `evidence`. */
+    promisedFiles: Omit<Tables['evidence'], 'originalId' | 'mediaType' | 'bytes' | 'receivedAt'> & {
+      promisedAt: number;
+    };
     /** The queue of watermarked copies to make. */
     videoBurns: {
       /** The video's row in `evidence`. */

@@ -14,7 +14,7 @@ type Listed = AnswerOf<typeof gridApi.raised>['items'][number];
 
 /** An officer is no member of the enterprise, so their files come through the grid's own route. */
 export function forOfficer<View extends Hazard>(view: View): View {
-  return { ...view, thumbnailUrl: `/grid${view.thumbnailUrl}` };
+  return { ...view, thumbnailUrl: view.thumbnailUrl && `/grid${view.thumbnailUrl}` };
 }
 
 function fileForOfficer(file: Evidence): Evidence {

@@ -91,13 +91,13 @@ function voidPendingAttempt(hazardId: string): Write {
   return updateAll('rectifications', { hazardId, verdict: 'pending' }, { verdict: 'void' });
 }
 
-/** The only way that people change a hazard: the row and its event together. */
+/** The only way that people change a hazard: the row and its event together. `row` is the result. */
 export function applyMove(
   mover: MoveAuthor,
   was: HazardRow,
   move: HazardMove,
   effect: Effect,
-): Outcome<Hazard> {
+): Outcome<Hazard> & { row: HazardRow } {
   const { directory, now } = mover;
   const { id, version } = was;
   const set = {
@@ -111,14 +111,12 @@ export function applyMove(
   };
   const is = { ...was, ...set };
   const changes = changesBetween(audited(directory, was), audited(directory, is));
+  const reviewAt = nextReview(directory, is, now);
   return {
+    row: { ...is, reviewAt },
     writes: [
       // A sweep changes only `reviewAt`. If one got in first, the move is decided again.
-      update(
-        'hazards',
-        { id, version, reviewAt: was.reviewAt },
-        { ...set, reviewAt: nextReview(directory, is, now) },
-      ),
+      update('hazards', { id, version, reviewAt: was.reviewAt }, { ...set, reviewAt }),
       ...(effect.writes ?? []),
       ...(move === 'dismiss' ? [voidPendingAttempt(id)] : []),
       emit(`hazard.${move}`, {

@@ -24,7 +24,8 @@ import * as refuse from '@safety/domain/hazards/refusals';
 import { memberName } from '@safety/domain/organisations/directory';
 
 import { historyOf } from '../audit/history';
-import { attachMedia, attachSignature, type AttachTarget } from '../evidence/attach';
+import { attachSignature, type AttachTarget, evidenceOf } from '../evidence/attach';
+import { attachOrPromise, type Enclosed } from '../evidence/promises';
 import { guardAssignee } from '../organisations/assignee-guards';
 import { fromJson, toJson } from '../platform/db/json';
 import { insert, lock, update, type Write } from '../platform/db/writes';
@@ -57,12 +58,41 @@ function refuseOwnExtension(caller: Caller, hazard: HazardRow, timeline: AuditEv
   if (extension?.userId === caller.userId) throw refuse.ownExtension(extension.defaultDeadline);
 }
 
-function attachTarget(
+export function attachTarget(
   { orgId, userId, now }: Caller,
-  hazard: HazardRow,
+  hazard: Pick<HazardRow, 'id'>,
   attemptId: string,
 ): AttachTarget {
   return { orgId, ownerId: hazard.id, attemptId, authorId: userId, receivedAt: now };
+}
+
+export function attemptEffect(
+  caller: Caller,
+  hazard: HazardRow,
+  { id, note, costYuan }: { id: string; note: string; costYuan: number },
+  files: Enclosed,
+): Effect {
+  const rectifierIds = [...factsOf(hazard).rectifierIds, caller.userId];
+  const attempt = {
+    id,
+    orgId: hazard.orgId,
+    hazardId: hazard.id,
+    attempt: rectifierIds.length,
+    byId: caller.userId,
+    byName: caller.name,
+    note,
+    costFen: toFen(costYuan),
+    submittedAt: caller.now,
+    verdict: 'pending' as const,
+  };
+  return {
+    set: {
+      rectifierIds: toJson(rectifierIds),
+      costFen: hazard.costFen + attempt.costFen,
+    },
+    writes: [insert('rectifications', attempt, idReused), ...files.writes],
+    detail: { note, costYuan, rectificationId: id, ...files.detail },
+  };
 }
 
 function judge(caller: Caller, hazard: HazardRow, verdict: Verdict, reason: string | null): Write {
@@ -105,29 +135,9 @@ export const EFFECTS: Effects = {
   start: () => ({}),
 
   async rectify({ platform, caller, hazard, body }) {
-    const { id = randomUUID(), note, costYuan } = body;
-    const media = await attachMedia(platform, caller, body.media, attachTarget(caller, hazard, id));
-    const rectifierIds = [...factsOf(hazard).rectifierIds, caller.userId];
-    const attempt = {
-      id,
-      orgId: hazard.orgId,
-      hazardId: hazard.id,
-      attempt: rectifierIds.length,
-      byId: caller.userId,
-      byName: caller.name,
-      note,
-      costFen: toFen(costYuan),
-      submittedAt: caller.now,
-      verdict: 'pending' as const,
-    };
-    return {
-      set: {
-        rectifierIds: toJson(rectifierIds),
-        costFen: hazard.costFen + attempt.costFen,
-      },
-      writes: [insert('rectifications', attempt, idReused), ...media.writes],
-      detail: { note, costYuan, rectificationId: id, evidence: media.hashes },
-    };
+    const { id = randomUUID() } = body;
+    const files = await attachOrPromise(platform, caller, body, attachTarget(caller, hazard, id));
+    return attemptEffect(caller, hazard, { ...body, id }, files);
   },
 
   reject: ({ caller, hazard, body: { reason } }) => ({
@@ -142,6 +152,8 @@ export const EFFECTS: Effects = {
       .where('hazardId', '=', hazard.id)
       .orderBy('attempt', 'desc')
       .executeTakeFirstOrThrow();
+    const files = await evidenceOf(platform.db, hazard.orgId, hazard.id);
+    if (!files.some(({ attemptId }) => attemptId === id)) throw refuse.workNotShown();
     const signature = await attachSignature(
       platform,
       caller,

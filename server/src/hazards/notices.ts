@@ -16,6 +16,7 @@ import { factsOf, type HazardRow } from './views';
 
 /** The alerts that go to a manager who did none of the work. */
 const FOR_A_MANAGER: AlertEvent[] = [
+  'hazard_fixed_on_the_spot',
   'hazard_rectified',
   'time_asked',
   'recheck_due',
@@ -94,14 +95,18 @@ function retractions({ author, directory, was, is, ordered }: Audited & HazardMo
 }
 
 type AlertsByMove = Partial<
-  Record<(typeof MOVE_EVENTS)[number], (is: HazardRow, was: HazardRow) => AlertEvent | null>
+  Record<
+    (typeof MOVE_EVENTS)[number],
+    (is: HazardRow, was: HazardRow, detail: Audited['detail']) => AlertEvent | null
+  >
 >;
 
 const ALERTS: AlertsByMove = {
   'hazard.assign': () => 'hazard_assigned',
   // Work that is already done can be handed over too, which asks nothing of its new holder.
   'hazard.reassign': ({ state }) => (state === 'assigned' ? 'hazard_assigned' : null),
-  'hazard.rectify': () => 'hazard_rectified',
+  'hazard.rectify': (_is, _was, detail) =>
+    detail?.onTheSpot ? 'hazard_fixed_on_the_spot' : 'hazard_rectified',
   'hazard.reject': () => 'hazard_rejected',
   'hazard.accept': () => 'hazard_closed',
   'hazard.regrade': ({ level }) => (level === 'major' ? 'hazard_upgraded' : null),
@@ -114,14 +119,16 @@ const ALERTS: AlertsByMove = {
 };
 
 export const hazardListeners = [
-  on(['hazard.report'], ({ author, directory, hazard }) => {
+  on(['hazard.report'], ({ author, directory, hazard, detail }) => {
+    // The alert about its fix is the only one, so that nobody is texted twice.
+    if (detail?.onTheSpot) return [];
     const alert = hazard.level === 'major' ? 'major_hazard_reported' : 'hazard_reported';
     return hazardAlerts(directory, author, hazard, alert);
   }),
   // First, or it would withdraw the move's own alerts too.
   on(MOVE_EVENTS, retractions),
-  on(MOVE_EVENTS, ({ author, directory, was, is, ordered }, name) => {
-    const alert = ALERTS[name]?.(is, was);
+  on(MOVE_EVENTS, ({ author, directory, was, is, ordered, detail }, name) => {
+    const alert = ALERTS[name]?.(is, was, detail);
     return alert ? hazardAlerts(directory, author, is, alert, ordered) : [];
   }),
   on(['hazard.comment'], ({ author, directory, is, commenters = [] }) => {

@@ -16,14 +16,15 @@ import type { Hazard } from '@safety/domain/hazards/views';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';
 
-import { attachMedia } from '../evidence/attach';
+import { attachOrPromise } from '../evidence/promises';
 import { chosen } from '../organisations/choices';
 import type { Services } from '../organisations/directories';
 import { toJson } from '../platform/db/json';
 import { insert, type NumberedOutcome } from '../platform/db/writes';
 import { emit } from '../platform/events';
-import type { Caller } from '../platform/http/caller';
+import type { Author, Caller } from '../platform/http/caller';
 import { officersWatching } from './grid-notices';
+import { fixOnTheSpot } from './on-the-spot';
 import { UNSET_COLUMNS } from './tables';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
@@ -65,6 +66,13 @@ function placeOf(
   return { areaId: null, area: report.area ?? '', departmentId, equipmentId };
 }
 
+/** A visitor is recorded with the name of their own organisation. */
+export function authorIn(orgId: string, caller: Caller): Author {
+  const { userId, name, now, directory } = caller;
+  if (orgId === caller.orgId) return caller;
+  return { orgId, userId, name, now, agencyName: directory.organisation.name };
+}
+
 /** A new hazard with its evidence, audit event and alerts, however it was found. */
 export async function reportHazard(
   services: Services,
@@ -76,21 +84,20 @@ export async function reportHazard(
   const { userId, name, now } = caller;
   const { id = randomUUID(), title, description, level, category } = report;
   const isVisitor = orgId !== caller.orgId;
-  const author = isVisitor
-    ? { orgId, userId, name, now, agencyName: caller.directory.organisation.name }
-    : caller;
   const place = placeOf(
     directory,
     report,
     departmentId ?? (isVisitor ? null : caller.departmentId),
   );
-  const media = await attachMedia(services, caller, report.media, {
+  const media = await attachOrPromise(services, caller, report, {
     orgId,
     ownerId: id,
     attemptId: null,
     authorId: userId,
     receivedAt: now,
   });
+  const found = { id, level, source, departmentId: place.departmentId };
+  const fix = report.fix && (await fixOnTheSpot(services, caller, found, report.fix));
   const cell = level === 'major' ? await officersWatching(services, orgId, now) : null;
   const today = dayOf(now, timeZone);
   const year = Number(today.slice(0, 4));
@@ -115,7 +122,7 @@ export async function reportHazard(
         ...place,
         lat: report.lat ?? null,
         lng: report.lng ?? null,
-        coverId: media.rows[0]?.id ?? '',
+        coverId: media.firstId ?? '',
         reporterId: userId,
         reporterName: name,
         assignerId: null,
@@ -129,7 +136,7 @@ export async function reportHazard(
         escalationLevel: 0,
         escalatedAt: null,
         reviewAt: null,
-        foundAt: foundAtOf(media.rows, now),
+        foundAt: foundAtOf(media.captures, now),
         createdAt: now,
         closedAt: null,
         lastAction: 'report',
@@ -141,12 +148,13 @@ export async function reportHazard(
       row.reviewAt = nextReview(directory, row, now);
       const department = departmentName(directory, place.departmentId);
       const facts = { level, category, area: place.area, department, description, deadline };
+      const fixed = fix?.(row);
       return {
         writes: [
           insert('hazards', row, idReused),
           ...media.writes,
           emit('hazard.report', {
-            author,
+            author: authorIn(orgId, caller),
             ...aboutHazard(row),
             directory,
             hazard: row,
@@ -160,11 +168,13 @@ export async function reportHazard(
               lat: row.lat,
               lng: row.lng,
               foundAt: toIso(row.foundAt),
-              evidence: media.hashes,
+              ...media.detail,
+              onTheSpot: fix && true,
             },
           }),
+          ...(fixed?.writes ?? []),
         ],
-        answer: hazardViewer(directory, now)(row),
+        answer: fixed?.answer ?? hazardViewer(directory, now)(row),
       };
     },
   };

@@ -25,8 +25,8 @@ declare module '../platform/db/tables' {
       area: string;
       lat: number | null;
       lng: number | null;
-      /** The evidence that lists show. */
       equipmentId: string | null;
+      /** The evidence that lists show. Empty until one of the report's files has arrived. */
       coverId: string;
       reporterId: string;
       reporterName: string;

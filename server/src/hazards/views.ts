@@ -11,6 +11,7 @@ import { departmentName, type Directory, memberName } from '@safety/domain/organ
 
 import { historyOf } from '../audit/history';
 import { evidenceOf, evidenceView } from '../evidence/attach';
+import { missingFilesOf, missingFileView } from '../evidence/promises';
 import { fromJson } from '../platform/db/json';
 import type { Database, Row } from '../platform/db/tables';
 import type { Audience, Audited } from '../platform/events';
@@ -70,7 +71,7 @@ export function hazardViewer(directory: Directory, now: number): (row: HazardRow
     foundAt: toIso(row.foundAt),
     createdAt: toIso(row.createdAt),
     closedAt: toIso(row.closedAt),
-    thumbnailUrl: `${mediaUrl(row.id, row.coverId)}?size=thumbnail`,
+    thumbnailUrl: row.coverId ? `${mediaUrl(row.id, row.coverId)}?size=thumbnail` : null,
     version: row.version,
   });
 }
@@ -127,6 +128,8 @@ export async function hazardDetail(
   moves: HazardMove[],
 ): Promise<HazardDetail> {
   const { id, orgId, duplicateOfId } = row;
+  // First, so that a file which arrives meanwhile is not left out of both lists.
+  const awaited = await missingFilesOf(db, orgId, id);
   const [evidence, attempts, timeline, duplicateOf] = await Promise.all([
     evidenceOf(db, orgId, id),
     db
@@ -148,9 +151,14 @@ export async function hazardDetail(
     evidence
       .filter((file) => file.attemptId === attemptId)
       .map((file) => evidenceView(file, mediaUrl(id, file.id)));
+  const missing = awaited.filter((promised) => !evidence.some((file) => file.id === promised.id));
+  const isWorkShown = filesOf(attempts.at(-1)?.id ?? '').length > 0;
   return {
     ...hazardViewer(directory, now)(row),
     media: filesOf(null),
+    evidencePending: missing.length,
+    missingFiles: missing.map((promised) => missingFileView(promised, now)),
+    fixedOnTheSpot: timeline.some(({ detail }) => detail.onTheSpot),
     rectifications: attempts.map((attempt) => attemptView(attempt, filesOf(attempt.id))),
     ...deadlineHistory(timeline, row, directory.organisation.timeZone),
     instructions: instructionsIn(timeline),
@@ -164,6 +172,6 @@ export async function hazardDetail(
     congressToldOn: row.congressToldOn,
     ...followUpView(row, timeline, filesOf(RECHECK_FILES), directory.organisation.timeZone),
     timeline,
-    moves,
+    moves: moves.filter((move) => move !== 'accept' || isWorkShown),
   };
 }

@@ -10,7 +10,7 @@ import { useOutbox } from '@/stores/outbox';
 export function UnlessRefused(props: { hazardId: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const refused = useOutbox(({ items }) =>
-    items.find((item) => item.id === props.hazardId && isRefused(item)),
+    items.find((item) => item.id === props.hazardId && isRefused(item) && !item.recordSent),
   );
   if (!refused) return props.children;
   return (

@@ -13,6 +13,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { EvidenceSource } from '@/hooks/use-evidence-file';
 import { useShutter } from '@/hooks/use-shutter';
 import { cameraAccess } from '@/lib/evidence/camera';
 import type { CameraMode } from '@/lib/evidence/camera-type';
@@ -23,6 +24,7 @@ import { VIDEO_BIT_RATE } from '@/lib/evidence/recorder-type';
 import { log } from '@/lib/runtime/logging';
 
 import { Countdown, ModeSwitch, ShutterButton, useSecondsOf } from './camera-controls';
+import { CameraGuide } from './camera-guide';
 import { DarkModal } from './dark-modal';
 import { EvidenceImage } from './evidence-image';
 
@@ -43,6 +45,8 @@ function GpsStatus(): ReactNode {
 
 interface CameraModalProps {
   taken: readonly Capture[];
+  /** Earlier photos to line up with, one for each shot in turn. */
+  guides?: readonly EvidenceSource[];
   onCapture: (capture: Capture) => void;
   onClose: () => void;
   photosOnly?: boolean;
@@ -51,6 +55,7 @@ interface CameraModalProps {
 /** Stays open for several photos, and closes itself after the last one allowed or a video. */
 export function CameraModal({
   taken,
+  guides = [],
   onCapture,
   onClose,
   photosOnly,
@@ -68,6 +73,7 @@ export function CameraModal({
     if (filming || taken.length + 1 >= MAX_PHOTOS) onClose();
   });
   const latest = taken.at(-1);
+  const guide = guides[taken.length] ?? guides.at(-1);
   const failure = broken ? t('evidence:camera.broken') : shutter.failure;
   const elapsed = useSecondsOf(shutter.recording);
   const idleFace = filming ? 'record' : 'shutter';
@@ -124,6 +130,7 @@ export function CameraModal({
           onCameraReady={settle}
           onMountError={() => setBroken(true)}
         />
+        {guide ? <CameraGuide photo={guide} /> : null}
         {failure ? <Banner tone="error" className="m-4" message={failure} /> : null}
         {filming && !sound ? (
           <Banner testID="camera-silent" className="m-4" message={t('evidence:camera.silent')} />

@@ -15,6 +15,7 @@ import { type BoundProps, Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import type { EvidenceSource } from '@/hooks/use-evidence-file';
 import { cameraAccess } from '@/lib/evidence/camera';
 import type { CameraObstacle } from '@/lib/evidence/camera-type';
 import type { Capture } from '@/lib/evidence/capture';
@@ -54,17 +55,23 @@ export function ObstacleNotice({ obstacle }: { obstacle: CameraObstacle }): Reac
 interface RemovePhotoButtonProps {
   index: number;
   isVideo?: boolean;
+  idPrefix?: string;
   disabled?: boolean;
   onPress: () => void;
 }
 
 /** For the corner of a thumbnail. */
-export function RemovePhotoButton({ index, isVideo, ...props }: RemovePhotoButtonProps): ReactNode {
+export function RemovePhotoButton({
+  index,
+  isVideo,
+  idPrefix = '',
+  ...props
+}: RemovePhotoButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Tappable
       {...props}
-      testID={`remove-photo-${index}`}
+      testID={`${idPrefix}remove-photo-${index}`}
       aria-label={
         isVideo ? t('evidence:video.remove') : t('evidence:remove', { number: index + 1 })
       }
@@ -77,12 +84,27 @@ export function RemovePhotoButton({ index, isVideo, ...props }: RemovePhotoButto
   );
 }
 
+interface PhotosFieldOptions {
+  /** What the camera can show faintly, to line up with. */
+  guides?: readonly EvidenceSource[];
+  /** For photos that a form does not need: a low button until there are some. */
+  compact?: boolean;
+  takeLabel?: string;
+  /** Tells its test ids from those of another such field on the screen. */
+  idPrefix?: string;
+}
+
 /** Photos or one video, from the app's own camera. There is deliberately no way to pick from the gallery. */
 export function PhotosField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-}: BoundProps<Values, Output>): ReactNode {
+  hint,
+  guides = [],
+  compact,
+  takeLabel,
+  idPrefix = '',
+}: BoundProps<Values, Output> & PhotosFieldOptions): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState, formState } = useController({ control, name });
   const captures: Capture[] = field.value;
@@ -104,34 +126,39 @@ export function PhotosField<Values extends FieldValues, Output>({
     discardCaptures(captures.slice(index, index + 1));
   }
 
+  const emptyShape = compact ? 'min-h-12 flex-row gap-2 px-3' : 'min-h-32';
   const takeButton = (
     <Tappable
-      testID="take-photo"
+      testID={`${idPrefix}take-photo`}
       disabled={locked}
       onPress={openCamera}
       className={cn(
         'items-center justify-center gap-1 rounded-lg border border-dashed bg-inset',
-        none ? 'min-h-32' : 'flex-1',
+        none ? emptyShape : 'flex-1',
         fieldState.invalid ? 'border-error' : 'border-muted',
       )}
     >
-      <Icon as={Camera} color="heading" size={none ? 36 : 22} strokeWidth={1.5} />
+      <Icon as={Camera} color="heading" size={none && !compact ? 36 : 22} strokeWidth={1.5} />
       <Text variant={none ? 'strong' : 'label'}>
-        {t(none ? 'evidence:take' : 'evidence:takeMore')}
+        {none ? (takeLabel ?? t('evidence:take')) : t('evidence:takeMore')}
       </Text>
     </Tappable>
   );
   const removeButton = (index: number): ReactNode => (
-    <RemovePhotoButton {...{ index, isVideo }} disabled={locked} onPress={() => remove(index)} />
+    <RemovePhotoButton
+      {...{ index, isVideo, idPrefix }}
+      disabled={locked}
+      onPress={() => remove(index)}
+    />
   );
 
   return (
-    <Field label={label} hint={t('evidence:photosHint')} error={fieldState.error?.message}>
+    <Field label={label} hint={hint ?? t('evidence:photosHint')} error={fieldState.error?.message}>
       {none ? (
         takeButton
       ) : (
         <EvidenceGrid
-          testID="photo"
+          testID={`${idPrefix}photo`}
           items={captures}
           columns={isVideo ? 2 : 3}
           overlay={removeButton}
@@ -142,6 +169,8 @@ export function PhotosField<Values extends FieldValues, Output>({
       {shooting ? (
         <CameraModal
           taken={captures}
+          // Only the server makes a video's poster.
+          guides={guides.filter((guide) => guide.kind === 'photo' || 'url' in guide)}
           onCapture={(capture) => field.onChange([...captures, capture])}
           onClose={() => setShooting(false)}
         />

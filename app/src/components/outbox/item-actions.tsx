@@ -23,7 +23,7 @@ export function ItemActions({ item, onCorrect }: ItemActionsProps): ReactNode {
   async function askAndDiscard(): Promise<void> {
     const agreed = await confirm({
       title: t('outbox:discard.title', { title }),
-      message: t('outbox:discard.message'),
+      message: t(item.recordSent ? 'outbox:discard.filesOnly' : 'outbox:discard.message'),
       confirmLabel: t('outbox:discard.action'),
       danger: true,
     });
@@ -58,7 +58,7 @@ export function ItemActions({ item, onCorrect }: ItemActionsProps): ReactNode {
           onPress={sendAgain}
         />
       )}
-      {isRefused(item) && correctAt && !canNeverArrive(item) ? (
+      {isRefused(item) && correctAt && !canNeverArrive(item) && !item.recordSent ? (
         <Button
           testID="outbox-correct"
           className="grow"

@@ -15,7 +15,14 @@ import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { useProgress } from '@/hooks/use-queued';
 import { useLanguage } from '@/lib/i18n';
-import { arrivedBefore, heldBy, isRefused, isReport, type OutboxItem } from '@/lib/outbox/item';
+import {
+  arrivedBefore,
+  heldBy,
+  isMajor,
+  isRefused,
+  isUnsentReport,
+  type OutboxItem,
+} from '@/lib/outbox/item';
 import { useOutbox } from '@/stores/outbox';
 
 import { ItemActions } from './item-actions';
@@ -30,7 +37,7 @@ const STATE_TONES = {
 function NobodyAlerted({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
   const nobody = t('outbox:nobodyAlerted');
-  return item.payload.body.level === 'major' ? (
+  return isMajor(item) ? (
     <Banner tone="error" icon={Phone} title={nobody} message={t('outbox:phoneNow')} />
   ) : (
     <Banner tone="warning" icon={BellOff} message={nobody} />
@@ -105,7 +112,8 @@ export function ItemCard({ item, brief, onCorrect }: ItemCardProps): ReactNode {
         </View>
         {cover ? <EvidenceImage source={cover} className="h-16 w-16 rounded-lg" /> : null}
       </View>
-      {isReport(item) && !arrivedBefore(item) ? <NobodyAlerted item={item} /> : null}
+      {isUnsentReport(item) && !arrivedBefore(item) ? <NobodyAlerted item={item} /> : null}
+      {item.recordSent ? <Banner tone="success" message={t('outbox:recordSent')} /> : null}
       {brief ? null : <Trouble item={item} />}
       {holder && state === 'held' ? (
         <Text variant="secondary">{t('outbox:heldBy', { title: holder.title })}</Text>

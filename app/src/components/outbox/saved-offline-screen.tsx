@@ -20,12 +20,13 @@ export function SavedOfflineScreen(): ReactNode {
   const item = useOutbox(({ items }) => items.find((one) => one.id === id));
   const [last, setLast] = useState(item);
   if (item && item !== last) setLast(item);
-  const gone = useIsFocused() && !item;
+  const gone = useIsFocused() && (!item || item.recordSent === true);
 
   useEffect(() => {
     if (!gone) return;
     // A refused item that has gone was discarded or corrected, so there is nothing to show.
-    if (last?.showAt && !isRefused(last) && then !== 'back') router.replace(last.showAt);
+    if (last?.showAt && (last.recordSent || !isRefused(last)) && then !== 'back')
+      router.replace(last.showAt);
     else goBack();
   }, [gone, last, then]);
 

@@ -14,11 +14,11 @@ import { log } from '@/lib/runtime/logging';
 import { currentScope } from '@/stores/outbox';
 import { selectScope, useSession } from '@/stores/session';
 
-/** Fetched again only when the list shows a newer version, not whenever anything changes. */
+/** Fetched again only for a newer version or for files to come, not whenever anything changes. */
 function Detail({ hazard, listedAt }: { hazard: Hazard; listedAt: number }): null {
   const { id, version, thumbnailUrl } = hazard;
   const { data, refetch } = useApi(hazardApi.get, { params: { id }, enabled: false });
-  const behind = (data?.version ?? 0) < version;
+  const behind = !data || data.version < version || data.evidencePending > 0;
   useEffect(() => {
     if (behind) void refetch({ cancelRefetch: false });
   }, [behind, listedAt, refetch]);

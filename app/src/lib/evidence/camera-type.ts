@@ -10,6 +10,8 @@ export interface CameraAccess {
   request: () => Promise<CameraObstacle | null>;
   /** Resolves once the camera inside `viewfinder` can take a picture. */
   settle: (viewfinder: View, mode?: CameraMode) => Promise<void>;
+  /** How the live picture sits in its viewfinder. */
+  fit: 'cover' | 'contain';
   /** Null where an app cannot open the system's settings. */
   openSettings: (() => Promise<void>) | null;
 }

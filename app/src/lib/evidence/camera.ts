@@ -12,5 +12,6 @@ export const cameraAccess: CameraAccess = {
   },
   // On a phone the camera can take a picture as soon as `onCameraReady` fires.
   settle: () => Promise.resolve(),
+  fit: 'cover',
   openSettings: () => Linking.openSettings(),
 };

@@ -28,8 +28,9 @@ export const cameraAccess: CameraAccess = {
   async settle(viewfinder, mode = 'photo') {
     const video = previewIn(viewfinder);
     if (!video) return;
-    // Shows the whole frame, since the whole frame is what is kept.
-    video.style.objectFit = 'contain';
+    // Shows the whole frame, and not a webcam's mirror image, since that is what is kept.
+    video.style.objectFit = cameraAccess.fit;
+    video.style.transform = 'none';
     await until(() => video.readyState === video.HAVE_ENOUGH_DATA);
     const track = trackOf(video);
     await track?.applyConstraints(SIZES[mode]);
@@ -37,5 +38,6 @@ export const cameraAccess: CameraAccess = {
     await until(() => video.videoWidth * video.videoHeight >= width * height);
   },
 
+  fit: 'contain',
   openSettings: null,
 };

@@ -4,7 +4,7 @@ import type { Bilingual } from '@safety/domain/common/language';
 import type { Capture } from '@/lib/evidence/capture';
 
 /** Items wait for months. A release that changes their shape raises this and reads the old one too. */
-export const ITEM_FORMAT = 1;
+export const ITEM_FORMAT = 2;
 
 // A request that the server fails on this often must not keep the others waiting for ever.
 const ATTEMPTS_BEFORE_STUCK = 5;
@@ -20,15 +20,22 @@ export interface Failure {
 
 /** Plain data that holds its whole request, so any later release can send and show it. */
 export interface OutboxItem<Body = Record<string, unknown>> {
-  format: typeof ITEM_FORMAT;
+  /** Format 1 is format 2 without `promisedTo`. */
+  format: 1 | typeof ITEM_FORMAT;
   /** Made on the device. It is also the request's Idempotency-Key. */
   id: string;
   kind: string;
   kindName: Bilingual;
   title: string;
   payload: Pick<Endpoint, 'method' | 'path'> & { params: Record<string, string>; body: Body };
-  /** Their keys become the body's `media`. */
+  /** They go first and their keys become the body's `media`, unless they are promised. */
   media: Capture[];
+  /** The hazard that the body makes. The body names its files, which then follow to it. */
+  promisedTo?: string;
+  /** The request has arrived, and only promised files are left. */
+  recordSent?: boolean;
+  /** Promised files that the server would not take, by capture id. */
+  refusedFiles?: Record<string, Failure>;
   /** Items that must arrive first. Ids that are not in the Outbox are ignored. */
   refersTo: string[];
   /** The screen where its author corrects it, by queueing the same id again. */
@@ -46,7 +53,14 @@ export interface OutboxItem<Body = Record<string, unknown>> {
 
 export const REPORT_KIND = 'report';
 
-export const isReport = ({ kind }: OutboxItem): boolean => kind === REPORT_KIND;
+export const isUnsentReport = ({ kind, recordSent }: OutboxItem): boolean =>
+  kind === REPORT_KIND && !recordSent;
+
+/** A report that can go, and alert people, ahead of its files. */
+export const isUnsentAlert = ({ promisedTo, recordSent }: OutboxItem): boolean =>
+  promisedTo !== undefined && !recordSent;
+
+export const isMajor = ({ payload }: OutboxItem): boolean => payload.body.level === 'major';
 
 export const isRefused = ({ failure }: OutboxItem<unknown>): boolean => failure?.refused === true;
 
@@ -54,14 +68,14 @@ export function isStuck({ failure, attempts }: OutboxItem): boolean {
   return failure?.status === 500 && attempts >= ATTEMPTS_BEFORE_STUCK;
 }
 
-/** The server has no room for its files now, and may have for a smaller item behind it. */
-export function lacksRoom({ failure }: OutboxItem): boolean {
-  return failure?.code === 'storage_full' || failure?.code === 'upload_quota';
+/** The server cannot store its files now, and may yet take an item behind it. */
+export function filesMustWait({ failure }: OutboxItem): boolean {
+  return ['storage_full', 'upload_quota', 'file_store_unavailable'].includes(failure?.code ?? '');
 }
 
 /** The item that this one has to wait for, if any. */
 export function heldBy(item: OutboxItem, items: readonly OutboxItem[]): OutboxItem | undefined {
-  return items.find(({ id }) => item.refersTo.includes(id));
+  return items.find(({ id, recordSent }) => !recordSent && item.refersTo.includes(id));
 }
 
 export function sendable(items: readonly OutboxItem[]): OutboxItem[] {

@@ -19,7 +19,7 @@ export interface OutboxStorage {
 function readItem(key: string): OutboxItem | undefined {
   try {
     const item = readJson<OutboxItem>(key);
-    return item?.format === ITEM_FORMAT ? item : undefined;
+    return item && item.format <= ITEM_FORMAT ? item : undefined;
   } catch {
     log.warn('An Outbox item could not be read');
     return undefined;

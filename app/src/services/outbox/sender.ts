@@ -9,9 +9,10 @@ import { currentOutbox, currentScope, reloadOutbox, useOutbox } from '@/stores/o
 import { refreshAfterWrite } from '@/stores/refresh-after-write';
 import { selectScope, useSession } from '@/stores/session';
 
-import { discardCaptures, uploadCapture } from '../capture.service';
+import { discardCaptures } from '../capture.service';
 import { deliverAll } from './delivery';
 import { sweepStrayFiles } from './stray-files';
+import { uploaderUntil } from './upload';
 
 const FIRST_PAUSE = 3 * SECOND;
 const LONGEST_PAUSE = MINUTE;
@@ -36,18 +37,21 @@ async function sendAsCurrentPerson(): Promise<void> {
   try {
     await deliverAll(currentOutbox(), {
       signal,
-      upload: (capture, onProgress) => uploadCapture(capture, onProgress, signal),
+      upload: uploaderUntil(signal),
       send: ({ id, kind, payload: { method, path, params } }, body) =>
         callLoosely(
           { method, path, summary: kind, access: 'member' },
           { params, body, signal, idempotencyKey: id },
         ),
       onProgress: ({ id }, progress) => useOutbox.setState({ sending: { id, progress } }),
-      onArrived({ id, media }, answer) {
+      onAnswer({ id }, answer) {
         pause = FIRST_PAUSE;
         answerListeners.get(id)?.(answer);
-        discardCaptures(media);
         refreshAfterWrite();
+      },
+      onArrived({ media, promisedTo }) {
+        discardCaptures(media);
+        if (promisedTo) refreshAfterWrite();
       },
     });
   } finally {

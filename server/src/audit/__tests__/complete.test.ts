@@ -33,6 +33,7 @@ const EXEMPT = {
   'POST /me/sign-ins/end': 'An account with no membership has no record to write to',
   'POST /me/password': 'An account with no membership has no record to write to',
   'POST /me/wechat/code': 'Nothing changes until the code is scanned, which is audited',
+  'POST /hazards/:id/evidence': 'The handler streams the file, and then commits its event itself',
   'POST /media': 'A file enters the record with the report or attempt that uses it',
   'POST /streams/renew': 'Watching changes no record.',
 };

@@ -2,6 +2,7 @@ import { DAY } from '@safety/domain/common/time';
 import { hazardApi as api } from '@safety/domain/hazards/api';
 
 import { type AccessCase, MEMBERS, OVERSEERS, STAFF } from '../../__tests__/support/access';
+import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { update } from '../../platform/db/writes';
 
 const MANAGERS = [...OVERSEERS, 'head'];
@@ -37,6 +38,15 @@ export const cases: AccessCase[] = [
       const { params } = await on('assigned')(scene);
       const { media } = await scene.plant.worker.call(api.get, { params });
       return { params: { ...params, evidenceId: media[0].id } };
+    },
+  },
+  {
+    endpoint: api.sendEvidence,
+    allowed: ['worker'],
+    async request({ plant }) {
+      const { form } = uploadForm(await photoBytes());
+      const { id } = await plant.hazard('reported', { media: undefined, evidence: [form.fields] });
+      return { params: { id }, form };
     },
   },
   move(api.assign, MANAGERS, 'reported', ({ plant }) => ({ assigneeId: plant.rectifier.id })),

@@ -2,6 +2,8 @@ import { chainApi } from '@safety/domain/alerts/chain-api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { obligationApi } from '@safety/domain/obligations/api';
 
+import { photoBytes, uploadForm } from '../../__tests__/support/media';
+
 export const move = (person, name, { id }, body = {}) =>
   person.call(hazardApi[name], { params: { id }, body });
 
@@ -42,3 +44,15 @@ export const waitingOfKind = async (person, kind) =>
   (await person.call(obligationApi.mine)).items.flatMap((item) =>
     item.kind === kind ? item.id : [],
   );
+
+export const photosToFollow = (length, fields?) =>
+  Promise.all(Array.from({ length }, async () => uploadForm(await photoBytes(), fields).form));
+
+/** The part of a report or fix that promises these uploads. */
+export const promising = (forms) => ({
+  media: undefined,
+  evidence: forms.map(({ fields }) => fields),
+});
+
+export const sendFile = (person, { id }, form) =>
+  person.call(hazardApi.sendEvidence, { params: { id }, form });

@@ -38,6 +38,7 @@ import * as checklists from './migrations/400-checklists';
 import * as schedules from './migrations/410-schedules';
 import * as equipment from './migrations/420-equipment';
 import * as proof from './migrations/430-proof';
+import * as promisedFiles from './migrations/500-promised-files';
 import * as followUp from './migrations/530-follow-up';
 import type { Database, Tables } from './tables';
 
@@ -75,6 +76,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '410-schedules': schedules,
   '420-equipment': equipment,
   '430-proof': proof,
+  '500-promised-files': promisedFiles,
   '530-follow-up': followUp,
 };
 

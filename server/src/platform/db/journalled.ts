@@ -29,6 +29,7 @@ export const JOURNALLED = {
   rectifications: { subject: 'hazardId', ignored: {} },
   formerPlaces: { subject: 'hazardId', ignored: {} },
   evidence: { subject: 'ownerId', ignored: {} },
+  promisedFiles: { subject: 'ownerId', ignored: {} },
   alerts: { subject: 'subjectId', ignored: { runAt: SCHEDULE } },
 } satisfies Record<string, JournalledTable>;
 

@@ -7,6 +7,7 @@ import { recordsApi } from '@safety/domain/audit/records-api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { createOrganisation, createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { addDevice } from '../../devices/__tests__/support';
@@ -26,7 +27,8 @@ beforeAll(async () => {
   server = await startServer();
   plant = await createPlant(server);
   rival = await createOrganisation(server, { name: 'Rival' });
-  hazard = await plant.hazard('closed');
+  const { fields } = uploadForm(await photoBytes()).form;
+  hazard = await plant.hazard('closed', { media: undefined, evidence: [fields] });
   const correction = { category: 'plant', reason: 'Misfiled' };
   await move(plant.officer, 'correct', await plant.hazard(), correction);
   [round] = await roundsOf(plant, await createTemplate(plant));

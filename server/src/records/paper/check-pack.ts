@@ -7,7 +7,7 @@ import yauzl from 'yauzl';
 
 import { type EventProof, proofHolds } from '../../audit/chain';
 import { fingerprintOf, isSignedBy } from '../../audit/signing';
-import { hashesIn } from '../verify/references';
+import { hashesIn, promisesIn } from '../verify/references';
 import { type Manifest, manifestSchema, PACK, PACK_PURPOSE } from './manifest';
 
 const LARGEST_TEXT = 64 * 1024 * 1024;
@@ -61,7 +61,7 @@ export async function checkPack(
   const contents = await readPack(path);
   const textOf = (name: string): string => contents.get(name)?.text ?? '';
   const manifest = manifestOf(textOf(PACK.manifest));
-  const { publicKey, files } = manifest;
+  const { publicKey, files, missing } = manifest;
   if (fingerprintOf(publicKey) !== fingerprint)
     throw new PackFault('It was signed with another key.');
   if (!(await isSignedBy(publicKey, PACK_PURPOSE, textOf(PACK.manifest), textOf(PACK.signature)))) {
@@ -81,7 +81,10 @@ export async function checkPack(
     if (event.entityId !== manifest.hazard.id || !(await proofHolds(proof, publicKey))) {
       throw new PackFault(`Event ${event.id} is not as it was sealed.`);
     }
-    const absent = hashesIn(event).find((hash) => !Object.values(files).includes(hash));
+    const kept = promisesIn(event).filter((hash) => !Object.values(missing).includes(hash));
+    const absent = [...hashesIn(event), ...kept].find(
+      (hash) => !Object.values(files).includes(hash),
+    );
     if (absent) throw new PackFault(`Event ${event.id} names a file that is not here: ${absent}.`);
   }
   return { manifest, events: proofs.length };

@@ -8,7 +8,12 @@ import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 import { formatYuan } from '@safety/domain/common/money';
 import { HAZARD_STEP_NAMES } from '@safety/domain/hazards/events';
-import { assignments, deadlineChanges, otherDeadlines } from '@safety/domain/hazards/history';
+import {
+  assignments,
+  deadlineChanges,
+  foldArrivals,
+  otherDeadlines,
+} from '@safety/domain/hazards/history';
 import {
   LEVEL_NAMES,
   SOURCE_NAMES,
@@ -25,24 +30,8 @@ import type { HazardCase } from './case';
 import { type ExportContext, exportedByLine, localTime } from './context';
 import { detailText } from './event-sheet';
 import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
-import { printable } from './pictures';
+import { picturesOf, signatureOf } from './pictures';
 import { labelsIn } from './words';
-
-async function picturesOf(
-  context: ExportContext,
-  { files }: HazardCase,
-  shown: { id: string }[],
-): Promise<Picture[]> {
-  const label = labelsIn(context.language);
-  const pictures = [];
-  for (const file of files.filter(({ id }) => shown.some((one) => one.id === id))) {
-    const kind = { video: label.video, signature: label.signature }[file.kind as string];
-    pictures.push(
-      await printable(context, file, [file.label, kind ?? localTime(context, file.takenAt)]),
-    );
-  }
-  return pictures;
-}
 
 /** What every form begins with: the facts and the plan, and between them the photos as found. */
 async function opening(
@@ -78,12 +67,14 @@ async function opening(
     [label.originalDeadline, others.originalDeadline],
     [label.missedDeadlines, others.missedDeadlines],
     [label.position, hazard.lat === null ? null : `${hazard.lat}, ${hazard.lng}`],
+    [label.method, hazard.fixedOnTheSpot ? label.onTheSpot : null],
+    [label.missingFiles, subject.missing.map((file) => file.label).join(', ')],
     ...moreFacts,
   ]);
   // The acceptance form sets these beside the photos of the work.
   if (paper !== 'acceptance') {
     pages.heading(label.before, true);
-    pages.pictures(await picturesOf(context, subject, hazard.media));
+    pages.pictures(await picturesOf(context, subject, null));
   }
   const plan = PLAN_PARTS.map((part): Fact => [PLAN_PART_NAMES[part][language], hazard.plan[part]]);
   if (plan.some(([, text]) => text)) pages.heading(label.plan);
@@ -139,7 +130,7 @@ function sentAlertFact(context: ExportContext, sentAlert: SentAlert): Fact {
 
 export async function dossier(context: ExportContext, subject: HazardCase): Promise<Buffer> {
   const { language } = context;
-  const { hazard, told, files } = subject;
+  const { hazard, told, files, missing } = subject;
   const label = labelsIn(language);
   const time = (at: string | null): string => localTime(context, at);
   const total = hazard.rectifications.length > 0 ? [totalCost(context, hazard)] : [];
@@ -151,10 +142,10 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
       ...workFacts(context, attempt),
       [label.attemptCost, formatYuan(attempt.costYuan)],
     ]);
-    pages.pictures(await picturesOf(context, subject, attempt.media));
+    pages.pictures(await picturesOf(context, subject, attempt.id));
     const verdict = verdictOn(context, attempt);
     if (attempt.signature) {
-      const signature = await picturesOf(context, subject, [attempt.signature]);
+      const signature = await signatureOf(context, subject, attempt.id);
       pages.signed({ ...verdict, heading: `${heading} · ${verdict.heading}` }, () =>
         pages.pictures(signature, SIGNATURE_HEIGHT),
       );
@@ -167,7 +158,7 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
   const steps: Record<string, Bilingual> = HAZARD_STEP_NAMES;
   pages.heading(label.timeline);
   pages.list(
-    hazard.timeline.map((event) => {
+    foldArrivals(hazard.timeline).map((event) => {
       const step = `${steps[event.action]?.[language] ?? event.action} · ${event.actorName ?? SYSTEM_NAME[language]}`;
       return [time(event.at), [step, ...detailText(event, language)].join('\n')];
     }),
@@ -176,6 +167,7 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
   pages.heading(label.hashes);
   pages.list([
     ...files.map((file): Fact => [file.label, file.sha256]),
+    ...missing.map((file): Fact => [file.label, `${file.sha256}\n${label.notReceived}`]),
     [label.key, fingerprintOf(publicKey)],
   ]);
   return pages.finish(exportedByLine(context));
@@ -215,19 +207,19 @@ export async function acceptanceForm(context: ExportContext, subject: HazardCase
   const latest = subject.hazard.rectifications.at(-1);
   if (!latest) throw paperNotDue();
   const pages = await opening(context, subject, 'acceptance');
-  const captioned = async (stage: string, media: { id: string }[]): Promise<Picture[]> =>
-    (await picturesOf(context, subject, media)).map(({ jpeg, caption }) => ({
+  const captioned = async (stage: string, attemptId: string | null): Promise<Picture[]> =>
+    (await picturesOf(context, subject, attemptId)).map(({ jpeg, caption }) => ({
       jpeg,
       caption: `${stage} · ${caption}`,
     }));
   pages.heading(label.attempt);
   pages.facts(workFacts(context, latest));
   pages.pictures([
-    ...(await captioned(label.before, subject.hazard.media)),
-    ...(await captioned(label.after, latest.media)),
+    ...(await captioned(label.before, null)),
+    ...(await captioned(label.after, latest.id)),
   ]);
   const verdict = verdictOn(context, latest);
-  const signature = latest.signature && (await picturesOf(context, subject, [latest.signature]));
+  const signature = latest.signature && (await signatureOf(context, subject, latest.id));
   pages.signed({ ...verdict, words: [totalCost(context, subject.hazard), ...verdict.words] }, () =>
     signature
       ? pages.pictures(signature, SIGNATURE_HEIGHT)

@@ -18,5 +18,7 @@ export const manifestSchema = z.object({
   publicKey: z.string(),
   /** The SHA-256 of every other file, by path. */
   files: z.record(z.string(), z.string()),
+  /** The SHA-256 of each file that was promised and has not arrived, by its label. */
+  missing: z.record(z.string(), z.string()).default({}),
 });
 export type Manifest = z.output<typeof manifestSchema>;

@@ -49,6 +49,7 @@ export async function evidencePack(context: ExportContext, subject: HazardCase):
     madeAt: toIso(caller.now),
     publicKey: key.publicKey,
     files: { [PACK.dossier]: sha256(printed), [PACK.events]: sha256(events), ...evidence },
+    missing: Object.fromEntries(subject.missing.map((file) => [file.label, file.sha256])),
   };
   const text = JSON.stringify(manifest, null, 2);
 

@@ -9,6 +9,11 @@ export function hashesIn({ detail }: StoredEvent): string[] {
   return (fromJson(detail).evidence as string[] | undefined) ?? [];
 }
 
+/** The files that were to follow. Each one that came is in `hashesIn` of a later event. */
+export function promisesIn({ detail }: StoredEvent): string[] {
+  return (fromJson(detail).promised as string[] | undefined) ?? [];
+}
+
 async function checkFiles(run: VerifyRun, events: StoredEvent[]): Promise<void> {
   const { db, files, orgId } = run;
   const sealed = events.flatMap((event) => hashesIn(event).map((sha256) => ({ event, sha256 })));

@@ -82,6 +82,8 @@ const HAZARD = {
   deadline: '2027-03-13',
   costYuan: 0,
   missedDeadlines: [],
+  evidencePending: 0,
+  missingFiles: [],
   foundAt: '2027-03-10T01:00:00Z',
   createdAt: '2027-03-10T01:00:00Z',
   media: [],

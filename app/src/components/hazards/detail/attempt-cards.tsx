@@ -18,6 +18,7 @@ import { useLanguage } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme/colors';
 
 import type { DetailCardProps } from './card-props';
+import { MissingFiles } from './missing-files';
 
 const VERDICT_TONES: Record<Verdict, Tone> = {
   pending: 'selection',
@@ -70,7 +71,11 @@ export function AttemptCards({ hazard }: DetailCardProps): ReactNode {
       key={attempt.id}
       testID={`attempt-${index + 1}`}
       className="gap-3"
-      title={t('hazards:attempt.title', { number: index + 1 })}
+      title={
+        hazard.fixedOnTheSpot && index === 0
+          ? t('hazards:onTheSpot.title')
+          : t('hazards:attempt.title', { number: index + 1 })
+      }
       action={
         <Badge
           tone={VERDICT_TONES[attempt.verdict]}
@@ -82,6 +87,8 @@ export function AttemptCards({ hazard }: DetailCardProps): ReactNode {
         <Side side="before" media={hazard.media} />
         <Side side="after" media={attempt.media} />
       </View>
+      <MissingFiles hazard={hazard} />
+      <MissingFiles hazard={hazard} attempt={attempt} />
       <ClockWarning media={attempt.media} />
       {attempt.note ? <Text selectable>{attempt.note}</Text> : null}
       <View className="flex-row items-center gap-3">

@@ -24,6 +24,7 @@ import type { DetailCardProps } from './card-props';
 import { DisclosureCard } from './disclosure-card';
 import { EvidenceCard } from './evidence-card';
 import { FactsCard } from './facts-card';
+import { NextToAccept, useNextToAccept } from './next-to-accept';
 import { PlanCard } from './plan-card';
 import { RecheckCard } from './recheck-card';
 import { RelatedHazards } from './related-hazards';
@@ -75,6 +76,7 @@ export function HazardScreen({ id }: { id: string }): ReactNode {
     OPENED_FROM_HOME.filter((name) => shown?.moves.includes(name)),
     setMove,
   );
+  const next = useNextToAccept(shown);
   const MoveForm = move && MOVE_SHEETS[move];
   return (
     <Screen
@@ -84,7 +86,9 @@ export function HazardScreen({ id }: { id: string }): ReactNode {
       footer={
         shown && hasForwardMove(shown) ? (
           <MoveButtons hazard={shown} kind="forward" onMove={setMove} />
-        ) : null
+        ) : (
+          next && <NextToAccept next={next} />
+        )
       }
     >
       <QueryView query={query}>{(hazard) => <Cards hazard={hazard} onMove={setMove} />}</QueryView>

@@ -3,6 +3,7 @@ import { phraseFor } from '@safety/domain/audit/catalogue';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 import { HAZARD_STEP_NAMES } from '@safety/domain/hazards/events';
+import { foldArrivals } from '@safety/domain/hazards/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,7 @@ export function TimelineCard(props: DetailCardProps & { takesComments?: boolean 
         ) : null
       }
     >
-      {hazard.timeline.map((event) => (
+      {foldArrivals(hazard.timeline).map((event) => (
         <TimelineEntry
           key={event.id}
           testID={`step-${event.action}`}

@@ -89,7 +89,9 @@ function OpenCard({ hazard, ...props }: CardProps): ReactNode {
             </Text>
           </View>
         </View>
-        <EvidenceImage source={{ url: hazard.thumbnailUrl }} className="h-16 w-16 rounded-lg" />
+        {hazard.thumbnailUrl ? (
+          <EvidenceImage source={{ url: hazard.thumbnailUrl }} className="h-16 w-16 rounded-lg" />
+        ) : null}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Chip label={STATE_NAMES[hazard.state][language]} />

@@ -11,7 +11,7 @@ import type { EmptyStateProps } from '@/components/common/states';
 import { ItemCard } from '@/components/outbox/item-card';
 import { useHazardFilter } from '@/hooks/use-hazard-filter';
 import { useCan } from '@/hooks/use-membership';
-import { isReport } from '@/lib/outbox/item';
+import { isUnsentReport } from '@/lib/outbox/item';
 import { useOutbox } from '@/stores/outbox';
 
 import { FilterPills } from './filter-pills';
@@ -24,7 +24,7 @@ export function HazardsScreen(): ReactNode {
   const [filtering, setFiltering] = useState(false);
   const reporter = useCan('hazard.report');
   const queued = useOutbox(({ items }) => items)
-    .filter(isReport)
+    .filter(isUnsentReport)
     .reverse();
 
   function emptyState(): EmptyStateProps {

@@ -1,10 +1,9 @@
-import { attemptFields, hazardApi } from '@safety/domain/hazards/api';
+import { hazardApi } from '@safety/domain/hazards/api';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { photos, PhotosField } from '@/components/evidence/photos-field';
-import { TextField } from '@/components/ui/text-field';
 import { useQueuedWork } from '@/hooks/use-hazard-work';
 import { useKeptDraft } from '@/hooks/use-kept-draft';
 import { useProgress } from '@/hooks/use-queued';
@@ -16,12 +15,10 @@ import { currentScope } from '@/stores/outbox';
 import { draftSlot } from '@/stores/report-drafts';
 
 import { DraftNotices } from '../draft-notices';
+import { WorkFields, workFields } from '../work-fields';
 import { type MoveProps, MoveSheet } from './move-sheet';
 
-const attempt = attemptFields.extend({
-  media: photos,
-  costYuan: attemptFields.shape.costYuan.nullable().transform((cost) => cost ?? undefined),
-});
+const attempt = workFields.extend({ media: photos });
 
 export function RectifySheet(props: MoveProps): ReactNode {
   const { t } = useTranslation();
@@ -78,23 +75,13 @@ export function RectifySheet(props: MoveProps): ReactNode {
       send={({ body: { version: _seen, ...fields } }) => send(fields)}
     >
       <DraftNotices restored={restored !== undefined} notKept={draft.notKept} />
-      <PhotosField control={control} name="media" label={t('hazards:move.rectify.photos')} />
-      <TextField
-        optional
-        multiline
+      <PhotosField
         control={control}
-        name="note"
-        label={t('hazards:move.rectify.note')}
+        name="media"
+        label={t('hazards:move.rectify.photos')}
+        guides={hazard.media}
       />
-      <TextField
-        optional
-        kind="decimal"
-        control={control}
-        name="costYuan"
-        label={t('hazards:move.rectify.cost')}
-        placeholder="0.00"
-        unit={t('hazards:move.rectify.yuan')}
-      />
+      <WorkFields control={control} />
     </MoveSheet>
   );
 }

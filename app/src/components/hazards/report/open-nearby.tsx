@@ -47,7 +47,9 @@ export function OpenNearby({ areaId }: { areaId: string }): ReactNode {
           onPress={() => router.push(`/hazards/${id}`)}
           className="min-h-12 flex-row items-center gap-3 pb-3"
         >
-          <EvidenceImage source={{ url: thumbnailUrl }} className="h-12 w-12 rounded" />
+          {thumbnailUrl ? (
+            <EvidenceImage source={{ url: thumbnailUrl }} className="h-12 w-12 rounded" />
+          ) : null}
           <View className="flex-1">
             <Text variant="label" numberOfLines={2}>
               {title}

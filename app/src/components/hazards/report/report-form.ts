@@ -1,13 +1,32 @@
-import { reportFields } from '@safety/domain/hazards/api';
+import { withMessage } from '@safety/domain/common/validation';
+import { type NewHazard, reportFields } from '@safety/domain/hazards/api';
 import { outsideFinding } from '@safety/domain/hazards/outside';
 import { z } from 'zod';
 
 import { photos } from '@/components/evidence/photos-field';
 import type { ZodForm } from '@/hooks/use-zod-form';
-import { firstPosition } from '@/lib/evidence/capture';
+import { type Capture, firstPosition } from '@/lib/evidence/capture';
 import type { OutboxItem } from '@/lib/outbox/item';
 
-export const reportForm = reportFields.safeExtend({ media: photos, attachGps: z.boolean() });
+import { workFields } from '../work-fields';
+
+export const reportForm = reportFields
+  .safeExtend({
+    media: photos,
+    attachGps: z.boolean(),
+    after: z.custom<Capture[]>(),
+    ...workFields.shape,
+  })
+  .refine(
+    ({ level, after }) => level === 'general' || after.length === 0,
+    withMessage(
+      {
+        zh: '重大隐患须指派整改，不能即查即改。请删除下方整改后的照片。',
+        en: 'A major hazard has to be assigned, and cannot be fixed on the spot. Remove the “after” photos below.',
+      },
+      ['level'],
+    ),
+  );
 
 export type ReportValues = z.input<typeof reportForm>;
 export type Report = z.output<typeof reportForm>;
@@ -25,6 +44,9 @@ export const EMPTY_REPORT: ReportValues = {
   title: '',
   description: '',
   outside: null,
+  after: [],
+  note: '',
+  costYuan: null,
 };
 
 const PREFILLED = [
@@ -52,7 +74,11 @@ export function prefillOf(params: Record<string, unknown>): Partial<ReportValues
 }
 
 /** A refused report, as its form held it. */
-export function valuesOf({ payload: { body }, media }: OutboxItem): ReportValues {
+export function valuesOf({ payload: { body }, media: files }: OutboxItem): ReportValues {
+  const { note = '', costYuan = null, evidence = [] } = (body as Partial<NewHazard>).fix ?? {};
+  const after = files.filter((file) => evidence.some(({ sha256 }) => sha256 === file.sha256));
+  const media = files.filter((file) => !after.includes(file));
   const attachGps = typeof body.lat === 'number' || !firstPosition(media);
-  return { ...EMPTY_REPORT, ...body, area: String(body.area ?? ''), media, attachGps };
+  const area = String(body.area ?? '');
+  return { ...EMPTY_REPORT, ...body, area, media, attachGps, after, note, costYuan };
 }

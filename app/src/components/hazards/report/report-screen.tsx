@@ -13,16 +13,17 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useKeptDraft } from '@/hooks/use-kept-draft';
 import { useCan } from '@/hooks/use-membership';
-import { useProgress } from '@/hooks/use-queued';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { firstPosition } from '@/lib/evidence/capture';
 import { isRefused, REPORT_KIND } from '@/lib/outbox/item';
 import { newId } from '@/lib/runtime/ids';
+import { factsOf } from '@/services/capture.service';
 import { enqueue, type Entry, submit } from '@/services/outbox.service';
 import { currentOutbox, currentScope } from '@/stores/outbox';
 import { draftSlot, rememberArea } from '@/stores/report-drafts';
 
 import { DraftNotices } from '../draft-notices';
+import { FixFields } from './fix-fields';
 import { originOf, type ReportOrigin } from './origins';
 import { OutsideFields } from './outside-fields';
 import { PlaceFields } from './place-fields';
@@ -38,19 +39,21 @@ import {
 
 function entryOf(
   id: string,
-  { attachGps, media, ...report }: Report,
+  { attachGps, media, after, note, costYuan, ...report }: Report,
   { params, href, showAt }: ReportOrigin,
 ): Entry<ReportOrigin['endpoint']> & { showAt: string } {
   const place = report.areaId ? { area: null, departmentId: null } : null;
   const position = attachGps ? firstPosition(media) : null;
+  const fix = after.length > 0 ? { note, costYuan, evidence: after.map(factsOf) } : undefined;
   return {
     id,
     kind: REPORT_KIND,
     kindName: { zh: '隐患上报', en: 'Hazard report' },
     title: report.title,
     params,
-    body: { ...report, ...place, ...position, id },
-    media,
+    body: { ...report, ...place, ...position, id, evidence: media.map(factsOf), fix },
+    media: [...media, ...after],
+    promisedTo: id,
     correctAt: `${href}${href.includes('?') ? '&' : '?'}correct=${id}`,
     showAt: showAt?.(id) ?? `/hazards/${id}`,
   };
@@ -64,7 +67,8 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   const origin = props.origin ?? originOf(params);
   const [{ id, refused, slot, restored }] = useState(() => {
     const item = currentOutbox().get(String(params.correct));
-    if (item && isRefused(item)) return { id: item.id, refused: item, slot: null };
+    if (item && isRefused(item) && !item.recordSent)
+      return { id: item.id, refused: item, slot: null };
     const kept = draftSlot<ReportValues>(currentScope(), origin.href);
     return { id: newId(), slot: kept, restored: kept.read() };
   });
@@ -79,7 +83,6 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
   const draft = useKeptDraft(form, slot, ({ title, description, area }) =>
     Boolean(title || description || area),
   );
-  const progress = useProgress(id) ?? 0;
 
   async function send(report: Report): Promise<void> {
     const entry = entryOf(id, report, origin);
@@ -115,7 +118,6 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
           ) : null}
           <SendingFooter
             form={form}
-            progress={progress}
             submitLabel={t('hazards:report.submit')}
             onSubmit={form.submit(send)}
           />
@@ -138,6 +140,7 @@ export function ReportScreen(props: { origin?: ReportOrigin }): ReactNode {
       </Card>
       <PlaceFields form={form} places={origin.places} hasDepartment={origin.hasDepartment} />
       <ProblemFields form={form} places={origin.places} />
+      {origin.places ? null : <FixFields form={form} />}
       {origin.endpoint === hazardApi.report ? <OutsideFields form={form} /> : null}
     </Screen>
   );

@@ -38,6 +38,7 @@ const step = fc.oneof(
       photos: fc.nat(9),
       bad: fc.nat(4).map((n) => n === 0),
       refers: fc.boolean(),
+      promises: fc.boolean(),
     }),
   },
   {
@@ -55,11 +56,13 @@ function world() {
   const check = (holds, what) => holds || broken.push(what);
   let person = PEOPLE[0];
 
-  function queue({ photos = 1, bad = false, refers = false }) {
+  function queue({ photos = 1, bad = false, refers = false, promises = false }) {
     const id = `item-${made.length}`;
     const target = refers ? made.findLast(({ author }) => author === person) : undefined;
     const refersTo = target ? [target.id] : [];
-    const one = entry(id, { photos, title: bad ? 'bad' : id, refersTo });
+    // As in the app, a report refers to nothing.
+    const promisedTo = promises && !target ? id : undefined;
+    const one = entry(id, { photos, title: bad ? 'bad' : id, refersTo, promisedTo });
     one.media.forEach((capture) => mockDisk.add(capture.id));
     made.push({ ...one, author: person, delayed: bad || target?.delayed });
     enqueue(REPORT, one);
@@ -109,10 +112,15 @@ function world() {
     }
     const link = {
       signal: new AbortController().signal,
-      upload({ id }) {
+      upload({ id }, _onProgress, promisedTo) {
         check(mockDisk.has(id), 'a file left the phone too soon');
         check(!real.all().some(({ keys }) => keys[id]), 'a file was sent again');
         return exchange(() => {
+          if (promisedTo) {
+            const { files } = stored.get(promisedTo);
+            if (!files.includes(id)) files.push(id);
+            return id;
+          }
           // As on the real server, the same file always gets the same key.
           receipts.set(`key-${id}`, id);
           return `key-${id}`;
@@ -120,6 +128,7 @@ function world() {
       },
       send: (item, body) => exchange(() => accept(item, body)),
       onProgress: () => undefined,
+      onAnswer: () => undefined,
       onArrived: ({ media }) => media.forEach(({ id }) => mockDisk.delete(id)),
     };
     const pass = deliverAll(outbox, link).catch((error) => check(full, error.message));
@@ -143,8 +152,8 @@ function world() {
     });
     if (action.do === 'retry') retry(refused.id);
     if (action.do === 'correct') {
-      const { id, media, refersTo } = original;
-      enqueue(REPORT, entry(id, { media, refersTo }));
+      const { id, media, refersTo, promisedTo } = original;
+      enqueue(REPORT, entry(id, { media, refersTo, promisedTo }));
     }
     if (action.do === 'discard') {
       original.discarded = true;
@@ -190,8 +199,14 @@ test('under drops, restarts and repeats, everything arrives once, whole, in orde
       }
       for (const person of PEOPLE) {
         const inTurn = kept.filter(({ author, delayed }) => author === person && !delayed);
-        const ids = inTurn.map(({ id }) => id);
-        expect([...stored.keys()].filter((id) => ids.includes(id))).toEqual(ids);
+        const arrivals = [...stored.keys()];
+        // Only a report that promises its files overtakes, and never another such.
+        for (const [place, later] of inTurn.entries()) {
+          const overtaken = inTurn
+            .slice(0, place)
+            .filter(({ id }) => arrivals.indexOf(id) > arrivals.indexOf(later.id));
+          expect(overtaken.filter(({ promisedTo }) => promisedTo || !later.promisedTo)).toEqual([]);
+        }
       }
     }),
     { seed: 20270106, numRuns: 300 },

@@ -5,7 +5,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { callLoosely } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { storage } from '@/lib/storage';
-import { discardCaptures, uploadCapture } from '@/services/capture.service';
+import { discardCaptures, uploadCapture, uploadPromised } from '@/services/capture.service';
 import { discard, enqueue, retry, submit } from '@/services/outbox.service';
 import { countOwnItems, currentScope, reloadOutbox, useOutbox } from '@/stores/outbox';
 
@@ -16,6 +16,7 @@ jest.mock('../stray-files', () => ({ sweepStrayFiles: async () => undefined }));
 jest.mock('@/api/client', () => ({ callLoosely: jest.fn(), identifyCallerWith: jest.fn() }));
 jest.mock('@/services/capture.service', () => ({
   uploadCapture: jest.fn(),
+  uploadPromised: jest.fn(),
   discardCaptures: jest.fn(),
 }));
 
@@ -246,7 +247,7 @@ test('an item as the first release stored it is sent, and unreadable ones are le
       "payload":{"method":"POST","path":"/tasks/:id/run","params":{"id":"t"},"body":{"id":"old"}},
       "media":[],"refersTo":[],"place":1,"queuedAt":0,"keys":{},"attempts":2,"failure":null}`,
   );
-  storage.set(key('newer'), '{"format":2}');
+  storage.set(key('newer'), '{"format":3}');
   storage.set(key('torn'), '{"format":1,"id');
   jest.spyOn(console, 'log').mockImplementation();
   retry('old');
@@ -255,4 +256,124 @@ test('an item as the first release stored it is sent, and unreadable ones are le
     [{ path: '/tasks/:id/run' }, { params: { id: 't' } }],
   ]);
   expect(storage.getAllKeys().sort()).toEqual([key('newer'), key('torn')]);
+});
+
+test('a report as the first release stored it, half uploaded, is sent as the same request', async () => {
+  storage.set(
+    `outbox|${currentScope()}|old`,
+    `{"format":1,"id":"old","kind":"report","kindName":{"zh":"上报","en":"Report"},"title":"Leak",
+      "payload":{"method":"POST","path":"/hazards","params":{},"body":{"id":"old"}},
+      "media":[{"id":"1","bytes":9},{"id":"2","bytes":9}],"refersTo":[],"place":1,"queuedAt":0,
+      "keys":{"1":"earlier key"},"attempts":2,"failure":null}`,
+  );
+  retry('old');
+  await pass();
+  expect(callLoosely.mock.lastCall[1].body).toEqual({
+    id: 'old',
+    media: ['earlier key', 'key of 2'],
+  });
+  expect(waiting()).toEqual([]);
+});
+
+describe('a report that promises its files', () => {
+  const promising = (id, photos, level = 'general') =>
+    entry(id, { photos, promisedTo: id, body: { id, title: id, level } });
+  const item = () => useOutbox.getState().items[0];
+
+  beforeEach(() => {
+    uploadPromised.mockImplementation(async (_hazardId, { id }) => {
+      const error = answer({ title: id });
+      if (error) throw error;
+      arrived.push(id);
+      return id;
+    });
+  });
+
+  test('records go in order, and then files, a major hazard’s first', async () => {
+    answer = () => OFFLINE;
+    enqueue(REPORT, promising('a', 2));
+    enqueue(REPORT, entry('run', { refersTo: ['a'] }));
+    enqueue(REPORT, promising('b', 1, 'major'));
+    await pass();
+    answer = () => null;
+    await pass(MINUTE);
+    expect(arrived).toEqual(['a', 'run', 'b', 'b/0.', 'a/0.', 'a/1.']);
+    expect(waiting()).toEqual([]);
+  });
+
+  test('its form is answered at once, and it stays one item until its last file', async () => {
+    answer = refusing('a/1.', OFFLINE);
+    const report = promising('a', 3);
+    const outcome = submit(REPORT, report);
+    await pass();
+    expect(await outcome).toEqual({ queued: false, answer: { number: 'H-1' } });
+    expect(waiting()).toEqual(['a']);
+    expect(discardCaptures).not.toHaveBeenCalledWith(report.media);
+
+    answer = () => null;
+    await pass(MINUTE);
+    expect(arrived).toEqual(['a', 'a/0.', 'a/1.', 'a/2.']);
+    expect(discardCaptures).toHaveBeenCalledWith(report.media);
+  });
+
+  test('it interrupts a slow upload, which then starts again', async () => {
+    uploadCapture.mockImplementationOnce(
+      (_capture, _onProgress, signal) =>
+        new Promise((_done, fail) => signal.addEventListener('abort', () => fail(new Error()))),
+    );
+    enqueue(REPORT, entry('attempt', { photos: 1 }));
+    enqueue(REPORT, entry('run'));
+    await pass(MINUTE);
+    enqueue(REPORT, promising('a', 1));
+    await pass();
+    expect(arrived).toEqual(['a', 'attempt', 'run', 'a/0.']);
+  });
+
+  test('it gets past files that wait for the file store', async () => {
+    const down = new ApiError(503, 'file_store_unavailable', 'Down');
+    uploadCapture.mockRejectedValue(down);
+    answer = refusing('a/0.', down);
+    enqueue(REPORT, entry('attempt', { photos: 1 }));
+    enqueue(REPORT, promising('a', 1));
+    await pass(MINUTE);
+    enqueue(REPORT, promising('b', 1));
+    await pass();
+    expect(arrived).toEqual(['a', 'b', 'b/0.']);
+    expect(waiting()).toEqual(['attempt', 'a']);
+  });
+
+  test('a refused file keeps back neither the others nor the round, and can be retried', async () => {
+    answer = refusing('a/0.', REFUSED);
+    enqueue(REPORT, promising('a', 2));
+    await pass(DAY);
+    enqueue(REPORT, entry('run', { refersTo: ['a'] }));
+    await pass();
+    expect(arrived).toEqual(['a', 'a/1.', 'run']);
+    expect(item()).toMatchObject({ recordSent: true, failure: { refused: true } });
+
+    answer = () => null;
+    retry('a');
+    await pass();
+    expect([arrived.slice(3), waiting()]).toEqual([['a/0.'], []]);
+  });
+
+  test('a retry sends it whole to a server that has lost the hazard', async () => {
+    answer = refusing('a/1.', new ApiError(404, 'not_found', 'Not found'));
+    enqueue(REPORT, promising('a', 2));
+    await pass();
+    answer = () => null;
+    retry('a');
+    await pass();
+    expect(arrived).toEqual(['a', 'a/0.', 'a', 'a/0.', 'a/1.']);
+  });
+
+  test('a full device still sends all of it, once', async () => {
+    enqueue(REPORT, promising('a', 2));
+    const writing = jest.spyOn(storage, 'set').mockImplementation(() => {
+      throw new Error('No space');
+    });
+    await pass();
+    writing.mockRestore();
+    expect([arrived, waiting()]).toEqual([['a', 'a/0.', 'a/1.'], []]);
+  });
 });
