@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
+import { equipmentType } from '../equipment/api';
 import { scheduleInput } from './schedule-fields';
 
 export const MAX_PAIRS = 3000;
@@ -16,7 +17,10 @@ export const bulkTemplateApi = {
     summary:
       'Create a template on one schedule for each pair of a checklist and an area that lacks one. With no assignee, each goes to whoever answers for its area',
     access: 'template.manage',
-    body: scheduleInput.extend({ pairs: z.array(pair).min(1).max(MAX_PAIRS) }),
+    body: scheduleInput.extend({
+      equipmentType: equipmentType.nullish(),
+      pairs: z.array(pair).min(1).max(MAX_PAIRS),
+    }),
     response: z.object({ created: z.number(), existing: z.number() }),
     creates: true,
   }),

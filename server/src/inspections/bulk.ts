@@ -14,7 +14,7 @@ import { fieldsOf } from './views';
 
 type Create = typeof bulkTemplateApi.create;
 
-/** A pair that already has a template of this recurrence is left alone, so asking twice is safe. */
+/** A pair that already has a template like this one is left alone, so asking twice is safe. */
 export async function createTemplates(
   db: Database,
   caller: Caller,
@@ -26,6 +26,7 @@ export async function createTemplates(
       .map(fieldsOf)
       .filter(({ recurrence }) => recurrence === schedule.recurrence)
       .filter(({ recurrence, dueDate }) => recurrence !== 'once' || dueDate === schedule.dueDate)
+      .filter(({ equipmentType }) => (equipmentType ?? null) === (schedule.equipmentType ?? null))
       .map(({ checklistId, areaId }) => `${checklistId} ${areaId}`),
   );
   const contents = new Map<string, TemplateContent>();

@@ -1,8 +1,11 @@
 import { auditApi } from '@safety/domain/audit/api';
+import { checklistApi } from '@safety/domain/checklists/api';
 import { checksOf } from '@safety/domain/checklists/checks';
+import { starterChecklist } from '@safety/domain/checklists/starters';
 import { DAY, HOUR, toIso } from '@safety/domain/common/time';
 import { itemChecksApi } from '@safety/domain/equipment/checks';
 import { taskApi } from '@safety/domain/inspections/api';
+import { bulkTemplateApi } from '@safety/domain/inspections/bulk';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
@@ -111,4 +114,14 @@ test('a template with more checks than one run holds is refused', async () => {
   for (let n = 0; n < 7; n++) await addItem(plant);
   const checkPoints = Array.from({ length: 500 }, (_, at) => `Point ${at}`);
   await refused(overExtinguishers({ checkPoints }), 400, 'invalid_input');
+});
+
+test('templates that are set up together can go over equipment', async () => {
+  await addItem(plant, { code: 'FE-1' });
+  const starter = { body: starterChecklist('extinguishers', 'en') };
+  const { id: checklistId } = await plant.officer.call(checklistApi.create, starter);
+  const pairs = [{ checklistId, areaId: plant.area.id }];
+  const body = { pairs, recurrence: 'monthly', equipmentType: 'Extinguisher' };
+  await plant.officer.call(bulkTemplateApi.create, { body });
+  expect((await plant.head.call(taskApi.agenda)).items.map(codesOf)).toEqual([['FE-1']]);
 });

@@ -1,5 +1,6 @@
 import { checklistApi } from '@safety/domain/checklists/api';
 import { id } from '@safety/domain/common/fields';
+import { equipmentType } from '@safety/domain/equipment/api';
 import { bulkTemplateApi, MAX_PAIRS, pairsOf } from '@safety/domain/inspections/bulk';
 import { SCHEDULE_DEFAULTS, scheduleFields } from '@safety/domain/inspections/schedule-fields';
 import { type ReactNode, useEffect } from 'react';
@@ -17,6 +18,7 @@ import { useStructure } from '@/hooks/use-structure';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 import { AssignmentFields } from './assignment-fields';
+import { EquipmentField } from './equipment-field';
 import { scheduleOf } from './form-props';
 import { ScheduleFields, USUAL_REMINDER } from './schedule-fields';
 
@@ -24,6 +26,7 @@ const bulkForm = scheduleFields.extend({
   checklistIds: z.array(id).min(1),
   areaIds: z.array(id).min(1),
   byName: z.boolean(),
+  equipmentType: equipmentType.nullish(),
 });
 
 const BLANK: z.input<typeof bulkForm> = {
@@ -112,6 +115,7 @@ export function BulkTemplatesScreen(): ReactNode {
           label={t('inspections:bulk.byName')}
           hint={t('inspections:bulk.byNameHint')}
         />
+        <EquipmentField control={control} name="equipmentType" />
         {checklists.length > 0 && areaIds.length > 0 ? (
           <Banner
             testID="bulk-count"
