@@ -3,7 +3,8 @@ import type { Result } from '@safety/domain/checklists/marks';
 import { HOUR } from '@safety/domain/common/time';
 import type { Task } from '@safety/domain/inspections/views';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useMMKVString } from 'react-native-mmkv';
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Capture } from '@/lib/evidence/capture';
 import { storage, writeJson } from '@/lib/storage';
@@ -86,9 +87,19 @@ function change(taskId: string, to: (draft?: RoundDraft) => RoundDraft | undefin
   writeJson(currentKey(), { ...drafts, [taskId]: to(drafts[taskId]) });
 }
 
-/** The signed-in person's own, in this organisation. They outlast signing out. */
-export function useRoundDrafts(): Drafts {
-  return draftsIn(useMMKVString(keyOf(useSession(selectScope)), storage)[0]);
+function onStorageChange(notify: () => void): () => void {
+  const listener = storage.addOnValueChangedListener(notify);
+  return () => listener.remove();
+}
+
+/**
+ * A part of the signed-in person's own drafts in this organisation, which outlast signing out.
+ * Take no more than is needed: whatever reads a draft is drawn again at each of its marks.
+ */
+export function useRoundDrafts<Part>(select: (drafts: Drafts) => Part): Part {
+  const key = keyOf(useSession(selectScope));
+  const partOf = useShallow(select);
+  return useSyncExternalStore(onStorageChange, () => partOf(draftsIn(storage.getString(key))));
 }
 
 export function hasLapsed({ startedAt, scannedAt, marks }: RoundDraft, now: number): boolean {

@@ -2,7 +2,6 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { roundName } from '@safety/domain/inspections/model';
 import type { Agenda, Task } from '@safety/domain/inspections/views';
 import { useEffect, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useMe } from '@/hooks/use-membership';
 import { useQueued } from '@/hooks/use-queued';
@@ -64,10 +63,7 @@ function noteArrival(scope: string, done: Task): void {
 export function useQueuedRuns(): ReadonlyMap<string, QueuedRun> {
   const me = useMe();
   const items = useQueued(taskApi.run);
-  // Only their own drafts, or each mark on another round would work out the task list again.
-  const drafts = useShallow((all: Record<string, RoundDraft>) =>
-    items.map(({ payload }) => all[payload.params.id ?? '']),
-  )(useRoundDrafts());
+  const drafts = useRoundDrafts((all) => items.map(({ payload }) => all[payload.params.id ?? '']));
 
   useEffect(() => {
     const scope = currentScope();

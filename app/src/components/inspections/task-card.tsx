@@ -26,7 +26,7 @@ import { usePeopleText } from './use-people-text';
 export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const draft = useRoundDrafts()[task.id];
+  const draft = useRoundDrafts((drafts) => drafts[task.id]);
   const queued = useQueuedRuns().get(task.id);
   const found = task.results.filter(({ hazardId }) => hazardId).length;
   const unchecked = task.results.filter(({ result }) => result === 'unchecked').length;

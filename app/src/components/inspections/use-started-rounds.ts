@@ -26,8 +26,10 @@ function lastMarkedAt({ marks }: RoundDraft): number {
 export function useStartedRounds(listed: readonly Task[], now: number): Task[] {
   const scope = useSession(selectScope);
   const queued = useQueuedRuns();
-  const strays = Object.values(useRoundDrafts()).filter(
-    ({ task }) => !listed.some(({ id }) => id === task.id) && !queued.get(task.id)?.task,
+  const strays = useRoundDrafts((drafts) =>
+    Object.values(drafts).filter(
+      ({ task }) => !listed.some(({ id }) => id === task.id) && !queued.get(task.id)?.task,
+    ),
   );
   const recent = strays.filter(
     (draft) => queued.has(draft.task.id) || lastMarkedAt(draft) > now - SHIFT_LENGTH,

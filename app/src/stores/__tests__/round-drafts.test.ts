@@ -19,7 +19,7 @@ test('a round that 0.1.0 left half walked keeps each mark on its point, and can 
 
   markHazard('round', 1, { id: 'dark', title: 'Dark' });
 
-  const draft = renderHook(useRoundDrafts).result.current.round;
+  const draft = renderHook(() => useRoundDrafts(({ round }) => round)).result.current;
   expect(marksOf(checksOf(draft.task), draft.marks).marks).toMatchObject([
     { result: 'ok', markedAt: '1970-01-01T00:00:01.000Z' },
     { result: 'hazard', hazardId: 'dark' },

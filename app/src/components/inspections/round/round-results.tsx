@@ -17,7 +17,7 @@ export function RoundResults({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const [charted, setCharted] = useState<PointResult | null>(null);
   const sent = useApi(taskApi.get, { params: { id: task.id } }).data?.evidence ?? [];
-  const marks = Object.values(useRoundDrafts()[task.id]?.marks ?? {});
+  const marks = Object.values(useRoundDrafts((drafts) => drafts[task.id])?.marks ?? {});
   const unsent = marks.flatMap((mark) => mark?.photos ?? []);
   if (!task.run) {
     return (

@@ -38,7 +38,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
     fetched;
 
   // A colleague has finished this round, so the draft can no longer be submitted.
-  const overtaken = id in useRoundDrafts() && !queued && Boolean(task?.run);
+  const overtaken = useRoundDrafts((drafts) => id in drafts) && !queued && Boolean(task?.run);
   useEffect(() => {
     if (!overtaken) return;
     tryToSave(() => dropDraft(id));

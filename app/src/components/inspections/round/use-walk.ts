@@ -37,7 +37,7 @@ interface Walk {
 
 export function useWalk(task: Task): Walk {
   const { t } = useTranslation();
-  const stored = useRoundDrafts()[task.id];
+  const stored = useRoundDrafts((drafts) => drafts[task.id]);
   const now = useNow();
   const draft = stored && !hasLapsed(stored, now) ? stored : undefined;
   const refused = useQueuedRuns().get(task.id);
