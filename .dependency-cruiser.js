@@ -30,8 +30,9 @@ const COMPONENT_ROWS = [
   ['inspections', 'devices', 'inbox'],
   ['checklists'],
   ['audit', 'accounts', 'shifts'],
+  ['lists'],
   ['dashboard', 'exams', 'emergency', 'imports', 'paper', 'channels', 'outbox', 'live'],
-  ['people', 'evidence'],
+  ['people', 'evidence', 'table'],
   ['common'],
   ['ui'],
 ];

@@ -37,16 +37,16 @@ test('an officer searches, narrows, follows histories and looks back at a day', 
   await showScreen(page, 'audit-search');
 
   await page.getByTestId('open-filters').click();
-  await page.getByTestId('filter-kind').click();
+  await page.getByTestId('filter-entity').click();
   await page.getByText('Hazards', { exact: true }).last().click();
-  await page.getByTestId('field-action').click();
+  await page.getByTestId('filter-action').click();
   await page.getByText('Submitted a rectification of…').click();
   await showScreen(page, 'audit-filters');
   await page.getByTestId('filter-apply').click();
   await expect(events(page)).toHaveText([/Ray Rectifier submitted a rectification of/]);
 
   await events(page).getByTestId('actor-history').click();
-  await expect(shown(page, 'pill-part')).toHaveText('Ray Rectifier');
+  await expect(shown(page, 'pill-part')).toHaveText('Involving: Ray Rectifier');
   await expect(events(page).first()).toContainText('assigned H-2027-0002');
   await events(page).first().getByTestId('open-subject').click();
   await shown(page, 'history-link').click();

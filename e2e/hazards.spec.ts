@@ -214,7 +214,8 @@ test('the list is narrowed by pills, search, the filter sheet and links', async 
   await expect(page.getByTestId('search')).toHaveValue('');
 
   await page.goto(`/hazards?state=open&departmentId=${plant.workshop.id}&level=nonsense`);
-  await expect(page.getByTestId('pill-part')).toHaveText(['Open', 'Workshop']);
+  await expect(page.getByTestId('pill-part')).toHaveText(['Workshop']);
+  await expect(page.getByTestId('pill-open')).toHaveAttribute('aria-pressed', 'true');
   await expect(cards(page)).toHaveCount(2);
 });
 

@@ -104,12 +104,12 @@ test('a due day is picked, and a round is passed on and then found by its new in
 
   await officer.goto('/tasks/all');
   await expect(cards(officer)).toHaveCount(2);
-  await officer.getByTestId('open-filter').click();
-  await officer.getByTestId('field-from').fill('2027-03-10');
-  await officer.getByTestId('field-assignee-id').click();
+  await officer.getByTestId('open-filters').click();
+  await officer.getByTestId('filter-from').fill('2027-03-10');
+  await officer.getByTestId('filter-assigneeId').click();
   await officer.getByRole('radio', { name: 'Ray Rectifier' }).click();
   await showScreen(officer, 'tasks-filter');
-  await officer.getByTestId('form-submit').click();
+  await officer.getByTestId('filter-apply').click();
   await expect(cards(officer)).toHaveText([/Fire round.*Ray Rectifier/]);
   await expect(officer.getByTestId('pill-part')).toHaveCount(2);
 

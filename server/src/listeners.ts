@@ -3,6 +3,7 @@ import { alertListeners } from './alerts/queue';
 import { auditListeners } from './audit/listeners';
 import { alarmListeners } from './devices/alarms/announce';
 import { equipmentListeners } from './equipment/register';
+import { assignManyListener } from './hazards/assign-many';
 import { gridListeners } from './hazards/grid-notices';
 import { hazardListeners } from './hazards/notices';
 import { countersignListeners } from './inspections/countersign';
@@ -18,6 +19,7 @@ export const LISTENERS: Listener[] = [
   ...alertListeners,
   ...invitationListeners,
   ...hazardListeners,
+  assignManyListener,
   ...gridListeners,
   ...roundListeners,
   ...equipmentListeners,

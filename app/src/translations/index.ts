@@ -17,6 +17,7 @@ import enHome from './en/home.json';
 import enImports from './en/imports.json';
 import enInbox from './en/inbox.json';
 import enInspections from './en/inspections.json';
+import enLists from './en/lists.json';
 import enLive from './en/live.json';
 import enNavigation from './en/navigation.json';
 import enOperator from './en/operator.json';
@@ -44,6 +45,7 @@ import zhHome from './zh/home.json';
 import zhImports from './zh/imports.json';
 import zhInbox from './zh/inbox.json';
 import zhInspections from './zh/inspections.json';
+import zhLists from './zh/lists.json';
 import zhLive from './zh/live.json';
 import zhNavigation from './zh/navigation.json';
 import zhOperator from './zh/operator.json';
@@ -74,6 +76,7 @@ const en = {
   exams: enExams,
   paper: enPaper,
   proof: enProof,
+  lists: enLists,
   live: enLive,
   devices: enDevices,
   inbox: enInbox,
@@ -104,6 +107,7 @@ const zh: typeof en = {
   exams: zhExams,
   paper: zhPaper,
   proof: zhProof,
+  lists: zhLists,
   live: zhLive,
   devices: zhDevices,
   inbox: zhInbox,

@@ -29,6 +29,10 @@ export type Topic = Entity | 'inbox' | 'everything';
  */
 const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] = [
   [hazardApi, ['hazard']],
+  [
+    [hazardApi.assignees, hazardApi.candidates],
+    ['hazard', 'user'],
+  ],
   [inboxApi, ['inbox']],
   [[inboxApi.ofHazard], ['hazard', 'alert']],
   [channelApi, ['alert']],

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { id, instant, pageOf, pageQuery, text } from '../common/fields';
 import { periodFilter } from '../common/period';
+import { sortBy } from '../lists/model';
 
 export const auditEvent = z.object({
   id: z.number(),
@@ -37,13 +38,16 @@ export const auditFilter = periodFilter.safeExtend({
 });
 export type AuditFilter = z.output<typeof auditFilter>;
 
+export const auditListView = auditFilter.safeExtend({ sort: sortBy(['time']) });
+export type AuditListView = z.output<typeof auditListView>;
+
 export const auditApi = {
   search: endpoint({
     method: 'GET',
     path: '/audit',
-    summary: "Search the audit record within the caller's scope, newest first",
+    summary: "Search the audit record within the caller's scope, newest first unless sorted",
     access: 'records.read',
-    query: auditFilter.safeExtend(pageQuery.shape),
+    query: auditListView.safeExtend(pageQuery.shape),
     response: pageOf(auditEvent),
   }),
 };

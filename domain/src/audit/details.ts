@@ -1,4 +1,5 @@
 import type { Bilingual, Language } from '../common/language';
+import type { AuditEvent } from './api';
 import { detailField } from './fields';
 import type { DetailField } from './wording';
 
@@ -34,4 +35,9 @@ export function detailLines(
     if (!was && !is) return [];
     return { key, label: field[language], value: was ? `${was} → ${is || '—'}` : is };
   });
+}
+
+export function detailText(event: AuditEvent, language: Language): string[] {
+  const colon = language === 'zh' ? '：' : ': ';
+  return detailLines(event, language).map(({ label, value }) => label + colon + value);
 }

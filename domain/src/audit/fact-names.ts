@@ -174,6 +174,7 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     clearCause: { zh: '解除原因', en: 'Cause of clearing', show: namedBy(CLEAR_CAUSE_NAMES) },
   },
   alerts: {
+    summaryId: { zh: '所属汇总通知', en: 'Summary' },
     noticeId: { zh: '所属通知', en: 'Notice' },
     userId: { zh: '接收人', en: 'Recipient' },
     standsInFor: { zh: '被代班人', en: 'Standing in for' },

@@ -4,9 +4,13 @@ import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
 import { type Bilingual, LANGUAGES } from '../common/language';
 import { Refusal } from '../common/refusal';
-import { hazardFilter } from '../hazards/api';
+import { alarmListView } from '../devices/alarm-api';
+import { equipmentListView } from '../equipment/api';
+import { hazardFilter, hazardListView } from '../hazards/api';
 import type { HazardDetail } from '../hazards/views';
-import { auditFilter } from './api';
+import { taskListView } from '../inspections/api';
+import { peopleListView } from '../organisations/people-api';
+import { auditListView } from './api';
 
 export const HAZARD_PAPERS = ['dossier', 'notice', 'acceptance', 'pack'] as const;
 export type HazardPaper = (typeof HAZARD_PAPERS)[number];
@@ -15,6 +19,17 @@ export const MOST_ROWS = 200_000;
 
 /** `language` defaults to the request's own. */
 const written = z.object({ language: z.enum(LANGUAGES).optional() });
+
+/** Each is a table of the app, with the filter and order of its own route. */
+const listExports = [
+  written.extend({ kind: z.literal('events'), filter: auditListView.default({}) }),
+  written.extend({ kind: z.literal('hazards'), filter: hazardListView.default({}) }),
+  written.extend({ kind: z.literal('rounds'), filter: taskListView.default({}) }),
+  written.extend({ kind: z.literal('alarms'), filter: alarmListView.default({}) }),
+  written.extend({ kind: z.literal('equipment'), filter: equipmentListView.default({}) }),
+  written.extend({ kind: z.literal('people'), filter: peopleListView.default({}) }),
+] as const;
+export type ListExport = z.output<(typeof listExports)[number]>;
 
 const exportRequest = z.discriminatedUnion('kind', [
   written.extend({ kind: z.enum(HAZARD_PAPERS), hazardId: id }),
@@ -27,7 +42,7 @@ const exportRequest = z.discriminatedUnion('kind', [
   }),
   written.extend({ kind: z.literal('team'), teamId: id }),
   written.extend({ kind: z.literal('ledger'), filter: hazardFilter.default({}) }),
-  written.extend({ kind: z.literal('events'), filter: auditFilter.default({}) }),
+  ...listExports,
   written.extend({
     kind: z.literal('statistics'),
     year: z.number().int().min(2000).max(2200),

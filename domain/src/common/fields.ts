@@ -69,7 +69,7 @@ export const nothing = z.object({});
 
 export const pageQuery = z.object({
   /** The `next` of the page before. */
-  cursor: text(400).optional(),
+  cursor: text(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
 });
 

@@ -2,19 +2,34 @@ import { z } from 'zod';
 
 import { endpoint } from '../common/endpoint';
 import { flag, id, nothing, pageOf, pageQuery, text } from '../common/fields';
+import { periodFilter } from '../common/period';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard } from '../hazards/views';
-import { OUTCOMES } from './model';
+import { sortBy } from '../lists/model';
+import { OUTCOMES, SEVERITIES } from './model';
 import { alarm, alarmDetail, alarmWithStill } from './views';
 
-const alarmFilter = z.object({
+/** `from` and `to` are the first and last day that they were raised on. */
+const alarmFilter = periodFilter.safeExtend({
   /** Includes the departments beneath it. */
   departmentId: id.optional(),
   deviceId: id.optional(),
+  areaId: id.optional(),
+  severity: z.enum(SEVERITIES).optional(),
+  type: text(40).optional(),
+  outcome: z.enum(OUTCOMES).optional(),
+  acknowledgedBy: id.optional(),
+  /** Words in its device's name, its area, its type or its note. */
+  q: text(100).optional(),
   active: flag.optional(),
   waiting: flag.optional(),
 });
 export type AlarmFilter = z.output<typeof alarmFilter>;
+
+export const alarmListView = alarmFilter.safeExtend({
+  sort: sortBy(['time', 'severity', 'type', 'device', 'area', 'state', 'outcome', 'acknowledger']),
+});
+export type AlarmListView = z.output<typeof alarmListView>;
 
 export const alarmApi = {
   list: endpoint({
@@ -22,7 +37,7 @@ export const alarmApi = {
     path: '/alarms',
     summary: 'List alarms, newest first',
     access: 'records.read',
-    query: pageQuery.extend(alarmFilter.shape),
+    query: alarmListView.safeExtend(pageQuery.shape),
     response: pageOf(alarm),
   }),
   counts: endpoint({

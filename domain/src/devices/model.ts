@@ -100,7 +100,7 @@ export function isUndecided({ outcome }: { outcome: AlarmOutcome | null }): bool
   return outcome === null || outcome === 'checking';
 }
 
-const TYPE_NAMES = new Map<string, Bilingual>([
+export const TYPE_NAMES = new Map<string, Bilingual>([
   ['offline', { zh: '设备离线', en: 'Device offline' }],
   ['camera_offline', { zh: '摄像头离线', en: 'Camera offline' }],
   ['gas', { zh: '可燃气体', en: 'Gas' }],

@@ -4,6 +4,7 @@ import { endpoint } from '../common/endpoint';
 import { day, flag, id, pageOf, pageQuery, requiredText, text } from '../common/fields';
 import { versioned, versionRead } from '../common/version';
 import { openHazard } from '../hazards/views';
+import { sortBy } from '../lists/model';
 import { DATE_KINDS } from './dates';
 import { EQUIPMENT_STATUSES } from './model';
 
@@ -74,6 +75,22 @@ export const equipmentFilter = z.object({
 });
 export type EquipmentFilter = z.output<typeof equipmentFilter>;
 
+export const equipmentListView = equipmentFilter.extend({
+  sort: sortBy([
+    'code',
+    'type',
+    'status',
+    'model',
+    'area',
+    'place',
+    'department',
+    'keeper',
+    'inspection',
+    'scrap',
+  ]),
+});
+export type EquipmentListView = z.output<typeof equipmentListView>;
+
 export const equipmentApi = {
   list: endpoint({
     method: 'GET',
@@ -81,7 +98,7 @@ export const equipmentApi = {
     summary:
       'List by code the equipment that the caller keeps, oversees or has in their department',
     access: 'member',
-    query: equipmentFilter.extend(pageQuery.shape),
+    query: equipmentListView.extend(pageQuery.shape),
     response: pageOf(equipment),
   }),
   types: endpoint({

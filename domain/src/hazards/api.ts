@@ -13,13 +13,14 @@ import {
   text,
   yuan,
 } from '../common/fields';
-import { periodFilter } from '../common/period';
+import { isReversed, periodFilter, REVERSED_PERIOD } from '../common/period';
 import { withMessage } from '../common/validation';
 import { FIGURES } from '../dashboard/figures';
 import { evidenceApi, filesFields, givesFilesOneWay, mediaKey, mediaKeys } from '../evidence/api';
+import { sortBy } from '../lists/model';
 import { departmentGroup } from '../organisations/department-groups';
-import { peopleApi } from '../organisations/people-api';
-import { HAZARD_LEVELS, HAZARD_STATES } from './model';
+import { person } from '../organisations/people-api';
+import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from './model';
 import { documentNumber, outsideFinding } from './outside';
 import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
@@ -70,28 +71,84 @@ export const newHazard = reportFields
 export type NewHazard = z.output<typeof newHazard>;
 
 /** `from` and `to` are the first and last day that the server received them on. */
-export const hazardFilter = periodFilter.safeExtend({
-  state: z.enum([...HAZARD_STATES, 'open']).optional(),
-  level: z.enum(HAZARD_LEVELS).optional(),
-  /** Includes the departments beneath it. */
-  departmentId: id.optional(),
-  group: departmentGroup.optional(),
-  areaId: id.optional(),
-  equipmentId: id.optional(),
-  /** Reported by, or assigned to, the caller. */
-  mine: flag.optional(),
-  /** The caller has the next move. */
-  waiting: flag.optional(),
-  overdue: flag.optional(),
-  /** One of three or more of a category in one area or item within 90 days. */
-  repeat: flag.optional(),
-  /** Lists instead the hazards behind that figure of the period. */
-  figure: z.enum(FIGURES).optional(),
-  q: text(100).optional(),
-});
+export const hazardFilter = periodFilter
+  .safeExtend({
+    state: z.enum([...HAZARD_STATES, 'open']).optional(),
+    level: z.enum(HAZARD_LEVELS).optional(),
+    /** Includes the departments beneath it. */
+    departmentId: id.optional(),
+    group: departmentGroup.optional(),
+    areaId: id.optional(),
+    equipmentId: id.optional(),
+    category: text(40).optional(),
+    source: z.enum(HAZARD_SOURCES).optional(),
+    assigneeId: id.optional(),
+    reporterId: id.optional(),
+    deadlineFrom: day.optional(),
+    deadlineTo: day.optional(),
+    withCost: flag.optional(),
+    /** Reported by, or assigned to, the caller. */
+    mine: flag.optional(),
+    /** The caller has the next move. */
+    waiting: flag.optional(),
+    overdue: flag.optional(),
+    /** One of three or more of a category in one area or item within 90 days. */
+    repeat: flag.optional(),
+    /** Lists instead the hazards behind that figure of the period. */
+    figure: z.enum(FIGURES).optional(),
+    /** Words that are each somewhere on the hazard as it now stands. */
+    q: text(100).optional(),
+  })
+  .refine(
+    ({ deadlineFrom: from, deadlineTo: to }) => !isReversed({ from, to }),
+    withMessage(REVERSED_PERIOD, ['deadlineTo']),
+  );
 export type HazardFilter = z.output<typeof hazardFilter>;
 
+export const hazardListView = hazardFilter.safeExtend({
+  sort: sortBy([
+    'number',
+    'level',
+    'title',
+    'state',
+    'area',
+    'department',
+    'assignee',
+    'deadline',
+    'reported',
+    'category',
+    'source',
+    'reporter',
+    'cost',
+  ]),
+});
+export type HazardListView = z.output<typeof hazardListView>;
+
 const seen = z.object({ version: z.number().int().optional() });
+
+export const assignmentFields = z.object({
+  assigneeId: id,
+  deadline: day.optional(),
+  /** Needed for a major hazard's deadline past the default. */
+  reason: text(1000).optional(),
+  note: instructions,
+});
+
+export const MOST_ASSIGNED_AT_ONCE = 200;
+
+const candidateQuery = pageQuery.extend({
+  /** Part of a name or of its pinyin, its pinyin initials, or part of a phone number or e-mail address. */
+  q: text(100).optional(),
+  /** Whoever was chosen last, who follows the caller. */
+  lastId: id.optional(),
+  /** Whose members come next. By default the hazard's, or the caller's own. */
+  departmentId: id.optional(),
+});
+export type CandidateQuery = z.output<typeof candidateQuery>;
+
+/** With the hazards that they have yet to rectify. */
+const candidate = person.extend({ openHazards: z.number(), overdueHazards: z.number() });
+export type Candidate = z.output<typeof candidate>;
 
 interface MoveEndpoint<Name extends string, Body extends z.ZodType> extends Endpoint {
   method: 'POST';
@@ -124,9 +181,9 @@ export const hazardApi = {
   list: endpoint({
     method: 'GET',
     path: '/hazards',
-    summary: 'List the hazards that the caller may see, newest first',
+    summary: 'List the hazards that the caller may see, newest first unless sorted',
     access: 'member',
-    query: hazardFilter.safeExtend(pageQuery.shape),
+    query: hazardListView.safeExtend(pageQuery.shape),
     response: pageOf(hazard),
   }),
   counts: endpoint({
@@ -157,8 +214,33 @@ export const hazardApi = {
     path: '/hazards/:id/assignees',
     summary: 'The people to choose from, for anyone who manages this hazard',
     access: 'member',
-    query: peopleApi.list.query.omit({ departmentId: true, includeDeactivated: true }),
-    response: peopleApi.list.response,
+    query: candidateQuery,
+    response: pageOf(candidate),
+  }),
+  candidates: endpoint({
+    method: 'GET',
+    path: '/assignees',
+    summary: 'The people to choose from, likeliest first, with their open hazards',
+    access: 'people.read',
+    query: candidateQuery,
+    response: pageOf(candidate),
+  }),
+  assignMany: endpoint({
+    method: 'POST',
+    path: '/hazards/assignments',
+    summary:
+      'Assign many hazards to one person, who gets one message. Lists those that were refused',
+    access: 'hazard.manage',
+    body: assignmentFields.extend({
+      hazards: z.array(seen.extend({ id })).min(1).max(MOST_ASSIGNED_AT_ONCE),
+    }),
+    response: z.object({
+      assigned: z.array(hazard),
+      /** The number is null for a hazard that the caller may not see. */
+      failed: z.array(
+        z.object({ id, number: z.string().nullable(), code: z.string(), message: z.string() }),
+      ),
+    }),
   }),
   file: endpoint({
     method: 'GET',
@@ -181,13 +263,7 @@ export const hazardApi = {
   assign: move(
     'assign',
     'Name the rectifier, and optionally change the deadline',
-    seen.extend({
-      assigneeId: id,
-      deadline: day.optional(),
-      /** Needed for a major hazard's deadline past the default. */
-      reason: text(1000).optional(),
-      note: instructions,
-    }),
+    seen.extend(assignmentFields.shape),
   ),
   start: move('start', 'The assignee has opened it. Safe to repeat', seen),
   rectify: move(

@@ -11,9 +11,11 @@ import { equipmentFilter, equipmentType } from '../equipment/api';
 import { evidence, mediaKey } from '../evidence/api';
 import { hazardApi, newHazard } from '../hazards/api';
 import { hazard, openHazard } from '../hazards/views';
+import { sortBy } from '../lists/model';
 import { departmentGroup } from '../organisations/department-groups';
 import { TASK_STATES } from './model';
 import { MAX_NOTE_LENGTH, proofs } from './proof';
+import { RECURRENCES } from './schedule-fields';
 import { SCHEDULE_DEFAULTS, scheduleFields, scheduleInput } from './schedule-fields';
 import { agenda, task, type TaskTemplate, taskTemplate } from './views';
 
@@ -93,11 +95,29 @@ export const taskFilter = periodFilter.safeExtend({
   /** Includes the departments beneath it. */
   departmentId: id.optional(),
   group: departmentGroup.optional(),
+  areaId: id.optional(),
+  recurrence: z.enum(RECURRENCES).optional(),
+  /** Words in its title or area. */
+  q: text(100).optional(),
   templateId: id.optional(),
   /** The person or crew that walked it, missed it, or holds it while it is pending. */
   assigneeId: id.optional(),
 });
 export type TaskFilter = z.output<typeof taskFilter>;
+
+export const taskListView = taskFilter.safeExtend({
+  sort: sortBy([
+    'due',
+    'title',
+    'state',
+    'area',
+    'department',
+    'inspector',
+    'completed',
+    'recurrence',
+  ]),
+});
+export type TaskListView = z.output<typeof taskListView>;
 
 export const templateApi = {
   list: endpoint({
@@ -157,7 +177,7 @@ export const taskApi = {
     path: '/tasks',
     summary: 'List the rounds that the caller may see, latest due first',
     access: 'member',
-    query: taskFilter.safeExtend(pageQuery.shape),
+    query: taskListView.safeExtend(pageQuery.shape),
     response: pageOf(task),
   }),
   get: endpoint({

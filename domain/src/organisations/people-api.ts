@@ -15,6 +15,7 @@ import {
   text,
 } from '../common/fields';
 import { versioned, versionRead } from '../common/version';
+import { sortBy } from '../lists/model';
 import { MEMBER_STATUSES } from './directory';
 
 export const person = z.object({
@@ -56,20 +57,24 @@ export type PersonFields = z.output<typeof personFields>;
 
 export const issuedCode = z.object({ inviteCode: z.string(), expiresAt: instant });
 
+export const peopleListView = z.object({
+  /** Part of a name or of its pinyin, its pinyin initials, or part of a phone number or e-mail address. */
+  q: text(100).optional(),
+  /** Includes the departments beneath it. */
+  departmentId: id.optional(),
+  role: z.enum(ROLES).optional(),
+  status: z.enum(MEMBER_STATUSES).optional(),
+  sort: sortBy(['name', 'department', 'role', 'phone', 'email', 'status']),
+});
+export type PeopleListView = z.output<typeof peopleListView>;
+
 export const peopleApi = {
   list: endpoint({
     method: 'GET',
     path: '/users',
     summary: 'List people by name',
     access: 'people.read',
-    query: pageQuery.extend({
-      /** Part of a name, phone number or e-mail address. */
-      q: text(100).optional(),
-      /** Includes the departments beneath it. */
-      departmentId: id.optional(),
-
-      includeDeactivated: flag.optional(),
-    }),
+    query: peopleListView.extend({ ...pageQuery.shape, includeDeactivated: flag.optional() }),
     response: pageOf(person),
   }),
   get: endpoint({

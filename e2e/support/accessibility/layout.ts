@@ -1,6 +1,6 @@
 // These run in the page, so each stands alone. They look at the top dialog, if one is open.
 
-/** Names each control that is smaller than 48 points either way. */
+/** Names each control that is smaller than 48 points either way, or than 24 in a desk's table. */
 export function smallTargets() {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'option'];
   const controls = ['a', 'button', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)];
@@ -10,7 +10,8 @@ export function smallTargets() {
     const box = control.getBoundingClientRect();
     const [width, height] = [Math.round(box.width), Math.round(box.height)];
     const name = control.ariaLabel ?? control.textContent;
-    return Math.min(width, height) < 48 ? [`"${name}" is only ${width} × ${height}`] : [];
+    const least = control.closest('[role=grid]') ? 24 : 48;
+    return Math.min(width, height) < least ? [`"${name}" is only ${width} × ${height}`] : [];
   });
 }
 

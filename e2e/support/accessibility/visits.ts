@@ -156,7 +156,7 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
           (await (await signInToDemo(server, CAST.officer)).call(shiftApi.roster)).crews[0]!.id,
       },
       { route: '/admin/calendar', sheets: ['add', 'rest-days'] },
-      { route: '/tasks/all', sheets: ['open-filter'] },
+      { route: '/tasks/all', sheets: ['open-filters'] },
       { route: '/devices' },
       { route: '/devices', desktop: true },
     ],

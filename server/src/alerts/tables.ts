@@ -19,6 +19,8 @@ declare module '../platform/db/tables' {
       event: AlertEvent;
       subjectKind: Occurrence['subject']['kind'];
       subjectId: string;
+      /** The `subjectId` of the one message that told of this subject and others. Not in the inbox. */
+      summaryId: string | null;
       departmentId: string | null;
       path: string;
       urgent: 0 | 1;

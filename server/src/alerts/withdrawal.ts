@@ -4,6 +4,7 @@ import { type AlertEvent, ORDERS, REMINDERS } from '@safety/domain/alerts/routin
 import type { Database, Row } from '../platform/db/tables';
 import { updateAll, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
+import { tellingOf } from './summary';
 
 export const WITHDRAWN = { state: 'withdrawn', runAt: null, fault: null, faultCode: null } as const;
 
@@ -71,10 +72,9 @@ export async function cancelledAlertWasSent(
   cancellation: Row<'alerts'>,
 ): Promise<boolean> {
   const { subjectId, userId, channel } = cancellation;
-  const order = await db
-    .selectFrom('alerts')
+  const order = await tellingOf(db, subjectId)
     .select('id')
-    .where((eb) => eb.and({ subjectId, userId, channel }))
+    .where((eb) => eb.and({ userId, channel }))
     .where('event', 'in', ORDERS)
     .where('state', 'in', ['sent', 'delivered', 'recorded'])
     .executeTakeFirst();

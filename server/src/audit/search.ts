@@ -22,11 +22,15 @@ export interface Criteria {
   during?: [number, number];
 }
 
+/** The id that a page lies below, newest first, or above, oldest first. */
+type Start = { below: number } | { above: number };
+
 const RECHECKED_AT_ONCE = 400;
+const IDS_A_WINDOW = 2 ** 14;
 
 const eb = expressionBuilder<Tables, 'auditEvents'>();
 
-export function mentioning(q: string | undefined): Expression<SqlBool> {
+function mentioning(q: string | undefined): Expression<SqlBool> {
   return eb.and(searchPatterns(q).map((pattern) => contains('searchText', pattern)));
 }
 
@@ -78,7 +82,7 @@ async function* candidates(
   db: Database,
   orgId: string,
   terms: TermQuery,
-  below: number,
+  start: Start,
 ): AsyncGenerator<number[]> {
   const end = (order: 'asc' | 'desc'): Expression<number | null> =>
     db
@@ -92,46 +96,47 @@ async function* candidates(
     .selectNoFrom([eb.parens(end('asc')).as('first'), eb.parens(end('desc')).as('last')])
     .executeTakeFirstOrThrow();
   if (first === null || last === null) return;
-  yield* idsWithTerms(db, 'auditEvents', terms, [first, Math.min(last, below - 1)]);
-}
-
-/** The ids of events that could match, newest first, in batches of at least `size` but the last. */
-export async function* candidateIds(
-  db: Database,
-  orgId: string,
-  criteria: Criteria & { entity: string },
-  size: number,
-): AsyncGenerator<number[]> {
-  const ids: number[] = [];
-  for await (const batch of candidates(db, orgId, termsFor(orgId, criteria), Infinity)) {
-    if (ids.push(...batch) >= size) yield ids.splice(0);
+  if ('below' in start) {
+    yield* idsWithTerms(db, 'auditEvents', terms, [first, Math.min(last, start.below - 1)]);
+    return;
   }
-  if (ids.length > 0) yield ids;
+  // The index gives the newest first, so it is read a window at a time, and each is turned round.
+  for (let low = Math.max(first, start.above + 1); low <= last; low += IDS_A_WINDOW) {
+    const ids: number[] = [];
+    for await (const batch of idsWithTerms(db, 'auditEvents', terms, [
+      low,
+      low + IDS_A_WINDOW - 1,
+    ])) {
+      ids.push(...batch.filter((id) => id >= low));
+    }
+    yield ids.reverse();
+  }
 }
 
-/** The newest matching events whose id is below `below`. The caller has narrowed the scope. */
+/** The matching events beyond `start`, nearest first. The caller has narrowed the scope. */
 export async function findEvents(
   db: Database,
   orgId: string,
   criteria: Criteria,
-  { below, limit }: { below: number; limit: number },
+  { limit, ...start }: Start & { limit: number },
 ): Promise<StoredEvent[]> {
   const terms = termsFor(orgId, criteria);
   if (terms.anyOf.some((group) => group.length === 0)) return [];
-  const newest = matching(db, orgId, criteria).orderBy('id', 'desc');
+  const events = matching(db, orgId, criteria).orderBy('id', 'below' in start ? 'desc' : 'asc');
   if (criteria.entityId || terms.all.length + terms.anyOf.length === 0) {
-    return newest.where('id', '<', below).limit(limit).execute();
+    const beyond = 'below' in start ? eb('id', '<', start.below) : eb('id', '>', start.above);
+    return events.where(beyond).limit(limit).execute();
   }
 
   const found: StoredEvent[] = [];
   const waiting: number[] = [];
   async function recheck(count: number): Promise<void> {
     const ids = waiting.splice(0, count);
-    found.push(...(await newest.where('id', 'in', ids).execute()));
+    found.push(...(await events.where('id', 'in', ids).execute()));
   }
   // Nearly every candidate matches, so the first try takes only as many as are wanted.
   let wanted = limit;
-  for await (const batch of candidates(db, orgId, terms, below)) {
+  for await (const batch of candidates(db, orgId, terms, start)) {
     waiting.push(...batch);
     while (waiting.length >= wanted) {
       await recheck(wanted);

@@ -2,21 +2,16 @@ import { forbidden, found } from '@safety/domain/common/refusal';
 import { type Day, dayOf } from '@safety/domain/common/time';
 import { checkVersion } from '@safety/domain/common/version';
 import { type Equipment, EQUIPMENT_DEFAULTS, equipmentApi } from '@safety/domain/equipment/api';
-import { compareCodes, type EquipmentItem } from '@safety/domain/equipment/model';
-import {
-  canService,
-  equipmentTypes,
-  equipmentView,
-  filteredEquipment,
-} from '@safety/domain/equipment/register';
+import type { EquipmentItem } from '@safety/domain/equipment/model';
+import { canService, equipmentTypes, equipmentView } from '@safety/domain/equipment/register';
 
 import { openHazards } from '../hazards/open-hazards';
 import type { Services } from '../organisations/directories';
 import type { Outcome } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
-import { pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
+import { listEquipment } from './list';
 import { addEquipment, checkCodeIsFree, editEquipment } from './register';
 
 function todayFor({ directory, now }: Caller): Day {
@@ -34,11 +29,9 @@ function shown(caller: Caller, { writes, answer }: Outcome<EquipmentItem>): Outc
 export function equipmentFeature({ db }: Services): Feature {
   return {
     routes: [
-      respond(equipmentApi.list, ({ caller, query: { cursor, limit, ...filter } }) => {
-        const all = filteredEquipment(caller.directory, caller, filter, todayFor(caller));
-        const rest = cursor ? all.filter(({ code }) => compareCodes(code, cursor) > 0) : all;
-        return pageFrom(rest, limit, ({ code }) => code, viewer(caller));
-      }),
+      respond(equipmentApi.list, ({ caller, query, language }) =>
+        listEquipment(caller, query, language),
+      ),
       respond(equipmentApi.types, ({ caller }) => ({ items: equipmentTypes(caller.directory) })),
       respond(equipmentApi.get, async ({ caller, params: { id } }) => ({
         ...viewer(caller)(found(caller.directory.equipment.get(id))),

@@ -22,6 +22,7 @@ import type { Author, Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import type { GridContacts } from './events';
 import { gridContacts } from './grid-notices';
+import { searchTextOf } from './search';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
 /** What one move does, beyond what they all do. */
@@ -34,6 +35,7 @@ export interface Effect {
   /** Those who have commented before, if the move is a comment. */
   commenters?: string[];
   grid?: GridContacts;
+  inBatch?: boolean;
 }
 
 export interface MoveInput<M extends HazardMove> {
@@ -112,11 +114,12 @@ export function applyMove(
   const is = { ...was, ...set };
   const changes = changesBetween(audited(directory, was), audited(directory, is));
   const reviewAt = nextReview(directory, is, now);
+  const searchText = searchTextOf(is);
   return {
-    row: { ...is, reviewAt },
+    row: { ...is, reviewAt, searchText },
     writes: [
       // A sweep changes only `reviewAt`. If one got in first, the move is decided again.
-      update('hazards', { id, version, reviewAt: was.reviewAt }, { ...set, reviewAt }),
+      update('hazards', { id, version, reviewAt: was.reviewAt }, { ...set, reviewAt, searchText }),
       ...(effect.writes ?? []),
       ...(move === 'dismiss' ? [voidPendingAttempt(id)] : []),
       emit(`hazard.${move}`, {
@@ -130,6 +133,7 @@ export function applyMove(
         ordered: effect.ordered ?? [],
         commenters: effect.commenters,
         grid: effect.grid,
+        inBatch: effect.inBatch,
       }),
     ],
     answer: hazardViewer(directory, now)(is),

@@ -25,6 +25,8 @@ export interface HazardMoved {
   ordered: string[];
   commenters?: string[];
   grid?: GridContacts;
+  /** One message for the whole batch takes the place of this move's own. */
+  inBatch?: boolean;
 }
 
 declare module '../platform/events' {

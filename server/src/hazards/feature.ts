@@ -10,23 +10,22 @@ import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../evidence/serve';
 import type { Services } from '../organisations/directories';
-import { listPeople } from '../organisations/people';
 import type { Outcome } from '../platform/db/writes';
 import type { Feature } from '../platform/feature';
 import type { Caller } from '../platform/http/caller';
-import { numberBelow, pageFrom } from '../platform/http/paging';
 import { decide, respond } from '../platform/http/routes';
 import { loadHazard } from './access';
+import { assignMany } from './assign-many';
+import { listCandidates } from './assignees';
 import { actorOn } from './escalated';
 import { countHazards } from './filters';
+import { listHazards } from './list';
 import { makeMove, type MoveBody } from './make-move';
 import { alertsOf } from './obligation';
 import { outsideOrigin } from './outside';
 import { reportRecurrence } from './recheck';
 import { withRelated } from './related';
-import { withRepeats } from './repeats';
 import { reportHazard } from './report';
-import { newestHazards } from './search';
 import { factsOf, hazardDetail, hazardViewer } from './views';
 
 async function moveAsMember<M extends HazardMove>(
@@ -61,24 +60,27 @@ export function hazardsFeature(services: Services): Feature {
       decide(hazardApi.reportRecurrence, ({ caller, params, body }) =>
         reportRecurrence(services, caller, params.id, body),
       ),
-      respond(hazardApi.list, async ({ caller, query, now }) => {
-        const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
-        const rows = await newestHazards(db, caller, query, page);
-        const view = hazardViewer(caller.directory, now);
-        const { items, next } = pageFrom(rows, query.limit, ({ ordinal }) => ordinal, view);
-        return { items: await withRepeats(db, items), next };
-      }),
+      respond(hazardApi.list, ({ caller, query, language }) =>
+        listHazards(db, caller, query, language),
+      ),
+      respond(hazardApi.candidates, ({ caller, query }) => listCandidates(db, caller, query)),
+      decide(hazardApi.assignMany, ({ caller, body, language }) =>
+        assignMany(services, caller, body, language),
+      ),
       respond(hazardApi.counts, ({ caller }) => countHazards(db, caller)),
       respond(hazardApi.get, async ({ caller, params }) => {
         const hazard = await loadHazard(db, caller, params.id);
         const moves = movesOpenTo(factsOf(hazard), await actorOn(db, caller, hazard));
         return withRelated(db, caller, hazard, await hazardDetail(db, caller, hazard, moves));
       }),
-      respond(hazardApi.assignees, async ({ caller, params, query, now }) => {
+      respond(hazardApi.assignees, async ({ caller, params, query }) => {
         const hazard = await loadHazard(db, caller, params.id);
         const objection = objectionTo('assign', factsOf(hazard), await actorOn(db, caller, hazard));
         if (objection) throw objection;
-        return listPeople({ caller, query, now });
+        return listCandidates(db, caller, {
+          departmentId: hazard.departmentId ?? undefined,
+          ...query,
+        });
       }),
       respond(inboxApi.ofHazard, ({ caller, params }) => alertsOf(services, caller, params.id)),
       respond(hazardApi.file, async ({ caller, params, query, reply }) => {

@@ -5,9 +5,8 @@ import { dayOf } from '@safety/domain/common/time';
 import type { Figure } from '@safety/domain/dashboard/figures';
 import type { hazardApi, HazardFilter } from '@safety/domain/hazards/api';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
-import { expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 
-import { mentioning } from '../audit/search';
 import { inBranch, inDepartments, inGroup } from '../organisations/department-groups';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
@@ -15,6 +14,7 @@ import { attemptsBy, type Condition, type HazardQuery, ownedBy, visibleHazards }
 import { escalatedTo } from './escalated';
 import { placedAt } from './former-places';
 import { isRepeat } from './repeats';
+import { hasWords } from './search';
 
 const eb = expressionBuilder<Tables, 'hazards'>();
 
@@ -50,18 +50,6 @@ export function pastDeadline({ directory, now }: Caller): Condition {
   return eb('deadline', '<', dayOf(now, directory.organisation.timeZone));
 }
 
-/** A hazard is found by any one step of its history, each of which carries its number and title. */
-function historyMentions(db: Database, q: string): Condition {
-  const step = db
-    .selectFrom('auditEvents as step')
-    .select('step.id')
-    .where(sql<SqlBool>`step."entityId" = hazards.id and step.entity = 'hazard'`)
-    .where(mentioning(q))
-    .limit(1);
-  // Written with `exists`, PostgreSQL may choose to read every event.
-  return sql`${step} is not null`;
-}
-
 /** The hazards that `figuresOf` counts towards a figure. With none, all that were received. */
 export function inPeriod(db: Database, caller: Caller, filter: HazardFilter): Condition[] {
   const { from, to, figure } = filter;
@@ -94,6 +82,7 @@ export function placeConditions(caller: Caller, filter: HazardFilter): Condition
     departmentId && inBranch(caller.directory, departmentId),
     group && inGroup(caller, group),
     areaId && eb('areaId', '=', areaId),
+    filter.category && eb('category', '=', filter.category),
   ].flatMap((condition) => condition || []);
 }
 
@@ -107,11 +96,17 @@ export function matching(db: Database, caller: Caller, filter: HazardFilter): Co
     placedAt(db, caller, end, placeConditions(caller, filter)),
     filter.repeat && isRepeat,
     filter.equipmentId && eb('equipmentId', '=', filter.equipmentId),
+    filter.source && eb('source', '=', filter.source),
+    filter.assigneeId && eb('assigneeId', '=', filter.assigneeId),
+    filter.reporterId && eb('reporterId', '=', filter.reporterId),
+    filter.deadlineFrom && eb('deadline', '>=', filter.deadlineFrom),
+    filter.deadlineTo && eb('deadline', '<=', filter.deadlineTo),
+    filter.withCost && eb('costFen', '>', 0),
     mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),
     overdue && pastDeadline(caller),
     ...inPeriod(db, caller, filter),
-    filter.q && historyMentions(db, filter.q),
+    filter.q && hasWords(caller.directory, filter.q),
   ];
   return eb.and(conditions.flatMap((condition) => condition || []));
 }

@@ -17,11 +17,13 @@ export async function makeMove<M extends HazardMove>(
   hazard: HazardRow,
   move: M,
   body: MoveBody<M>,
+  { inBatch = false } = {},
 ): Promise<Outcome<Hazard>> {
   const state = checkMove(hazard, move, body.version);
   const effect = await EFFECTS[move]({ platform: services, caller, hazard, body });
   return applyMoveAndTellGrid(services, caller, hazard, move, {
     ...effect,
+    inBatch,
     set: { ...effect.set, state },
   });
 }

@@ -1,5 +1,5 @@
 import { outdatedBy } from '@safety/domain/alerts/outdated';
-import type { AlertEvent } from '@safety/domain/alerts/routing';
+import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
 import { dayOf } from '@safety/domain/common/time';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
@@ -38,42 +38,43 @@ function awaitingResult(directory: Directory, hazard: HazardRow, now: number): s
 }
 
 /**
- * The alerts for something that has just happened to a hazard, given as it now stands.
+ * Something that has just happened to a hazard, given as it now stands.
  * `named` are the people whom the sweep has picked, or whose order is called off.
  */
-export function hazardAlerts(
+export function hazardOccurrence(
   directory: Directory,
   { userId, now }: Author,
   hazard: HazardRow,
   event: AlertEvent,
   named: string[] = [],
   except?: string | null,
-): Write[] {
+): Occurrence {
   const { id, level, departmentId, number, assigneeId, reporterId } = hazard;
   const assigner = FOR_A_MANAGER.includes(event) ? awaitingResult(directory, hazard, now) : [];
-  return queueAlerts(
-    directory,
-    {
-      event,
-      subject: { kind: 'hazard', id, path: `/hazards/${id}` },
-      departmentId,
-      urgent: level === 'major',
-      level: LEVEL_NAMES[level],
-      number,
-      place: hazard.area,
-      title: verbatim(hazard.title),
-      parties: {
-        rectifier: [assigneeId],
-        reporter: [reporterId],
-        assigner,
-        chain: named,
-        alerted: named,
-      },
-      causedBy: userId ?? undefined,
-      except,
+  return {
+    event,
+    subject: { kind: 'hazard', id, path: `/hazards/${id}` },
+    departmentId,
+    urgent: level === 'major',
+    level: LEVEL_NAMES[level],
+    number,
+    place: hazard.area,
+    title: verbatim(hazard.title),
+    parties: {
+      rectifier: [assigneeId],
+      reporter: [reporterId],
+      assigner,
+      chain: named,
+      alerted: named,
     },
-    now,
-  );
+    causedBy: userId ?? undefined,
+    except,
+  };
+}
+
+export function hazardAlerts(...about: Parameters<typeof hazardOccurrence>): Write[] {
+  const [directory, { now }] = about;
+  return queueAlerts(directory, hazardOccurrence(...about), now);
 }
 
 /** Withdraws the alerts that a move makes untrue, and tells whoever loses the hazard to another. */
@@ -127,9 +128,9 @@ export const hazardListeners = [
   }),
   // First, or it would withdraw the move's own alerts too.
   on(MOVE_EVENTS, retractions),
-  on(MOVE_EVENTS, ({ author, directory, was, is, ordered, detail }, name) => {
+  on(MOVE_EVENTS, ({ author, directory, was, is, ordered, detail, inBatch }, name) => {
     const alert = ALERTS[name]?.(is, was, detail);
-    return alert ? hazardAlerts(directory, author, is, alert, ordered) : [];
+    return alert && !inBatch ? hazardAlerts(directory, author, is, alert, ordered) : [];
   }),
   on(['hazard.comment'], ({ author, directory, is, commenters = [] }) => {
     // Until somebody has assigned it, a comment is for those who should.

@@ -25,6 +25,7 @@ import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
 import { officersWatching } from './grid-notices';
 import { fixOnTheSpot } from './on-the-spot';
+import { searchTextOf } from './search';
 import { UNSET_COLUMNS } from './tables';
 import { aboutHazard, type HazardRow, hazardViewer } from './views';
 
@@ -122,6 +123,7 @@ export async function reportHazard(
         ...place,
         lat: report.lat ?? null,
         lng: report.lng ?? null,
+        searchText: '',
         coverId: media.firstId ?? '',
         reporterId: userId,
         reporterName: name,
@@ -146,6 +148,7 @@ export async function reportHazard(
         ...origin.facts,
       };
       row.reviewAt = nextReview(directory, row, now);
+      row.searchText = searchTextOf(row);
       const department = departmentName(directory, place.departmentId);
       const facts = { level, category, area: place.area, department, description, deadline };
       const fixed = fix?.(row);

@@ -25,6 +25,8 @@ declare module '../platform/db/tables' {
       area: string;
       lat: number | null;
       lng: number | null;
+      /** Its own words, folded for searching. */
+      searchText: string;
       equipmentId: string | null;
       /** The evidence that lists show. Empty until one of the report's files has arrived. */
       coverId: string;

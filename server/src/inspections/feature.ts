@@ -19,15 +19,9 @@ import { checklistEditRoute } from './checklist-edit';
 import { countersignRoute, whyNotCountersign } from './countersign';
 import { reassignRound } from './handover';
 import { labelRoutes } from './labels';
+import { listRounds } from './list';
 import { hazardsOnRoute } from './open-hazards';
-import {
-  filteredTasks,
-  isSuperseded,
-  loadTemplate,
-  openableTasks,
-  outstanding,
-  pageOfTasks,
-} from './queries';
+import { isSuperseded, loadTemplate, openableTasks, outstanding } from './queries';
 import { readingRoutes } from './readings';
 import { itemChecksRoute } from './round-items';
 import { submitRun } from './runs';
@@ -80,9 +74,7 @@ function taskRoutes(services: Services): Route[] {
   const { db } = services;
   return [
     respond(taskApi.agenda, ({ caller }) => agendaOf(db, caller)),
-    respond(taskApi.list, ({ caller, query }) =>
-      pageOfTasks(db, filteredTasks(db, caller, query), caller, query),
-    ),
+    respond(taskApi.list, ({ caller, query }) => listRounds(db, caller, query)),
     respond(taskApi.get, async ({ caller, params, now }) => {
       const { superseded, ...row } = found(
         await openableTasks(db, caller)

@@ -19,6 +19,7 @@ import {
 import { subjectsAlertedTo } from '../alerts/queue';
 import { inBranch, inGroup } from '../organisations/department-groups';
 import { alsoInOrganisation, rowsOfEach } from '../platform/db/branches';
+import { containsWords } from '../platform/db/dialect';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { olderThan, pageFrom } from '../platform/http/paging';
@@ -178,6 +179,9 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
     filter.toCountersign && eb('countersignDueAt', 'is not', null),
     departmentId && inBranch(caller.directory, departmentId),
     filter.group && inGroup(caller, filter.group),
+    filter.areaId && eb('areaId', '=', filter.areaId),
+    filter.recurrence && eb('recurrence', '=', filter.recurrence),
+    filter.q && containsWords(['title', 'area'], filter.q),
     templateId && eb('templateId', '=', templateId),
     assigneeId && eb.or(inspectedBy(caller, assigneeId)),
     from && eb('dueAt', '>=', instantOn(from, timeZone)),

@@ -1,11 +1,9 @@
 import { inviteAfresh, loginTaken, onlyOperatorResets } from '@safety/domain/accounts/refusals';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
-import type { Page } from '@safety/domain/common/fields';
 import { found, notFound } from '@safety/domain/common/refusal';
 import { checkVersion } from '@safety/domain/common/version';
-import { withinDepartment } from '@safety/domain/organisations/department-tree';
 import { holdersOf, type Member, statusOf } from '@safety/domain/organisations/directory';
-import { peopleApi, type Person, type PersonDetail } from '@safety/domain/organisations/people-api';
+import { peopleApi, type PersonDetail } from '@safety/domain/organisations/people-api';
 import { lastAdmin } from '@safety/domain/organisations/refusals';
 
 import { type IssuedCode, replacementCode } from '../accounts/codes';
@@ -25,9 +23,7 @@ import type { Database } from '../platform/db/tables';
 import { lock, type Outcome, update, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
 import type { Author, Caller } from '../platform/http/caller';
-import { badCursor, pageFrom } from '../platform/http/paging';
 import { type Call, decide, respond, type Route } from '../platform/http/routes';
-import { foldForSearch, searchWords } from '../platform/search-text';
 import type { Platform } from '../platform/services';
 import { guardDirectory } from './directories';
 import type { WaitingWork } from './directory-change';
@@ -40,6 +36,7 @@ import {
   personVersion,
   personView,
 } from './invitations';
+import { listPeople } from './people-list';
 
 export function personEvent(
   author: Author,
@@ -55,27 +52,6 @@ export function personEvent(
     detail,
     seenBy: [`user:${userId}`],
   });
-}
-
-export function listPeople({
-  caller: { directory },
-  query,
-  now,
-}: Pick<Call<typeof peopleApi.list>, 'caller' | 'query' | 'now'>): Page<Person> {
-  const everyone = [...directory.members.values()];
-  const start = everyone.findIndex(({ userId }) => userId === query.cursor) + 1;
-  if (query.cursor && start === 0) throw badCursor();
-  const words = searchWords(query.q);
-  const isWanted = withinDepartment(directory, query.departmentId);
-  const matching: Member[] = [];
-  for (const member of everyone.slice(start)) {
-    if (!query.includeDeactivated && statusOf(member, now) === 'deactivated') continue;
-    if (!isWanted(member)) continue;
-    const text = foldForSearch([member.name, member.phone, member.email].join(' '));
-    if (words.every((word) => text.includes(word)) && matching.push(member) > query.limit) break;
-  }
-  const view = (member: Member): Person => personView(directory, member, now);
-  return pageFrom(matching, query.limit, ({ userId }) => userId, view);
 }
 
 async function personWithSignIn(
@@ -222,7 +198,7 @@ export async function issueCode(
 export function peopleRoutes(platform: Platform, work: WaitingWork): Route[] {
   const { db, keys } = platform;
   return [
-    respond(peopleApi.list, listPeople),
+    respond(peopleApi.list, ({ caller, query, language }) => listPeople(caller, query, language)),
     respond(peopleApi.get, ({ caller, params }) =>
       personWithSignIn(db, caller, found(caller.directory.members.get(params.id))),
     ),

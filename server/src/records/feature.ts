@@ -4,7 +4,6 @@ import { eventJson } from '../audit/history';
 import { indexTidier } from '../audit/indexing';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
-import { numberBelow, pageFrom } from '../platform/http/paging';
 import { respond } from '../platform/http/routes';
 import { dayRoutes } from './day';
 import { integrityFeature } from './integrity';
@@ -17,9 +16,7 @@ export function recordsFeature(services: Services): Feature {
     ...integrity,
     routes: [
       respond(auditApi.search, async ({ caller, query, reply }) => {
-        const page = { below: numberBelow(query.cursor), limit: query.limit + 1 };
-        const events = await searchRecord(db, caller, query, page);
-        const { items, next } = pageFrom(events, query.limit, ({ id }) => id, eventJson);
+        const { items, next } = await searchRecord(db, caller, query, eventJson);
         const json = `{"items":[${items.join()}],"next":${JSON.stringify(next)}}`;
         return reply.type('application/json; charset=utf-8').send(json);
       }),

@@ -1,5 +1,7 @@
 import { scopeOf } from '@safety/domain/accounts/access';
-import type { AuditFilter } from '@safety/domain/audit/api';
+import type { auditApi } from '@safety/domain/audit/api';
+import type { QueryOf } from '@safety/domain/common/endpoint';
+import type { Page } from '@safety/domain/common/fields';
 import { endOfDay, instantOn } from '@safety/domain/common/time';
 import { branchOf } from '@safety/domain/organisations/directory';
 
@@ -7,6 +9,7 @@ import { findEvents } from '../audit/search';
 import type { StoredEvent } from '../audit/stored-event';
 import type { Database } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
+import { numberBelow, pageFrom } from '../platform/http/paging';
 
 // Round numbers of hours, so that an open end of a range costs the index only a few terms.
 const EARLIEST = 0;
@@ -23,13 +26,13 @@ export function departmentsInView(
   return scope === 'all' ? branch : branch.filter((id) => scope.includes(id));
 }
 
-/** The newest events that the caller may read, with ids below `page.below`. */
-export function searchRecord(
+/** The events that the caller may read. */
+export async function searchRecord<Item>(
   db: Database,
   caller: Caller,
-  { departmentId, from, to, ...filter }: AuditFilter,
-  page: { below: number; limit: number },
-): Promise<StoredEvent[]> {
+  { sort, cursor, limit, departmentId, from, to, ...filter }: QueryOf<typeof auditApi.search>,
+  view: (event: StoredEvent) => Item,
+): Promise<Page<Item>> {
   const { timeZone } = caller.directory.organisation;
   const during: [number, number] = [
     from ? instantOn(from, timeZone) : EARLIEST,
@@ -40,5 +43,8 @@ export function searchRecord(
     departmentIds: departmentsInView(caller, departmentId),
     during: from || to ? during : undefined,
   };
-  return findEvents(db, caller.orgId, criteria, page);
+  const start =
+    sort === 'time' ? { above: cursor ? numberBelow(cursor) : 0 } : { below: numberBelow(cursor) };
+  const events = await findEvents(db, caller.orgId, criteria, { ...start, limit: limit + 1 });
+  return pageFrom(events, limit, ({ id }) => id, view);
 }

@@ -1,4 +1,5 @@
 import { ORGANISATION_TYPE_NAMES } from '@safety/domain/accounts/roles';
+import { roleLine } from '@safety/domain/organisations/people-words';
 import { Redirect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/common/screen';
 import { confirmSignOut } from '@/components/outbox/sign-out';
-import { factLine, roleLine } from '@/components/people/describe';
+import { factLine } from '@/components/people/describe';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';

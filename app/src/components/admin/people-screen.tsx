@@ -1,19 +1,23 @@
+import { PEOPLE_LIST } from '@safety/domain/lists/people';
 import { peopleApi, type Person } from '@safety/domain/organisations/people-api';
+import { localPhone, roleLine } from '@safety/domain/organisations/people-words';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/components/common/add-button';
-import { QueryList } from '@/components/common/query-list';
-import { Screen } from '@/components/common/screen';
-import { factLine, localPhone, roleLine } from '@/components/people/describe';
-import { SearchField } from '@/components/ui/search-field';
+import { ListScreen } from '@/components/lists/list-screen';
+import { factLine } from '@/components/people/describe';
+import { CellBadge, CellText } from '@/components/table/cells';
+import type { Cells } from '@/components/table/table';
 import { Row, Section } from '@/components/ui/section';
+import { useAddressFilter } from '@/hooks/use-address-filter';
 import { useApiList } from '@/hooks/use-api';
 import { useLanguage } from '@/lib/i18n';
 
-import { PersonStatus } from './person-status';
+import { PersonStatus, shownStatus, STATUS_TONES } from './person-status';
+import { PersonSummary } from './person-summary';
 
 function PersonRow({ person }: { person: Person }): ReactNode {
   const roles = roleLine(person.roles, useLanguage());
@@ -31,28 +35,31 @@ function PersonRow({ person }: { person: Person }): ReactNode {
   );
 }
 
+const CELLS: Cells<Person> = {
+  name: (_person, text) => <CellText text={text} className="font-medium text-heading" />,
+  status: (person, text) => <CellBadge text={text} tone={STATUS_TONES[shownStatus(person)]} />,
+};
+
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
-  const [q, setQ] = useState('');
-  const people = useApiList(peopleApi.list, {
-    query: { q: q || undefined, includeDeactivated: true },
-  });
+  const [view, setView] = useAddressFilter(PEOPLE_LIST.schema);
+  const query = useApiList(peopleApi.list, { query: { ...view, includeDeactivated: true } });
   return (
-    <Screen
-      scroll={false}
-      width="form"
+    <ListScreen
+      {...{ view, query }}
+      list={PEOPLE_LIST}
+      onView={setView}
+      exported={{ kind: 'people', filter: view }}
+      testID="people-screen"
       title={t('admin:people.title')}
       actions={
         <AddButton label={t('admin:people.add')} onPress={() => router.push('/admin/people/new')} />
       }
-      toolbar={<SearchField placeholder={t('admin:people.search')} onSearch={setQ} />}
-    >
-      <QueryList
-        query={people}
-        keyOf={({ id }) => id}
-        renderItem={(person) => <PersonRow person={person} />}
-        empty={{ icon: Users, title: t('common:noMatches'), message: t('admin:noMatchHint') }}
-      />
-    </Screen>
+      searchHint={t('lists:search.people')}
+      empty={{ icon: Users, title: t('common:noMatches') }}
+      card={(person) => <PersonRow person={person} />}
+      cells={CELLS}
+      side={(id) => <PersonSummary id={id} />}
+    />
   );
 }

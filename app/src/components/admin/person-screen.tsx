@@ -1,11 +1,11 @@
 import { peopleApi } from '@safety/domain/organisations/people-api';
+import { localPhone } from '@safety/domain/organisations/people-words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryLink } from '@/components/audit/history-link';
 import { EditorScreen } from '@/components/common/editor-screen';
-import { localPhone } from '@/components/people/describe';
 import { Banner } from '@/components/ui/banner';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';

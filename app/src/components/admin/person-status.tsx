@@ -1,10 +1,11 @@
 import type { MemberStatus } from '@safety/domain/organisations/directory';
+import { statusName } from '@safety/domain/organisations/people-words';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
+import { useLanguage } from '@/lib/i18n';
 
-const TONES = {
+export const STATUS_TONES = {
   invited: 'warning',
   active: 'success',
   deactivated: 'neutral',
@@ -16,12 +17,11 @@ interface Standing {
   invitationExpired?: boolean;
 }
 
-export function shownStatus({ status, invitationExpired }: Standing): keyof typeof TONES {
+export function shownStatus({ status, invitationExpired }: Standing): keyof typeof STATUS_TONES {
   return status === 'invited' && invitationExpired ? 'expired' : status;
 }
 
 export function PersonStatus(standing: Standing): ReactNode {
-  const { t } = useTranslation();
-  const status = shownStatus(standing);
-  return <Badge tone={TONES[status]} label={t(`admin:people.status.${status}`)} />;
+  const label = statusName(standing)[useLanguage()];
+  return <Badge tone={STATUS_TONES[shownStatus(standing)]} label={label} />;
 }

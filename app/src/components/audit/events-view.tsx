@@ -1,24 +1,30 @@
-import { auditApi, type AuditEvent, auditFilter } from '@safety/domain/audit/api';
+import { auditApi, type AuditEvent } from '@safety/domain/audit/api';
+import { KIND_NAMES } from '@safety/domain/audit/kinds';
 import { type Day, shiftDay } from '@safety/domain/common/time';
+import { EVENT_LIST } from '@safety/domain/lists/events';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryList } from '@/components/common/query-list';
-import { SearchBar } from '@/components/common/search-bar';
-import { ExportEvents } from '@/components/paper/export-events';
+import { Screen } from '@/components/common/screen';
+import { ListScreen } from '@/components/lists/list-screen';
 import { Text } from '@/components/ui/text';
 import { useAddressFilter } from '@/hooks/use-address-filter';
 import { useApiList } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
+import { useLanguage } from '@/lib/i18n';
 
 import { AuditFrame } from './audit-frame';
 import { EventCard } from './event-card';
-import { EventFilterPills } from './event-filter-pills';
-import { EventFilterSheet } from './event-filter-sheet';
+import { Highlighted } from './highlighted';
+
+const USUAL_KINDS = ['hazard', 'task', 'alarm', 'user'];
+
+function EventsFrame(screen: ComponentProps<typeof Screen>): ReactNode {
+  return <AuditFrame {...screen} view="events" />;
+}
 
 function DayHeading({ day }: { day: Day }): ReactNode {
   const { t, i18n } = useTranslation();
@@ -38,57 +44,63 @@ function DayHeading({ day }: { day: Day }): ReactNode {
 export function EventsView(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [filter, setFilter] = useAddressFilter(auditFilter);
-  const [filtering, setFiltering] = useState(false);
+  const [filter, setFilter] = useAddressFilter(EVENT_LIST.schema);
+  const language = useLanguage();
   const events = useApiList(auditApi.search, { query: filter });
   const dayOf = (event: AuditEvent): Day => format.dateTime(event.at, 'yyyy-MM-dd');
 
   function row(event: AuditEvent, index: number): ReactElement {
-    const newer = events.items[index - 1];
+    const before = events.items[index - 1];
     return (
       <View className="gap-2">
-        {newer && dayOf(newer) === dayOf(event) ? null : <DayHeading day={dayOf(event)} />}
+        {before && dayOf(before) === dayOf(event) ? null : <DayHeading day={dayOf(event)} />}
         <EventCard event={event} filter={filter} />
       </View>
     );
   }
 
-  const subject = events.items.find(({ entityId }) => entityId === filter.entityId)?.subject;
-  const toolbar = (
-    <>
-      <SearchBar
-        q={filter.q ?? ''}
-        placeholder={t('audit:search')}
-        onSearch={(q) => setFilter({ ...filter, q })}
-        filtersLabel={t('audit:filter.title')}
-        onOpenFilters={() => setFiltering(true)}
-      />
-      <EventFilterPills filter={filter} subject={subject} onChange={setFilter} />
-    </>
+  function side(id: string): ReactNode {
+    const event = events.items.find((each) => String(each.id) === id);
+    return (
+      <Screen title={t('lists:event', { id })}>
+        {event ? (
+          <>
+            <DayHeading day={dayOf(event)} />
+            <EventCard event={event} filter={filter} />
+          </>
+        ) : (
+          <Text variant="secondary">{t('lists:notShown')}</Text>
+        )}
+      </Screen>
+    );
+  }
+
+  const highlighted = (_event: AuditEvent, text: string): ReactNode => (
+    <Text variant="secondary" numberOfLines={1} className="shrink">
+      <Highlighted text={text} q={filter.q} />
+    </Text>
   );
-  const nothingYet = { icon: ScrollText, title: t('audit:empty'), message: t('audit:emptyHint') };
-  const noMatch = {
-    icon: SearchX,
-    title: t('audit:noMatch'),
-    message: t('audit:noMatchHint'),
-    action: { label: t('audit:showAll'), onPress: () => setFilter({}) },
-  };
   return (
-    <AuditFrame
-      view="events"
-      scroll={false}
-      toolbar={toolbar}
-      actions={<ExportEvents filter={filter} />}
-    >
-      <QueryList
-        query={events}
-        keyOf={({ id }) => String(id)}
-        renderItem={row}
-        empty={Object.keys(filter).length > 0 ? noMatch : nothingYet}
-      />
-      {filtering ? (
-        <EventFilterSheet filter={filter} onApply={setFilter} onClose={() => setFiltering(false)} />
-      ) : null}
-    </AuditFrame>
+    <ListScreen
+      list={EVENT_LIST}
+      view={filter}
+      onView={setFilter}
+      query={events}
+      exported={{ kind: 'events', filter }}
+      frame={EventsFrame}
+      testID="audit-screen"
+      title={t('navigation:audit')}
+      searchHint={t('audit:search')}
+      shortcuts={(filter.entityId ? [] : USUAL_KINDS).map((entity) => ({
+        name: entity,
+        label: KIND_NAMES[entity]?.[language] ?? entity,
+        filter: { entity },
+      }))}
+      empty={{ icon: ScrollText, title: t('audit:empty'), message: t('audit:emptyHint') }}
+      noMatch={{ title: t('audit:noMatch'), message: t('audit:noMatchHint') }}
+      card={row}
+      cells={{ event: highlighted, details: highlighted }}
+      side={side}
+    />
   );
 }

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { useWide } from '@/hooks/use-wide';
 
 const WIDTHS = { form: 'max-w-form', page: 'max-w-page', full: '' };
 
@@ -20,6 +21,8 @@ interface ScreenFrame {
   banners?: ReactNode;
   /** A tab bar already keeps the screen clear of the home bar. */
   aboveTabBar?: boolean;
+  /** The screen is drawn beside a table. */
+  atSide?: boolean;
 }
 
 /** How the shell adds its own parts to the screens inside it. */
@@ -30,6 +33,15 @@ const ColumnWidth = createContext<keyof typeof WIDTHS>('page');
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+export function useAtSide(): boolean {
+  return use(ScreenFrameProvider).atSide ?? false;
+}
+
+export function useTwoColumns(): boolean {
+  const atSide = useAtSide();
+  return useWide() && !atSide;
 }
 
 export function useBottomInset(): number {

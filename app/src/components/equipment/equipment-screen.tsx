@@ -1,29 +1,30 @@
-import { type Equipment, equipmentApi, equipmentFilter } from '@safety/domain/equipment/api';
+import { type Equipment, equipmentApi } from '@safety/domain/equipment/api';
 import { DATE_NAMES, datesOf } from '@safety/domain/equipment/dates';
 import { equipmentName } from '@safety/domain/equipment/model';
+import { EQUIPMENT_LIST } from '@safety/domain/lists/equipment';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import Printer from 'lucide-react-native/icons/printer';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '@/components/common/add-button';
-import { QueryList } from '@/components/common/query-list';
-import { Screen } from '@/components/common/screen';
-import { SearchBar } from '@/components/common/search-bar';
+import { ListScreen } from '@/components/lists/list-screen';
 import { factLine } from '@/components/people/describe';
+import { CellBadge, CellText } from '@/components/table/cells';
+import type { Cells } from '@/components/table/table';
 import { Card } from '@/components/ui/card';
-import { Pill, PillRow } from '@/components/ui/pill';
+import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useAddressFilter } from '@/hooks/use-address-filter';
-import { useApiList } from '@/hooks/use-api';
+import { useApi, useApiList } from '@/hooks/use-api';
 import { useCan } from '@/hooks/use-membership';
 import { useLanguage } from '@/lib/i18n';
 
-import { FilterSheet } from './filter-sheet';
 import { ItemBadge, toneOf } from './item-badge';
+import { ItemScreen } from './item-screen';
 import { useLabels } from './use-labels';
 
 function ItemCard({ item }: { item: Equipment }): ReactNode {
@@ -53,84 +54,72 @@ function ItemCard({ item }: { item: Equipment }): ReactNode {
   );
 }
 
+function dateCell(kind: NonNullable<Equipment['due']>['kind']): Cells<Equipment>[string] {
+  return function DateCell(item, text) {
+    return item.due?.kind === kind ? <CellBadge text={text} tone={toneOf(item)} /> : null;
+  };
+}
+
+const CELLS: Cells<Equipment> = {
+  code: (_item, text) => <CellText text={text} className="font-medium text-heading" />,
+  status: ({ status }, text) => (
+    <CellBadge text={text} tone={status === 'in_use' ? 'success' : 'neutral'} />
+  ),
+  inspection: dateCell('nextInspectionDate'),
+  scrap: dateCell('scrapDate'),
+};
+
 export function EquipmentScreen(): ReactNode {
   const { t } = useTranslation();
   const manages = useCan('template.manage');
-  const [filter, setFilter] = useAddressFilter(equipmentFilter);
-  const [filtering, setFiltering] = useState(false);
-  const list = useApiList(equipmentApi.list, { query: filter });
+  const [view, setView] = useAddressFilter(EQUIPMENT_LIST.schema);
+  const query = useApiList(equipmentApi.list, { query: view });
+  const types = useApi(equipmentApi.types).data?.items;
+  const { sort: _, ...filter } = view;
   const labels = useLabels(filter);
-  const isFiltered = Object.keys(filter).length > 0;
-  const hasItems = list.items.length > 0;
   const create = { label: t('equipment:create'), onPress: () => router.push('/equipment/new') };
-  const showAll = { label: t('equipment:showAll'), onPress: () => setFilter({}) };
 
-  const toolbar = (
+  const pills = (
     <>
-      {hasItems || isFiltered ? (
-        <SearchBar
-          q={filter.q ?? ''}
-          placeholder={t('equipment:search')}
-          onSearch={(q) => setFilter({ ...filter, q })}
-          filtersLabel={t('equipment:filter')}
-          onOpenFilters={() => setFiltering(true)}
+      <Pill
+        testID="import-equipment"
+        icon={FileUp}
+        label={t('equipment:import')}
+        onPress={() => router.push('/import/equipment')}
+      />
+      {query.items.length > 0 ? (
+        <Pill
+          testID="print-labels"
+          icon={Printer}
+          label={t(labels.isPending ? 'common:loading' : 'equipment:labels')}
+          onPress={labels.print}
         />
       ) : null}
-      <PillRow>
-        {isFiltered ? <Pill testID="show-all" {...showAll} /> : null}
-        {hasItems || isFiltered ? (
-          <Pill
-            testID="only-due"
-            label={t('equipment:due')}
-            selected={Boolean(filter.due)}
-            onPress={() => setFilter({ ...filter, due: !filter.due })}
-          />
-        ) : null}
-        {manages ? (
-          <Pill
-            testID="import-equipment"
-            icon={FileUp}
-            label={t('equipment:import')}
-            onPress={() => router.push('/import/equipment')}
-          />
-        ) : null}
-        {manages && hasItems ? (
-          <Pill
-            testID="print-labels"
-            icon={Printer}
-            label={t(labels.isPending ? 'common:loading' : 'equipment:labels')}
-            onPress={labels.print}
-          />
-        ) : null}
-      </PillRow>
     </>
   );
-  const none = {
-    title: t('equipment:empty'),
-    message: t(manages ? 'equipment:emptyHint' : 'equipment:emptyForOthers'),
-    action: manages ? create : undefined,
-  };
-
   return (
-    <Screen
+    <ListScreen
+      {...{ view, query }}
+      list={EQUIPMENT_LIST}
+      onView={setView}
+      exported={{ kind: 'equipment', filter: view }}
       testID="equipment-screen"
       title={t('equipment:title')}
-      scroll={false}
       actions={manages ? <AddButton {...create} /> : null}
-      toolbar={toolbar}
-    >
-      <QueryList
-        query={list}
-        keyOf={({ id }) => id}
-        renderItem={(item) => <ItemCard item={item} />}
-        empty={{
-          icon: FireExtinguisher,
-          ...(isFiltered ? { title: t('common:noMatches'), action: showAll } : none),
-        }}
-      />
-      {filtering ? (
-        <FilterSheet filter={filter} onApply={setFilter} onClose={() => setFiltering(false)} />
-      ) : null}
-    </Screen>
+      searchHint={t('equipment:search')}
+      shortcuts={[{ name: 'due', label: t('equipment:due'), filter: { due: true } }]}
+      pills={manages ? pills : null}
+      suggestions={{ type: types }}
+      empty={{
+        icon: FireExtinguisher,
+        title: t('equipment:empty'),
+        message: t(manages ? 'equipment:emptyHint' : 'equipment:emptyForOthers'),
+        action: manages ? create : undefined,
+      }}
+      card={(item) => <ItemCard item={item} />}
+      cells={CELLS}
+      side={(id) => <ItemScreen id={id} />}
+      hrefOf={(id) => `/equipment/${id}`}
+    />
   );
 }

@@ -4,6 +4,7 @@ import {
   type ListedOrganisation,
   operatorApi,
 } from '@safety/domain/organisations/operator-api';
+import { localPhone } from '@safety/domain/organisations/people-words';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -13,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { messageOf } from '@/api/errors';
 import { PersonStatus } from '@/components/admin/person-status';
-import { factLine, localPhone } from '@/components/people/describe';
+import { factLine } from '@/components/people/describe';
 import { confirm } from '@/components/ui/confirm';
 import { Row, Section } from '@/components/ui/section';
 import { toast } from '@/components/ui/toast';

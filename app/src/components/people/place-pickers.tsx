@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/field';
+import type { Option } from '@/components/ui/option';
 import { Picker } from '@/components/ui/picker';
 import { useStructure } from '@/hooks/use-structure';
 
@@ -18,10 +19,9 @@ interface PlacePickersProps {
 }
 
 /** Archived departments and areas are on offer too, since their record remains. */
-export function PlacePickers({ place, onChange, className }: PlacePickersProps): ReactNode {
-  const { t } = useTranslation();
+export function usePlaceOptions(): Record<keyof Place, Option[]> {
   const { departments = [], areas = [] } = useStructure().data ?? {};
-  const choices = {
+  return {
     departmentId: inTreeOrder(departments).map((one) => ({
       value: one.id,
       label: one.name,
@@ -29,6 +29,11 @@ export function PlacePickers({ place, onChange, className }: PlacePickersProps):
     })),
     areaId: areas.map(({ id, name }) => ({ value: id, label: name })),
   };
+}
+
+export function PlacePickers({ place, onChange, className }: PlacePickersProps): ReactNode {
+  const { t } = useTranslation();
+  const choices = usePlaceOptions();
   return (['departmentId', 'areaId'] as const).map((key) => (
     <Field key={key} label={t(`audit:filter.${key}`)} className={className}>
       <Picker

@@ -1,4 +1,5 @@
 import { authenticatorApi } from '@safety/domain/accounts/security-api';
+import { localPhone } from '@safety/domain/organisations/people-words';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -7,7 +8,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localPhone } from '@/components/people/describe';
 import { Row, Section } from '@/components/ui/section';
 import { useApi } from '@/hooks/use-api';
 import { useMembership } from '@/hooks/use-membership';

@@ -1,3 +1,4 @@
+import { localPhone } from '@safety/domain/organisations/people-words';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
@@ -16,7 +17,7 @@ import { LANGUAGE_OPTIONS } from '@/components/common/language-names';
 import { Screen } from '@/components/common/screen';
 import { StandInSection } from '@/components/inbox/stand-in-section';
 import { confirmSignOut } from '@/components/outbox/sign-out';
-import { factLine, localPhone } from '@/components/people/describe';
+import { factLine } from '@/components/people/describe';
 import { Row, Section } from '@/components/ui/section';
 import { useMe, useMembership } from '@/hooks/use-membership';
 import { THEME_CHOICES, usePreferences } from '@/stores/preferences';

@@ -9,6 +9,8 @@ export interface Option<Value extends string = string> {
   label: string;
   /** A second, smaller line. */
   detail?: string | null;
+  /** Badges, beside the label. */
+  marks?: ReactNode;
 }
 
 /** A list of this many options gets a search field. */
@@ -22,7 +24,14 @@ export function matching(text: string): (option: Option) => boolean {
 export function OptionText({ option }: { option: Option }): ReactNode {
   return (
     <View className="shrink grow">
-      <Text>{option.label}</Text>
+      {option.marks ? (
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text className="max-w-full">{option.label}</Text>
+          {option.marks}
+        </View>
+      ) : (
+        <Text>{option.label}</Text>
+      )}
       {option.detail ? (
         <Text variant="secondary" className="text-muted">
           {option.detail}

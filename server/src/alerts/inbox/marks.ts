@@ -8,7 +8,7 @@ import type { Caller } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
 import { type AlertSubject, refreshViewers } from '../queue';
 import { withdrawTexts } from '../withdrawal';
-import { activeOrganisations, inboxOf } from './queries';
+import { activeOrganisations, inboxOf, noticesOf } from './queries';
 
 const IDS_A_STATEMENT = 1000;
 const COLUMNS = ['id', 'orgId', 'subjectKind', 'subjectId', 'departmentId'] as const;
@@ -74,7 +74,7 @@ export async function markOpened(
   subjectId: string,
 ): Promise<number> {
   const { orgId, now } = caller;
-  const rows = await inboxOf(db, caller)
+  const rows = await noticesOf(db, caller)
     .select(COLUMNS)
     .where('subjectId', '=', subjectId)
     .where('openedAt', 'is', null)

@@ -15,7 +15,11 @@ const PENDING_FOR = 7 * DAY;
 
 type Inbox = SelectQueryBuilder<Tables, 'alerts', object>;
 
-export function inboxOf(db: Database, { orgId, userId }: { orgId: string; userId: string }): Inbox {
+/** With the rows that a summary stands for. */
+export function noticesOf(
+  db: Database,
+  { orgId, userId }: { orgId: string; userId: string },
+): Inbox {
   return (
     db
       .selectFrom('alerts')
@@ -24,6 +28,10 @@ export function inboxOf(db: Database, { orgId, userId }: { orgId: string; userId
       .where('channel', '=', sql.lit('push' as const))
       .where('state', '!=', 'withdrawn')
   );
+}
+
+export function inboxOf(db: Database, person: { orgId: string; userId: string }): Inbox {
+  return noticesOf(db, person).where('summaryId', 'is', null);
 }
 
 function newest(inbox: Inbox, limit: number): Promise<Row<'alerts'>[]> {

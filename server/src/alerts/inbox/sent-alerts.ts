@@ -3,7 +3,9 @@ import { CHANNELS } from '@safety/domain/alerts/notifier';
 import { toIso } from '@safety/domain/common/time';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 
+import { alsoInOrganisation } from '../../platform/db/branches';
 import type { Database } from '../../platform/db/tables';
+import { tellingOf } from '../summary';
 
 /** Who was told of a subject and what became of it, newest first. The caller may see the subject. */
 export async function sentAlertsAbout(
@@ -11,20 +13,23 @@ export async function sentAlertsAbout(
   directory: Directory,
   subjectId: string,
 ): Promise<SentAlert[]> {
-  const rows = await db
-    .selectFrom('alerts')
+  const rows = await tellingOf(db, subjectId)
     .select(['noticeId', 'userId', 'standsInFor', 'event', 'createdAt'])
     .select(['channel', 'state', 'fault', 'sentAt', 'deliveredAt', 'openedAt'])
-    .where('subjectId', '=', subjectId)
-    .where('orgId', '=', directory.organisation.id)
+    .select(['subjectId', 'summaryId'])
+    .where(alsoInOrganisation(directory.organisation.id))
     .where('resentAt', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('event')
     .orderBy('userId')
     .execute();
-  const byChannel = new Map(rows.map((row) => [row.noticeId + row.channel, row]));
+  const byChannel = new Map(
+    rows
+      .filter(({ summaryId }) => summaryId === null)
+      .map((row) => [row.noticeId + row.channel, row]),
+  );
   return rows
-    .filter(({ channel }) => channel === 'push')
+    .filter((row) => row.channel === 'push' && row.subjectId === subjectId)
     .map((push) => ({
       id: push.noticeId,
       userId: push.userId,

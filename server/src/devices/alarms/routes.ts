@@ -14,12 +14,12 @@ import type { Services } from '../../organisations/directories';
 import type { Database } from '../../platform/db/tables';
 import { type Decision, mapDecision, type Outcome, updateAll } from '../../platform/db/writes';
 import type { Caller } from '../../platform/http/caller';
-import { numberBelow, pageFrom } from '../../platform/http/paging';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import type { AlarmRow } from '../tables';
 import { alarmEvent } from './announce';
 import { unchangedAlarm } from './changes';
 import { acknowledgeAlarm, clearAlarm, cleared } from './lifecycle';
+import { listAlarms } from './list';
 import { findAlarm, loadAlarm, visibleAlarms } from './queries';
 import { alarmDetail, alarmView, stillOf } from './views';
 
@@ -72,15 +72,9 @@ async function alarmBehind(db: Database, caller: Caller, hazardId: string): Prom
 export function alarmRoutes(services: Services): Route[] {
   const { db } = services;
   return [
-    respond(alarmApi.list, async ({ caller, query }) => {
-      const rows = await visibleAlarms(db, caller, query)
-        .selectAll()
-        .where('ordinal', '<', numberBelow(query.cursor))
-        .orderBy('ordinal', 'desc')
-        .limit(query.limit + 1)
-        .execute();
-      return pageFrom(rows, query.limit, ({ ordinal }) => ordinal, alarmView);
-    }),
+    respond(alarmApi.list, ({ caller, query, language }) =>
+      listAlarms(db, caller, query, language),
+    ),
     respond(alarmApi.counts, ({ caller }) =>
       visibleAlarms(db, caller, { waiting: true })
         .select((eb) => eb.fn.countAll<number>().as('waiting'))

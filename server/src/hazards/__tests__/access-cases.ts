@@ -29,6 +29,16 @@ export const cases: AccessCase[] = [
   },
   { endpoint: api.list, allowed: MEMBERS },
   { endpoint: api.counts, allowed: MEMBERS },
+  { endpoint: api.candidates, allowed: [...MANAGERS, 'otherHead'] },
+  {
+    endpoint: api.assignMany,
+    // Another department's head is answered too, with the hazard among the failures.
+    allowed: [...MANAGERS, 'otherHead'],
+    async request({ plant }) {
+      const { id } = await plant.hazard();
+      return { body: { hazards: [{ id }], assigneeId: plant.rectifier.id } };
+    },
+  },
   { endpoint: api.assignees, allowed: MANAGERS, request: on('assigned') },
   { endpoint: api.get, allowed: INVOLVED, request: on('assigned') },
   {

@@ -39,6 +39,7 @@ import * as schedules from './migrations/410-schedules';
 import * as equipment from './migrations/420-equipment';
 import * as proof from './migrations/430-proof';
 import * as promisedFiles from './migrations/500-promised-files';
+import * as lists from './migrations/510-lists';
 import * as followUp from './migrations/530-follow-up';
 import type { Database, Tables } from './tables';
 
@@ -77,6 +78,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '420-equipment': equipment,
   '430-proof': proof,
   '500-promised-files': promisedFiles,
+  '510-lists': lists,
   '530-follow-up': followUp,
 };
 

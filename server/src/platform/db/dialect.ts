@@ -45,9 +45,19 @@ export function isBrokenConstraint(error: unknown): boolean {
 }
 
 /** A substring match in which `%` and `_` are plain text. Fold the case of both sides first. */
-export function contains(column: string, text: string): Expression<SqlBool> {
+export function contains(column: string | Expression<string>, text: string): Expression<SqlBool> {
   const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
-  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+  return sql`${typeof column === 'string' ? sql.ref(column) : column} like ${pattern} escape '!'`;
+}
+
+/** Every word is in one of the columns, which are never null. Only ASCII letters match in either case. */
+export function containsWords(columns: string[], words: string): Expression<SqlBool> {
+  const text = sql<string>`lower(${sql.join(columns.map(sql.ref), sql` || ' ' || `)})`;
+  const wanted = words.replace(/[A-Z]/g, (letter) => letter.toLowerCase()).split(/\s+/);
+  return sql`(${sql.join(
+    wanted.map((word) => contains(text, word)),
+    sql` and `,
+  )})`;
 }
 
 export async function databaseBytes<T>(db: Kysely<T>): Promise<number> {

@@ -15,7 +15,13 @@ const SCHEDULE = 'Says only when a job next looks at the row, and is never shown
 
 /** Each table needs the columns `id` and `orgId`, and an index on its subject. */
 export const JOURNALLED = {
-  hazards: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
+  hazards: {
+    subject: 'id',
+    ignored: {
+      reviewAt: SCHEDULE,
+      searchText: 'Repeats covered columns for searching, and is never shown.',
+    },
+  },
   tasks: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
   teamInspections: { subject: 'id', ignored: { reviewAt: SCHEDULE } },
   alarms: {

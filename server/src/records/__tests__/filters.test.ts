@@ -111,7 +111,7 @@ test('a spreadsheet names its filter, and a head’s says that it is not the who
   expect(ledger.rows).toHaveLength(2);
   expect(ledger.title).toBe('Riverside Works Works Hazard ledger');
   expect(ledger.subtitle).toMatch(
-    /^Department: Works \(with those beneath it\) · From 2027-03-01 · Level: General · State: Open · Exported/,
+    /^State: Open · Level: General · Department: Works \(with those beneath it\) · From 2027-03-01 · Exported/,
   );
   expect((await sheet({ kind: 'ledger', filter, language: 'zh' })).subtitle).toContain(
     '部门：Works（含下级部门）',
@@ -124,7 +124,7 @@ test('a spreadsheet names its filter, and a head’s says that it is not the who
   const [{ id, number }] = (await plant.leader.call(hazardApi.list)).items;
   const search = { q: 'fire', entity: 'hazard', entityId: id, personId: plant.worker.id };
   expect((await sheet({ kind: 'events', filter: search })).subtitle).toContain(
-    `Searched for: fire · Kind: Hazards · History of: ${number} Blocked fire exit · Involving: Wen Worker`,
+    `Involving: Wen Worker · Kind: Hazards · History of: ${number} Blocked fire exit · Searched for: fire`,
   );
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AuditFilter } from '@safety/domain/audit/api';
 import {
   type ExportJob,
   type ExportKind,
@@ -48,6 +49,11 @@ const FORMATS: Record<ExportKind, typeof PDF> = {
   pack: { extension: 'zip', type: 'application/zip' },
   ledger: XLSX,
   events: XLSX,
+  hazards: XLSX,
+  rounds: XLSX,
+  alarms: XLSX,
+  equipment: XLSX,
+  people: XLSX,
   statistics: XLSX,
 };
 
@@ -77,7 +83,8 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
       .offset(MOST_ROWS);
     if (await beyond.executeTakeFirst()) throw tooManyRows();
   }
-  const { from, to, q, departmentId = null, areaId = '' } = request.filter;
+  const filter: Pick<AuditFilter, 'from' | 'to' | 'q' | 'departmentId' | 'areaId'> = request.filter;
+  const { from, to, q, departmentId = null, areaId = '' } = filter;
   const { directory } = caller;
   const place = {
     department: departmentName(directory, departmentId),

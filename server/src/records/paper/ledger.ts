@@ -14,19 +14,20 @@ import {
   VERDICT_NAMES,
 } from '@safety/domain/hazards/model';
 import { type Plan, PLAN_PART_NAMES } from '@safety/domain/hazards/plan';
+import { HAZARD_LIST } from '@safety/domain/lists/hazards';
 import { categoryName } from '@safety/domain/organisations/categories';
 import { departmentName, memberName } from '@safety/domain/organisations/directory';
 
 import { historiesOf } from '../../audit/history';
 import { hazardsDuring } from '../../hazards/figures';
 import { filteredHazards } from '../../hazards/filters';
-import type { HazardRow } from '../../hazards/views';
+import { type HazardRow, hazardViewer } from '../../hazards/views';
 import { fromJson } from '../../platform/db/json';
 import type { Database, Row } from '../../platform/db/tables';
 import type { Caller } from '../../platform/http/caller';
 import type { ExportContext } from './context';
 import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
-import { ledgerSubtitle } from './filter-text';
+import { listSubtitle } from './filter-text';
 import { labelsIn } from './words';
 import { type Cell, workbook } from './workbook';
 
@@ -150,12 +151,24 @@ export async function ledger(context: ExportContext, filter: HazardFilter): Prom
       });
     }
   }
+  const first = await filteredHazards(platform.db, caller, filter)
+    .selectAll()
+    .limit(1)
+    .executeTakeFirst();
   const name = PAPER_NAMES.ledger[language];
   const department = departmentName(caller.directory, filter.departmentId ?? null);
   const title = [caller.directory.organisation.name, department, name].filter(Boolean).join(' ');
   return workbook({
     name,
-    above: [title, ledgerSubtitle(context, filter)],
+    above: [
+      title,
+      listSubtitle(
+        context,
+        HAZARD_LIST,
+        filter,
+        first && hazardViewer(caller.directory, caller.now)(first),
+      ),
+    ],
     columns: columns.map(([heading, width]) => [heading, width]),
     batches: batches(),
     below: await figuresLine(context, filter),

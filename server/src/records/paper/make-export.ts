@@ -2,10 +2,10 @@ import type { ExportRequest } from '@safety/domain/audit/paper-api';
 
 import { loadCase } from './case';
 import type { ExportContext } from './context';
-import { eventSheet } from './event-sheet';
 import { acceptanceForm, dossier, notice } from './forms';
 import { ledger } from './ledger';
 import { monthSheet } from './month-sheet';
+import { listSheet } from './list-sheet';
 import { evidencePack, provenEvents } from './pack';
 import { roundRecord } from './round-record';
 import { statistics } from './statistics';
@@ -18,7 +18,7 @@ export async function makeExport(
   request: ExportRequest,
 ): Promise<AsyncIterable<Buffer> | Buffer[]> {
   if (request.kind === 'ledger') return ledger(context, request.filter);
-  if (request.kind === 'events') return eventSheet(context, request.filter);
+  if ('filter' in request) return listSheet(context, request);
   if (request.kind === 'statistics') return statistics(context, request);
   if (request.kind === 'round') return [await roundRecord(context, request.taskId)];
   if (request.kind === 'month') return [await monthSheet(context, request)];

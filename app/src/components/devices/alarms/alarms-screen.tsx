@@ -1,60 +1,69 @@
 import { alarmApi } from '@safety/domain/devices/alarm-api';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Alarm } from '@safety/domain/devices/views';
+import { ALARM_LIST } from '@safety/domain/lists/alarms';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList } from '@/components/common/query-list';
-import { Screen } from '@/components/common/screen';
-import { Pill, PillRow } from '@/components/ui/pill';
+import { ListScreen } from '@/components/lists/list-screen';
+import { CellBadge, CellText } from '@/components/table/cells';
+import type { Cells } from '@/components/table/table';
+import { useAddressFilter } from '@/hooks/use-address-filter';
 import { useApiList } from '@/hooks/use-api';
 
+import { SEVERITY_LOOKS } from '../looks';
 import { usePolling } from '../use-polling';
 import { useWaitingAlarms } from '../use-waiting-alarms';
 import { AlarmCard } from './alarm-card';
+import { AlarmScreen } from './alarm-screen';
 
-const VIEWS = ['all', 'waiting', 'active'] as const;
+const SHORTCUTS = ['waiting', 'active'] as const;
+
+const CELLS: Cells<Alarm> = {
+  severity: ({ severity, clearedAt }, text) => (
+    <CellBadge text={text} tone={SEVERITY_LOOKS[severity].tone} solid={!clearedAt} />
+  ),
+  type: ({ clearedAt }, text) =>
+    clearedAt ? null : <CellText text={text} className="font-medium text-heading" />,
+  state({ quietAt, clearedAt, severity }, text) {
+    const tone = clearedAt ? 'success' : SEVERITY_LOOKS[severity].tone;
+    return <CellBadge text={text} tone={quietAt ? 'warning' : tone} />;
+  },
+  outcome: ({ waiting }, text) => (waiting ? <CellBadge text={text} tone="error" /> : null),
+};
 
 export function AlarmsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { show, deviceId } = useLocalSearchParams<{ show?: string; deviceId?: string }>();
-  const view = VIEWS.find((each) => each === show) ?? 'all';
+  const [view, setView] = useAddressFilter(ALARM_LIST.schema);
   const waiting = useWaitingAlarms();
-  const alarms = useApiList(alarmApi.list, {
-    query: { deviceId, ...(view === 'all' ? null : { [view]: true }) },
-    ...usePolling(15),
-  });
-  const toolbar = (
-    <PillRow>
-      {VIEWS.map((each) => (
-        <Pill
-          key={each}
-          testID={`show-${each}`}
-          label={each === 'all' ? t('common:all') : t(`devices:alarms.${each}`)}
-          count={each === 'waiting' && !deviceId ? waiting : undefined}
-          selected={each === view}
-          onPress={() => router.setParams({ show: each })}
-        />
-      ))}
-    </PillRow>
-  );
+  const query = useApiList(alarmApi.list, { query: view, ...usePolling(15) });
+  const sole = SHORTCUTS.find((name) => Object.keys(view).join() === name);
+  const quiet = {
+    icon: ShieldCheck,
+    title: t(`devices:alarms.empty.${sole ?? 'all'}`),
+    message: t('devices:alarms.empty.hint'),
+  };
   return (
-    <Screen
+    <ListScreen
+      {...{ view, query }}
+      list={ALARM_LIST}
+      onView={setView}
+      exported={{ kind: 'alarms', filter: view }}
       testID="alarms-screen"
       title={t('devices:alarms.title')}
-      scroll={false}
-      toolbar={toolbar}
-    >
-      <QueryList
-        query={alarms}
-        keyOf={({ id }) => id}
-        renderItem={(alarm) => <AlarmCard alarm={alarm} />}
-        empty={{
-          icon: ShieldCheck,
-          title: t(`devices:alarms.empty.${view}`),
-          message: t('devices:alarms.empty.hint'),
-        }}
-      />
-    </Screen>
+      searchHint={t('lists:search.alarms')}
+      shortcuts={SHORTCUTS.map((name) => ({
+        name,
+        label: t(`devices:alarms.${name}`),
+        filter: { [name]: true },
+        count: name === 'waiting' ? waiting : undefined,
+      }))}
+      empty={quiet}
+      noMatch={sole ? quiet : undefined}
+      card={(alarm) => <AlarmCard alarm={alarm} />}
+      cells={CELLS}
+      side={(id) => <AlarmScreen id={id} />}
+      hrefOf={(id) => `/alarms/${id}`}
+    />
   );
 }

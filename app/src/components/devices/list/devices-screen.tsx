@@ -53,7 +53,7 @@ function WaitingBanner(): ReactNode {
       message={t('devices:list.waiting', { waiting })}
       action={{
         label: t('devices:list.review'),
-        onPress: () => router.push('/alarms?show=waiting'),
+        onPress: () => router.push('/alarms?waiting=true'),
       }}
     />
   ) : null;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { HazardHistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
-import { Screen } from '@/components/common/screen';
+import { Screen, useTwoColumns } from '@/components/common/screen';
 import { AlarmOrigin } from '@/components/devices/alarm-origin';
 import { HazardItem } from '@/components/equipment/hazard-item';
 import { AlertedCard } from '@/components/inbox/alerted-card';
@@ -14,7 +14,6 @@ import { HazardPapers } from '@/components/paper/hazard-papers';
 import { useApi } from '@/hooks/use-api';
 import { useQueuedMoves } from '@/hooks/use-hazard-work';
 import { useRequestedAction } from '@/hooks/use-requested-action';
-import { useWide } from '@/hooks/use-wide';
 
 import { hasForwardMove, MoveButtons } from '../moves/move-buttons';
 import type { SheetMove } from '../moves/move-sheet';
@@ -38,7 +37,7 @@ const OPENED_FROM_HOME = ['assign', 'rectify'] as const;
 
 /** Two columns at a desk: what happened, and the record of it. One after the other on a phone. */
 function Cards(props: DetailCardProps): ReactNode {
-  const wide = useWide();
+  const wide = useTwoColumns();
   return (
     <View className={wide ? 'flex-row items-start gap-3' : 'gap-3'}>
       <View className={wide ? 'flex-3 gap-3' : 'gap-3'}>

@@ -1,3 +1,4 @@
+import { useAtSide } from '@/components/common/screen';
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { Hazard, HazardDetail } from '@safety/domain/hazards/views';
 import { router } from 'expo-router';
@@ -29,6 +30,7 @@ export function useNextToAccept(hazard: HazardDetail | undefined): Hazard | unde
 }
 
 export function NextToAccept({ next }: { next: Hazard }): ReactNode {
+  const atSide = useAtSide();
   const { t } = useTranslation();
   return (
     <>
@@ -39,7 +41,9 @@ export function NextToAccept({ next }: { next: Hazard }): ReactNode {
         testID="accept-next"
         icon={ArrowRight}
         label={t('hazards:move.accept.next')}
-        onPress={() => router.replace(`/hazards/${next.id}`)}
+        onPress={() =>
+          atSide ? router.setParams({ open: next.id }) : router.replace(`/hazards/${next.id}`)
+        }
       />
     </>
   );

@@ -101,6 +101,7 @@ function OpenCard({ hazard, ...props }: CardProps): ReactNode {
           urgent={hazard.overdue}
           label={t(hazard.overdue ? 'hazards:overdueSince' : 'hazards:due', { day })}
         />
+        {hazard.repeat ? <Chip label={t('hazards:repeat.badge')} /> : null}
         {hazard.escalationLevel > 0 ? (
           <Chip
             urgent

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryLink } from '@/components/audit/history-link';
 import { QueryView, shownData } from '@/components/common/query-view';
-import { Screen } from '@/components/common/screen';
+import { Screen, useAtSide } from '@/components/common/screen';
 import { toast } from '@/components/ui/toast';
 import { useApi } from '@/hooks/use-api';
 import { useMarkOpened } from '@/hooks/use-mark-opened';
@@ -27,6 +27,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   const query = useApi(taskApi.get, { params: { id } });
   useMarkOpened(id);
   const now = useNow();
+  const atSide = useAtSide();
   const fetched = shownData(query);
   // The person's own rounds need no answer from the server, which may not even have issued them yet.
   const own = useRounds().rounds.find((task) => task.id === id);
@@ -52,7 +53,7 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   }, [queued?.refusal, refetch]);
 
   const offered = Boolean(own || fetched?.offered);
-  if (task && offered && isOutstanding(task) && !opensLater(task, now)) {
+  if (task && offered && !atSide && isOutstanding(task) && !opensLater(task, now)) {
     return <WalkingScreen task={task} />;
   }
   return (

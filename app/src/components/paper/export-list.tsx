@@ -1,4 +1,4 @@
-import type { AuditFilter } from '@safety/domain/audit/api';
+import type { ListExport } from '@safety/domain/audit/paper-api';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { Spinner } from '@/components/ui/icon';
 
 import { useExport } from './use-export';
 
-export function ExportEvents({ filter }: { filter: AuditFilter }): ReactNode {
+export function ExportList({ request }: { request: ListExport }): ReactNode {
   const { t } = useTranslation();
   const { current, start } = useExport();
   return current ? (
@@ -23,10 +23,10 @@ export function ExportEvents({ filter }: { filter: AuditFilter }): ReactNode {
     </View>
   ) : (
     <IconButton
-      testID="export-events"
+      testID={`export-${request.kind}`}
       icon={Download}
       label={t('paper:exportResults')}
-      onPress={() => start({ kind: 'events', filter })}
+      onPress={() => start(request)}
     />
   );
 }
