@@ -48,7 +48,7 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   await expect(workshop.getByTestId('hazards-reported')).toHaveText('1Found');
   await workshop.getByTestId('hazards-carriedOut').click();
   await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
-  await page.getByTestId('nav-dashboard').click();
+  await page.getByTestId('back').click();
   await workshop.getByTestId('hazards-major').click();
   await expect(page.getByTestId('hazard-list')).toContainText('Blocked fire exit');
 
@@ -56,7 +56,7 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
   await expect(head.getByTestId('pill-part')).toHaveText('Departments I oversee');
   await expect(head.getByText('Fire round').filter({ visible: true })).toHaveCount(3);
 
-  await page.getByTestId('nav-dashboard').click();
+  await page.goBack();
   await switchLanguage(page, 'zh');
   await page.getByTestId('custom-range').click();
   await page.getByTestId('field-to').fill('2027-02-11');
@@ -67,6 +67,8 @@ test('check 9: three rounds done and one overdue show 75% and who is responsible
 
   await walk(plant.rectifier, (await roundsOf(plant, template)).at(-1), server.clock.now());
   await page.reload();
+  await expect(page.getByTestId('field-to')).toHaveValue('2027-03-11');
+  await page.getByTestId('this-month').click();
   await expect(workshop.getByTestId('rounds-late')).toContainText('逾期补检');
   await showScreen(page, 'dashboard-late');
   await workshop.getByTestId('rounds-late').click();

@@ -46,6 +46,7 @@ const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] 
   [alarmApi, ['device', 'alarm', 'hazard', 'alert']],
   [[alarmApi.counts], ['alarm']],
   [dashboardApi, ['hazard', 'task', 'task_template', 'alarm', 'device', 'exam']],
+  [[dashboardApi.trends], ['hazard']],
   [questionApi, ['question']],
   [examApi, ['exam', 'question']],
   [sittingApi, ['exam']],

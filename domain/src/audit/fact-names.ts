@@ -2,7 +2,13 @@ import { FAULT_NAMES } from '../alerts/delivery';
 import { ALERT_STATE_NAMES, CHANNEL_NAMES } from '../alerts/notifier';
 import { CLEAR_CAUSE_NAMES, OUTCOME_NAMES, SEVERITY_NAMES, typeName } from '../devices/model';
 import { hazardFields } from '../hazards/events';
-import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES, VERDICT_NAMES } from '../hazards/model';
+import {
+  CLOSURE_NAMES,
+  LEVEL_NAMES,
+  SOURCE_NAMES,
+  STATE_NAMES,
+  VERDICT_NAMES,
+} from '../hazards/model';
 import { PLAN_PART_NAMES } from '../hazards/plan';
 import { TASK_STATE_NAMES } from '../inspections/model';
 import { ASSIGNMENT_NAMES, RECURRENCE_NAMES } from '../inspections/schedule-names';
@@ -73,6 +79,7 @@ export const FACT_NAMES: Record<string, DetailFields> = {
     duplicateOfId: { zh: '重复于', en: 'Duplicate of' },
     foundAt: { zh: '排查时间', en: 'Found' },
     closedAt: { zh: '关闭时间', en: 'Closed' },
+    closure: { zh: '是否按期', en: 'On time or late', show: namedBy(CLOSURE_NAMES) },
     lastAction: { zh: '最近一步', en: 'Latest step' },
     lastActorName: { zh: '最近操作人', en: 'Latest step’s author' },
     version: { zh: '版本号', en: 'Version' },

@@ -4,6 +4,7 @@ import { endpoint } from '../common/endpoint';
 import { day, id } from '../common/fields';
 import { periodFilter } from '../common/period';
 import { hazard } from '../hazards/views';
+import { departmentGroup } from '../organisations/department-groups';
 
 const tally = z.object({
   /** Rounds due in the period. */
@@ -21,6 +22,8 @@ const tally = z.object({
   /** Received in the period, whatever became of them. */
   reported: z.number(),
   fixed: z.number(),
+  /** Those of `fixed` that were accepted by their deadline. */
+  fixedOnTime: z.number(),
   carriedOut: z.number(),
   /** Dismissed in the period, whenever they were received. */
   dismissed: z.number(),
@@ -43,6 +46,19 @@ const departmentTally = tally.extend({
 });
 export type DepartmentTally = z.output<typeof departmentTally>;
 
+const count = z.number();
+const inArea = z.object({ areaId: id, areaName: z.string(), count });
+
+const trends = z.object({
+  /** The twelve whole months that end with the period's last. */
+  months: z.array(z.object({ from: day, to: day, reported: count, fixed: count })),
+  /** The commonest five among the hazards found in the period. */
+  categories: z.array(z.object({ category: z.string(), count })),
+  areas: z.array(inArea),
+  repeats: z.array(inArea.extend({ category: z.string() })),
+});
+export type Trends = z.output<typeof trends>;
+
 export const dashboardApi = {
   get: endpoint({
     method: 'GET',
@@ -52,5 +68,16 @@ export const dashboardApi = {
     /** Both days count. They default to this month's first and last. */
     query: periodFilter,
     response: z.object({ from: day, to: day, total: tally, departments: z.array(departmentTally) }),
+  }),
+  trends: endpoint({
+    method: 'GET',
+    path: '/dashboard/trends',
+    summary: 'Hazards found and fixed by month, and the top categories, areas and repeats',
+    access: 'records.read',
+    query: periodFilter.safeExtend({
+      departmentId: id.optional(),
+      group: departmentGroup.optional(),
+    }),
+    response: trends,
   }),
 };

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Bilingual } from '../common/language';
 import type { Period, Span } from '../common/period';
-import type { Day } from '../common/time';
+import { type Day, shiftDay } from '../common/time';
 import type { HazardLevel, HazardState } from '../hazards/model';
 
 export function monthOf(day: Day): Period {
@@ -11,14 +11,31 @@ export function monthOf(day: Day): Period {
   return { from: `${month}-01`, to: `${month}-${getDaysInMonth(parseISO(day))}` };
 }
 
-/** Null with no rounds. Rounded down, so that 100 means that every round is done. */
+/** The day's month and the eleven before it, oldest first. */
+export function twelveMonthsTo(day: Day): Period[] {
+  const months = [monthOf(day)];
+  while (months.length < 12) months.unshift(monthOf(shiftDay(months[0]?.from ?? day, -1)));
+  return months;
+}
+
+/** Rounded down, so that 100 means all. Null when there is nothing to take a share of. */
+function percentOf(part: number, whole: number): number | null {
+  return whole === 0 ? null : Math.floor((100 * part) / whole);
+}
+
+export function onTimePercent({
+  fixed,
+  fixedOnTime,
+}: Record<'fixed' | 'fixedOnTime', number>): number | null {
+  return percentOf(fixedOnTime, fixed);
+}
+
 export function completionPercent({
   done,
   pending,
   overdue,
 }: Record<'done' | 'pending' | 'overdue', number>): number | null {
-  const all = done + pending + overdue;
-  return all === 0 ? null : Math.floor((100 * done) / all);
+  return percentOf(done, done + pending + overdue);
 }
 
 /** Carried in + reported − dismissed − fixed = carried out. */

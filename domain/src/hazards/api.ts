@@ -20,7 +20,7 @@ import { evidenceApi, filesFields, givesFilesOneWay, mediaKey, mediaKeys } from 
 import { sortBy } from '../lists/model';
 import { departmentGroup } from '../organisations/department-groups';
 import { person } from '../organisations/people-api';
-import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from './model';
+import { CLOSURES, HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from './model';
 import { documentNumber, outsideFinding } from './outside';
 import { PLAN_PARTS } from './plan';
 import { hazard, hazardDetail } from './views';
@@ -92,6 +92,7 @@ export const hazardFilter = periodFilter
     /** The caller has the next move. */
     waiting: flag.optional(),
     overdue: flag.optional(),
+    closure: z.enum(CLOSURES).optional(),
     /** One of three or more of a category in one area or item within 90 days. */
     repeat: flag.optional(),
     /** Lists instead the hazards behind that figure of the period. */

@@ -54,6 +54,15 @@ export const VERDICT_NAMES: Record<Verdict, Bilingual> = {
   void: { zh: '已作废', en: 'Void' },
 };
 
+/** Whether a closed hazard was accepted by the deadline that it then had. */
+export const CLOSURES = ['onTime', 'late'] as const;
+export type Closure = (typeof CLOSURES)[number];
+
+export const CLOSURE_NAMES: Record<Closure, Bilingual> = {
+  onTime: { zh: '按期闭环', en: 'Closed on time' },
+  late: { zh: '逾期闭环', en: 'Closed late' },
+};
+
 export function isOpen(state: HazardState): boolean {
   return state !== 'closed' && state !== 'dismissed';
 }

@@ -37,6 +37,8 @@ export const hazard = z.object({
   /** The deadline at assignment, or the earlier one if that had been missed by then. */
   originalDeadline: day,
   overdue: z.boolean(),
+  /** With `figure=cost`: the part of its cost that falls in the period. */
+  spentYuan: z.number().optional(),
   /** Given by the list and the detail. */
   repeat: z.boolean().optional(),
   escalationLevel: z.number(),

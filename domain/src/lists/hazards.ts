@@ -1,6 +1,6 @@
 import { FIGURE_NAMES } from '../dashboard/figures';
 import { type HazardListView, hazardListView } from '../hazards/api';
-import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES } from '../hazards/model';
+import { CLOSURE_NAMES, LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES } from '../hazards/model';
 import type { Hazard } from '../hazards/views';
 import { categoryName } from '../organisations/categories';
 import { DEPARTMENT_GROUP_NAMES } from '../organisations/department-groups';
@@ -51,6 +51,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
       name: { zh: '已逾期', en: 'Overdue' },
       onPaper: { zh: '整改逾期的', en: 'Past their deadline' },
     },
+    closure: choice({ zh: '是否按期', en: 'Closure' }, CLOSURE_NAMES),
     repeat: { kind: 'flag', name: { zh: '重复出现', en: 'Repeats' } },
     withCost: { kind: 'flag', name: { zh: '有整改费用', en: 'With a cost' } },
     waiting: {
@@ -124,7 +125,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
       name: { zh: '期限', en: 'Deadline' },
       width: 104,
       sortable: true,
-      filters: ['deadlineFrom', 'deadlineTo', 'overdue'],
+      filters: ['deadlineFrom', 'deadlineTo', 'overdue', 'closure'],
       value: ({ deadline }) => deadline,
     },
     {
@@ -168,5 +169,21 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
       filters: ['withCost'],
       value: ({ costYuan }) => (costYuan > 0 ? { yuan: costYuan } : null),
     },
+  ],
+};
+
+/** The list behind a period's money, which has each hazard's part of it next to its number. */
+export const SPENDING_LIST: List<Hazard, HazardListView> = {
+  ...HAZARD_LIST,
+  columns: [
+    ...HAZARD_LIST.columns.slice(0, 1),
+    {
+      key: 'spent',
+      name: { zh: '本期费用', en: 'In the period' },
+      width: 112,
+      numeric: true,
+      value: ({ spentYuan = 0 }) => ({ yuan: spentYuan }),
+    },
+    ...HAZARD_LIST.columns.slice(1),
   ],
 };

@@ -28,6 +28,7 @@ import {
   pressingHazards,
   roundCounts,
 } from './queries';
+import { trends } from './trends';
 
 type Counts = Partial<
   Record<Exclude<keyof Tally, 'done' | 'costYuan'> | 'rounds' | 'waived' | 'cost', number>
@@ -47,6 +48,7 @@ function tallyOf(rows: Counts[]): Tally {
     carriedIn: sum('carriedIn'),
     reported: sum('reported'),
     fixed: sum('fixed'),
+    fixedOnTime: sum('fixedOnTime'),
     carriedOut: sum('carriedOut'),
     dismissed: sum('dismissed'),
     costYuan: toYuan(sum('cost')),
@@ -112,16 +114,24 @@ async function dashboard(
   return { ...period, total: tallyOf(counts), departments: [...overseen, null].flatMap(rowFor) };
 }
 
+/** A day that is left out is this month's first or last. */
+function periodOf({ directory, now }: Caller, { from, to }: Partial<Period>): Period {
+  const month = monthOf(dayOf(now, directory.organisation.timeZone));
+  const period = { from: from ?? month.from, to: to ?? month.to };
+  // One day alone can still fall on the wrong side of the other's default.
+  parseInput(periodFilter, period);
+  return period;
+}
+
 export function dashboardFeature({ db }: Platform): Feature {
   return {
     routes: [
-      respond(dashboardApi.get, ({ caller, query, now }) => {
-        const month = monthOf(dayOf(now, caller.directory.organisation.timeZone));
-        const period = { from: query.from ?? month.from, to: query.to ?? month.to };
-        // One day alone can still fall on the wrong side of the other's default.
-        parseInput(periodFilter, period);
-        return dashboard(db, caller, period);
-      }),
+      respond(dashboardApi.get, ({ caller, query }) =>
+        dashboard(db, caller, periodOf(caller, query)),
+      ),
+      respond(dashboardApi.trends, ({ caller, query: { departmentId, group, ...period } }) =>
+        trends(db, caller, periodOf(caller, period), { departmentId, group }),
+      ),
     ],
   };
 }

@@ -85,17 +85,18 @@ export async function periodFigures(
   db: Database,
   caller: Caller,
   period: Period,
-): Promise<ByDepartment<Figure>[]> {
+): Promise<ByDepartment<Figure | 'fixedOnTime'>[]> {
   const span = spanOf(period, caller.directory.organisation.timeZone);
-  const byDepartment = new Map<string | null, Figures[]>();
+  const byDepartment = new Map<string | null, (Figures & { isOnTime: boolean })[]>();
   for (const hazard of await hazardsDuring(db, caller, span)) {
     const parts = byDepartment.get(hazard.departmentId) ?? [];
-    parts.push(figuresOf(hazard, span));
+    parts.push({ ...figuresOf(hazard, span), isOnTime: hazard.closure === 'onTime' });
     byDepartment.set(hazard.departmentId, parts);
   }
   return [...byDepartment].map(([departmentId, parts]) => ({
     departmentId,
     ...sumOfFigures(parts),
+    fixedOnTime: parts.filter(({ fixed, isOnTime }) => fixed && isOnTime).length,
   }));
 }
 

@@ -162,8 +162,9 @@ export const EFFECTS: Effects = {
     );
     const { timeZone } = caller.directory.organisation;
     const recheckAt = hazard.level === 'major' ? recheckOpensAt(caller.now, timeZone) : null;
+    const closure = todayFor(caller) > hazard.deadline ? 'late' : 'onTime';
     return {
-      set: { closedAt: caller.now, recheckAt },
+      set: { closedAt: caller.now, closure, recheckAt },
       writes: [judge(caller, hazard, 'passed', opinion || null), ...signature.writes],
       detail: { opinion, rectificationId: id, evidence: signature.hashes },
     };

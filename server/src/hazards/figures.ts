@@ -12,7 +12,7 @@ import type { HazardRow } from './views';
 
 /** With its place and category as they stood when the span ended. */
 export type PlacedHazard = CountedHazard &
-  Pick<HazardRow, 'id' | 'departmentId' | 'areaId' | 'category'>;
+  Pick<HazardRow, 'id' | 'departmentId' | 'areaId' | 'category' | 'closure'>;
 
 /**
  * All that was open at some time in the span, and so all that its figures can count, in the
@@ -28,7 +28,16 @@ export async function hazardsDuring(
   const received = visibleHazards(db, caller)
     .where(placedAt(db, caller, span.end, wanted))
     .where('createdAt', '<', span.end)
-    .select(['id', 'departmentId', 'areaId', 'category', 'createdAt', 'closedAt', 'state']);
+    .select([
+      'id',
+      'departmentId',
+      'areaId',
+      'category',
+      'createdAt',
+      'closedAt',
+      'closure',
+      'state',
+    ]);
   // Each half has an index of its own.
   const hazards = await received
     .where('closedAt', 'is', null)

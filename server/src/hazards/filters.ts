@@ -105,6 +105,7 @@ export function matching(db: Database, caller: Caller, filter: HazardFilter): Co
     mine && eb.or(ownedBy(caller.userId)),
     waiting && waitingOn(db, caller),
     overdue && pastDeadline(caller),
+    filter.closure && eb('closure', '=', filter.closure),
     ...inPeriod(db, caller, filter),
     filter.q && hasWords(caller.directory, filter.q),
   ];

@@ -17,6 +17,7 @@ import { byColumn, byName, byRank, sortedPage } from '../platform/http/sorting';
 import { claimsOf, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
 import { filteredHazards, inPeriod, matching } from './filters';
 import { withRepeats } from './repeats';
+import { withSpending } from './spending';
 import { type HazardRow, hazardViewer } from './views';
 
 const eb = expressionBuilder<Tables, 'hazards'>();
@@ -105,8 +106,6 @@ export async function listHazards(
   language: Language,
 ): Promise<Page<Hazard>> {
   const { items, next } = await pageOfRows(db, caller, query, language);
-  return {
-    items: await withRepeats(db, items.map(hazardViewer(caller.directory, caller.now))),
-    next,
-  };
+  const hazards = await withRepeats(db, items.map(hazardViewer(caller.directory, caller.now)));
+  return { items: await withSpending(db, caller, query, hazards), next };
 }

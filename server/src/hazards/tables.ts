@@ -1,5 +1,11 @@
 import type { RecheckResult } from '@safety/domain/hazards/follow-up';
-import type { HazardLevel, HazardSource, HazardState, Verdict } from '@safety/domain/hazards/model';
+import type {
+  Closure,
+  HazardLevel,
+  HazardSource,
+  HazardState,
+  Verdict,
+} from '@safety/domain/hazards/model';
 import type { Plan } from '@safety/domain/hazards/plan';
 import type { LastMove } from '@safety/domain/hazards/refusals';
 
@@ -49,6 +55,7 @@ declare module '../platform/db/tables' {
       foundAt: number;
       createdAt: number;
       closedAt: number | null;
+      closure: Closure | null;
       lastAction: LastMove['lastAction'];
       lastActorName: string;
       /**
@@ -102,6 +109,7 @@ declare module '../platform/db/tables' {
 
 /** The columns that an ordinary new hazard leaves empty. */
 export const UNSET_COLUMNS = {
+  closure: null,
   quietSince: null,
   finder: null,
   documentNumber: null,

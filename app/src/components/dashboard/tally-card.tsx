@@ -1,9 +1,13 @@
 import { formatYuan } from '@safety/domain/common/money';
 import type { Period } from '@safety/domain/common/period';
 import type { DepartmentTally, Tally } from '@safety/domain/dashboard/api';
-import { BALANCE, completionPercent, FIGURE_NAMES } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/api';
-import { LEVEL_NAMES } from '@safety/domain/hazards/model';
+import {
+  BALANCE,
+  completionPercent,
+  FIGURE_NAMES,
+  onTimePercent,
+} from '@safety/domain/dashboard/figures';
+import { CLOSURE_NAMES, LEVEL_NAMES } from '@safety/domain/hazards/model';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,6 +23,8 @@ import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { Figure } from './figure';
+import { type Counted, linkTo, roundsLink, type Within } from './links';
+import { completionTone } from './tallies';
 
 const ROW = '-mx-4 border-t border-hairline';
 
@@ -28,8 +34,7 @@ interface TallyCardProps {
   parentName?: string | null;
   hasChildren?: boolean;
   period: Period;
-  /** The filter that narrows a list to what this card counts. */
-  within: Pick<HazardFilter, 'departmentId' | 'group'>;
+  within: Within;
 }
 
 function PressingHazard({ hazard }: { hazard: Hazard }): ReactNode {
@@ -65,12 +70,11 @@ export function TallyCard(props: TallyCardProps): ReactNode {
     hasChildren ? t('dashboard:withChildren') : null,
   );
   const percent = completionPercent(tally);
-  const tone = percent === null ? 'neutral' : tally.overdue > 0 ? 'warning' : 'success';
+  const tone = completionTone(tally);
+  const onTime = onTimePercent(tally);
+  const fixedLate = tally.fixed - tally.fixedOnTime;
   const completion = t('dashboard:completion', { share: percent === null ? '—' : `${percent}%` });
-  const list = (pathname: '/tasks/all' | '/hazards', params: object): Href => ({
-    pathname,
-    params: { ...within, ...params },
-  });
+  const link = (name: Counted): Href => linkTo(name, within, period);
 
   return (
     <Card
@@ -93,7 +97,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
             label={t(`dashboard:${state}`)}
             value={tally[state]}
             alarming={state === 'overdue'}
-            href={list('/tasks/all', { ...period, state })}
+            href={link(state)}
           />
         ))}
       </View>
@@ -102,21 +106,21 @@ export function TallyCard(props: TallyCardProps): ReactNode {
           testID="hazards-open"
           label={t('dashboard:open')}
           value={tally.open}
-          href={list('/hazards', { state: 'open' })}
+          href={link('open')}
         />
         <Figure
           testID="hazards-major"
           label={t('dashboard:openMajor')}
           value={tally.openMajor}
           alarming
-          href={list('/hazards', { state: 'open', level: 'major' })}
+          href={link('openMajor')}
         />
         <Figure
           testID="hazards-overdue"
           label={t('dashboard:openOverdue')}
           value={tally.openOverdue}
           alarming
-          href={list('/hazards', { overdue: 'true' })}
+          href={link('openOverdue')}
         />
       </View>
       <View className="flex-row flex-wrap gap-2">
@@ -126,7 +130,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
             testID={`hazards-${figure}`}
             label={FIGURE_NAMES[figure][language]}
             value={tally[figure]}
-            href={list('/hazards', { ...period, figure })}
+            href={link(figure)}
           />
         ))}
       </View>
@@ -141,7 +145,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
               <Badge tone="error" label={t('dashboard:roundsOverdue', { rounds: count })} />
             }
             onPress={() =>
-              router.push(list('/tasks/all', { ...period, state: 'overdue', assigneeId }))
+              router.push(roundsLink(within, { ...period, state: 'overdue', assigneeId }))
             }
           />
         ))}
@@ -152,12 +156,31 @@ export function TallyCard(props: TallyCardProps): ReactNode {
             label={t('dashboard:late')}
             detail={t('dashboard:lateHint')}
             value={String(tally.late)}
-            onPress={() => router.push(list('/tasks/all', { ...period, late: 'true' }))}
+            onPress={() => router.push(link('late'))}
           />
         ) : null}
         {tally.pressing?.map((hazard) => (
           <PressingHazard key={hazard.id} hazard={hazard} />
         ))}
+        {onTime === null ? null : (
+          <Row
+            testID="on-time"
+            className={ROW}
+            label={CLOSURE_NAMES.onTime[language]}
+            detail={t('dashboard:onTimeHint', { onTime: tally.fixedOnTime, fixed: tally.fixed })}
+            value={`${onTime}%`}
+            onPress={() => router.push(link('fixedOnTime'))}
+          />
+        )}
+        {fixedLate > 0 ? (
+          <Row
+            testID="closed-late"
+            className={ROW}
+            label={CLOSURE_NAMES.late[language]}
+            value={String(fixedLate)}
+            onPress={() => router.push(link('fixedLate'))}
+          />
+        ) : null}
         {tally.dismissed > 0 ? (
           <Row
             testID="dismissed"
@@ -165,7 +188,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
             label={FIGURE_NAMES.dismissed[language]}
             detail={t('dashboard:dismissedHint')}
             value={String(tally.dismissed)}
-            onPress={() => router.push(list('/hazards', { ...period, figure: 'dismissed' }))}
+            onPress={() => router.push(link('dismissed'))}
           />
         ) : null}
         <Row
@@ -174,7 +197,7 @@ export function TallyCard(props: TallyCardProps): ReactNode {
           label={FIGURE_NAMES.cost[language]}
           detail={t('dashboard:costHint')}
           value={formatYuan(tally.costYuan)}
-          onPress={() => router.push(list('/hazards', { ...period, figure: 'cost' }))}
+          onPress={() => router.push(link('cost'))}
         />
       </View>
     </Card>

@@ -4,4 +4,5 @@ import { type AccessCase, HEADS, OVERSEERS } from '../../__tests__/support/acces
 
 export const cases: AccessCase[] = [
   { endpoint: dashboardApi.get, allowed: [...OVERSEERS, ...HEADS] },
+  { endpoint: dashboardApi.trends, allowed: [...OVERSEERS, ...HEADS] },
 ];

@@ -76,6 +76,7 @@ function recount(departments, from, to) {
     carriedIn,
     reported: reported.length,
     fixed: closed(reported),
+    fixedOnTime: closed(reported),
     carriedOut: carriedIn + reported.length - closed(reported),
     dismissed: 0,
     costYuan: reported.reduce((sum, { costYuan }) => sum + costYuan, 0),

@@ -40,6 +40,7 @@ import * as equipment from './migrations/420-equipment';
 import * as proof from './migrations/430-proof';
 import * as promisedFiles from './migrations/500-promised-files';
 import * as lists from './migrations/510-lists';
+import * as closure from './migrations/520-closure';
 import * as followUp from './migrations/530-follow-up';
 import type { Database, Tables } from './tables';
 
@@ -79,6 +80,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '430-proof': proof,
   '500-promised-files': promisedFiles,
   '510-lists': lists,
+  '520-closure': closure,
   '530-follow-up': followUp,
 };
 

@@ -1,4 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { formatYuan } from '@safety/domain/common/money';
 import { isOpen, LEVEL_NAMES, STATE_NAMES } from '@safety/domain/hazards/model';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { router } from 'expo-router';
@@ -101,6 +102,7 @@ function OpenCard({ hazard, ...props }: CardProps): ReactNode {
           urgent={hazard.overdue}
           label={t(hazard.overdue ? 'hazards:overdueSince' : 'hazards:due', { day })}
         />
+        {hazard.spentYuan ? <Chip label={formatYuan(hazard.spentYuan)} /> : null}
         {hazard.repeat ? <Chip label={t('hazards:repeat.badge')} /> : null}
         {hazard.escalationLevel > 0 ? (
           <Chip
@@ -129,6 +131,7 @@ function EndedCard({ hazard, ...props }: CardProps): ReactNode {
       <Text variant="strong" numberOfLines={2}>
         {hazard.title}
       </Text>
+      {hazard.spentYuan ? <Text variant="strong">{formatYuan(hazard.spentYuan)}</Text> : null}
       <Text variant="secondary" numberOfLines={1}>
         {[placeOf(hazard), hazard.assigneeName].filter(Boolean).join(' · ')}
       </Text>

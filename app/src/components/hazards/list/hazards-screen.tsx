@@ -1,7 +1,7 @@
 import { hazardApi, type HazardFilter } from '@safety/domain/hazards/api';
 import { stateAfter } from '@safety/domain/hazards/moves';
 import type { Hazard } from '@safety/domain/hazards/views';
-import { HAZARD_LIST } from '@safety/domain/lists/hazards';
+import { HAZARD_LIST, SPENDING_LIST } from '@safety/domain/lists/hazards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -60,7 +60,7 @@ export function HazardsScreen(): ReactNode {
     <>
       <ListScreen
         {...{ view, query }}
-        list={HAZARD_LIST}
+        list={view.figure === 'cost' ? SPENDING_LIST : HAZARD_LIST}
         onView={setView}
         exported={{ kind: 'hazards', filter: view }}
         testID="hazards-screen"

@@ -1,0 +1,1 @@
+export { HazardsScreen as default } from '@/components/hazards/list/hazards-screen';
