@@ -100,6 +100,7 @@ test('one that is planned ahead opens on its first day, and issues its rounds on
   await server.sweep();
   expect(await walked()).toBe('accepted');
   expect((await plant.officer.call(taskApi.list)).items).toHaveLength(2);
+  expect((await planTeam(plant)).startDate).toBe('2027-03-11');
   expect(await codeOf(planTeam(plant, { dueDate: '2027-03-10' }))).toBe('due_date_out_of_range');
 });
 

@@ -32,7 +32,7 @@ async function issueParts(
   const { timeZone } = directory.organisation;
   const today = dayOf(now, timeZone);
   if (dueDate < today || dueDate > shiftDay(today, 365)) throw dueDateOutOfRange();
-  const opensAt = instantOn(startDate < today ? today : startDate, timeZone);
+  const opensAt = instantOn(startDate, timeZone);
   const dueAt = instantOn(dueDate, timeZone, TEMPLATE_DEFAULTS.dueTime);
   const contentFor = oncePerKey((checklistId: string) => contentOf(db, orgId, { checklistId }));
   const issued = parts.map(async ({ areaId, checklistId, assigneeId }) => {
@@ -68,12 +68,15 @@ export async function planTeam(
   body: NewTeam,
 ): Promise<Outcome<TeamSummary>> {
   const { directory, orgId, now } = caller;
-  const { title, leaderId, startDate, dueDate, parts } = body;
+  const { title, leaderId, dueDate, parts } = body;
+  // The report must not claim days on which nothing could have been walked.
+  const today = dayOf(now, directory.organisation.timeZone);
+  const startDate = body.startDate < today ? today : body.startDate;
   const id = randomUUID();
   const walkerIds = parts.map(({ assigneeId }) => assigneeId);
   const memberIds = [...new Set([leaderId, ...body.memberIds, ...walkerIds])];
   const guards = memberIds.map((userId) => guardAssignee(caller, userId));
-  const { rounds, writes } = await issueParts(db, caller, id, body);
+  const { rounds, writes } = await issueParts(db, caller, id, { ...body, startDate });
   const team: TeamRow = {
     ...{ id, orgId, title, leaderId, startDate, dueDate },
     memberIds: toJson(memberIds),

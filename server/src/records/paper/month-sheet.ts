@@ -20,12 +20,12 @@ import { type ExportContext, exportedByLine, localTime } from './context';
 import type { GridCell, GridRow } from './grid';
 import { daysOf, type Month, provenRounds } from './month-rounds';
 import { type Fact, Pages } from './page';
-import { dotted, flagLines, waiverLine } from './round-record';
+import { dotted, flagLines, paperNumber, waiverLine } from './round-record';
 import { roundLabelsIn } from './round-words';
 
 const MARKS: Record<Result, string> = { ok: '√', hazard: '×', not_applicable: '/', unchecked: '?' };
 const DAY_WIDTH = 18.5;
-const LONGEST_NAME = 4;
+const LONGEST_NAME = 3;
 
 /** One item's points at one time of day: a block of the sheet. */
 interface Block {
@@ -146,7 +146,7 @@ function noteOn(context: ExportContext, task: Task): string {
     .join('\n');
 }
 
-function tally({ language }: ExportContext, rounds: Task[]): string {
+function tally({ language }: ExportContext, rounds: Task[]): Fact[] {
   const label = roundLabelsIn(language);
   const counted: [string, (task: Task) => unknown][] = [
     [TASK_STATE_NAMES.done[language], ({ state, late }) => state === 'done' && !late],
@@ -161,7 +161,7 @@ function tally({ language }: ExportContext, rounds: Task[]): string {
     [label.flagged, ({ run }) => run?.flags],
     [label.awaitingCountersignature, ({ countersignDueAt }) => countersignDueAt],
   ]);
-  return doubts ? `${line(counted)} (${doubts})` : line(counted);
+  return [[label.tally, line(counted)], [label.ofThoseDone, doubts]];
 }
 
 export async function monthSheet(context: ExportContext, wanted: Month): Promise<Buffer> {
@@ -193,12 +193,12 @@ export async function monthSheet(context: ExportContext, wanted: Month): Promise
     `${label.waivedMark} ${label.waiver}`,
   ];
 
-  const pages = new Pages(name, PAPER_NAMES.month[language], wanted.month, 'landscape');
+  const pages = new Pages(name, PAPER_NAMES.month[language], paperNumber(rounds.at(-1)?.title ?? '', wanted.month), 'landscape');
   pages.facts([
     [label.title, all(({ title }) => title)],
-    [label.tally, tally(context, rounds)],
     [label.department, all(({ departmentName }) => departmentName)],
     [label.place, all(({ area }) => area)],
+    ...tally(context, rounds),
   ]);
   pages.list([
     [label.key, `${key.join('    ')}\n${label.keyRest}`],

@@ -9,10 +9,11 @@ import {
 import { describeLimits } from '@safety/domain/checklists/point';
 import type { Language } from '@safety/domain/common/language';
 import { found } from '@safety/domain/common/refusal';
-import { formatInZone } from '@safety/domain/common/time';
+import { dayOf, formatInZone } from '@safety/domain/common/time';
 import { partsOfTaskId, roundName, TASK_STATE_NAMES } from '@safety/domain/inspections/model';
 import { describeKey } from '@safety/domain/inspections/periods';
 import { describeFlag, FLAG_NAMES } from '@safety/domain/inspections/proof';
+import { WITHIN_A_DAY } from '@safety/domain/inspections/schedule-fields';
 import type { Task } from '@safety/domain/inspections/views';
 
 import { evidenceOf } from '../../evidence/attach';
@@ -25,8 +26,17 @@ import { printable } from './pictures';
 import { refuseIfForged } from './proven';
 import { roundLabelsIn } from './round-words';
 
+const LONGEST_TITLE = 20;
+
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Heads a paper and ends each of its sheets, so that a loose one can be placed. */
+export function paperNumber(title: string, period: string): string {
+  const characters = [...title];
+  const isLong = characters.length > LONGEST_TITLE;
+  return dotted(isLong ? `${characters.slice(0, LONGEST_TITLE).join('')}…` : title, period);
+}
 
 /** Never a bare "done" for a round that is late, flagged or waiting to be countersigned. */
 export function stateLine(task: Task, language: Language): string {
@@ -91,6 +101,7 @@ function resultRows({ language, caller }: ExportContext, task: Task): GridRow[] 
 export async function roundRecord(context: ExportContext, id: string): Promise<Buffer> {
   const { platform, caller, language } = context;
   const { directory, orgId, now } = caller;
+  const { timeZone } = directory.organisation;
   const label = roundLabelsIn(language);
   const round = openableTasks(platform.db, caller).selectAll().where('id', '=', id);
   const row = found(await round.executeTakeFirst());
@@ -102,10 +113,14 @@ export async function roundRecord(context: ExportContext, id: string): Promise<B
   const picture = (fileId: string | undefined, caption: string): Promise<Picture> =>
     printable(context, found(files.find((file) => file.id === fileId)), [caption]);
 
+  const isWithinADay = WITHIN_A_DAY.includes(task.recurrence);
+  const period = isWithinADay
+    ? describeKey(partsOfTaskId(id).key)
+    : [...new Set([dayOf(Date.parse(task.opensAt), timeZone), task.periodEnd])].join(' ~ ');
   const pages = new Pages(
     directory.organisation.name,
     PAPER_NAMES.round[language],
-    describeKey(partsOfTaskId(id).key),
+    paperNumber(task.title, period),
   );
   pages.heading(label.facts);
   pages.facts([

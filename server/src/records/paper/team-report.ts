@@ -13,7 +13,7 @@ import type { Grid } from './grid';
 import { Pages, type Picture, SIGNATURE_HEIGHT } from './page';
 import { printable } from './pictures';
 import { refuseIfForged } from './proven';
-import { dotted, flagLines, resultCounts, stateLine, waiverLine } from './round-record';
+import { dotted, flagLines, paperNumber, resultCounts, stateLine, waiverLine } from './round-record';
 import { roundLabelsIn } from './round-words';
 
 const lines = (...parts: (string | null)[]): string => parts.filter(Boolean).join('\n');
@@ -84,8 +84,8 @@ export async function teamReport(context: ExportContext, id: string): Promise<Bu
   ];
   await refuseIfForged(context, team.title, [id, ...fromJson(row.taskIds), ...new Set(hazardIds)]);
 
-  const days = describeDays(team);
-  const pages = new Pages(caller.directory.organisation.name, PAPER_NAMES.team[language], days);
+  const number = paperNumber(team.title, describeDays(team));
+  const pages = new Pages(caller.directory.organisation.name, PAPER_NAMES.team[language], number);
   pages.heading(label.facts);
   pages.facts([
     [label.teamTitle, team.title],
