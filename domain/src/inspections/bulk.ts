@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../common/endpoint';
 import { id } from '../common/fields';
 import { equipmentType } from '../equipment/api';
+import { proofs } from './proof';
 import { scheduleInput } from './schedule-fields';
 
 export const MAX_PAIRS = 3000;
@@ -19,6 +20,7 @@ export const bulkTemplateApi = {
     access: 'template.manage',
     body: scheduleInput.extend({
       equipmentType: equipmentType.nullish(),
+      requires: proofs.optional(),
       pairs: z.array(pair).min(1).max(MAX_PAIRS),
     }),
     response: z.object({ created: z.number(), existing: z.number() }),

@@ -5,6 +5,7 @@ import type { Bilingual, Language } from '../common/language';
 import { Refusal } from '../common/refusal';
 import { SECOND } from '../common/time';
 import { typeName } from '../devices/model';
+import { timeWalked } from './run';
 
 export const PROOFS = ['scan', 'signature', 'countersignature'] as const;
 export type Proof = (typeof PROOFS)[number];
@@ -51,7 +52,7 @@ const MARKING = { fromPoints: 10, leastEach: SECOND };
 
 /** Judges the marking too, so that waiting before or after it does not help. */
 export function fastFlag(
-  { startedAt, finishedAt }: { startedAt: string; finishedAt: string },
+  run: { startedAt: string; finishedAt: string },
   results: readonly { result: string; markedAt: string }[],
 ): WalkFlag[] {
   const times = results
@@ -59,7 +60,7 @@ export function fastFlag(
     .map(({ markedAt }) => Date.parse(markedAt));
   const points = times.length;
   const tooFast = [
-    { ...WHOLE_ROUND, took: Date.parse(finishedAt) - Date.parse(startedAt) },
+    { ...WHOLE_ROUND, took: timeWalked(run, results) },
     { ...MARKING, took: Math.max(...times) - Math.min(...times) },
   ].find(({ fromPoints, leastEach, took }) => points >= fromPoints && took < points * leastEach);
   return tooFast ? [{ kind: 'fast', points, seconds: Math.round(tooFast.took / SECOND) }] : [];

@@ -9,6 +9,7 @@ import {
   signatureNeeded,
   type WalkFlag,
 } from '@safety/domain/inspections/proof';
+import { timeWalked } from '@safety/domain/inspections/run';
 import type { Run } from '@safety/domain/inspections/views';
 
 import { attachSignature } from '../evidence/attach';
@@ -48,7 +49,7 @@ export function withoutSignature(body: NewRun): NewRun {
 async function alarmFlags(db: Database, walk: Finished): Promise<WalkFlag[]> {
   const { round, body, recorded, completedAt } = walk;
   if (!round.areaId || recorded.results.some(({ hazardId }) => hazardId)) return [];
-  const beganAt = completedAt - (Date.parse(body.finishedAt) - Date.parse(body.startedAt));
+  const beganAt = completedAt - timeWalked(body, recorded.results);
   const alarms = await db
     .selectFrom('alarms')
     .select(['id', 'deviceName', 'type', 'outcome'])

@@ -2,6 +2,7 @@ import { checkKey, checksOf } from '@safety/domain/checklists/checks';
 import { resultFrom } from '@safety/domain/checklists/marks';
 import { toIso } from '@safety/domain/common/time';
 import type { NewRun } from '@safety/domain/inspections/api';
+import { fastFlag } from '@safety/domain/inspections/proof';
 import type { Task } from '@safety/domain/inspections/views';
 
 import { marksOf } from '@/components/checklists/walk/draft-marks';
@@ -37,18 +38,22 @@ export function asDone(draft: RoundDraft, run: NewRun, by: { id: string; name: s
   const { marks, startedAt, finishedAt, scannedAt = null } = run;
   const checks = checksOf(task);
   const byKey = new Map(checks.map((check) => [check.key, check]));
+  const results = marks.flatMap((mark, at) => {
+    const check = mark.pointId ? byKey.get(checkKey(mark.pointId, mark.itemId)) : checks[at];
+    if (!check) return [];
+    const { hazard, photos } = draft.marks[check.key] ?? {};
+    const hazardNumber = hazard?.number ?? null;
+    return resultFrom(check, mark, { hazardNumber, photos: photos?.map(({ id }) => id) });
+  });
+  // The server adds those that only it can know.
+  const flags = fastFlag(run, results);
+  if (run.noScanReason) flags.push({ kind: 'unscanned', reason: run.noScanReason });
   return {
     ...task,
     state: 'done',
     late: Date.parse(finishedAt) >= Date.parse(task.overdueAt),
     completedAt: finishedAt,
-    results: marks.flatMap((mark, at) => {
-      const check = mark.pointId ? byKey.get(checkKey(mark.pointId, mark.itemId)) : checks[at];
-      if (!check) return [];
-      const { hazard, photos } = draft.marks[check.key] ?? {};
-      const hazardNumber = hazard?.number ?? null;
-      return resultFrom(check, mark, { hazardNumber, photos: photos?.map(({ id }) => id) });
-    }),
+    results,
     run: {
       byId: by.id,
       byName: by.name,
@@ -57,6 +62,7 @@ export function asDone(draft: RoundDraft, run: NewRun, by: { id: string; name: s
       scannedAt,
       receivedAt: finishedAt,
       clockSuspect: false,
+      flags: flags.length > 0 ? flags : undefined,
     },
   };
 }

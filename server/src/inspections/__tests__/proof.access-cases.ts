@@ -30,7 +30,9 @@ export const cases: AccessCase[] = [
       const fields = { dueTime: '23:59', requires: ['countersignature'] };
       const [round] = await roundsOf(plant, await createTemplate(plant, fields));
       await walk(plant.worker, round, server.clock.now());
-      return { params: { id: round.id }, body: { signatureKey: await signatureOf(actor) } };
+      // Other cases raise alarms in the area, which flag the round.
+      const body = { signatureKey: await signatureOf(actor), note: 'Looked at it' };
+      return { params: { id: round.id }, body };
     },
   },
   { endpoint: teamApi.list, allowed: MEMBERS },

@@ -1,6 +1,6 @@
 import type { Json } from '../../platform/db/json';
 
-export interface TeamSignature {
+interface TeamSignature {
   byId: string;
   byName: string;
   at: string;

@@ -20,7 +20,7 @@ import { taskView } from '../views';
 import { roundsOfTeam, type Team, type TeamRow } from './queries';
 
 /** Someone who has left is not waited for. */
-export function yetToSign(team: TeamRow, directory: Directory, now: number): string[] {
+function yetToSign(team: TeamRow, directory: Directory, now: number): string[] {
   const signed = fromJson(team.signatures).map(({ byId }) => byId);
   return fromJson(team.memberIds).filter(
     (userId) => !signed.includes(userId) && presentMember(directory, userId, now),

@@ -161,7 +161,10 @@ function tally({ language }: ExportContext, rounds: Task[]): Fact[] {
     [label.flagged, ({ run }) => run?.flags],
     [label.awaitingCountersignature, ({ countersignDueAt }) => countersignDueAt],
   ]);
-  return [[label.tally, line(counted)], [label.ofThoseDone, doubts]];
+  return [
+    [label.tally, line(counted)],
+    [label.ofThoseDone, doubts],
+  ];
 }
 
 export async function monthSheet(context: ExportContext, wanted: Month): Promise<Buffer> {
@@ -193,7 +196,12 @@ export async function monthSheet(context: ExportContext, wanted: Month): Promise
     `${label.waivedMark} ${label.waiver}`,
   ];
 
-  const pages = new Pages(name, PAPER_NAMES.month[language], paperNumber(rounds.at(-1)?.title ?? '', wanted.month), 'landscape');
+  const pages = new Pages(
+    name,
+    PAPER_NAMES.month[language],
+    paperNumber(rounds.at(-1)?.title ?? '', wanted.month),
+    'landscape',
+  );
   pages.facts([
     [label.title, all(({ title }) => title)],
     [label.department, all(({ departmentName }) => departmentName)],

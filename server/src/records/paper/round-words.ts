@@ -69,7 +69,7 @@ const LABELS = {
   hasLeft: ['已离开，未签字', 'Left without signing'],
 } as const;
 
-export type RoundLabels = Record<keyof typeof LABELS, string>;
+type RoundLabels = Record<keyof typeof LABELS, string>;
 
 /** The words that only the papers about rounds print. */
 export function roundLabelsIn(language: Language): RoundLabels {

@@ -13,7 +13,14 @@ import type { Grid } from './grid';
 import { Pages, type Picture, SIGNATURE_HEIGHT } from './page';
 import { printable } from './pictures';
 import { refuseIfForged } from './proven';
-import { dotted, flagLines, paperNumber, resultCounts, stateLine, waiverLine } from './round-record';
+import {
+  dotted,
+  flagLines,
+  paperNumber,
+  resultCounts,
+  stateLine,
+  waiverLine,
+} from './round-record';
 import { roundLabelsIn } from './round-words';
 
 const lines = (...parts: (string | null)[]): string => parts.filter(Boolean).join('\n');

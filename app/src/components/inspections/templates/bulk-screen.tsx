@@ -2,6 +2,7 @@ import { checklistApi } from '@safety/domain/checklists/api';
 import { id } from '@safety/domain/common/fields';
 import { equipmentType } from '@safety/domain/equipment/api';
 import { bulkTemplateApi, MAX_PAIRS, pairsOf } from '@safety/domain/inspections/bulk';
+import { proofs } from '@safety/domain/inspections/proof';
 import { SCHEDULE_DEFAULTS, scheduleFields } from '@safety/domain/inspections/schedule-fields';
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,6 +21,7 @@ import { useZodForm } from '@/hooks/use-zod-form';
 import { AssignmentFields } from './assignment-fields';
 import { EquipmentField } from './equipment-field';
 import { scheduleOf } from './form-props';
+import { ProofFields } from './proof-fields';
 import { ScheduleFields, USUAL_REMINDER } from './schedule-fields';
 
 const bulkForm = scheduleFields.extend({
@@ -27,6 +29,7 @@ const bulkForm = scheduleFields.extend({
   areaIds: z.array(id).min(1),
   byName: z.boolean(),
   equipmentType: equipmentType.nullish(),
+  requires: proofs.optional(),
 });
 
 const BLANK: z.input<typeof bulkForm> = {
@@ -142,6 +145,7 @@ export function BulkTemplatesScreen(): ReactNode {
         <AssignmentFields {...scheduleOf(form)} noPersonLabel={t('inspections:bulk.heads')} />
       </Card>
       <ScheduleFields {...scheduleOf(form)} />
+      <ProofFields control={control} name="requires" />
     </EditorScreen>
   );
 }

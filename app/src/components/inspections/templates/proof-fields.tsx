@@ -1,28 +1,29 @@
 import { PROOF_NAMES, PROOFS } from '@safety/domain/inspections/proof';
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choices';
+import type { BoundProps } from '@/components/ui/field';
 import { useLanguage } from '@/lib/i18n';
 
-import type { TemplateFormProps } from './form-props';
-
 /** Folded away until it is asked for, so that a simple template stays short. */
-export function ProofFields({ form: { control } }: TemplateFormProps): ReactNode {
+export function ProofFields<Values extends FieldValues, Output>(
+  field: Pick<BoundProps<Values, Output>, 'control' | 'name'>,
+): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
-  if (useWatch({ control, name: 'requires' })?.length && !open) setOpen(true);
+  const chosen: string[] | undefined = useWatch(field);
+  if (chosen?.length && !open) setOpen(true);
   return open ? (
     <Card>
       <ChoiceField
         multiple
         optional
-        control={control}
-        name="requires"
+        {...field}
         label={t('proof:requires.label')}
         options={PROOFS.map((value) => ({
           value,

@@ -82,7 +82,7 @@ export function TemplateFields({
         />
         {children}
       </ScheduleFields>
-      <ProofFields form={form} />
+      <ProofFields control={form.control} name="requires" />
       {/* The field at fault may be scrolled out of sight. */}
       {Object.keys(form.formState.errors).length > 0 ? (
         <Text variant="secondary" className="text-error">
