@@ -113,6 +113,8 @@ test('offline on a round, a fix is lined up with its “before” photo and outl
 
   await page.getByTestId('after-take-photo').click();
   await expect(page.getByTestId('camera-guide').locator('img')).toBeVisible();
+  await expect(page.getByTestId('camera-shutter')).toBeEnabled();
+  await expect(page.getByTestId('camera').locator('video')).toHaveCSS('transform', 'none');
   await showScreen(page, 'camera-guide');
   await page.getByTestId('camera-guide-switch').click();
   await expect(page.getByTestId('camera-guide')).toHaveCount(0);

@@ -28,14 +28,15 @@ export const cameraAccess: CameraAccess = {
   async settle(viewfinder, mode = 'photo') {
     const video = previewIn(viewfinder);
     if (!video) return;
-    // Shows the whole frame, and not a webcam's mirror image, since that is what is kept.
+    // Shows the whole frame, since the whole frame is what is kept.
     video.style.objectFit = cameraAccess.fit;
-    video.style.transform = 'none';
     await until(() => video.readyState === video.HAVE_ENOUGH_DATA);
     const track = trackOf(video);
     await track?.applyConstraints(SIZES[mode]);
     const { width = 0, height = 0 } = track?.getSettings() ?? {};
     await until(() => video.videoWidth * video.videoHeight >= width * height);
+    // By now expo-camera has mirrored a webcam, though the picture that is kept is not mirrored.
+    video.style.transform = 'none';
   },
 
   fit: 'contain',
