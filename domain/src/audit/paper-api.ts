@@ -12,7 +12,7 @@ import { taskListView } from '../inspections/api';
 import { peopleListView } from '../organisations/people-api';
 import { auditListView } from './api';
 
-export const HAZARD_PAPERS = ['dossier', 'notice', 'acceptance', 'pack'] as const;
+export const HAZARD_PAPERS = ['dossier', 'notice', 'acceptance', 'reply', 'pack'] as const;
 export type HazardPaper = (typeof HAZARD_PAPERS)[number];
 
 export const MOST_ROWS = 200_000;
@@ -95,19 +95,23 @@ export const paperApi = {
  * A dismissed hazard has nothing to sign.
  */
 export function papersOf(
-  hazard: Pick<HazardDetail, 'state' | 'assigneeId' | 'rectifications'>,
+  hazard: Pick<HazardDetail, 'state' | 'assigneeId' | 'rectifications' | 'documentNumber'>,
 ): HazardPaper[] {
-  const due = { notice: hazard.assigneeId !== null, acceptance: hazard.rectifications.length > 0 };
-  return HAZARD_PAPERS.filter(
-    (paper) =>
-      paper === 'dossier' || paper === 'pack' || (due[paper] && hazard.state !== 'dismissed'),
-  );
+  const isLive = hazard.state !== 'dismissed';
+  const due: Record<HazardPaper, boolean> = {
+    dossier: true,
+    notice: isLive && hazard.assigneeId !== null,
+    acceptance: isLive && hazard.rectifications.length > 0,
+    reply: Boolean(hazard.documentNumber),
+    pack: true,
+  };
+  return HAZARD_PAPERS.filter((paper) => due[paper]);
 }
 
 export const paperNotDue = (): Refusal =>
   new Refusal(409, 'paper_not_due', {
-    zh: '指派后才有整改通知单，提交整改后才有验收单；已撤销的隐患两者都没有。',
-    en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification. A dismissed hazard has neither.',
+    zh: '指派后才有整改通知单，提交整改后才有验收单；已撤销的隐患两者都没有。只有外部检查发现的隐患才有回复报告。',
+    en: 'A notice needs an assignee, and an acceptance form needs a submitted rectification. A dismissed hazard has neither. Only a finding from outside has a reply report.',
   });
 
 export const noRoundsInMonth = (): Refusal =>

@@ -120,7 +120,15 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       {
         route: '/hazards/[id]',
         id: first(hazardApi.list, { state: 'rectifying', level: 'major' }),
-        sheets: ['move-plan', 'move-extend', 'move-regrade'],
+        sheets: [
+          'move-plan',
+          'move-extend',
+          'move-regrade',
+          'move-correct',
+          'move-comment',
+          'move-nudge',
+          'move-disclose',
+        ],
       },
       {
         route: '/hazards/[id]',

@@ -10,9 +10,11 @@ import { PaperRow } from './paper-row';
 
 export function HazardPapers({ hazard }: { hazard: HazardDetail }): ReactNode {
   const { t } = useTranslation();
+  const seesAll = useCan('scope.all');
+  const papers = papersOf(hazard).filter((kind) => kind !== 'reply' || seesAll);
   return useCan('records.read') ? (
     <Section title={t('paper:papers')}>
-      {papersOf(hazard).map((kind) => (
+      {papers.map((kind) => (
         <PaperRow
           key={kind}
           request={{ kind, hazardId: hazard.id }}

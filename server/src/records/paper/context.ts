@@ -1,5 +1,5 @@
 import type { Language } from '@safety/domain/common/language';
-import { formatInZone } from '@safety/domain/common/time';
+import { dayOf, formatInZone } from '@safety/domain/common/time';
 
 import type { Caller } from '../../platform/http/caller';
 import type { Platform } from '../../platform/services';
@@ -16,6 +16,10 @@ export interface ExportContext {
 export function localTime({ caller }: ExportContext, at: number | string | null): string {
   if (at === null) return '';
   return formatInZone(new Date(at).getTime(), caller.directory.organisation.timeZone);
+}
+
+export function localDay({ caller }: ExportContext, at: number | string): string {
+  return dayOf(new Date(at).getTime(), caller.directory.organisation.timeZone);
 }
 
 /** Who made the document and when, and the zone that its times are in. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { can } from '@safety/domain/accounts/access';
 import type { AuditFilter } from '@safety/domain/audit/api';
 import {
   type ExportJob,
@@ -16,6 +17,7 @@ import {
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { found } from '@safety/domain/common/refusal';
 import { dayOf } from '@safety/domain/common/time';
+import { officerNeeded } from '@safety/domain/hazards/follow-up-refusals';
 import { departmentName } from '@safety/domain/organisations/directory';
 
 import { loadHazard } from '../../hazards/access';
@@ -46,6 +48,7 @@ const FORMATS: Record<ExportKind, typeof PDF> = {
   round: PDF,
   month: PDF,
   team: PDF,
+  reply: PDF,
   pack: { extension: 'zip', type: 'application/zip' },
   ledger: XLSX,
   events: XLSX,
@@ -73,6 +76,8 @@ async function subjectFor(db: Database, caller: Caller, request: ExportRequest):
     const row = await loadHazard(db, caller, request.hazardId);
     if (!papersOf(await hazardDetail(db, caller, row, [])).includes(request.kind))
       throw paperNotDue();
+    // A head may not see all of a document's findings, and a reply must leave none out.
+    if (request.kind === 'reply' && !can(caller, 'scope.all')) throw officerNeeded();
     const { subject, departmentId, areaId } = aboutHazard(row);
     return { tag: row.number, subject, departmentId, areaId };
   }

@@ -8,7 +8,8 @@ import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { SYSTEM_NAME } from '@safety/domain/audit/wording';
 import type { Bilingual } from '@safety/domain/common/language';
 import { formatYuan } from '@safety/domain/common/money';
-import { HAZARD_STEP_NAMES } from '@safety/domain/hazards/events';
+import { HAZARD_STEP_NAMES, hazardFields } from '@safety/domain/hazards/events';
+import { RECHECK_NAME, RECHECK_RESULT_NAMES } from '@safety/domain/hazards/follow-up';
 import {
   assignments,
   deadlineChanges,
@@ -27,11 +28,12 @@ import { categoryName } from '@safety/domain/organisations/categories';
 
 import { signingKey } from '../../audit/seals';
 import { fingerprintOf } from '../../audit/signing';
+import { RECHECK_FILES } from '../../hazards/views';
 import type { HazardCase } from './case';
-import { type ExportContext, exportedByLine, localTime } from './context';
-import { type Fact, Pages, type Picture, SIGNATURE_HEIGHT, type Statement } from './page';
-import { picturesOf, signatureOf } from './pictures';
-import { labelsIn } from './words';
+import { type ExportContext, exportedByLine, localDay, localTime } from './context';
+import { type Fact, Pages, SIGNATURE_HEIGHT, type Statement } from './page';
+import { beforeAndAfter, picturesOf, signatureOf } from './pictures';
+import { labelsIn, REGULATORY_FIELDS } from './words';
 
 /** What every form begins with: the facts and the plan, and between them the photos as found. */
 async function opening(
@@ -56,9 +58,10 @@ async function opening(
     [label.category, categoryName(hazard.category)[language]],
     [label.department, hazard.departmentName],
     [label.location, hazard.area],
-    [label.reporter, hazard.reporterName],
+    [label.reporter, hazard.finder ?? hazard.reporterName],
+    [label.registrar, hazard.finder && hazard.reporterName],
     [label.source, SOURCE_NAMES[hazard.source][language]],
-    [label.found, localTime(context, hazard.foundAt)],
+    [label.found, (hazard.finder ? localDay : localTime)(context, hazard.foundAt)],
     [label.received, localTime(context, hazard.createdAt)],
     [label.rectifier, hazard.assigneeName],
     [label.state, STATE_NAMES[hazard.state][language]],
@@ -69,6 +72,7 @@ async function opening(
     [label.position, hazard.lat === null ? null : `${hazard.lat}, ${hazard.lng}`],
     [label.method, hazard.fixedOnTheSpot ? label.onTheSpot : null],
     [label.missingFiles, subject.missing.map((file) => file.label).join(', ')],
+    ...REGULATORY_FIELDS.map((name): Fact => [hazardFields[name][language], hazard[name]]),
     ...moreFacts,
   ]);
   // The acceptance form sets these beside the photos of the work.
@@ -153,6 +157,17 @@ export async function dossier(context: ExportContext, subject: HazardCase): Prom
       pages.facts([...verdict.decision, ...verdict.words]);
     }
   }
+  const { recheck } = hazard;
+  if (recheck?.result) {
+    pages.heading(RECHECK_NAME[language]);
+    pages.facts([
+      [hazardFields.recheckResult[language], RECHECK_RESULT_NAMES[recheck.result][language]],
+      [label.actor, recheck.byName],
+      [label.time, time(recheck.at)],
+      [label.details, recheck.note],
+    ]);
+    pages.pictures(await picturesOf(context, subject, RECHECK_FILES));
+  }
   if (told.length > 0) pages.heading(label.alerts);
   pages.list(told.map((sentAlert) => sentAlertFact(context, sentAlert)));
   const steps: Record<string, Bilingual> = HAZARD_STEP_NAMES;
@@ -207,17 +222,9 @@ export async function acceptanceForm(context: ExportContext, subject: HazardCase
   const latest = subject.hazard.rectifications.at(-1);
   if (!latest) throw paperNotDue();
   const pages = await opening(context, subject, 'acceptance');
-  const captioned = async (stage: string, attemptId: string | null): Promise<Picture[]> =>
-    (await picturesOf(context, subject, attemptId)).map(({ jpeg, caption }) => ({
-      jpeg,
-      caption: `${stage} · ${caption}`,
-    }));
   pages.heading(label.attempt);
   pages.facts(workFacts(context, latest));
-  pages.pictures([
-    ...(await captioned(label.before, null)),
-    ...(await captioned(label.after, latest.id)),
-  ]);
+  pages.pictures(await beforeAndAfter(context, subject, latest));
   const verdict = verdictOn(context, latest);
   const signature = latest.signature && (await signatureOf(context, subject, latest.id));
   pages.signed({ ...verdict, words: [totalCost(context, subject.hazard), ...verdict.words] }, () =>

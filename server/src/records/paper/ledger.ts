@@ -6,6 +6,8 @@ import { spanOf } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
 import { FIGURE_NAMES, FIGURES, figuresOf, sumOfFigures } from '@safety/domain/dashboard/figures';
 import type { HazardFilter } from '@safety/domain/hazards/api';
+import { hazardFields } from '@safety/domain/hazards/events';
+import { RECHECK_RESULT_NAMES } from '@safety/domain/hazards/follow-up';
 import { deadlineHistory } from '@safety/domain/hazards/history';
 import {
   LEVEL_NAMES,
@@ -28,7 +30,7 @@ import type { Caller } from '../../platform/http/caller';
 import type { ExportContext } from './context';
 import { countByLevel, howMany, REGRADE_NAMES, REGRADES } from './counting';
 import { listSubtitle } from './filter-text';
-import { labelsIn } from './words';
+import { labelsIn, REGULATORY_FIELDS } from './words';
 import { type Cell, workbook } from './workbook';
 
 const BATCH = 100;
@@ -78,7 +80,7 @@ function columnsOf({
     [label.number, 15, (it) => it.number],
     [label.found, 12, (it) => day(it.foundAt)],
     [label.source, 12, (it) => SOURCE_NAMES[it.source][language]],
-    [label.reporter, 12, (it) => it.reporterName],
+    [label.reporter, 12, (it) => it.finder ?? it.reporterName],
     [label.department, 16, (it) => departmentName(directory, it.departmentId)],
     [label.location, 18, (it) => it.area],
     [label.description, 44, (it) => `${it.title}\n${it.description}`.trim()],
@@ -103,6 +105,16 @@ function columnsOf({
     [label.receivedOn, 12, (it) => day(it.createdAt)],
     [label.defaultDeadline, 12, (it) => it.defaultDeadline],
     [label.missedDeadlines, 14, (it) => it.missedDeadlines.join('\n')],
+    ...REGULATORY_FIELDS.map((name): [string, number, (entry: Entry) => Cell] => [
+      hazardFields[name][language],
+      16,
+      (it) => it[name],
+    ]),
+    [
+      hazardFields.recheckResult[language],
+      12,
+      (it) => it.recheckResult && RECHECK_RESULT_NAMES[it.recheckResult][language],
+    ],
   ];
 }
 

@@ -7,6 +7,7 @@ import { ledger } from './ledger';
 import { monthSheet } from './month-sheet';
 import { listSheet } from './list-sheet';
 import { evidencePack, provenEvents } from './pack';
+import { replyReport } from './reply';
 import { roundRecord } from './round-record';
 import { statistics } from './statistics';
 import { teamReport } from './team-report';
@@ -23,6 +24,7 @@ export async function makeExport(
   if (request.kind === 'round') return [await roundRecord(context, request.taskId)];
   if (request.kind === 'month') return [await monthSheet(context, request)];
   if (request.kind === 'team') return [await teamReport(context, request.teamId)];
+  if (request.kind === 'reply') return [await replyReport(context, request.hazardId)];
   const subject = await loadCase(context, request.hazardId);
   if (request.kind === 'pack') return evidencePack(context, subject);
   // A lost picture is marked on the form, and must not stop it.

@@ -70,3 +70,20 @@ export function signatureOf(
     signatures.filter((file) => file.attemptId === attemptId),
   );
 }
+
+export async function beforeAndAfter(
+  context: ExportContext,
+  subject: HazardCase,
+  attempt: { id: string } | undefined,
+): Promise<Picture[]> {
+  const label = labelsIn(context.language);
+  const captioned = async (stage: string, attemptId: string | null): Promise<Picture[]> =>
+    (await picturesOf(context, subject, attemptId)).map(({ jpeg, caption }) => ({
+      jpeg,
+      caption: `${stage} · ${caption}`,
+    }));
+  return [
+    ...(await captioned(label.before, null)),
+    ...(attempt ? await captioned(label.after, attempt.id) : []),
+  ];
+}

@@ -39,8 +39,8 @@ const WORDS = {
     en: 'A hazard counts as found when its report was received, and as fixed when it was accepted. Money counts when the work was submitted.',
   },
   corrections: {
-    zh: '排查按上报时的等级计。撤销和等级调整计入发生的当期，不改动往期。部门按导出时的隶属关系汇总，合计中每条隐患只计一次。',
-    en: 'A hazard is found at the level of its report. A dismissal or a regrade counts in the period in which it was made, never an earlier one. Departments are grouped as at the export, and the total counts each hazard once.',
+    zh: '排查按上报时的等级计。撤销和等级调整计入发生的当期，不改动往期。隐患计入其期末所在的部门。部门按导出时的隶属关系汇总，合计中每条隐患只计一次。',
+    en: 'A hazard is found at the level of its report. A dismissal or a regrade counts in the period in which it was made, never an earlier one. A hazard counts in the department that had it when the period ended. Departments are grouped as at the export, and the total counts each hazard once.',
   },
 } satisfies Record<string, Bilingual>;
 

@@ -63,6 +63,13 @@ const LABELS = {
   actor: ['操作人', 'Person'],
   event: ['事件', 'Event'],
   details: ['详情', 'Details'],
+  registrar: ['登记人', 'Registered by'],
+  progress: ['整改进展', 'Progress'],
+  dismissal: ['撤销理由', 'Why it was dismissed'],
+  lateness: ['是否按期', 'On time'],
+  missedOrder: ['未在责令期限内完成验收', 'Not accepted by the ordered deadline'],
+  chiefSigns: ['主要负责人（签字）', 'Director’s signature'],
+  stamp: ['单位（盖章）', 'Organisation’s stamp'],
   total: ['合计', 'Total'],
   receivedOn: ['上报日期', 'Date received'],
   directorSigns: [
@@ -87,3 +94,12 @@ export function inLanguage<Key extends string>(
 export function labelsIn(language: Language): Labels {
   return inLanguage(LABELS, language);
 }
+
+/** A hazard's facts for the regulator. Their labels are the audit record's. */
+export const REGULATORY_FIELDS = [
+  'documentNumber',
+  'orderedDeadline',
+  'clause',
+  'regulatorToldOn',
+  'congressToldOn',
+] as const;

@@ -45,8 +45,11 @@ function cellXml(cell: Cell, at: string, textStyle: number): string {
   return `<c r="${at}" s="${textStyle}" t="inlineStr"><is>${text}</is></c>`;
 }
 
-/** No sheet here has more than 26 columns. */
-const letterOf = (column: number): string => String.fromCharCode(65 + column);
+/** A to Z, then AA, AB and so on. */
+function letterOf(column: number): string {
+  const first = column < 26 ? '' : letterOf(Math.floor(column / 26) - 1);
+  return first + String.fromCharCode(65 + (column % 26));
+}
 
 async function* sheetXml({ above, below = [], columns, batches }: Sheet): AsyncGenerator<string> {
   let rows = 0;

@@ -154,6 +154,7 @@ test('a hazard offers the moves that the server gave, and no others', () => {
 
   expect(screen.getByTestId('hazard-state')).toHaveTextContent('Awaiting acceptance');
   expect(screen.getAllByTestId(/^move-/).map(({ props }) => props.testID)).toEqual([
+    'move-comment',
     'move-reject',
     'move-accept',
   ]);
