@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { httpUrl } from '../platform/settings';
 
 const TIME_TO_ANSWER = 10 * SECOND;
+const LONGEST_ANSWER = 256 * 1024;
 
 /** What a template can show. What an alert lacks, such as a round's level, is empty. */
 export type Params = Record<keyof Facts | 'time' | 'link', string>;
@@ -77,12 +78,30 @@ function unreachable(error: Error): never {
   throw new SendFailure('unavailable', error.name === 'TimeoutError' ? 'TIMEOUT' : code);
 }
 
+/** Shown the far end's own words, which must not be logged or stored. */
+export type OnAnswer = (answer: { status: number; body: string }) => void;
+
+async function startOf({ body }: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let bytes = 0;
+  for await (const chunk of body ?? []) {
+    chunks.push(chunk);
+    if ((bytes += chunk.length) > LONGEST_ANSWER) break;
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
+}
+
 /** The body of a 2xx answer. A redirect is a failure, so nothing goes where it was not sent. */
-export async function callGateway(url: URL | string, init: RequestInit = {}): Promise<string> {
+export async function callGateway(
+  url: URL | string,
+  init: RequestInit = {},
+  onAnswer?: OnAnswer,
+): Promise<string> {
   const signal = AbortSignal.timeout(TIME_TO_ANSWER);
   const response = await fetch(url, { ...init, redirect: 'manual', signal }).catch(unreachable);
-  const text = await response.text().catch(unreachable);
-  if (response.ok) return text;
+  const body = await startOf(response).catch(unreachable);
+  onAnswer?.({ status: response.status, body });
+  if (response.ok) return body;
   const pause = retryAfterMs(response.headers.get('retry-after'), Date.now());
   throw new SendFailure(faultOf(response.status), `HTTP ${response.status}`, pause);
 }
