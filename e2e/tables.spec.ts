@@ -13,7 +13,7 @@ test('25 hazards are picked one by one and assigned within 30 clicks', async ({ 
   for (let count = 1; count <= 25; count++)
     await plant.hazard('reported', { title: `Leak ${count}` });
   const page = await open(plant.officer, '/hazards', { viewport });
-  await expect(rows(page).nth(19)).toBeInViewport({ ratio: 1 });
+  await expect(rows(page).nth(19).getByRole('cell').first()).toBeInViewport({ ratio: 1 });
   await page.evaluate(() => {
     window.clicks = 0;
     addEventListener('pointerdown', () => window.clicks++, true);

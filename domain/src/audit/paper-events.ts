@@ -16,7 +16,7 @@ export const PAPER_NAMES: Record<ExportKind, Bilingual> = {
   hazards: { zh: '隐患列表', en: 'Hazard list' },
   rounds: { zh: '巡检列表', en: 'Round list' },
   alarms: { zh: '报警列表', en: 'Alarm list' },
-  equipment: { zh: '设备列表', en: 'Equipment list' },
+  equipment: { zh: '器材列表', en: 'Equipment list' },
   people: { zh: '人员列表', en: 'People list' },
   statistics: { zh: '隐患排查治理统计表', en: 'Hazard statistics' },
 };
@@ -36,7 +36,7 @@ export const paperCatalogue = {
     hazards: { zh: '导出了隐患列表', en: 'exported the hazard list', alone: true },
     rounds: { zh: '导出了巡检列表', en: 'exported the round list', alone: true },
     alarms: { zh: '导出了报警列表', en: 'exported the alarm list', alone: true },
-    equipment: { zh: '导出了设备列表', en: 'exported the equipment list', alone: true },
+    equipment: { zh: '导出了器材列表', en: 'exported the equipment list', alone: true },
     people: { zh: '导出了人员列表', en: 'exported the people list', alone: true },
     statistics: { zh: '导出了统计表：', en: 'exported the statistics for' },
   },

@@ -24,7 +24,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     areaId: AREA,
     equipmentId: {
       kind: 'subject',
-      name: { zh: '设备', en: 'Equipment' },
+      name: { zh: '器材', en: 'Equipment' },
       nameIn: ({ equipmentName }) => equipmentName,
       byLink: true,
     },
@@ -74,7 +74,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'level',
       name: LEVEL,
-      width: 80,
+      width: 76,
       sortable: true,
       filters: ['level'],
       value: ({ level }, { language }) => LEVEL_NAMES[level][language],
@@ -82,7 +82,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'title',
       name: { zh: '标题', en: 'Title' },
-      width: 232,
+      width: 224,
       grows: true,
       sortable: true,
       filters: ['q'],
@@ -91,7 +91,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'state',
       name: STATE,
-      width: 96,
+      width: 108,
       sortable: true,
       filters: ['state'],
       value: ({ state }, { language }) => STATE_NAMES[state][language],
@@ -107,7 +107,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'department',
       name: DEPARTMENT.name,
-      width: 112,
+      width: 124,
       sortable: true,
       filters: ['departmentId'],
       value: ({ departmentName }) => departmentName,
@@ -115,7 +115,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'assignee',
       name: ASSIGNEE,
-      width: 100,
+      width: 108,
       sortable: true,
       filters: ['assigneeId'],
       value: ({ assigneeName }) => assigneeName,
@@ -123,7 +123,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'deadline',
       name: { zh: '期限', en: 'Deadline' },
-      width: 104,
+      width: 116,
       sortable: true,
       filters: ['deadlineFrom', 'deadlineTo', 'overdue', 'closure'],
       value: ({ deadline }) => deadline,
@@ -131,7 +131,7 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
     {
       key: 'reported',
       name: { zh: '上报日期', en: 'Reported' },
-      width: 104,
+      width: 100,
       sortable: true,
       filters: ['from', 'to'],
       value: ({ createdAt }, reader) => timeCell(createdAt, reader, 'yyyy-MM-dd'),

@@ -126,7 +126,7 @@ export function ListScreen<Row extends { id: string | number }, Shown extends Li
   );
   const toolbar = wide ? (
     <View className="-mt-1 flex-row flex-wrap items-center gap-x-2 pb-1">
-      <View className="mr-1 w-88">{search}</View>
+      <View className="mr-1 max-w-88 grow basis-48">{search}</View>
       {pills}
     </View>
   ) : (

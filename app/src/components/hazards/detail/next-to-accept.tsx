@@ -1,4 +1,3 @@
-import { useAtSide } from '@/components/common/screen';
 import { hazardApi } from '@safety/domain/hazards/api';
 import type { Hazard, HazardDetail } from '@safety/domain/hazards/views';
 import { router } from 'expo-router';
@@ -6,6 +5,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAtSide } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';

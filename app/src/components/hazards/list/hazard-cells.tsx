@@ -1,6 +1,7 @@
 import type { Hazard } from '@safety/domain/hazards/views';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,8 +18,8 @@ function TitleCell({ hazard }: { hazard: Hazard }): ReactNode {
     <>
       <CellText text={title} className={closedAt ? undefined : 'font-medium text-heading'} />
       {hazard.repeat ? (
-        <View>
-          <CellBadge text={t('hazards:repeat.badge')} tone="warning" />
+        <View role="img" aria-label={t('hazards:repeat.badge')}>
+          <Icon as={Repeat} size={14} color="warning" />
         </View>
       ) : null}
       {level > 0 && !closedAt ? (

@@ -20,6 +20,7 @@ import { useRounds } from '../use-rounds';
 import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
 import { RoundRecord } from './round-record';
+import { RoundToWalk } from './round-to-walk';
 import { WalkingScreen } from './walking-screen';
 
 export function RoundScreen({ id }: { id: string }): ReactNode {
@@ -53,7 +54,8 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
   }, [queued?.refusal, refetch]);
 
   const offered = Boolean(own || fetched?.offered);
-  if (task && offered && !atSide && isOutstanding(task) && !opensLater(task, now)) {
+  if (task && offered && isOutstanding(task) && !opensLater(task, now)) {
+    if (atSide) return <RoundToWalk task={task} />;
     return <WalkingScreen task={task} />;
   }
   return (
