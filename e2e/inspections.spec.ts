@@ -319,7 +319,9 @@ test('a hazard that is already open can be linked offline, though Tasks was neve
   await createTemplate(plant);
   const known = await plant.hazard();
   const worker = await open(plant.worker, '/settings');
-  await worker.waitForFunction(() => Object.values(localStorage).join().includes('"limit":20'));
+  await worker.waitForFunction(() =>
+    Object.values(localStorage).join().includes(':id/open-hazards'),
+  );
   await worker.route('**/api/**', (route) => route.abort());
   await worker.goto(`/scan/${plant.area.id}`);
   await worker.getByTestId('point-0-hazard').click();
