@@ -6,7 +6,7 @@ import { type Bilingual, LANGUAGES } from '../common/language';
 import { Refusal } from '../common/refusal';
 import { alarmListView } from '../devices/alarm-api';
 import { equipmentListView } from '../equipment/api';
-import { hazardFilter, hazardListView } from '../hazards/api';
+import { hazardFilter, hazardListView } from '../hazards/filter';
 import type { HazardDetail } from '../hazards/views';
 import { taskListView } from '../inspections/api';
 import { peopleListView } from '../organisations/people-api';

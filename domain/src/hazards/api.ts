@@ -1,129 +1,18 @@
 import { z } from 'zod';
 
 import { type Endpoint, endpoint } from '../common/endpoint';
-import {
-  day,
-  flag,
-  id,
-  latitude,
-  longitude,
-  pageOf,
-  pageQuery,
-  requiredText,
-  text,
-  yuan,
-} from '../common/fields';
-import { isReversed, periodFilter, REVERSED_PERIOD } from '../common/period';
-import { withMessage } from '../common/validation';
-import { FIGURES } from '../dashboard/figures';
-import { evidenceApi, filesFields, givesFilesOneWay, mediaKey, mediaKeys } from '../evidence/api';
-import { sortBy } from '../lists/model';
-import { departmentGroup } from '../organisations/department-groups';
+import { day, id, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { evidenceApi, mediaKey, mediaKeys } from '../evidence/api';
 import { person } from '../organisations/people-api';
-import { CLOSURES, HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from './model';
-import { documentNumber, outsideFinding } from './outside';
+import { hazardListView } from './filter';
+import { HAZARD_LEVELS } from './model';
+import { documentNumber } from './outside';
 import { PLAN_PARTS } from './plan';
+import { attemptFields, newHazard, reportFields } from './report';
 import { hazard, hazardDetail } from './views';
 
 const reason = requiredText(1000);
 const instructions = text(1000).optional();
-
-/** Everything in a report but its media, which a form holds as files and not yet as keys. */
-export const reportFields = z
-  .object({
-    title: requiredText(100),
-    description: text(2000).default(''),
-    level: z.enum(HAZARD_LEVELS),
-    category: requiredText(40),
-    areaId: id.nullish(),
-    /** A place in words, when it is none of the listed areas. */
-    area: text(100).nullish(),
-    /** Used only with a place in words, by a reporter who has no department. */
-    departmentId: id.nullish(),
-    /** The item of equipment that it is about. Its area counts when no `areaId` is given. */
-    equipmentId: id.nullish(),
-    lat: latitude.nullish(),
-    lng: longitude.nullish(),
-    /** For `POST /hazards`, by a safety officer, leader or admin. */
-    outside: outsideFinding.nullish(),
-  })
-  .refine(
-    ({ areaId, area, equipmentId }) => Boolean(areaId || area || equipmentId),
-    withMessage({ zh: '请选择区域或填写地点', en: 'Pick an area or type the place' }, ['area']),
-  );
-
-// Evidence and alerts are keyed by id alone, so a hazard must not take an alarm's id.
-const madeId = id.refine(
-  (value) => !/^(alarm|grid)-/.test(value),
-  withMessage({ zh: '不能以 alarm- 或 grid- 开头', en: 'This cannot start with alarm- or grid-' }),
-);
-
-export const attemptFields = z.object({ note: text(2000).default(''), costYuan: yuan.default(0) });
-
-export const newHazard = reportFields
-  .safeExtend({
-    id: madeId.optional(),
-    ...filesFields,
-    /** The reporter's own work on a general hazard, which then awaits acceptance at once. */
-    fix: attemptFields.extend(filesFields).check(givesFilesOneWay).optional(),
-  })
-  .check(givesFilesOneWay);
-export type NewHazard = z.output<typeof newHazard>;
-
-/** `from` and `to` are the first and last day that the server received them on. */
-export const hazardFilter = periodFilter
-  .safeExtend({
-    state: z.enum([...HAZARD_STATES, 'open']).optional(),
-    level: z.enum(HAZARD_LEVELS).optional(),
-    /** Includes the departments beneath it. */
-    departmentId: id.optional(),
-    group: departmentGroup.optional(),
-    areaId: id.optional(),
-    equipmentId: id.optional(),
-    category: text(40).optional(),
-    source: z.enum(HAZARD_SOURCES).optional(),
-    assigneeId: id.optional(),
-    reporterId: id.optional(),
-    deadlineFrom: day.optional(),
-    deadlineTo: day.optional(),
-    withCost: flag.optional(),
-    /** Reported by, or assigned to, the caller. */
-    mine: flag.optional(),
-    /** The caller has the next move. */
-    waiting: flag.optional(),
-    overdue: flag.optional(),
-    closure: z.enum(CLOSURES).optional(),
-    /** One of three or more of a category in one area or item within 90 days. */
-    repeat: flag.optional(),
-    /** Lists instead the hazards behind that figure of the period. */
-    figure: z.enum(FIGURES).optional(),
-    /** Words that are each somewhere on the hazard as it now stands. */
-    q: text(100).optional(),
-  })
-  .refine(
-    ({ deadlineFrom: from, deadlineTo: to }) => !isReversed({ from, to }),
-    withMessage(REVERSED_PERIOD, ['deadlineTo']),
-  );
-export type HazardFilter = z.output<typeof hazardFilter>;
-
-export const hazardListView = hazardFilter.safeExtend({
-  sort: sortBy([
-    'number',
-    'level',
-    'title',
-    'state',
-    'area',
-    'department',
-    'assignee',
-    'deadline',
-    'reported',
-    'category',
-    'source',
-    'reporter',
-    'cost',
-  ]),
-});
-export type HazardListView = z.output<typeof hazardListView>;
 
 const seen = z.object({ version: z.number().int().optional() });
 

@@ -1,5 +1,5 @@
 import { FIGURE_NAMES } from '../dashboard/figures';
-import { type HazardListView, hazardListView } from '../hazards/api';
+import { type HazardListView, hazardListView } from '../hazards/filter';
 import { CLOSURE_NAMES, LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES } from '../hazards/model';
 import type { Hazard } from '../hazards/views';
 import { categoryName } from '../organisations/categories';

@@ -1,7 +1,7 @@
 import { type Period, spanOf } from '@safety/domain/common/period';
 import type { Trends } from '@safety/domain/dashboard/api';
 import { figuresOf, twelveMonthsTo } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 
 import { hazardsDuring } from '../hazards/figures';
 import { filteredHazards } from '../hazards/filters';

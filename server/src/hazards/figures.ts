@@ -1,6 +1,6 @@
 import type { Span } from '@safety/domain/common/period';
 import type { CountedHazard } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 
 import { inGroup } from '../organisations/department-groups';
 import type { Database } from '../platform/db/tables';

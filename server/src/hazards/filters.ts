@@ -3,7 +3,8 @@ import type { AnswerOf } from '@safety/domain/common/endpoint';
 import { type Span, spanOf } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
 import type { Figure } from '@safety/domain/dashboard/figures';
-import type { hazardApi, HazardFilter } from '@safety/domain/hazards/api';
+import type { hazardApi } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 

@@ -1,7 +1,8 @@
 import type { QueryOf } from '@safety/domain/common/endpoint';
 import type { Page } from '@safety/domain/common/fields';
 import type { Language } from '@safety/domain/common/language';
-import type { hazardApi, HazardFilter } from '@safety/domain/hazards/api';
+import type { hazardApi } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from '@safety/domain/hazards/model';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { categoryName } from '@safety/domain/organisations/categories';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { NewHazard } from '@safety/domain/hazards/api';
+import type { NewHazard } from '@safety/domain/hazards/report';
 import { acceptorsOf, type HazardFacts } from '@safety/domain/hazards/moves';
 import { nobodyToAcceptOwnFix, notFixableOnTheSpot } from '@safety/domain/hazards/refusals';
 import type { Hazard } from '@safety/domain/hazards/views';

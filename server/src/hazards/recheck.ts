@@ -1,6 +1,6 @@
-import type { NewHazard } from '@safety/domain/hazards/api';
 import { RECHECK_NAME, recheckDueAt } from '@safety/domain/hazards/follow-up';
 import { objectionTo } from '@safety/domain/hazards/moves';
+import type { NewHazard } from '@safety/domain/hazards/report';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import type { ObligationKind } from '../obligations/kind';

@@ -4,7 +4,6 @@ import { idReused } from '@safety/domain/common/refusal';
 import { dayOf, toIso } from '@safety/domain/common/time';
 import { equipmentNameIn } from '@safety/domain/equipment/register';
 import { nextReview } from '@safety/domain/hazards/agenda';
-import type { NewHazard } from '@safety/domain/hazards/api';
 import {
   defaultDeadline,
   foundAtOf,
@@ -12,6 +11,7 @@ import {
   type HazardSource,
 } from '@safety/domain/hazards/model';
 import { departmentNeeded } from '@safety/domain/hazards/refusals';
+import type { NewHazard } from '@safety/domain/hazards/report';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { departmentName, type Directory } from '@safety/domain/organisations/directory';
 import { unknownChoice } from '@safety/domain/organisations/refusals';

@@ -1,6 +1,6 @@
 import { toYuan } from '@safety/domain/common/money';
 import { spanOf } from '@safety/domain/common/period';
-import type { HazardFilter } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import type { Database } from '../platform/db/tables';

@@ -1,6 +1,6 @@
 import type { Period } from '@safety/domain/common/period';
 import type { Figure } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import type { Href } from 'expo-router';
 
 /** The filter that narrows a list to what one tally counts. */

@@ -1,4 +1,4 @@
-import { attemptFields } from '@safety/domain/hazards/api';
+import { attemptFields } from '@safety/domain/hazards/report';
 import type { ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

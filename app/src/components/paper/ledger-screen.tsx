@@ -1,7 +1,7 @@
 import { PAPER_NAMES } from '@safety/domain/audit/paper-events';
 import { isReversed } from '@safety/domain/common/period';
 import { FIGURE_NAMES, FIGURES } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { HAZARD_LEVELS, LEVEL_NAMES } from '@safety/domain/hazards/model';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

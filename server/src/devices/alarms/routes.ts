@@ -4,7 +4,7 @@ import { needsClearing, outcomeClears } from '@safety/domain/devices/alarm-rules
 import { isUndecided } from '@safety/domain/devices/model';
 import { alreadyAcknowledged, notConcluded, stillReported } from '@safety/domain/devices/refusals';
 import type { Alarm } from '@safety/domain/devices/views';
-import type { NewHazard } from '@safety/domain/hazards/api';
+import type { NewHazard } from '@safety/domain/hazards/report';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { sendEvidence } from '../../evidence/serve';

@@ -1,4 +1,5 @@
-import { hazardApi, type HazardFilter } from '@safety/domain/hazards/api';
+import { hazardApi } from '@safety/domain/hazards/api';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { stateAfter } from '@safety/domain/hazards/moves';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { HAZARD_LIST, SPENDING_LIST } from '@safety/domain/lists/hazards';

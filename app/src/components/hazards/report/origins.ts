@@ -1,6 +1,7 @@
 import type { Endpoint } from '@safety/domain/common/endpoint';
 import { alarmApi } from '@safety/domain/devices/alarm-api';
-import { hazardApi, type newHazard } from '@safety/domain/hazards/api';
+import { hazardApi } from '@safety/domain/hazards/api';
+import type { newHazard } from '@safety/domain/hazards/report';
 import type { Hazard } from '@safety/domain/hazards/views';
 import { taskApi } from '@safety/domain/inspections/api';
 import type { z } from 'zod';

@@ -1,6 +1,6 @@
 import { withMessage } from '@safety/domain/common/validation';
-import { type NewHazard, reportFields } from '@safety/domain/hazards/api';
 import { outsideFinding } from '@safety/domain/hazards/outside';
+import { type NewHazard, reportFields } from '@safety/domain/hazards/report';
 import { z } from 'zod';
 
 import { photos } from '@/components/evidence/photos-field';
