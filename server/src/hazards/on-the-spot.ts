@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { NewHazard } from '@safety/domain/hazards/report';
+import { defaultDeadline } from '@safety/domain/hazards/model';
 import { acceptorsOf, type HazardFacts } from '@safety/domain/hazards/moves';
 import { nobodyToAcceptOwnFix, notFixableOnTheSpot } from '@safety/domain/hazards/refusals';
+import type { NewHazard } from '@safety/domain/hazards/report';
 import type { Hazard } from '@safety/domain/hazards/views';
 
 import { attachOrPromise } from '../evidence/promises';
@@ -12,6 +13,7 @@ import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/services';
 import { applyMove, checkMove, type Effect } from './apply-move';
 import { attachTarget, attemptEffect } from './effects';
+import { todayFor } from './follow-up-effects';
 import { UNSET_COLUMNS } from './tables';
 import type { HazardRow } from './views';
 
@@ -40,10 +42,8 @@ export async function fixOnTheSpot(
   if (acceptorsOf(directory, facts, now).length === 0) throw nobodyToAcceptOwnFix();
   const id = randomUUID();
   const files = await attachOrPromise(platform, caller, fix, attachTarget(caller, found, id));
-  const takeOn = {
-    set: { assigneeId: userId, assignerId: userId },
-    writes: [guardAssignee(caller, userId)],
-  };
+  const guard = guardAssignee(caller, userId);
+  const latest = defaultDeadline(found.level, todayFor(caller));
 
   function step(
     was: HazardRow,
@@ -58,7 +58,12 @@ export async function fixOnTheSpot(
   }
 
   return (reported) => {
-    const assigned = step(reported, 'assign', takeOn);
+    // Nobody gives themselves more time, as they would with an ordered deadline that they typed.
+    const deadline = reported.deadline < latest ? reported.deadline : latest;
+    const assigned = step(reported, 'assign', {
+      set: { assigneeId: userId, assignerId: userId, deadline, originalDeadline: deadline },
+      writes: [guard],
+    });
     const started = step(assigned.row, 'start', {});
     const attempt = attemptEffect(caller, started.row, { ...fix, id }, files);
     const { writes, answer } = step(started.row, 'rectify', attempt);

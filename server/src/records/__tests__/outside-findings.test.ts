@@ -7,7 +7,8 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
-import { accept, move, rectify } from '../../hazards/__tests__/support';
+import { accept, detail, move, rectify } from '../../hazards/__tests__/support';
+import { verifyRecord } from '../verify/record';
 import { exportedSheet } from './sheet-support';
 
 const reason = 'Looked again';
@@ -67,6 +68,22 @@ test('whoever typed the ordered deadline cannot take the work on with it', async
   await move(plant.officer, 'assign', hazard, { assigneeId: plant.rectifier.id });
   await refused(move(plant.officer, 'reassign', hazard, own), 'own_deadline');
   expect((await move(plant.leader, 'reassign', hazard, own)).deadline).toBe('2027-03-31');
+});
+
+test.each([
+  ['2027-03-31', '2027-03-17'],
+  ['2027-03-12', '2027-03-12'],
+])('one ordered for %s that its registrar fixes on the spot is due on %s', async (ordered, due) => {
+  const fix = { media: [await plant.officer.photo()] };
+  const hazard = await register({ orderedDeadline: ordered }, { fix });
+  await move(plant.leader, 'reject', hazard, { reason });
+  expect(await detail(plant.officer, hazard)).toMatchObject({
+    state: 'rectifying',
+    deadline: due,
+    orderedDeadline: ordered,
+  });
+  await server.sweep();
+  expect((await verifyRecord(server.services, plant.orgId)).finding).toBeNull();
 });
 
 test("one reply covers a document's findings, and claims no more than was done", async () => {

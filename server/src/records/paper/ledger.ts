@@ -5,8 +5,8 @@ import { formatYuan, toYuan } from '@safety/domain/common/money';
 import { spanOf } from '@safety/domain/common/period';
 import { dayOf } from '@safety/domain/common/time';
 import { FIGURE_NAMES, FIGURES, figuresOf, sumOfFigures } from '@safety/domain/dashboard/figures';
-import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { hazardFields } from '@safety/domain/hazards/events';
+import type { HazardFilter } from '@safety/domain/hazards/filter';
 import { RECHECK_RESULT_NAMES } from '@safety/domain/hazards/follow-up';
 import { deadlineHistory } from '@safety/domain/hazards/history';
 import {
