@@ -1,4 +1,5 @@
 import type { Bilingual } from '@safety/domain/common/language';
+import { equipmentName } from '@safety/domain/equipment/model';
 import { LEVEL_NAMES, SOURCE_NAMES, STATE_NAMES } from '@safety/domain/hazards/model';
 import { categoryName, DEFAULT_CATEGORIES } from '@safety/domain/organisations/categories';
 import type { Directory } from '@safety/domain/organisations/directory';
@@ -20,7 +21,9 @@ const eb = expressionBuilder<Tables, 'hazards'>();
 export function searchTextOf(hazard: HazardRow): string {
   const { number, title, description, area, reporterName, finder, documentNumber } = hazard;
   const words = [number, title, description, area, reporterName, finder, documentNumber];
-  return searchable(words.filter(Boolean).join('\n'));
+  // An organisation's own category stays on its hazards after it has been taken off the list.
+  const category = !DEFAULT_CATEGORIES.includes(hazard.category) && hazard.category;
+  return searchable([...words, category].filter(Boolean).join('\n'));
 }
 
 type Named = [value: string, searchableName: string];
@@ -46,6 +49,10 @@ function namesIn(directory: Directory): Record<string, Named[]> {
     areaId: byId(directory.areas),
     departmentId: byId(directory.departments),
     assigneeId: byId(directory.members),
+    equipmentId: Array.from(directory.equipment, ([id, item]): Named => [
+      id,
+      searchable(equipmentName(item)),
+    ]),
   };
   namesByDirectory.set(directory, names);
   return names;
@@ -58,8 +65,8 @@ export function hasWords(directory: Directory, q: string): Condition {
     searchPatterns(q).map((pattern) => {
       const named = columns.flatMap(([column, names]): Condition[] => {
         const values = names.filter(([, name]) => name.includes(pattern));
-        // Written out, since short words can name more people than a query takes parameters.
-        const list = values.map(([value]) => (column === 'assigneeId' ? sql.lit(value) : value));
+        // Written out, since short words can name more people or items than a query takes parameters.
+        const list = values.map(([value]) => (column.endsWith('Id') ? sql.lit(value) : value));
         return list.length > 0 ? [sql`${sql.ref(column)} in (${sql.join(list)})`] : [];
       });
       return eb.or([...named, contains('searchText', pattern)]);

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
+import { addItem } from '../../equipment/__tests__/support';
 
 let server, plant, sun, area;
 beforeAll(async () => {
@@ -59,4 +60,10 @@ test('a hazard is no longer found by whoever held it before', async () => {
     body: { assigneeId: plant.rectifier.id, reason: 'On leave' },
   });
   expect([await found('孙维修'), await found('rectifier')]).toEqual(['', 'cable leak']);
+});
+
+test('a hazard is found by its item, and by a category that is no longer listed', async () => {
+  const { id: equipmentId } = await addItem(plant, { code: 'XHS-7', type: '消火栓' });
+  await plant.hazard('reported', { title: 'valve', equipmentId, category: '防汛' });
+  expect([await found('xhs-7'), await found('消火栓 防汛')]).toEqual(['valve', 'valve']);
 });
