@@ -1,9 +1,11 @@
 import { DAY } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
+import { organisationApi } from '@safety/domain/organisations/api';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
+import { addItem } from '../../equipment/__tests__/support';
 import { verifyRecord } from '../../records/verify/record';
 import { detail, move, toldOf, waitingOfKind } from './support';
 
@@ -44,6 +46,27 @@ test('three of a category in one area within 90 days are repeats, while all thre
   expect(related.repeats.map(({ id }) => id)).toEqual([other.id, second.id]);
   await move(plant.officer, 'dismiss', other, { reason });
   expect(await repeats()).toEqual([]);
+});
+
+test('three of a category on one item are repeats, wherever the item stood', async () => {
+  const [pump, other] = [await addItem(plant), await addItem(plant)];
+  const report = async ({ id: equipmentId }, name) => {
+    const body = { name, departmentId: plant.workshop.id };
+    const area = await plant.admin.call(organisationApi.createArea, { body });
+    return plant.hazard('reported', { equipmentId, areaId: area.id });
+  };
+  const repeats = async () =>
+    (await plant.officer.call(hazardApi.list, { query: { repeat: true } })).items.map(
+      ({ id }) => id,
+    );
+  const [first, second] = [await report(pump, 'North'), await report(pump, 'South')];
+  await report(other, 'East');
+  expect(await repeats()).toEqual([]);
+
+  const third = await report(pump, 'West');
+  expect(await repeats()).toEqual([third.id, second.id, first.id]);
+  const { related } = await detail(plant.head, third);
+  expect(related.repeats.map(({ id }) => id)).toEqual([second.id, first.id]);
 });
 
 describe('a closed major hazard', () => {

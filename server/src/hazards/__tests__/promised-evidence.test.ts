@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { paperApi } from '@safety/domain/audit/paper-api';
 import { recordsApi } from '@safety/domain/audit/records-api';
 import { DAY, HOUR, toIso } from '@safety/domain/common/time';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { gridApi } from '@safety/domain/grid/api';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -14,6 +15,7 @@ import { photoBytes, uploadForm } from '../../__tests__/support/media';
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 import { startSmsReceiver } from '../../alerts/__tests__/support/sms-receiver';
+import { addDevice } from '../../devices/__tests__/support';
 import { made, scene } from '../../evidence/__tests__/clips';
 import { addCell, createDistrict, place, raise } from '../../grid/__tests__/support';
 import { StoreUnavailable } from '../../platform/files/store';
@@ -110,6 +112,24 @@ test('a grid officer’s files follow their report into the enterprise', async (
     400,
     'not_fixable_on_the_spot',
   );
+  await expectIntact();
+});
+
+test("an alarm's report concludes it at once, and its files follow", async () => {
+  const device = await addDevice(server, plant);
+  await device.alarm({ type: 'gas', value: 30 });
+  const [{ id }] = await device.alarms();
+  const files = await photosToFollow(2);
+  const body = await plant.reportBody(plant.head, promising(files));
+  const hazard = await plant.head.call(alarmApi.reportHazard, { params: { id }, body });
+  expect(await plant.head.call(alarmApi.get, { params: { id } })).toMatchObject({
+    outcome: 'hazard',
+    hazardNumber: hazard.number,
+  });
+  expect(await detail(plant.head, hazard)).toMatchObject({ evidencePending: 2, media: [] });
+
+  for (const file of files) await sendFile(plant.head, hazard, file);
+  expect(await detail(plant.head, hazard)).toMatchObject({ evidencePending: 0, media: [{}, {}] });
   await expectIntact();
 });
 
