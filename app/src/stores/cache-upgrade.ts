@@ -7,9 +7,13 @@ import { taskApi } from '@safety/domain/inspections/api';
 import { SCHEDULE_DEFAULTS } from '@safety/domain/inspections/schedule-fields';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { EMPTY_ROSTER } from '@safety/domain/shifts/roster';
+import { z } from 'zod';
 
-/** Raise it whenever an answer gains a field that a screen relies on, and fill that in below. */
-export const CACHE_FORMAT = 4;
+/**
+ * Raise it whenever an answer gains a field that a screen relies on. Fill that in below, unless
+ * one of `BLANKS` will do for it.
+ */
+export const CACHE_FORMAT = 5;
 
 type Answer = Record<string, unknown>;
 
@@ -70,7 +74,30 @@ const UPGRADES: Record<string, (answer: Answer) => Answer> = {
   }),
 };
 
-/** Adds to an answer that an earlier release stored what today's screens expect of it. */
-export function upgradeAnswer(path: string, answer: unknown): unknown {
-  return UPGRADES[path]?.(answer as Answer) ?? answer;
+/** A missing field gets the first of these that it can hold. */
+const BLANKS = [undefined, null, [], false, 0];
+
+function withBlanks(schema: z.core.$ZodType, value: unknown): unknown {
+  if (value === undefined) return BLANKS.find((blank) => z.safeParse(schema, blank).success);
+  if (typeof value !== 'object' || value === null) return value;
+  if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable) {
+    return withBlanks(schema.unwrap(), value);
+  }
+  if (schema instanceof z.ZodArray) {
+    return (value as unknown[]).map((item) => withBlanks(schema.element, item));
+  }
+  if (!(schema instanceof z.ZodObject)) return value;
+  const filled = Object.entries<z.ZodType>(schema.shape).map(([name, field]) => [
+    name,
+    withBlanks(field, (value as Answer)[name]),
+  ]);
+  return Object.fromEntries(filled.filter(([, field]) => field !== undefined));
+}
+
+/** An answer that an earlier release stored, in today's shape. Throws if it cannot be read. */
+export function upgradeAnswer(
+  { path, response }: { path: string; response: z.ZodType },
+  answer: unknown,
+): unknown {
+  return response.parse(withBlanks(response, UPGRADES[path]?.(answer as Answer) ?? answer));
 }

@@ -95,9 +95,7 @@ function upgraded({ state, ...query }: StoredQuery): StoredQuery[] {
   if (!endpoint) return [];
   const { pages, pageParams } = state.data as Partial<InfiniteData<unknown>>;
   try {
-    const answers = (pages ?? [state.data]).map((answer) =>
-      endpoint.response.parse(upgradeAnswer(endpoint.path, answer)),
-    );
+    const answers = (pages ?? [state.data]).map((answer) => upgradeAnswer(endpoint, answer));
     const data = pages ? { pages: answers, pageParams } : answers[0];
     return [{ ...query, state: { ...state, data } }];
   } catch {

@@ -4,9 +4,11 @@ import { join } from 'node:path';
 
 import { otherDeadlines } from '@safety/domain/hazards/history';
 import Constants from 'expo-constants';
+import { z } from 'zod';
 
 import { writeJson } from '@/lib/storage';
 
+import { upgradeAnswer } from '../cache-upgrade';
 import { persistQueries, queryClient } from '../query-cache';
 import { selectScope, useSession } from '../session';
 
@@ -47,3 +49,13 @@ test.each([Constants.expoConfig?.version, '0.0.1'])(
     expect(kept('/dashboard')).toBeUndefined();
   },
 );
+
+test('a field that is added later is left blank, at any depth, and an unknowable one is not made up', () => {
+  const added = { by: z.string().nullable(), tags: z.array(z.string()), seen: z.boolean() };
+  const row = z.object({ id: z.string(), count: z.number(), ...added });
+  const endpoint = { path: '/rows', response: z.object({ items: z.array(row).nullish() }) };
+  expect(upgradeAnswer(endpoint, { items: [{ id: 'a', seen: true }] })).toEqual({
+    items: [{ id: 'a', count: 0, by: null, tags: [], seen: true }],
+  });
+  expect(() => upgradeAnswer(endpoint, { items: [{}] })).toThrow();
+});
