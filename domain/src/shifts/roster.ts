@@ -64,6 +64,8 @@ export type Calendar = z.output<typeof calendar>;
 /** When an organisation works, and who works when. */
 export const roster = z.object({
   shifts: z.array(shift),
+  /** Times that shifts used to have, newest first. An offline phone may still go by them. */
+  formerShifts: z.array(shift).optional(),
   crews: z.array(crew),
   swaps: z.array(swap),
   calendar,

@@ -62,7 +62,7 @@ export async function loadRoundToWalk(db: Database, caller: Caller, id: string):
   return walk;
 }
 
-/** The round that a phone worked out from a version since paused, archived or rescheduled. */
+/** The round that a phone worked out from a version, or a shift's times, that changed since. */
 export function unissuedRound(
   { directory, orgId, now }: Caller,
   { template, key }: Walk,
@@ -71,7 +71,11 @@ export function unissuedRound(
   const timetable = timetableOf(directory);
   if (key > keyAt(now, timetable.timeZone)) throw refuse.notBegun(describeKey(key));
   const walked = templateView(directory, { ...template, definition, version });
-  const period = firstPeriod ? periodOfKey(walked, firstPeriod, key, timetable) : undefined;
+  const { roster } = timetable;
+  const period = [roster.shifts, ...(roster.formerShifts ?? []).map((shift) => [shift])]
+    .map((shifts) => ({ ...timetable, roster: { ...roster, shifts } }))
+    .map((known) => periodOfKey(walked, found(firstPeriod), key, known))
+    .find(Boolean);
   return newTaskRow(orgId, walked, found(period), timetable);
 }
 

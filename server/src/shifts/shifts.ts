@@ -21,6 +21,8 @@ import { emit } from '../platform/events';
 import type { Caller } from '../platform/http/caller';
 import { rosterWrites } from './roster';
 
+const FORMER_SHIFTS_KEPT = 50;
+
 export function shiftList(shifts: Shift[]): ShiftList {
   return withVersion({ shifts });
 }
@@ -71,10 +73,17 @@ export async function setShifts(
     (template) => fieldsOf(template).recurrence === 'shift',
   );
   checkRemovals(caller, shifts, templates);
+  const moved = before.filter(
+    (was) => !shifts.some(({ id, from }) => id === was.id && from === was.from),
+  );
+  const formerShifts = [...moved, ...(directory.roster.formerShifts ?? [])].slice(
+    0,
+    FORMER_SHIFTS_KEPT,
+  );
   const subject = directory.organisation.name;
   return {
     writes: [
-      ...rosterWrites(caller, { shifts }),
+      ...rosterWrites(caller, { shifts, formerShifts }),
       ...templates.flatMap((template) => rescheduled(caller, shifts, template)),
       emit('roster.set_shifts', { author: caller, entityId: orgId, subject, detail }),
     ],

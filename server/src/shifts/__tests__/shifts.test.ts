@@ -172,6 +172,27 @@ describe('a round each shift', () => {
     await passTo('10 18:00');
     expect((await roundsOf(plant, template)).map(keyOf)).toEqual(['10T0800', '10T1800']);
   });
+
+  test('is kept when an offline phone walked it by the old shift times', async () => {
+    const template = await createTemplate(plant, { ...ON_DUTY, recurrence: 'shift' });
+    const agenda = await plant.bystander.call(taskApi.agenda);
+    for (const from of ['19:00', '18:00']) {
+      const shifts = [crews.day, { ...crews.night, from }];
+      await plant.officer.call(shiftApi.setShifts, { body: { shifts } });
+    }
+    await passTo('11 09:00');
+    const walkedAt = march('11 01:00');
+    const timetable = { timeZone: 'Asia/Shanghai', roster: agenda.roster };
+    const round = roundsAt(agenda, walkedAt, timetable).find((each) => keyOf(each) === '10T2000');
+    expect(await walk(plant.bystander, round, walkedAt)).toMatchObject({
+      id: round.id,
+      state: 'done',
+      late: false,
+      crewName: 'Crew B',
+    });
+    const invented = { ...round, id: `${template.id}_2027-03-10T2100` };
+    await refused(walk(plant.bystander, invented, walkedAt), 404, 'not_found');
+  });
 });
 
 describe('the calendar', () => {
