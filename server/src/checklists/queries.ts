@@ -19,7 +19,7 @@ export async function findChecklist(
     .selectFrom('checklists')
     .innerJoin('checklistVersions as saved', 'saved.checklistId', 'checklists.id')
     .select(['id', 'orgId', 'createdAt', 'archivedAt', 'saved.title', 'saved.version'])
-    .select(['saved.points', 'saved.savedAt as updatedAt'])
+    .select(['lastUse', 'saved.points', 'saved.savedAt as updatedAt'])
     .where((eb) => eb.and({ id, orgId }))
     .where((eb) => eb('saved.version', '=', version ?? eb.ref('checklists.version')))
     .executeTakeFirst();

@@ -79,6 +79,7 @@ export function newChecklist(caller: Caller, fields: ChecklistFields): Outcome<S
     createdAt: now,
     updatedAt: now,
     archivedAt: null,
+    lastUse: null,
   };
   const answer = { ...row, points };
   return { writes: [insert('checklists', row), ...versionWrites(caller, answer)], answer };
@@ -90,7 +91,7 @@ export function reviseChecklist(
   { version, archived, title = was.title, ...edits }: BodyOf<typeof checklistApi.update>,
 ): Outcome<StoredChecklist> {
   checkVersion(version, was.version);
-  const { id } = was;
+  const { id, archivedAt, lastUse } = was;
   const points = edits.points?.map(compactPoint) ?? was.points;
   const revised = title !== was.title || !isDeepStrictEqual(points, was.points);
   const shelved = archived !== undefined && archived !== (was.archivedAt !== null);
@@ -107,7 +108,7 @@ export function reviseChecklist(
   const action = archived ? 'archive' : 'restore';
   return {
     writes: [
-      update('checklists', { id, version: was.version, archivedAt: was.archivedAt }, change),
+      update('checklists', { id, version: was.version, archivedAt, lastUse }, change),
       ...(revised ? versionWrites(caller, is, was) : []),
       ...(shelved
         ? [emit(`checklist.${action}`, { author: caller, entityId: id, subject: title })]

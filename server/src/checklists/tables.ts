@@ -14,6 +14,8 @@ declare module '../platform/db/tables' {
       createdAt: number;
       updatedAt: number;
       archivedAt: number | null;
+      /** Changes whenever a template takes it up, so that an edit at that moment starts again. */
+      lastUse: string | null;
     };
     /** Append-only. */
     checklistVersions: {

@@ -8,7 +8,7 @@ import type { Database } from '../platform/db/tables';
 import type { Outcome, Write } from '../platform/db/writes';
 import type { Caller } from '../platform/http/caller';
 import { templatesInUse } from './queries';
-import { contentOf } from './template-content';
+import { contentOf, guardChecklist } from './template-content';
 import { templateOf } from './templates';
 import { fieldsOf } from './views';
 
@@ -52,7 +52,7 @@ export async function createTemplates(
     created.push(templateOf(caller, fields).writes);
   }
   return {
-    writes: created.flat(),
+    writes: [...[...contents.values()].flatMap(guardChecklist), ...created.flat()],
     answer: { created: created.length, existing: pairs.length - created.length },
   };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { TemplateContent } from '@safety/domain/inspections/api';
@@ -6,6 +7,7 @@ import { unknownChoice } from '@safety/domain/organisations/refusals';
 
 import { findChecklist, type StoredChecklist } from '../checklists/queries';
 import type { Database } from '../platform/db/tables';
+import { update, type Write } from '../platform/db/writes';
 
 type Chosen = Partial<Pick<TemplateContent, 'checklistId' | 'checkPoints'>>;
 
@@ -18,6 +20,12 @@ export function contentFrom({ id, version, title, points }: StoredChecklist): Te
     checkPoints: points.map(({ text }) => text),
     points,
   };
+}
+
+/** Goes with taking up a checklist. If that races an edit of it, the second is decided again. */
+export function guardChecklist({ checklistId: id, checklistVersion }: TemplateContent): Write[] {
+  if (!id || !checklistVersion) return [];
+  return [update('checklists', { id, version: checklistVersion }, { lastUse: randomUUID() })];
 }
 
 /** What a template checks, from a library checklist or typed lines. `was` is given for an edit. */

@@ -22,7 +22,7 @@ import type { Author, Caller } from '../platform/http/caller';
 import { advanceTemplate, roundsOwed } from './issue';
 import { loadTemplate } from './queries';
 import { checkTemplate, withoutUnused } from './template-checks';
-import { contentOf } from './template-content';
+import { contentOf, guardChecklist } from './template-content';
 import { audiencesOf, fieldsOf, type TaskRow, type TemplateRow, templateView } from './views';
 import { waiveOutstanding } from './waivers';
 
@@ -166,7 +166,9 @@ export async function createTemplate(
   caller: Caller,
   body: TemplateFields,
 ): Promise<Outcome<TaskTemplate>> {
-  return templateOf(caller, { ...body, ...(await contentOf(db, caller.orgId, body)) });
+  const content = await contentOf(db, caller.orgId, body);
+  const { writes, answer } = templateOf(caller, { ...body, ...content });
+  return { writes: [...guardChecklist(content), ...writes], answer };
 }
 
 /** A new template whose checklist has been read already. */
@@ -227,5 +229,6 @@ export async function editTemplate(
     key: partsOfTaskId(round.id).key,
   }));
   const { writes, answer } = save(caller, was, row, { issued, unstored });
-  return { writes: [...writes, ...waived], answer };
+  const guards = content.checklistId === was.checklistId ? [] : guardChecklist(content);
+  return { writes: [...guards, ...writes, ...waived], answer };
 }

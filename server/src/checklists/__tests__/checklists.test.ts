@@ -4,7 +4,7 @@ import { readingApi } from '@safety/domain/checklists/readings';
 import { CHECKLIST_STARTERS, starterChecklist } from '@safety/domain/checklists/starters';
 import { DAY, toIso } from '@safety/domain/common/time';
 import { taskApi, templateApi } from '@safety/domain/inspections/api';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
@@ -167,3 +167,26 @@ test('every starter saves as it stands, in both languages', async () => {
   const { items } = await plant.officer.call(checklistApi.list, { query: { q: '叉车' } });
   expect(items.map(({ title }) => title)).toEqual(['叉车班前检查表']);
 });
+
+test.each(['edit', 'create'])(
+  'a template made as its checklist is edited gets the new version, when the %s is overtaken',
+  async (slower) => {
+    const checklist = await createChecklist(plant);
+    let template;
+    const steps = [
+      () => edit(checklist, { points: POINTS.slice(0, 1) }),
+      async () => (template = await createTemplate(plant, { checklistId: checklist.id })),
+    ];
+    const [request, rival] = slower === 'edit' ? steps : steps.reverse();
+    const { commit } = server.services;
+    const spy = vi.spyOn(server.services, 'commit').mockImplementation(async (decision) => {
+      if (Array.isArray(decision)) return commit(decision);
+      spy.mockRestore();
+      await rival();
+      return commit(decision);
+    });
+    await request();
+    const saved = await plant.officer.call(templateApi.get, { params: { id: template.id } });
+    expect(saved).toMatchObject({ checklistVersion: 2, checkPoints: ['Door is shut'] });
+  },
+);

@@ -42,6 +42,7 @@ import * as promisedFiles from './migrations/500-promised-files';
 import * as lists from './migrations/510-lists';
 import * as closure from './migrations/520-closure';
 import * as followUp from './migrations/530-follow-up';
+import * as checklistUse from './migrations/630-checklist-use';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -82,6 +83,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '510-lists': lists,
   '520-closure': closure,
   '530-follow-up': followUp,
+  '630-checklist-use': checklistUse,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
