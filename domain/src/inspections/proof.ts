@@ -26,6 +26,7 @@ export const walkFlag = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('alarm'), alarmId: id, device: z.string(), type: z.string() }),
   z.object({ kind: z.literal('unscanned'), reason: z.string().nullable() }),
   z.object({ kind: z.literal('unsigned') }),
+  z.object({ kind: z.literal('no_countersigner') }),
 ]);
 export type WalkFlag = z.output<typeof walkFlag>;
 
@@ -34,6 +35,7 @@ export const FLAG_NAMES: Record<WalkFlag['kind'], Bilingual> = {
   alarm: { zh: '报警未记录', en: 'Alarm not noted' },
   unscanned: { zh: '未扫码', en: 'Not scanned' },
   unsigned: { zh: '未签字', en: 'Not signed' },
+  no_countersigner: { zh: '无人可复核', en: 'Nobody to countersign' },
 };
 
 export const countersignature = z.object({
@@ -63,7 +65,7 @@ export function fastFlag(
     { ...WHOLE_ROUND, took: timeWalked(run, results) },
     { ...MARKING, took: Math.max(...times) - Math.min(...times) },
   ].find(({ fromPoints, leastEach, took }) => points >= fromPoints && took < points * leastEach);
-  return tooFast ? [{ kind: 'fast', points, seconds: Math.round(tooFast.took / SECOND) }] : [];
+  return tooFast ? [{ kind: 'fast', points, seconds: Math.floor(tooFast.took / SECOND) }] : [];
 }
 
 export function describeFlag(flag: WalkFlag, language: Language): string {
@@ -86,6 +88,11 @@ export function describeFlag(flag: WalkFlag, language: Language): string {
         .join(language === 'zh' ? '：' : ': ');
     case 'unsigned':
       return { zh: '未按要求签字', en: 'The inspector did not sign' }[language];
+    case 'no_countersigner':
+      return {
+        zh: '此巡检要求复核，但当时除巡检人外没有其他主管',
+        en: 'It needed a countersignature, but the inspector was the only supervisor',
+      }[language];
   }
 }
 

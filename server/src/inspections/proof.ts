@@ -2,6 +2,7 @@ import type { PointResult } from '@safety/domain/checklists/marks';
 import { DAY } from '@safety/domain/common/time';
 import { isSilenceType } from '@safety/domain/devices/model';
 import type { NewRun } from '@safety/domain/inspections/api';
+import { countersignersOf } from '@safety/domain/inspections/countersigners';
 import {
   fastFlag,
   type Proof,
@@ -86,13 +87,15 @@ export async function recordProof(
     flags.push({ kind: 'unscanned', reason: body.noScanReason || null });
   }
   if (required.has('signature') && !signatureKey) flags.push({ kind: 'unsigned' });
+  const task = { ...round, completedById: authorId };
+  const awaits =
+    required.has('countersignature') && countersignersOf(directory, task, now).length > 0;
+  if (required.has('countersignature') && !awaits) flags.push({ kind: 'no_countersigner' });
 
   const target = { orgId, ownerId: round.id, attemptId: null, authorId, receivedAt: now };
   const signature = signatureKey
     ? await attachSignature(platform, caller, signatureKey, target)
     : undefined;
-  const awaits = required.has('countersignature');
-  const task = { ...round, completedById: authorId };
   return {
     run: { flags: flags.length > 0 ? flags : undefined, signatureId: signature?.rows[0]?.id },
     columns: {
