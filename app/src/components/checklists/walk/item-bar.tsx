@@ -51,7 +51,7 @@ export function ItemBar({ items, current, unfinished, onChange }: ItemBarProps):
         </View>
         {step(1)}
       </View>
-      <Text variant="meta" className="text-center">
+      <Text variant="label" className="text-center">
         {factLine(`${at + 1} / ${items.length}`, current.place)}
       </Text>
     </View>

@@ -43,8 +43,15 @@ function RunFacts({ run, took, queued }: { run: Run; took: number; queued: boole
   );
 }
 
+interface RoundRecordProps {
+  task: Task;
+  queued: boolean;
+  /** Shown ahead of the results, which can run to hundreds. */
+  children?: ReactNode;
+}
+
 /** The read-only view of a round that is done or was missed. */
-export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): ReactNode {
+export function RoundRecord({ task, queued, children }: RoundRecordProps): ReactNode {
   const { t } = useTranslation();
   const { run } = task;
   return (
@@ -55,6 +62,7 @@ export function RoundRecord({ task, queued }: { task: Task; queued: boolean }): 
       {run?.clockSuspect ? <Banner tone="warning" message={t('inspections:run.clock')} /> : null}
       <RoundFlags task={task} />
       {run ? null : <NotWalkedNotice task={task} />}
+      {children}
       <RoundResults task={task} />
     </>
   );

@@ -69,7 +69,9 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
     >
       <QueueNotice hopeless queued={queued} />
       {task ? (
-        <RoundRecord task={task} queued={Boolean(queued?.task)} />
+        <RoundRecord task={task} queued={Boolean(queued?.task)}>
+          {fetched ? <RoundPapers task={fetched} /> : null}
+        </RoundRecord>
       ) : (
         <QueryView query={query}>{() => null}</QueryView>
       )}
@@ -77,7 +79,6 @@ export function RoundScreen({ id }: { id: string }): ReactNode {
         <>
           <RoundSignatures task={fetched} evidence={fetched.evidence} />
           <TeamLink task={fetched} />
-          <RoundPapers task={fetched} />
           <HistoryLink entityId={id} />
         </>
       ) : null}
