@@ -50,7 +50,12 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
   await show(labelLink(plant.url, { kind: 'area', id: area.id }));
   await screen.findByTestId('scanned');
 
+  // A host element gets new props whenever it is drawn again.
+  const drawn = () => ['round-screen', 'check-list'].map((id) => screen.getByTestId(id).props);
+  const before = drawn();
   fireEvent.press(screen.getByTestId('point-0-ok'));
+  expect(screen.getByTestId('point-0-ok')).toBeChecked();
+  expect(drawn().map((props, at) => props === before[at])).toEqual([true, true]);
   const full = jest.spyOn(storage, 'set').mockImplementation(() => {
     throw new Error('No space left');
   });

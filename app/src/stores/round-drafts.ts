@@ -102,6 +102,9 @@ export function useRoundDrafts<Part>(select: (drafts: Drafts) => Part): Part {
   return useSyncExternalStore(onStorageChange, () => partOf(draftsIn(storage.getString(key))));
 }
 
+/** For an event handler, which needs the draft without being drawn again for it. */
+export const draftOf = (taskId: string): RoundDraft | undefined => storedDrafts()[taskId];
+
 export function hasLapsed({ startedAt, scannedAt, marks }: RoundDraft, now: number): boolean {
   const isMarked = Object.values(marks).some(Boolean);
   return !isMarked && now - (scannedAt ?? startedAt) > START_LASTS;

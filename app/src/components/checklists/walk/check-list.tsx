@@ -1,7 +1,8 @@
-import { type Check, checkName, itemName } from '@safety/domain/checklists/checks';
+import { type Check, checkName, itemName, shownChecks } from '@safety/domain/checklists/checks';
 import type { Reading } from '@safety/domain/checklists/readings';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  type ComponentProps,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -17,8 +18,9 @@ import { CameraModal } from '@/components/evidence/camera-modal';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/use-membership';
+import { type DraftMark, draftOf, useRoundDrafts } from '@/stores/round-drafts';
 
-import type { Progress } from './draft-marks';
+import { progressOf } from './draft-marks';
 import { ItemBar } from './item-bar';
 import { LinkHazardSheet } from './link-hazard-sheet';
 import { MoreSheet } from './more-sheet';
@@ -32,13 +34,24 @@ function Scroller(props: object): ReactNode {
   return <KeyboardAwareScrollView {...props} bottomOffset={ABOVE_FOOTER} />;
 }
 
+function useMark(taskId: string, check: Check | undefined): DraftMark | undefined {
+  return useRoundDrafts((drafts) => check && drafts[taskId]?.marks[check.key]);
+}
+
+type MarkedCardProps = Omit<ComponentProps<typeof PointCard>, 'mark'> & { taskId: string };
+
+/** Each card reads its own mark, so that marking one does not draw the list again. */
+function MarkedCard({ taskId, ...props }: MarkedCardProps): ReactNode {
+  return <PointCard {...props} mark={useMark(taskId, props.check)} />;
+}
+
 export interface CheckListHandle {
   showFirstUnmarked: () => void;
   showItem: (id: string) => void;
 }
 
 interface CheckListProps extends MarkingOptions {
-  progress: Progress;
+  checks: Check[];
   /** By the check's key. */
   lastReadings?: ReadonlyMap<string, Reading>;
   /** The item to open at, in place of the first unfinished one. */
@@ -53,18 +66,24 @@ interface CheckListProps extends MarkingOptions {
  * other in one list, and items are shown one at a time.
  */
 export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
-  const { progress, marks, lastReadings, knownHazards } = props;
-  const { shown, left } = progress;
+  const { taskId, lastReadings, knownHazards } = props;
   const { t } = useTranslation();
   const { timeZone } = useMembership();
   const { marking, opened } = useMarking(props);
   const list = useRef<FlashListRef<Check>>(null);
+  const mark = useMark(taskId, opened?.check);
 
+  const shown = useRoundDrafts((drafts) =>
+    shownChecks(props.checks, (key) => drafts[taskId]?.marks[key]),
+  );
+  const unfinished = useRoundDrafts((drafts) => {
+    const { left } = progressOf(props.checks, drafts[taskId]?.marks ?? {}, timeZone);
+    return new Set(left.map((check) => check.item?.id));
+  });
   const items = [...new Set(shown.flatMap(({ item }) => item ?? []))];
-  const [itemId, setItemId] = useState(props.initialItemId ?? left[0]?.item?.id);
+  const [itemId, setItemId] = useState(props.initialItemId ?? [...unfinished][0]);
   const item = items.find(({ id }) => id === itemId) ?? items[0];
   const checks = item ? shown.filter((check) => check.item === item) : shown;
-  const unfinished = new Set(left.map((check) => check.item?.id));
   const at = item ? items.indexOf(item) : 0;
   const next = [...items.slice(at + 1), ...items.slice(0, at)].find(({ id }) => unfinished.has(id));
 
@@ -76,6 +95,7 @@ export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
   useImperativeHandle(ref, () => ({
     showItem: openItem,
     showFirstUnmarked() {
+      const { left } = progressOf(props.checks, draftOf(taskId)?.marks ?? {}, timeZone);
       const index = checks.findIndex((check) => left.includes(check));
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true });
       else if (next) openItem(next.id);
@@ -91,19 +111,17 @@ export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
             {section}
           </Text>
         ) : null}
-        <PointCard
-          {...{ check, marking, timeZone }}
+        <MarkedCard
+          {...{ taskId, check, marking, timeZone }}
           // A reused field would keep the keyboard, and type into another point.
           key={check.point.kind === 'verdict' ? undefined : check.key}
           number={index + 1}
-          mark={marks[check.key]}
           last={check.point.kind === 'number' ? lastReadings?.get(check.key) : undefined}
         />
       </Column>
     );
   }
 
-  const mark = opened ? marks[opened.check.key] : undefined;
   return (
     <>
       {item ? (

@@ -9,17 +9,13 @@ import { cameraAccess } from '@/lib/evidence/camera';
 import type { Capture } from '@/lib/evidence/capture';
 import { serverNow } from '@/lib/time/clock';
 import { discardCaptures } from '@/services/capture.service';
-import {
-  type DraftMark,
-  type DraftMarks,
-  type LinkedHazard,
-  withHazard,
-} from '@/stores/round-drafts';
+import { type DraftMark, draftOf, type LinkedHazard, withHazard } from '@/stores/round-drafts';
 
 import { answerFails } from './draft-marks';
 
 export interface MarkingOptions {
-  marks: DraftMarks;
+  /** The round whose draft holds the marks. */
+  taskId: string;
   /** Undefined clears the mark. */
   onMark: (check: Check, mark: DraftMark | undefined) => void;
   /** Opens a report, which marks the check once it is safe. */
@@ -67,7 +63,8 @@ export function useMarking(options: MarkingOptions): { marking: Marking; opened:
   });
 
   const marking = useMemo((): Marking => {
-    const markOf = ({ key }: Check): DraftMark | undefined => latest.current.marks[key];
+    const markOf = ({ key }: Check): DraftMark | undefined =>
+      draftOf(latest.current.taskId)?.marks[key];
     const save: MarkingOptions['onMark'] = (check, mark) => latest.current.onMark(check, mark);
     const close = (): void => setOpened(null);
 

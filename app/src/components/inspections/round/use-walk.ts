@@ -12,6 +12,7 @@ import { discard } from '@/services/outbox.service';
 import {
   beginRound,
   type DraftMark,
+  draftOf,
   dropDraft,
   hasLapsed,
   markCheck,
@@ -24,8 +25,8 @@ import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
 import { tryToSave } from '../try-to-save';
 
 interface Walk {
-  /** Undefined until the first mark or scan. */
-  draft: RoundDraft | undefined;
+  /** Undefined until the first mark or scan. Its marks are left to the parts that show them. */
+  draft: Pick<RoundDraft, 'task' | 'scannedAt'> | undefined;
   /** An earlier submission that the server would not take. */
   refused: QueuedRun | undefined;
   mark: (check: Check, mark: DraftMark | undefined) => void;
@@ -37,9 +38,12 @@ interface Walk {
 
 export function useWalk(task: Task): Walk {
   const { t } = useTranslation();
-  const stored = useRoundDrafts((drafts) => drafts[task.id]);
   const now = useNow();
-  const draft = stored && !hasLapsed(stored, now) ? stored : undefined;
+  const draft = useRoundDrafts(({ [task.id]: stored }) =>
+    stored && !hasLapsed(stored, now)
+      ? { task: stored.task, scannedAt: stored.scannedAt }
+      : undefined,
+  );
   const refused = useQueuedRuns().get(task.id);
   const [openedAt] = useState(serverNow);
 
@@ -67,7 +71,8 @@ export function useWalk(task: Task): Walk {
       });
     },
     submit(proof) {
-      if (draft) tryToSave(() => queueRun(draft, refused, proof));
+      const whole = draftOf(task.id);
+      if (whole) tryToSave(() => queueRun(whole, refused, proof));
     },
     async discard() {
       const agreed = await confirm({

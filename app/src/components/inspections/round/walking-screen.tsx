@@ -1,31 +1,26 @@
-import type { Check } from '@safety/domain/checklists/checks';
+import { type Check, checksOf } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
 import { useLocalSearchParams } from 'expo-router';
-import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ReadingsSheet } from '@/components/checklists/readings-sheet';
 import { CheckList, type CheckListHandle } from '@/components/checklists/walk/check-list';
 import { Screen } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { useMe } from '@/hooks/use-membership';
-import type { DraftMarks, LinkedHazard } from '@/stores/round-drafts';
+import { type LinkedHazard, useRoundDrafts } from '@/stores/round-drafts';
 
-import { FinishSheet, proofOwed } from '../proof/finish-sheet';
 import { ProofRequired } from '../proof/proof-required';
 import { useLastReadings } from '../use-last-readings';
 import { useOpenHazards } from '../use-open-hazards';
 import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
-import { RoundProgress, useRoundProgress } from './round-progress';
 import { RoundScanButton, ScannedNotice } from './round-scan';
 import { RoundSummary } from './round-summary';
 import { useWalk } from './use-walk';
-
-const NO_MARKS: DraftMarks = {};
+import { WalkingFooter } from './walking-footer';
 
 /** There is deliberately no way to mark every point at once. */
 export function WalkingScreen({ task }: { task: Task }): ReactNode {
@@ -35,15 +30,14 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const walk = useWalk(task);
   const list = useRef<CheckListHandle>(null);
   const [charted, setCharted] = useState<Check | null>(null);
-  const { task: walked = task, marks = NO_MARKS, scannedAt } = walk.draft ?? {};
-  const progress = useRoundProgress({ task: walked, marks });
+  const { task: walked = task, scannedAt } = walk.draft ?? {};
+  const checks = useMemo(() => checksOf(walked), [walked]);
   const lastReadings = useLastReadings(walked);
-  const left = progress.left.length;
-  const [finishing, setFinishing] = useState(false);
-  const owesProof = walk.draft && Object.values(proofOwed(walk.draft)).includes(true);
 
-  const known = new Map<string, LinkedHazard>();
-  for (const mark of Object.values(marks)) if (mark?.hazard) known.set(mark.hazard.id, mark.hazard);
+  const linked = useRoundDrafts((drafts) =>
+    Object.values(drafts[task.id]?.marks ?? {}).flatMap((mark) => mark?.hazard ?? []),
+  );
+  const known = new Map<string, LinkedHazard>(linked.map((hazard) => [hazard.id, hazard]));
   for (const { id, title, number, equipmentId } of useOpenHazards(task)) {
     known.set(id, { id, title, number, equipmentId });
   }
@@ -73,28 +67,12 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
     </>
   );
   const footer = (
-    <>
-      <RoundProgress draft={{ task: walked, marks }} />
-      <View className="flex-row gap-3">
-        {scansItems && left > 0 ? <RoundScanButton {...scanning} compact /> : null}
-        <Button
-          testID="submit-round"
-          className="min-h-14 flex-1"
-          disabled={left > 0}
-          label={left > 0 ? t('inspections:round.left', { left }) : t('inspections:round.submit')}
-          onPress={() => (owesProof ? setFinishing(true) : walk.submit())}
-        />
-        {left > 0 && walk.draft ? (
-          <IconButton
-            testID="next-unmarked"
-            icon={ArrowDownToDot}
-            className="h-auto w-14 rounded border border-input"
-            label={t('checklists:walk.nextUnmarked')}
-            onPress={() => list.current?.showFirstUnmarked()}
-          />
-        ) : null}
-      </View>
-    </>
+    <WalkingFooter
+      task={walked}
+      scanButton={scansItems ? <RoundScanButton {...scanning} compact /> : null}
+      onNextUnmarked={walk.draft && (() => list.current?.showFirstUnmarked())}
+      onSubmit={walk.submit}
+    />
   );
   return (
     <Screen
@@ -108,7 +86,8 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
       <CheckList
         key={group}
         ref={list}
-        {...{ progress, marks, lastReadings, header }}
+        taskId={task.id}
+        {...{ checks, lastReadings, header }}
         initialItemId={group}
         knownHazards={[...known.values()]}
         onMark={walk.mark}
@@ -125,13 +104,6 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
           ) : null
         }
       />
-      {finishing && walk.draft ? (
-        <FinishSheet
-          draft={walk.draft}
-          onFinish={walk.submit}
-          onClose={() => setFinishing(false)}
-        />
-      ) : null}
       {charted ? (
         <ReadingsSheet
           templateId={task.templateId}
