@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { DAY, HOUR, MINUTE } from '@safety/domain/common/time';
 import { templateApi } from '@safety/domain/inspections/api';
 
-import { addItem } from '../server/src/equipment/__tests__/support';
+import { addItem, editItem } from '../server/src/equipment/__tests__/support';
 import {
   createTemplate,
   editTemplate,
@@ -351,4 +351,25 @@ test('someone whose round a colleague finished first is told so, in Chinese', as
   await showScreen(worker, 'round-refused');
   await worker.getByRole('button', { name: '丢弃我的记录' }).click();
   await expect(worker.getByTestId('run-refused')).toBeHidden();
+});
+
+test('an item that is scrapped in mid-walk drops out, unless it has a mark', async ({
+  open,
+  plant,
+}) => {
+  const items = [];
+  for (const code of ['FE-1', 'FE-2', 'FE-3']) items.push(await addItem(plant, { code }));
+  const fields = { equipmentType: 'Extinguisher', checkPoints: ['It is sealed'] };
+  const template = await createTemplate(plant, fields);
+  const [round] = await roundsOf(plant, template);
+  const worker = await open(plant.worker, `/tasks/${round.id}`);
+  await worker.getByTestId('point-0-ok').click();
+  for (const item of items.slice(0, 2)) await editItem(plant, item, { status: 'scrapped' });
+  await worker.reload();
+  await expect(shown(worker, 'round-progress')).toHaveText('1 of 2 marked');
+  await worker.getByTestId('point-2-ok').click();
+  await worker.getByTestId('submit-round').click();
+  await expect(worker.getByTestId('run-received')).toContainText('2027-03-10');
+  const [{ results }] = await roundsOf(plant, template);
+  expect(results.map(({ item }) => item.code)).toEqual(['FE-1', 'FE-3']);
 });

@@ -26,7 +26,7 @@ import { usePeopleText } from './use-people-text';
 export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const draft = useRoundDrafts((drafts) => drafts[task.id]);
+  const begun = useRoundDrafts((drafts) => task.id in drafts);
   const queued = useQueuedRuns().get(task.id);
   const found = task.results.filter(({ hazardId }) => hazardId).length;
   const unchecked = task.results.filter(({ result }) => result === 'unchecked').length;
@@ -57,7 +57,7 @@ export function TaskCard({ task, onPress }: { task: Task; onPress?: () => void }
           {factLine(task.area, people, points)}
         </Text>
       </View>
-      {draft && isOutstanding(task) ? <RoundProgress draft={draft} /> : null}
+      {begun && isOutstanding(task) ? <RoundProgress task={task} /> : null}
       {found > 0 || unchecked > 0 || queued ? (
         <View className="flex-row flex-wrap gap-2">
           {found > 0 ? (

@@ -1,4 +1,4 @@
-import { checksOf } from '@safety/domain/checklists/checks';
+import type { Task } from '@safety/domain/inspections/views';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +7,20 @@ import { type Progress, progressOf } from '@/components/checklists/walk/draft-ma
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/use-membership';
-import type { RoundDraft } from '@/stores/round-drafts';
+import { useRoundDrafts } from '@/stores/round-drafts';
 
-type Walked = Pick<RoundDraft, 'task' | 'marks'>;
+import { useChecks } from './use-checks';
 
-export function useRoundProgress({ task, marks }: Walked): Progress {
+export function useRoundProgress(task: Task): Progress {
   const { timeZone } = useMembership();
-  const checks = useMemo(() => checksOf(task), [task]);
-  return useMemo(() => progressOf(checks, marks, timeZone), [checks, marks, timeZone]);
+  const checks = useChecks(task);
+  const marks = useRoundDrafts((drafts) => drafts[task.id]?.marks);
+  return useMemo(() => progressOf(checks, marks ?? {}, timeZone), [checks, marks, timeZone]);
 }
 
-export function RoundProgress({ draft }: { draft: Walked }): ReactNode {
+export function RoundProgress({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
-  const { shown, left } = useRoundProgress(draft);
+  const { shown, left } = useRoundProgress(task);
   const [marked, total] = [shown.length - left.length, shown.length];
   const label = t('inspections:round.progress', { marked, total });
   return (

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { reportPrefill } from '@/components/checklists/walk/draft-marks';
 import { confirm } from '@/components/ui/confirm';
-import { useNow } from '@/hooks/use-now';
 import { serverNow } from '@/lib/time/clock';
 import { discard } from '@/services/outbox.service';
 import {
@@ -14,19 +13,16 @@ import {
   type DraftMark,
   draftOf,
   dropDraft,
-  hasLapsed,
   markCheck,
-  type RoundDraft,
-  useRoundDrafts,
 } from '@/stores/round-drafts';
 
 import type { GivenProof } from '../proof/finish-sheet';
 import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';
 import { tryToSave } from '../try-to-save';
+import { type BegunRound, useBegunRound } from './use-checks';
 
 interface Walk {
-  /** Undefined until the first mark or scan. Its marks are left to the parts that show them. */
-  draft: Pick<RoundDraft, 'task' | 'scannedAt'> | undefined;
+  draft: BegunRound;
   /** An earlier submission that the server would not take. */
   refused: QueuedRun | undefined;
   mark: (check: Check, mark: DraftMark | undefined) => void;
@@ -38,12 +34,7 @@ interface Walk {
 
 export function useWalk(task: Task): Walk {
   const { t } = useTranslation();
-  const now = useNow();
-  const draft = useRoundDrafts(({ [task.id]: stored }) =>
-    stored && !hasLapsed(stored, now)
-      ? { task: stored.task, scannedAt: stored.scannedAt }
-      : undefined,
-  );
+  const draft = useBegunRound(task);
   const refused = useQueuedRuns().get(task.id);
   const [openedAt] = useState(serverNow);
 

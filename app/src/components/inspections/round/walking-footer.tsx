@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
-import { type DraftMarks, useRoundDrafts } from '@/stores/round-drafts';
+import { useRoundDrafts } from '@/stores/round-drafts';
 
 import { FinishSheet, type GivenProof, proofOwed } from '../proof/finish-sheet';
 import { RoundProgress, useRoundProgress } from './round-progress';
-
-const NO_MARKS: DraftMarks = {};
 
 interface WalkingFooterProps {
   task: Task;
@@ -26,13 +24,12 @@ export function WalkingFooter(props: WalkingFooterProps): ReactNode {
   const { task, scanButton, onNextUnmarked, onSubmit } = props;
   const { t } = useTranslation();
   const draft = useRoundDrafts((drafts) => drafts[task.id]);
-  const walked = { task, marks: draft?.marks ?? NO_MARKS };
-  const left = useRoundProgress(walked).left.length;
+  const left = useRoundProgress(task).left.length;
   const [finishing, setFinishing] = useState(false);
   const owesProof = draft && Object.values(proofOwed(draft)).includes(true);
   return (
     <>
-      <RoundProgress draft={walked} />
+      <RoundProgress task={task} />
       <View className="flex-row gap-3">
         {left > 0 ? scanButton : null}
         <Button

@@ -1,7 +1,7 @@
-import { type Check, checksOf } from '@safety/domain/checklists/checks';
+import type { Check } from '@safety/domain/checklists/checks';
 import type { Task } from '@safety/domain/inspections/views';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadingsSheet } from '@/components/checklists/readings-sheet';
@@ -19,6 +19,7 @@ import { ManageRound } from './manage-round';
 import { QueueNotice } from './queue-notice';
 import { RoundScanButton, ScannedNotice } from './round-scan';
 import { RoundSummary } from './round-summary';
+import { useChecks } from './use-checks';
 import { useWalk } from './use-walk';
 import { WalkingFooter } from './walking-footer';
 
@@ -31,7 +32,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   const list = useRef<CheckListHandle>(null);
   const [charted, setCharted] = useState<Check | null>(null);
   const { task: walked = task, scannedAt } = walk.draft ?? {};
-  const checks = useMemo(() => checksOf(walked), [walked]);
+  const checks = useChecks(task);
   const lastReadings = useLastReadings(walked);
 
   const linked = useRoundDrafts((drafts) =>
@@ -68,7 +69,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
   );
   const footer = (
     <WalkingFooter
-      task={walked}
+      task={task}
       scanButton={scansItems ? <RoundScanButton {...scanning} compact /> : null}
       onNextUnmarked={walk.draft && (() => list.current?.showFirstUnmarked())}
       onSubmit={walk.submit}

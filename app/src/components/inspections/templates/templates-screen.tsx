@@ -31,7 +31,10 @@ function TemplateCard({ template }: { template: TaskTemplate }): ReactNode {
   const language = useLanguage();
   const inUse = template.active && !template.placeArchived ? 'running' : 'paused';
   const status = template.archived ? 'archived' : inUse;
-  const points = t('inspections:points', { number: template.checkPoints.length });
+  const points = factLine(
+    template.items && t('equipment:round.items', { number: template.items.length }),
+    t('inspections:points', { number: template.checkPoints.length }),
+  );
   return (
     <Card
       testID="template"
