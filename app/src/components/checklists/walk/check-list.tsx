@@ -81,8 +81,11 @@ export function CheckList({ ref, ...props }: CheckListProps): ReactNode {
     return new Set(left.map((check) => check.item?.id));
   });
   const items = [...new Set(shown.flatMap(({ item }) => item ?? []))];
-  const [itemId, setItemId] = useState(props.initialItemId ?? [...unfinished][0]);
-  const item = items.find(({ id }) => id === itemId) ?? items[0];
+  const [itemId, setItemId] = useState(props.initialItemId);
+  const item =
+    items.find(({ id }) => id === itemId) ?? items.find(({ id }) => unfinished.has(id)) ?? items[0];
+  // Remembered, so that the item stays in view once it is finished.
+  if (item && item.id !== itemId) setItemId(item.id);
   const checks = item ? shown.filter((check) => check.item === item) : shown;
   const at = item ? items.indexOf(item) : 0;
   const next = [...items.slice(at + 1), ...items.slice(0, at)].find(({ id }) => unfinished.has(id));

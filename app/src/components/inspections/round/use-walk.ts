@@ -8,13 +8,7 @@ import { reportPrefill } from '@/components/checklists/walk/draft-marks';
 import { confirm } from '@/components/ui/confirm';
 import { serverNow } from '@/lib/time/clock';
 import { discard } from '@/services/outbox.service';
-import {
-  beginRound,
-  type DraftMark,
-  draftOf,
-  dropDraft,
-  markCheck,
-} from '@/stores/round-drafts';
+import { beginRound, type DraftMark, draftOf, dropDraft, markCheck } from '@/stores/round-drafts';
 
 import type { GivenProof } from '../proof/finish-sheet';
 import { type QueuedRun, queueRun, useQueuedRuns } from '../queued-runs';

@@ -71,7 +71,7 @@ export function WalkingScreen({ task }: { task: Task }): ReactNode {
     <WalkingFooter
       task={task}
       scanButton={scansItems ? <RoundScanButton {...scanning} compact /> : null}
-      onNextUnmarked={walk.draft && (() => list.current?.showFirstUnmarked())}
+      onNextUnmarked={walk.draft ? () => list.current?.showFirstUnmarked() : null}
       onSubmit={walk.submit}
     />
   );
