@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { inboxFeature } from './alerts/inbox/feature';
+import { routingFeature } from './alerts/routing';
 import { adoptRows } from './audit/adopt-rows';
 import { sealAll } from './audit/seals';
 import { checkedForServing } from './backup/installation';
@@ -89,6 +90,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   devicesFeature,
   inboxFeature,
   chainFeature,
+  routingFeature,
   standInsFeature,
   liveViewFeature,
   obligationsFeature,

@@ -24,9 +24,14 @@ const steps = z
 /** How long each step has to acknowledge a critical alarm. */
 const criticalMinutes = z.number().int().min(1).max(60);
 
+/** Names a department's own chain. One with no steps follows the chain above it. */
+const ofDepartment = { departmentId: id.optional() };
+
 const chain = z.object({
   steps: z.array(step.extend({ name: z.string(), hasLeft: z.boolean() })),
   criticalMinutes,
+  /** The departments that have a chain of their own. */
+  departments: z.array(z.object({ id, name: z.string() })),
   /** They stand in for an empty chain, and for a step whose person has left. */
   adminNames: z.array(z.string()),
   ...versioned,
@@ -39,6 +44,7 @@ export const chainApi = {
     path: '/escalation-chain',
     summary: 'The escalation chain, first step first',
     access: 'organisation.manage',
+    query: z.object(ofDepartment),
     response: chain,
   }),
   set: endpoint({
@@ -46,7 +52,12 @@ export const chainApi = {
     path: '/escalation-chain',
     summary: 'Replace the escalation chain. Open hazards and alarms follow the new one',
     access: 'organisation.manage',
-    body: z.object({ ...versionRead, steps, criticalMinutes: criticalMinutes.optional() }),
+    body: z.object({
+      ...versionRead,
+      ...ofDepartment,
+      steps,
+      criticalMinutes: criticalMinutes.optional(),
+    }),
     response: chain,
   }),
 };

@@ -43,6 +43,8 @@ const sentAlert = z.object({
       /** Why it failed or, while it is queued, why it is being retried. */
       fault: z.enum(FAULTS).nullable(),
       at: instant.nullable(),
+      /** While it waits for the end of its recipient's quiet hours. */
+      heldUntil: instant.optional(),
     }),
   ),
 });

@@ -9,6 +9,7 @@ import {
   invitationExpired,
   type Member,
 } from '../organisations/directory';
+import { onDutyAt } from '../shifts/duty';
 import { type Channel, CHANNELS } from './notifier';
 
 /** Recipients who depend on the subject, such as its assignee or reporter. */
@@ -21,33 +22,35 @@ type Party =
   | 'chain'
   | 'alerted'
   | 'gridOfficers';
-type Audience = Party | 'head' | 'safetyOfficers' | 'admins' | 'firstStep';
+export type Audience =
+  Party | 'head' | 'safetyOfficers' | 'admins' | 'firstStep' | 'onDuty' | 'areaOwner';
+export type Tell = Partial<Record<Audience, readonly Channel[]>>;
 
 interface Routing {
   headline: Bilingual;
-  tell: Partial<Record<Audience, readonly Channel[]>>;
+  tell: Tell;
 }
 
 const ALL = CHANNELS;
 const PUSH = ['push'] as const;
 
-/** Who is told of what, and how. WeChat reaches only those who have bound it. */
+/** Who is told of what, and how, by default. WeChat reaches only those who have bound it. */
 const ROUTING = {
   hazard_reported: {
     headline: { zh: '新隐患', en: 'New hazard' },
-    tell: { head: ALL, safetyOfficers: PUSH },
+    tell: { head: ALL, safetyOfficers: PUSH, areaOwner: ALL },
   },
   major_hazard_reported: {
     headline: { zh: '新隐患', en: 'New hazard' },
-    tell: { head: ALL, firstStep: ALL, safetyOfficers: PUSH },
+    tell: { head: ALL, firstStep: ALL, safetyOfficers: ALL, areaOwner: ALL },
   },
   hazard_fixed_on_the_spot: {
     headline: { zh: '新隐患已当场整改，待验收', en: 'New hazard fixed on the spot, to accept' },
-    tell: { head: ALL, assigner: ALL, safetyOfficers: PUSH },
+    tell: { head: ALL, assigner: ALL, safetyOfficers: PUSH, areaOwner: PUSH },
   },
   hazard_upgraded: {
     headline: { zh: '已调整为重大隐患', en: 'Regraded to major' },
-    tell: { head: ALL, firstStep: ALL, rectifier: ALL, safetyOfficers: PUSH },
+    tell: { head: ALL, firstStep: ALL, rectifier: ALL, safetyOfficers: ALL, areaOwner: ALL },
   },
   hazard_unopened: {
     headline: { zh: '尚无人查看', en: 'Nobody has opened it' },
@@ -189,11 +192,11 @@ const ROUTING = {
   },
   device_alarm: {
     headline: { zh: '设备报警', en: 'Device alarm' },
-    tell: { head: ALL, safetyOfficers: PUSH },
+    tell: { head: ALL, safetyOfficers: PUSH, areaOwner: ALL },
   },
   critical_alarm: {
     headline: { zh: '设备报警', en: 'Device alarm' },
-    tell: { head: ALL, firstStep: ALL, safetyOfficers: ALL },
+    tell: { head: ALL, firstStep: ALL, safetyOfficers: ALL, areaOwner: ALL },
   },
   device_offline: { headline: { zh: '设备离线', en: 'Device offline' }, tell: { head: ALL } },
   server_problem: { headline: { zh: '服务器异常', en: 'Server problem' }, tell: { alerted: ALL } },
@@ -209,6 +212,14 @@ export type AlertEvent = keyof typeof ROUTING;
 
 export function headlineOf(event: string): Bilingual {
   return ROUTING[event as AlertEvent].headline;
+}
+
+export function defaultTell(event: AlertEvent): Tell {
+  return ROUTING[event].tell;
+}
+
+export function tellOf({ routing }: Pick<Directory, 'routing'>, event: AlertEvent): Tell {
+  return routing[event] ?? defaultTell(event);
 }
 
 /** Alerts that press for action. They are withdrawn once their subject is settled. */
@@ -246,6 +257,9 @@ export interface Occurrence {
     path: string;
   };
   departmentId: string | null;
+  areaId?: string | null;
+  /** When a hazard next escalates if nobody acts. */
+  escalatesAt?: number;
   /** Goes ahead of other alerts. */
   urgent: boolean;
   level: Bilingual | null;
@@ -259,18 +273,22 @@ export interface Occurrence {
   except?: string | null;
 }
 
-function membersOf(
+export function membersOf(
   audience: Audience,
   directory: Directory,
-  { departmentId, parties }: Occurrence,
+  { departmentId, areaId, parties }: Occurrence,
   now: number,
 ): Member[] {
   if (audience === 'head') return answerableFor(directory, departmentId, now);
   if (audience === 'safetyOfficers') return holdersOf(directory, 'safety_officer', now);
   if (audience === 'admins') return holdersOf(directory, 'admin', now);
-  const userIds =
-    audience === 'firstStep' ? escalationStepsOf(directory, now)[0].userIds : parties?.[audience];
-  return (userIds ?? []).flatMap((userId) => alertableMember(directory, userId, now) ?? []);
+  if (audience === 'onDuty') return onDutyAt(directory, now, departmentId);
+  const present = (userIds: readonly (string | null | undefined)[]): Member[] =>
+    userIds.flatMap((userId) => alertableMember(directory, userId, now) ?? []);
+  if (audience === 'areaOwner') return present([areaId && directory.areaOwners[areaId]]);
+  if (audience === 'firstStep')
+    return present(escalationStepsOf(directory, now, departmentId)[0].userIds);
+  return present(parties?.[audience] ?? []);
 }
 
 export interface Recipient {
@@ -301,7 +319,7 @@ export function recipientsOf(
   now: number,
 ): Recipient[] {
   const recipients = new Map<Member, Recipient>();
-  const { tell }: Routing = ROUTING[occurrence.event];
+  const { onDuty, areaOwner, ...tell } = tellOf(directory, occurrence.event);
 
   function add(audience: Audience, channels: readonly Channel[]): void {
     const told = new Map<Member, string | null>(
@@ -327,6 +345,9 @@ export function recipientsOf(
   // People who have not joined cannot act, so the admins are alerted if nobody else can.
   const nobodyCanAct = [...recipients.keys()].every(({ joinedAt }) => joinedAt === null);
   if ((tell.head || tell.chain) && nobodyCanAct) add('admins', PUSH);
+  // These come last, since they may have no right to act and so do not replace the admins.
+  if (onDuty) add('onDuty', onDuty);
+  if (areaOwner) add('areaOwner', areaOwner);
   return [...recipients.values()].filter(({ member }) => member.userId !== occurrence.except);
 }
 

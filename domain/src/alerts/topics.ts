@@ -17,6 +17,7 @@ import { teamApi } from '../teams/api';
 import { chainApi } from './chain-api';
 import { channelApi } from './channels-api';
 import { inboxApi } from './inbox-api';
+import { routingApi } from './routing-api';
 import { standInApi } from './stand-in-api';
 
 /** The kind of thing that has changed, as the live stream names it. */
@@ -57,6 +58,7 @@ const SHOWN: [routes: Record<string, Endpoint> | Endpoint[], topics: Topic[]][] 
   [peopleApi, ['user']],
   [organisationApi, []],
   [chainApi, []],
+  [routingApi, []],
   [standInApi, []],
   [shiftApi, []],
   [calendarApi, []],

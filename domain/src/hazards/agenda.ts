@@ -10,6 +10,7 @@ const REMINDER_TIME = '09:00';
 
 interface WatchedHazard {
   state: HazardState;
+  departmentId: string | null;
   level: HazardLevel;
   source: HazardSource;
   assigneeId: string | null;
@@ -25,11 +26,12 @@ interface WatchedHazard {
 export function hazardTiming(
   directory: Directory,
   hazard: WatchedHazard,
-): Pick<Obligation, 'urgency' | 'dueAt' | 'escalation'> {
+): Pick<Obligation, 'urgency' | 'dueAt' | 'escalation' | 'departmentId'> {
   const dueAt = endOfDay(hazard.deadline, directory.organisation.timeZone);
   return {
     urgency: hazard.level === 'major' ? 'major' : 'normal',
     dueAt,
+    departmentId: hazard.departmentId,
     escalation: {
       level: hazard.escalationLevel,
       escalatedAt: hazard.escalatedAt,

@@ -31,7 +31,7 @@ export interface AgendaContext {
   now: number;
 }
 
-type Escalating = Pick<Obligation, 'urgency' | 'escalation'>;
+type Escalating = Pick<Obligation, 'urgency' | 'escalation' | 'departmentId'>;
 
 export function tellsTheChain(
   planned: PlannedAlert,
@@ -39,12 +39,12 @@ export function tellsTheChain(
   return planned.escalationLevel !== undefined;
 }
 
-function nextClimb(
-  { urgency, escalation }: Escalating,
+export function nextClimb(
+  { urgency, escalation, departmentId }: Escalating,
   { directory, past, now }: AgendaContext,
 ): PlannedAlert[] {
   if (!escalation) return [];
-  const steps = escalationStepsOf(directory, now);
+  const steps = escalationStepsOf(directory, now, departmentId);
   const policy = policyOf(directory, urgency);
   const next = nextEscalation(escalation, steps, policy);
   if (!next) return [];

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../common/time';
-import { alertableMember, type Directory, holdersOf } from '../organisations/directory';
+import { alertableMember, chainOf, type Directory, holdersOf } from '../organisations/directory';
 import type { EscalationState, Urgency } from './model';
 
 export const DEFAULT_AFTER_HOURS = 4;
@@ -13,9 +13,13 @@ interface EscalationStep {
 type EscalationSteps = readonly [EscalationStep, ...EscalationStep[]];
 
 /** The admins stand in for a missing chain, and for a step whose person has left or never joined. */
-export function escalationStepsOf(directory: Directory, now: number): EscalationSteps {
+export function escalationStepsOf(
+  directory: Directory,
+  now: number,
+  departmentId: string | null,
+): EscalationSteps {
   const admins = (): string[] => holdersOf(directory, 'admin', now).map(({ userId }) => userId);
-  const [first, ...rest] = directory.chain.map(({ userId, afterHours }) => ({
+  const [first, ...rest] = chainOf(directory, departmentId).map(({ userId, afterHours }) => ({
     userIds: alertableMember(directory, userId, now) ? [userId] : admins(),
     afterHours,
   }));

@@ -1,5 +1,6 @@
 import { type Actor, can, oversees } from '../accounts/access';
 import type { OrganisationType, Role } from '../accounts/roles';
+import type { Channel } from '../alerts/notifier';
 import type { Language } from '../common/language';
 import type { Day } from '../common/time';
 import type { EquipmentItem } from '../equipment/model';
@@ -20,6 +21,12 @@ export interface StandIn {
   to: Day;
 }
 
+/** Times of day between which a person's general SMS and WeChat messages wait. */
+export interface QuietHours {
+  from: string;
+  to: string;
+}
+
 export interface Member {
   userId: string;
   name: string;
@@ -38,6 +45,7 @@ export interface Member {
   endsAt: number | null;
   agencyName: string | null;
   standIn: StandIn | null;
+  quietHours: QuietHours | null;
   /** The account's, and known to an organisation only once the person has joined it. */
   wechatOpenid: string | null;
 }
@@ -72,6 +80,12 @@ export interface Directory {
   /** By code. */
   equipment: ReadonlyMap<string, EquipmentItem>;
   chain: readonly ChainStep[];
+  /** By department, for those that have their own. */
+  departmentChains: Readonly<Record<string, readonly ChainStep[]>>;
+  /** By event and then audience, for the events whose routing an admin has changed. */
+  routing: Readonly<Record<string, Partial<Record<string, readonly Channel[]>>>>;
+  /** By area. */
+  areaOwners: Readonly<Record<string, string>>;
   /** How long each step of the chain has to acknowledge a critical alarm. */
   criticalMinutes: number;
   roster: Roster;
@@ -127,6 +141,14 @@ export function lineageOf(
 ): Department[] {
   const department = departmentId ? departments.get(departmentId) : undefined;
   return department ? [department, ...lineageOf(departments, department.parentId)] : [];
+}
+
+/** A department's own chain, else that of the nearest one above, else the organisation's. */
+export function chainOf(directory: Directory, departmentId: string | null): readonly ChainStep[] {
+  const own = lineageOf(directory.departments, departmentId).map(
+    ({ id }) => directory.departmentChains[id],
+  );
+  return own.find(Boolean) ?? directory.chain;
 }
 
 /** The department and all beneath it, which is what a department means in every filter and scope. */

@@ -191,6 +191,7 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
         id: async (_, server) => (await signInToDemo(server, CAST.officer)).id,
         sheets: ['deactivate'],
       },
+      { route: '/admin/routing', sheets: ['rule-hazard_reported', 'add-owner'] },
       { route: '/admin/departments', sheets: ['add'] },
       { route: '/settings', sheets: ['change-password', 'stand-in', 'theme'] },
       { route: '/operator', sheets: ['add', 'reset-password'] },

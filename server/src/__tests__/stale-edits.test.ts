@@ -1,4 +1,5 @@
 import { chainApi } from '@safety/domain/alerts/chain-api';
+import { routingApi } from '@safety/domain/alerts/routing-api';
 import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { checklistApi } from '@safety/domain/checklists/api';
 import { deviceApi } from '@safety/domain/devices/api';
@@ -45,6 +46,21 @@ const EDITORS = [
     edit: chainApi.set,
     read: chainApi.get,
     change: (n) => ({ steps: [{ userId: plant.leader.id, afterHours: n }] }),
+  },
+  {
+    edit: routingApi.set,
+    read: routingApi.get,
+    change: (n) => {
+      const audience = ['head', 'firstStep', 'safetyOfficers', 'admins', 'onDuty'][n - 1];
+      return {
+        rules: [{ event: 'hazard_closed', tell: { reporter: ['push'], [audience]: ['push'] } }],
+      };
+    },
+  },
+  {
+    edit: routingApi.setQuietHours,
+    read: routingApi.quietHours,
+    change: (n) => ({ enabled: true, to: `0${n}:00` }),
   },
   { edit: standInApi.set, read: standInApi.get, change: (n) => ({ to: `2031-01-0${n}` }) },
   { edit: templateApi.update, read: templateApi.get, change: titled },

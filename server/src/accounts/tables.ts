@@ -1,6 +1,6 @@
 import type { Role } from '@safety/domain/accounts/roles';
 import type { Language } from '@safety/domain/common/language';
-import type { StandIn } from '@safety/domain/organisations/directory';
+import type { QuietHours, StandIn } from '@safety/domain/organisations/directory';
 
 import type { Json } from '../platform/db/json';
 
@@ -39,6 +39,7 @@ declare module '../platform/db/tables' {
       invitationExpiredAt: number | null;
       endsAt: number | null;
       standIn: Json<StandIn> | null;
+      quietHours: Json<QuietHours> | null;
       /** Changes whenever they are given work. It is no part of the directory. */
       lastEntrusted: string | null;
     };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addressOf } from '@safety/domain/alerts/delivery';
+import { heldUntil } from '@safety/domain/alerts/quiet-hours';
 import {
   messageFor,
   type Occurrence,
@@ -12,7 +13,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { toJson } from '../platform/db/json';
 import type { Database, NewRow, Tables } from '../platform/db/tables';
-import { insert, type Write } from '../platform/db/writes';
+import { insert, updateAll, type Write } from '../platform/db/writes';
 import { type Audience, emit, on, overseersOf } from '../platform/events';
 
 declare module '../platform/events' {
@@ -27,6 +28,7 @@ export function noticeRows(
   occurrence: Occurrence,
   { member, channels, standsInFor }: Recipient,
   now: number,
+  sendAt: number | null = null,
 ): NewRow<'alerts'>[] {
   const { event, subject, departmentId, urgent } = occurrence;
   const { title, body, facts } = messageFor(occurrence, member.language);
@@ -52,7 +54,8 @@ export function noticeRows(
       state: 'queued',
       retries: 0,
       createdAt: now,
-      runAt: channel === 'push' ? null : now,
+      runAt: channel === 'push' ? null : (sendAt ?? now),
+      held: channel !== 'push' && sendAt !== null ? 1 : null,
     }));
 }
 
@@ -62,13 +65,29 @@ export function insertAlerts(alerts: NewRow<'alerts'>[]): Write[] {
   return [...alerts.map((row) => insert('alerts', row)), emit('alerts.queue', { alerts })];
 }
 
+/** Sends now what was waiting for the end of somebody's quiet hours. */
+export function releaseHeld(
+  of: { orgId: string; subjectId?: string; userId?: string },
+  now: number,
+): Write {
+  return updateAll('alerts', { ...of, held: 1, state: 'queued' }, { held: null, runAt: now });
+}
+
 /** The alerts for an occurrence, to be committed with it. */
 export function queueAlerts(directory: Directory, occurrence: Occurrence, now: number): Write[] {
-  return insertAlerts(
-    recipientsOf(directory, occurrence, now).flatMap((recipient) =>
-      noticeRows(directory.organisation.id, occurrence, recipient, now),
-    ),
-  );
+  const orgId = directory.organisation.id;
+  const { event, subject } = occurrence;
+  const alerts = recipientsOf(directory, occurrence, now).flatMap((recipient) => {
+    const sendAt = heldUntil(directory, occurrence, recipient.member, now);
+    return noticeRows(orgId, occurrence, recipient, now, sendAt);
+  });
+  return [
+    // An edit of the chain can bring an escalation forward, into somebody's quiet hours.
+    ...(['escalated', 'reminder'].includes(event)
+      ? [releaseHeld({ orgId, subjectId: subject.id }, now)]
+      : []),
+    ...insertAlerts(alerts),
+  ];
 }
 
 export type AlertSubject = Pick<

@@ -39,6 +39,8 @@ declare module '../platform/db/tables' {
       createdAt: number;
       /** Null for a push, which waits for an app and not for a worker. */
       runAt: number | null;
+      /** 1 if it was put off to the end of its recipient's quiet hours. */
+      held: 1 | null;
       /** When the gateway last took or refused it, or gave no answer. */
       triedAt: number | null;
       sentAt: number | null;

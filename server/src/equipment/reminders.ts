@@ -139,6 +139,7 @@ export function remind(directory: Directory, batch: Owed[], now: number): Write[
           ? { kind: 'equipment', id: row.id, path: `/equipment/${row.id}` }
           : { kind: 'equipment', id: randomUUID(), path: list },
         departmentId,
+        areaId: batch.every((owed) => owed.row.areaId === row.areaId) ? row.areaId : null,
         urgent: false,
         level: null,
         number: null,

@@ -3,6 +3,7 @@ import type { ChainStep, Directory, Member } from '@safety/domain/organisations/
 import { voidCodes } from '../accounts/codes';
 import { handOverCells } from '../grid/handover';
 import type { HandoverPlan } from '../obligations/kind';
+import { areaOwnerWrites, areasOwnedBy } from '../organisations/area-owners';
 import { chainWrites } from '../organisations/chain';
 import { guardDirectory } from '../organisations/directories';
 import { personEvent } from '../organisations/people';
@@ -21,8 +22,11 @@ export interface Departure {
 }
 
 /** Nobody is in the chain twice: a successor who is already there keeps the earlier step. */
-function chainAfter({ directory, leaver, successor = leaver }: Departure): ChainStep[] {
-  return directory.chain
+function chainAfter(
+  chain: readonly ChainStep[],
+  { leaver, successor = leaver }: Departure,
+): ChainStep[] {
+  return chain
     .map((step) => (step.userId === leaver.userId ? { ...step, userId: successor.userId } : step))
     .filter((step, index, all) => all.findIndex(({ userId }) => userId === step.userId) === index);
 }
@@ -35,7 +39,11 @@ function directoryAfter(departure: Departure): Directory {
   for (const headed of departmentsHeadedBy(directory, leaver.userId)) {
     departments.set(headed.id, { ...headed, headUserId: successor?.userId ?? null });
   }
-  return { ...directory, members, departments, chain: chainAfter(departure) };
+  const departmentChains = Object.fromEntries(
+    Object.entries(directory.departmentChains).map(([id, own]) => [id, chainAfter(own, departure)]),
+  );
+  const chain = chainAfter(directory.chain, departure);
+  return { ...directory, members, departments, chain, departmentChains };
 }
 
 function passHeadships({ author, directory, leaver, successor }: Departure): Write[] {
@@ -73,7 +81,8 @@ export async function planDeparture(
       personEvent(author, leaver, departure.action, detail),
       ...(await handOverCells(db, directory, author, departure)),
       ...passHeadships(departure),
-      ...chainWrites(author, directory, after.chain),
+      ...chainWrites(author, directory, after),
+      ...areaOwnerWrites(author, directory, areasOwnedBy(directory, userId), successor),
       ...work.writes,
     ],
     objections: work.objections,

@@ -30,7 +30,9 @@ export async function holdingsOf(
     rounds: countOf('rounds'),
     departments: departmentsHeadedBy(directory, userId).filter(({ archived }) => !archived).length,
     cells: (await cellsHeldBy(db, orgId, userId)).length,
-    chainSteps: directory.chain.filter((step) => step.userId === userId).length,
+    chainSteps: [directory.chain, ...Object.values(directory.departmentChains)]
+      .flat()
+      .filter((step) => step.userId === userId).length,
     other: other.length > 0 ? other : undefined,
   };
 }

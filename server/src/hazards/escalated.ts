@@ -1,5 +1,7 @@
 import { oversees } from '@safety/domain/accounts/access';
 import { type HazardActor, type HazardMove, movesOpenTo } from '@safety/domain/hazards/moves';
+import { chainOf } from '@safety/domain/organisations/directory';
+import type { Expression, SqlBool } from 'kysely';
 
 import { subjectsAlertedTo } from '../alerts/queue';
 import type { Database } from '../platform/db/tables';
@@ -9,17 +11,28 @@ import { factsOf, type HazardRow } from './views';
 
 /** The ids of whatever reached the caller by way of the chain, as a subquery. */
 export function escalatedTo(db: Database, caller: Caller): ReturnType<typeof subjectsAlertedTo> {
-  const firstStep = caller.directory.chain[0]?.userId ?? '';
-  return subjectsAlertedTo(db, caller).where((eb) =>
-    eb.or([
+  const { directory } = caller;
+  const withOwnChain = [...directory.departments.keys()].filter(
+    (id) => chainOf(directory, id) !== directory.chain,
+  );
+  return subjectsAlertedTo(db, caller).where((eb) => {
+    const reachedFirstStep = (departmentId: string | null): Expression<SqlBool> => {
+      const firstStep = chainOf(directory, departmentId)[0]?.userId ?? '';
+      return eb.or([eb('userId', '=', firstStep), eb('standsInFor', '=', firstStep)]);
+    };
+    const elsewhere = withOwnChain.map((id) => eb('departmentId', 'is distinct from', id));
+    return eb.or([
       eb('event', 'in', ['escalated', 'reminder']),
       // Step 1 hears of a major hazard before any escalation.
       eb.and([
         eb('event', 'in', ['major_hazard_reported', 'hazard_upgraded']),
-        eb('userId', '=', firstStep).or('standsInFor', '=', firstStep),
+        eb.or([
+          eb.and([...elsewhere, reachedFirstStep(null)]),
+          ...withOwnChain.map((id) => eb('departmentId', '=', id).and(reachedFirstStep(id))),
+        ]),
       ]),
-    ]),
-  );
+    ]);
+  });
 }
 
 /** The caller as this hazard's rules see them. */

@@ -2,8 +2,10 @@ import { outdatedBy } from '@safety/domain/alerts/outdated';
 import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 import { verbatim } from '@safety/domain/common/language';
 import { dayOf } from '@safety/domain/common/time';
+import { hazardTiming } from '@safety/domain/hazards/agenda';
 import { LEVEL_NAMES } from '@safety/domain/hazards/model';
 import { acceptorsOf } from '@safety/domain/hazards/moves';
+import { nextClimb } from '@safety/domain/obligations/agenda';
 import { answerableFor, type Directory, holdersOf } from '@safety/domain/organisations/directory';
 
 import { queueAlerts } from '../alerts/queue';
@@ -51,10 +53,13 @@ export function hazardOccurrence(
 ): Occurrence {
   const { id, level, departmentId, number, assigneeId, reporterId } = hazard;
   const assigner = FOR_A_MANAGER.includes(event) ? awaitingResult(directory, hazard, now) : [];
+  const [climb] = nextClimb(hazardTiming(directory, hazard), { directory, past: [], now });
   return {
     event,
     subject: { kind: 'hazard', id, path: `/hazards/${id}` },
     departmentId,
+    areaId: hazard.areaId,
+    escalatesAt: climb?.at,
     urgent: level === 'major',
     level: LEVEL_NAMES[level],
     number,

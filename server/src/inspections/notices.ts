@@ -49,6 +49,7 @@ function roundAlerts(
       event,
       subject: { kind: 'task', id: task.id, path: `/tasks/${task.id}` },
       departmentId: task.departmentId,
+      areaId: task.areaId,
       urgent: false,
       level: null,
       number: null,

@@ -28,6 +28,8 @@ async function addQueues(gauge: NewGauge, db: Database, now: number): Promise<vo
       .selectFrom('alerts')
       .select(['channel', count, (eb) => eb.fn.min('createdAt').as('oldest')])
       .where('runAt', 'is not', null)
+      // What waits for the end of somebody's quiet hours is not late.
+      .where((eb) => eb('held', 'is', null).or('fault', 'is not', null))
       .groupBy('channel')
       .execute(),
     db

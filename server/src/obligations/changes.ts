@@ -4,7 +4,12 @@ import { can } from '@safety/domain/accounts/access';
 import type { Bilingual } from '@safety/domain/common/language';
 import type { Refusal } from '@safety/domain/common/refusal';
 import { type Dependents, stillHoldsWork, stillInUse } from '@safety/domain/obligations/refusals';
-import { actorOf, type Directory, type Member } from '@safety/domain/organisations/directory';
+import {
+  actorOf,
+  chainOf,
+  type Directory,
+  type Member,
+} from '@safety/domain/organisations/directory';
 
 import { guardNoNewWork } from '../organisations/assignee-guards';
 import type { DirectoryChange } from '../organisations/directory-change';
@@ -66,10 +71,15 @@ async function objectionsTo(
 }
 
 function retimed(kinds: readonly ObligationKind[], change: DirectoryChange): Write[] {
-  const timing = ({ chain, criticalMinutes, organisation }: Directory): unknown[] => [
-    chain,
-    criticalMinutes,
-    organisation.timeZone,
+  const timing = (directory: Directory): unknown[] => [
+    directory.chain,
+    // Moving a department can change the chain that it follows.
+    [...directory.departments.keys()]
+      .sort()
+      .map((id) => [id, chainOf(directory, id)])
+      .filter(([, chain]) => chain !== directory.chain),
+    directory.criticalMinutes,
+    directory.organisation.timeZone,
   ];
   if (isDeepStrictEqual(timing(change.before), timing(change.after))) return [];
   return kinds.filter(hasSchedule).map((kind) => retime(kind, change.author));

@@ -36,6 +36,7 @@ export function memberOf(row: MembershipRow & { wechatOpenid?: string | null }):
     roles: fromJson(row.roles),
     jobTypeIds: fromJson(row.jobTypeIds),
     standIn: fromJson(row.standIn),
+    quietHours: fromJson(row.quietHours),
     wechatOpenid: row.joinedAt === null ? null : (row.wechatOpenid ?? null),
   };
 }
@@ -70,9 +71,10 @@ async function readEquipment(db: Database, orgId: string): Promise<Map<string, E
 
 async function readDirectory(db: Database, orgId: string): Promise<Directory> {
   // The revision is read first, so a change during the reads below marks this copy as outdated.
-  const { id, name, type, timeZone, categories, criticalMinutes, roster, revision } = found(
-    await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
-  );
+  const { id, name, type, timeZone, categories, criticalMinutes, roster, revision, ...rules } =
+    found(
+      await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
+    );
   const [members, departments, areas, jobTypes, chain] = await Promise.all([
     db
       .selectFrom('memberships')
@@ -99,6 +101,9 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     jobTypes: namedIn(jobTypes),
     equipment: await readEquipment(db, orgId),
     chain,
+    departmentChains: fromJson(rules.departmentChains) ?? {},
+    routing: fromJson(rules.routing) ?? {},
+    areaOwners: fromJson(rules.areaOwners) ?? {},
     criticalMinutes,
     roster: fromJson(roster) ?? EMPTY_ROSTER,
   };

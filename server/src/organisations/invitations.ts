@@ -134,6 +134,7 @@ export function invite(
     invitationExpiredAt: null,
     endsAt: agency?.endsAt ?? null,
     standIn: null,
+    quietHours: null,
   };
   const member = memberOf(membership);
   const code = firstCode(keys, membership, now);

@@ -21,6 +21,7 @@ const STRUCTURE_CHANGES = eventsOf(
   'area',
   'job_type',
   'chain',
+  'routing',
   'stand_in',
   'crew',
   'roster',

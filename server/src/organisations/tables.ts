@@ -1,4 +1,5 @@
 import type { OrganisationType } from '@safety/domain/accounts/roles';
+import type { Directory } from '@safety/domain/organisations/directory';
 import type { Roster } from '@safety/domain/shifts/roster';
 
 import type { Json } from '../platform/db/json';
@@ -21,6 +22,10 @@ declare module '../platform/db/tables' {
       criticalMinutes: number;
       /** Null until it has shifts, crews or a calendar. */
       roster: Json<Roster> | null;
+      /** Each is null until an admin first changes it. */
+      departmentChains: Json<Directory['departmentChains']> | null;
+      routing: Json<Directory['routing']> | null;
+      areaOwners: Json<Directory['areaOwners']> | null;
       /** Raised by the committer with every change to the directory. */
       revision: number;
       createdAt: number;

@@ -3,6 +3,7 @@ import type { OrganisationStructure } from '@safety/domain/organisations/api';
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -13,6 +14,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Handshake from 'lucide-react-native/icons/handshake';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -80,6 +82,8 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
   },
   { group: 'structure', href: '/labels', title: 'admin:links.labels', icon: QrCode },
   { group: 'alerting', href: '/admin/chain', title: 'admin:links.chain', icon: ChevronsUp },
+  { group: 'alerting', href: '/admin/routing', title: 'admin:links.routing', icon: BellRing },
+  { group: 'alerting', href: '/admin/drill', title: 'admin:links.drill', icon: ListChecks },
   {
     group: 'alerting',
     href: '/admin/channels',

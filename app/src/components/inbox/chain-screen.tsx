@@ -1,5 +1,6 @@
 import { chainApi, MOST_STEPS } from '@safety/domain/alerts/chain-api';
 import { DEFAULT_AFTER_HOURS } from '@safety/domain/obligations/escalation';
+import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -15,12 +16,16 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useEditForm } from '@/hooks/use-edit-form';
+import { useStructure } from '@/hooks/use-structure';
 
 import { ChainTimetable } from './chain-timetable';
+import { DepartmentChains } from './department-chains';
 
 export function ChainScreen(): ReactNode {
   const { t } = useTranslation();
-  const chain = useApi(chainApi.get);
+  const { departmentId } = useLocalSearchParams<{ departmentId?: string }>();
+  const department = useStructure().data?.departments.find(({ id }) => id === departmentId);
+  const chain = useApi(chainApi.get, { query: { departmentId } });
   const save = useApiMutation(chainApi.set);
   const stored = chain.data?.steps;
   const form = useEditForm(chainApi.set.body, {
@@ -81,9 +86,13 @@ export function ChainScreen(): ReactNode {
       title={t('admin:links.chain')}
       form={form}
       query={chain}
-      save={(body) => save.mutateAsync({ body: form.versioned(body) })}
+      save={(body) => save.mutateAsync({ body: form.versioned({ ...body, departmentId }) })}
     >
-      <Text variant="secondary">{t('inbox:chain.intro')}</Text>
+      <Text variant="secondary">
+        {departmentId
+          ? t('inbox:chain.departments.intro', { name: department?.name ?? '…' })
+          : t('inbox:chain.intro')}
+      </Text>
       {refusal ? <Banner tone="error" message={refusal} /> : null}
       {fields.map(({ id }, index) => stepCard(id, index))}
       {fields.length < MOST_STEPS ? (
@@ -97,17 +106,24 @@ export function ChainScreen(): ReactNode {
           }
         />
       ) : null}
-      <ChainTimetable steps={steps} adminNames={chain.data?.adminNames ?? []} />
-      <Card testID="chain-alarms" title={t('inbox:chain.alarms.title')}>
-        <Text variant="secondary">{t('inbox:chain.alarms.intro')}</Text>
-        <TextField
-          control={control}
-          name="criticalMinutes"
-          kind="integer"
-          unit={t('inbox:chain.alarms.minutes')}
-          label={t('inbox:chain.alarms.wait')}
-        />
-      </Card>
+      {departmentId && steps.length === 0 ? null : (
+        <ChainTimetable steps={steps} adminNames={chain.data?.adminNames ?? []} />
+      )}
+      {departmentId ? null : (
+        <>
+          <Card testID="chain-alarms" title={t('inbox:chain.alarms.title')}>
+            <Text variant="secondary">{t('inbox:chain.alarms.intro')}</Text>
+            <TextField
+              control={control}
+              name="criticalMinutes"
+              kind="integer"
+              unit={t('inbox:chain.alarms.minutes')}
+              label={t('inbox:chain.alarms.wait')}
+            />
+          </Card>
+          <DepartmentChains own={chain.data?.departments ?? []} />
+        </>
+      )}
     </EditorScreen>
   );
 }

@@ -24,12 +24,20 @@ export function SentAlertRow({ sentAlert }: { sentAlert: SentAlert }): ReactNode
     dateTime(at, 'yyyy-MM-dd') === dateTime(createdAt, 'yyyy-MM-dd');
   const time = (at: string): string => dateTime(at, sameDay(at) ? 'HH:mm' : 'MM-dd HH:mm');
 
-  function outcome({ channel, state, fault, at }: SentAlert['channels'][number]): string {
+  function outcome({
+    channel,
+    state,
+    fault,
+    at,
+    heldUntil,
+  }: SentAlert['channels'][number]): string {
+    const label = CHANNEL_NAMES[channel][language];
+    if (heldUntil) return `${label} · ${t('inbox:quietHours.held', { time: time(heldUntil) })}`;
     // A push is not in a queue that the server works through: it waits for the person's app.
     const waitsForApp = channel === 'push' && state === 'queued';
     const words = waitsForApp ? t('inbox:told.notReceived') : stateName({ state, fault })[language];
     const left = at && (state === 'sent' || state === 'delivered');
-    return `${CHANNEL_NAMES[channel][language]} · ${words}${left ? ` ${time(at)}` : ''}`;
+    return `${label} · ${words}${left ? ` ${time(at)}` : ''}`;
   }
 
   return (

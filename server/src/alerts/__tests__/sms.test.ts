@@ -226,7 +226,8 @@ test('under a rate limit, a major hazard overtakes those that were waiting', asy
   sms.answer = () => ({});
   slow.clock.advance(MINUTE);
   await slow.sweep();
-  expect(sms.messages.map(({ params }) => params.level)).toEqual(['Major', 'Major', 'General']);
+  const levels = sms.messages.map(({ params }) => params.level);
+  expect(levels).toEqual(['Major', 'Major', 'Major', 'General']);
 });
 
 test("one organisation's backlog does not hold up another's message", async () => {

@@ -15,7 +15,7 @@ export async function sentAlertsAbout(
 ): Promise<SentAlert[]> {
   const rows = await tellingOf(db, subjectId)
     .select(['noticeId', 'userId', 'standsInFor', 'event', 'createdAt'])
-    .select(['channel', 'state', 'fault', 'sentAt', 'deliveredAt', 'openedAt'])
+    .select(['channel', 'state', 'fault', 'sentAt', 'deliveredAt', 'openedAt', 'held', 'runAt'])
     .select(['subjectId', 'summaryId'])
     .where(alsoInOrganisation(directory.organisation.id))
     .where('resentAt', 'is', null)
@@ -42,7 +42,9 @@ export async function sentAlertsAbout(
         const row = byChannel.get(push.noticeId + channel);
         if (!row) return [];
         const { state, fault } = row;
-        return { channel, state, fault, at: toIso(row.deliveredAt ?? row.sentAt) };
+        const heldUntil = row.held && state === 'queued' && !fault ? toIso(row.runAt) : null;
+        const at = toIso(row.deliveredAt ?? row.sentAt);
+        return { channel, state, fault, at, ...(heldUntil && { heldUntil }) };
       }),
     }));
 }

@@ -127,6 +127,7 @@ export function announce(
     event: eventOf(alarm, action),
     subject: { kind: 'alarm', id, path: `/alarms/${id}` },
     departmentId: alarm.departmentId,
+    areaId: alarm.areaId,
     urgent: alertSeverity === 'critical',
     level: SEVERITY_NAMES[alertSeverity],
     number: null,

@@ -35,6 +35,7 @@ describe('a new hazard', () => {
       'admin push',
       'admin sms',
       ...always,
+      'officer sms',
     ]);
     await server.sweep();
     const alerts = server.db
@@ -75,7 +76,7 @@ test('each later step tells whoever has the next move, and the end tells the rep
     hazard_assigned: both('bystander', 'rectifier'),
     hazard_rectified: both('leader', 'officer'),
     hazard_rejected: both('rectifier'),
-    hazard_upgraded: [...both('admin', 'head'), 'officer push', ...both('rectifier')],
+    hazard_upgraded: both('admin', 'head', 'officer', 'rectifier'),
     hazard_passed_on: both('rectifier'),
     hazard_closed: ['worker push'],
   })) {

@@ -36,7 +36,7 @@ export const JOURNALLED = {
   formerPlaces: { subject: 'hazardId', ignored: {} },
   evidence: { subject: 'ownerId', ignored: {} },
   promisedFiles: { subject: 'ownerId', ignored: {} },
-  alerts: { subject: 'subjectId', ignored: { runAt: SCHEDULE } },
+  alerts: { subject: 'subjectId', ignored: { runAt: SCHEDULE, held: SCHEDULE } },
 } satisfies Record<string, JournalledTable>;
 
 export type Journalled = keyof typeof JOURNALLED;

@@ -1,5 +1,6 @@
 import { chainApi } from '@safety/domain/alerts/chain-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
+import { routingApi } from '@safety/domain/alerts/routing-api';
 import { standInApi } from '@safety/domain/alerts/stand-in-api';
 
 import {
@@ -36,6 +37,27 @@ export const cases: AccessCase[] = [
   },
   { endpoint: chainApi.get, allowed: ['admin'] },
   { endpoint: chainApi.set, allowed: ['admin'], request: () => ({ body: { steps: [] } }) },
+  { endpoint: routingApi.get, allowed: ['admin'] },
+  { endpoint: routingApi.set, allowed: ['admin'], request: () => ({ body: { rules: [] } }) },
+  { endpoint: routingApi.owners, allowed: ['admin'] },
+  {
+    endpoint: routingApi.setOwner,
+    allowed: ['admin'],
+    request: ({ plant }) => ({ body: { areaId: plant.area.id, userId: null } }),
+  },
+  {
+    endpoint: routingApi.drill,
+    allowed: ['admin'],
+    request: ({ plant }) => ({
+      query: { areaId: plant.area.id, day: '2030-01-01', time: '02:00' },
+    }),
+  },
+  { endpoint: routingApi.quietHours, allowed: STAFF },
+  {
+    endpoint: routingApi.setQuietHours,
+    allowed: STAFF,
+    request: () => ({ body: { enabled: false, from: '22:00', to: '07:00' } }),
+  },
   { endpoint: standInApi.get, allowed: STAFF },
   { endpoint: standInApi.candidates, allowed: STAFF },
   {
