@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
+import { groupChatsFeature } from './alerts/groups/feature';
 import { inboxFeature } from './alerts/inbox/feature';
 import { routingFeature } from './alerts/routing';
 import { adoptRows } from './audit/adopt-rows';
@@ -91,6 +92,7 @@ const FEATURES: ((services: Services, obligations: Obligations) => Feature)[] = 
   inboxFeature,
   chainFeature,
   routingFeature,
+  groupChatsFeature,
   standInsFeature,
   liveViewFeature,
   obligationsFeature,

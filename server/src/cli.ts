@@ -75,7 +75,17 @@ program
   .option('--add <networks...>', 'addresses or ranges, such as 192.168.1.0/24')
   .option('--remove <networks...>')
   .action(async (orgId, options) =>
-    (await import('./cli/camera-networks')).changeCameraNetworks(orgId, options),
+    (await import('./cli/grants')).changeGrant('cameraNetworks', orgId, options),
+  );
+
+program
+  .command('chat-hosts')
+  .description('show or change the hosts that an organisation’s group chats may be on')
+  .argument('[orgId]', 'leave out to list every organisation')
+  .option('--add <hosts...>', 'host names, addresses or ranges, such as chat.example.com')
+  .option('--remove <hosts...>')
+  .action(async (orgId, options) =>
+    (await import('./cli/grants')).changeGrant('chatHosts', orgId, options),
   );
 
 program

@@ -317,9 +317,9 @@ export function recipientsOf(
   directory: Directory,
   occurrence: Occurrence,
   now: number,
+  { onDuty, areaOwner, ...tell }: Tell = tellOf(directory, occurrence.event),
 ): Recipient[] {
   const recipients = new Map<Member, Recipient>();
-  const { onDuty, areaOwner, ...tell } = tellOf(directory, occurrence.event);
 
   function add(audience: Audience, channels: readonly Channel[]): void {
     const told = new Map<Member, string | null>(

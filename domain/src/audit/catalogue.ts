@@ -1,6 +1,7 @@
 import { userEvents } from '../accounts/events';
 import { chainCatalogue } from '../alerts/chain-events';
 import { deliveryCatalogue } from '../alerts/events';
+import { groupChatCatalogue } from '../alerts/group-events';
 import { checklistEvents } from '../checklists/events';
 import { deviceCatalogue } from '../devices/events';
 import { emergencyCatalogue } from '../emergency/events';
@@ -40,6 +41,7 @@ export const CATALOGUE = {
   ...inspectionCatalogue,
   ...shiftCatalogue,
   ...chainCatalogue,
+  ...groupChatCatalogue,
   ...teamCatalogue,
   ...deliveryCatalogue,
 };

@@ -2,6 +2,7 @@ import { userFields } from '../accounts/events';
 import { type Role, ROLE_NAMES } from '../accounts/roles';
 import { chainFields } from '../alerts/chain-events';
 import { deliveryFields } from '../alerts/events';
+import { groupChatFields } from '../alerts/group-events';
 import { checklistDetailFields } from '../checklists/events';
 import { formatYuan } from '../common/money';
 import { deviceFields } from '../devices/events';
@@ -71,6 +72,7 @@ const DETAIL_FIELDS = mergeFields([
   checklistDetailFields,
   shiftFields,
   chainFields,
+  groupChatFields,
   teamAuditFields,
   deliveryFields,
 ]);

@@ -16,6 +16,7 @@ export const KIND_NAMES: Record<string, Bilingual> = {
   crew: { zh: '班组', en: 'Crews' },
   roster: { zh: '班次、换班与日历', en: 'Shifts, swaps and calendar' },
   routing: { zh: '通知规则', en: 'Alert routing' },
+  group_chat: { zh: '群通知', en: 'Group chat' },
   chain: { zh: '逐级上报链', en: 'Escalation chain' },
   team_inspection: { zh: '联合检查', en: 'Team inspections' },
   stand_in: { zh: '代班', en: 'Stand-ins' },

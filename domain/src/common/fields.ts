@@ -59,6 +59,14 @@ export const yuan = z
     withMessage({ zh: '最多两位小数', en: 'Use at most two decimal places' }),
   );
 
+export const network = z.string().refine(
+  (value) => z.union([z.cidrv4(), z.cidrv6(), z.ipv4(), z.ipv6()]).safeParse(value).success,
+  withMessage({
+    zh: '请填写 IP 地址或网段，如 192.168.1.0/24',
+    en: 'Give an IP address or a network, such as 192.168.1.0/24',
+  }),
+);
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 

@@ -70,6 +70,15 @@ export interface ChainStep {
   afterHours: number;
 }
 
+/** What decides a group's posts. Its address is secret, and is not here. */
+export interface GroupChat {
+  id: string;
+  /** Null for the whole organisation. */
+  departmentId: string | null;
+  language: Language;
+  events: readonly string[];
+}
+
 /** One organisation's people and structure at one moment: what most rules are decided on. */
 export interface Directory {
   organisation: Organisation;
@@ -89,6 +98,7 @@ export interface Directory {
   /** How long each step of the chain has to acknowledge a critical alarm. */
   criticalMinutes: number;
   roster: Roster;
+  groupChats: readonly GroupChat[];
 }
 
 export const MEMBER_STATUSES = ['invited', 'active', 'deactivated'] as const;

@@ -1,4 +1,5 @@
 import { chainApi } from '@safety/domain/alerts/chain-api';
+import { groupChatApi } from '@safety/domain/alerts/group-api';
 import { routingApi } from '@safety/domain/alerts/routing-api';
 import { standInApi } from '@safety/domain/alerts/stand-in-api';
 import { checklistApi } from '@safety/domain/checklists/api';
@@ -62,6 +63,7 @@ const EDITORS = [
     read: routingApi.quietHours,
     change: (n) => ({ enabled: true, to: `0${n}:00` }),
   },
+  { edit: groupChatApi.update, listedBy: groupChatApi.list, list: 'items', change: named },
   { edit: standInApi.set, read: standInApi.get, change: (n) => ({ to: `2031-01-0${n}` }) },
   { edit: templateApi.update, read: templateApi.get, change: titled },
   { edit: checklistApi.update, read: checklistApi.get, change: titled },
@@ -84,6 +86,7 @@ const UNVERSIONED = {
   'PATCH /me': "One choice of the caller's own",
   'PATCH /questions/:id': 'Archives or restores, and carries nothing that was read',
   'PATCH /exams/:id': 'Archives or restores, and carries nothing that was read',
+  'PUT /organisations/:id/chat-hosts': 'No form edits it',
   'PUT /organisations/:id/camera-networks': 'No form edits it',
 };
 

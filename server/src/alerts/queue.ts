@@ -15,6 +15,7 @@ import { toJson } from '../platform/db/json';
 import type { Database, NewRow, Tables } from '../platform/db/tables';
 import { insert, updateAll, type Write } from '../platform/db/writes';
 import { type Audience, emit, on, overseersOf } from '../platform/events';
+import { queuePosts } from './groups/queue';
 
 declare module '../platform/events' {
   interface Events {
@@ -87,6 +88,7 @@ export function queueAlerts(directory: Directory, occurrence: Occurrence, now: n
       ? [releaseHeld({ orgId, subjectId: subject.id }, now)]
       : []),
     ...insertAlerts(alerts),
+    ...queuePosts(directory, occurrence, now),
   ];
 }
 

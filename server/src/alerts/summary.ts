@@ -4,6 +4,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database, Tables } from '../platform/db/tables';
 import type { Write } from '../platform/db/writes';
+import { queuePosts } from './groups/queue';
 import { insertAlerts, noticeRows, queueAlerts } from './queue';
 
 /**
@@ -27,7 +28,7 @@ export function queueSummary(
     zh: `共 ${length} 项，${lead.title.zh}等`,
     en: `${length} in all, including ${lead.title.en}`,
   };
-  return insertAlerts(
+  const alerts = insertAlerts(
     recipientsOf(directory, lead, now).flatMap((recipient) => {
       const summary = noticeRows(orgId, { ...lead, subject, title }, recipient, now);
       const noticeId = summary[0]?.noticeId ?? '';
@@ -36,6 +37,7 @@ export function queueSummary(
       return [...summary, ...parts.map((row) => ({ ...row, noticeId, summaryId: subject.id }))];
     }),
   );
+  return [...alerts, ...occurrences.flatMap((each) => queuePosts(directory, each, now))];
 }
 
 /** Alerts about the subject, and the summaries that told of it. */

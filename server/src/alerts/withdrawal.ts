@@ -4,6 +4,7 @@ import { type AlertEvent, ORDERS, REMINDERS } from '@safety/domain/alerts/routin
 import type { Database, Row } from '../platform/db/tables';
 import { updateAll, type Write } from '../platform/db/writes';
 import { emit } from '../platform/events';
+import { withdrawPosts } from './groups/queue';
 import { tellingOf } from './summary';
 
 export const WITHDRAWN = { state: 'withdrawn', runAt: null, fault: null, faultCode: null } as const;
@@ -23,6 +24,8 @@ export function withdraw(alerts: Alerts): Write[] {
   return [
     updateAll('alerts', { ...alerts, outdated: null }, { outdated: 1 }),
     updateAll('alerts', { ...alerts, state: 'queued' }, WITHDRAWN),
+    // What ends for one person is still true for a group.
+    ...(alerts.userId || alerts.standsInFor ? [] : withdrawPosts(alerts.subjectId, alerts.event)),
     emit('apps.refresh', {
       orgId: alerts.orgId,
       topic: 'inbox',

@@ -75,7 +75,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     found(
       await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst(),
     );
-  const [members, departments, areas, jobTypes, chain] = await Promise.all([
+  const [members, departments, areas, jobTypes, chain, chats] = await Promise.all([
     db
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
@@ -92,6 +92,11 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
       .where('orgId', '=', orgId)
       .orderBy('position')
       .execute(),
+    db
+      .selectFrom('groupChats')
+      .select(['id', 'departmentId', 'language', 'events'])
+      .where('orgId', '=', orgId)
+      .execute(),
   ]);
   const directory = {
     organisation: { id, name, type, timeZone, categories: fromJson(categories) },
@@ -106,6 +111,7 @@ async function readDirectory(db: Database, orgId: string): Promise<Directory> {
     areaOwners: fromJson(rules.areaOwners) ?? {},
     criticalMinutes,
     roster: fromJson(roster) ?? EMPTY_ROSTER,
+    groupChats: chats.map((chat) => ({ ...chat, events: fromJson(chat.events) })),
   };
   revisions.set(directory, revision);
   return directory;

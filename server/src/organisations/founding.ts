@@ -62,6 +62,7 @@ function establish(
       areaOwners: {},
       criticalMinutes,
       roster: EMPTY_ROSTER,
+      groupChats: [],
     },
     writes: [
       insert('organisations', {

@@ -35,5 +35,8 @@ export const directoryListeners = [
   on(MEMBER_CHANGES, ({ author, entityId }) =>
     directoryChanged(author.orgId, ['can:people.read', `user:${entityId}`]),
   ),
+  on(['group_chat.create', 'group_chat.update', 'group_chat.remove'], ({ author }) =>
+    directoryChanged(author.orgId, ['can:organisation.manage']),
+  ),
   on(STRUCTURE_CHANGES, ({ author }) => directoryChanged(author.orgId, ['can:member'])),
 ];

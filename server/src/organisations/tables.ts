@@ -33,6 +33,9 @@ declare module '../platform/db/tables' {
     departments: NamedRow & { parentId: string | null; headUserId: string | null };
     areas: NamedRow & { departmentId: string };
     jobTypes: NamedRow;
+    /** By organisation. A chat grant's list may also hold host names. */
+    cameraGrants: { id: string; networks: Json<string[]> };
+    chatGrants: { id: string; networks: Json<string[]> };
     escalationSteps: { orgId: string; position: number; userId: string; afterHours: number };
   }
 }

@@ -18,6 +18,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Network from 'lucide-react-native/icons/network';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -89,6 +90,12 @@ export const ADMIN_SECTIONS: readonly AdminSection[] = [
     href: '/admin/channels',
     title: 'admin:links.channels',
     icon: MessageSquare,
+  },
+  {
+    group: 'alerting',
+    href: '/admin/group-chats',
+    title: 'admin:links.groupChats',
+    icon: MessagesSquare,
   },
   { group: 'alerting', href: '/devices', title: 'admin:links.devices', icon: Cctv },
   { group: 'alerting', href: '/admin/emergency', title: 'admin:links.emergency', icon: Siren },

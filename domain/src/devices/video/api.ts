@@ -1,20 +1,11 @@
 import { z } from 'zod';
 
 import { endpoint } from '../../common/endpoint';
-import { id, nothing, text } from '../../common/fields';
+import { id, network, nothing, text } from '../../common/fields';
 import { MINUTE } from '../../common/time';
-import { withMessage } from '../../common/validation';
 
 /** How long a stream or still link works unless it is renewed. */
 export const LINK_LIFETIME = 5 * MINUTE;
-
-const network = z.string().refine(
-  (value) => z.union([z.cidrv4(), z.cidrv6(), z.ipv4(), z.ipv6()]).safeParse(value).success,
-  withMessage({
-    zh: '请填写 IP 地址或网段，如 192.168.1.0/24',
-    en: 'Give an IP address or a network, such as 192.168.1.0/24',
-  }),
-);
 
 export const cameraNetworks = z.object({ networks: z.array(network).max(100) });
 

@@ -3,13 +3,13 @@ import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 import type { Device } from '@safety/domain/devices/views';
 
 import type { Services } from '../../organisations/directories';
+import { grantedTo } from '../../organisations/grants';
 import type { Caller } from '../../platform/http/caller';
 import type { Keyring } from '../../platform/keyring';
 import type { DeviceRow } from '../tables';
 import { checkCameraAddress } from './address';
 import type { Camera } from './capture';
 import { linkPath, PLAYLIST, STILL } from './links';
-import { cameraNetworksOf } from './networks';
 
 const PURPOSE = 'camera-url';
 
@@ -19,7 +19,7 @@ export async function sealCameraUrl(
   { orgId }: Caller,
   cameraUrl: string,
 ): Promise<string> {
-  await checkCameraAddress(cameraUrl, await cameraNetworksOf(db, orgId));
+  await checkCameraAddress(cameraUrl, await grantedTo(db, orgId, 'cameraNetworks'));
   return keys.seal(PURPOSE, cameraUrl);
 }
 

@@ -1,9 +1,9 @@
 import { CameraRefusal } from '@safety/domain/devices/video/refusals';
 
+import { grantedTo } from '../../organisations/grants';
 import { FfmpegFailed, FfmpegMissing, runFfmpeg, type RunOptions } from '../../platform/ffmpeg';
 import type { Platform } from '../../platform/services';
 import { checkCameraAddress } from './address';
-import { cameraNetworksOf } from './networks';
 import { openCameraProxy } from './proxy';
 
 /** Long enough for a camera that sends a keyframe every ten seconds. */
@@ -48,7 +48,10 @@ export async function readCamera(
   output: string[],
   { signal, ...options }: RunOptions & { signal: AbortSignal },
 ): Promise<Buffer> {
-  const target = await checkCameraAddress(camera.url, await cameraNetworksOf(db, camera.orgId));
+  const target = await checkCameraAddress(
+    camera.url,
+    await grantedTo(db, camera.orgId, 'cameraNetworks'),
+  );
   const proxy = await openCameraProxy(target);
   const args = [...inputOptions(target.url), '-i', proxy.url, '-filter_threads', '1', ...output];
   // Not AbortSignal.any, which on Node 20 leaks a little into a long-lived signal at each call.

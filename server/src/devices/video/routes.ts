@@ -4,6 +4,7 @@ import { tooManyTests } from '@safety/domain/devices/video/refusals';
 import type { FastifyRequest } from 'fastify';
 
 import type { Services } from '../../organisations/directories';
+import { grantedTo, replaceGrant } from '../../organisations/grants';
 import { updateAll } from '../../platform/db/writes';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import { loadDevice } from '../queries';
@@ -11,7 +12,6 @@ import { cameraOf, unlessPasswordRefused } from './camera';
 import { takePicture } from './capture';
 import { fileForPeer } from './holder';
 import { deviceBehind, linkPath, PLAYLIST, renewLink, STILL } from './links';
-import { cameraNetworksOf, grantCameraNetworks } from './networks';
 import type { Relays } from './relays';
 import { latestStill, STILL_SIDE } from './stills';
 
@@ -79,12 +79,14 @@ export function videoRoutes(services: Services, relays: Relays, stopping: AbortS
     }),
 
     respond(videoApi.networks, async ({ params }) => ({
-      networks: await cameraNetworksOf(db, params.id),
+      networks: await grantedTo(db, params.id, 'cameraNetworks'),
     })),
 
     decide(videoApi.setNetworks, async ({ caller: { userId }, params, body, now }) => {
       const name = (await services.directoryOf(params.id)).members.get(userId)?.name ?? null;
-      return grantCameraNetworks(services, { orgId: params.id, now, userId, name }, body.networks);
+      const author = { orgId: params.id, now, userId, name };
+      const { writes, granted } = await replaceGrant(db, author, 'cameraNetworks', body.networks);
+      return { writes, answer: { networks: granted } };
     }),
   ];
 }

@@ -1,11 +1,7 @@
 import type { CameraFault } from '@safety/domain/devices/video/refusals';
 
-import type { Json } from '../../platform/db/json';
-
 declare module '../../platform/db/tables' {
   interface Tables {
-    /** By organisation. */
-    cameraGrants: { id: string; networks: Json<string[]> };
     /** By device: which process, if any, is relaying it. Its times are real, not the clock's. */
     relays: {
       id: string;

@@ -42,8 +42,8 @@ import * as promisedFiles from './migrations/500-promised-files';
 import * as lists from './migrations/510-lists';
 import * as closure from './migrations/520-closure';
 import * as followUp from './migrations/530-follow-up';
-import * as checklistUse from './migrations/630-checklist-use';
 import * as routing from './migrations/610-routing';
+import * as checklistUse from './migrations/630-checklist-use';
 import type { Database, Tables } from './tables';
 
 /** In order. One that has been released is never edited: add another. */
@@ -84,8 +84,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '510-lists': lists,
   '520-closure': closure,
   '530-follow-up': followUp,
-  '630-checklist-use': checklistUse,
   '610-routing': routing,
+  '630-checklist-use': checklistUse,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

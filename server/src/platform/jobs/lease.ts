@@ -14,6 +14,7 @@ const QUEUES = Object.keys({
   alerts: true,
   devices: true,
   exports: true,
+  groupChats: true,
   verifications: true,
   videoBurns: true,
   wechatReceipts: true,

@@ -4,13 +4,14 @@ import { createServer, get } from 'node:http';
 import type { Plant } from '../../../__tests__/support/plant';
 import type { TestServer } from '../../../__tests__/support/server';
 import { system } from '../../../audit/author';
+import { replaceGrant } from '../../../organisations/grants';
 import { startCamera } from '../../../simulator/camera';
-import { grantCameraNetworks } from '../networks';
 
 /** Leaves loopback as the only place where this plant's cameras can be. */
 export async function allowLoopback({ services }: TestServer, { orgId }: Pick<Plant, 'orgId'>) {
   const author = system(orgId, services.clock());
-  await services.commit(await grantCameraNetworks(services, author, ['127.0.0.1']));
+  const { writes } = await replaceGrant(services.db, author, 'cameraNetworks', ['127.0.0.1']);
+  await services.commit(writes);
 }
 
 /** The simulated camera behind a password, which can be changed. It counts the wrong ones. */

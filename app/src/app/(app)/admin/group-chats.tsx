@@ -1,0 +1,1 @@
+export { GroupChatsScreen as default } from '@/components/channels/group-chats-screen';
