@@ -18,6 +18,7 @@ const EXEMPT = {
   'POST /cameras/test': 'Nothing is stored.',
   'POST /channels/wechat/callback':
     'Bindings and receipts are audited; other events change nothing',
+  'POST /checklists/pasted': 'It only reads the text that it is given',
   'POST /devices/:id/watch': 'Watching changes no record.',
   'POST /exam-attempts/:id/answers':
     'The attempt keeps its answers, and its submission is the event',
