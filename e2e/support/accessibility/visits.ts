@@ -193,7 +193,7 @@ export const TOURS: { name: string; by: { phone: string }; visits: Visit[] }[] =
       },
       { route: '/admin/routing', sheets: ['rule-hazard_reported', 'add-owner'] },
       { route: '/admin/departments', sheets: ['add'] },
-      { route: '/settings', sheets: ['change-password', 'stand-in', 'theme'] },
+      { route: '/settings', sheets: ['change-password', 'stand-in', 'quiet-hours', 'theme'] },
       { route: '/operator', sheets: ['add', 'reset-password'] },
       { route: '/operator/placement/[orgId]', id: ({ memberships }) => memberships[0]!.orgId },
       { route: '/+not-found', empty: true },

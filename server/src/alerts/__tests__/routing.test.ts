@@ -2,6 +2,7 @@ import { chainApi } from '@safety/domain/alerts/chain-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { routingApi } from '@safety/domain/alerts/routing-api';
 import { DAY, HOUR, toIso } from '@safety/domain/common/time';
+import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { shiftApi } from '@safety/domain/shifts/api';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
@@ -119,6 +120,18 @@ describe("a department's own chain", () => {
   });
 });
 
+test("a leaver's areas and steps in a department's chain pass to their successor", async () => {
+  const leaver = await plant.add('Lee Leaver', ['worker']);
+  await setOwner(leaver.id);
+  await setWorkshopChain(leaver);
+  const request = { params: { id: leaver.id }, body: { successorId: plant.otherHead.id } };
+  await plant.admin.call(handoverApi.deactivate, request);
+  const successor = [{ userId: plant.otherHead.id }];
+  const query = { departmentId: plant.workshop.id };
+  expect((await plant.admin.call(chainApi.get, { query })).steps).toMatchObject(successor);
+  expect((await plant.admin.call(routingApi.owners)).items).toMatchObject(successor);
+});
+
 describe('quiet hours', () => {
   const setQuiet = (person, more = {}) =>
     person.call(routingApi.setQuietHours, {
@@ -162,6 +175,29 @@ describe('quiet hours', () => {
     await server.sweep();
     expect(await orderState(hazard)).toBe('withdrawn');
     expect((await textsTo(plant.rectifier, hazard, 'hazard_dismissed'))[0].state).toBe('withdrawn');
+  });
+
+  test('send what is held if a shorter chain makes it escalate in the night after all', async () => {
+    await setChain(plant, [plant.leader, 24], [plant.admin, 24], [plant.author, 24]);
+    server.clock.set(NIGHT);
+    const hazard = await plant.hazard();
+    await move(plant.officer, 'assign', hazard, {
+      assigneeId: plant.bystander.id,
+      deadline: '2027-03-10',
+    });
+    server.clock.advance(HOUR);
+    await server.sweep();
+    await move(plant.officer, 'reassign', hazard, {
+      assigneeId: plant.rectifier.id,
+      reason: 'Away',
+    });
+    await server.sweep();
+    expect(await orderState(hazard)).toBe('queued');
+    await setChain(plant, [plant.leader, 1], [plant.admin, 1], [plant.author, 1]);
+    server.clock.advance(HOUR);
+    await server.sweep();
+    await server.sweep();
+    expect(await orderState(hazard)).toBe('recorded');
   });
 
   test('send what is held once they are turned off, and cannot cover the day', async () => {

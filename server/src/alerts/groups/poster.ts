@@ -109,7 +109,8 @@ export function groupPoster(services: Services): Worker {
     async run(now) {
       const { db, commit } = services;
       // A read first, since most installations never have a post and a lease is a write.
-      if (!(await db.selectFrom('groupPosts').select('id').limit(1).executeTakeFirst())) return;
+      const due = db.selectFrom('groupChats').select('id').where('runAt', '<=', now).where(where);
+      if (!(await due.limit(1).executeTakeFirst())) return;
       const chats = await leaseDue(db, 'groupChats', {
         now,
         forMs: LEASE,

@@ -17,7 +17,14 @@ const STATE = [
 ] as const;
 
 /** What its climb up the chain depends on. */
-const TIMING = ['waiting', 'alertedAt', 'alertSeverity', 'escalatedAt', 'clearedAt'] as const;
+const TIMING = [
+  'waiting',
+  'alertedAt',
+  'alertSeverity',
+  'escalatedAt',
+  'clearedAt',
+  'departmentId',
+] as const;
 
 function columnsOf(alarm: AlarmRow, keys: readonly (keyof AlarmRow)[]): Partial<AlarmRow> {
   return Object.fromEntries(keys.map((key) => [key, alarm[key]]));
