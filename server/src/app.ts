@@ -169,6 +169,7 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     done();
   });
   mountRoutes(http, routes, services, createGate(services));
+  for (const feature of features) feature.mount?.(http);
   const jobs = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
   const workers = withClockWatch(services, features, jobs);
   const scheduler = createScheduler(workers, services, runs);

@@ -42,8 +42,20 @@ export const wechatFailed = (fault: Fault, code: string): Refusal =>
     en: `WeChat gave no QR code. ${FAULT_NAMES[fault].en} (${code}).`,
   });
 
+export const templatesFailed = (answer: string): Refusal =>
+  new Refusal(409, 'wechat_refused', {
+    zh: `未能读取公众号的模板：${answer}`,
+    en: `The account's templates could not be read: ${answer}`,
+  });
+
+export const setByEnvironment = (): Refusal =>
+  new Refusal(409, 'set_by_environment', {
+    zh: '此渠道由服务器的环境变量配置，不能在这里修改。',
+    en: "This channel is set by the server's environment, and cannot be changed here.",
+  });
+
 export const callbackRefused = (): Refusal =>
   new Refusal(403, 'callback_refused', {
-    zh: '回调的签名无效、已过期或已使用过。',
-    en: 'This callback is not properly signed, is too old, or has been seen before.',
+    zh: '回调的签名无效或已过期。',
+    en: 'This callback is not properly signed, or is too old.',
   });

@@ -117,7 +117,12 @@ export const wechatApi = {
     path: '/me/wechat/code',
     summary: "A single-use QR code that links whoever scans it to the caller's account",
     access: 'account',
-    response: z.object({ url: z.string(), expiresAt: instant }),
+    response: z.object({
+      url: z.string(),
+      /** The code as a PNG, in a `data:` address. */
+      image: z.string(),
+      expiresAt: instant,
+    }),
     unaudited: 'Nothing changes until the code is scanned, which is audited',
   }),
   unbind: endpoint({

@@ -10,6 +10,12 @@ export const deliveryCatalogue = {
     fail: { zh: '未能送达提醒：', en: 'failed to deliver an alert about' },
     resend: { zh: '重发了提醒：', en: 'resent an alert about' },
     test: { zh: '发送了测试消息', en: 'sent a test message', alone: true },
+    connect: {
+      zh: '保存了提醒渠道的接入设置',
+      en: 'saved the settings of an alert channel',
+      alone: true,
+    },
+    disconnect: { zh: '断开了一个提醒渠道', en: 'disconnected an alert channel', alone: true },
     bind_wechat: { zh: '绑定了微信', en: 'linked their WeChat', alone: true },
     unbind_wechat: { zh: '解除了微信绑定', en: 'unlinked their WeChat', alone: true },
   },

@@ -91,13 +91,13 @@ export function checkBodyFormat(
 ): void {
   if (method === 'GET' && format !== 'query') {
     const message = { zh: 'GET 请求只能使用查询参数', en: 'A GET request can only carry a query' };
-    context.addIssue({ code: 'custom', path: ['format'], ...withMessage(message) });
+    context.addIssue({ code: 'custom', ...withMessage(message, ['format']) });
   }
   if (format === 'json' && !isJson(body)) {
     const message = {
       zh: '这不是有效的 JSON。占位符要写在引号内。',
       en: 'This is not valid JSON. Put each placeholder inside quotes.',
     };
-    context.addIssue({ code: 'custom', path: ['body'], ...withMessage(message) });
+    context.addIssue({ code: 'custom', ...withMessage(message, ['body']) });
   }
 }

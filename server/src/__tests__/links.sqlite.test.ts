@@ -39,11 +39,12 @@ test.for([
   ['http://localhost:8080', null],
   [PUBLIC, PUBLIC],
 ])('with PUBLIC_URL %s, a text links to %s', async ([PUBLIC_URL, address]) => {
-  const { sms, server, plant } = await start({ PUBLIC_URL });
+  const { sms, server, plant } = await start({ PUBLIC_URL, SMS_LINK: 'full' });
   const { id } = await plant.hazard();
   await server.sweep();
   const link = `${address}/hazards/${id}?org=${plant.orgId.slice(0, 8)}`;
-  expect(sms.messages[0].text.split('\n').slice(2)).toEqual(address ? [link] : []);
+  expect(sms.messages[0].text.match(/http\S+/g)).toEqual(address && [link]);
+  expect(sms.messages[0].params.link).toBe(address ? link : '');
 });
 
 test.for([
@@ -75,12 +76,14 @@ test.for([
 test('the start names what is not connected, and nothing that is', async () => {
   const bare = await startServer();
   onTestFinished(() => bare.close());
-  expect(notConnected(bare.services).match(/(?<=! )[^:]+/g)).toEqual([
+  expect((await notConnected(bare.services)).match(/(?<=! )[^:]+/g)).toEqual([
     'SMS is not connected',
     'WeChat is not connected',
     'There is no public address',
     'Phones and devices cannot connect',
   ]);
   const { server } = await start({ PUBLIC_URL: PUBLIC });
-  expect(notConnected(server.services).match(/(?<=! )[^:]+/g)).toEqual(['WeChat is not connected']);
+  expect((await notConnected(server.services)).match(/(?<=! )[^:]+/g)).toEqual([
+    'WeChat is not connected',
+  ]);
 });

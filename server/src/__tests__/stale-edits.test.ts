@@ -87,6 +87,8 @@ const UNVERSIONED = {
   'PATCH /questions/:id': 'Archives or restores, and carries nothing that was read',
   'PATCH /exams/:id': 'Archives or restores, and carries nothing that was read',
   'PUT /organisations/:id/chat-hosts': 'No form edits it',
+  'PUT /channel-settings/sms': 'Has a version, but needs a gateway; see setup.test.ts',
+  'PUT /channel-settings/wechat': 'Has a version, but needs a gateway; see setup.test.ts',
   'PUT /organisations/:id/camera-networks': 'No form edits it',
 };
 

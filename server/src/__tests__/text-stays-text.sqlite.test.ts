@@ -43,11 +43,8 @@ test('in an SMS it adds no line, and turns no link round', async () => {
   await server.sweep();
   const [{ to, text, params }] = sms.messages;
   expect(to).toBe(`+86${plant.head.phone}`);
-  expect(text.split('\n')).toEqual([
-    `[General] ${hazard.number} Gate 2`,
-    'New hazard: Leak X-Typed: "yes"&to=1 %s',
-    params.link,
-  ]);
+  expect(text).toContain('地点：Gate 2，内容：Leak X-Typed: yes &to=1 %s，');
+  expect(params.summary).toBe('Leak X-Typed: "yes"&to=1 %s');
 });
 
 test('in a PDF it is printed as typed', async (context) => {

@@ -23,7 +23,8 @@ import type { NewRow } from '../platform/db/tables';
 import { update } from '../platform/db/writes';
 import { olderThan, pageFrom } from '../platform/http/paging';
 import { decide, respond, type Route } from '../platform/http/routes';
-import { type Gateways, isConnected } from './gateway';
+import type { Connections } from './connections';
+import { TEST_SUMMARY } from './gateway';
 import { faultView, healthOf, outgoing } from './health';
 import { insertAlerts, noticeRows } from './queue';
 import { alertEvent } from './record';
@@ -51,12 +52,16 @@ function testOf({ organisation }: Directory, channel: GatewayChannel): Occurrenc
     level: null,
     number: null,
     place: organisation.name,
-    title: { zh: '隐患提醒可以送达', en: 'Alerts can reach you' },
+    title: TEST_SUMMARY,
   };
 }
 
-export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
-  function view(directory: Directory, alert: NewRow<'alerts'>): OutgoingMessage {
+export function adminRoutes({ db }: Services, connections: Connections): Route[] {
+  async function isConnected(channel: GatewayChannel): Promise<boolean> {
+    return (await connections[channel].gateway()) !== null;
+  }
+
+  function view(directory: Directory, alert: NewRow<'alerts'>, connected = true): OutgoingMessage {
     const { id, title, body, state, event, retries, resentAt = null, outdated = null } = alert;
     const channel = alert.channel as GatewayChannel;
     return {
@@ -73,20 +78,20 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       deliveredAt: toIso(alert.deliveredAt ?? null),
       resentAt: toIso(resentAt),
       outdated: outdated !== null,
-      canResend: isConnected(gateways[channel]) && canResend({ state, event, resentAt, outdated }),
+      canResend: connected && canResend({ state, event, resentAt, outdated }),
     };
   }
 
-  function checkReachable(member: Member, channel: GatewayChannel): void {
-    if (!isConnected(gateways[channel])) throw notConnected(channel);
+  async function checkReachable(member: Member, channel: GatewayChannel): Promise<void> {
+    if (!(await isConnected(channel))) throw notConnected(channel);
     if (!addressOf(member, channel)) throw noAddress(channel, member.name);
   }
 
   return [
     respond(api.health, async ({ caller }) => ({
       items: await Promise.all(
-        GATEWAY_CHANNELS.map((channel) =>
-          healthOf(db, caller, channel, isConnected(gateways[channel])),
+        GATEWAY_CHANNELS.map(async (channel) =>
+          healthOf(db, caller, channel, await isConnected(channel)),
         ),
       ),
       next: null,
@@ -101,11 +106,12 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
         .orderBy('id', 'desc')
         .limit(limit + 1)
         .execute();
+      const connected = { sms: await isConnected('sms'), wechat: await isConnected('wechat') };
       return pageFrom(
         rows,
         limit,
         ({ createdAt, id }) => `${createdAt}.${id}`,
-        (row) => view(caller.directory, row),
+        (row) => view(caller.directory, row, connected[row.channel as GatewayChannel]),
       );
     }),
 
@@ -116,7 +122,7 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       );
       const member = alertableMember(directory, original.userId, now);
       if (!member || !canResend(original)) throw notResendable();
-      checkReachable(member, original.channel as GatewayChannel);
+      await checkReachable(member, original.channel as GatewayChannel);
       // A gateway drops an id that it has seen, so the copy needs its own.
       const copy = { ...original, ...UNSENT, id: randomUUID(), createdAt: now, runAt: now };
       return atMostHourly(RESENDS_AN_HOUR, `resend:${orgId}`, now, {
@@ -133,10 +139,10 @@ export function adminRoutes({ db }: Services, gateways: Gateways): Route[] {
       });
     }),
 
-    decide(api.sendTest, ({ caller, body: { channel }, now }) => {
+    decide(api.sendTest, async ({ caller, body: { channel }, now }) => {
       const { orgId, directory } = caller;
       const member = found(directory.members.get(caller.userId));
-      checkReachable(member, channel);
+      await checkReachable(member, channel);
       const recipient = { member, channels: new Set([channel]), standsInFor: null };
       const test = found(noticeRows(orgId, testOf(directory, channel), recipient, now)[0]);
       return atMostHourly(TESTS_AN_HOUR, `test-message:${orgId}`, now, {

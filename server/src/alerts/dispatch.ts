@@ -14,7 +14,7 @@ import { update, updateAll, type Write } from '../platform/db/writes';
 import { sharedAddress } from '../platform/http/shared-address';
 import type { Worker } from '../platform/jobs/workers';
 import { backlogsOf, LEASE, leaseShares } from './due';
-import { type Envelope, type Gateway, isConnected, SendFailure } from './gateway';
+import { type Envelope, type Gateway, localNotifier, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
 import { takeTurns } from './turns';
 import { cancelledAlertWasSent, WITHDRAWN } from './withdrawal';
@@ -41,7 +41,15 @@ export function envelopeOf(
     time: formatInZone(alert.createdAt, directory.organisation.timeZone),
     link: base ? base + linkTo(alert) : '',
   };
-  return { id: alert.id, address, event: alert.event, urgent: alert.urgent === 1, params };
+  const language = directory.members.get(alert.userId)?.language ?? 'zh';
+  return {
+    id: alert.id,
+    address,
+    event: alert.event,
+    urgent: alert.urgent === 1,
+    language,
+    params,
+  };
 }
 
 function sentWrites(
@@ -103,11 +111,12 @@ function allowance(perSecond: number): { left(): number; spend(count: number): v
 export function dispatcher(
   services: Services,
   channel: GatewayChannel,
-  gateway: Gateway,
+  connected: () => Promise<Gateway | null>,
   stopping: AbortSignal,
 ): Worker {
   const { db, clock, commit, log } = services;
-  const rate = allowance(gateway.perSecond);
+  let gateway = localNotifier;
+  let rate = allowance(gateway.perSecond);
   const share = takeTurns();
   /** Each send that awaits its answer, with its organisation. */
   const inFlight = new Map<Promise<void>, string>();
@@ -186,8 +195,19 @@ export function dispatcher(
     return now < pause.until && !isInFuture(pause.from, now);
   }
 
+  /** New settings start afresh, free of a pause that the old gateway asked for. */
+  async function followSettings(): Promise<void> {
+    const current = (await connected()) ?? localNotifier;
+    if (current === gateway) return;
+    gateway = current;
+    rate = allowance(gateway.perSecond);
+    pause = { from: 0, until: 0 };
+  }
+
   async function drain(): Promise<void> {
-    while (!stopping.aborted && !isPaused()) {
+    while (!stopping.aborted) {
+      await followSettings();
+      if (isPaused()) return;
       const places = Math.min(rate.left(), MOST_IN_FLIGHT - inFlight.size);
       if (places > 0) {
         // A send that ends during the search may have freed room that the search did not see.
@@ -203,9 +223,8 @@ export function dispatcher(
 
   return {
     name: `${channel} alerts`,
-    everyMs: (isConnected(gateway) ? 1 : 5) * SECOND,
-    // Without an Official Account nobody can have linked WeChat, so there is nothing to wake for.
-    wakeOn: channel === 'sms' || isConnected(gateway) ? ['alerts.queue'] : [],
+    everyMs: SECOND,
+    wakeOn: ['alerts.queue'],
     run: () => drain().finally(() => Promise.all(inFlight.keys())),
   };
 }

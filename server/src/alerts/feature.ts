@@ -3,36 +3,35 @@ import { GATEWAY_CHANNELS } from '@safety/domain/alerts/delivery';
 import type { Services } from '../organisations/directories';
 import type { Feature } from '../platform/feature';
 import { adminRoutes } from './admin-routes';
+import { openConnections } from './connections';
 import { dispatcher } from './dispatch';
 import { invitationWatch } from './expired-invitations';
-import { localNotifier } from './gateway';
-import { smsGateway } from './sms/gateways';
+import { setupRoutes } from './setup/routes';
 import { smsReceiptRoutes } from './sms/receipts';
-import { officialAccount } from './wechat/account';
 import { bindingRoutes } from './wechat/binding';
 import { callbackRoutes } from './wechat/callback';
 import { receiptMatcher } from './wechat/receipts';
-import { readWechatSettings } from './wechat/settings';
+import { serveVerificationFile } from './wechat/verification-file';
 
 export function alertsFeature(services: Services): Feature {
-  const wechat = readWechatSettings(services.env);
-  const account = wechat && officialAccount(wechat, services.clock);
-  const gateways = { sms: smsGateway(services) ?? localNotifier, wechat: account ?? localNotifier };
+  const connections = openConnections(services);
   const stopping = new AbortController();
   return {
     routes: [
-      ...adminRoutes(services, gateways),
+      ...adminRoutes(services, connections),
+      ...setupRoutes(services, connections),
       ...smsReceiptRoutes(services),
-      ...bindingRoutes(services, account),
-      ...callbackRoutes(services, wechat),
+      ...bindingRoutes(services, connections.wechat),
+      ...callbackRoutes(services, connections.wechat),
     ],
     workers: [
       ...GATEWAY_CHANNELS.map((channel) =>
-        dispatcher(services, channel, gateways[channel], stopping.signal),
+        dispatcher(services, channel, connections[channel].gateway, stopping.signal),
       ),
       invitationWatch(services),
-      ...(wechat ? [receiptMatcher(services)] : []),
+      receiptMatcher(services),
     ],
+    mount: (http) => serveVerificationFile(http, connections.wechat),
     stop: () => stopping.abort(),
   };
 }

@@ -1,10 +1,8 @@
-import type { Fault, GatewayChannel } from '@safety/domain/alerts/delivery';
+import type { Fault } from '@safety/domain/alerts/delivery';
 import type { Notifier, SendOutcome } from '@safety/domain/alerts/notifier';
 import type { AlertEvent, Facts } from '@safety/domain/alerts/routing';
+import type { Bilingual, Language } from '@safety/domain/common/language';
 import { HOUR, SECOND } from '@safety/domain/common/time';
-import { z } from 'zod';
-
-import { httpUrl } from '../platform/settings';
 
 const TIME_TO_ANSWER = 10 * SECOND;
 const LONGEST_ANSWER = 256 * 1024;
@@ -19,6 +17,7 @@ export interface Envelope {
   address: string;
   event: AlertEvent;
   urgent: boolean;
+  language: Language;
   params: Params;
 }
 
@@ -30,17 +29,13 @@ export interface Gateway extends Pick<
   perSecond: number;
 }
 
-export type Gateways = Record<GatewayChannel, Gateway>;
+export const TEST_SUMMARY: Bilingual = { zh: '隐患提醒可以送达', en: 'Alerts can reach you' };
 
 /** The default. It sends nothing: the alert's own row is the record. */
 export const localNotifier: Gateway = {
   perSecond: 10_000,
   send: () => Promise.resolve({ state: 'recorded' }),
 };
-
-export function isConnected(gateway: Gateway): boolean {
-  return gateway !== localNotifier;
-}
 
 /** Holds only a code, since a gateway's error text can quote a token or a phone number. */
 export class SendFailure extends Error {
@@ -53,13 +48,6 @@ export class SendFailure extends Error {
     super(`${fault}: ${code}`);
   }
 }
-
-export const gatewayUrl = httpUrl.refine(
-  (url) => !/^\w+:\/\/[^/]*@/.test(url),
-  'must not hold a user name or password',
-);
-
-export const ratePerSecond = z.coerce.number().positive().max(10_000);
 
 function retryAfterMs(header: string | null, now: number): number {
   const pause = /^\d+$/.test(header ?? '')

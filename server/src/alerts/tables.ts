@@ -1,4 +1,4 @@
-import type { Fault } from '@safety/domain/alerts/delivery';
+import type { Fault, GatewayChannel } from '@safety/domain/alerts/delivery';
 import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
 import type { AlertEvent, Facts, Occurrence } from '@safety/domain/alerts/routing';
 
@@ -53,6 +53,8 @@ declare module '../platform/db/tables' {
       /** 1 once what it says is no longer true, so that it cannot be resent. */
       outdated: 1 | null;
     };
+    /** What the operator saved on screen, encrypted whole. Null once disconnected. */
+    channelSettings: { id: GatewayChannel; sealed: string | null; version: number };
     /** The QR code that a person is about to scan. `id` is theirs, so a new one voids the old. */
     wechatCodes: { id: string; sceneHash: string; expiresAt: number };
     /** Kept until the send's answer has said which alert has this `msgid`. */

@@ -1,16 +1,15 @@
 import type { Bilingual } from '@safety/domain/common/language';
 
-import { smsGateway } from '../alerts/sms/gateways';
-import { readWechatSettings } from '../alerts/wechat/settings';
+import { openConnections } from '../alerts/connections';
 import { sharedAddress } from '../platform/http/shared-address';
 import type { Platform } from '../platform/services';
 
 const NO_SMS = {
-  en: 'SMS is not connected: no text is sent. Set SMS_WEBHOOK_* or SMS_KANNEL_*.',
+  en: 'SMS is not connected: no text is sent. The operator connects it in the app, or sets SMS_*.',
   zh: '短信未接通：不会发出任何短信。',
 };
 const NO_WECHAT = {
-  en: 'WeChat is not connected: no message is sent. Set WECHAT_*.',
+  en: 'WeChat is not connected: no message is sent. The operator connects it in the app, or sets WECHAT_*.',
   zh: '微信未接通：不会发出任何微信消息。',
 };
 const NO_ADDRESS = {
@@ -23,12 +22,13 @@ const LOCAL_ONLY = {
 };
 
 /** What the settings leave unconnected, for whoever starts the server. Empty if nothing is. */
-export function notConnected(platform: Platform): string {
+export async function notConnected(platform: Platform): Promise<string> {
+  const { sms, wechat } = openConnections(platform);
   const hasAddress = sharedAddress(platform) !== null;
   const everyInterface = ['0.0.0.0', '::'].includes(platform.settings.HOST);
   const gaps: Bilingual[] = [
-    ...(smsGateway(platform) ? [] : [NO_SMS]),
-    ...(readWechatSettings(platform.env) ? [] : [NO_WECHAT]),
+    ...((await sms.gateway()) ? [] : [NO_SMS]),
+    ...((await wechat.gateway()) ? [] : [NO_WECHAT]),
     ...(hasAddress ? [] : [NO_ADDRESS]),
     ...(!hasAddress && !everyInterface ? [LOCAL_ONLY] : []),
   ];

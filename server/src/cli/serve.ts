@@ -43,7 +43,7 @@ export async function serve(webUrl: URL): Promise<void> {
   server.scheduler.startTimers();
   const setupLink = await server.setupLink();
   console.log(`Workplace Safety is running at ${server.services.publicUrl()}`);
-  process.stdout.write(notConnected(server.services));
+  process.stdout.write(await notConnected(server.services));
   if (setupLink) {
     console.log(
       `\nSet up your organisation (this link works once) / 请打开此链接完成初始化:\n\n  ${setupLink}\n`,

@@ -10,9 +10,10 @@ import {
 } from '@safety/domain/organisations/directory';
 
 import { membershipsOf } from '../accounts/memberships';
+import { openConnections } from '../alerts/connections';
 import { envelopeOf } from '../alerts/dispatch';
+import type { Gateway } from '../alerts/gateway';
 import { insertAlerts, noticeRows } from '../alerts/queue';
-import { smsGateway } from '../alerts/sms/gateways';
 import type { Services } from '../organisations/directories';
 import { ignoreLostRace } from '../platform/db/committer';
 import type { NewRow } from '../platform/db/tables';
@@ -81,7 +82,8 @@ export function operatorAlerts(
   services: Services,
 ): (problems: Problem[], now: number) => Promise<void> {
   const { db, commit, log } = services;
-  const gateway = smsGateway(services);
+  const { sms } = openConnections(services);
+  let gateway: Gateway | null = null;
   let audience: Audience | null = null;
   let textedAt = -Infinity;
 
@@ -127,6 +129,7 @@ export function operatorAlerts(
   return async (problems, now) => {
     // Looked up while all is well too, and kept for when the database cannot be read.
     audience = await audienceOf(services, now).catch(() => audience);
+    gateway = await sms.gateway().catch(() => gateway);
     if (!audience) return;
     const outage = problems.find(({ kind }) => kind === 'database_unwritable');
     if (outage) return textDirectly(audience, outage, now);

@@ -1,6 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { channelApi, type ChannelHealth } from '@safety/domain/alerts/channels-api';
 import { ALERT_STATE_NAMES, ALERT_STATES, CHANNEL_NAMES } from '@safety/domain/alerts/notifier';
+import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
+import { useMe } from '@/hooks/use-membership';
 import { useLanguage } from '@/lib/i18n';
 
 import { CHANNEL_ICONS, faultLine } from './describe';
@@ -36,6 +38,7 @@ export function HealthCard({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isOperator } = useMe();
   const test = useApiMutation(channelApi.sendTest);
   const { channel, status, fault, counts, reachable, people } = health;
   const tally = factLine(
@@ -86,6 +89,14 @@ export function HealthCard({
           onPress={sendTest}
         />
       )}
+      {isOperator ? (
+        <Button
+          testID="open-setup"
+          variant="ghost"
+          label={t('channels:setup.open')}
+          onPress={() => router.push(`/operator/${channel}`)}
+        />
+      ) : null}
     </Card>
   );
 }

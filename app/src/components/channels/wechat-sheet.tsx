@@ -1,23 +1,25 @@
 import { wechatApi } from '@safety/domain/alerts/channels-api';
 import { SECOND } from '@safety/domain/common/time';
+import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, LoadingState } from '@/components/common/states';
 import { Banner } from '@/components/ui/banner';
-import { QrCode } from '@/components/ui/qr-code';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { serverNow } from '@/lib/time/clock';
 
+const CODE_STYLE = { width: 220, height: 220, alignSelf: 'center', borderRadius: 8 } as const;
+
 function Code({
-  url,
+  image,
   expiresAt,
   onRenew,
 }: {
-  url: string;
+  image: string;
   expiresAt: string;
   onRenew: () => void;
 }): ReactNode {
@@ -36,7 +38,7 @@ function Code({
     />
   ) : (
     <>
-      <QrCode value={url} label={t('channels:wechat.code')} size={220} />
+      <Image accessible source={image} alt={t('channels:wechat.code')} style={CODE_STYLE} />
       <Text className="text-center">{t('channels:wechat.scan')}</Text>
       <Text variant="secondary" className="text-center text-muted">
         {t('channels:wechat.samePhone')}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IssuedCode } from '@/components/admin/issued-code';
+import { ChannelLinks } from '@/components/channels/setup/channel-links';
 import { AddButton } from '@/components/common/add-button';
 import { QueryList } from '@/components/common/query-list';
 import { Screen } from '@/components/common/screen';
@@ -54,7 +55,14 @@ export function OperatorScreen(): ReactNode {
     >
       <QueryList
         query={organisations}
-        header={isOperator ? <ServerStatus /> : null}
+        header={
+          isOperator ? (
+            <>
+              <ServerStatus />
+              <ChannelLinks />
+            </>
+          ) : null
+        }
         keyOf={({ id }) => id}
         renderItem={(each) => <OrganisationSection organisation={each} onIssued={setCode} />}
         empty={{ icon: Building, title: t('operator:empty') }}

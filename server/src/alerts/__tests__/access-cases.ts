@@ -1,8 +1,9 @@
+import { smsSettingsApi, wechatSettingsApi } from '@safety/domain/alerts/channel-settings-api';
 import { channelApi, smsReceiptApi, wechatApi } from '@safety/domain/alerts/channels-api';
 
 import { type AccessCase, SIGNED_IN } from '../../__tests__/support/access';
 
-const triedElsewhere = 'It needs a gateway; see sms.test.ts and wechat.test.ts';
+const triedElsewhere = 'It needs a gateway; see sms.test.ts, setup.test.ts and wechat.test.ts';
 
 export const cases: AccessCase[] = [
   { endpoint: channelApi.health, allowed: ['admin'] },
@@ -22,6 +23,14 @@ export const cases: AccessCase[] = [
     triedElsewhere,
     request: () => ({ body: { channel: 'sms' } }),
   },
+  ...[smsSettingsApi, wechatSettingsApi].flatMap(({ get, remove, ...calling }) => [
+    ...[get, remove].map((endpoint) => ({ endpoint, allowed: ['operator'] })),
+    ...Object.values(calling).map((endpoint) => ({
+      endpoint,
+      allowed: ['operator'],
+      triedElsewhere,
+    })),
+  ]),
   { endpoint: smsReceiptApi.webhook, open: 'A token signed for that one message' },
   { endpoint: smsReceiptApi.kannel, open: 'A token signed for that one message' },
   { endpoint: wechatApi.binding, allowed: SIGNED_IN },

@@ -25,6 +25,8 @@ test('a long Chinese SMS passes through Kannel whole, and its receipt marks it d
   await expect.poll(async () => (await messageAbout(server, hazard)).state).toBe('delivered');
   await expect
     .poll(() => kannel.partsFor(plant.head.phone).join(''))
-    .toBe(`【江畔化工】[一般] ${hazard.number} Workshop\n新隐患：${title}`);
+    .toBe(
+      `【江畔化工】安全提醒：新隐患。级别：一般，编号：${hazard.number}，地点：Workshop，内容：${title.slice(0, 35)}，补充：${title.slice(35)}。请在应用中查看。`,
+    );
   expect(kannel.partsFor(plant.head.phone).length).toBeGreaterThan(1);
 });

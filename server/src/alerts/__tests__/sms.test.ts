@@ -43,7 +43,8 @@ test('the head gets a signed SMS, and only its own receipt address can mark it d
   expect(sent).toMatchObject({
     id: message.first.id,
     to: `+86${plant.head.phone}`,
-    text: `【江畔】[一般] ${number} Workshop\n新隐患：Blocked fire exit`,
+    text: `【江畔】安全提醒：新隐患。级别：一般，编号：${number}，地点：Workshop，内容：Blocked fire exit，补充：无。请在应用中查看。`,
+    variables: { number, summary: 'Blocked fire exit' },
     template: 'hazard_reported',
     params: {
       number,

@@ -6,17 +6,37 @@ import { MINUTE, toIso } from '@safety/domain/common/time';
 
 import { accountById } from '../../accounts/logins';
 import { setWechat } from '../../accounts/wechat';
+import { loadSharp } from '../../evidence/images';
 import type { Database } from '../../platform/db/tables';
 import { insert, remove, update, type Write } from '../../platform/db/writes';
 import { decide, respond, type Route } from '../../platform/http/routes';
 import type { Platform } from '../../platform/services';
+import type { Connections } from '../connections';
 import { SendFailure } from '../gateway';
 import { atMostHourly } from '../throttle';
-import type { OfficialAccount } from './account';
 
 const CODE_LIFETIME = 10 * MINUTE;
 const CODES_AN_HOUR = 20;
 const PURPOSE = 'wechat-scene';
+const SCENE_BYTES = 24;
+const PIXELS_A_SQUARE = 10;
+
+/** The account may have other QR codes, whose scans are none of our business. */
+export function isBindingScene(scene: string): boolean {
+  return scene.length === SCENE_BYTES * 2 && /^[\da-f]+$/.test(scene);
+}
+
+/** A PNG, since a long press in WeChat reads an image and may not read a drawing. */
+async function qrImage(url: string): Promise<string> {
+  const [sharp, { encode }] = await Promise.all([loadSharp(), import('uqr')]);
+  const { data, size } = encode(url, { ecc: 'M', border: 4 });
+  const squares = Buffer.from(data.flat().map((dark) => (dark ? 0 : 255)));
+  const png = await sharp(squares, { raw: { width: size, height: size, channels: 1 } })
+    .resize({ width: size * PIXELS_A_SQUARE, kernel: 'nearest' })
+    .png()
+    .toBuffer();
+  return `data:image/png;base64,${png.toString('base64')}`;
+}
 
 /** Ends the binding of whichever account has this openid. */
 export async function unbindOpenid(db: Database, openid: string, now: number): Promise<Write[]> {
@@ -28,7 +48,7 @@ export async function unbindOpenid(db: Database, openid: string, now: number): P
   return holder ? setWechat(db, holder.id, null, now) : [];
 }
 
-/** One WeChat belongs to one account, so a scan takes it from any other. */
+/** No writes if the code is spent. One WeChat belongs to one account, so a scan takes it from any other. */
 export async function bindByScene(
   { db, keys }: Platform,
   scene: string,
@@ -51,17 +71,18 @@ export async function bindByScene(
 
 export function bindingRoutes(
   { db, keys, commit }: Platform,
-  account: OfficialAccount | null,
+  wechat: Connections['wechat'],
 ): Route[] {
   return [
     respond(api.binding, async ({ caller }) => ({
-      available: account !== null,
+      available: (await wechat.gateway()) !== null,
       bound: (await accountById(db, caller.userId)).wechatOpenid !== null,
     })),
 
     respond(api.createCode, async ({ caller: { userId: id }, now }) => {
+      const account = await wechat.gateway();
       if (!account) throw notConnected('wechat');
-      const scene = randomBytes(24).toString('hex');
+      const scene = randomBytes(SCENE_BYTES).toString('hex');
       const expiresAt = now + CODE_LIFETIME;
       const writes = [
         remove('wechatCodes', { id }),
@@ -69,7 +90,8 @@ export function bindingRoutes(
       ];
       await commit(atMostHourly(CODES_AN_HOUR, `wechat-code:${id}`, now, { writes, answer: null }));
       try {
-        return { url: await account.codeFor(scene, CODE_LIFETIME), expiresAt: toIso(expiresAt) };
+        const url = await account.codeFor(scene, CODE_LIFETIME);
+        return { url, image: await qrImage(url), expiresAt: toIso(expiresAt) };
       } catch (error) {
         throw error instanceof SendFailure ? wechatFailed(error.fault, error.code) : error;
       }

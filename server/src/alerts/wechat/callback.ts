@@ -1,6 +1,5 @@
-import { createDecipheriv, createHash } from 'node:crypto';
-
 import { callbackRefused } from '@safety/domain/alerts/channel-refusals';
+import type { WechatSettings } from '@safety/domain/alerts/channel-settings';
 import { wechatApi as api } from '@safety/domain/alerts/channels-api';
 import { found } from '@safety/domain/common/refusal';
 import { MINUTE, SECOND } from '@safety/domain/common/time';
@@ -10,19 +9,24 @@ import type { Services } from '../../organisations/directories';
 import { insert, type Write } from '../../platform/db/writes';
 import { respond, type Route } from '../../platform/http/routes';
 import { sameSecret } from '../../platform/keyring';
-import { bindByScene, unbindOpenid } from './binding';
+import type { Connections } from '../connections';
+import { bindByScene, isBindingScene, unbindOpenid } from './binding';
 import { holdReceipt } from './receipts';
-import type { WechatSettings } from './settings';
+import { decrypt, signatureOf, textReply } from './safe-mode';
 
 const FRESH_FOR = 5 * MINUTE;
 const LONGEST_BODY = 32 * 1024;
-/** Sixteen random bytes, then the length of the XML. */
-const HEADER_BYTES = 20;
+// In both languages, since a spent code no longer says whose it was.
+const SPENT_CODE = [
+  '此二维码已过期或已被使用，本次未能绑定。请在应用的“设置 → 微信提醒”中获取新的二维码。',
+  'This code has expired or been used, so nothing was linked. Get a new one in the app, under Settings → WeChat alerts.',
+].join('\n');
 
 const envelope = z.object({ Encrypt: z.string() });
 const identifier = z.string().regex(/^[ -~]{0,128}$/);
 const event = z.object({
   FromUserName: identifier.min(1),
+  ToUserName: identifier.default(''),
   Event: z.string().default(''),
   EventKey: z.string().default(''),
   MsgID: identifier.default(''),
@@ -49,66 +53,76 @@ function checkSignature(
   { timestamp, nonce }: { timestamp: string; nonce: string },
   { signature, covering = '', now }: { signature: string; covering?: string; now: number },
 ): void {
-  const signed = [settings.WECHAT_CALLBACK_TOKEN, timestamp, nonce, covering].sort().join('');
   const isFresh = Math.abs(now - Number(timestamp) * SECOND) <= FRESH_FOR;
-  if (!isFresh || !sameSecret(signature, createHash('sha1').update(signed).digest('hex'))) {
+  if (!isFresh || !sameSecret(signature, signatureOf(settings, timestamp, nonce, covering))) {
     throw callbackRefused();
   }
-}
-
-function decrypt({ WECHAT_AES_KEY: key, WECHAT_APP_ID }: WechatSettings, sealed: string): string {
-  const bytes = Buffer.from(sealed, 'base64');
-  if (bytes.length === 0 || bytes.length % 32 !== 0) throw callbackRefused();
-  // WeChat pads to 32 bytes, which is not the cipher's own block.
-  const cipher = createDecipheriv('aes-256-cbc', key, key.subarray(0, 16)).setAutoPadding(false);
-  const padded = Buffer.concat([cipher.update(bytes), cipher.final()]);
-  const end = HEADER_BYTES + padded.readUInt32BE(HEADER_BYTES - 4);
-  const appId = padded.subarray(end, -padded.readUInt8(padded.length - 1)).toString();
-  if (appId !== WECHAT_APP_ID) throw callbackRefused();
-  return padded.subarray(HEADER_BYTES, end).toString();
 }
 
 async function effectsOf(
   services: Services,
   told: z.output<typeof event>,
   now: number,
-): Promise<Write[]> {
+): Promise<{ writes: Write[]; reply?: string }> {
   switch (told.Event) {
     case 'subscribe':
-    case 'SCAN':
-      return bindByScene(services, told.EventKey.replace(/^qrscene_/, ''), told.FromUserName, now);
+    case 'SCAN': {
+      const scene = told.EventKey.replace(/^qrscene_/, '');
+      const writes = await bindByScene(services, scene, told.FromUserName, now);
+      return writes.length === 0 && isBindingScene(scene)
+        ? { writes, reply: SPENT_CODE }
+        : { writes };
+    }
     case 'unsubscribe':
-      return unbindOpenid(services.db, told.FromUserName, now);
+      return { writes: await unbindOpenid(services.db, told.FromUserName, now) };
     case 'TEMPLATESENDJOBFINISH':
-      return holdReceipt(told.MsgID, told.Status, now);
+      return { writes: holdReceipt(told.MsgID, told.Status, now) };
     default:
-      return [];
+      return { writes: [] };
+  }
+}
+
+/** False for a repeat, which changes nothing. It is known by its content, as it may be signed anew. */
+async function commitOnce(
+  { commit, keys }: Services,
+  xml: string,
+  writes: Write[],
+  now: number,
+): Promise<boolean> {
+  const name = `wechat-callback:${keys.digest('wechat-callback', xml)}`;
+  const repeat = callbackRefused();
+  try {
+    await commit([
+      insert('counters', { name, value: 1, expiresAt: now + 2 * FRESH_FOR }, () => repeat),
+      ...writes,
+    ]);
+    return true;
+  } catch (error) {
+    if (error === repeat) return false;
+    throw error;
   }
 }
 
 /** Only safe mode is taken: in the other modes the signature does not cover the body. */
-export function callbackRoutes(services: Services, given: WechatSettings | null): Route[] {
+export function callbackRoutes(services: Services, wechat: Connections['wechat']): Route[] {
   return [
-    respond(api.handshake, ({ query, now }) => {
-      checkSignature(found(given), query, { signature: query.signature, now });
+    respond(api.handshake, async ({ query, now }) => {
+      checkSignature(found(await wechat.settings.current()), query, {
+        signature: query.signature,
+        now,
+      });
       return query.echostr;
     }),
 
     respond(api.callback, async ({ query, request, now }) => {
-      const settings = found(given);
+      const settings = found(await wechat.settings.current());
       const { Encrypt } = await readXml(envelope, request.body);
       checkSignature(settings, query, { signature: query.msg_signature, covering: Encrypt, now });
-      const told = await readXml(event, decrypt(settings, Encrypt));
-      const seen = {
-        name: `wechat-callback:${query.msg_signature}`,
-        value: 1,
-        expiresAt: now + 2 * FRESH_FOR,
-      };
-      await services.commit([
-        insert('counters', seen, callbackRefused),
-        ...(await effectsOf(services, told, now)),
-      ]);
-      return 'success';
+      const xml = decrypt(settings, Encrypt);
+      const told = await readXml(event, xml);
+      const { writes, reply } = await effectsOf(services, told, now);
+      const isNew = await commitOnce(services, xml, writes, now);
+      return isNew && reply ? textReply(settings, told, reply, now) : 'success';
     }),
   ];
 }

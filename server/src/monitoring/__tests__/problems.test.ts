@@ -70,7 +70,10 @@ test('a job that keeps failing shows in health and metrics, and the operator is 
     ]),
   );
   expect(texts()).toMatchObject([
-    { to: `+86${plant.admin.phone}`, text: expect.stringMatching(/keep failing \(round-sweep\)/) },
+    {
+      to: `+86${plant.admin.phone}`,
+      params: { summary: expect.stringMatching(/keep failing \(round-sweep\)/) },
+    },
   ]);
 
   server.clock.advance(DAY);

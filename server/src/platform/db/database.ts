@@ -42,6 +42,7 @@ import * as promisedFiles from './migrations/500-promised-files';
 import * as lists from './migrations/510-lists';
 import * as closure from './migrations/520-closure';
 import * as followUp from './migrations/530-follow-up';
+import * as channelSettings from './migrations/600-channel-settings';
 import * as routing from './migrations/610-routing';
 import * as checklistUse from './migrations/630-checklist-use';
 import type { Database, Tables } from './tables';
@@ -84,6 +85,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '510-lists': lists,
   '520-closure': closure,
   '530-follow-up': followUp,
+  '600-channel-settings': channelSettings,
   '610-routing': routing,
   '630-checklist-use': checklistUse,
 };

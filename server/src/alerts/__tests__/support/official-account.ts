@@ -1,4 +1,4 @@
-import { createCipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { serveOnLoopback } from './loopback';
 
@@ -8,13 +8,30 @@ const CALLBACK_TOKEN = 'callbacktoken';
 const AES_KEY = 'abcdefghijklmnopqrstuvwxyz0123456789ABCDEFG';
 const TEMPLATE_ID = 'hazard-template';
 
-/** The template's fields, each with the documented limits of its kind. */
-const FIELDS = {
-  thing1: /^[^\r\n]{1,20}$/,
-  character_string2: /^[ -~]{1,32}$/,
-  thing3: /^[^\r\n]{1,20}$/,
-  time4: /^\d{4}-\d\d-\d\d \d\d:\d\d$/,
-  const5: /^安全隐患$/,
+/** Each template's keys, with the documented limits of their kinds. */
+const TEMPLATES = {
+  [TEMPLATE_ID]: {
+    thing1: /^[^\r\n]{1,20}$/,
+    character_string2: /^[ -~]{1,32}$/,
+    thing3: /^[^\r\n]{1,20}$/,
+    time4: /^\d{4}-\d\d-\d\d \d\d:\d\d$/,
+    const5: /^安全隐患$/,
+  },
+  'every-kind': {
+    phrase1: /^\p{sc=Han}{1,5}$/u,
+    short_thing2: /^.{1,5}$/,
+    number3: /^[\d.]{1,32}$/,
+    amount5: /^[¥￥$]?\d{1,10}(\.\d+)?元?$/,
+    date6: /^\d{4}-\d\d-\d\d( \d\d:\d\d)?$/,
+    name7: /^(\D{1,10}|[ -/:-~]{1,20})$/,
+    phone_number8: /^[\d+-]{1,17}$/,
+    car_number9: /^.[A-Z\d]{0,6}.$/,
+    letter10: /^[a-z]{1,32}$/i,
+    symbol11: /^\W{1,5}$/,
+    first: /^.+$/,
+    keyword1: /^.+$/,
+    remark: /^.+$/,
+  },
 };
 
 const sha1 = (parts: string[]) => createHash('sha1').update(parts.sort().join('')).digest('hex');
@@ -28,6 +45,19 @@ function encrypt(xml: string, appId: string) {
   const cipher = createCipheriv('aes-256-cbc', key, key.subarray(0, 16)).setAutoPadding(false);
   const padded = Buffer.concat([plain, Buffer.alloc(padding, padding)]);
   return Buffer.concat([cipher.update(padded), cipher.final()]).toString('base64');
+}
+
+/** The text of an encrypted reply to a callback, if it is properly signed. */
+function readReply(xml: string) {
+  const tag = (name: string, within = xml) =>
+    new RegExp(`<${name}>(?:<!\\[CDATA\\[)?(.*?)(?:]]>)?</${name}>`, 's').exec(within)?.[1] ?? '';
+  const signed = [CALLBACK_TOKEN, tag('TimeStamp'), tag('Nonce'), tag('Encrypt')];
+  if (sha1(signed) !== tag('MsgSignature')) return null;
+  const key = Buffer.from(`${AES_KEY}=`, 'base64');
+  const cipher = createDecipheriv('aes-256-cbc', key, key.subarray(0, 16)).setAutoPadding(false);
+  const plain = Buffer.concat([cipher.update(tag('Encrypt'), 'base64'), cipher.final()]);
+  const reply = plain.subarray(20, 20 + plain.readUInt32BE(16)).toString();
+  return { to: tag('ToUserName', reply), text: tag('Content', reply) };
 }
 
 interface Spoiling {
@@ -49,15 +79,21 @@ export async function startOfficialAccount() {
 
   async function send(message) {
     if (account.errcodes.length > 0) return { errcode: account.errcodes.shift() };
-    if (message.template_id !== TEMPLATE_ID) return { errcode: 40037 };
+    const template = TEMPLATES[message.template_id];
+    if (!template) return { errcode: 40037 };
     if (!account.followers.has(message.touser)) return { errcode: 43004 };
-    const fits = Object.entries(FIELDS).every(([key, limit]) =>
-      limit.test(message.data[key]?.value ?? ''),
+    const [unfit] =
+      Object.entries<RegExp>(template).find(
+        ([key, limit]) => !limit.test(message.data[key]?.value ?? ''),
+      ) ?? [];
+    if (unfit)
+      return { errcode: 47003, errmsg: `argument invalid! data.${unfit}.value invalid rid: 1` };
+    let taken = account.messages.find(
+      ({ client_msg_id }) => client_msg_id === message.client_msg_id,
     );
-    if (!fits) return { errcode: 47003 };
-    const taken = { ...message, msgid: String((msgid += 2n)) };
-    account.messages.push(taken);
-    await account.beforeAnswer(taken);
+    if (!taken) account.messages.push((taken = { ...message, msgid: String((msgid += 2n)) }));
+    const lost = await account.beforeAnswer(taken);
+    if (lost === 'garble') return 'Bad gateway';
     return `{"errcode":0,"errmsg":"ok","msgid":${taken.msgid}}`;
   }
 
@@ -71,6 +107,16 @@ export async function startOfficialAccount() {
     }
     if (searchParams.get('access_token') !== account.token) return { errcode: 42001 };
     if (pathname === '/cgi-bin/message/template/send') return send(body);
+    if (pathname === '/cgi-bin/template/get_all_private_template') {
+      const template_list = Object.entries(TEMPLATES).map(([id, keys]) => ({
+        template_id: id,
+        title: id === TEMPLATE_ID ? '隐患整改通知' : '综合通知',
+        content: Object.keys(keys)
+          .map((key) => `Field ${key}:{{${key}.DATA}}`)
+          .join('\n'),
+      }));
+      return { template_list };
+    }
     const scene = body.action_info?.scene?.scene_str ?? '';
     const isCode = pathname === '/cgi-bin/qrcode/create' && body.action_name === 'QR_STR_SCENE';
     if (!isCode || !/^.{1,64}$/.test(scene)) return { errcode: 47001 };
@@ -83,7 +129,7 @@ export async function startOfficialAccount() {
   }
 
   const { url, close } = await serveOnLoopback(async (request, body) => {
-    const result = await answer(new URL(request.url ?? '', url), JSON.parse(body));
+    const result = await answer(new URL(request.url ?? '', url), JSON.parse(body || '{}'));
     return { body: typeof result === 'string' ? result : JSON.stringify(result) };
   });
 
@@ -96,7 +142,12 @@ export async function startOfficialAccount() {
   /** A safe-mode callback, as a function that posts it. The options spoil it in one way each. */
   function callback(server: Target, fields: object, options: Spoiling = {}) {
     const { token = CALLBACK_TOKEN, appId = APP_ID, rewrite = (body) => body } = options;
-    const tags = Object.entries({ MsgType: 'event', ...fields }).map(
+    const tags = Object.entries({
+      ToUserName: 'gh_account',
+      CreateTime: Math.floor(server.clock.now() / 1000),
+      MsgType: 'event',
+      ...fields,
+    }).map(
       ([name, value]) => `<${name}>${name === 'MsgID' ? value : `<![CDATA[${value}]]>`}</${name}>`,
     );
     const xml = `<xml>${tags.join('')}</xml>`;
@@ -116,7 +167,29 @@ export async function startOfficialAccount() {
       });
   }
 
+  /** Sends a callback as WeChat does: again, up to three times, while no answer is heard. */
+  async function deliver(server: Target, fields: object) {
+    let response = await callback(server, fields)();
+    for (let retries = 0; retries < 3 && (!response.ok || account.answersLost-- > 0); retries++) {
+      response = await callback(server, fields)();
+    }
+    return response;
+  }
+
   const account = {
+    /** For the form, in place of `env`. */
+    settings: {
+      apiUrl: url,
+      appId: APP_ID,
+      appSecret: SECRET,
+      callbackToken: CALLBACK_TOKEN,
+      aesKey: AES_KEY,
+      templateId: TEMPLATE_ID,
+      fields: [{ key: 'thing1', facts: ['summary'] }],
+    },
+    /** How many of the next answers to a callback come too late to be heard. */
+    answersLost: 0,
+    readReply,
     env: {
       WECHAT_API_URL: url,
       WECHAT_APP_ID: APP_ID,
@@ -134,7 +207,7 @@ export async function startOfficialAccount() {
     errcodes: [] as number[],
     followers: new Set<string>(),
     scenes: [] as string[],
-    messages: [] as { touser: string; msgid: string }[],
+    messages: [] as { touser: string; msgid: string; client_msg_id: string }[],
     beforeAnswer: async (_message): Promise<unknown> => undefined,
     signedQuery,
     callback,
@@ -144,15 +217,15 @@ export async function startOfficialAccount() {
         ? { Event: 'SCAN', EventKey: scene }
         : { Event: 'subscribe', EventKey: `qrscene_${scene}` };
       account.followers.add(openid);
-      return callback(server, { FromUserName: openid, ...event })();
+      return deliver(server, { FromUserName: openid, ...event });
     },
     receipt: (server: Target, { touser, msgid }, Status = 'success') =>
-      callback(server, {
+      deliver(server, {
         FromUserName: touser,
         Event: 'TEMPLATESENDJOBFINISH',
         MsgID: msgid,
         Status,
-      })(),
+      }),
     close,
   };
   return account;

@@ -1,0 +1,1 @@
+export { SmsSetupScreen as default } from '@/components/channels/setup/sms-screen';

@@ -1,0 +1,1 @@
+export { WechatSetupScreen as default } from '@/components/channels/setup/wechat-screen';
