@@ -12,7 +12,7 @@ import { type Point, reading, withUnit } from './point';
 export const MAX_CHECKS = 3000;
 export const MAX_ANSWER_LENGTH = 500;
 export const MAX_REASON_LENGTH = 200;
-export const MAX_ROUND_PHOTOS = 500;
+const MAX_ROUND_PHOTOS = 500;
 
 export const RESULTS = ['ok', 'hazard', 'not_applicable', 'unchecked'] as const;
 export type Result = (typeof RESULTS)[number];

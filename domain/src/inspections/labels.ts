@@ -5,7 +5,7 @@ export interface Labelled {
 }
 
 /** The app's screen for a scanned label. */
-export function scanPath({ kind, id }: Labelled): `/scan/${string}` {
+function scanPath({ kind, id }: Labelled): `/scan/${string}` {
   return kind === 'area' ? `/scan/${id}` : `/scan/equipment/${id}`;
 }
 

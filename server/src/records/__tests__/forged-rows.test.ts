@@ -37,6 +37,8 @@ beforeAll(async () => {
   const device = await addDevice(server, plant);
   for (const value of [30, 32.5]) await device.alarm({ type: 'gas', value });
   await server.sweep();
+  // Again, to seal what the first one's sweeps wrote.
+  await server.sweep();
   for (const table of JOURNALLED_TABLES) {
     samples[table] = await server.db.selectFrom(table).selectAll().executeTakeFirstOrThrow();
   }
