@@ -19,7 +19,9 @@ test('every route is in the table, and is open only if the table says so', () =>
   const mounted = server.http
     .printRoutes({ commonPrefix: false })
     .match(/\b(GET|POST|PUT|PATCH|DELETE)\b/g);
-  expect(mounted).toHaveLength(server.endpoints.length);
+  // WeChat's domain verification file is the one route outside /api.
+  expect(server.http.hasRoute({ method: 'GET', url: '/MP_verify_:rest' })).toBe(true);
+  expect(mounted).toHaveLength(server.endpoints.length + 1);
 });
 
 test.each(guarded.map((each) => [nameOf(each.endpoint), each]))('%s', async (_, each) => {
