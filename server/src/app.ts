@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Endpoint } from '@safety/domain/common/endpoint';
 import type { FastifyInstance } from 'fastify';
 
+import { downloadRoutes } from './accounts/downloads';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { groupChatsFeature } from './alerts/groups/feature';
@@ -159,7 +160,9 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     ...FEATURES.map((create) => create(services, obligations)),
     monitoringFeature(services, runs, options.command),
   ];
+  const gate = createGate(services);
   const featureRoutes = features.flatMap(({ routes }) => routes);
+  featureRoutes.push(...downloadRoutes(keys, gate, featureRoutes));
   const described = featureRoutes.map(({ endpoint }) => endpoint);
   const routes = [...serviceRoutes(described), ...featureRoutes];
 
@@ -168,7 +171,7 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
     for (const feature of features) feature.onResponse?.(reply);
     done();
   });
-  mountRoutes(http, routes, services, createGate(services));
+  mountRoutes(http, routes, services, gate);
   for (const feature of features) feature.mount?.(http);
   const jobs = [housekeeping(db), ...features.flatMap((feature) => feature.workers ?? [])];
   const workers = withClockWatch(services, features, jobs);

@@ -135,16 +135,16 @@ export function upload<E extends Endpoint>(
   return callLoosely(endpoint, { ...(rest as LooseInput), body });
 }
 
-/** Fetches a file from an endpoint, or from a path under `/api` that an answer gave. */
+export function addressOf(path: string): string {
+  return currentCaller().server + path;
+}
+
+/** Fetches a file to show, by a path under `/api` that an answer gave. To keep one, `saveFile`. */
 export async function download(
-  source: Endpoint | string,
-  { params, query, signal }: Pick<LooseInput, 'params' | 'query' | 'signal'> = {},
+  path: string,
+  { query, signal }: Pick<LooseInput, 'query' | 'signal'> = {},
 ): Promise<{ bytes: ArrayBuffer; type: string }> {
-  const [access, path] =
-    typeof source === 'string'
-      ? (['member', source] as const)
-      : [source.access, pathTo(source, params)];
-  const { data, headers } = await send(access, {
+  const { data, headers } = await send('member', {
     method: 'GET',
     path,
     query,

@@ -97,4 +97,11 @@ export const recordsApi = {
     body: nothing,
     response: checkpoint,
   }),
+  checkpointFile: endpoint({
+    method: 'GET',
+    path: '/audit/checkpoints/:hash',
+    summary: 'An earlier checkpoint again, as a file',
+    access: 'records.verify',
+    produces: 'application/json',
+  }),
 };

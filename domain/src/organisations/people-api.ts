@@ -131,7 +131,19 @@ export const peopleApi = {
     summary: 'Replace the codes of all who have not joined, and give them as a PDF in Base64',
     access: 'organisation.manage',
     body: z.object({ departmentId: id.nullish() }),
-    response: z.object({ count: z.number(), pdf: z.string() }),
+    response: z.object({
+      count: z.number(),
+      pdf: z.string(),
+      /** For `codeSheetFile`. Empty if the request had no Idempotency-Key. */
+      key: z.string(),
+    }),
     secret: true,
+  }),
+  codeSheetFile: endpoint({
+    method: 'GET',
+    path: '/invite-sheets/:key',
+    summary: 'The PDF that you made in the last day, by the Idempotency-Key that you made it with',
+    access: 'organisation.manage',
+    produces: 'application/pdf',
   }),
 };

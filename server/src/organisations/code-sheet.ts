@@ -4,7 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { INVITE_LIFETIME, joinLink } from '@safety/domain/accounts/invite-code';
 import type { AnswerOf } from '@safety/domain/common/endpoint';
 import type { Bilingual } from '@safety/domain/common/language';
-import { formatInZone } from '@safety/domain/common/time';
+import { found } from '@safety/domain/common/refusal';
+import { DAY, formatInZone } from '@safety/domain/common/time';
 import { branchName, withinDepartment } from '@safety/domain/organisations/department-tree';
 import { departmentName, statusOf } from '@safety/domain/organisations/directory';
 import { peopleApi } from '@safety/domain/organisations/people-api';
@@ -12,7 +13,8 @@ import { nobodyWaitsForACode, tooManyCodes } from '@safety/domain/organisations/
 
 import { firstCode } from '../accounts/codes';
 import { type Outcome, remove } from '../platform/db/writes';
-import { type Call, decide, type Route } from '../platform/http/routes';
+import { secretAnswer } from '../platform/http/idempotency';
+import { type Call, decide, respond, type Route } from '../platform/http/routes';
 import { sharedAddress } from '../platform/http/shared-address';
 import type { Platform } from '../platform/services';
 import { personEvent } from './people';
@@ -109,9 +111,20 @@ async function issueSheet(
   const department = body.departmentId && branchName(directory, body.departmentId)[language];
   const heading = [organisation, department].filter(Boolean).join(' · ');
   const pdf = await drawSlips(slips, heading, instruction(server, expiry)[language]);
-  return { writes, answer: { count: slips.length, pdf: pdf.toString('base64') } };
+  const key = String(request.headers['idempotency-key'] ?? '');
+  return { writes, answer: { count: slips.length, pdf: pdf.toString('base64'), key } };
 }
 
-export function codeSheetRoute(platform: Platform): Route {
-  return decide(peopleApi.codeSheet, (call) => issueSheet(platform, call));
+export function codeSheetRoutes(platform: Platform): Route[] {
+  return [
+    decide(peopleApi.codeSheet, (call) => issueSheet(platform, call)),
+    // Codes are kept only as hashes, so the sheet's one copy is its encrypted answer.
+    respond(peopleApi.codeSheetFile, async (call) => {
+      const wanted = { key: call.params.key, since: call.now - DAY };
+      const answer = await secretAnswer(platform, call as Call, wanted);
+      const { pdf } = found(peopleApi.codeSheet.response.safeParse(answer).data);
+      call.reply.type('application/pdf');
+      return Buffer.from(pdf, 'base64');
+    }),
+  ];
 }

@@ -16,7 +16,7 @@ import type { Feature } from '../platform/feature';
 import type { Account, Caller } from '../platform/http/caller';
 import { type Call, decide, respond } from '../platform/http/routes';
 import { agencyRoutes } from './agencies';
-import { codeSheetRoute } from './code-sheet';
+import { codeSheetRoutes } from './code-sheet';
 import { guardDirectory, type Services } from './directories';
 import type { WaitingWork } from './directory-change';
 import { needsSetup, setUp } from './founding';
@@ -90,7 +90,7 @@ export function organisationsFeature(services: Services, work: WaitingWork): Fea
       ...structureRoutes(work),
       ...peopleRoutes(services, work),
       ...agencyRoutes(services),
-      codeSheetRoute(services),
+      ...codeSheetRoutes(services),
     ],
   };
 }

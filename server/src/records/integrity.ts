@@ -139,6 +139,20 @@ export function integrityFeature(platform: Platform): Feature {
         const { publicKey } = await signingKey(platform);
         return { writes: [event], answer: checkpointOf(seal, publicKey) };
       }),
+      respond(recordsApi.checkpointFile, async ({ caller, params, reply }) => {
+        const seal = await db
+          .selectFrom('auditSeals')
+          .selectAll()
+          .where('orgId', '=', caller.orgId)
+          .where('hash', '=', params.hash)
+          .orderBy('number', 'desc')
+          .limit(1)
+          .executeTakeFirst();
+        const { publicKey } = await signingKey(platform);
+        const text = JSON.stringify(checkpointOf(found(seal), publicKey), null, 2);
+        reply.type('application/json');
+        return Buffer.from(text);
+      }),
     ],
     workers: [
       sealer(platform),

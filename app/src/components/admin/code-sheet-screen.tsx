@@ -3,9 +3,9 @@ import { peopleApi } from '@safety/domain/organisations/people-api';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { messageOf } from '@/api/errors';
+import { saveFile } from '@/api/save-file';
 import { Screen } from '@/components/common/screen';
 import { DepartmentField } from '@/components/people/department-field';
 import { Banner } from '@/components/ui/banner';
@@ -16,7 +16,6 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useApiMutation } from '@/hooks/use-api';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { documents } from '@/lib/documents/documents';
 import { useSession } from '@/stores/session';
 
 export function CodeSheetScreen(): ReactNode {
@@ -30,11 +29,10 @@ export function CodeSheetScreen(): ReactNode {
   const title = t('admin:sheet.title');
   const label = t('admin:sheet.print');
 
-  function save({ pdf }: { pdf: string }): void {
-    const content = z.util.base64ToUint8Array(pdf);
-    documents
-      .save({ name: `${title}.pdf`, type: 'application/pdf', content })
-      .catch((error: unknown) => toast.error(messageOf(error)));
+  function save({ key }: { key: string }): void {
+    saveFile(peopleApi.codeSheetFile, { name: `${title}.pdf`, params: { key } }).catch(
+      (error: unknown) => toast.error(messageOf(error)),
+    );
   }
 
   const print = form.submit(async (body) => {

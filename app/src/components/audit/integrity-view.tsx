@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { saveFile } from '@/api/save-file';
 import { QueryView } from '@/components/common/query-view';
 import { showFailure } from '@/components/common/show-failure';
 import { Button } from '@/components/ui/button';
@@ -12,7 +13,6 @@ import { LabelledValue } from '@/components/ui/labelled-value';
 import { Text } from '@/components/ui/text';
 import { useApi, useApiMutation } from '@/hooks/use-api';
 import { useFormat } from '@/hooks/use-format';
-import { documents } from '@/lib/documents/documents';
 
 import { AuditFrame } from './audit-frame';
 import { VerificationCard } from './verification-card';
@@ -25,10 +25,9 @@ function SaveCheckpoint(): ReactNode {
   async function save(): Promise<void> {
     const checkpoint = await request.mutateAsync({ body: {} });
     const day = format.dateTime(checkpoint.sealedAt, 'yyyy-MM-dd');
-    await documents.save({
+    await saveFile(recordsApi.checkpointFile, {
       name: `checkpoint-${day}-${checkpoint.number}.json`,
-      type: 'application/json',
-      content: JSON.stringify(checkpoint, null, 2),
+      params: { hash: checkpoint.hash },
     });
   }
 

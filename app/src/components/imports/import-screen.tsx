@@ -11,14 +11,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { download } from '@/api/client';
 import { messageOf } from '@/api/errors';
+import { saveFile } from '@/api/save-file';
 import { Screen } from '@/components/common/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { documents } from '@/lib/documents/documents';
 
 import { ImportReport } from './import-report';
 import { useImport } from './use-import';
@@ -35,9 +34,8 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
   const { choose, preview, confirm } = useImport(kind);
   const template = useMutation({
     async mutationFn() {
-      const { bytes, type } = await download(importTemplateApi[kind]);
       const name = `${t(`imports:${kind}.template`)}.xlsx`;
-      await documents.save({ name, type, content: new Uint8Array(bytes) });
+      await saveFile(importTemplateApi[kind], { name });
     },
   });
   const chosen = preview.variables;

@@ -7,10 +7,10 @@ import {
 import { SECOND } from '@safety/domain/common/time';
 import { useEffect, useRef, useState } from 'react';
 
-import { call, download } from '@/api/client';
+import { call } from '@/api/client';
+import { saveFile } from '@/api/save-file';
 import { showFailure } from '@/components/common/show-failure';
 import { toast } from '@/components/ui/toast';
-import { documents } from '@/lib/documents/documents';
 
 const POLL_EVERY = SECOND / 2;
 
@@ -40,8 +40,7 @@ export function useExport(): Exporting {
       toast.error(job.failure);
       return;
     }
-    const { bytes, type } = await download(paperApi.file, { params, signal });
-    await documents.save({ name: job.name, type, content: new Uint8Array(bytes) });
+    await saveFile(paperApi.file, { name: job.name, params, signal });
   }
 
   function start(request: ExportRequest): void {

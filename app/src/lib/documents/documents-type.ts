@@ -1,8 +1,7 @@
 export interface Document {
   name: string;
-  /** Its media type. */
-  type: string;
-  content: string | Uint8Array<ArrayBuffer>;
+  /** A signed address, which needs no headers. */
+  url: string;
 }
 
 export interface PickedUpload {

@@ -4,11 +4,11 @@ import { shareAsync } from 'expo-sharing';
 import type { Documents } from './documents-type';
 
 export const documents: Documents = {
-  async save({ name, type, content }) {
+  async save({ name, url }) {
     const file = new File(Paths.cache, 'documents', name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(content);
-    await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await File.downloadFileAsync(url, file, { idempotent: true });
+    await shareAsync(file.uri, { mimeType: file.type, dialogTitle: name });
   },
   pick: async (type) => (await File.pickFileAsync({ mimeTypes: [type] })).result,
   async pickUpload(mimeTypes) {

@@ -1,5 +1,3 @@
-import { MINUTE } from '@safety/domain/common/time';
-
 import type { Documents } from './documents-type';
 
 function pick(accept: string): Promise<File | null> {
@@ -12,11 +10,8 @@ function pick(accept: string): Promise<File | null> {
 }
 
 export const documents: Documents = {
-  async save({ name, type, content }) {
-    const href = URL.createObjectURL(new Blob([content], { type }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    // The browser may ask where to save it before reading it.
-    setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  async save({ name, url }) {
+    Object.assign(document.createElement('a'), { href: url, download: name }).click();
   },
   pick,
   async pickUpload(types) {

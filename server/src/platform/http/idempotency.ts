@@ -7,7 +7,7 @@ import { fromJson, type Json, toJson } from '../db/json';
 import { insert, type Write } from '../db/writes';
 import type { Platform } from '../services';
 import type { Account, Caller } from './caller';
-import type { DecidingCall } from './routes';
+import type { Call, DecidingCall } from './routes';
 
 const LONGEST_KEY = 200;
 
@@ -18,7 +18,7 @@ export interface Repeatable {
   recall(): Promise<{ answer: unknown } | null>;
 }
 
-function ownerOf(platform: Platform, { caller, request }: DecidingCall): string {
+function ownerOf(platform: Platform, { caller, request }: Call): string {
   const who: (Account & Partial<Caller>) | null = caller;
   if (who) return `${who.userId}:${who.orgId ?? ''}`;
   return platform.keys.digest('idempotency', request.headers.authorization ?? '');
@@ -68,4 +68,27 @@ export function repeatable(
       return { answer: fromJson(text as Json<unknown>) };
     },
   };
+}
+
+/** The secret answer that this caller got under `key`, if it was given after `since`. */
+export async function secretAnswer(
+  platform: Platform,
+  call: Call,
+  { key, since }: { key: string; since: number },
+): Promise<unknown> {
+  const stored = await platform.db
+    .selectFrom('storedAnswers')
+    .select('answer')
+    .where('owner', '=', ownerOf(platform, call))
+    .where('key', '=', key)
+    .where('at', '>', since)
+    .executeTakeFirst();
+  try {
+    return (
+      stored && fromJson(platform.keys.unseal('stored-answer', stored.answer) as Json<unknown>)
+    );
+  } catch {
+    // The key was used for an answer that is not secret.
+    return undefined;
+  }
 }

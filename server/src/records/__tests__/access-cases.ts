@@ -15,6 +15,13 @@ export const cases: AccessCase[] = [
   { endpoint: recordsApi.integrity, allowed: LEADERS },
   { endpoint: recordsApi.saveCheckpoint, allowed: LEADERS, request: () => ({ body: {} }) },
   {
+    endpoint: recordsApi.checkpointFile,
+    allowed: LEADERS,
+    request: async ({ plant }) => ({
+      params: { hash: (await plant.leader.call(recordsApi.saveCheckpoint, { body: {} })).hash },
+    }),
+  },
+  {
     endpoint: recordsApi.verify,
     allowed: LEADERS,
     request: () => ({ body: {} }),

@@ -8,8 +8,8 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { download } from '@/api/client';
 import { messageOf } from '@/api/errors';
+import { saveFile } from '@/api/save-file';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
@@ -21,7 +21,6 @@ import { Picker } from '@/components/ui/picker';
 import { QrCode } from '@/components/ui/qr-code';
 import { Text } from '@/components/ui/text';
 import { useStructure } from '@/hooks/use-structure';
-import { documents } from '@/lib/documents/documents';
 import { useSession } from '@/stores/session';
 
 export function LabelsScreen(): ReactNode {
@@ -38,9 +37,8 @@ export function LabelsScreen(): ReactNode {
   const [sample] = chosen;
   const sheet = useMutation({
     async mutationFn() {
-      const { bytes, type } = await download(labelApi.sheet, { query });
       const name = `${t('inspections:labels.title')}.pdf`;
-      await documents.save({ name, type, content: new Uint8Array(bytes) });
+      await saveFile(labelApi.sheet, { name, query });
     },
   });
 
