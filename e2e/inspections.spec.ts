@@ -12,24 +12,13 @@ import {
   walk,
 } from '../server/src/inspections/__tests__/support';
 import { programOrSkip } from '../testing/programs';
-import { takePhotos } from './support/evidence';
+import { holdUp, takePhotos } from './support/evidence';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
 
 const shown = (page: Page, testId: string | RegExp) =>
   page.getByTestId(testId).filter({ visible: true });
 const cards = (page: Page) => shown(page, /^task-/);
-
-/** Points the page's camera at a picture. */
-const holdUp = (page: Page, png: Buffer) =>
-  page.evaluate(async (bytes) => {
-    const picture = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-    navigator.mediaDevices.getUserMedia = async () => {
-      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 640 });
-      setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 100);
-      return canvas.captureStream();
-    };
-  }, Array.from(png));
 
 test("check 2: a daily template's round appears each day, and is overdue after its grace", async ({
   open,

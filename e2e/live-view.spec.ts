@@ -9,6 +9,7 @@ import { CLOCK_BITS, readClock, startRtspCamera } from '../testing/rtsp-camera';
 import { switchLanguage } from './support/app-storage';
 import { expect, test as base } from './support/fixtures';
 import { showScreen } from './support/screens';
+import { actLikeWeChat } from './support/wechat';
 
 const test = base.extend({
   /** Registers a camera that the test has started, and stops it afterwards. */
@@ -51,7 +52,7 @@ test('an H.264 camera plays, and comes back after its server restarts', async ({
   await expectAdvancingFrames(page);
 });
 
-test('an H.265 camera plays, in a browser with no HLS of its own too', async ({
+test('an H.265 camera plays through hls.js, and natively where that cannot run', async ({
   open,
   plant,
   install,
@@ -59,12 +60,27 @@ test('an H.265 camera plays, in a browser with no HLS of its own too', async ({
   const camera = await startRtspCamera(programOrSkip('mediamtx', test), { codec: 'h265' });
   const page = await open(plant.head, `/live/${(await install(camera)).id}`);
   await expectAdvancingFrames(page);
-  await expect(page.locator('video')).toHaveAttribute('src', /live\.m3u8$/);
+  await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
 
-  await page.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ''));
+  await page.addInitScript(() => Object.assign(window, { MediaSource: undefined }));
   await page.reload();
   await expectAdvancingFrames(page);
-  await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
+  await expect(page.locator('video')).toHaveAttribute('src', /live\.m3u8$/);
+});
+
+test('a live view that the browser will not start plays after a tap', async ({
+  open,
+  plant,
+  install,
+}) => {
+  const { id } = await install(await startCamera());
+  const page = await open(plant.head, '/devices');
+  await actLikeWeChat(page, `/live/${id}`);
+  await expect(page.getByTestId('start-picture')).toBeVisible();
+  await expect(page.getByTestId('live-badge')).toBeHidden();
+  await showScreen(page, 'live-refused');
+  await page.getByTestId('start-picture').click();
+  await expectLive(page);
 });
 
 test('an admin tests a camera, opens it from the list, and reads its history', async ({

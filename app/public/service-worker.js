@@ -1,4 +1,4 @@
-// Lets the web app start with no network. It never touches the API.
+// Lets the web app start with no network, and follows taps on notifications. It never touches the API.
 // scripts/write-service-worker.js puts `self.RELEASE` above this line.
 const { id, files } = self.RELEASE;
 const PREFIX = 'release-';
@@ -47,6 +47,21 @@ async function openFile(request) {
   );
 }
 
+/**
+ * Hands the tap to an open tab, or opens one.
+ * @param {Notification} notification
+ * @returns {Promise<void>}
+ */
+async function followTap(notification) {
+  notification.close();
+  const [tab] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  tab?.postMessage(notification.data);
+  await (tab ? tab.focus() : self.clients.openWindow(notification.data.target.path));
+}
+
+self.addEventListener('notificationclick', (event) =>
+  event.waitUntil(followTap(event.notification)),
+);
 self.addEventListener('install', (event) => event.waitUntil(keepRelease()));
 self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 self.addEventListener('fetch', (event) => {

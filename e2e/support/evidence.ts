@@ -37,3 +37,16 @@ export async function describeHazard(page: Page, title: string, area = 'Workshop
   await page.getByRole('option').first().click();
   await page.getByTestId('field-title').fill(title);
 }
+
+/** Points the page's camera at a picture. */
+export const holdUp = (page: Page, png: Buffer) =>
+  page.evaluate(async (bytes) => {
+    const picture = new Image();
+    picture.src = URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
+    await picture.decode();
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 640 });
+      setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 100);
+      return canvas.captureStream();
+    };
+  }, Array.from(png));

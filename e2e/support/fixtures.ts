@@ -20,7 +20,7 @@ import { type Credentials, signedInStorage } from './app-storage';
 import { setBrowserTime } from './browser-clock';
 import { watchForFaults } from './page-faults';
 
-const WEB_DIR = process.env.E2E_WEB_DIR ?? join(ROOT, 'app/dist');
+export const WEB_DIR = process.env.E2E_WEB_DIR ?? join(ROOT, 'app/dist');
 
 interface OpenOptions extends BrowserContextOptions {
   /** For a person with several memberships, who otherwise lands on the picker. */

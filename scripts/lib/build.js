@@ -50,13 +50,16 @@ export function buildServer() {
 /** @returns {Promise<void>} */
 export function buildWeb() {
   const output = join(WEB, 'index.html');
-  return buildIfChanged({ name: 'web app', sources: ['app'], output }, async () => {
-    await run(['npm', 'run', '--workspace=app', 'export:web'], { capture: true });
-    await rm(WEB, { recursive: true, force: true });
-    await cp(join(ROOT, 'app/dist'), WEB, { recursive: true });
-    const files = (await readdir(WEB, { recursive: true })).filter((file) =>
-      COMPRESSIBLE.test(file),
-    );
-    await Promise.all(files.map((file) => precompress(join(WEB, file))));
-  });
+  return buildIfChanged(
+    { name: 'web app', sources: ['app', 'scripts/support-old-browsers.js'], output },
+    async () => {
+      await run(['npm', 'run', '--workspace=app', 'export:web'], { capture: true });
+      await rm(WEB, { recursive: true, force: true });
+      await cp(join(ROOT, 'app/dist'), WEB, { recursive: true });
+      const files = (await readdir(WEB, { recursive: true })).filter((file) =>
+        COMPRESSIBLE.test(file),
+      );
+      await Promise.all(files.map((file) => precompress(join(WEB, file))));
+    },
+  );
 }

@@ -9,6 +9,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Autoplay } from '@/components/common/autoplay';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -64,6 +65,7 @@ export function CameraModal({
   const camera = useRef<CameraView>(null);
   const viewfinder = useRef<View>(null);
   const [ready, setReady] = useState(false);
+  const [paused, setPaused] = useState(false);
   const [broken, setBroken] = useState(false);
   const [torch, setTorch] = useState(false);
   const [{ mode, sound }, setUp] = useState({ mode: 'photo' as CameraMode, sound: false });
@@ -131,6 +133,7 @@ export function CameraModal({
           onMountError={() => setBroken(true)}
         />
         {guide ? <CameraGuide photo={guide} /> : null}
+        <Autoplay key={`start-${mode}`} onRefused={setPaused} />
         {failure ? <Banner tone="error" className="m-4" message={failure} /> : null}
         {filming && !sound ? (
           <Banner testID="camera-silent" className="m-4" message={t('evidence:camera.silent')} />
@@ -154,7 +157,7 @@ export function CameraModal({
         <ShutterButton
           face={shutter.recording ? 'stop' : idleFace}
           saving={saving}
-          disabled={!ready || broken || saving || justBegun}
+          disabled={!ready || paused || broken || saving || justBegun}
           onPress={() => (shutter.recording ? shutter.stop() : shutter.press(mode))}
         />
         <View className="flex-1 items-end">

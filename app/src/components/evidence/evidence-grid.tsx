@@ -35,7 +35,7 @@ export function EvidenceGrid({
   return (
     <View className="-m-1 flex-row flex-wrap">
       {items.map((item, index) => (
-        <View key={item.id} className="p-1" style={cell}>
+        <View key={item.id} className="evidence-cell p-1" style={cell}>
           <Tappable
             testID={`${testID}-${index}`}
             aria-label={
@@ -53,7 +53,7 @@ export function EvidenceGrid({
         </View>
       ))}
       {last ? (
-        <View className="p-1" style={cell}>
+        <View className="evidence-cell p-1" style={cell}>
           {last}
         </View>
       ) : null}

@@ -6,11 +6,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isOffline, messageOf } from '@/api/errors';
+import { Autoplay } from '@/components/common/autoplay';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/icon';
@@ -42,8 +43,10 @@ function Connecting({ stillAt }: { stillAt?: string | null }): ReactNode {
 function Stream({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const { video, health, failure, retry } = useLiveStream(device.id);
+  const [paused, setPaused] = useState(false);
 
   function overlay(): ReactNode {
+    if (paused) return null;
     if (failure) {
       const { error } = failure;
       return (
@@ -83,10 +86,11 @@ function Stream({ device }: { device: Device }): ReactNode {
           aria-label={t('live:videoOf', { name: device.name })}
           className="absolute inset-0"
         >
-          <video.View key={video.attempt} {...video.props} />
+          <video.View key={video.attempt} {...video.props} paused={paused} />
         </View>
       ) : null}
       {overlay()}
+      {video ? <Autoplay key={video.attempt} onRefused={setPaused} /> : null}
     </>
   );
 }

@@ -10,10 +10,12 @@ export interface StreamViewProps {
   uri: string;
   /** Must keep its identity, or the stream starts again. */
   onHealth: (health: Health) => void;
+  /** The browser is waiting for a tap, so a still picture is no fault. */
+  paused?: boolean;
 }
 
 /** The video alone. It is loaded on demand, which keeps expo-video out of the first page load. */
-export function StreamView({ uri, onHealth }: StreamViewProps): ReactNode {
+export function StreamView({ uri, onHealth, paused }: StreamViewProps): ReactNode {
   const view = useRef<VideoView>(null);
   const player = useVideoPlayer(playback.sourceFor(uri), (created) => {
     created.muted = true;
@@ -26,17 +28,21 @@ export function StreamView({ uri, onHealth }: StreamViewProps): ReactNode {
       if (status === 'error') onError();
     });
     const stop = playback.start({ uri, player, view: view.current, onError });
+    return () => {
+      errors.remove();
+      stop();
+    };
+  }, [onHealth, player, uri]);
+
+  useEffect(() => {
+    if (paused) return undefined;
     const judge = createWatchdog(performance.now());
     const timer = setInterval(
       () => onHealth(judge(player.currentTime, performance.now())),
       LOOK_EVERY_MS,
     );
-    return () => {
-      clearInterval(timer);
-      errors.remove();
-      stop();
-    };
-  }, [onHealth, player, uri]);
+    return () => clearInterval(timer);
+  }, [onHealth, paused, player]);
 
   return (
     <VideoView

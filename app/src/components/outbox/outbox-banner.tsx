@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
+import { host } from '@/lib/outbox/host';
 import { isRefused } from '@/lib/outbox/item';
 import { useOutbox } from '@/stores/outbox';
 
@@ -37,6 +38,11 @@ export function OutboxBanner(): ReactNode {
           {refused > 0 ? (
             <Text variant="secondary" className="text-heading">
               {t('outbox:refused', { count: refused })}
+            </Text>
+          ) : null}
+          {host.insideAnotherApp ? (
+            <Text variant="secondary" className="text-heading">
+              {t('outbox:keepOpen')}
             </Text>
           ) : null}
           {storageFull ? (

@@ -8,6 +8,7 @@ import { goBack, Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { host } from '@/lib/outbox/host';
 import { isRefused } from '@/lib/outbox/item';
 import { useOutbox } from '@/stores/outbox';
 
@@ -43,7 +44,9 @@ export function SavedOfflineScreen(): ReactNode {
           <Text role="heading" variant="title" className="text-center">
             {t('outbox:savedOffline.title')}
           </Text>
-          <Text className="text-center text-body">{t('outbox:savedOffline.message')}</Text>
+          <Text className="text-center text-body">
+            {t(host.insideAnotherApp ? 'outbox:keepOpen' : 'outbox:savedOffline.message')}
+          </Text>
         </View>
       ) : null}
       {item ? <ItemCard item={item} /> : null}

@@ -50,7 +50,7 @@ export const recorder: Recorder = {
     if (!picture) throw new Error('The camera is not running');
     const sound = await openMicrophone();
     try {
-      stop.throwIfAborted();
+      if (stop.aborted) throw new Error('The recording was stopped before it began');
       const clip = await film([picture, ...sound], stop);
       if (clip.size === 0) throw new Error('The browser recorded nothing');
       return {

@@ -7,9 +7,9 @@ type Message = { claim: number } | { released: true } | { news: string };
  * that was looked at last holds it. Web Locks would do, but plain HTTP does not have them.
  */
 export function takeTurns({ hold, hear }: TurnTaker): Turn {
-  const tabs = new BroadcastChannel('safety.stream');
-  const post = (message: Message): void => tabs.postMessage(message);
-  const listening = new AbortController();
+  // Before iOS 15.4 tabs cannot talk, so each holds a stream.
+  const tabs = window.BroadcastChannel ? new BroadcastChannel('safety.stream') : null;
+  const post = (message: Message): void => tabs?.postMessage(message);
   let turn: AbortController | null = null;
   let rank = 0;
 
@@ -32,36 +32,39 @@ export function takeTurns({ hold, hear }: TurnTaker): Turn {
     yieldTurn();
   }
 
-  tabs.onmessage = ({ data }: MessageEvent<Message>) => {
+  function onMessage({ data }: MessageEvent<Message>): void {
     if ('news' in data) hear(data.news);
     else if ('released' in data) claim();
     else if (data.claim > rank) yieldTurn();
     else if (turn) post({ claim: rank });
-  };
+  }
 
-  const options = { signal: listening.signal };
-  const claimIfSeen = (): void => void (document.hidden || claim());
-  for (const event of ['focus', 'pageshow']) window.addEventListener(event, claim, options);
-  document.addEventListener('visibilitychange', claimIfSeen, options);
-  document.addEventListener('freeze', release, options);
-  window.addEventListener('pagehide', release, options);
-  window.addEventListener(
-    'online',
-    () => {
-      if (!turn) return;
-      yieldTurn();
-      claim();
-    },
-    options,
-  );
+  function reconnect(): void {
+    if (!turn) return;
+    yieldTurn();
+    claim();
+  }
+
+  if (tabs) tabs.onmessage = onMessage;
+  const listeners: [EventTarget, string, () => void][] = [
+    [window, 'focus', claim],
+    [window, 'pageshow', claim],
+    [document, 'visibilitychange', () => void (document.hidden || claim())],
+    [document, 'freeze', release],
+    [window, 'pagehide', release],
+    [window, 'online', reconnect],
+  ];
+  for (const [target, event, listener] of listeners) target.addEventListener(event, listener);
   claim();
 
   return {
     passOn: (news) => post({ news }),
     leave() {
-      listening.abort();
+      // Not through the `signal` option, which browsers before Chrome 90 and iOS 15 ignore.
+      for (const [target, event, listener] of listeners)
+        target.removeEventListener(event, listener);
       release();
-      tabs.close();
+      tabs?.close();
     },
   };
 }

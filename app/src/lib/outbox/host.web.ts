@@ -6,10 +6,13 @@ import type { OutboxHost } from './host-type';
 const HANDOVER_MS = 200;
 
 export const host: OutboxHost = {
-  // Browsers offer locks only on HTTPS and localhost. Elsewhere two tabs may both send, and the
-  // server ignores the duplicate.
+  // WeChat, and any Android app's web view.
+  insideAnotherApp: /MicroMessenger|; wv\)/.test(navigator.userAgent),
+
+  // Browsers offer locks only on HTTPS and localhost, and iPhones only from iOS 15.2. Elsewhere two
+  // tabs may both send, and the server ignores the duplicate.
   async exclusively(work) {
-    if (!isSecureContext) return work();
+    if (!navigator.locks) return work();
     await navigator.locks.request('safety.outbox', async () => {
       await work();
       await new Promise((resume) => setTimeout(resume, HANDOVER_MS));
@@ -25,8 +28,7 @@ export const host: OutboxHost = {
   },
 
   keepStorage() {
-    if (!isSecureContext) return;
-    navigator.storage.persist().catch(() => log.warn('Lasting storage was not granted'));
+    navigator.storage?.persist?.().catch(() => log.warn('Lasting storage was not granted'));
   },
 
   keepApp() {

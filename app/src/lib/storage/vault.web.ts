@@ -8,9 +8,9 @@ export const vault: Vault = {
     if (secret === null) localStorage.removeItem(KEY);
     else localStorage.setItem(KEY, secret);
   },
-  // Browsers offer locks only on HTTPS and localhost.
+  // Browsers offer locks only on HTTPS and localhost, and iPhones only from iOS 15.2.
   exclusively: async (work) =>
-    isSecureContext ? await navigator.locks.request(KEY, work) : work(),
+    'locks' in navigator ? await navigator.locks.request(KEY, work) : work(),
   watch: (onChange) => {
     const listener = ({ key }: StorageEvent): void => {
       if (key === KEY || key === null) onChange();

@@ -7,6 +7,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Autoplay } from '@/components/common/autoplay';
 import { DarkModal } from '@/components/evidence/dark-modal';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/button';
@@ -78,6 +79,7 @@ export function Scanner({ onLabel, onClose }: ScannerProps): ReactNode {
         <View className="h-60 w-60 items-center justify-center rounded-3xl border-4 border-paper">
           {status === 'loading' ? <Spinner color="paper" size="large" /> : null}
         </View>
+        <Autoplay />
       </View>
       <View className="min-h-28 w-full max-w-dialog justify-center self-center p-4">
         {problem ? (

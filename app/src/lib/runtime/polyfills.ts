@@ -1,0 +1,2 @@
+// A phone's engine ships with the app, and needs none.
+export {};
