@@ -1,21 +1,22 @@
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
+import { id, requiredText, text } from './fields';
 import { Refusal } from './refusal';
 import { MINUTE } from './time';
 
 /** Long enough to hand the address from a chat app's browser to the phone's own. */
 export const DOWNLOAD_LIFETIME = 5 * MINUTE;
 
-const queryValue = z.union([z.string().max(200), z.number(), z.boolean()]);
+const queryValue = z.union([text(200), z.number(), z.boolean()]);
 
 export const downloadRequest = z.object({
   /** The path of a route that answers with a file, as it is declared: `/exports/:id/file`. */
-  route: z.string().max(200),
-  params: z.record(z.string(), z.string().max(200)).default({}),
-  query: z.record(z.string(), z.union([queryValue, z.array(queryValue).max(50)])).default({}),
+  route: text(200),
+  params: z.record(id, text(200)).default({}),
+  query: z.record(id, z.union([queryValue, z.array(queryValue).max(50)])).default({}),
   /** What the saved file is called. */
-  name: z.string().min(1).max(200),
+  name: requiredText(200),
 });
 
 export const downloadApi = {
