@@ -14,8 +14,8 @@ interface WalkingFooterProps {
   task: Task;
   /** Shown while there are checks left. */
   scanButton: ReactNode;
-  /** Missing until the walk has begun. */
-  onNextUnmarked: (() => void) | undefined;
+  /** Null until the walk has begun. */
+  onNextUnmarked: (() => void) | null;
   onSubmit: (proof?: GivenProof) => void;
 }
 
