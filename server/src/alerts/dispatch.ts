@@ -16,6 +16,7 @@ import type { Worker } from '../platform/jobs/workers';
 import { backlogsOf, LEASE, leaseShares } from './due';
 import { type Envelope, type Gateway, localNotifier, SendFailure } from './gateway';
 import { alertEvent, factsOf } from './record';
+import { replacementFor } from './summary';
 import { takeTurns } from './turns';
 import { cancelledAlertWasSent, WITHDRAWN } from './withdrawal';
 
@@ -133,6 +134,8 @@ export function dispatcher(
       // out.
       return Math.abs(clock() - alert.createdAt) < LEASE ? [] : withdrawal;
     }
+    const replacement = await replacementFor(db, alert, member, clock());
+    if (replacement) return [...withdrawal, ...replacement];
     try {
       const address = addressOf(member, channel);
       if (!address) throw new SendFailure('recipient', 'NO_ADDRESS');

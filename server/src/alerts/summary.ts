@@ -1,11 +1,22 @@
-import { type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
-import type { Directory } from '@safety/domain/organisations/directory';
+import { randomUUID } from 'node:crypto';
+
+import { messageFor, type Occurrence, ORDERS, recipientsOf } from '@safety/domain/alerts/routing';
+import { type Bilingual, verbatim } from '@safety/domain/common/language';
+import type { Directory, Member } from '@safety/domain/organisations/directory';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Database, Tables } from '../platform/db/tables';
-import type { Write } from '../platform/db/writes';
+import { toJson } from '../platform/db/json';
+import type { Database, Row, Tables } from '../platform/db/tables';
+import { lock, type Write } from '../platform/db/writes';
 import { queuePosts } from './groups/queue';
 import { insertAlerts, noticeRows, queueAlerts } from './queue';
+import { factsOf } from './record';
+
+/** The count comes first, since a gateway's template may cut the text short. */
+function titleOf(count: number, lead: Bilingual): Bilingual {
+  if (count === 1) return lead;
+  return { zh: `共 ${count} 项，${lead.zh}等`, en: `${count} in all, including ${lead.en}` };
+}
 
 /**
  * One message a person for several occurrences with the same recipients. Each occurrence still gets
@@ -23,21 +34,82 @@ export function queueSummary(
   if (length === 1) return queueAlerts(directory, lead, now);
 
   const orgId = directory.organisation.id;
-  // The count comes first, since a gateway's template may cut the text short.
-  const title = {
-    zh: `共 ${length} 项，${lead.title.zh}等`,
-    en: `${length} in all, including ${lead.title.en}`,
-  };
+  const title = titleOf(length, lead.title);
   const alerts = insertAlerts(
     recipientsOf(directory, lead, now).flatMap((recipient) => {
       const summary = noticeRows(orgId, { ...lead, subject, title }, recipient, now);
       const noticeId = summary[0]?.noticeId ?? '';
       const inApp = { ...recipient, channels: new Set(['push'] as const) };
-      const parts = occurrences.flatMap((occurrence) => noticeRows(orgId, occurrence, inApp, now));
+      const parts = occurrences.flatMap((occurrence) => {
+        const facts = toJson(messageFor(occurrence, recipient.member.language).facts);
+        return noticeRows(orgId, occurrence, inApp, now).map((row) => ({ ...row, facts }));
+      });
       return [...summary, ...parts.map((row) => ({ ...row, noticeId, summaryId: subject.id }))];
     }),
   );
   return [...alerts, ...occurrences.flatMap((each) => queuePosts(directory, each, now))];
+}
+
+/**
+ * What goes out in place of a summary that is no longer wholly true: a new one of the orders that
+ * still stand, if any do. Null for any other alert.
+ */
+export async function replacementFor(
+  db: Database,
+  alert: Row<'alerts'>,
+  member: Member,
+  now: number,
+): Promise<Write[] | null> {
+  const { orgId, userId, event, channel, standsInFor } = alert;
+  if (!ORDERS.includes(event)) return null;
+  const parts = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where((eb) => eb.and({ userId, orgId, summaryId: alert.subjectId }))
+    // A partial index is chosen only for a value that is written out.
+    .where('channel', '=', sql.lit('push' as const))
+    .orderBy('urgent', 'desc')
+    .orderBy('title')
+    .execute();
+  const standing = parts.filter(({ outdated, state }) => !outdated && state !== 'withdrawn');
+  if (standing.length === parts.length) return null;
+  const [lead] = standing;
+  if (!lead) return [];
+
+  const summaryId = randomUUID();
+  const { level, number, place, summary } = factsOf(lead);
+  const occurrence = {
+    event,
+    subject: {
+      kind: alert.subjectKind,
+      id: summaryId,
+      path: standing.length === 1 ? lead.path : alert.path,
+    },
+    departmentId: lead.departmentId,
+    urgent: lead.urgent === 1,
+    level: level ? verbatim(level) : null,
+    number,
+    place,
+    title: titleOf(standing.length, verbatim(summary)),
+  };
+  const recipient = { member, channels: new Set([channel]), standsInFor };
+  const rows = noticeRows(orgId, occurrence, recipient, now);
+  const noticeId = rows[0]?.noticeId;
+  // With no address left, the send fails and says so.
+  if (!noticeId) return null;
+  return [
+    ...standing.map(({ id }) => lock('alerts', { id, outdated: null })),
+    ...insertAlerts([
+      ...rows,
+      ...standing.map((part) => ({
+        ...part,
+        id: randomUUID(),
+        noticeId,
+        summaryId,
+        createdAt: now,
+      })),
+    ]),
+  ];
 }
 
 /** Alerts about the subject, and the summaries that told of it. */

@@ -26,7 +26,7 @@ declare module '../platform/db/tables' {
       urgent: 0 | 1;
       title: string;
       body: string;
-      /** Null for a push, which fills no template. */
+      /** Null for a push, which fills no template, unless it is part of a summary. */
       facts: Json<Facts> | null;
       state: AlertState;
       /** Sends that failed for a reason that may pass. */

@@ -1,12 +1,14 @@
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
-import { DAY } from '@safety/domain/common/time';
+import { DAY, MINUTE } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { peopleApi } from '@safety/domain/organisations/people-api';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { refused } from '../../__tests__/support/expectations';
 import { createPlant } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
+import { startSmsReceiver } from '../../alerts/__tests__/support/sms-receiver';
+import { move } from './support';
 
 let server, plant;
 beforeEach(async () => {
@@ -98,6 +100,57 @@ test('someone who was texted about many is texted when one of them is called off
     { event: 'hazard_assigned', state: 'recorded' },
     { event: 'hazard_passed_on', state: 'recorded' },
   ]);
+});
+
+test('a message about many that is held up goes out with only the orders that still stand', async () => {
+  const sms = await startSmsReceiver();
+  onTestFinished(sms.close);
+  await server.close();
+  server = await startServer({ env: sms.env });
+  plant = await createPlant(server);
+  const reason = 'Because';
+  const passOn = (hazard) =>
+    move(plant.officer, 'reassign', hazard, { assigneeId: plant.worker.id, reason });
+  const report = async (...titles) => {
+    const hazards = [];
+    for (const title of titles) hazards.push(await plant.hazard('reported', { title }));
+    return hazards;
+  };
+  /** What the rectifier is texted once the gateway is back. */
+  async function afterOutage(during) {
+    const before = sms.messages.length;
+    sms.answer = () => ({ status: 503 });
+    await during();
+    await server.sweep();
+    sms.answer = () => ({ status: 200 });
+    server.clock.advance(5 * MINUTE);
+    await server.sweep();
+    return sms.messages
+      .slice(before)
+      .filter(({ to }) => to.endsWith(plant.rectifier.phone))
+      .map(({ template, params }) => [template, params.number, params.summary]);
+  }
+
+  const [leak, hose, rail] = await report('Leak', 'Hose', 'Rail');
+  expect(await afterOutage(() => assign([leak, hose, rail]).then(() => passOn(leak)))).toEqual([
+    ['hazard_assigned', hose.number, expect.stringMatching(/2.*Hose/)],
+  ]);
+  expect(await afterOutage(() => passOn(rail))).toEqual([
+    ['hazard_passed_on', rail.number, 'Rail'],
+  ]);
+
+  const [step, lamp] = await report('Step', 'Lamp');
+  expect(await afterOutage(() => assign([step, lamp]).then(() => passOn(step)))).toEqual([
+    ['hazard_assigned', lamp.number, 'Lamp'],
+  ]);
+
+  const [door, vent] = await report('Door', 'Vent');
+  const calledOff = async () => {
+    await assign([door, vent]);
+    await passOn(door);
+    await move(plant.officer, 'dismiss', vent, { reason });
+  };
+  expect(await afterOutage(calledOff)).toEqual([]);
 });
 
 test('the people on offer start with me, the last chosen and the department, with their load', async () => {
