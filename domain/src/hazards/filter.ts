@@ -11,6 +11,8 @@ import { CLOSURES, HAZARD_LEVELS, HAZARD_SOURCES, HAZARD_STATES } from './model'
 /** `from` and `to` are the first and last day that the server received them on. */
 export const hazardFilter = periodFilter
   .safeExtend({
+    /** Any part of it. */
+    number: text(40).optional(),
     state: z.enum([...HAZARD_STATES, 'open']).optional(),
     level: z.enum(HAZARD_LEVELS).optional(),
     /** Includes the departments beneath it. */

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { marksFields } from '../checklists/marks';
 import { MAX_POINTS } from '../checklists/point';
 import { endpoint } from '../common/endpoint';
-import { flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
-import { periodFilter } from '../common/period';
+import { day, flag, id, instant, pageOf, pageQuery, requiredText, text } from '../common/fields';
+import { isReversed, periodFilter, REVERSED_PERIOD } from '../common/period';
 import { withMessage } from '../common/validation';
 import { versionRead } from '../common/version';
 import { equipmentFilter, equipmentType } from '../equipment/api';
@@ -85,25 +85,32 @@ const newRun = z
 export type NewRun = z.output<typeof newRun>;
 
 /** `from` and `to` are the first and last day that they are due on. */
-export const taskFilter = periodFilter.safeExtend({
-  state: z.enum(TASK_STATES).optional(),
-  /** Only those walked after they fell overdue. */
-  late: flag.optional(),
-  /** Only those with a flag. */
-  flagged: flag.optional(),
-  /** Only those that await a countersignature. */
-  toCountersign: flag.optional(),
-  /** Includes the departments beneath it. */
-  departmentId: id.optional(),
-  group: departmentGroup.optional(),
-  areaId: id.optional(),
-  recurrence: z.enum(RECURRENCES).optional(),
-  /** Words in its title or area. */
-  q: text(100).optional(),
-  templateId: id.optional(),
-  /** The person or crew that walked it, missed it, or holds it while it is pending. */
-  assigneeId: id.optional(),
-});
+export const taskFilter = periodFilter
+  .safeExtend({
+    state: z.enum(TASK_STATES).optional(),
+    /** Only those walked after they fell overdue. */
+    late: flag.optional(),
+    /** Only those with a flag. */
+    flagged: flag.optional(),
+    /** Only those that await a countersignature. */
+    toCountersign: flag.optional(),
+    /** Includes the departments beneath it. */
+    departmentId: id.optional(),
+    group: departmentGroup.optional(),
+    areaId: id.optional(),
+    recurrence: z.enum(RECURRENCES).optional(),
+    /** Words in its title or area. */
+    q: text(100).optional(),
+    templateId: id.optional(),
+    /** The person or crew that walked it, missed it, or holds it while it is pending. */
+    assigneeId: id.optional(),
+    completedFrom: day.optional(),
+    completedTo: day.optional(),
+  })
+  .refine(
+    ({ completedFrom: from, completedTo: to }) => !isReversed({ from, to }),
+    withMessage(REVERSED_PERIOD, ['completedTo']),
+  );
 export type TaskFilter = z.output<typeof taskFilter>;
 
 export const taskListView = taskFilter.safeExtend({
@@ -114,6 +121,7 @@ export const taskListView = taskFilter.safeExtend({
     'area',
     'department',
     'inspector',
+    'missed',
     'completed',
     'recurrence',
   ]),

@@ -6,6 +6,7 @@ import { categoryName } from '../organisations/categories';
 import { DEPARTMENT_GROUP_NAMES } from '../organisations/department-groups';
 import { AREA, choice, DEPARTMENT, FROM, type List, SEARCH, timeCell, TO } from './model';
 
+const NUMBER = { zh: '编号', en: 'Number' };
 const STATE = { zh: '状态', en: 'State' };
 const LEVEL = { zh: '等级', en: 'Level' };
 const CATEGORY = { zh: '类别', en: 'Category' };
@@ -61,14 +62,16 @@ export const HAZARD_LIST: List<Hazard, HazardListView> = {
       byLink: true,
     },
     figure: { ...choice({ zh: '统计项', en: 'Figure' }, FIGURE_NAMES), byLink: true },
+    number: { kind: 'text', name: NUMBER },
     q: SEARCH,
   },
   columns: [
     {
       key: 'number',
-      name: { zh: '编号', en: 'Number' },
+      name: NUMBER,
       width: 112,
       sortable: true,
+      filters: ['number'],
       value: ({ number }) => number,
     },
     {

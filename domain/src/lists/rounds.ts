@@ -28,6 +28,12 @@ export const ROUND_LIST: List<Task, TaskListView> = {
     late: { kind: 'flag', name: LATE },
     from: FROM,
     to: TO,
+    completedFrom: { kind: 'day', name: { zh: '完成不早于', en: 'Completed from' } },
+    completedTo: {
+      kind: 'day',
+      name: { zh: '完成不晚于', en: 'Completed up to' },
+      notBefore: 'completedFrom',
+    },
     departmentId: DEPARTMENT,
     group: { ...choice(DEPARTMENT.name, DEPARTMENT_GROUP_NAMES), byLink: true },
     areaId: AREA,
@@ -92,7 +98,8 @@ export const ROUND_LIST: List<Task, TaskListView> = {
     {
       key: 'missed',
       name: { zh: '漏检人', en: 'Missed by' },
-      width: 96,
+      width: 112,
+      sortable: true,
       filters: ['assigneeId'],
       value: ({ missedByName }) => missedByName,
     },
@@ -101,6 +108,7 @@ export const ROUND_LIST: List<Task, TaskListView> = {
       name: { zh: '完成时间', en: 'Completed' },
       width: 136,
       sortable: true,
+      filters: ['completedFrom', 'completedTo'],
       value: ({ completedAt }, reader) => timeCell(completedAt, reader),
     },
     {

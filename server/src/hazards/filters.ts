@@ -9,6 +9,7 @@ import { OPEN_STATES } from '@safety/domain/hazards/model';
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 
 import { inBranch, inDepartments, inGroup } from '../organisations/department-groups';
+import { containsWords } from '../platform/db/dialect';
 import type { Database, Tables } from '../platform/db/tables';
 import type { Caller } from '../platform/http/caller';
 import { attemptsBy, type Condition, type HazardQuery, ownedBy, visibleHazards } from './access';
@@ -93,6 +94,7 @@ export function matching(db: Database, caller: Caller, filter: HazardFilter): Co
   const conditions = [
     (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
     state && state !== 'open' && eb('state', '=', state),
+    filter.number && containsWords(['number'], filter.number),
     level && eb('level', '=', level),
     placedAt(db, caller, end, placeConditions(caller, filter)),
     filter.repeat && isRepeat,

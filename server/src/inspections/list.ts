@@ -21,6 +21,7 @@ export async function listRounds(
   if (!sort) return pageOfTasks(db, filteredTasks(db, caller, filter), caller, { cursor, limit });
   const { directory, now } = caller;
   const crews = new Map(directory.roster.crews.map(({ id, name }) => [id, name]));
+  const nameOf = (id: string): string | null => crews.get(id) ?? memberName(directory, id);
   const orders = {
     due: byColumn('dueAt', 'number'),
     completed: byColumn('completedAt', 'number'),
@@ -29,10 +30,13 @@ export async function listRounds(
     title: byName('title'),
     area: byName('area'),
     department: byName('departmentId', (id) => departmentName(directory, id)),
-    inspector: byName(
-      sql`coalesce("completedById", "assigneeId", "crewId")`,
-      (id) => crews.get(id) ?? memberName(directory, id),
+    // As `missedBy` decides it.
+    missed: byName(
+      sql`(case when "waivedAt" is null and coalesce("completedAt", ${now}) >= "overdueAt"
+        then coalesce("missedById", "assigneeId", "crewId") end)`,
+      nameOf,
     ),
+    inspector: byName(sql`coalesce("completedById", "assigneeId", "crewId")`, nameOf),
   };
   const { items, next } = await sortedPage(
     visibleTasks(db, caller).where(tasksMatching(caller, filter)),

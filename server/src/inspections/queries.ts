@@ -186,6 +186,8 @@ export function tasksMatching(caller: Caller, filter: TaskFilter): Condition {
     assigneeId && eb.or(inspectedBy(caller, assigneeId)),
     from && eb('dueAt', '>=', instantOn(from, timeZone)),
     to && eb('dueAt', '<', endOfDay(to, timeZone)),
+    filter.completedFrom && eb('completedAt', '>=', instantOn(filter.completedFrom, timeZone)),
+    filter.completedTo && eb('completedAt', '<', endOfDay(filter.completedTo, timeZone)),
   ];
   return eb.and(conditions.flatMap((condition) => condition || []));
 }

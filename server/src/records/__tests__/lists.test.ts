@@ -123,6 +123,8 @@ test.each([
   [{ category: 'electrical' }, '=1+1 b'],
   [{ deadlineFrom: '2027-03-16', deadlineTo: '2027-03-17' }, '=1+1 b'],
   [{ source: 'inspection' }, ''],
+  [{ number: '0002' }, '=1+1'],
+  [{ number: 'h-2027-0001' }, 'b'],
 ])('hazards with %j are: %s', async (query, expected) => {
   expect(await titles(query)).toBe(expected);
 });
@@ -157,6 +159,29 @@ test('the other lists are narrowed and ordered by their own columns', async () =
   expect(await shown(auditApi.search, { q: 'ray', sort: 'time' }, 'id')).toEqual(
     newest.toReversed(),
   );
+});
+
+test('rounds are narrowed by the day they were completed, and ordered by who missed them', async () => {
+  const rounds = (query) => everyRow(taskApi.list, query);
+  expect(await rounds({ completedFrom: '2027-03-10', completedTo: '2027-03-10' })).toMatchObject([
+    { state: 'done' },
+  ]);
+  expect(await rounds({ completedFrom: '2027-03-11' })).toEqual([]);
+  expect(await rounds({ completedTo: '2027-03-09' })).toEqual([]);
+  await refused(
+    rounds({ completedFrom: '2027-03-11', completedTo: '2027-03-10' }),
+    400,
+    'invalid_input',
+  );
+
+  server.clock.advance(3 * DAY);
+  await server.sweep();
+  const missers = async (sort) =>
+    (await rounds({ sort }))
+      .map(({ missedByName }) => missedByName)
+      .filter((name, index, names) => name !== names[index - 1]);
+  expect(await missers('missed')).toEqual(['安七', 'Wen Worker', null]);
+  expect(await missers('-missed')).toEqual(['Wen Worker', '安七', null]);
 });
 
 test('an export names its filter, and keeps typed text as text', async () => {
