@@ -38,7 +38,12 @@ function Code({
     />
   ) : (
     <>
-      <Image accessible source={image} alt={t('channels:wechat.code')} style={CODE_STYLE} />
+      <Image
+        accessible
+        source={image}
+        accessibilityLabel={t('channels:wechat.code')}
+        style={CODE_STYLE}
+      />
       <Text className="text-center">{t('channels:wechat.scan')}</Text>
       <Text variant="secondary" className="text-center text-muted">
         {t('channels:wechat.samePhone')}
