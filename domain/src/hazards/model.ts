@@ -96,8 +96,8 @@ export function deadlineAtUpgrade(deadline: Day, today: Day): Day {
 }
 
 /**
- * A downgraded hazard gets what it would have had as a general one. A deadline that was ordered, or
- * that a manager chose to be shorter than the default, stays.
+ * A downgraded hazard gets what it would have had as a general one: the ordered deadline, if it has
+ * one. A deadline that a manager chose to be shorter than the default stays.
  */
 export function deadlineAtDowngrade(
   hazard: { deadline: Day; defaultDeadline: Day; orderedDeadline: Day | null },
@@ -105,8 +105,8 @@ export function deadlineAtDowngrade(
   today: Day,
 ): Day {
   const { deadline } = hazard;
-  if (hazard.orderedDeadline || deadline < hazard.defaultDeadline) return deadline;
-  const general = defaultDeadline('general', receivedOn);
+  if (deadline < hazard.defaultDeadline) return deadline;
+  const general = hazard.orderedDeadline ?? defaultDeadline('general', receivedOn);
   return general > deadline && general >= today ? general : deadline;
 }
 

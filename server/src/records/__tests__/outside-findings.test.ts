@@ -86,6 +86,16 @@ test.each([
   expect((await verifyRecord(server.services, plant.orgId)).finding).toBeNull();
 });
 
+test('a downgrade gives back the ordered deadline, and never more', async () => {
+  const regrade = async (hazard, level) =>
+    (await move(plant.leader, 'regrade', hazard, { level, reason })).deadline;
+  const mistaken = await register();
+  expect(await regrade(mistaken, 'major')).toBe('2027-03-13');
+  expect(await regrade(mistaken, 'general')).toBe('2027-03-31');
+  const urgent = await register({ orderedDeadline: '2027-03-12' }, { level: 'major' });
+  expect(await regrade(urgent, 'general')).toBe('2027-03-12');
+});
+
 test("one reply covers a document's findings, and claims no more than was done", async () => {
   const done = await register({}, { title: 'Dark sign' });
   const open = await register({ documentNumber: 'No. 71' }, { title: 'Missing guard' });
