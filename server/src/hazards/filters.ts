@@ -91,8 +91,9 @@ export function placeConditions(caller: Caller, filter: HazardFilter): Condition
 export function matching(db: Database, caller: Caller, filter: HazardFilter): Condition {
   const { state, level, mine, waiting, overdue } = filter;
   const { end } = spanOf(filter, caller.directory.organisation.timeZone);
+  const isOpen = eb('closedAt', 'is', null);
   const conditions = [
-    (state === 'open' || overdue || waiting) && eb('closedAt', 'is', null),
+    (state === 'open' || overdue || waiting) && isOpen,
     state && state !== 'open' && eb('state', '=', state),
     filter.number && containsWords(['number'], filter.number),
     level && eb('level', '=', level),
@@ -110,7 +111,7 @@ export function matching(db: Database, caller: Caller, filter: HazardFilter): Co
     overdue && pastDeadline(caller),
     filter.closure && eb('closure', '=', filter.closure),
     ...inPeriod(db, caller, filter),
-    filter.q && hasWords(caller.directory, filter.q),
+    filter.q && hasWords(caller.directory, filter.q, eb.and([isOpen, pastDeadline(caller)])),
   ];
   return eb.and(conditions.flatMap((condition) => condition || []));
 }

@@ -58,8 +58,10 @@ function namesIn(directory: Directory): Record<string, Named[]> {
   return names;
 }
 
+const OVERDUE_NAME = searchable('已逾期\nOverdue');
+
 /** Every word is somewhere on the hazard, though not all in the same place. */
-export function hasWords(directory: Directory, q: string): Condition {
+export function hasWords(directory: Directory, q: string, isOverdue: Condition): Condition {
   const columns = Object.entries(namesIn(directory));
   return eb.and(
     searchPatterns(q).map((pattern) => {
@@ -69,6 +71,7 @@ export function hasWords(directory: Directory, q: string): Condition {
         const list = values.map(([value]) => (column.endsWith('Id') ? sql.lit(value) : value));
         return list.length > 0 ? [sql`${sql.ref(column)} in (${sql.join(list)})`] : [];
       });
+      if (OVERDUE_NAME.includes(pattern)) named.push(isOverdue);
       return eb.or([...named, contains('searchText', pattern)]);
     }),
   );

@@ -1,3 +1,4 @@
+import { DAY } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { organisationApi } from '@safety/domain/organisations/api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -66,4 +67,10 @@ test('a hazard is found by its item, and by a category that is no longer listed'
   const { id: equipmentId } = await addItem(plant, { code: 'XHS-7', type: '消火栓' });
   await plant.hazard('reported', { title: 'valve', equipmentId, category: '防汛' });
   expect([await found('xhs-7'), await found('消火栓 防汛')]).toEqual(['valve', 'valve']);
+});
+
+test('"overdue" finds what is open past its deadline', async () => {
+  expect(await found('逾期')).toBe('');
+  server.clock.advance(8 * DAY);
+  expect([await found('已逾期'), await found('overdue 重大')]).toEqual(['valve rail', 'rail']);
 });
