@@ -5,13 +5,16 @@ import { join } from 'node:path';
 import { accountApi } from '@safety/domain/accounts/api';
 import { auditApi } from '@safety/domain/audit/api';
 import { paperApi } from '@safety/domain/audit/paper-api';
+import { toIso } from '@safety/domain/common/time';
 import { hazardApi } from '@safety/domain/hazards/api';
 import { taskApi } from '@safety/domain/inspections/api';
+import { peopleApi } from '@safety/domain/organisations/people-api';
 import Sqlite from 'better-sqlite3';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { command } from '../../__tests__/support/command';
+import { PASSWORD, signedIn } from '../../__tests__/support/plant';
 import { createInstallation, startServer } from '../../__tests__/support/server';
 import { withPlatform } from '../../cli/task';
 import { apiClient } from '../../client/api-client';
@@ -23,7 +26,7 @@ import { restoreBackup } from '../restore';
 // Each folder is a backup that one release wrote, with what it answered then. Never regenerate one.
 const RELEASES = join(import.meta.dirname, 'releases');
 
-test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (release) => {
+async function startOn(release) {
   const folder = join(RELEASES, release);
   const then = JSON.parse(readFileSync(join(folder, 'answers.json'), 'utf8'));
   const installation = await createInstallation();
@@ -31,7 +34,11 @@ test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (re
   await restoreBackup(coreSettings.parse(installation.env), pino({ level: 'silent' }), folder);
   const server = await startServer({ installation, now: then.now });
   onTestFinished(() => server.close());
+  return { server, then };
+}
 
+test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (release) => {
+  const { server, then } = await startOn(release);
   const admin = apiClient(
     server.url,
     await server.anonymous.call(accountApi.signIn, { body: then.signIn }),
@@ -59,6 +66,52 @@ test.each(readdirSync(RELEASES))('what release %s stored opens whole', async (re
   expect(await finding()).toBeNull();
   await restored.db.updateTable('rectifications').set({ byName: 'Someone Else' }).execute();
   expect(await finding()).toMatchObject({ problem: 'row_differs' });
+});
+
+test('a report, its repair and a round that waited in the Outbox of 0.1.0 all arrive', async () => {
+  const { server, then } = await startOn('0.1.0');
+  const [round] = then.rounds.items;
+  async function signIn(body) {
+    return signedIn(server, await server.anonymous.call(accountApi.signIn, { body }), body.login);
+  }
+  const admin = await signIn(then.signIn);
+  const { items: people } = await admin.call(peopleApi.list);
+  const { phone } = people.find(({ name }) => name === round.assigneeName);
+  const worker = await signIn({ login: phone, password: PASSWORD });
+  const at = toIso(then.now);
+
+  const { id: hazardId } = await worker.call(taskApi.report, {
+    params: { id: round.id },
+    body: {
+      ...{ id: 'queued-report', title: 'Flat gauge', description: '', level: 'general' },
+      ...{ category: 'fire', areaId: round.areaId, area: '', departmentId: null },
+      media: [await worker.photo()],
+    },
+  });
+  const run = {
+    id: 'queued-run',
+    templateVersion: round.templateVersion,
+    marks: [
+      { ok: true, markedAt: at },
+      { ok: false, markedAt: at, hazardId },
+    ],
+    ...{ startedAt: at, finishedAt: at, deviceTime: at, scannedAt: null },
+  };
+  expect(await worker.call(taskApi.run, { params: { id: round.id }, body: run })).toMatchObject({
+    state: 'done',
+    results: [
+      { point: round.checkPoints[0], ok: true },
+      { point: round.checkPoints[1], hazardId },
+    ],
+  });
+
+  const params = { id: hazardId };
+  await admin.call(hazardApi.assign, { params, body: { assigneeId: worker.id } });
+  await worker.call(hazardApi.start, { params, body: {} });
+  const repair = { id: 'queued-repair', note: '', costYuan: 0, media: [await worker.photo()] };
+  expect(await worker.call(hazardApi.rectify, { params, body: repair })).toMatchObject({
+    state: 'awaiting_acceptance',
+  });
 });
 
 test('an earlier SQLite database is copied before its upgrade, which a backup never starts', async () => {
