@@ -83,6 +83,24 @@ test("an officer registers two findings of one order, typing the order's details
   await showScreen(page, 'outside-finding');
 });
 
+test('a re-check made with no signal leaves Home at once', async ({ open, plant, passTime }) => {
+  await plant.hazard('closed', { level: 'major' });
+  await passTime(30 * DAY);
+  const page = await open(plant.officer, '/tasks');
+  await page
+    .getByTestId(/^waiting-recheck-/)
+    .getByTestId('waiting-action')
+    .click();
+  await page.getByTestId('move-recheck').click();
+  await takePhotos(page);
+  await page.context().setOffline(true);
+  await page.getByTestId('form-submit').click();
+  await expect(page.getByTestId('form-submit')).toBeHidden();
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('count-hazard')).toBeVisible();
+  await expect(page.getByTestId(/^(waiting-recheck-|count-other)/)).toHaveCount(0);
+});
+
 test('after 30 days one fix has held, and another hazard has come back', async ({
   open,
   plant,

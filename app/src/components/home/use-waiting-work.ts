@@ -6,7 +6,7 @@ import { shownData } from '@/components/common/query-view';
 import { useWaitingTasks } from '@/components/inspections/use-waiting-tasks';
 import { type ApiList, useApiList } from '@/hooks/use-api';
 import { useQueued } from '@/hooks/use-queued';
-import { isRefused } from '@/lib/outbox/item';
+import { isRefused, type OutboxItem } from '@/lib/outbox/item';
 
 export interface WaitingWork {
   query: ApiList<WaitingItem>;
@@ -21,10 +21,13 @@ export interface WaitingWork {
 export function useWaitingWork(): WaitingWork {
   const query = useApiList(obligationApi.mine, { query: {}, refetchInterval: 5 * MINUTE });
   const round = useWaitingTasks();
-  const attempts = useQueued(hazardApi.rectify).filter((attempt) => !isRefused(attempt));
+  const queued: Record<string, OutboxItem<unknown>[]> = {
+    hazard: useQueued(hazardApi.rectify),
+    recheck: [...useQueued(hazardApi.recheck), ...useQueued(hazardApi.reportRecurrence)],
+  };
   const [page] = shownData(query)?.pages ?? [];
   const isDone = ({ kind, id }: WaitingItem): boolean =>
-    kind === 'hazard' && attempts.some(({ payload }) => payload.params.id === id);
+    (queued[kind] ?? []).some((item) => item.payload.params.id === id && !isRefused(item));
 
   const listed = page ? query.items : [];
   const items = listed.filter((item) => !isDone(item));
@@ -32,13 +35,14 @@ export function useWaitingWork(): WaitingWork {
   const split = firstRound < 0 ? items.length : firstRound;
   const isNoRound = ({ kind }: WaitingItem): boolean => kind !== 'round';
   const counts = (page as { counts?: Record<string, number> } | undefined)?.counts;
+  const done = listed.filter(isDone);
+  const left = Object.entries(counts ?? {}).map(([kind, count]) => [
+    kind,
+    count - done.filter((item) => item.kind === kind).length,
+  ]);
   return {
     query,
-    counts: counts && {
-      ...counts,
-      round,
-      hazard: (counts.hazard ?? 0) - (listed.length - items.length),
-    },
+    counts: counts && { ...Object.fromEntries(left), round },
     beforeRounds: items.slice(0, split).filter(isNoRound),
     afterRounds: items.slice(split).filter(isNoRound),
   };
