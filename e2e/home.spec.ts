@@ -2,6 +2,7 @@ import { HOUR } from '@safety/domain/common/time';
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
 
+import { addItem } from '../server/src/equipment/__tests__/support';
 import { createTemplate } from '../server/src/inspections/__tests__/support';
 import { expect, test } from './support/fixtures';
 import { showScreen } from './support/screens';
@@ -59,6 +60,16 @@ test('Home lists what waits, most urgent first, and each button begins its actio
     timeout: 20_000,
   });
   await expect(offline.getByText('Fire round')).toBeVisible();
+});
+
+test("an item's button on Home opens the form for its service", async ({ open, plant }) => {
+  await addItem(plant, { nextInspectionDate: '2027-03-12' });
+  const page = await open(plant.worker, '/tasks');
+  await page
+    .getByTestId(/^waiting-equipment-/)
+    .getByTestId('waiting-action')
+    .click();
+  await expect(page.getByTestId('field-note')).toBeVisible();
 });
 
 test('what the server will only refuse again has no Retry', async ({ open, plant }) => {

@@ -15,6 +15,7 @@ import { LabelledValue } from '@/components/ui/labelled-value';
 import { Row, Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCan } from '@/hooks/use-membership';
+import { useRequestedAction } from '@/hooks/use-requested-action';
 import { useLanguage } from '@/lib/i18n';
 
 import { ItemBadge } from './item-badge';
@@ -53,6 +54,7 @@ export function ItemActions({ item }: { item: Equipment }): ReactNode {
   const manages = useCan('template.manage');
   const labels = useLabels({ equipmentId: item.id });
   const [servicing, setServicing] = useState(false);
+  useRequestedAction(item.canService ? ['service'] : [], () => setServicing(true));
   if (!item.canService) return null;
   return (
     <>
