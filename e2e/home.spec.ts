@@ -62,7 +62,10 @@ test('Home lists what waits, most urgent first, and each button begins its actio
   await expect(offline.getByText('Fire round')).toBeVisible();
 });
 
-test("an item's button on Home opens the form for its service", async ({ open, plant }) => {
+test('a worker who keeps an item goes from Home to the form for its service', async ({
+  open,
+  plant,
+}) => {
   await addItem(plant, { nextInspectionDate: '2027-03-12' });
   const page = await open(plant.worker, '/tasks');
   await page

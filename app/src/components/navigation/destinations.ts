@@ -28,6 +28,8 @@ export interface Destination {
   icon: LucideIcon;
   /** Who is shown it. */
   verb: Verb;
+  /** Who may open one of its items, where that is more people than are shown the list. */
+  itemVerb?: Verb;
   /** A `tab` has its route in `(tabs)`. The `action` is the round button in the middle of the bar. */
   place: 'tab' | 'action' | 'drawer';
   /** For people with this verb it moves to the drawer, to make room for another tab. */
@@ -68,7 +70,13 @@ const DESTINATIONS: readonly Destination[] = [
     place: 'drawer',
     useWaiting: useWaitingAlarms,
   },
-  { name: 'equipment', icon: FireExtinguisher, verb: 'records.read', place: 'drawer' },
+  {
+    name: 'equipment',
+    icon: FireExtinguisher,
+    verb: 'records.read',
+    itemVerb: 'member',
+    place: 'drawer',
+  },
   { name: 'audit', icon: ScrollText, verb: 'records.read', place: 'drawer' },
   { name: 'ledger', icon: Table, verb: 'records.read', place: 'drawer' },
   { name: 'emergency', icon: Siren, verb: 'member', place: 'drawer' },

@@ -22,13 +22,15 @@ export function StackScreenFrame({
   const { verbs } = useMembership();
   const wide = useWide();
   const destination = destinationOf(routeName);
+  const route = routeName.replace(/\/index$/, '');
+  const itemVerb = route.endsWith('/[id]') ? destination?.itemVerb : undefined;
+  const isAllowed = !destination || verbs.includes(itemVerb ?? destination.verb);
   // Beside the sidebar, its own destinations need no way back.
-  const topLevel =
-    destination?.place === 'drawer' && routeName.replace(/\/index$/, '') === destination.name;
+  const topLevel = destination?.place === 'drawer' && route === destination.name;
 
   return (
     <ScreenFrameProvider value={wide && topLevel ? { leading: null } : {}}>
-      {!destination || verbs.includes(destination.verb) ? (
+      {isAllowed ? (
         children
       ) : (
         <Screen title={t(destination.name, { ns: 'navigation' })}>
