@@ -29,7 +29,8 @@ function withoutAddresses(text: string): string {
     text
       .replace(/([a-z]{2,10}:\/\/|\bwww\.)[!-~]*/gi, ' ')
       // A bare domain may be two sentences run together, so only its dots go.
-      .replace(/\.(?=\p{L}{2})|(?<=[a-z\d])。(?=[a-z]{2})/giu, ' ')
+      .replace(/\.(?=\p{L}{2})/gu, ' ')
+      .replace(/([a-z\d])。(?=[a-z]{2})/giu, '$1 ')
       .replace(/\d+(\.\d+){3,}/g, (address) => address.replaceAll('.', ' '))
   );
 }
@@ -40,7 +41,8 @@ function cleaned(typed: string, language: Language): string {
     // Spells out the likes of ① and m², but keeps Chinese punctuation.
     .replace(/[^，：；！？…]+/g, (part) => part.normalize('NFKC'))
     .replace(/\p{Cf}|\p{Variation_Selector}/gu, '')
-    .replace(/(?<=\d)#|#(\d+)/g, language === 'zh' ? '$1号' : '$1')
+    .replace(/(\d)#/g, language === 'zh' ? '$1号' : '$1')
+    .replace(/#(\d+)/g, language === 'zh' ? '$1号' : '$1')
     .replace(/[\p{Ps}\p{Pe}\p{C}\p{Extended_Pictographic}#$"\\]/gu, ' ');
   return oneLine(withoutAddresses(plain));
 }
