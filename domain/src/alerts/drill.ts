@@ -5,7 +5,8 @@ import type { Urgency } from '../obligations/model';
 import { type Area, type Directory, memberName } from '../organisations/directory';
 import { addressOf } from './delivery';
 import { CHANNELS } from './notifier';
-import { membersOf, type Occurrence, recipientsOf, tellOf } from './routing';
+import { membersOf, recipientsOf } from './recipients';
+import { type Occurrence, tellOf } from './routing';
 import type { Drill, DrillStage } from './routing-api';
 import { AUDIENCES, type EditableEvent } from './rules';
 

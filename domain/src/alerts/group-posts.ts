@@ -1,12 +1,8 @@
 import type { Directory, GroupChat, Member } from '../organisations/directory';
 import { lineageOf } from '../organisations/directory';
-import {
-  type AlertEvent,
-  type Audience,
-  messageFor,
-  type Occurrence,
-  recipientsOf,
-} from './routing';
+import { messageFor } from './message';
+import { recipientsOf } from './recipients';
+import type { AlertEvent, Audience, Occurrence } from './routing';
 import type { EditableEvent } from './rules';
 
 /** The events that a group can follow, and who must act on each. */

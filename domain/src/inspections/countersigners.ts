@@ -1,5 +1,5 @@
 import { oversees } from '../accounts/access';
-import { actsFor } from '../alerts/routing';
+import { actsFor } from '../alerts/recipients';
 import {
   actorOf,
   type Directory,

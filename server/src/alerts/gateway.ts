@@ -1,6 +1,7 @@
 import type { Fault } from '@safety/domain/alerts/delivery';
+import type { Facts } from '@safety/domain/alerts/message';
 import type { Notifier, SendOutcome } from '@safety/domain/alerts/notifier';
-import type { AlertEvent, Facts } from '@safety/domain/alerts/routing';
+import type { AlertEvent } from '@safety/domain/alerts/routing';
 import type { Bilingual, Language } from '@safety/domain/common/language';
 import { HOUR, SECOND } from '@safety/domain/common/time';
 

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { addressOf } from '@safety/domain/alerts/delivery';
+import { messageFor } from '@safety/domain/alerts/message';
 import { heldUntil } from '@safety/domain/alerts/quiet-hours';
-import {
-  messageFor,
-  type Occurrence,
-  type Recipient,
-  recipientsOf,
-} from '@safety/domain/alerts/routing';
+import { type Recipient, recipientsOf } from '@safety/domain/alerts/recipients';
+import type { Occurrence } from '@safety/domain/alerts/routing';
 import type { Directory } from '@safety/domain/organisations/directory';
 import type { SelectQueryBuilder } from 'kysely';
 

@@ -1,5 +1,5 @@
 import type { Fault } from '@safety/domain/alerts/delivery';
-import type { Facts } from '@safety/domain/alerts/routing';
+import type { Facts } from '@safety/domain/alerts/message';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { type Directory, memberName } from '@safety/domain/organisations/directory';
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { messageFor, type Occurrence, ORDERS, recipientsOf } from '@safety/domain/alerts/routing';
+import { messageFor } from '@safety/domain/alerts/message';
+import { recipientsOf } from '@safety/domain/alerts/recipients';
+import { type Occurrence, ORDERS } from '@safety/domain/alerts/routing';
 import { type Bilingual, verbatim } from '@safety/domain/common/language';
 import type { Directory, Member } from '@safety/domain/organisations/directory';
 import { type SelectQueryBuilder, sql } from 'kysely';

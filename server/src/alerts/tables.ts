@@ -1,6 +1,7 @@
 import type { Fault, GatewayChannel } from '@safety/domain/alerts/delivery';
+import type { Facts } from '@safety/domain/alerts/message';
 import type { AlertState, Channel } from '@safety/domain/alerts/notifier';
-import type { AlertEvent, Facts, Occurrence } from '@safety/domain/alerts/routing';
+import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 
 import type { Json } from '../platform/db/json';
 

@@ -1,4 +1,4 @@
-import { actsFor } from '@safety/domain/alerts/routing';
+import { actsFor } from '@safety/domain/alerts/recipients';
 import { found } from '@safety/domain/common/refusal';
 import { OPEN_STATES } from '@safety/domain/hazards/model';
 import type { SelectQueryBuilder } from 'kysely';

@@ -1,4 +1,4 @@
-import { actsFor } from '@safety/domain/alerts/routing';
+import { actsFor } from '@safety/domain/alerts/recipients';
 import { found } from '@safety/domain/common/refusal';
 import type { Bounds, Shape } from '@safety/domain/grid/shape';
 import type { Directory, Member } from '@safety/domain/organisations/directory';

@@ -1,4 +1,5 @@
-import { type AlertEvent, type Occurrence, recipientsOf } from '@safety/domain/alerts/routing';
+import { recipientsOf } from '@safety/domain/alerts/recipients';
+import type { AlertEvent, Occurrence } from '@safety/domain/alerts/routing';
 import type { ActionOn } from '@safety/domain/audit/catalogue';
 import { type Bilingual, verbatim } from '@safety/domain/common/language';
 import { formatInZone } from '@safety/domain/common/time';
