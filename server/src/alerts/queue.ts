@@ -74,14 +74,14 @@ export function releaseHeld(
 /** The alerts for an occurrence, to be committed with it. */
 export function queueAlerts(directory: Directory, occurrence: Occurrence, now: number): Write[] {
   const orgId = directory.organisation.id;
-  const { event, subject } = occurrence;
+  const { event, subject, urgent } = occurrence;
   const alerts = recipientsOf(directory, occurrence, now).flatMap((recipient) => {
     const sendAt = heldUntil(directory, occurrence, recipient.member, now);
     return noticeRows(orgId, occurrence, recipient, now, sendAt);
   });
   return [
-    // An edit of the chain can bring an escalation forward, into somebody's quiet hours.
-    ...(['escalated', 'reminder'].includes(event)
+    // A held matter can become major, or escalate early after an edit of the chain.
+    ...(urgent || ['escalated', 'reminder'].includes(event)
       ? [releaseHeld({ orgId, subjectId: subject.id }, now)]
       : []),
     ...insertAlerts(alerts),

@@ -1,14 +1,16 @@
 import { chainApi } from '@safety/domain/alerts/chain-api';
+import { smsSettingsApi } from '@safety/domain/alerts/channel-settings-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { routingApi } from '@safety/domain/alerts/routing-api';
 import { DAY, HOUR, toIso } from '@safety/domain/common/time';
 import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { shiftApi } from '@safety/domain/shifts/api';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
 import { alertsAbout, detail, move, setChain, toldOf } from '../../hazards/__tests__/support';
+import { startHttpGateway } from './support/http-gateway';
 
 // START is 09:00 on 10 March in Shanghai.
 const NIGHT = START + 14 * HOUR;
@@ -98,6 +100,32 @@ describe('rules', () => {
   });
 });
 
+test('the drill of a major hazard names whom a real one reaches, and when', async () => {
+  // The drill assumes that texts go out.
+  const gateway = await startHttpGateway();
+  await plant.admin.call(smsSettingsApi.save, { body: gateway.settings });
+  onTestFinished(async () => {
+    await plant.admin.call(smsSettingsApi.remove);
+    await gateway.close();
+  });
+  await setChain(plant, [plant.leader, 2], [plant.author, 2], [plant.otherHead, 2]);
+  const query = { areaId: plant.area.id, day: '2027-03-10', time: '09:00' };
+  const { stages } = (await plant.admin.call(routingApi.drill, { query })).cases[1];
+  const hazard = await plant.hazard('reported', { level: 'major' });
+  for (let hours = 0; hours < 8; hours += 0.25) {
+    server.clock.set(START + hours * HOUR);
+    await server.sweep();
+  }
+  const drilled = stages.flatMap(({ at, people }) =>
+    people.flatMap(({ userId, channels }) => channels.map((channel) => at + userId + channel)),
+  );
+  const sent = (await alertsAbout(server, hazard))
+    .filter(({ event }) => ['major_hazard_reported', 'escalated'].includes(event))
+    .map((row) => toIso(row.createdAt) + row.userId + row.channel);
+  expect(stages.length).toBeGreaterThan(1);
+  expect(drilled.sort()).toEqual(sent.sort());
+});
+
 describe("a department's own chain", () => {
   test('gives its step 1 a major hazard to manage', async () => {
     await setChain(plant, [plant.author, 4]);
@@ -166,6 +194,17 @@ describe('quiet hours', () => {
   test('hold neither a major hazard nor one that would escalate in the night', async () => {
     expect(await orderState(await assignAtNight({ level: 'major' }))).toBe('recorded');
     expect(await orderState(await assignAtNight({}, { deadline: '2027-03-10' }))).toBe('recorded');
+  });
+
+  test('send what is held as soon as the hazard is regraded to major', async () => {
+    const hazard = await assignAtNight();
+    expect(await orderState(hazard)).toBe('queued');
+    await move(plant.officer, 'regrade', hazard, {
+      level: 'major',
+      reason: 'Worse than it looked',
+    });
+    await server.sweep();
+    expect(await orderState(hazard)).toBe('recorded');
   });
 
   test('never send a held order that has stopped being true', async () => {
