@@ -8,7 +8,7 @@ import { withMessage } from '../common/validation';
 import { versioned, versionRead } from '../common/version';
 import { FAULTS } from './delivery';
 import { GROUP_EVENTS } from './group-posts';
-import { checkBodyFormat, gatewayUrl, requestTemplate } from './request-template';
+import { checkBodyFormat, requestTemplate } from './request-template';
 
 export const GROUP_PLACEHOLDERS = ['text', 'mobiles'] as const;
 
@@ -86,7 +86,7 @@ export const groupChatApi = {
     summary: 'Change a group chat. An empty address keeps the stored one, and with it the headers',
     access,
     body: settings
-      .extend({ ...versionRead, url: z.literal('').or(gatewayUrl) })
+      .extend({ ...versionRead, url: z.literal('').or(template.shape.url) })
       .superRefine(checkBodyFormat),
     response: groupChat,
   }),

@@ -57,7 +57,13 @@ export function requestTemplate(placeholders: readonly string[]): z.ZodObject<Sh
     en: `Use only these placeholders: ${list}`,
   });
   return z.object({
-    url: gatewayUrl,
+    url: gatewayUrl.refine(areKnown, unknown).refine(
+      (url) => placeholdersIn(url.replace(/\?[^#]*/, '')).length === 0,
+      withMessage({
+        zh: '地址中的占位符只能写在 ? 之后',
+        en: 'A placeholder in the address must come after the ?',
+      }),
+    ),
     method: z.enum(REQUEST_METHODS),
     headers: text(2000)
       .refine(

@@ -26,9 +26,13 @@ function fillJson(template: string, values: Values): string {
   });
 }
 
+function urlEncoded(value: string): string {
+  return encodeURIComponent(value.toWellFormed());
+}
+
 function fillPairs(template: string, values: Values): string {
   const pairs = [...new URLSearchParams(template.replace(/\s*\n\s*/g, '&'))];
-  const encode = (part: string): string => encodeURIComponent(fill(part, values).toWellFormed());
+  const encode = (part: string): string => urlEncoded(fill(part, values));
   return pairs.map((pair) => pair.map(encode).join('=')).join('&');
 }
 
@@ -74,7 +78,7 @@ export async function sendTemplated(
   onAnswer?: OnAnswer,
 ): Promise<void> {
   const { method, format, successField, successValue } = template;
-  const url = new URL(template.url);
+  const url = new URL(fill(template.url, values, urlEncoded));
   const headers = fillHeaders(template.headers, values);
   const content = (format === 'json' ? fillJson : fillPairs)(template.body, values);
   if (format === 'query') url.search = [url.search.slice(1), content].filter(Boolean).join('&');

@@ -153,11 +153,26 @@ test.each([
 test.each([
   [{ body: 'text={{colour}}' }, 'body'],
   [{ format: 'json', body: '{"text":{{text}}}' }, 'body'],
+  [{ url: 'http://127.0.0.1/{{place}}' }, 'url'],
+  [{ url: 'http://127.0.0.1/?a={{colour}}' }, 'url'],
   [{ method: 'GET' }, 'format'],
   [{ headers: 'no colon' }, 'headers'],
   [{ successValue: '' }, 'successValue'],
 ])('%j is refused at its field', async (changes, field) => {
   await expect(save(changes)).rejects.toMatchObject({ code: 'invalid_input', field });
+});
+
+test('a key can go in the query of an address whose body is JSON', async () => {
+  const url = `${gateway.settings.url}?key={{key}}`;
+  await save({ url, format: 'json', body: '{"text":"{{text}}"}' });
+  await messageAbout(server, await plant.hazard());
+  expect(gateway.requests[0].url.searchParams.get('key')).toBe(KEY);
+});
+
+test('a stored key does not follow a new path on the same host', async () => {
+  await save({});
+  const moved = save({ url: `${gateway.settings.url}/other`, secret: '' });
+  await expect(moved).rejects.toMatchObject({ code: 'invalid_input', field: 'secret' });
 });
 
 test('Kannel can be given national numbers', async () => {

@@ -28,6 +28,12 @@ export interface FromEnvironment<Settings> {
 /** The environment variable for each field. */
 export type VariableNames = Record<string, string>;
 
+/** Includes the path, since one host can serve many owners. */
+export function endpointOf(url: string): string {
+  const { origin, pathname } = new URL(url);
+  return origin + pathname;
+}
+
 export function missingSecrets<Settings extends object>(
   setup: ChannelSetup<Settings>,
   settings: Settings,

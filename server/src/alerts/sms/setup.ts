@@ -7,7 +7,7 @@ import {
 import { placeholdersIn } from '@safety/domain/alerts/request-template';
 
 import { SetupError } from '../../platform/settings';
-import { type ChannelSetup, fieldsIn, readVariables } from '../setup/channel';
+import { type ChannelSetup, endpointOf, fieldsIn, readVariables } from '../setup/channel';
 
 const OPTIONS = {
   signature: 'SMS_SIGNATURE',
@@ -48,14 +48,16 @@ const REQUEST_DEFAULTS = {
 
 function needsSecret({
   transport,
+  url = '',
   headers = '',
   body = '',
 }: {
   transport: string;
+  url?: string;
   headers?: string;
   body?: string;
 }): boolean {
-  return transport !== 'http' || placeholdersIn(headers + body).includes('key');
+  return transport !== 'http' || placeholdersIn(url + headers + body).includes('key');
 }
 
 export const smsSetup: ChannelSetup<SmsSettings> = {
@@ -63,7 +65,7 @@ export const smsSetup: ChannelSetup<SmsSettings> = {
   schema: smsSettings,
   secrets: ['secret'],
   needsSecrets: needsSecret,
-  recipientOf: ({ transport, url }) => `${transport} ${new URL(url).origin}`,
+  recipientOf: ({ transport, url }) => `${transport} ${endpointOf(url)}`,
   readEnvironment(env) {
     const options = { schema: smsOptions, names: OPTIONS };
     const [transport, second] = SMS_TRANSPORTS.filter((each) =>

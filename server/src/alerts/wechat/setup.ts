@@ -5,7 +5,7 @@ import {
 } from '@safety/domain/alerts/channel-settings';
 import { kindOf } from '@safety/domain/alerts/wechat-fields';
 
-import { type ChannelSetup, fieldsIn, readVariables } from '../setup/channel';
+import { type ChannelSetup, endpointOf, fieldsIn, readVariables } from '../setup/channel';
 
 const OPTIONS = {
   apiUrl: 'WECHAT_API_URL',
@@ -41,7 +41,7 @@ export const wechatSetup: ChannelSetup<WechatSettings> = {
   schema: wechatSettings,
   secrets: SECRETS,
   needsSecrets: () => true,
-  recipientOf: ({ apiUrl, appId }) => `${appId} ${new URL(apiUrl).origin}`,
+  recipientOf: ({ apiUrl, appId }) => `${appId} ${endpointOf(apiUrl)}`,
   readEnvironment(env) {
     const given = fieldsIn(env, ACCOUNT);
     const fields = { ...given, fields: readMappings(env[ACCOUNT.fields]) };
