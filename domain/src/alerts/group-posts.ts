@@ -35,9 +35,18 @@ export function isGroupEvent(event: AlertEvent): event is GroupEvent {
 const MOST_CHARACTERS = 400;
 
 const TO_ACT = {
-  zh: (names: string[]) => `请处理：${names.join('、')}`,
-  en: (names: string[]) => `To act: ${names.join(', ')}`,
+  zh: (names: string[]) => `请处理：${names.join(' ')}`,
+  en: (names: string[]) => `To act: ${names.join(' ')}`,
 };
+
+/** Chat tools read tags, Markdown links and @ in a message, so typed ones become their wide forms. */
+function inert(typed: string): string {
+  return typed
+    .replaceAll('<', '＜')
+    .replaceAll('>', '＞')
+    .replaceAll('@', '＠')
+    .replaceAll('](', '] (');
+}
 
 export interface Post {
   chat: GroupChat;
@@ -58,10 +67,14 @@ export function postsAbout(directory: Directory, occurrence: Occurrence, now: nu
   const mentioned = audience
     ? recipientsOf(directory, occurrence, now, { [audience]: ['push'] }).map(({ member }) => member)
     : [];
-  const names = mentioned.map(({ name }) => name);
+  const names = mentioned.map(({ name }) => `@${inert(name)}`);
   return chats.map((chat) => {
     const { title, body } = messageFor(occurrence, chat.language);
-    const lines = [title, body, names.length > 0 && TO_ACT[chat.language](names)].filter(Boolean);
+    const lines = [
+      inert(title),
+      inert(body),
+      names.length > 0 && TO_ACT[chat.language](names),
+    ].filter(Boolean);
     return { chat, text: [...lines.join('\n')].slice(0, MOST_CHARACTERS).join(''), mentioned };
   });
 }

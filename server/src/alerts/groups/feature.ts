@@ -73,6 +73,23 @@ function chatEvent(
   });
 }
 
+/** The waiting posts that an edit takes out of a group's events or department. */
+async function unfollowedPosts(
+  { db }: Services,
+  { events, departmentId }: Pick<GroupChatView, 'events' | 'departmentId'>,
+  was?: Chat,
+): Promise<string[]> {
+  if (!was) return [];
+  const moved = departmentId !== null && departmentId !== was.departmentId;
+  const posts = await db
+    .selectFrom('groupPosts')
+    .select('id')
+    .where('chatId', '=', was.id)
+    .where('event', 'not in', moved ? ['test'] : ['test', ...events])
+    .execute();
+  return posts.map(({ id }) => id);
+}
+
 async function save(
   services: Services,
   caller: Caller,
@@ -109,9 +126,12 @@ async function save(
     faultCode: null,
   };
   const chat = { id: randomUUID(), orgId, runAt: now, postedAt: null, ...was, ...fields };
-  const answer = await viewOf(services, chat);
+  const view = await viewOf(services, chat);
+  const dropped = await unfollowedPosts(services, body, was);
+  const answer = { ...view, waiting: view.waiting - dropped.length };
   const writes = [
     guardDirectory(directory),
+    ...(dropped.length > 0 ? [remove('groupPosts', { id: dropped })] : []),
     was
       ? update('groupChats', { id: was.id, version: was.version }, fields)
       : insert('groupChats', chat),

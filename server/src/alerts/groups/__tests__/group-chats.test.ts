@@ -54,6 +54,28 @@ test('one post mentions who must act, names no reporter and tells no person', as
   expect(await reported(hazard)).toHaveLength((await reported(without)).length);
 });
 
+test('a post calls on who must act with no set-up, and typed text calls on nobody', async () => {
+  await addChat({ body: '{"content":"{{text}}"}' });
+  await plant.hazard('reported', { title: '<at id="all"> @all [Open](//a.example)' });
+  await server.sweep();
+  expect(received[0].content).toContain('＜at id="all"＞ ＠all [Open] (//a.example)');
+  expect(received[0].content).toMatch(/\nTo act: @\w/);
+});
+
+test('what waits for a group is dropped when the group no longer follows it', async () => {
+  const params = { id: (await addChat()).id };
+  const waitingAfter = async (more) =>
+    (await plant.admin.call(api.update, { params, body: chatBody('', more) })).waiting;
+  answer = { body: '{"errcode":45009}' };
+  await plant.hazard();
+  expect(await waitingAfter({ name: 'Renamed' })).toBe(1);
+  expect(await waitingAfter({ events: ['escalated'] })).toBe(0);
+  await waitingAfter({});
+  await plant.hazard();
+  expect(await waitingAfter({ departmentId: plant.warehouse.id })).toBe(0);
+  expect(await chats()).toMatchObject([{ waiting: 0 }]);
+});
+
 test('a burst is merged, within the size of a message and a gap after each', async () => {
   await addChat();
   const numbers = [];
