@@ -2,13 +2,15 @@ import { chainApi } from '@safety/domain/alerts/chain-api';
 import { smsSettingsApi } from '@safety/domain/alerts/channel-settings-api';
 import { inboxApi } from '@safety/domain/alerts/inbox-api';
 import { routingApi } from '@safety/domain/alerts/routing-api';
-import { DAY, HOUR, toIso } from '@safety/domain/common/time';
+import { DAY, HOUR, MINUTE, toIso } from '@safety/domain/common/time';
+import { alarmApi } from '@safety/domain/devices/alarm-api';
 import { handoverApi } from '@safety/domain/organisations/handover-api';
 import { shiftApi } from '@safety/domain/shifts/api';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createPlant } from '../../__tests__/support/plant';
 import { START, startServer } from '../../__tests__/support/server';
+import { addDevice } from '../../devices/__tests__/support';
 import { alertsAbout, detail, move, setChain, toldOf } from '../../hazards/__tests__/support';
 import { startHttpGateway } from './support/http-gateway';
 
@@ -100,7 +102,21 @@ describe('rules', () => {
   });
 });
 
-test('the drill of a major hazard names whom a real one reaches, and when', async () => {
+async function raiseAlarm() {
+  const device = await addDevice(server, plant);
+  await device.alarm({ type: 'gas', value: 30 });
+  const [alarm] = await device.alarms();
+  const params = { id: alarm.id };
+  onTestFinished(() =>
+    plant.head.call(alarmApi.acknowledge, { params, body: { outcome: 'resolved' } }),
+  );
+  return alarm;
+}
+
+test.each([
+  ['major_hazard_reported', () => plant.hazard('reported', { level: 'major' }), HOUR],
+  ['critical_alarm', raiseAlarm, 5 * MINUTE],
+])('the drill of %s names whom a real one reaches, and when', async (first, raise, step) => {
   // The drill assumes that texts go out.
   const gateway = await startHttpGateway();
   await plant.admin.call(smsSettingsApi.save, { body: gateway.settings });
@@ -110,17 +126,18 @@ test('the drill of a major hazard names whom a real one reaches, and when', asyn
   });
   await setChain(plant, [plant.leader, 2], [plant.author, 2], [plant.otherHead, 2]);
   const query = { areaId: plant.area.id, day: '2027-03-10', time: '09:00' };
-  const { stages } = (await plant.admin.call(routingApi.drill, { query })).cases[1];
-  const hazard = await plant.hazard('reported', { level: 'major' });
-  for (let hours = 0; hours < 8; hours += 0.25) {
-    server.clock.set(START + hours * HOUR);
+  const { cases } = await plant.admin.call(routingApi.drill, { query });
+  const { stages } = cases.find(({ event }) => event === first);
+  const subject = await raise();
+  for (let steps = 0; steps < 7; steps++) {
+    server.clock.set(START + steps * step);
     await server.sweep();
   }
   const drilled = stages.flatMap(({ at, people }) =>
     people.flatMap(({ userId, channels }) => channels.map((channel) => at + userId + channel)),
   );
-  const sent = (await alertsAbout(server, hazard))
-    .filter(({ event }) => ['major_hazard_reported', 'escalated'].includes(event))
+  const sent = (await alertsAbout(server, subject))
+    .filter(({ event }) => [first, 'escalated'].includes(event))
     .map((row) => toIso(row.createdAt) + row.userId + row.channel);
   expect(stages.length).toBeGreaterThan(1);
   expect(drilled.sort()).toEqual(sent.sort());
