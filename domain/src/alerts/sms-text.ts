@@ -31,16 +31,19 @@ function withoutAddresses(text: string): string {
       // A bare domain may be two sentences run together, so only its dots go.
       .replace(/\.(?=\p{L}{2})/gu, ' ')
       .replace(/([a-z\d])。(?=[a-z]{2})/giu, '$1 ')
-      .replace(/\d+(\.\d+){3,}/g, (address) => address.replaceAll('.', ' '))
+      .replace(/\d+([.。]\d+){3,}/g, (address) => address.replace(/[.。]/g, ' '))
   );
 }
 
 /** Whatever was typed, without what a mainland gateway refuses. */
 function cleaned(typed: string, language: Language): string {
   const plain = typed
+    // Keeps numbers apart, or 10³ would become 103 and ①2 would become 12.
+    .replace(/(?<=\p{Nd})(?=[⁻⁰¹²³⁴-⁹])/gu, '^')
+    .replace(/(?<=\p{Nd})(?=\p{No})|(?<=\p{No})(?=\p{Nd})|(?<=[①-⑳])(?=[①-⑳])/gu, ' ')
     // Spells out the likes of ① and m², but keeps Chinese punctuation.
     .replace(/[^，：；！？…]+/g, (part) => part.normalize('NFKC'))
-    .replace(/\p{Cf}|\p{Variation_Selector}/gu, '')
+    .replace(/\p{Cf}|\p{Variation_Selector}|\p{Me}|\p{Emoji_Modifier}|\p{RI}/gu, '')
     .replace(/(\d)#/g, language === 'zh' ? '$1号' : '$1')
     .replace(/#(\d+)/g, language === 'zh' ? '$1号' : '$1')
     .replace(/[\p{Ps}\p{Pe}\p{C}\p{Extended_Pictographic}#$"\\]/gu, ' ');
