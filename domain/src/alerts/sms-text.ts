@@ -39,8 +39,8 @@ function withoutAddresses(text: string): string {
 function cleaned(typed: string, language: Language): string {
   const plain = typed
     // Keeps numbers apart, or 10³ would become 103 and ①2 would become 12.
-    .replace(/(?<=\p{Nd})(?=[⁻⁰¹²³⁴-⁹])/gu, '^')
-    .replace(/(?<=\p{Nd})(?=\p{No})|(?<=\p{No})(?=\p{Nd})|(?<=[①-⑳])(?=[①-⑳])/gu, ' ')
+    .replace(/\p{Nd}(?=[⁻⁰¹²³⁴-⁹])/gu, '$&^')
+    .replace(/\p{Nd}(?=\p{No})|\p{No}(?=\p{Nd})|[①-⑳](?=[①-⑳])/gu, '$& ')
     // Spells out the likes of ① and m², but keeps Chinese punctuation.
     .replace(/[^，：；！？…]+/g, (part) => part.normalize('NFKC'))
     .replace(/\p{Cf}|\p{Variation_Selector}|\p{Me}|\p{Emoji_Modifier}|\p{RI}/gu, '')
