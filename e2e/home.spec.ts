@@ -1,6 +1,7 @@
-import { HOUR } from '@safety/domain/common/time';
+import { DAY, HOUR } from '@safety/domain/common/time';
 import { deviceApi } from '@safety/domain/devices/api';
 import { feedApi } from '@safety/domain/devices/feed-api';
+import { templateApi } from '@safety/domain/inspections/api';
 
 import { addItem } from '../server/src/equipment/__tests__/support';
 import { createTemplate } from '../server/src/inspections/__tests__/support';
@@ -60,6 +61,28 @@ test('Home lists what waits, most urgent first, and each button begins its actio
     timeout: 20_000,
   });
   await expect(offline.getByText('Fire round')).toBeVisible();
+});
+
+test("an overdue hazard stands between an older missed round and today's", async ({
+  open,
+  passTime,
+  plant,
+  server,
+}) => {
+  const assigneeId = plant.officer.id;
+  const { id } = await createTemplate(plant, { assigneeId, title: 'Missed round' });
+  await plant.officer.call(templateApi.update, { params: { id }, body: { active: false } });
+  await plant.hazard('awaiting_acceptance', { title: 'Loose step' });
+  await passTime(9 * DAY);
+  await server.sweep();
+  await createTemplate(plant, { assigneeId });
+
+  const page = await open(plant.officer, '/tasks');
+  await expect(page.getByTestId('tasks-screen').getByTestId(/^(waiting-hazard|task)-/)).toHaveText([
+    /Missed round/,
+    /Loose step/,
+    /Fire round/,
+  ]);
 });
 
 test('a worker who keeps an item goes from Home to the form for its service', async ({

@@ -93,7 +93,7 @@ function Figures({
         period={period}
         sort={view.sort}
         onSort={(sort) => onView({ ...view, sort })}
-        openKey={open && keyOf(open)}
+        openKey={open ? keyOf(open) : undefined}
         onOpen={(key) => onView({ ...view, open: key === view.open ? undefined : key })}
       />
       <View className="flex-row items-start gap-3">

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { ApiList } from '@/hooks/use-api';
 
-import { useWaitingWork } from './use-waiting-work';
+import { type Place, useWaitingWork } from './use-waiting-work';
 import { WaitingCard } from './waiting-card';
 import { WaitingCounts } from './waiting-counts';
 
@@ -57,14 +57,20 @@ function WaitingList({ title, items, query }: WaitingListProps): ReactNode {
 /** The first tab: the task list, with everything else that waits on the person around it. */
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, counts, beforeRounds, afterRounds } = useWaitingWork();
+  const { query, counts, parts, last } = useWaitingWork();
   const { error, refetch } = query;
-  const endsAfterRounds = query.items.some(({ kind }) => kind === 'round');
+  const list = (place: Place): ReactNode => (
+    <WaitingList
+      title={t(place === 'above' ? 'home:waiting' : 'home:alsoWaiting')}
+      items={parts[place]}
+      query={place === last ? query : undefined}
+    />
+  );
   const retry = { label: t('common:retry'), onPress: () => void refetch() };
   return (
     <TasksScreen
       onRefresh={refetch}
-      hasOtherWork={beforeRounds.length > 0}
+      hasOtherWork={parts.above.length > 0}
       above={
         <>
           {/* With no connection, the task list says so. */}
@@ -76,20 +82,11 @@ export function HomeScreen(): ReactNode {
             />
           ) : null}
           {counts ? <WaitingCounts counts={counts} /> : null}
-          <WaitingList
-            title={t('home:waiting')}
-            items={beforeRounds}
-            query={endsAfterRounds ? undefined : query}
-          />
+          {list('above')}
         </>
       }
-      below={
-        <WaitingList
-          title={t('home:alsoWaiting')}
-          items={afterRounds}
-          query={endsAfterRounds ? query : undefined}
-        />
-      }
+      between={list('between')}
+      below={list('below')}
     />
   );
 }

@@ -8,13 +8,16 @@ import { type ApiList, useApiList } from '@/hooks/use-api';
 import { useQueued } from '@/hooks/use-queued';
 import { isRefused, type OutboxItem } from '@/lib/outbox/item';
 
+export type Place = 'above' | 'between' | 'below';
+
 export interface WaitingWork {
   query: ApiList<WaitingItem>;
   /** By kind. Undefined until the server has been heard from. */
   counts: Record<string, number> | undefined;
-  /** What is more urgent than the person's first round, and what is less. Neither holds rounds. */
-  beforeRounds: WaitingItem[];
-  afterRounds: WaitingItem[];
+  /** The work other than rounds, cut at the first overdue round and at the first that is not. */
+  parts: Record<Place, WaitingItem[]>;
+  /** The part that a further page would add to. */
+  last: Place;
 }
 
 /** The server's list, less what has been done on this device. Rounds are the task list's. */
@@ -31,9 +34,12 @@ export function useWaitingWork(): WaitingWork {
 
   const listed = page ? query.items : [];
   const items = listed.filter((item) => !isDone(item));
-  const firstRound = round > 0 ? items.findIndex(({ kind }) => kind === 'round') : -1;
-  const split = firstRound < 0 ? items.length : firstRound;
-  const isNoRound = ({ kind }: WaitingItem): boolean => kind !== 'round';
+  const parts: WaitingWork['parts'] = { above: [], between: [], below: [] };
+  let last: Place = 'above';
+  for (const item of items) {
+    if (item.kind !== 'round') parts[last].push(item);
+    else if (round > 0 && last !== 'below') last = item.overdue ? 'between' : 'below';
+  }
   const counts = (page as { counts?: Record<string, number> } | undefined)?.counts;
   const done = listed.filter(isDone);
   const left = Object.entries(counts ?? {}).map(([kind, count]) => [
@@ -43,7 +49,7 @@ export function useWaitingWork(): WaitingWork {
   return {
     query,
     counts: counts && { ...Object.fromEntries(left), round },
-    beforeRounds: items.slice(0, split).filter(isNoRound),
-    afterRounds: items.slice(split).filter(isNoRound),
+    parts,
+    last,
   };
 }

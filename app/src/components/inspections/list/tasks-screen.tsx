@@ -90,6 +90,8 @@ function Shortcuts(): ReactNode {
 /** What Home adds to the rounds. */
 interface TasksScreenProps {
   above: ReactNode;
+  /** Beneath the overdue rounds, and above the others. */
+  between: ReactNode;
   below: ReactNode;
   hasOtherWork: boolean;
   onRefresh: () => Promise<unknown>;
@@ -97,6 +99,7 @@ interface TasksScreenProps {
 
 export function TasksScreen({
   above,
+  between,
   below,
   hasOtherWork,
   onRefresh,
@@ -116,7 +119,7 @@ export function TasksScreen({
     return isToday ? 'today' : 'later';
   }
 
-  const groups = GROUPS.map((name) => {
+  const [overdue, ...others] = GROUPS.map((name) => {
     const tasks = rounds.filter((task) => groupOf(task) === name);
     return tasks.length > 0 ? (
       <View key={name} testID={`group-${name}`} className="gap-3">
@@ -149,7 +152,17 @@ export function TasksScreen({
     >
       {above}
       <QueryView query={query}>
-        {() => (rounds.length > 0 ? groups : <NoTasks hasOtherWork={hasOtherWork} />)}
+        {() =>
+          rounds.length > 0 ? (
+            <>
+              {overdue}
+              {between}
+              {others}
+            </>
+          ) : (
+            <NoTasks hasOtherWork={hasOtherWork} />
+          )
+        }
       </QueryView>
       {below}
     </Screen>
