@@ -209,8 +209,10 @@ test('the answer is lost, then the link drops after photo 4 of 9, in two tabs', 
   const second = await context.newPage();
   await second.goto('/outbox');
   await expect(shown(second, 'outbox-item')).toContainText('Files sent: 4 of 9');
+  // Both leave first, since a reload would cut short an upload that had just begun.
+  await Promise.all([page, second].map((tab) => tab.goto('about:blank')));
   link.carries = Infinity;
-  await Promise.all([page, second].map((tab) => tab.reload()));
+  await Promise.all([page, second].map((tab) => tab.goto('/outbox')));
   await expect(second.getByText('Everything has been sent')).toBeVisible();
   const [hazard, ...doubles] = await hazardsOf(plant.officer);
   const { media, timeline } = await detailOf(plant.officer, hazard);

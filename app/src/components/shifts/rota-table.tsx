@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useRoom } from '@/hooks/use-room';
 import { useToday } from '@/hooks/use-today';
 
 /** One crew's next seven days, with swaps counted. */
@@ -13,17 +14,16 @@ export function RotaTable({ rota, crewId }: { rota: Rota; crewId: string }): Rea
   const { t } = useTranslation();
   const today = useToday();
   const days = Array.from({ length: 7 }, (_, index) => shiftDay(today, index));
+  const room = useRoom();
   return (
-    <View testID="rota" className="flex-row gap-1">
+    <View testID="rota" className="flex-row flex-wrap gap-1">
       {days.map((day) => {
         const shift = shiftOn(rota, crewId, day);
         return (
           <View
             key={day}
-            className={cn(
-              'flex-1 items-center rounded py-1.5',
-              shift ? 'bg-selection-tint' : 'bg-inset',
-            )}
+            style={room(36)}
+            className={cn('items-center rounded py-1.5', shift ? 'bg-selection-tint' : 'bg-inset')}
           >
             <Text variant="meta" className="text-body">
               {day === today ? t('shifts:today') : day.slice(5)}

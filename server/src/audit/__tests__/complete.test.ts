@@ -7,6 +7,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createPlant, nextPhone, PASSWORD } from '../../__tests__/support/plant';
 import { startServer } from '../../__tests__/support/server';
 
+const BY_THE_OPERATOR =
+  'Audited in each organisation where the operator is active, which may be none';
+
 /** Any other route that writes without an event is refused by the server itself. */
 const EXEMPT = {
   'DELETE /me/wechat': 'Audited in each organisation where the person is active, which may be none',
@@ -16,6 +19,14 @@ const EXEMPT = {
   'POST /auth/logout': 'An account with no membership has no record to write to',
   'POST /auth/refresh': 'Continues a sign-in that is already recorded',
   'POST /cameras/test': 'Nothing is stored.',
+  'DELETE /channel-settings/sms': BY_THE_OPERATOR,
+  'DELETE /channel-settings/wechat': BY_THE_OPERATOR,
+  'POST /channel-settings/sms/tests': BY_THE_OPERATOR,
+  'POST /channel-settings/wechat/templates': 'Nothing is stored.',
+  'POST /channel-settings/wechat/tests': BY_THE_OPERATOR,
+  'PUT /channel-settings/sms': BY_THE_OPERATOR,
+  'PUT /channel-settings/wechat': BY_THE_OPERATOR,
+  'POST /downloads': 'It stores nothing, and gives only what its caller can already fetch.',
   'POST /channels/wechat/callback':
     'Bindings and receipts are audited; other events change nothing',
   'POST /checklists/pasted': 'It only reads the text that it is given',
