@@ -3,6 +3,26 @@ import { defineConfig } from '@playwright/test';
 import { PHONE } from './e2e/support/viewports';
 import { requireProgram } from './scripts/lib/programs.js';
 
+const UNWANTED_FEATURES = [
+  // Each window would load the address bar's own pages, which takes a second.
+  ...[
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxFullPopup',
+    'PreloadTopChromeWebUI',
+  ],
+  // Chromium reads one such list, so this repeats those of Playwright's that tests rely on.
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades'],
+  ...[
+    'PaintHolding',
+    'Translate',
+    'MediaRouter',
+    'OptimizationHints',
+    'NetworkTimeServiceQuerying',
+  ],
+  ...['AimEnabled', 'LensOverlay', 'GlobalMediaControls', 'ThirdPartyStoragePartitioning'],
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -40,6 +60,7 @@ export default defineConfig({
         // With no graphics card, emulating one costs more than drawing without.
         '--disable-gpu',
         '--disable-quic',
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
     },
