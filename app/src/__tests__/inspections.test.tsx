@@ -33,7 +33,7 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
       title: 'Fire round',
       departmentId: area.departmentId,
       areaId: area.id,
-      checkPoints: ['Exits are clear', 'Extinguishers are charged'],
+      checkPoints: ['Exits are clear', 'Extinguishers are charged', 'Lights work'],
       recurrence: 'monthly',
       assigneeId,
     },
@@ -50,6 +50,8 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
   await show(labelLink(plant.url, { kind: 'area', id: area.id }));
   await screen.findByTestId('scanned');
 
+  // The first mark also flushes whatever the screen had yet to draw.
+  fireEvent.press(screen.getByTestId('point-2-ok'));
   // A host element gets new props whenever it is drawn again.
   const drawn = () => ['round-screen', 'check-list'].map((id) => screen.getByTestId(id).props);
   const before = drawn();
@@ -65,11 +67,11 @@ test('a scanned round keeps its marks for its own person, and shows none that wa
 
   for (const [person, marked] of [
     [plant.officer, 0],
-    [plant.worker, 1],
+    [plant.worker, 2],
   ]) {
     cleanup();
     await launch(person, path);
     await screen.findByTestId('submit-round');
-    expect(screen.getByText(`${2 - marked} left to mark`)).toBeOnTheScreen();
+    expect(screen.getByText(`${3 - marked} left to mark`)).toBeOnTheScreen();
   }
 });
